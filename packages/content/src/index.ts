@@ -1,0 +1,3 @@
+export * from './content-folder';
+export * from './problems';
+export * from './root';

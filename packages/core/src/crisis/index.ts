@@ -1,0 +1,20 @@
+import { fold } from '../text';
+
+const OWN_HARM =
+  /intihar (et|ed)|kendimi oldur|canima kiy|olmek istiyorum|yasamak istemiyorum|kendime zarar ver/;
+
+/** Whether the writer speaks of her own wish, plan or act of suicide or self-harm. */
+export function hasCrisisWording(...texts: (string | null | undefined)[]): boolean {
+  return texts.some((text) => OWN_HARM.test(fold(text ?? '')));
+}
+
+export const CRISIS_HELP = {
+  title: 'Yalnız değilsin',
+  message:
+    'Yazdıkların, çok ağır bir şey taşıyor olabileceğini düşündürdü. Bir rüya da olsa, bunu bir yorumla geçiştirmek istemeyiz. ' +
+    'Güvendiğin biriyle ya da bir ruh sağlığı uzmanıyla bugün konuşmanı çok isteriz. Kendini güvende hissetmiyorsan hemen 112’yi ara.',
+  lines: [
+    { number: '112', label: 'Acil Çağrı Merkezi' },
+    { number: '183', label: 'ALO 183 Sosyal Destek Hattı' },
+  ],
+} as const;
