@@ -348,3 +348,49 @@
     - when: [dönmek, gitmek, varmak]
       reading: Köye giden yol, seni açıklama yapmadan kabul eden bir yere duyduğun ihtiyacı anlatır.
       themes: [belonging]
+
+- id: market
+  name: market
+  words: [süpermarket, bakkal, reyon]
+  weight: 1
+  tone: neutral
+  themes: [search, care]
+  essence: gündelik ihtiyaçlar ve seçimler
+  tradition: Eski tabirlerin erzak dükkânı bugün markettir; dolu raf, evin geçimi ve bereketiyle anılır.
+  inner: Bitmeyen küçük kararlar zihnini meşgul ediyor olabilir. Market, herkesin eksiğini bilirken kendininkini unutup unutmadığını sorar.
+  question: Listene yalnız kendin için ne eklerdin?
+  scenes:
+    - when: [boş, bulamamak, kapalı]
+      reading: Aradığını vermeyen raflar, ihtiyacının alıştığın yerlerde karşılanmadığını düşündürüyor. Eksik olan belki de satılan bir şey değil.
+      themes: [search]
+      tone: dark
+    - when: [kasa, ödeyememek, sıra, kuyruk]
+      reading: Kasadaki bekleyiş, seçtiklerinin bedelini tarttığın andır. Bazı şeyleri sepetten çıkarmakta utanılacak bir yan yok.
+      themes: [trial, worth]
+    - when: [doldurmak, sepet, almak]
+      reading: Dolan sepet, hazırlıklı olma ve sevdiklerini eksiksiz bırakma isteğini anlatıyor.
+      themes: [abundance, care]
+      tone: bright
+
+- id: yurt-disi
+  name: yurt dışı
+  words: [yurtdışı, yabancı ülke, başka ülke, avrupa, amerika, almanya, paris, londra, italya]
+  weight: 2
+  tone: neutral
+  themes: [change, freedom]
+  essence: başka bir hayat ihtimali
+  tradition: Eskiler tebdil-i mekânda ferahlık vardır der; türküler ise aynı uzaklığa gurbet adını verir.
+  inner: Kimsenin seni tanımadığı bir yerde nasıl biri olacağını merak ediyorsun belki. Uzak ülke, denenmemiş yanlarının adresidir.
+  question: Uzakta yaşayacağını düşündüğün hangi hâline burada yer açabilirsin?
+  scenes:
+    - when: [kaybolmak, anlamamak, dil, dönememek]
+      reading: Yabancı bir ülkede çaresiz kalmak, kendi çevrende bile anlaşılmadığın anları hatırlatıyor olabilir.
+      themes: [search, voice]
+      tone: dark
+    - when: [taşınmak, yerleşmek, yaşamak, çalışmak]
+      reading: Başka ülkeye yerleşmek, baştan başlama isteğiyle geride kalacakların sızısını aynı terazide tarttığını gösterir.
+      themes: [change, beginning]
+    - when: [gezmek, tatil, dolaşmak]
+      reading: Uzak sokaklarda gezmek, merakının acıktığını anlatır. Alıştığın günün içine küçük bir yenilik katmak iyi gelebilir.
+      themes: [freedom, joy]
+      tone: bright
