@@ -1,6 +1,7 @@
 export * from './api/auth';
 export * from './api/dreams';
 export * from './api/fields';
+export * from './api/images';
 export * from './api/profile';
 export * from './api/symbols';
 export * from './calendar';
