@@ -1,0 +1,81 @@
+import type { FoundSymbol } from '@ruya/core';
+import type { Lexicon } from '../lexicon/load-lexicon';
+import { numberClauses, readWords, type Word } from '../words/word-reader';
+import { compileCues, type Cues } from './cues';
+import { Homonyms } from './homonyms';
+import { lexiconVocabulary } from './lexicon-vocabulary';
+import { affirmedMentions, spansOf, type Meaning } from './mentions';
+import { Names } from './names';
+import { compilePhrase } from './phrase';
+import { PhraseIndex } from './phrase-index';
+import { rankSymbols, type RankedSymbol } from './ranking';
+import { Scenes } from './scenes';
+import { syntaxOf } from './syntax';
+
+export interface DreamReading {
+  /** Every affirmed mention, in text order. The spans never overlap. */
+  found: FoundSymbol[];
+  /** The distinct symbols, the most central first. */
+  symbols: RankedSymbol[];
+  words: Word[];
+}
+
+export interface Finder {
+  read(text: string): DreamReading;
+  /** Compiles lists of dictionary-form phrases, written as in the lexicon, to match against a reading's `words`. */
+  cues<Key extends string>(phrases: Partial<Record<Key, readonly string[]>>): Cues<Key>;
+  /** The dictionary forms that a lone word may have, the likeliest first; none for an unknown word. */
+  lemmas(word: string): string[];
+}
+
+export function createFinder(lexicon: Lexicon): Finder {
+  const { grammar, symbols } = lexicon;
+  const syntax = syntaxOf(grammar);
+  const vocabulary = lexiconVocabulary(lexicon);
+
+  const meanings = new PhraseIndex<Meaning>(syntax);
+  for (const symbol of symbols) {
+    for (const text of [symbol.name, ...symbol.words]) {
+      const [phrase, ...twins] = compilePhrase(vocabulary, text);
+      if (phrase)
+        for (const each of phrase.length > 1 ? [phrase, ...twins] : [phrase]) meanings.add(symbol, each);
+    }
+  }
+  const { idioms, framing, waking, literal } = grammar.figures;
+  for (const [meaning, texts] of [
+    ['figure', [...idioms, ...framing]],
+    ['waking', waking],
+  ] as const) {
+    for (const text of texts)
+      for (const phrase of compilePhrase(vocabulary, text)) meanings.add(meaning, phrase, true);
+  }
+  const scenes = new Scenes(vocabulary, syntax, symbols);
+  const homonyms = new Homonyms(vocabulary, grammar.homonyms);
+  const names = new Names(grammar.names);
+  const mentionRules = { syntax, literal: new Set(literal) };
+
+  return {
+    read(text) {
+      const words = readWords(vocabulary, text);
+      const unmeant = homonyms.settle(words);
+      for (const index of names.find(words)) unmeant.add(index);
+      numberClauses(words, syntax.clauseOpeners);
+
+      const matches = meanings.match(words);
+      const mentions = affirmedMentions(matches, words, unmeant, mentionRules);
+      const awake = new Set<number>();
+      for (const match of matches) {
+        if (match.key !== 'waking' || match.negated) continue;
+        const at = match.words[0] as number;
+        const previous = words[at - 1];
+        awake.add((words[at] as Word).clause);
+        if (previous?.parses[0]?.form === 'converb') awake.add(previous.clause);
+      }
+      return { found: spansOf(mentions, words), symbols: rankSymbols(mentions, words, awake, scenes), words };
+    },
+    cues: (phrases) => compileCues(vocabulary, syntax, phrases),
+    lemmas: (word) => [
+      ...new Set(readWords(vocabulary, word).flatMap(({ parses }) => parses.map(({ lemma }) => lemma))),
+    ],
+  };
+}

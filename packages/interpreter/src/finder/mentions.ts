@@ -1,0 +1,95 @@
+import type { FoundSymbol } from '@ruya/core';
+import type { DreamSymbol } from '../lexicon/symbol';
+import { isAnyOf, type Word } from '../words/word-reader';
+import { isLikely, withoutOverlaps, type PhraseMatch } from './phrase-index';
+import type { Syntax } from './syntax';
+
+/** What a phrase stands for: a symbol, words that only look like one, or a sign that she speaks of being awake. */
+export type Meaning = DreamSymbol | 'figure' | 'waking';
+
+/** One place where a symbol is named. */
+export interface Mention {
+  symbol: DreamSymbol;
+  /** The indexes of its words, ascending. */
+  words: number[];
+  isVerb: boolean;
+}
+
+export interface MentionRules {
+  syntax: Syntax;
+  /** Nouns that stay themselves inside another symbol's phrase: the sea in "denize girmek". */
+  literal: ReadonlySet<string>;
+}
+
+/** The symbols that the text affirms, in its order. `unmeant` words are names, or homonyms in another sense. */
+export function affirmedMentions(
+  matches: PhraseMatch<Meaning>[],
+  words: Word[],
+  unmeant: Set<number>,
+  { syntax, literal }: MentionRules,
+): Mention[] {
+  const candidates = matches.filter((match) => {
+    const { key, negated, words: indexes } = match;
+    if (key === 'waking' || !isLikely(match, words)) return false;
+    if (indexes.length === 1) return !unmeant.has(indexes[0] as number);
+    // "dişim dökülmedi" still speaks of a tooth, but "dans etmedim" of no dance.
+    return (
+      key === 'figure' || !negated || match.parse.kind !== 'verb' || syntax.lightVerbs.has(match.parse.lemma)
+    );
+  });
+  const alone = new Map(
+    candidates
+      .filter((match) => match.words.length === 1)
+      .reverse()
+      .map((match) => [match.words[0], match]),
+  );
+
+  const mentions: Mention[] = [];
+  const mention = ({ key, negated, parse }: PhraseMatch<Meaning>, indexes: number[]): void => {
+    const isVerb = parse.kind === 'verb';
+    if (typeof key === 'string' || negated || (!isVerb && isSimile(words, indexes.at(-1) as number, syntax)))
+      return;
+    mentions.push({ symbol: key, words: indexes.toSorted((a, b) => a - b), isVerb });
+  };
+  const figuresLast = candidates.toSorted((a, b) => rankInTies(a) - rankInTies(b));
+  for (const match of withoutOverlaps(figuresLast)) {
+    const { key } = match;
+    const own = match.words.filter((index, at) => {
+      const noun = alone.get(index);
+      const staysItself =
+        noun &&
+        typeof key !== 'string' &&
+        noun.key !== key &&
+        match.parse.kind === 'verb' &&
+        at < match.words.length - 1 &&
+        literal.has(noun.parse.lemma) &&
+        !key.name.includes(noun.parse.lemma);
+      if (staysItself) mention(noun, [index]);
+      return !staysItself;
+    });
+    mention(match, own);
+  }
+  return mentions.sort((a, b) => (a.words[0] as number) - (b.words[0] as number));
+}
+
+/** Of two equal matches a figure of speech wins: it was listed because it misleads. */
+const rankInTies = ({ key }: PhraseMatch<Meaning>): number => (key === 'figure' ? 0 : 1);
+
+/** "kuş gibi uçuyordum" has no bird in it, but "mağara gibi bir yer" is how dreams show a cave. */
+function isSimile(words: Word[], last: number, syntax: Syntax): boolean {
+  const [noun, like] = [words[last]?.parses[0], words[last + 1]];
+  if (!like || like.afterPause || !isAnyOf(like, syntax.likeness) || noun?.case || like.parses[0]?.form)
+    return false;
+  const described = words[isAnyOf(words[last + 2], syntax.articles) ? last + 3 : last + 2];
+  return described !== undefined && !described.afterPause && !isAnyOf(described, syntax.vagueNouns);
+}
+
+/** Spans never overlap: a phrase with another symbol inside it is marked by its first words alone. */
+export function spansOf(mentions: Mention[], words: Word[]): FoundSymbol[] {
+  return mentions.map(({ symbol, words: indexes }, at) => {
+    const limit = mentions[at + 1]?.words[0] ?? Infinity;
+    const first = words[indexes[0] as number] as Word;
+    const last = words[indexes.findLast((index) => index < limit) as number] as Word;
+    return { id: symbol.id, symbol: symbol.name, start: first.start, end: last.end };
+  });
+}

@@ -1,0 +1,63 @@
+import type { Grammar } from '../lexicon/grammar';
+import { isAnyOf, type Word } from '../words/word-reader';
+
+const CAPITALISED = /^\p{Lu}\p{M}*\p{Ll}/u;
+
+/** Tells a person called Deniz or Gül from the sea and the rose. */
+export class Names {
+  readonly #names: Set<string>;
+  readonly #before: Set<string>;
+  readonly #after: Set<string>;
+
+  constructor({ names, before, after }: Grammar['names']) {
+    this.#names = new Set(names);
+    this.#before = new Set(before);
+    this.#after = new Set(after);
+  }
+
+  /** The indexes of the words that are someone's name. */
+  find(words: Word[]): number[] {
+    const candidates = words.flatMap((word, index) => (this.#couldBeName(word) ? [index] : []));
+    if (candidates.length === 0) return [];
+    // Some people capitalise every word.
+    const capitalsTell = words.filter(({ text }) => CAPITALISED.test(text)).length < words.length * 0.6;
+    const sure = new Set(
+      candidates.filter(
+        (index) => this.#isIntroduced(words, index) || (capitalsTell && isWrittenAsName(words, index)),
+      ),
+    );
+    const people = new Set([...sure].map((index) => words[index]?.parses[0]?.lemma));
+    return candidates.filter((index) => {
+      const word = words[index] as Word;
+      return sure.has(index) || (people.has(word.parses[0]?.lemma) && CAPITALISED.test(word.text));
+    });
+  }
+
+  #couldBeName(word: Word): boolean {
+    return isAnyOf(word, this.#names) && !word.parses[0]?.plural && !word.parses[0]?.derived;
+  }
+
+  /** "arkadaşım Deniz", "gül teyze", "Yağmur diye biri". */
+  #isIntroduced(words: Word[], index: number): boolean {
+    const [previous, word, next] = [words[index - 1], words[index] as Word, words[index + 1]];
+    const parse = word.parses[0];
+    if (parse?.cost === 0 && !next?.afterPause && isAnyOf(next, this.#after) && !next?.parses[0]?.plural)
+      return true;
+    const introducer = previous?.parses[0];
+    const introduced =
+      isAnyOf(previous, this.#before) &&
+      introducer?.possessive === '1sg' &&
+      !introducer.case &&
+      !word.afterPause;
+    return (
+      introduced &&
+      (parse?.case === 'instrumental' || /^(ile|ve|bana|beni|d[ae])$/.test(next?.spelling ?? ''))
+    );
+  }
+}
+
+/** With a capital inside a sentence, or a capital and an apostrophe. */
+function isWrittenAsName(words: Word[], index: number): boolean {
+  const { text, sentence } = words[index] as Word;
+  return CAPITALISED.test(text) && (words[index - 1]?.sentence === sentence || /['’]/.test(text));
+}

@@ -1,0 +1,58 @@
+import type { DreamSymbol, Scene } from '../lexicon/symbol';
+import type { Word } from '../words/word-reader';
+import type { Mention } from './mentions';
+import type { Scenes } from './scenes';
+
+export interface RankedSymbol {
+  symbol: DreamSymbol;
+  /** How central it is to this dream: about 1 for background, 3 or more for what the dream is about. */
+  score: number;
+  mentions: Mention[];
+  scene?: Scene;
+}
+
+const BONUS = { repeated: 0.8, opening: 0.5, scene: 0.4, phrase: 0.2, acting: 0.25, describing: -0.4 };
+/** What she says of waking life ("ağlayarak uyandım") keeps this share of its score. */
+const AWAKE = 0.45;
+
+/** The distinct symbols, the most central first. `awake` holds the clauses that are not part of the dream. */
+export function rankSymbols(
+  mentions: Mention[],
+  words: Word[],
+  awake: Set<number>,
+  scenes: Scenes,
+): RankedSymbol[] {
+  const bySymbol = new Map<DreamSymbol, Mention[]>();
+  const mentionAt = new Array<Mention | undefined>(words.length);
+  for (const mention of mentions) {
+    const own = bySymbol.get(mention.symbol) ?? [];
+    own.push(mention);
+    bySymbol.set(mention.symbol, own);
+    for (const index of mention.words) mentionAt[index] = mention;
+  }
+
+  const headOf = (mention: Mention): Word => words[mention.words.at(-1) as number] as Word;
+  const prominence = (mention: Mention): number => {
+    const parse = headOf(mention).parses[0];
+    const role = parse?.derived
+      ? BONUS.describing
+      : !parse?.case || parse.case === 'accusative'
+        ? BONUS.acting
+        : 0;
+    const earliness = 1 - (mention.words[0] as number) / words.length;
+    return role + BONUS.opening * earliness + (mention.words.length > 1 ? BONUS.phrase : 0);
+  };
+
+  return [...bySymbol]
+    .map(([symbol, own]) => {
+      const dreamt = own.filter((mention) => !awake.has(headOf(mention).clause));
+      const scene = scenes.of(symbol, own, words, mentionAt);
+      const score =
+        symbol.weight +
+        Math.max(...own.map(prominence)) +
+        BONUS.repeated * Math.log2(Math.min(own.length, 4)) +
+        (scene ? BONUS.scene : 0);
+      return { symbol, score: dreamt.length > 0 ? score : score * AWAKE, mentions: own, scene };
+    })
+    .sort((a, b) => b.score - a.score);
+}

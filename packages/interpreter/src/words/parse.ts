@@ -1,0 +1,54 @@
+export type Person = '1sg' | '2sg' | '3sg' | '1pl' | '2pl' | '3pl';
+export type Case = 'accusative' | 'dative' | 'locative' | 'ablative' | 'genitive' | 'instrumental';
+export type Tense =
+  'past' | 'reported' | 'present' | 'future' | 'aorist' | 'wish' | 'conditional' | 'imperative';
+
+/** What suffixes say of a word. */
+export interface Features {
+  plural: boolean;
+  possessive: Person | undefined;
+  case: Case | undefined;
+  /** Who does it, on a finite verb or a noun that is a predicate ("evdeydim"). */
+  person: Person | undefined;
+  /** The first tense suffix: "uçuyordum" is `present`. */
+  tense: Tense | undefined;
+  form: 'finite' | 'converb' | 'participle' | 'infinitive' | undefined;
+  /** "korkmadım", "uçamadım", and "susuz". */
+  negated: boolean;
+  /** "uçabildim", "uçamadım". */
+  ability: boolean;
+  passive: boolean;
+  /** "karlı", "susuz", "çocukça", "evdeki". */
+  derived: 'with' | 'without' | 'like' | 'which' | undefined;
+}
+
+/** One way to read a word. */
+export interface Parse extends Features {
+  /** The dictionary form: "köpek", "uçmak". */
+  lemma: string;
+  /** Adjectives count as nouns. `other` takes no suffix: "ama", "şu", "bana". */
+  kind: 'noun' | 'verb' | 'other';
+  /** How unlikely this reading is; 0 for a bare stem. */
+  cost: number;
+  /** The letters whose marks she must have left out, as bits of `MARKED`. */
+  unmarked: number;
+}
+
+export function bareParse(lemma: string, kind: Parse['kind']): Parse {
+  return {
+    lemma,
+    kind,
+    cost: 0,
+    unmarked: 0,
+    plural: false,
+    possessive: undefined,
+    case: undefined,
+    person: undefined,
+    tense: undefined,
+    form: undefined,
+    negated: false,
+    ability: false,
+    passive: false,
+    derived: undefined,
+  };
+}

@@ -1,0 +1,64 @@
+import type { Grammar } from '../lexicon/grammar';
+import { syllables } from './letters';
+import type { Parse } from './parse';
+import { compoundStems, stemRules, stemsOf, type StemRules } from './stems';
+import { WordParser } from './word-parser';
+
+/** What a rare word must overcome to be read where a commoner one fits too. */
+const RARITY = 1.3;
+
+/** The lemmas that words are parsed against. */
+export class Vocabulary {
+  readonly parser = new WordParser();
+  readonly rules: StemRules;
+  readonly #known = { noun: new Set<string>(), verb: new Set<string>(), other: new Set<string>() };
+  readonly #rare: Set<string>;
+
+  /** With a `base`, it holds only the lemmas that the base lacks. */
+  constructor(
+    readonly grammar: Grammar,
+    readonly base?: Vocabulary,
+  ) {
+    this.rules = base?.rules ?? stemRules(grammar.stems);
+    this.#rare = new Set(grammar.everyday.rare);
+  }
+
+  has(lemma: string, kind: Parse['kind']): boolean {
+    return this.#known[kind].has(lemma) || (this.base?.has(lemma, kind) ?? false);
+  }
+
+  kindOf(lemma: string): 'noun' | 'verb' {
+    return /m[ae]k$/.test(lemma) && syllables(lemma) > 1 && !this.rules.nounsInMak.has(lemma)
+      ? 'verb'
+      : 'noun';
+  }
+
+  add(lemma: string, kind: Parse['kind'] = this.kindOf(lemma)): void {
+    if (this.has(lemma, kind)) return;
+    this.#known[kind].add(lemma);
+    const { misspellings } = this.grammar.stems;
+    const rarity = this.#rare.has(lemma) ? RARITY : 0;
+    for (const spelling of [
+      lemma,
+      ...(Object.hasOwn(misspellings, lemma) ? (misspellings[lemma] ?? []) : []),
+    ]) {
+      for (const stem of stemsOf(spelling, kind, this.rules)) {
+        stem.lemma = lemma;
+        stem.cost += rarity + (spelling === lemma ? 0 : 0.3);
+        this.parser.add(stem);
+      }
+    }
+  }
+
+  /** The unknown last word of a phrase such as "cam fanusu", which may end in a possessive suffix. */
+  addCompound(lemma: string): void {
+    this.add(lemma, 'noun');
+    for (const stem of compoundStems(lemma)) this.parser.add(stem);
+  }
+
+  /** The parses of a correctly spelt word, the likeliest first. */
+  parseExact(word: string): Parse[] {
+    const own = this.parser.parse(word).filter(({ unmarked }) => !unmarked);
+    return this.base ? [...this.base.parseExact(word), ...own].sort((a, b) => a.cost - b.cost) : own;
+  }
+}

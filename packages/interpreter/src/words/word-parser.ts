@@ -1,0 +1,121 @@
+import { junctionOf, type Before, type Junction } from './automaton';
+import { EITHER_I, markAt, plainAt } from './letters';
+import { bareParse, type Features, type Parse } from './parse';
+import type { Stem } from './stems';
+
+/** No Turkish word that people write is longer, and the bound keeps hostile input cheap. */
+const LONGEST_WORD = 40;
+const DEAREST_PARSE = 6;
+/** A mark that doesn't belong: "gıttım" for "gittim", "kapıyü". In a stem only "ı" for "i" is forgiven. */
+const STRAY_MARK = 1.5;
+const STRAY_IN_STEM = 1 << 6;
+const STRAY_IN_SUFFIX = 1 << 7;
+const MISMATCH = -1;
+
+interface TrieNode {
+  children: Map<number, TrieNode> | undefined;
+  stems: Stem[] | undefined;
+}
+
+/** Finds every way to read a word as a known stem and a chain of suffixes, with or without its marks. */
+export class WordParser {
+  readonly #root: TrieNode = { children: undefined, stems: undefined };
+
+  add(stem: Stem): void {
+    let node = this.#root;
+    for (let index = 0; index < stem.spelling.length; index++) {
+      const letter = plainAt(stem.spelling, index);
+      let child = (node.children ??= new Map<number, TrieNode>()).get(letter);
+      if (!child) node.children.set(letter, (child = { children: undefined, stems: undefined }));
+      node = child;
+    }
+    (node.stems ??= []).push(stem);
+  }
+
+  /** `word` is in lower case. The likeliest parse comes first. */
+  parse(word: string): Parse[] {
+    const search: Search = { word, path: [], parses: [] };
+    let node: TrieNode | undefined = word.length > LONGEST_WORD ? undefined : this.#root;
+    for (let index = 0; node && index < word.length; index++) {
+      node = node.children?.get(plainAt(word, index));
+      if (!node?.stems) continue;
+      for (const stem of node.stems) {
+        const marks = compare(word, 0, stem.spelling, true);
+        if (marks !== MISMATCH)
+          walk(search, stem, junctionOf(stem.state, stem.sound), index + 1, stem.before, stem.cost, marks);
+      }
+    }
+    return search.parses.length > 1 ? search.parses.sort((a, b) => a.cost - b.cost) : search.parses;
+  }
+}
+
+interface Search {
+  word: string;
+  path: Partial<Features>[];
+  parses: Parse[];
+}
+
+function walk(
+  search: Search,
+  stem: Stem,
+  junction: Junction,
+  at: number,
+  before: Before,
+  cost: number,
+  marks: number,
+): void {
+  const { word, path } = search;
+  if (cost > DEAREST_PARSE) return;
+  if (at === word.length) {
+    if (!junction.end || before === 'vowel') return;
+    const parse = bareParse(stem.lemma, stem.kind);
+    for (const says of path) Object.assign(parse, says);
+    Object.assign(parse, junction.end.says);
+    parse.passive = stem.passive;
+    parse.unmarked = marks & (STRAY_IN_STEM - 1);
+    parse.cost =
+      cost +
+      junction.end.cost +
+      (marks & STRAY_IN_STEM ? STRAY_MARK : 0) +
+      (marks & STRAY_IN_SUFFIX ? STRAY_MARK : 0);
+    search.parses.push(parse);
+    return;
+  }
+  const steps = junction.steps[plainAt(word, at)];
+  if (!steps) return;
+  for (const step of steps) {
+    if (before === (step.opensWithVowel ? 'consonant' : 'vowel')) continue;
+    const stepMarks = compare(word, at, step.spelling, false);
+    if (stepMarks === MISMATCH) continue;
+    path.push(step.says);
+    step.junction ??= junctionOf(step.next, step.sound);
+    walk(
+      search,
+      stem,
+      step.junction,
+      at + step.spelling.length,
+      step.before,
+      cost + step.cost,
+      marks | stepMarks,
+    );
+    path.pop();
+  }
+}
+
+/** The marks that `word` lacks or adds where it should have `spelling`, as bits. */
+function compare(word: string, at: number, spelling: string, inStem: boolean): number {
+  if (at + spelling.length > word.length) return MISMATCH;
+  let marks = 0;
+  for (let index = 0; index < spelling.length; index++) {
+    if (word.charCodeAt(at + index) === spelling.charCodeAt(index)) continue;
+    if (plainAt(word, at + index) !== plainAt(spelling, index)) return MISMATCH;
+    const typed = word[at + index];
+    if (typed === EITHER_I) continue;
+    const mark = markAt(spelling, index);
+    if (mark) marks |= mark;
+    else if (!inStem) marks |= STRAY_IN_SUFFIX;
+    else if (typed === 'ı') marks |= STRAY_IN_STEM;
+    else return MISMATCH;
+  }
+  return marks;
+}

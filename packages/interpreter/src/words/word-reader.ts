@@ -1,0 +1,43 @@
+import type { Parse } from './parse';
+import { tokenize, type Token } from './tokens';
+import { likelyParses, typingHabit } from './typing-habit';
+import { parseForgivingly } from './typos';
+import type { Vocabulary } from './vocabulary';
+
+export interface Word extends Token {
+  /** Counted through the whole text. A clause ends with its verb, or at punctuation. */
+  clause: number;
+  /** The likeliest first; none for an unknown word. */
+  parses: Parse[];
+}
+
+const LOOKS_LIKE_A_VERB =
+  /..(?:[ıiuü]yor?(?:[dml]\S*|u[mz])?|[dt][ıiuü](?:m|l[ae]r)|m[ıiuü][sş](?:t\S+|[ıiuü][mz])?)$/;
+
+export function readWords(vocabulary: Vocabulary, text: string): Word[] {
+  const tokens = tokenize(text);
+  const habit = typingHabit(tokens);
+  return tokens.map(({ text, spelling, start, end, sentence, afterPause }) => {
+    const parses = likelyParses(parseForgivingly(vocabulary.parser, spelling), habit);
+    return { text, spelling, start, end, sentence, afterPause, clause: 0, parses };
+  });
+}
+
+export function isAnyOf(word: Word | undefined, lemmas: ReadonlySet<string>): boolean {
+  return word !== undefined && lemmas.has(word.parses[0]?.lemma ?? word.spelling);
+}
+
+export function endsClause({ parses: [parse], spelling }: Word): boolean {
+  return parse ? parse.form === 'finite' || parse.form === 'converb' : LOOKS_LIKE_A_VERB.test(spelling);
+}
+
+/** Verbs mark the clauses, since many people type no punctuation. */
+export function numberClauses(words: Word[], openers: ReadonlySet<string>): void {
+  words.forEach((word, index) => {
+    const previous = words[index - 1];
+    if (!previous) return;
+    const opens =
+      word.afterPause || endsClause(previous) || (isAnyOf(word, openers) && !isAnyOf(previous, openers));
+    word.clause = previous.clause + (opens ? 1 : 0);
+  });
+}
