@@ -49,7 +49,7 @@
 
 - id: bahce
   name: bahçe
-  words: [bostan, gül bahçesi]
+  words: [bostan]
   weight: 2
   tone: bright
   themes: [care, peace]
@@ -118,7 +118,7 @@
 
 - id: otel
   name: otel
-  words: [pansiyon, otel odası, tatil köyü, motel]
+  words: [pansiyon, otel odası, motel]
   weight: 2
   tone: neutral
   themes: [change, journey]
@@ -394,3 +394,852 @@
       reading: Uzak sokaklarda gezmek, merakının acıktığını anlatır. Alıştığın günün içine küçük bir yenilik katmak iyi gelebilir.
       themes: [freedom, joy]
       tone: bright
+
+- id: avm
+  name: avm
+  words: [alışveriş merkezi]
+  weight: 1
+  tone: neutral
+  themes: [search, worth]
+  essence: bitmeyen seçenekler arasında oyalanma
+  tradition: Eski kitaplarda yoktur; bedestenin bugünkü hâli gibi, göz alan dünya nimetleriyle birlikte düşünülür.
+  inner: Her şeyin sunulduğu bir yerde insan ne istediğini unutabilir. Dikkatini çekenle seni doyuran aynı şey olmayabilir.
+  question: Satın alınamayan neye ihtiyacın var?
+  scenes:
+    - when: [kaybolmak, bulamamak, çıkış]
+      reading: Çıkışı bulunmayan katlar, seçenek çoğaldıkça kararın zorlaştığını anlatır. Oraya ne için girdiğini hatırlamak yön verir.
+      themes: [search, confinement]
+      tone: dark
+
+- id: istanbul
+  name: istanbul
+  words: [istanbul boğazı, boğaziçi, üsküdar, eminönü, kadıköy]
+  weight: 2
+  tone: neutral
+  themes: [longing, search]
+  essence: hem çeken hem yoran büyük hayal
+  tradition: Şairler ona bir tepeden bakıp vurulmuş, gurbetçiler taşı toprağı altın diye yoluna düşmüştür.
+  inner: İki yakası olan bir şehir gibi sen de iki isteği birden taşıyor olabilirsin; kalabalığa karışmayı ve kendine kalmayı.
+  question: Yorsa da vazgeçemediğin ne var?
+
+- id: memleket
+  name: memleket
+  words: [sıla, vatan]
+  weight: 2
+  tone: bright
+  themes: [belonging, longing]
+  essence: ait olduğun toprağın çağrısı
+  tradition: Sılayı ziyaret eskiden beri vefa borcu bilinir; bülbül altın kafeste bile ah vatanım demiştir.
+  inner: Konuşmanı, damak tadını, huyunu açıklamak zorunda kalmadığın bir yeri arıyorsun sanki. Memleket, kökünü yoklama ihtiyacıdır.
+  question: Geldiğin yerden sende en çok ne kaldı?
+
+- id: mahalle
+  name: mahalle
+  words: [semt]
+  weight: 1
+  tone: neutral
+  themes: [belonging, exposure]
+  essence: tanınmanın sıcaklığı ve ağırlığı
+  tradition: Eski mahallede herkes birbirine kefildi; komşunun külüne muhtaç olmak da oradan kalma bir sözdür.
+  inner: Bilinmek insana hem güven verir hem hesap sordurur. Çevrenin desteğiyle bakışı arasında kendi yerini ayarlıyor olabilirsin.
+  question: Ne derler diye düşünmesen bugün ne yapardın?
+
+- id: cadde
+  name: cadde
+  words: [bulvar, ana yol, kaldırım]
+  weight: 1
+  tone: neutral
+  themes: [journey, exposure]
+  essence: herkesin gittiği açık yol
+  tradition: Geniş ve işlek yol tabirde, çoğunluğun tuttuğu, şaşırması zor olan doğru yola yorulur.
+  inner: Hayatın hızlı aktığı bir yerde kendi adımını korumaya çalışıyorsun sanki. Cadde, akışa katılmakla sürüklenmek arasındaki farkı sorar.
+  question: Kendi hızında yürüsen daha mı yavaş giderdin?
+
+- id: meydan
+  name: meydan
+  words: [şehir meydanı, köy meydanı]
+  weight: 1
+  tone: neutral
+  themes: [exposure, voice]
+  essence: ortaya çıkma cesareti
+  tradition: Meydan, pehlivanın da âşığın da hünerini gösterdiği yerdir; gizlisi kalmayan iş meydana çıkmış sayılır.
+  inner: Saklanacak köşesi olmayan bir açıklıktasın. Bir fikrini ya da kendini ortaya koyma isteği içinde yer arıyor olabilir.
+  question: Neyi artık açık açık savunmak istiyorsun?
+
+- id: park
+  name: park
+  words: [çocuk parkı, mesire]
+  weight: 1
+  tone: bright
+  themes: [peace, joy]
+  essence: günün ortasında bir mola
+  tradition: Eskinin mesire yerleri gibi park da gönül eğlemeye, dostla buluşup ferahlamaya yorulur.
+  inner: Hiçbir yere yetişmeden vakit geçirmeyi özlemiş olabilirsin. Park, dinlenmek için çok uzağa gitmek gerekmediğini hatırlatır.
+  question: En son ne zaman amaçsızca oyalandın?
+
+- id: pazar-yeri
+  name: pazar yeri
+  words: [pazar, semt pazarı, pazar tezgahı]
+  weight: 1
+  tone: bright
+  themes: [abundance, search]
+  essence: hayatla yapılan pazarlık
+  tradition: Tabirciler dolu pazarı berekete yorar; evdeki hesabın oraya uymadığını da herkes bilir.
+  inner: Seçmek, yoklamak ve gerekirse hayır demek hakkın. Pazar, önüne konan ilk teklife razı olmayan yanını gösterir.
+  question: Hangi konuda hakkın için biraz pazarlık etmelisin?
+
+- id: dukkan
+  name: dükkan
+  words: [dükkân, mağaza, butik]
+  weight: 1
+  tone: neutral
+  themes: [worth, abundance]
+  essence: dünyaya sunduğun emek
+  tradition: Ahiler dükkânı sabah duayla açar, siftahı komşuyla paylaşırdı; tabirde de geçim kapısı sayılır.
+  inner: İnsanlara neyi sunduğunu, neyi tezgâhın altında tuttuğunu düşünüyor olabilirsin. Her dükkânın bir kapanış saati de vardır.
+  question: Kendini başkalarına günde kaç saat açık tutuyorsun?
+
+- id: vitrin
+  name: vitrin
+  words: [camekan]
+  weight: 1
+  tone: neutral
+  themes: [longing, exposure]
+  essence: görülen ama dokunulamayan istek
+  tradition: Eski tabirlerde yeri yoktur; gündelik dilde bir şeyin gösterilen, en derli toplu yüzünü anlatır.
+  inner: İstediğin bir şeyle aranda ince bir cam var sanki. Dışarıdan kusursuz görünenin arka odasını bilmediğini de hatırla.
+  question: Uzaktan imrendiğin şeyin nesi seni çekiyor?
+
+- id: kale
+  name: kale
+  words: [hisar, sur, kale burcu]
+  weight: 2
+  tone: neutral
+  themes: [protection, confinement]
+  essence: sağlam tutulan savunma
+  tradition: Kale tabirde emniyet ve sağlam inançtır; halk yine de onun içeriden fethedildiğini bilir.
+  inner: Kolay incinmemek için çevrene kalın duvarlar örmüş olabilirsin. Güvende olmak güzel, ama kalenin bir kapısı da olmalı.
+  question: Kimin için kapını biraz aralayabilirsin?
+  scenes:
+    - when: [yıkılmak, yıkık, kuşatmak, saldırmak]
+      reading: Zorlanan kale, hep güçlü durmanın yorgunluğunu anlatır. Her surda tek başına nöbet tutman gerekmiyor.
+      themes: [threat, burden]
+      tone: dark
+    - when: [çıkmak, tırmanmak, tepe]
+      reading: Kaleye tırmanmak, olanlara güvenli ve yüksek bir yerden bakma isteğidir. Oraya emeğinle varıyorsun.
+      themes: [trial, worth]
+    - when: [kum, kumdan]
+      reading: Kumdan kale, kalıcı olmasa da yapması güzel olan şeyleri hatırlatır. Her emek sonsuza dek sürsün diye verilmez.
+      themes: [joy, change]
+
+- id: kule
+  name: kule
+  words: [kız kulesi, galata kulesi, saat kulesi]
+  weight: 2
+  tone: neutral
+  themes: [protection, confinement]
+  essence: yüksekteki yalnızlık
+  tradition: Kız Kulesi efsanesinde korunmak için kapatılan bir kız, Galata'da ise kanat takan Hezarfen anlatılır.
+  inner: Uzak durmak sana geniş bir görüş sağlıyor, ama sesler yukarıya zor ulaşır. Mesafenin bedelini tartıyor olabilirsin.
+  question: Kendini korurken neyden uzak kaldın?
+
+- id: gokdelen
+  name: gökdelen
+  words: [plaza]
+  weight: 2
+  tone: neutral
+  themes: [worth, trial]
+  essence: baş döndüren hedefler
+  tradition: Eski tabirlerdeki yüksek kulenin yerini tutar; yükseklik orada hem mertebe hem gurur sınavıdır.
+  inner: Çıtayı çok yukarı koymuş olabilirsin. Büyük hedeflerin yanında insan kendini bir gün dev, bir gün ufacık hisseder.
+  question: Kime göre yükselmeye çalışıyorsun?
+
+- id: konak
+  name: konak
+  words: [köşk, yalı, malikane]
+  weight: 2
+  tone: bright
+  themes: [belonging, worth]
+  essence: köklü ve geniş bir hayat
+  tradition: Köşk ve konak tabirde itibara yorulur; eskiden kapısı misafire, sofrası yoksula açık tutulurdu.
+  inner: Kuşakların izini taşıyan bir yer, sana devredilmiş alışkanlıkları düşündürür. Bazısı gurur verir, bazısının bakımı ağır gelir.
+  question: Ailenden kalan hangi huyu yaşatmak istersin?
+
+- id: villa
+  name: villa
+  words: [yazlık]
+  weight: 1
+  tone: bright
+  themes: [peace, worth]
+  essence: kendine ayırdığın rahatlık
+  tradition: Eskinin sayfiye köşkü bugün villadır; tabirde bahçeli geniş mesken gönül rahatlığı diye okunur.
+  inner: Kimseye çarpmadan yaşayabileceğin bir genişlik özlüyor olabilirsin. Hayalindeki rahatlık metrekareden çok sessizlikle ilgilidir belki.
+  question: Rahat bir hayat deyince aklına ilk hangi an geliyor?
+
+- id: kulube
+  name: kulübe
+  words: [baraka, dağ evi, bungalov, gecekondu]
+  weight: 2
+  tone: neutral
+  themes: [peace, protection]
+  essence: aza razı bir sığınak
+  tradition: Yakup'un, oğlunu beklediği yere şairler hüzünler kulübesi der; dervişe ise kulübe saraydan geniş gelir.
+  inner: Hayatını en gerekli olana indirme isteği duyuyor olabilirsin. Küçük bir yer, insanın kendini daha kolay duyduğu yerdir.
+  question: Sana gerçekten yeten ne kadar?
+
+- id: cadir
+  name: çadır
+  words: [otağ, oba, kamp çadırı]
+  weight: 2
+  tone: neutral
+  themes: [change, protection]
+  essence: yanında taşınabilen yuva
+  tradition: Yörük için çadır evin ta kendisidir; orta direği tabirde aileyi ayakta tutan kişiye yorulur.
+  inner: Kalıcı olmayan şartlarda da kendine bir düzen kurabiliyorsun. Çadır, hem bu becerini hem sağlam bir zemin özlemini taşır.
+  question: Nereye gitsen yanında götürdüğün huzur ne?
+  scenes:
+    - when: [yıkılmak, uçmak, yırtılmak, ıslanmak]
+      reading: Havaya dayanamayan çadır, geçici çözümlerin artık yetmediğini düşündürüyor. Daha sağlam bir destek istemeye hakkın var.
+      themes: [threat]
+      tone: dark
+    - when: [kurmak, dikmek]
+      reading: Çadır kurmak, elindeki kadarıyla başlama cesaretidir. Her şey tamam olmadan da bir yere yerleşilir.
+      themes: [beginning]
+      tone: bright
+    - when: [kamp, tatil, yıldız]
+      reading: Keyif için girilen çadır, duvarlardan ve programlardan bir süre sıyrılma isteğini anlatıyor.
+      themes: [freedom]
+      tone: bright
+
+- id: harabe
+  name: harabe
+  words: [virane, yıkıntı, ören yeri, antik kent, terk edilmiş ev]
+  weight: 2
+  tone: dark
+  themes: [loss, longing]
+  essence: bitmiş bir dönemin kalıntısı
+  tradition: Eskiler definenin viranede saklandığını söyler, yıkık görünen gönlü hor görmemeyi öğütlerdi.
+  inner: Bir zamanlar içinde yaşadığın bir hayalin yerini yokluyor olabilirsin. Ayakta kalan taşlar, neyin sahici olduğunu gösterir.
+  question: Biten bir şeyden sana sağlam ne kaldı?
+
+- id: enkaz
+  name: enkaz
+  words: [moloz, göçük]
+  weight: 3
+  tone: dark
+  themes: [loss, burden]
+  essence: sarsıntının ardından kalan ağırlık
+  tradition: Eski tabirlerde yıkıntı kederle anılır; yakın hafızamızda ise sesimi duyan var mı çağrısı ve dayanışmadır.
+  inner: Yaşadığın ya da tanık olduğun ağır şeyler uykuda böyle görünebilir. Bu bir haber değil; toparlanmanın zaman istediğinin ifadesi.
+  question: Yükünün bir taşını kaldırması için kime seslenebilirsin?
+
+- id: insaat
+  name: inşaat
+  words: [şantiye, inşaat iskelesi]
+  weight: 2
+  tone: neutral
+  themes: [beginning, change]
+  essence: henüz tamamlanmamış bir emek
+  tradition: Temel atmak hayırlı başlangıç bilinir; çatısı çatılan yapıya bayrak asmak da ustaların âdetidir.
+  inner: Hayatının bir bölümü toz toprak içinde olabilir, çünkü orada bir şey kuruluyor. Yarım olan, başarısız demek değildir.
+  question: Kendinde yapımı süren neye sabır gösterebilirsin?
+
+- id: tunel
+  name: tünel
+  words: [alt geçit, dehliz, yeraltı geçidi]
+  weight: 2
+  tone: dark
+  themes: [change, confinement]
+  essence: içinden geçilmesi gereken dar dönem
+  tradition: Ferhat'ın dağı delmesi sabrın timsalidir; bugün de umut, tünelin ucundaki ışıkla anlatılır.
+  inner: Etrafından dolaşamadığın bir sürecin içinde olabilirsin. Tünel dardır ama bir yere varmak için yapılmıştır.
+  question: Dar zamanlarda sana yönünü ne hatırlatıyor?
+  scenes:
+    - when: [ışık, çıkmak, aydınlık]
+      reading: Tünelin ucunun görünmesi, zorluğun bir sonu olduğuna yeniden inanmaya başladığını anlatır.
+      themes: [beginning]
+      tone: bright
+
+- id: labirent
+  name: labirent
+  words: [dolambaç]
+  weight: 3
+  tone: dark
+  themes: [search, confinement]
+  essence: dönüp dolaşıp aynı yere gelme
+  tradition: Girit efsanesinde labirentten güçle değil, girişte bağlanan bir yumak iple çıkıldığı anlatılır.
+  inner: Aynı düşüncenin çevresinde dönüyor olabilirsin. İçeriden karmakarışık görünen şey, dışarıdan bakan birine daha sade gelir.
+  question: Bu meselenin ipinin ucu nerede başlıyor?
+
+- id: kavsak
+  name: kavşak
+  words: [yol ayrımı, dört yol, dörtyol]
+  weight: 2
+  tone: neutral
+  themes: [search, change]
+  essence: ertelenemeyen bir seçim
+  tradition: Masallarda üç kardeş yol ayrımında ayrılır; en küçüğü hep gidenin dönmediği yolu seçer.
+  inner: Birden fazla ihtimal seni çağırıyor olabilir. Zor olan çoğu zaman seçmek değil, seçmediğinle vedalaşmaktır.
+  question: Yanlış yapma korkun olmasa hangi yöne dönerdin?
+
+- id: yokus
+  name: yokuş
+  words: [rampa, bayır]
+  weight: 2
+  tone: neutral
+  themes: [trial, burden]
+  essence: nefes isteyen bir çaba
+  tradition: Yokuş tabirde zahmettir; halk her yokuşun bir inişi olduğunu söyleyerek yolcuyu teselli eder.
+  inner: Aynı adımların eskisinden çok güç istediği bir dönemde olabilirsin. Yavaşlamanın sebebi sen değil, yolun eğimidir.
+  question: Nerede durup soluklanmaya izin verebilirsin?
+
+- id: liman
+  name: liman
+  words: [iskele, rıhtım, marina]
+  weight: 2
+  tone: bright
+  themes: [protection, journey]
+  essence: fırtınadan sonra sığınılan yer
+  tradition: Liman tabirde selamettir; ortalık yatışınca sütliman oldu dememiz de bu huzurdan gelir.
+  inner: Uzun süre açıkta kaldıysan bir yere bağlanıp dinlenmek istersin. Liman, yeniden açılmadan önce güç topladığın insanları hatırlatır.
+  question: Senin limanın kim ya da neresi?
+
+- id: deniz-feneri
+  name: deniz feneri
+  weight: 2
+  tone: bright
+  themes: [protection, search]
+  essence: uzaktan yön veren sabit ışık
+  tradition: Denizciler feneri karanın selamı bilir; kendisi hiç yola çıkmadan nice gemiyi eve ulaştırır.
+  inner: Şartlar değişse de yerinden oynamayan bir değerin ya da insanın var. Kararsız kaldığında gözün onu arıyor.
+  question: Kafan karışınca hangi ilkene bakıyorsun?
+
+- id: cesme
+  name: çeşme
+  words: [sebil, hayrat]
+  weight: 2
+  tone: bright
+  themes: [abundance, cleansing]
+  essence: karşılıksız akan iyilik
+  tradition: Çeşme yaptırmak ardından dua bırakmaktır; su verene de su gibi aziz ol denir.
+  inner: Hesap tutmadan veren bir kaynağa ihtiyaç duyuyor ya da çevrene o kaynak oluyorsun. Senin de testin dolmalı.
+  question: Kimin yanından ferahlamış ayrılıyorsun?
+  scenes:
+    - when: [kurumak, akmamak, kuru]
+      reading: Akmayan çeşme, alıştığın bir ilginin ya da hevesin azaldığını düşündürüyor. Su bitmemiş, yalnızca yolu tıkanmış olabilir.
+      themes: [loss]
+      tone: dark
+
+- id: fiskiye
+  name: fıskiye
+  words: [süs havuzu]
+  weight: 1
+  tone: bright
+  themes: [joy]
+  essence: içten yükselen neşe
+  tradition: Eski köşklerde fıskiyenin sesi hem gönlü dinlendirir hem de konuşulanı meraklı kulaklardan saklardı.
+  inner: Bir işe yaraması gerekmeyen, sırf taştığı için güzel olan bir sevinç içinde yer arıyor.
+  question: Neşeni en son ne zaman tutmadan gösterdin?
+
+- id: hamam
+  name: hamam
+  words: [kaplıca, ılıca, sauna, spa]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, exposure]
+  essence: terleyerek arınma
+  tradition: Hamama giren terler denir; tabirciler de onu hem zahmete hem kirden kederden arınmaya yorar.
+  inner: Üstünde katman katman birikmiş bir yorgunluk olabilir. Yumuşamak için sıcaklığa, zamana ve biraz da kendini bırakmaya ihtiyaç duyarsın.
+  question: Hangi eski kabuğun artık dökülmeye hazır?
+
+- id: kutuphane
+  name: kütüphane
+  words: [kitapçı, sahaf]
+  weight: 2
+  tone: bright
+  themes: [search, peace]
+  essence: sessizce aranan cevap
+  tradition: Eski yazmaların başına güve yemesin diye Ya Kebikeç yazılır, kitaplık bir hazine gibi korunurdu.
+  inner: Gürültüden çekilip düşünmeye ihtiyacın var gibi. Senin sorunu daha önce başkalarının da sormuş olması bir tesellidir.
+  question: Hangi konuyu acele etmeden öğrenmek isterdin?
+
+- id: muze
+  name: müze
+  words: [sergi, sanat galerisi]
+  weight: 1
+  tone: neutral
+  themes: [longing, secret]
+  essence: camın ardına konmuş geçmiş
+  tradition: Eski tabirlerde geçmez; yadigârların saklandığı hazine odası gibi, hatıra ve ibretle birlikte düşünülür.
+  inner: Bazı anılarını el değmeden, hep aynı ışıkta saklıyor olabilirsin. Onlara artık acımadan bakabilmek de bir yol almaktır.
+  question: Hayatının müzesinde baş köşeye neyi koyardın?
+
+- id: sinema
+  name: sinema
+  words: [sinema salonu, beyaz perde]
+  weight: 1
+  tone: neutral
+  themes: [search, joy]
+  essence: hayatına uzaktan bakma
+  tradition: Yazlık sinemalar mahallenin birlikte ağlayıp güldüğü yerdi; geçmiş için de film şeridi gibi denir.
+  inner: Kendi duygunu başkasının hikâyesinde tanımak daha kolaydır. Yaşadıklarına bir seyirci mesafesinden bakmak istiyor olabilirsin.
+  question: Hayatın film olsa başroldekine ne öğütlerdin?
+
+- id: tiyatro
+  name: tiyatro
+  words: [kulis, tiyatro sahnesi]
+  weight: 2
+  tone: neutral
+  themes: [exposure, worth]
+  essence: oynanan roller
+  tradition: Orta oyununda ve Karagöz'de sahne dünyanın aynası sayılır, oyun sürçülisan için af dilenerek biter.
+  inner: Bir yerde içinden geleni değil, senden beklenen repliği söylüyor olabilirsin. Her rolün bir de kulisi olmalı.
+  question: Hangi rolünden bir akşamlık izin isterdin?
+
+- id: lokanta
+  name: lokanta
+  words: [restoran, restaurant, lokanta masası]
+  weight: 1
+  tone: bright
+  themes: [abundance, care]
+  essence: ağırlanma ve isteğini söyleme
+  tradition: Hazır sofraya oturmak tabirde zahmetsiz nimettir; eski aşevleri de kapıdan geleni boş çevirmezdi.
+  inner: Birinin sana ne istediğini sorması hoşuna giderdi belki. Lokanta, fark etmez demeden seçmeyi hatırlatır.
+  question: Sana sorulsa gerçekten ne isterdin?
+
+- id: kafe
+  name: kafe
+  words: [cafe, kahvehane, kıraathane, çay bahçesi]
+  weight: 1
+  tone: bright
+  themes: [belonging, voice]
+  essence: sohbete ayrılmış vakit
+  tradition: Gönül ne kahve ister ne kahvehane, gönül sohbet ister kahve bahane, diye boşuna denmemiştir.
+  inner: Gündemi olmayan bir konuşmayı özlemiş olabilirsin. Bazen insanların arasında öylece oturmak bile yalnızlığı hafifletir.
+  question: Bu hafta kiminle havadan sudan konuşmak isterdin?
+
+- id: meyhane
+  name: meyhane
+  words: [gece kulübü, disko, birahane, gazino]
+  weight: 2
+  tone: neutral
+  themes: [freedom, voice]
+  essence: kendini tutmayı bırakma isteği
+  tradition: Divan şiirinde meyhane, gösterişin kapıda bırakıldığı ve gönlün aşkla dolduğu yerin mecazıdır.
+  inner: Hep ölçülü olmaktan yorulan bir yanın var sanki. Derdini de neşeni de sesini kısmadan yaşamak istiyor.
+  question: Kendini tutmasan ne anlatırdın?
+
+- id: pastane
+  name: pastane
+  words: [tatlıcı]
+  weight: 1
+  tone: bright
+  themes: [joy, love]
+  essence: kendine tanınan küçük ödül
+  tradition: Pastaneler bir kuşağın ilk buluşma yeriydi; hayırlı işe de hep tatlı alınarak gidilir.
+  inner: Günlerinde görev çok, ikram az olabilir. Pastane, kutlamak için büyük bir sebep beklemeyen yanını gösterir.
+  question: Bugün hangi küçük şeyi kutlayabilirsin?
+
+- id: firin
+  name: fırın
+  words: [ekmek fırını, tandır, taş fırın]
+  weight: 2
+  tone: bright
+  themes: [abundance, change]
+  essence: sıcakta olgunlaşan emek
+  tradition: Yanan fırın tabirde geçim ve berekettir; askıya ekmek bırakmak da orada yaşayan bir âdettir.
+  inner: Üstüne düşeni yoğurdun, şimdi iş biraz da zamanda olabilir. Kapağı ikide bir açmak pişmeyi hızlandırmaz.
+  question: Neyi kendi hâline bırakırsan daha iyi pişer?
+
+- id: eczane
+  name: eczane
+  weight: 1
+  tone: neutral
+  themes: [cleansing, search]
+  essence: derde uygun çareyi arama
+  tradition: Eskinin aktarı gibi eczane de her derdin bir devası olduğu inancıyla birlikte anılır.
+  inner: Seni rahatlatacak şeyi ve onun ölçüsünü arıyorsun sanki. Başkasına iyi gelen, sana aynı şekilde uymayabilir.
+  question: Sana iyi geldiğini bildiğin hâlde neyi aksatıyorsun?
+
+- id: banka
+  name: banka
+  words: [bankamatik, atm, banka şubesi]
+  weight: 1
+  tone: neutral
+  themes: [trust, protection]
+  essence: biriktirdiğin güven
+  tradition: Eski tabirlerdeki sarrafın ve emanetçinin yerini tutar; ak akçenin kara gün için saklandığı yerdir.
+  inner: Gücünü, sabrını ve güvenini nereye yatırdığını hesaplıyor olabilirsin. İnsan kendinden de durmadan çekemez.
+  question: Zor günler için içinde ne biriktirdin?
+
+- id: karakol
+  name: karakol
+  words: [polis merkezi, emniyet müdürlüğü]
+  weight: 2
+  tone: dark
+  themes: [protection, conflict]
+  essence: hesap verme ya da hak arama
+  tradition: Eski tabirlerdeki subaşı kapısı gibi, haklının sığındığı ve kabahatlinin çekindiği yer diye okunur.
+  inner: İçinde bir ses ifadeni alıyor ya da çiğnenen bir sınırın için şikâyetçi olmak istiyor olabilir.
+  question: Kendini kime karşı açıklamak zorunda hissediyorsun?
+
+- id: devlet-dairesi
+  name: devlet dairesi
+  words: [belediye, nüfus müdürlüğü, vergi dairesi, kaymakamlık, noter]
+  weight: 1
+  tone: neutral
+  themes: [confinement, trial]
+  essence: başkasının onayını bekleyen işler
+  tradition: Halk ona devlet kapısı der; bugün git yarın gel sözü de o kapının sabrını anlatır.
+  inner: İlerlemek için birinden izin bekliyormuş gibi hissediyor olabilirsin. Bazı onayları insan ancak kendi kendine verir.
+  question: Hangi kararın yalnızca senin imzanı bekliyor?
+
+- id: postane
+  name: postane
+  words: [ptt, posta kutusu]
+  weight: 1
+  tone: neutral
+  themes: [voice, longing]
+  essence: yolda olan sözler
+  tradition: Gurbetle sıla yıllarca postanede buluştu; eski tabirlerdeki menzil gibi haberle birlikte anılır.
+  inner: Senden çıkmış ama karşılığı gelmemiş bir söz olabilir. Beklerken hayatını askıya alman gerekmiyor.
+  question: Kimden, neyin cevabını bekliyorsun?
+
+- id: kuafor-salonu
+  name: kuaför salonu
+  words: [güzellik salonu, berber dükkanı]
+  weight: 1
+  tone: neutral
+  themes: [change, worth]
+  essence: yenilenmek için kendini emanet etme
+  tradition: Berber dükkânı mahallenin haber yeriydi; gelin başı ve damat tıraşı da yeni hayata orada hazırlar.
+  inner: İçindeki bir değişikliğin dışarıdan da görünmesini istiyor olabilirsin. Nasıl olmak istediğini tarif etmek işin yarısıdır.
+  question: Kendinde neyi ucundan azıcık değiştirmek isterdin?
+
+- id: kuyumcu-dukkani
+  name: kuyumcu dükkanı
+  words: [kuyumcu, sarraf]
+  weight: 2
+  tone: bright
+  themes: [worth, trust]
+  essence: kıymetin ölçüldüğü yer
+  tradition: Altının kıymetini sarraf bilir denir; insanı iyi tanıyana da insan sarrafı adı verilir.
+  inner: Değerini anlayacak bir göz arıyor olabilirsin. Yanlış tezgâhta ucuza sayılmak, ayarının düşük olduğunu göstermez.
+  question: Senin kıymetini en iyi kim biliyor?
+
+- id: ciftlik
+  name: çiftlik
+  words: [mandıra]
+  weight: 1
+  tone: bright
+  themes: [care, abundance]
+  essence: her gün ilgi isteyen düzen
+  tradition: Çift çubuk sahibi olmak Anadolu'da dirlik demektir; tabirde de emekle gelen berekete yorulur.
+  inner: Sana bakan, senden beslenen pek çok şey olabilir. Çiftlik, sonucunu elinle tutabildiğin bir emeğe özlemi de taşır.
+  question: Hangi gündelik işin sana gerçekten anlamlı geliyor?
+
+- id: ahir
+  name: ahır
+  words: [ağıl, kümes, samanlık]
+  weight: 1
+  tone: neutral
+  themes: [care, protection]
+  essence: gösterişsiz ama gerekli emek
+  tradition: Dolu ahır köyde hanenin direği sayılır; iki gönül bir olunca samanlığın seyran olduğu da söylenir.
+  inner: Kimsenin alkışlamadığı işlerle hayatı ayakta tutuyor olabilirsin. Ahır, en sade ihtiyaçlarının da bakım istediğini hatırlatır.
+  question: Görünmeyen hangi emeğin için kendine teşekkür edebilirsin?
+
+- id: ambar
+  name: ambar
+  words: [depo, ardiye, silo]
+  weight: 1
+  tone: neutral
+  themes: [abundance, protection]
+  essence: ilerisi için saklananlar
+  tradition: Yusuf kıssasında bolluk yıllarının ürünü ambarda saklanır; dolu ambar bu yüzden tedbirin simgesidir.
+  inner: Kullanmadığın bilgiler, ertelediğin hevesler bir yerde istif hâlinde duruyor olabilir. Saklamanın amacı, günü gelince çıkarmaktır.
+  question: Biriktirdiğin neyi artık kullanmaya başlayabilirsin?
+
+- id: degirmen
+  name: değirmen
+  words: [yel değirmeni, su değirmeni]
+  weight: 2
+  tone: neutral
+  themes: [change, burden]
+  essence: yaşananı öğütüp özünü çıkarma
+  tradition: Değirmen tabirde rızık kapısıdır; atasözü onun taşıma suyla dönmediğini de ekler.
+  inner: Aynı konuyu içinde çevirip duruyor olabilirsin. Bu dönüş bir şeyi inceltiyor mu, yalnız seni mi yoruyor, ona bak.
+  question: Seni döndüren su kendi kaynağından mı geliyor?
+
+- id: han
+  name: han
+  words: [kervansaray]
+  weight: 1
+  tone: neutral
+  themes: [journey, peace]
+  essence: yol üstünde kısa bir konaklama
+  tradition: Âşık Veysel dünyaya iki kapılı han der; kervansarayda yolcu üç gün karşılıksız ağırlanırdı.
+  inner: Bulunduğun durumun kalıcı olmadığını bilmek seni hem hüzünlendiriyor hem rahatlatıyor olabilir. Konaklamak da yolun hakkıdır.
+  question: Geçici olduğunu bilsen neye daha az üzülürdün?
+
+- id: baraj
+  name: baraj
+  words: [bent, su bendi]
+  weight: 2
+  tone: neutral
+  themes: [control, burden]
+  essence: set çekilmiş duygular
+  tradition: Eskiler suyu bentlerle dizginlerdi; taşan coşku için de bendini aşmak sözü kullanılır.
+  inner: Sakin görünmek için arkada büyük bir birikimi tutuyor olabilirsin. Kapakları azar azar açmak, o gücü işe yarar kılar.
+  question: İçinde tuttuğunun birazını nereye akıtabilirsin?
+
+- id: maden-ocagi
+  name: maden ocağı
+  words: [maden, taş ocağı]
+  weight: 2
+  tone: neutral
+  themes: [secret, burden]
+  essence: derinden zahmetle çıkarılan değer
+  tradition: Maden tabirde gizli cevherdir; madenciler ocağa inerken birbirini uğur ola diye selamlar.
+  inner: Kendinde kolay ulaşılmayan bir şeyi arıyorsun sanki. Derine inen işlerde arada gün ışığına çıkmak şarttır.
+  question: Hangi zor tecrübenden kıymetli bir şey çıkardın?
+
+- id: copluk
+  name: çöplük
+  words: [hurdalık]
+  weight: 2
+  tone: dark
+  themes: [cleansing, loss]
+  essence: gözden çıkarılmış şeyler
+  tradition: Tabirciler çöplüğü dünya malının sonuna benzetir, ona bakıp ibret almayı öğütlerdi.
+  inner: İşi bitmiş şeyler zihninde hâlâ yer kaplıyor olabilir. Aralarında aceleyle değersiz saydığın bir hevesin de bulunabilir.
+  question: Attıklarından hangisini geri almak isterdin?
+
+- id: lagim
+  name: lağım
+  words: [kanalizasyon, rögar, logar]
+  weight: 2
+  tone: dark
+  themes: [cleansing, secret]
+  essence: alttan alta akan rahatsızlık
+  tradition: Tabirde pis su yolu, üstü örtülen sıkıntıya; açılıp akması ise ferahlamaya yorulur.
+  inner: Yakıştıramadığın için konuşmadığın duyguların da bir çıkışa ihtiyacı var. Öfke ya da tiksinti duymak seni kötü biri yapmaz.
+  question: Hangi rahatsızlığını görmezden geliyorsun?
+
+- id: otopark
+  name: otopark
+  words: [park yeri, garaj]
+  weight: 1
+  tone: neutral
+  themes: [search, peace]
+  essence: duracak bir yer arayışı
+  tradition: Eski tabirlerde yoktur; bineğin bağlandığı yer gibi, yola verilen ara diye düşünülür.
+  inner: Bir hedefini şimdilik kenara çekmiş ya da durabileceğin bir boşluk arıyor olabilirsin. Beklemeye almak, bırakmak değildir.
+  question: Hangi planını nerede bıraktığını hatırlıyor musun?
+
+- id: stadyum
+  name: stadyum
+  words: [stat, tribün]
+  weight: 1
+  tone: neutral
+  themes: [belonging, exposure]
+  essence: tek ses olmanın coşkusu
+  tradition: Eskinin er meydanı bugün stadyumdur; hüner de yenilgi de herkesin gözü önünde yaşanır.
+  inner: Arkanda seni tutan bir kalabalık istiyor ya da her hareketinin izlendiğini hissediyor olabilirsin.
+  question: Senin tribününde kimler oturuyor?
+
+- id: hayvanat-bahcesi
+  name: hayvanat bahçesi
+  words: [akvaryum]
+  weight: 2
+  tone: neutral
+  themes: [confinement, control]
+  essence: denetim altında tutulan içgüdüler
+  tradition: Osmanlı sarayının aslanhanesi gibi, yaban gücün insan eliyle zapt edilmesini akla getirir.
+  inner: Öfkeni, oyunculuğunu, iştahını ayrı bölmelerde uslu tutuyor olabilirsin. Hepsi senin ve hepsinin biraz alana ihtiyacı var.
+  question: Hangi yanını fazla evcilleştirdin?
+
+- id: sirk
+  name: sirk
+  words: [panayır]
+  weight: 2
+  tone: neutral
+  themes: [joy, control]
+  essence: aynı anda dönen pek çok gösteri
+  tradition: Eski şenliklerde cambazlar ve hokkabazlar halkı eğlendirirdi; bir ipte iki cambazın oynamadığı söylenir.
+  inner: Her şeyi düşürmeden çevirirken bir de gülümsemen bekleniyor olabilir. Curcunanın içinde neyin sahici olduğunu arıyorsun.
+  question: Kimseyi eğlendirmek zorunda olmasan nasıl davranırdın?
+
+- id: dugun-salonu
+  name: düğün salonu
+  words: [balo salonu, nikah salonu]
+  weight: 2
+  tone: neutral
+  themes: [belonging, exposure]
+  essence: herkesin önünde yaşanan dönüm noktası
+  tradition: Köy meydanındaki düğünün şehirdeki yeridir; iki ailenin birbirini görüp tarttığı meclis bilinir.
+  inner: Özel kararlarının ne kadar çok seyircisi olduğunu hissediyor olabilirsin. Kalabalığın beklentisiyle kendi sevincini ayırmak iyi gelir.
+  question: Yalnız kendin için kutlasan nasıl kutlardın?
+
+- id: ogrenci-yurdu
+  name: öğrenci yurdu
+  words: [yatakhane, yurt odası]
+  weight: 1
+  tone: neutral
+  themes: [belonging, change]
+  essence: evden ilk uzaklaşmanın duygusu
+  tradition: Eski medrese hücresinin yerini tutar; gurbetle ve ömürlük arkadaşlıklarla birlikte anılır.
+  inner: Kendi düzenini başkalarının arasında kurmaya çalıştığın bir dönemde olabilirsin. Küçük de olsa sana ait bir köşe gerekiyor.
+  question: Paylaştığın hayatın içinde yalnız senin olan ne?
+
+- id: huzurevi
+  name: huzurevi
+  words: [bakımevi, darülaceze]
+  weight: 2
+  tone: neutral
+  themes: [care, longing]
+  essence: vefa ve unutulmama isteği
+  tradition: Darülaceze kimsesizlere kapı olsun diye kurulmuştu; büyüklerin gönlünü almak bizde vefanın ölçüsüdür.
+  inner: Bakmakla bakılmak üzerine düşünüyor olabilirsin. İşe yaramadığın günlerde de sevildiğini bilmek istemen çok insanca.
+  question: Kimin hatırını sormak sana da iyi gelirdi?
+
+- id: siginak
+  name: sığınak
+  words: [barınak, siper]
+  weight: 2
+  tone: neutral
+  themes: [protection, threat]
+  essence: ortalık yatışana dek korunma
+  tradition: Ashab-ı Kehf'in mağarası gibi sığınılan yer, tabirde korkudan emin olmaya yorulur.
+  inner: Dışarısı fazla geldiğinde içine çekilmen bir korunma yoludur. Arada kapıyı aralayıp havanın değişip değişmediğine bakabilirsin.
+  question: Kendini güvende hissetmek için bugün neye ihtiyacın var?
+
+- id: sinir-kapisi
+  name: sınır kapısı
+  words: [gümrük, hudut, pasaport kontrolü]
+  weight: 2
+  tone: neutral
+  themes: [trial, change]
+  essence: geçmek için verilen hesap
+  tradition: Serhat türküleri sınırı ayrılıkla anar; eski derbentlerde de yolcuya kim olduğu, ne taşıdığı sorulurdu.
+  inner: Yeni bir döneme geçerken yeterli olup olmadığını sorguluyor olabilirsin. Bazı yüklerin öbür tarafa geçmesi gerekmez.
+  question: İlerlemek için kimin iznini bekliyorsun?
+
+- id: cit
+  name: çit
+  words: [tel örgü, dikenli tel, parmaklık]
+  weight: 1
+  tone: neutral
+  themes: [protection, confinement]
+  essence: ardı görünen bir sınır
+  tradition: Köyde çit, komşuyla hakkın ayrıldığı çizgidir; sınır taşını oynatmak büyük vebal sayılır.
+  inner: Nerede bittiğini ve başkasının nerede başladığını belirlemeye çalışıyor olabilirsin. İyi bir sınır, selamlaşmaya engel olmaz.
+  question: Hangi sınırını kibarca hatırlatman gerekiyor?
+
+- id: heykel
+  name: heykel
+  words: [anıt, abide, büst]
+  weight: 2
+  tone: neutral
+  themes: [worth, confinement]
+  essence: donup kalmış bir görüntü
+  tradition: Tabirciler cansız sureti aldatıcı görünüşe yorar; efsanelerde de taş kesilen insanlar anlatılır.
+  inner: Birini ya da kendini kusursuz ve kıpırtısız bir hâlde tutuyor olabilirsin. Canlı olan değişir, yorulur, yanılır.
+  question: Kimi kaidesinden indirsen daha rahat severdin?
+
+- id: anitkabir
+  name: anıtkabir
+  weight: 2
+  tone: bright
+  themes: [belonging, worth]
+  essence: minnet ve emanete sahip çıkma
+  tradition: Aslanlı Yol'dan yürüyüp Ata'nın huzuruna çıkmak, bizde saygı ve minnet ziyareti olarak yaşanır.
+  inner: Senden önce verilmiş emeklere layık olma isteği duyuyor olabilirsin. İnandığın değerler sana omurga veriyor.
+  question: Hangi değeri kendi hayatında yaşatmak istiyorsun?
+
+- id: piramit
+  name: piramit
+  words: [mısır piramitleri]
+  weight: 2
+  tone: neutral
+  themes: [secret, worth]
+  essence: zamana direnen bir sır
+  tradition: Eskiler onlara ehram der, hem insan emeğinin büyüklüğüne hem saltanatın geçiciliğine örnek gösterirdi.
+  inner: Kalıcı bir şey bırakma isteğin ya da çok eskiden içine gömdüğün bir merak kendini hatırlatıyor olabilir.
+  question: Taş taş üstüne koyarak neyi kuruyorsun?
+
+- id: laboratuvar
+  name: laboratuvar
+  weight: 1
+  tone: neutral
+  themes: [search, control]
+  essence: deneyerek anlama çabası
+  tradition: Eskinin simyacısı potasında bakırı altına çevirmeye uğraşırdı; laboratuvar o merakın bugünkü odasıdır.
+  inner: Bir duyguyu ya da ilişkiyi ince ince tahlil ediyor olabilirsin. Tutmayan deneme de sana bir şey öğretir.
+  question: Sonucundan korkmadan neyi bir kez deneyebilirsin?
+
+- id: atolye
+  name: atölye
+  words: [tamirhane, marangozhane]
+  weight: 1
+  tone: bright
+  themes: [joy, cleansing]
+  essence: elinle biçim verme isteği
+  tradition: Usta ocağında çırak, zanaatla birlikte sabrı da öğrenir, sonunda beline peştamal kuşanırdı.
+  inner: Düşünmekten çok yapmaya ihtiyaç duyuyor olabilirsin. Atölyede dağınıklık ayıp değildir; orada her şey yapım aşamasındadır.
+  question: Ellerinle ne yapmayı özledin?
+
+- id: mezbaha
+  name: mezbaha
+  words: [kesimhane]
+  weight: 2
+  tone: dark
+  themes: [threat, loss]
+  essence: merhametsiz bulduğun bir düzen
+  tradition: Tabirciler kesim yerini katı yüreklilikle anar; gelenek, hayvana bıçağı göstermemeyi bile edepten sayar.
+  inner: İnceliğe yer bırakmayan bir ortam ya da tanık olduğun bir haksızlık içine dokunmuş olabilir. Etkilenmen zayıflık değildir.
+  question: Neye alışmayı reddediyorsun?
+
+- id: cardak
+  name: çardak
+  words: [kameriye, kamelya çardağı]
+  weight: 1
+  tone: bright
+  themes: [peace, belonging]
+  essence: gölgede paylaşılan vakit
+  tradition: Asma çardağının altı, yaz günlerinde komşunun ağırlandığı ve sözün uzadığı yer bilinir.
+  inner: Seni kapatmadan koruyan bir yakınlık arıyor olabilirsin; gölgesi olan ama rüzgârı da kesmeyen bir yakınlık.
+  question: Kimin yanında susmak bile rahat?
+
+- id: sera
+  name: sera
+  words: [limonluk]
+  weight: 1
+  tone: bright
+  themes: [care, beginning]
+  essence: korunarak büyüyen bir heves
+  tradition: Eski konaklarda narin ağaçlar kışı limonlukta geçirir, havalar ısınınca bahçeye çıkarılırdı.
+  inner: Henüz dış dünyaya hazır olmayan bir fikrini ya da duygunu kolluyor olabilirsin. Her şeyi hemen anlatman gerekmez.
+  question: Neyin biraz daha korunmaya ihtiyacı var?
+
+- id: bank
+  name: bank
+  words: [park bankı]
+  weight: 1
+  tone: neutral
+  themes: [peace, longing]
+  essence: yol kenarında kısa bir duruş
+  tradition: Eski sokaklarda yük taşıyanlar soluklansın diye mola taşları dikilirdi; bank o inceliği sürdürür.
+  inner: Hayatın geçişini bir süre kenardan izlemek istiyor olabilirsin. Yanındaki boş yer, bir sohbete de açık olduğunu söyler.
+  question: Yanına kim otursa sevinirdin?
+
+- id: tabela
+  name: tabela
+  words: [levha, yol tabelası]
+  weight: 1
+  tone: neutral
+  themes: [search, voice]
+  essence: aranan bir işaret
+  tradition: Eski yollarda menzil taşları yolcuya yerini bildirirdi; tabirde yol işareti, öğüt veren kişiye benzetilir.
+  inner: Birinin sana açıkça şuradan git demesini istiyor olabilirsin. İşaretler ancak varmak istediğin yeri bilince işe yarar.
+  question: Bir işaret görsen üstünde ne yazmasını umardın?
