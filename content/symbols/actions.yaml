@@ -540,3 +540,1078 @@
     - when: [su, deniz, yangın, enkaz]
       reading: Büyük bir tehlikenin içinden can çıkarmak, zor zamanda neyin önce geldiğini bildiğini gösteriyor.
       themes: [protection]
+- id: yurumek
+  name: yürümek
+  words: [yürüyüş, yürüyüş yapmak, adım atmak]
+  weight: 1
+  tone: neutral
+  themes: [journey]
+  essence: kendi hızında ilerleme
+  tradition: Düz yolda yürümek tabirde istikamete yorulur; Veysel ömrü uzun ince bir yol diye söyler.
+  inner: Büyük sıçrayışlarla değil, adım adım değişen bir şey var. Yürüyüşün havası, şu sıralar hayatla arandaki tempoyu yansıtır.
+  question: Bugünkü adımların seni neye yaklaştırıyor?
+  scenes:
+    - when: [yalınayak, çıplak ayak, ayakkabısız]
+      reading: Yalınayak yürümek, hayata korunaksız ama dolaysız değdiğini düşündürüyor. Hassasiyetin, zemini iyi tanımanı da sağlar.
+      themes: [exposure, journey]
+    - when: [el ele, birlikte, beraber, yan yana]
+      reading: Yan yana yürümek, aynı hızda gidebildiğin bir yakınlığı anlatır. Eşlik edilmek yolu kısaltır.
+      themes: [belonging, love]
+      tone: bright
+    - when: [karanlık, ıssız, yalnız, tek başına]
+      reading: Tenhada yürümek, kimsenin senin yerine geçemeyeceği bir yolu andırıyor. Yine de adım atmayı sürdürüyorsun.
+      themes: [search, journey]
+- id: beklemek
+  name: beklemek
+  words: [bekleyiş, yolunu gözlemek, bekletmek]
+  weight: 1
+  tone: neutral
+  themes: [trial, longing]
+  essence: vakti başkasının elinde olan bir umut
+  tradition: Sabırla koruk helva olur denir; gelenek beklemeyi boş durmak saymaz.
+  inner: Hayatının bir köşesi askıda duruyor gibi. Beklemek bazen olgunlaştırır, bazen de ilk adımı başkasına bırakmanın adıdır.
+  question: Beklediğin şey olmadan da ne yapabilirsin?
+- id: bulmak
+  name: bulmak
+  words: [keşfetmek, rast gelmek]
+  weight: 1
+  tone: bright
+  themes: [secret, abundance]
+  essence: gözden kaçmış bir değerle karşılaşma
+  tradition: Tabirde bulunan şey nasip sayılır; halk, kısmetse gelir Hint'ten Yemen'den der.
+  inner: Bir süredir yanında durduğu hâlde görmediğin bir imkân ya da yetenek dikkatini çekmek istiyor.
+  question: Elinin altında olup da kıymetini yeni anladığın ne var?
+- id: konusmak
+  name: konuşmak
+  words: [sohbet, sohbet etmek, muhabbet etmek]
+  weight: 1
+  tone: neutral
+  themes: [voice]
+  essence: söz yoluyla kurulan bağ
+  tradition: İnsan konuşa konuşa anlaşır denir; tekke geleneğinde sohbet, olgunlaşmanın yoludur.
+  inner: Rüyadaki konuşmalar çoğu kez insanın kendiyle yarım kalmış sohbetleridir. Akılda kalan cümle, en çok ihtiyaç duyulandır.
+  question: Rüyadan tek bir cümle saklasan hangisi olurdu?
+- id: susmak
+  name: susmak
+  words: [sessizlik, suskun, sessiz kalmak, konuşmamak]
+  weight: 1
+  tone: neutral
+  themes: [voice, peace]
+  essence: söylenmeyenin ağırlığı ya da huzuru
+  tradition: Söz gümüşse sükût altındır denir; dervişler az konuşmayı terbiyenin başı sayar.
+  inner: Kimi sessizlik dinlendirir, kimi sessizlik mesafe koyar. Rüyadakinin hangisi olduğunu sende bıraktığı duygu söyler.
+  question: Son sustuğunda içinden ne geçiyordu?
+- id: seslenmek
+  name: seslenmek
+  words: [adımı söylemek, adımla çağırmak, çağırmak, ismimi söylemek]
+  weight: 1
+  tone: neutral
+  themes: [voice, faith]
+  essence: dikkat isteyen bir çağrı
+  tradition: Eskiler sahibi görünmeyen sese hatif der; rüyada adla çağrılmayı dikkate değer bulur.
+  inner: Gürültünün arasında sana ulaşmaya çalışan bir şey var. İhmal edilmiş bir istek de insana böyle seslenir.
+  question: Bir süredir seni çağıran ama ertelediğin ne?
+- id: fisildamak
+  name: fısıldamak
+  words: [fısıltı, fısıldaşmak, kulağına söylemek, kulağıma söylemek]
+  weight: 1
+  tone: neutral
+  themes: [secret, voice]
+  essence: alçak sesle gelen sezgi
+  tradition: Bebeğin adı kulağına fısıldanır; gelenekte en kıymetli sözler alçak sesle söylenir.
+  inner: Henüz yüksek sesle söylenmeye hazır olmayan bir düşünce dolaşıyor. Onu duymak için ortalığın biraz susması gerek.
+  question: İçindeki en kısık ses ne diyor?
+- id: sarki-soylemek
+  name: şarkı söylemek
+  words: [türkü söylemek, mırıldanmak, ninni söylemek, şarkı, türkü]
+  weight: 2
+  tone: bright
+  themes: [voice, joy]
+  essence: duygunun ezgiyle dile gelmesi
+  tradition: Anadolu'da söylenemeyen şey türkü olur; tabirde güzel ses sevince yorulur.
+  inner: Düz sözle anlatılamayan bir duygu kendine ezgi bulmuş. Aklında kalan bir dize varsa ipucu ondadır.
+  question: Bugünkü hâlin hangi şarkı olurdu?
+- id: islik-calmak
+  name: ıslık çalmak
+  words: [ıslık]
+  weight: 1
+  tone: neutral
+  themes: [voice, freedom]
+  essence: sözsüz bir işaret
+  tradition: Gece ıslık çalmak hoş görülmez; Giresun'un Kuşköy'ünde ise vadiden vadiye ıslıkla konuşulur.
+  inner: Islık bazen keyiften, bazen karanlıkta cesaret bulmak için çalınır. Hafif görünmeye çalışan bir duygu olabilir.
+  question: Kendini yüreklendirmek için ne yaparsın?
+- id: yazi-yazmak
+  name: yazı yazmak
+  words: [yazmak, yazı, not tutmak, günlük tutmak, şiir yazmak]
+  weight: 1
+  tone: neutral
+  themes: [voice]
+  essence: geçip gideni kalıcı kılma
+  tradition: Gelenekte kader alın yazısıdır; tabirde yazı, verilen söze ve saklanan bilgiye yorulur.
+  inner: Dağınık bir düşünce biçim kazanmak istiyor. Kâğıda dökülen şey, insanın içinde daha az yer kaplar.
+  question: Kimse okumayacak olsa ne yazardın?
+- id: okumak
+  name: okumak
+  words: [okuyamamak]
+  weight: 1
+  tone: neutral
+  themes: [secret, search]
+  essence: anlamı çözme çabası
+  tradition: Okumak tabirde bilgiye yorulur; Yunus ise okumaktan muradın kendini bilmek olduğunu söyler.
+  inner: Bir durumu ya da bir insanı doğru anlamaya çalışıyorsun. Satır araları, acele edilmeyince açılır.
+  question: Hangi olayı bir de başka gözle okuyabilirsin?
+- id: resim-yapmak
+  name: resim yapmak
+  words: [resim çizmek, çizmek, karalamak]
+  weight: 2
+  tone: bright
+  themes: [joy, voice]
+  essence: içtekine biçim verme
+  tradition: Mesnevi'de Çinli ressamlar duvarı boyar, Rum ressamlar parlatır; en güzel resim parlatılanda yansır.
+  inner: Kelimelerin yetmediği bir şeyi göstermek isteyen bir yanın var. Güzel olması gerekmiyor, senin olması yetiyor.
+  question: Şu günlerini çizsen hangi renkle başlardın?
+- id: fotograf-cekmek
+  name: fotoğraf çekmek
+  words: [fotoğraf çektirmek, fotoğraf çekilmek, poz vermek, video çekmek, özçekim, selfie]
+  weight: 1
+  tone: neutral
+  themes: [longing, exposure]
+  essence: anı elde tutma isteği
+  tradition: Eskiden fotoğraf yadigâr diye verilir, arkasına cansız hayalim hatıra olsun yazılırdı.
+  inner: Geçip gitmesini istemediğin bir dönemde olabilirsin. Kadraja girenler kadar dışarıda kalanlar da bir şey anlatır.
+  question: Bu günlerden hangi anı saklamak istersin?
+- id: alisveris
+  name: alışveriş
+  words: [alışveriş yapmak, satın almak, alışverişe çıkmak]
+  weight: 1
+  tone: neutral
+  themes: [search, worth]
+  essence: ihtiyaçla heves arasında seçim
+  tradition: Tabirde alışveriş, insanın bir şeyi ötekine tercih etmesidir; ne alındığı kadar ne verildiğine bakılır.
+  inner: Önündeki seçenekleri yokluyor, hangisinin sana uyduğunu arıyorsun. Aranan şey her zaman rafta bulunmaz.
+  question: Şu sıra gerçekten neye ihtiyacın var?
+  scenes:
+    - when: [beğenmemek, bulamamak, karar verememek, seçememek]
+      reading: Hiçbirinde karar kılamamak, sunulanların sana göre olmadığını düşündürüyor. Eli boş çıkmak da bir seçim.
+      themes: [search]
+    - when: [yetmemek, pahalı, ödeyememek]
+      reading: İstediğine gücün yetmemesi, dileklerini hak edip etmediğini sorguladığını sezdiriyor. İstemenin bedeli yok.
+      themes: [worth]
+      tone: dark
+    - when: [elbise, ayakkabı, kıyafet, denemek]
+      reading: Üstüne göre bir şey aramak, yeni bir hâlini denemek gibidir. Beğenilenden önce rahat ettiğine bak.
+      themes: [change, worth]
+- id: satmak
+  name: satmak
+  words: [satış yapmak, elden çıkarmak, satılık]
+  weight: 1
+  tone: neutral
+  themes: [change, worth]
+  essence: bir şeyden karşılığıyla vazgeçme
+  tradition: Tabirciler satılana bakar; insanın sattığını gözden çıkardığı, aldığını üstün tuttuğu söylenir.
+  inner: Bir şeyi bırakırken değerinin bilinmesini istiyorsun. Her vazgeçişin içinde küçük bir kıymet biçme vardır.
+  question: Neyi değerinden azına vermek istemezsin?
+- id: hediye-vermek
+  name: hediye vermek
+  words: [hediye etmek, armağan etmek, hediyeleşmek]
+  weight: 2
+  tone: bright
+  themes: [love, care]
+  essence: gönlün elle tutulur hâli
+  tradition: Çam sakızı çoban armağanı denir; gelenek hediyenin büyüklüğüne değil, hatırına bakar.
+  inner: Söze dökülmeyen bir yakınlık el değiştiriyor. Vermek kadar, verileni mahcup olmadan alabilmek de sevgiye dahildir.
+  question: Vermek mi sana daha kolay geliyor, almak mı?
+- id: paylasmak
+  name: paylaşmak
+  words: [bölüşmek, ikram etmek, ikram, dağıtmak]
+  weight: 1
+  tone: bright
+  themes: [abundance, belonging]
+  essence: bölündükçe çoğalan şey
+  tradition: Komşuda pişer, bize de düşer denir; gelen tabak da boş geri gönderilmez.
+  inner: Elindekini başkalarıyla anlamlı bulan bir yanın var. Adil bir paylaşımda herkes gibi sana da pay düşer.
+  question: Neyi paylaşınca eksilmediğini fark ettin?
+- id: yardim-etmek
+  name: yardım etmek
+  words: [yardım, yardım istemek, el uzatmak, destek olmak]
+  weight: 1
+  tone: bright
+  themes: [care, protection]
+  essence: yükün iki kişiye bölünmesi
+  tradition: El eli yıkar, iki el de yüzü denir; gelenekte yardım tek yönlü sayılmaz.
+  inner: Destek vermekle almak arasındaki dengen gündemde. Hep aynı tarafta duran insan zamanla yorulur.
+  question: En son ne zaman yardım istedin?
+- id: korumak
+  name: korumak
+  words: [kollamak, siper olmak, savunmak, korunmak]
+  weight: 1
+  tone: neutral
+  themes: [protection, care]
+  essence: kıymetli olana kanat germe
+  tradition: Sakınılan göze çöp batar denir; halk korumayı över, fazlasına da gülümser.
+  inner: Zarar görmesini istemediğin bir şey var. Onun çevresinde ne kadar sıkı durduğun, sendeki yerini gösteriyor.
+  question: Sen herkesi kollarken seni kim kolluyor?
+- id: el-ele-tutusmak
+  name: el ele tutuşmak
+  words: [el ele, elini tutmak, elimi tutmak, elinden tutmak, elimden tutmak]
+  weight: 2
+  tone: bright
+  themes: [love, protection]
+  essence: yanındayım diyen temas
+  tradition: Birinin elinden tutmak dilimizde ona destek olmaktır; tasavvufta el almak yola kabul edilmektir.
+  inner: Büyük sözlerden çok, sessiz bir eşliğe ihtiyaç duyuyorsun sanki. Yakınlık bazen yalnızca aynı yöne yürümektir.
+  question: Zor bir kapıdan girerken kimin elini tutmak isterdin?
+- id: el-opmek
+  name: el öpmek
+  words: [elini öpmek, el öptürmek, elimi öpmek]
+  weight: 2
+  tone: bright
+  themes: [belonging, faith]
+  essence: saygı ve hayır dua beklentisi
+  tradition: Büyüğün eli öpülüp alna konur; karşılığında el öpenlerin çok olsun denir.
+  inner: Kuşaklar arasındaki yerini ve oradan gelen onayı düşündürüyor. Bir aferinin ya da duanın sıcaklığı özlenmiş olabilir.
+  question: Kimin duası sana hâlâ güç veriyor?
+- id: tokalasmak
+  name: tokalaşmak
+  words: [el sıkışmak, selamlaşmak, selam vermek, selam, tanışmak]
+  weight: 1
+  tone: bright
+  themes: [trust, beginning]
+  essence: iyi niyetle kurulan ilk temas
+  tradition: Önce selam, sonra kelam denir; tabirde selam, karşılıklı emniyet vermektir.
+  inner: Bir insana, bir fikre ya da kendi yeni bir yanına yer açmaya hazırlanıyorsun. İlk adım küçük olabilir.
+  question: Neye bir şans vermeye hazırsın?
+- id: oksamak
+  name: okşamak
+  words: [başını okşamak, saçımı okşamak, saçını okşamak, sıvazlamak, teselli etmek]
+  weight: 1
+  tone: bright
+  themes: [care, love]
+  essence: sözsüz şefkat
+  tradition: Yetimin başını okşamak gelenekte kalbi yumuşatan iyiliklerden sayılır.
+  inner: Çözüm değil, yumuşaklık arayan bir yerin var. Bazı yorgunluklar öğütle değil, şefkatle geçer.
+  question: Bugün sana nasıl davranılsa iyi gelirdi?
+- id: kucagina-almak
+  name: kucağına almak
+  words: [kucağıma almak, kucakta taşımak, kucağımda tutmak, kucak]
+  weight: 2
+  tone: bright
+  themes: [care]
+  essence: narin olanı üstlenme
+  tradition: Ana kucağı dilimizde en güvenli yerin adıdır; kucak açmak da karşılıksız kabul etmektir.
+  inner: Özen isteyen bir şey sana çok yakın duruyor. Taşımak kadar taşınmaya da ihtiyaç duyman olağan.
+  question: Şu sıra en çok neye özen gösteriyorsun?
+- id: beslemek
+  name: beslemek
+  words: [yedirmek, doyurmak, yem vermek, mama vermek]
+  weight: 1
+  tone: bright
+  themes: [care, abundance]
+  essence: ilgiyle büyütülen şey
+  tradition: Açı doyurmak Dede Korkut'tan beri övülür; kurdun kuşun hakkı tarlada bile ayrılır.
+  inner: İlgini neye verirsen o büyür. Rüya, emeğinin ve dikkatinin şu sıra nereye aktığını gösteriyor.
+  question: Hangi duygunu farkında olmadan besliyorsun?
+- id: ozur-dilemek
+  name: özür dilemek
+  words: [özür, af dilemek, pardon demek]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, voice]
+  essence: kırılanı onarma niyeti
+  tradition: Gelenekte gönül almak incelik sayılır; Yunus, bir gönül yıkmayı en ağır kusur bilir.
+  inner: Bir incinmenin kabul edilmesi ihtiyacı var. Rüya, gündüz duyulmayan ya da söylenemeyen cümleyi kendi kurmuş.
+  question: Hangi özür içindeki düğümü gevşetirdi?
+- id: affetmek
+  name: affetmek
+  words: [bağışlamak, affedilmek, hakkını helal etmek, hakkımı helal etmek]
+  weight: 2
+  tone: bright
+  themes: [cleansing]
+  essence: eski bir hesabı taşımayı bırakma
+  tradition: Hakkını helal etmek gelenekte gönül rızasıyla olur; zorla alınan helallik makbul sayılmaz.
+  inner: Bir kırgınlığın ağırlığı yoklanıyor. Affetmek olanı onaylamak değildir; vaktine de yalnız incinen karar verir.
+  question: Kendini hangi konuda bağışlamak isterdin?
+- id: yalvarmak
+  name: yalvarmak
+  words: [yakarmak, diz çökmek, ayaklarına kapanmak]
+  weight: 2
+  tone: dark
+  themes: [voice, control]
+  essence: çok istemenin çaresizliği
+  tradition: Eskiler kula minnet eylememeyi öğütler; Nesimi'nin dizeleri bu dik duruşu söyler.
+  inner: Önemli bir şey başkasının iki dudağı arasında kalmış gibi. İhtiyaç duymak kimseyi küçültmez.
+  question: İstediğin şeyin ne kadarı senin elinde?
+- id: soz-vermek
+  name: söz vermek
+  words: [yemin, yemin etmek, ant içmek, vaat etmek]
+  weight: 2
+  tone: neutral
+  themes: [trust, burden]
+  essence: kendini bağlayan söz
+  tradition: Söz ağızdan çıkar denir; eski Türklerde ant, birlikte içilerek pekiştirilirdi.
+  inner: Verilmiş bir sözün ağırlığı ya da güvencesi aklını yokluyor. Kendine verdiklerin de bu hesaba dahil.
+  question: Kendine verdiğin hangi söz sıra bekliyor?
+- id: tesekkur-etmek
+  name: teşekkür etmek
+  words: [teşekkür, minnettar, minnet duymak]
+  weight: 1
+  tone: bright
+  themes: [worth, belonging]
+  essence: iyiliğin görülmesi
+  tradition: Bizde teşekkür dua gibi söylenir; eline sağlık, Allah razı olsun denir.
+  inner: Emeğin ve iyiliğin fark edildiği bir ilişkiyi önemsiyorsun. Görülmüş olmak, yorgunluğun yarısını alır.
+  question: Bugün içinden neye teşekkür etmek geliyor?
+- id: alkislamak
+  name: alkışlamak
+  words: [alkış, alkışlanmak, tebrik etmek, övmek, övülmek]
+  weight: 2
+  tone: bright
+  themes: [worth, joy]
+  essence: açıkça gösterilen takdir
+  tradition: Eski Türkçede alkış hayır dua demektir; Dede Korkut'ta ağzı dualıların alkışı kıymetlidir.
+  inner: İyi yapılanın yüksek sesle söylenmesini isteyen bir yanın var. Takdir, içte kalınca kimseyi ısıtmıyor.
+  question: Kendini bugün ne için alkışlayabilirsin?
+- id: tokat
+  name: tokat
+  words: [tokat atmak, tokat yemek, tokatlamak, şamar]
+  weight: 2
+  tone: dark
+  themes: [conflict, exposure]
+  essence: onura dokunan ani sarsıntı
+  tradition: Dilimizde ağır söz tokat gibi iner; acısı yanaktan çok gururda duyulur.
+  inner: Birden fark edilen bir gerçeği ya da sabrın taştığı bir anı andırıyor. Rüyadaki sertlik kimseye verilmiş hak değildir.
+  question: Hangi söz seni bir an durdurdu?
+- id: vurmak
+  name: vurmak
+  words: [tekme, tekme atmak, yumruk atmak, vuramamak]
+  weight: 1
+  tone: dark
+  themes: [conflict]
+  essence: söz bulamayan tepki
+  tradition: Öfkeyle kalkan zararla oturur denir; tabirciler vuruşu çoğu kez dokunan söze yorar.
+  inner: Bir tepki, kelimeye dönüşemeden harekete geçmiş. Altındaki cümleyi bulmak gerginliği azaltır.
+  question: Bu tepki bir cümle olsa ne derdi?
+- id: itmek
+  name: itmek
+  words: [itilmek, iteklemek, itip kakmak]
+  weight: 1
+  tone: dark
+  themes: [conflict, control]
+  essence: zorlanan mesafe
+  tradition: Zorla güzellik olmaz denir; halk, itilerek yürüyen işten hayır beklemez.
+  inner: Ya bir şey fazla yaklaşmış ya da biri hazır olmadan ilerletiliyor. İki hâlde de konu, kendi yerini korumak.
+  question: Nerede biraz daha alana ihtiyacın var?
+- id: bogazini-sikmak
+  name: boğazını sıkmak
+  words: [boğazımı sıkmak, boğmak, boğazına sarılmak, boğazıma sarılmak]
+  weight: 3
+  tone: dark
+  themes: [voice, threat]
+  essence: sözü ve soluğu kesen baskı
+  tradition: Boğaz dokuz boğumdur denir; gelenekte orası sözün geçtiği ya da takıldığı yerdir.
+  inner: Söz hakkının daraldığı bir gerginliği andırıyor. Ürküttüyse önce yavaş bir nefes al; anlamı sonra da düşünülür.
+  question: Nerede rahatça konuşup rahatça nefes alıyorsun?
+- id: intikam
+  name: intikam
+  words: [intikam almak, öç almak, öç, hesaplaşmak]
+  weight: 2
+  tone: dark
+  themes: [conflict]
+  essence: kapanmamış bir haksızlık
+  tradition: Alma mazlumun ahını, çıkar aheste aheste denir; gelenek hesabı zamana bırakmayı öğütler.
+  inner: Öç isteğinin altında çoğu zaman acının tanınması dileği yatar. Bir haksızlık hâlâ adının konmasını bekliyor.
+  question: İçindeki terazi neyle dengelenirdi?
+- id: direnmek
+  name: direnmek
+  words: [karşı koymak, karşı çıkmak, isyan etmek, itiraz etmek, mücadele etmek]
+  weight: 2
+  tone: neutral
+  themes: [conflict, protection]
+  essence: kendi yerinde durma gücü
+  tradition: Köroğlu'ndan Dadaloğlu'na, halk şiiri ferman karşısında dik duranı sevgiyle anar.
+  inner: İçinde kolay kolay razı olmayan bir yan var. Neye karşı olduğun kadar neyi koruduğun da seni anlatır.
+  question: Neyden vazgeçmemeye kararlısın?
+- id: atlamak
+  name: atlamak
+  words: [zıplamak, sıçramak, hoplamak]
+  weight: 2
+  tone: neutral
+  themes: [change, freedom]
+  essence: ara basamaksız bir geçiş
+  tradition: Tabirde bir yerden ötekine sıçramak hâl değiştirmektir; ne kadar uzağa varıldığına bakılır.
+  inner: Küçük adımlarla geçilemeyen bir aralık var gibi. Cesaret toplarken ineceğin yeri de gözlemek akıllıca.
+  question: Hangi kararın kıyısında duruyorsun?
+- id: ayagi-kaymak
+  name: ayağı kaymak
+  words: [ayağım kaymak, tökezlemek, sendelemek, ayağım takılmak, dengesini kaybetmek, dengemi kaybetmek]
+  weight: 2
+  tone: dark
+  themes: [control, exposure]
+  essence: bir anlık denge kaybı
+  tradition: Bir sürçen atın başı kesilmez denir; gelenek tek hatayı hoş görür.
+  inner: Küçük bir yanlışın büyük görünmesinden çekiniyor olabilirsin. Sendelemek, bedenin dengeyi yeniden bulma yoludur.
+  question: Hangi küçük hatanı gözünde büyütüyorsun?
+- id: tutunmak
+  name: tutunmak
+  words: [asılı kalmak, sımsıkı tutmak, tutunamamak]
+  weight: 2
+  tone: neutral
+  themes: [protection, control]
+  essence: bırakmamak için harcanan güç
+  tradition: Dilimizde umudun adı tutunacak daldır; tabirde sağlam ipe sarılmak selamete yorulur.
+  inner: Seni ayakta tutan bir şeye sıkıca bağlısın. Ellerin yorulduysa ikinci bir dayanak aramak vefasızlık olmaz.
+  question: Tutunduğun şey de seni tutuyor mu?
+- id: emeklemek
+  name: emeklemek
+  words: [sürünmek, sürünerek ilerlemek]
+  weight: 2
+  tone: neutral
+  themes: [beginning, burden]
+  essence: en alçaktan da olsa ilerleme
+  tradition: Emeklemeden yürünmez denir; ilk adım için köstek kesme töreni yapan yöreler vardır.
+  inner: Yavaş ve zahmetli de olsa süren bir ilerleme var. Gösterişsiz olması değerini azaltmıyor.
+  question: Hangi küçük ilerlemeni saymıyorsun?
+- id: asagi-inmek
+  name: aşağı inmek
+  words: [aşağıya inmek, yokuş inmek, derine inmek]
+  weight: 1
+  tone: neutral
+  themes: [secret, change]
+  essence: derine ya da sadeliğe dönüş
+  tradition: Masal kahramanı kuyudan yedi kat yerin altına iner; aradığını orada bulup döner.
+  inner: İnmek her zaman gerilemek değildir. Bir konunun temeline, daha sade bir hâline yaklaşıyor olabilirsin.
+  question: Meselenin en dibinde ne yatıyor?
+- id: karsiya-gecmek
+  name: karşıya geçmek
+  words: [karşı kıyıya geçmek, öbür tarafa geçmek, nehir geçmek, dereyi geçmek]
+  weight: 2
+  tone: neutral
+  themes: [change, journey]
+  essence: iki yaka arasındaki geçiş
+  tradition: Dereyi geçerken at değiştirilmez denir; tabirde suyu aşmak bir sıkıntıyı geride bırakmaktır.
+  inner: Bulunduğun yerle olmak istediğin yer arasında dikkat isteyen bir aralık var. Ortası, her zaman en tedirgin yeridir.
+  question: Karşı yakada seni ne çekiyor?
+- id: geri-donmek
+  name: geri dönmek
+  words: [geri gelmek, geri gitmek, yarı yoldan dönmek]
+  weight: 1
+  tone: neutral
+  themes: [longing, change]
+  essence: bırakılan yere yeniden bakma
+  tradition: Tilkinin dönüp dolaşıp geleceği yer bellidir derler; gelenekte dönüş de yolun parçasıdır.
+  inner: Tam kapanmamış bir şey kendini hatırlatıyor. Dönüp bakmak, orada kalmak zorunda olduğun anlamına gelmez.
+  question: Geride almayı unuttuğun ne kaldı?
+- id: gezmek
+  name: gezmek
+  words: [dolaşmak, gezinmek, gezinti, gezi]
+  weight: 1
+  tone: bright
+  themes: [freedom, search]
+  essence: amaçsız merakın keyfi
+  tradition: Evliya Çelebi rüyasında şefaat yerine seyahat der; ömürlük gezisi bu sürçmeyle başlar.
+  inner: Karar vermeden önce yalnızca bakınmak isteyen bir yanın var. Her adımın bir işe yaraması gerekmiyor.
+  question: Sırf merak ettiğin için nereye giderdin?
+- id: sallanmak
+  name: sallanmak
+  words: [salınmak, sağa sola sallanmak]
+  weight: 1
+  tone: neutral
+  themes: [control, peace]
+  essence: iki uç arasında gidip gelme
+  tradition: Beşik sallanınca uyutur, zemin sallanınca ürkütür; dilimizde kararsız iş de sallantıda kalır.
+  inner: Henüz durulmamış bir şey var. Gidip gelmek, bazen dengenin kendini arama biçimidir.
+  question: Hangi iki seçenek arasında gidip geliyorsun?
+- id: suruklenmek
+  name: sürüklenmek
+  words: [savrulmak, akıntıya kapılmak, sürüklemek]
+  weight: 2
+  tone: dark
+  themes: [control]
+  essence: kendi seçmediği yöne gitme
+  tradition: Rüzgârın önüne düşmüş yaprak, halk şiirinde iradesi elinden alınmış insanın resmidir.
+  inner: Günler senin kararından çok başkalarının akışıyla geçiyor gibi. Küçük bir seçim bile ayağını yere değdirir.
+  question: Bugün yalnız senin seçtiğin ne olabilir?
+- id: yuk-tasimak
+  name: yük taşımak
+  words: [taşımak, sırtında taşımak, sırtımda taşımak, sırtlamak, yük]
+  weight: 2
+  tone: neutral
+  themes: [burden, care]
+  essence: üstlenilen sorumluluk
+  tradition: Eski İstanbul'da hamallar soluklansın diye yol kenarına mola taşları konurdu.
+  inner: Omuzlarında epeydir duran bir şey var. Taşıyabiliyor olman, hepsinin sana ait olduğunu göstermez.
+  question: Yükünü nerede biraz yere koyabilirsin?
+  scenes:
+    - when: [ağır, yorulmak, zorlanmak, yokuş]
+      reading: Ağırlaşan yük, idare ediyorum dediğin şeyin sınırına geldiğini düşündürüyor. Bölüşmeyi istemek için geç değil.
+      themes: [burden]
+      tone: dark
+    - when: [bırakmak, indirmek, hafiflemek]
+      reading: İndirilen yük, bir sorumluluğu sahibine geri vermeye hazırlandığını sezdiriyor. Hafiflik suç değil.
+      themes: [freedom, cleansing]
+      tone: bright
+    - when: [çocuk, bebek, anne, baba]
+      reading: Bir insanı taşımak, sevgiyle yorgunluğun yan yana durabildiğini gösterir. Birini duyman ötekini eksiltmez.
+      themes: [care, burden]
+- id: uyumak
+  name: uyumak
+  words: [uyuyakalmak, uyuklamak, şekerleme yapmak]
+  weight: 1
+  tone: neutral
+  themes: [peace]
+  essence: dünyadan bir süre çekilme
+  tradition: Tabirde uyku hem gaflete hem emniyete yorulur; Yedi Uyurlar için ise bir sığınaktır.
+  inner: Rüyanın içinde bile uyku varsa dinlenme konusu kapıyı çalıyor. Bazı şeyler, üstüne gidilmeyince toparlanır.
+  question: Seni uykudan başka ne dinlendirir?
+- id: dinlenmek
+  name: dinlenmek
+  words: [mola vermek, soluklanmak, istirahat etmek]
+  weight: 1
+  tone: bright
+  themes: [peace]
+  essence: gücün yerine gelmesi
+  tradition: Çiftçi toprağı nadasa bırakır; gelenek, dinlenen tarlanın boş durmadığını bilir.
+  inner: Durmaya izin isteyen bir yanın var. Mola, hak edilmesi gereken bir şey olmadan da verilebilir.
+  question: Bugün nerede on dakika durabilirsin?
+- id: yorulmak
+  name: yorulmak
+  words: [yorgunluk, bitkin, yorgun, hâlsiz kalmak, takati kalmamak]
+  weight: 1
+  tone: dark
+  themes: [burden]
+  essence: gücün sınırına varma
+  tradition: Çalışana kolay gelsin demek âdettir; yorgunluk kahvesi de emeğin görüldüğünü anlatır.
+  inner: Gündüz ertelenen yorgunluk gece söz almış. Bazen işten çok, her şeyi düşünmek yorar.
+  question: Seni en çok hangi görünmeyen iş yoruyor?
+- id: giyinmek
+  name: giyinmek
+  words: [üstünü değiştirmek, üstümü değiştirmek, kıyafet denemek, kuşanmak]
+  weight: 1
+  tone: neutral
+  themes: [worth, change]
+  essence: dünyaya gösterilen hâli seçme
+  tradition: Yeni giyene güle güle eskit denir; tabirde giyim, insanın hâli ve itibarıdır.
+  inner: Bir role hazırlanıyor, sana uyup uymadığını yokluyorsun. İçinde rahat ettiğin hâl, en çok yakışandır.
+  question: Bugün hangi hâlinle görünmek istersin?
+- id: soyunmak
+  name: soyunmak
+  words: [üstünü çıkarmak, üstümü çıkarmak, kıyafetlerini çıkarmak]
+  weight: 2
+  tone: neutral
+  themes: [exposure, freedom]
+  essence: rollerden sıyrılma
+  tradition: Dilimizde bir işe soyunmak ona niyet etmektir; derviş de dünyalığından soyunarak yola girer.
+  inner: Katların altındaki hâlinle ilgili bir rüya. Açılmak, yeri ve zamanı seçilebildiğinde hafifletir.
+  question: Günün sonunda hangi rolü çıkarıp asmak istersin?
+- id: suslenmek
+  name: süslenmek
+  words: [hazırlanıp süslenmek, takıp takıştırmak, süslemek]
+  weight: 1
+  tone: bright
+  themes: [worth, joy]
+  essence: özenle görünür olma
+  tradition: Gelin de bayram evi de bezenir; gelenekte süs, güne verilen değeri gösterir.
+  inner: Bir şeyi sıradanlıktan çıkarma isteğin var. Özen, başkası için olduğu kadar kendi keyfin için de gösterilir.
+  question: Hangi sıradan anı bugün güzelleştirebilirsin?
+- id: camasir-yikamak
+  name: çamaşır yıkamak
+  words: [çamaşır asmak, çamaşır sermek, çitilemek, çamaşır katlamak]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, care]
+  essence: üstte kalan izleri giderme
+  tradition: Giysi yıkamak tabirde hâlini düzeltmeye yorulur; kirli çamaşır ise dilimizde ev içinde kalan sırdır.
+  inner: Yaşanmış bir şeyin izini silip yeniden kullanılır hâle getirmek istiyorsun. Bazı şeyler havalanınca düzelir.
+  question: Hangi konuyu biraz havalandırmak iyi gelirdi?
+- id: bulasik-yikamak
+  name: bulaşık yıkamak
+  words: [bulaşık, tabak yıkamak]
+  weight: 1
+  tone: neutral
+  themes: [burden, cleansing]
+  essence: olup bitenin ardını toplama
+  tradition: Tekke mutfağında bulaşık bir hizmet mertebesiydi; kabı arıtanın gönlü de arınır denirdi.
+  inner: Herkesin keyfinden arta kalan işi ya da duyguyu toplayan biri hep olur. O görünmez emek aklını kurcalıyor.
+  question: Ardını toplamak hep sana mı düşüyor?
+- id: yikamak
+  name: yıkamak
+  words: [durulamak, el yıkamak, yüz yıkamak, halı yıkamak]
+  weight: 1
+  tone: bright
+  themes: [cleansing]
+  essence: suyla gelen tazelenme
+  tradition: Akan su kir tutmaz denir; tabirde yıkanan şey, kusurundan ve tasasından arınır.
+  inner: Bir şeyi atmadan, yalnızca üstündekini gidererek kurtarmak istiyorsun. Altındaki hâlâ senin için değerli.
+  question: Tozunu alsan yeniden parlayacak neyin var?
+- id: supurmek
+  name: süpürmek
+  words: [yer süpürmek, kapı önünü süpürmek]
+  weight: 1
+  tone: neutral
+  themes: [cleansing]
+  essence: birikeni eşikten dışarı alma
+  tradition: Yolcunun ardından ve gece vakti ev süpürülmez; herkes önce kendi kapısının önünü süpürür.
+  inner: Ufak ufak biriken şeyler göze batmaya başlamış. Halının altına gidenle kapıdan çıkan arasında fark var.
+  question: Hangi küçük meseleyi bugün aradan çıkarabilirsin?
+- id: utu-yapmak
+  name: ütü yapmak
+  words: [ütülemek]
+  weight: 1
+  tone: neutral
+  themes: [control, worth]
+  essence: pürüzleri düzeltme çabası
+  tradition: Eski tabirlerde düzgün giysi derli toplu hâle yorulur; ütü o düzenin emeğidir.
+  inner: Dışarıya kırışıksız görünmek için uğraşan bir yanın var. Yaşanan her şey biraz iz bırakır, bu da olağandır.
+  question: Hangi kırışıklık olduğu gibi kalabilir?
+- id: ortaligi-toplamak
+  name: ortalığı toplamak
+  words: [ev toplamak, oda toplamak, dolap düzenlemek, yerleştirmek, dağınıklık, darmadağın]
+  weight: 1
+  tone: neutral
+  themes: [control, cleansing]
+  essence: her şeye bir yer bulma
+  tradition: Aslan yatağından belli olur denir; gelenek, evin düzenini gönlün düzeniyle bir tutar.
+  inner: Zihninde yerini bulamamış şeyler ortada duruyor gibi. Hepsini değil, bir köşeyi toplamak bile ferahlatır.
+  question: Hayatında yeri belli olmayan ne var?
+- id: dikis-dikmek
+  name: dikiş dikmek
+  words: [dikiş, sökük dikmek, yama yapmak, yamamak, teyellemek]
+  weight: 2
+  tone: bright
+  themes: [cleansing, care]
+  essence: ayrılanı sabırla birleştirme
+  tradition: Terzilerin piri İdris Peygamber sayılır; tabirde dikmek, dağılmış işi ve arayı düzeltmektir.
+  inner: Kopmuş ya da yıpranmış bir şeyi bir arada tutma isteğin var. Onarım küçük ilmeklerle ilerler.
+  question: Başkalarınınkini dikerken kendi hangi söküğün bekliyor?
+- id: orgu-ormek
+  name: örgü örmek
+  words: [örmek, nakış işlemek, dokumak, dokuma, tığ işi, oya yapmak]
+  weight: 2
+  tone: bright
+  themes: [peace, care]
+  essence: ilmek ilmek büyüyen emek
+  tradition: Anadolu'da söylenemeyen oyaya işlenirdi; biber oyası kırgınlığı, çiçek oyası sevinci anlatırdı.
+  inner: Bütünü henüz görünmeyen bir şeyi sabırla kuruyorsun. Yanlış ilmek sökülür, ip ziyan olmaz.
+  question: Her gün azar azar neyi büyütüyorsun?
+- id: hamur-yogurmak
+  name: hamur yoğurmak
+  words: [yoğurmak, hamur açmak, yufka açmak, ekmek yapmak, mayalamak]
+  weight: 2
+  tone: bright
+  themes: [abundance, beginning]
+  essence: emekten sonra beklemeyi bilme
+  tradition: Hamura benim elim değil, Fadime Ana'nın eli diye başlanır; bereket böyle dilenir.
+  inner: Elinle biçim verdiğin bir şey var. Bir noktadan sonra uğraşmak değil, üstünü örtüp beklemek gerekir.
+  question: Hangi işin artık mayalanmaya bırakılmalı?
+- id: sofra-kurmak
+  name: sofra kurmak
+  words: [sofra hazırlamak, masa hazırlamak, servis yapmak]
+  weight: 2
+  tone: bright
+  themes: [belonging, care]
+  essence: insanlara yer açma
+  tradition: Sofrası açık olana Halil İbrahim bereketi dilenir; bir tabak fazla koymak âdettir.
+  inner: İnsanları bir araya getirme isteğini taşıyor. Kime yer ayrıldığı, gönlündeki yerleri de gösterir.
+  question: Gönlündeki sofrada kimlere yer var?
+- id: su-icmek
+  name: su içmek
+  words: [kana kana içmek, susuzluğunu gidermek]
+  weight: 2
+  tone: bright
+  themes: [cleansing, abundance]
+  essence: en temel ihtiyacın karşılanması
+  tradition: Su verene su gibi aziz ol denir; tabirde duru su içmek gönül ferahlığıdır.
+  inner: Gösterişli bir şey değil, sade ve gerçek bir şey arıyorsun. İhtiyacını tanımak onu karşılamanın yarısı.
+  question: Sana su gibi iyi gelen ne?
+- id: sulamak
+  name: sulamak
+  words: [çiçek sulamak, bahçe sulamak, can suyu]
+  weight: 2
+  tone: bright
+  themes: [care, beginning]
+  essence: düzenli ilgiyle yaşatma
+  tradition: Yeni dikilen fidana verilen ilk suya can suyu denir; sulamak hayır işi sayılır.
+  inner: Büyümesi zaman alan bir şeye emek veriyorsun. Bir kerede çok vermekten iyisi, azar azar unutmamaktır.
+  question: Hayatında neyin toprağı kurumuş?
+- id: agac-dikmek
+  name: ağaç dikmek
+  words: [fidan dikmek, çiçek dikmek, tohum ekmek, çiçek ekmek]
+  weight: 2
+  tone: bright
+  themes: [beginning, abundance]
+  essence: yarına bırakılan emek
+  tradition: Çocuk doğunca kavak diken köyler vardır; dikili ağaç, ardında iyilik bırakmak demektir.
+  inner: Karşılığını hemen görmeyeceğini bilerek bir şeye başlama gücün var. Bu, umudun en sakin hâlidir.
+  question: Yıllar sonraki hâlin için bugün ne ekebilirsin?
+- id: hasat
+  name: hasat
+  words: [hasat etmek, ekin biçmek, biçmek, harman, bağ bozumu]
+  weight: 2
+  tone: bright
+  themes: [abundance]
+  essence: emeğin toplanma vakti
+  tradition: Ne ekersen onu biçersin denir; harman sonu köyde düğünlerin ve helalleşmenin vaktidir.
+  inner: Uzun süredir verdiğin emeğin neye dönüştüğüne bakma isteği bu. Yeniden ekmeden önce toplananı görmek gerekir.
+  question: Geçmişteki hangi emeğinin meyvesini bugün yiyorsun?
+- id: meyve-toplamak
+  name: meyve toplamak
+  words: [çiçek toplamak, dalından koparmak, devşirmek, zeytin toplamak]
+  weight: 2
+  tone: bright
+  themes: [abundance, joy]
+  essence: olgunlaşana uzanma
+  tradition: Vaktinde toplanan meyve tabirde zahmetsiz nasiptir; yoldan geçene de göz hakkı ayrılır.
+  inner: Elinin yetiştiği yerde hazır duran güzellikler var. Bazen gereken tek şey uzanıp almaya izin vermektir.
+  question: Hazır olduğu hâlde almadığın ne var?
+- id: kazmak
+  name: kazmak
+  words: [çukur kazmak, toprağı kazmak, eşelemek, kazı yapmak]
+  weight: 2
+  tone: neutral
+  themes: [secret, search]
+  essence: altta yatanı ortaya çıkarma
+  tradition: Ferhat dağı sevdası için kazar; tabirde kazmak, emekle gizli olana ulaşmaktır.
+  inner: Yüzeydeki açıklama sana yetmiyor. Derine inerken ne aradığını hatırlamak, yorulmanı önler.
+  question: Hangi sorunun peşini bırakamıyorsun?
+- id: gommek
+  name: gömmek
+  words: [toprağa gömmek, üstünü örtmek, gömülmek]
+  weight: 2
+  tone: neutral
+  themes: [secret, loss]
+  essence: gözden kaldırılan ama yok olmayan
+  tradition: Bebeğin göbek bağı dilekle gömülür; gelenekte toprağa verilen şey emanet sayılır.
+  inner: Bir konuyu kapatmak ya da korumaya almak istiyorsun. Toprak hem vedanın hem tohumun yeridir.
+  question: Üstünü örttüğün şey bitti mi, bekliyor mu?
+- id: gizlemek
+  name: gizlemek
+  words: [saklamak, gizli tutmak]
+  weight: 1
+  tone: neutral
+  themes: [secret, protection]
+  essence: gözlerden sakınılan şey
+  tradition: Sakla samanı, gelir zamanı denir; gelenekte kıymetli olan, sandığın dibinde durur.
+  inner: Herkese açmadığın bir şey var; belki narin, belki henüz ham. Saklamak bazen utançtan değil, özenden gelir.
+  question: Neyi, kimden sakınıyorsun?
+- id: balik-tutmak
+  name: balık tutmak
+  words: [olta atmak, balık avlamak, ağ atmak, balık yakalamak]
+  weight: 2
+  tone: bright
+  themes: [abundance, search]
+  essence: sabırla beklenen nasip
+  tradition: Balık tutmak tabirde kısmet aramaktır; oltacıya bu yüzden rastgele denir.
+  inner: Görünmeyen bir derinlikten bir fikir ya da fırsat çıkarmaya çalışıyorsun. Emek senden, zamanlama sudan.
+  question: Hangi konuda oltayı atıp sakince bekleyebilirsin?
+  scenes:
+    - when: [büyük, kocaman, dolu, çok]
+      reading: Bereketli av, sezgilerinin boş olmadığını hissettiğini gösteriyor. Derinden gelen fikirlerini ciddiye al.
+      themes: [abundance]
+    - when: [kaçmak, kaçırmak, tutamamak, boş, kopmak]
+      reading: Kaçan balık büyük olur derler. Elinden kayan bir ihtimali gözünde büyütmüş olabilirsin; su hâlâ orada.
+      themes: [loss]
+      tone: neutral
+    - when: [bırakmak, salmak]
+      reading: Tutup geri bırakmak, her elde ettiğine sahip olmak zorunda hissetmediğini anlatıyor. Bu da bir zenginlik.
+      themes: [freedom]
+- id: avlanmak
+  name: avlanmak
+  words: [avlamak, ava çıkmak, iz sürmek]
+  weight: 2
+  tone: neutral
+  themes: [search, control]
+  essence: bir hedefin izinde olma
+  tradition: Ava giden avlanır denir; Alageyik efsanesi de avcıya ölçüyü hatırlatır.
+  inner: Bir şeyi elde etmeye odaklanmış güçlü bir istek var. Peşinden gidilenin neye mal olduğunu da sormak gerekir.
+  question: Peşinde olduğun şey eline geçse ne değişirdi?
+- id: sut-sagmak
+  name: süt sağmak
+  words: [sağmak, inek sağmak]
+  weight: 2
+  tone: bright
+  themes: [abundance, care]
+  essence: bakımın karşılığında gelen bereket
+  tradition: Sağmak tabirde helal nasibe yorulur; yaylada sağımcı, hayvanı türküyle sakinleştirir.
+  inner: Zorla değil, güvenle alınabilen şeyleri düşündürüyor. Veren tarafın da doyması gerekir.
+  question: Sürekli verdiğin yerde sen neyle besleniyorsun?
+- id: tamir-etmek
+  name: tamir etmek
+  words: [tamir, onarmak, tadilat, tamirat]
+  weight: 2
+  tone: bright
+  themes: [cleansing, control]
+  essence: bozulandan vazgeçmeme
+  tradition: Eskiden kap kalaylanır, çorap yamanırdı; onarmak, eşyanın hatırını saymaktı.
+  inner: Aksayan bir şeyi hâlâ emek vermeye değer buluyorsun. Önce neresinin bozuk olduğunu görmek işi kolaylaştırır.
+  question: Hayatında küçük bir onarım bekleyen ne var?
+- id: insa-etmek
+  name: inşa etmek
+  words: [ev yapmak, ev yaptırmak, duvar örmek, temel atmak]
+  weight: 2
+  tone: bright
+  themes: [beginning, protection]
+  essence: kalıcı bir şey kurma
+  tradition: Ev yapanla evlenene Allah yardım eder denir; çatı çatılınca ustaya bahşiş verilir.
+  inner: Hayatında taş taş üstüne koyduğun bir şey var. Yarım görünmesi, kurulmakta olmasındandır.
+  question: Kurduğun şeyin temelinde ne olsun istersin?
+- id: boyamak
+  name: boyamak
+  words: [badana, badana yapmak, duvar boyamak, boya yapmak]
+  weight: 2
+  tone: bright
+  themes: [change, cleansing]
+  essence: aynı yere yeni bir yüz
+  tradition: Baharda evi kireçle badanalamak âdettir; kışın isi böyle uğurlanır.
+  inner: Her şeyi değiştirmeden havayı değiştirmek istiyorsun. Boya bazen tazeler, bazen de yalnızca örter.
+  question: Hayatının hangi köşesi yeni bir renk istiyor?
+- id: kirmak
+  name: kırmak
+  words: [kırılmak, paramparça olmak, parçalamak, tuzla buz olmak]
+  weight: 1
+  tone: neutral
+  themes: [loss, change]
+  essence: eski bütünlüğün bozulması
+  tradition: Evde bir şey kırılınca nazar çıktı denir; cana geleceğine mala gelsin diye teselli edilir.
+  inner: Gerginlik taşıyan bir şey sınırına gelmiş gibi. Kırılan yer, neyin narin olduğunu da gösterir.
+  question: Neye daha nazik davranmak istersin?
+- id: kesmek
+  name: kesmek
+  words: [doğramak, dilimlemek, kesip atmak]
+  weight: 1
+  tone: neutral
+  themes: [change, control]
+  essence: ayırma ve karar verme
+  tradition: İki ölç, bir biç denir; ustalar kesmeyi geri dönüşü olmayan iş bilir.
+  inner: Bir şeyi ötekinden ayırma ihtiyacı var. Büyük bir mesele, parçalara bölününce ele gelir.
+  question: Hayatından neyi biraz kısaltmak isterdin?
+- id: yirtmak
+  name: yırtmak
+  words: [yırtılmak, yırtıp atmak, sökülmek]
+  weight: 1
+  tone: neutral
+  themes: [change, conflict]
+  essence: dar gelenin açılması
+  tradition: Eskiler büyük acıda yaka yırtardı; dilimizde yırtmak, zor durumdan sıyrılmak anlamına da gelir.
+  inner: Bir kalıp ya da bir anlaşma artık gerilmeyi kaldırmıyor gibi. Açılan yerden içeri hava da girer.
+  question: Sana artık dar gelen ne?
+- id: atese-vermek
+  name: ateşe vermek
+  words: [yakıp kül etmek, tutuşturmak, kundaklamak]
+  weight: 2
+  tone: dark
+  themes: [conflict, cleansing]
+  essence: geri dönüşsüz bitirme isteği
+  tradition: Gemileri yakmak kararlılığı anlatır; pire için yorgan yakmak ise ölçüyü kaçırmayı.
+  inner: Bir şeyden iz bırakmadan kurtulma isteği kabarmış. Öfke dinince neyin kalmasını istediğin daha iyi seçilir.
+  question: Bitmesini istediğin şeyin hangi parçası kalsın?
+- id: sondurmek
+  name: söndürmek
+  words: [ateşi söndürmek, yangın söndürmek, söndürememek]
+  weight: 2
+  tone: neutral
+  themes: [control, peace]
+  essence: alevleneni yatıştırma
+  tradition: Ateş söndürmek tabirde fitneyi yatıştırmaktır; eskiler mumu söndür demez, dinlendir derdi.
+  inner: Büyümeden yatıştırmaya çalıştığın bir şey var. Her kıvılcıma koşan kişi olmak insanı tüketir.
+  question: Ortalığı yatıştırmak neden hep sana kalıyor?
+- id: firlatmak
+  name: fırlatmak
+  words: [çöpe atmak, fırlatıp atmak, savurmak]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, conflict]
+  essence: kendinden uzaklaştırma
+  tradition: Atsan atılmaz, satsan satılmaz denir; halk, bırakmanın almak kadar kolay olmadığını bilir.
+  inner: Artık elinde tutmak istemediğin bir şey var. Uzaklaştırmanın hızı, ne kadar süredir beklediğini gösterir.
+  question: Bugün hayatından neyi çıkarsan yer açılırdı?
+- id: dusurmek
+  name: düşürmek
+  words: [elinden düşürmek, elimden düşmek, elimden kaymak, devirmek]
+  weight: 1
+  tone: dark
+  themes: [control, burden]
+  essence: elde tutulamayan fazlalık
+  tradition: İki karpuz bir koltuğa sığmaz denir; düşen şey, kucağın dolu olduğunu haber verir.
+  inner: Aynı anda çok şeyi tutmaya çalışınca biri kayar. Bu sakarlıktan çok, ellerin sayısıyla ilgilidir.
+  question: Elindekilerden hangisini kendi isteğinle bırakabilirsin?
+- id: baglamak
+  name: bağlamak
+  words: [düğümlemek, düğüm atmak, bağlanmak]
+  weight: 1
+  tone: neutral
+  themes: [trust, confinement]
+  essence: bir arada tutma isteği
+  tradition: Eşeğini sağlam kazığa bağla denir; dilek de ağaca bez bağlanarak tutulur.
+  inner: Dağılmasını istemediğin bir şeyi sağlama almaya çalışıyorsun. İyi bir bağ tutar ama sıkmaz.
+  question: Hangi bağın sana güven, hangisi darlık veriyor?
+- id: cozmek
+  name: çözmek
+  words: [düğüm çözmek, çözülmek, ip çözmek]
+  weight: 1
+  tone: bright
+  themes: [cleansing, freedom]
+  essence: dolaşık olanın açılması
+  tradition: Düğüm çözmek tabirde işin kolaylaşmasıdır; Anadolu'da doğum kolay olsun diye düğümler çözülürdü.
+  inner: Karışık bir meselenin ucunu arıyorsun. Düğümler çekiştirince değil, gevşetince açılır.
+  question: Hangi meselede biraz gevşemek işe yarar?
+- id: kilitlemek
+  name: kilitlemek
+  words: [kapıyı kilitlemek, sürgülemek, kilit vurmak]
+  weight: 1
+  tone: neutral
+  themes: [protection, secret]
+  essence: içeridekini güvenceye alma
+  tradition: Kapını kilitle, komşunu hırsız tutma denir; gelenekte tedbir, güvensizlik sayılmaz.
+  inner: Neyin içeride, neyin dışarıda kalacağına karar verme ihtiyacı var. Anahtarın kimde olduğu her şeyi değiştirir.
+  question: Neyi yalnız kendine saklamak istersin?
+- id: kapi-calmak
+  name: kapı çalmak
+  words: [kapı çalınmak, kapıyı tıklatmak, zil çalmak, kapıya vurmak]
+  weight: 2
+  tone: neutral
+  themes: [beginning, voice]
+  essence: içeri girmek için istenen izin
+  tradition: Eski kapılarda iki ayrı tokmak bulunur, gelenin kim olduğu sesinden anlaşılırdı.
+  inner: Hayatının eşiğinde karşılık bekleyen bir konu var. Kapıyı açmadan önce kim o diye sorulabilir.
+  question: Şu sıra dikkatini isteyen ne?
+- id: saymak
+  name: saymak
+  words: [tek tek saymak, geri sayım, tartmak, ölçmek]
+  weight: 1
+  tone: neutral
+  themes: [control]
+  essence: eksik kalmasın diye yoklama
+  tradition: Sayılı gün çabuk geçer denir; halk, bereketi kaçmasın diye bazı şeyleri saymaz.
+  inner: Belirsizliği ölçüyle yatıştırmaya çalışan bir yanın var. En kıymetli şeylerin çoğu ise sayıya gelmez.
+  question: Neyin hesabını tutmayı bıraksan rahatlardın?
+- id: secmek
+  name: seçmek
+  words: [karar vermek, karar verememek, kararsız kalmak, tercih etmek]
+  weight: 1
+  tone: neutral
+  themes: [search]
+  essence: bir yol için ötekinden geçme
+  tradition: Masalda üç yol ağzına gelen kahraman, çoğu kez en zor görüneni seçer.
+  inner: Seçmenin zor yanı, seçilmeyenle vedalaşmaktır. İçinde bir taraf belki çoktan bir yöne eğilmiş.
+  question: Yazı tura atsan hangi yüzün gelmesini dilerdin?
+- id: yol-sormak
+  name: yol sormak
+  words: [adres sormak, yol tarif etmek, yol göstermek]
+  weight: 1
+  tone: neutral
+  themes: [search, trust]
+  essence: başkasının bilgisine güvenme
+  tradition: Sora sora Bağdat bulunur denir; yol göstermek de gelenekte sadaka sayılır.
+  inner: Her şeyi tek başına bilmek zorunda olmadığını hatırlatıyor. Aynı yoldan geçmiş birinin tek cümlesi yetebilir.
+  question: Bu yolu senden önce kim yürüdü?
+- id: ogretmek
+  name: öğretmek
+  words: [öğüt vermek, nasihat, nasihat etmek, akıl vermek]
+  weight: 1
+  tone: neutral
+  themes: [voice, care]
+  essence: tecrübenin elden ele geçmesi
+  tradition: Bilginin zekâtı öğretmektir denir; usta, sanatını el vererek yaşatır.
+  inner: Rüyada verilen öğüt, kimin ağzından çıkarsa çıksın senin bildiğin bir şeydir. Belki uygulanma sırası gelmiştir.
+  question: Başkasına kolayca verdiğin hangi öğüt sana da lazım?
+- id: seyretmek
+  name: seyretmek
+  words: [uzaktan izlemek, izlemek, seyirci kalmak]
+  weight: 1
+  tone: neutral
+  themes: [peace, control]
+  essence: olana mesafeden bakma
+  tradition: Nesimi kâh göğe çıkıp âlemi seyrettiğini söyler; gelenekte seyir, ibretle bakmaktır.
+  inner: Bir adım geride durmak bazen anlamayı, bazen de karışmamayı sağlar. Kendi hayatında nerede durduğunu düşündürüyor.
+  question: Nerede izlemeyi bırakıp katılmak istersin?
+- id: kulak-misafiri-olmak
+  name: kulak misafiri olmak
+  words: [gizlice dinlemek, kapı dinlemek, kulak kabartmak]
+  weight: 1
+  tone: neutral
+  themes: [secret, trust]
+  essence: yarım duyulanın merakı
+  tradition: Gelenek kapı dinlemeyi ayıplar; yarım işitilen sözün insanı yanılttığını bilir.
+  inner: Sana açıkça söylenmeyen bir şey olduğunu seziyor olabilirsin. Boşlukları tahminle doldurmak, sormaktan daha yorucudur.
+  question: Tahmin etmek yerine neyi açıkça sorabilirsin?
+- id: koklamak
+  name: koklamak
+  words: [koku, koku almak, mis gibi kokmak, kokmak]
+  weight: 1
+  tone: neutral
+  themes: [longing, faith]
+  essence: sözden önce gelen hatıra
+  tradition: Yakup, oğlunun kokusunu gömleği gelmeden duyar; gelenekte koku, en uzağa varan haberdir.
+  inner: Koku, aklın unuttuğunu hatırlar. Açıklayamadığın bir yakınlık ya da çekince kendini böyle duyuruyor olabilir.
+  question: Hangi koku seni bir anda yıllar öncesine götürür?
+- id: uflemek
+  name: üflemek
+  words: [üfürmek, mum üflemek]
+  weight: 1
+  tone: neutral
+  themes: [faith, cleansing]
+  essence: nefesle yollanan niyet
+  tradition: Okuyup üflemek de acıyan yere üflemek de bizde şefkatin nefesle verilmesidir.
+  inner: Küçük ve yumuşak bir dokunuşun yettiği bir durum var belki. Her şey güç kullanmayı gerektirmez.
+  question: İçinden geçen en sade dilek ne?
+- id: dilek-tutmak
+  name: dilek tutmak
+  words: [dilek, dilek dilemek, niyet etmek]
+  weight: 2
+  tone: bright
+  themes: [beginning, faith]
+  essence: isteğin açıkça söylenmesi
+  tradition: Yıldız kayınca, iki adaşın arasında durunca dilek tutulur; halk umuda hep bahane bulur.
+  inner: Ne istediğini kendine söylemeye yaklaşıyorsun. Dilek, adı konunca yön göstermeye başlar.
+  question: Tek bir hakkın olsa ne dilerdin?
+- id: islanmak
+  name: ıslanmak
+  words: [sırılsıklam, sırılsıklam olmak, ıpıslak]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, exposure]
+  essence: duyguya korunaksız yakalanma
+  tradition: Islanmışın yağmurdan pervası olmaz denir; halk, başa gelenin korkuyu da götürdüğünü bilir.
+  inner: Uzak durmaya çalıştığın bir duygu sana değmiş gibi. Etkilenmek zayıflık değil; insan kurur, ferahlığı kalır.
+  question: Seni sandığından çok etkileyen ne oldu?
+- id: isinmak
+  name: ısınmak
+  words: [güneşlenmek, ellerini ısıtmak, sıcacık]
+  weight: 1
+  tone: bright
+  themes: [peace, belonging]
+  essence: yavaşça gevşeyen gönül
+  tradition: Dilimizde sevmeye başlamak içi ısınmaktır; kış geceleri ocak başında bunun için toplanılır.
+  inner: Soğuk geçen bir dönemin ardından yakınlık arayan bir yanın var. Isınmak aceleye gelmez.
+  question: İçini ne ısıtıyor?
+- id: erimek
+  name: erimek
+  words: [eritmek, eriyip gitmek]
+  weight: 1
+  tone: neutral
+  themes: [change, cleansing]
+  essence: katı olanın yumuşaması
+  tradition: Ergenekon'da demir dağ eritilerek yol açılır; barışanların arasında da buzlar erir.
+  inner: Değişmez sandığın bir şey biçimini bırakıyor. Bu bir kayıp gibi de, bir rahatlama gibi de hissedilebilir.
+  question: Sende hangi katılık yumuşamaya başladı?
+- id: sakalasmak
+  name: şakalaşmak
+  words: [şaka, şaka yapmak, espri yapmak, gıdıklamak]
+  weight: 1
+  tone: bright
+  themes: [joy, voice]
+  essence: hafiflikle söylenen gerçek
+  tradition: Latife latif gerek denir; Nasreddin Hoca en ciddi sözü güldürerek söyler.
+  inner: Ağır bir konuya hafif bir kapıdan girmek istiyor olabilirsin. Şakanın içinde çoğu zaman küçük bir doğru saklıdır.
+  question: Şakaya vurarak söylediğin hangi şey aslında ciddi?
+- id: flort-etmek
+  name: flört etmek
+  words: [flört, cilve, kur yapmak, göz kırpmak, bakışmak, göz göze gelmek]
+  weight: 2
+  tone: bright
+  themes: [love, joy]
+  essence: beğenilmenin tatlı kıpırtısı
+  tradition: Eski İstanbul'da gönül işi mendille, bakışla anlatılırdı; naz da bu dilin parçasıydı.
+  inner: Fark edilmek ve hafifçe heyecanlanmak isteyen bir yanın var. Bu, kimseye verilmiş bir söz değil, canlılığın işareti.
+  question: Kendini en son ne zaman ışıl ışıl hissettin?
