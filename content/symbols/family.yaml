@@ -556,3 +556,370 @@
       reading: Gelinin görünüşündeki terslik, sevinmen beklenen bir konuda karışık duygular taşıdığını anlatıyor olabilir. İkisine de yer var.
       themes: [change, exposure]
       tone: dark
+
+- id: kayinpeder
+  name: kayınpeder
+  words: [kaynata, kayınbaba, kayın peder]
+  weight: 2
+  tone: neutral
+  themes: [worth, belonging]
+  essence: saygı mesafesi ve kabul görmek
+  tradition: Eski evlerde kaynatanın yanında alçak sesle konuşulurdu; o, hanenin töresini temsil eden büyüktü.
+  inner: Kurallarını senin koymadığın bir düzende yer edinmeye çalışıyor olabilirsin. Saygı gösterirken saygı görmeyi de bekliyorsun.
+  question: Nerede hâlâ misafir gibi davranıyorsun?
+  scenes:
+    - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
+      reading: Kayınpederinin hatırası, sonradan kurulan bağların da kök saldığını gösteriyor. Paylaştığınız günler ailenin hikâyesinde duruyor.
+      themes: [longing]
+      tone: neutral
+
+- id: torun
+  name: torun
+  weight: 2
+  tone: bright
+  themes: [joy, care]
+  essence: emeğin tatlı meyvesi ve devamlılık
+  tradition: Evlat ceviz, torun ceviz içi derler; torun görmek, ömrün en tatlı mükâfatı sayılır.
+  inner: Telaşsız, sınavsız bir sevginin tadı var bu rüyada. Senden sonraya ne kaldığını da usulca düşünüyorsun.
+  question: Senden küçüklere en çok neyin geçmesini isterdin?
+  scenes:
+    - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
+      reading: Torununa duyduğun sevgi bütün tazeliğiyle içinde. Rüya, o sevgiye bir gece de olsa kucak açmış.
+      themes: [longing]
+      tone: neutral
+
+- id: yegen
+  name: yeğen
+  weight: 2
+  tone: bright
+  themes: [care, joy]
+  essence: hafif ve neşeli bir sorumluluk
+  tradition: Yeğen, kardeşin emaneti bilinir; teyzenin, dayının yanında şımarmak da onun hakkı sayılır.
+  inner: Terbiye etmek zorunda olmadan sevebildiğin biri, oyuncu yanını uyandırır. Birine örnek olduğunu da içten içe biliyorsun.
+  question: Küçükken yanında nasıl bir büyük olsun isterdin?
+  scenes:
+    - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
+      reading: Yeğeninin sende bıraktığı sıcaklık eksilmiyor. Onu hatırladığın her an, ona verdiğin sevginin devamı.
+      themes: [longing]
+      tone: neutral
+
+- id: kuzen
+  name: kuzen
+  words: [kuzin, amca oğlu, amca kızı, teyze kızı, teyze oğlu, dayı oğlu, dayı kızı, hala kızı, hala oğlu]
+  weight: 2
+  tone: neutral
+  themes: [belonging, worth]
+  essence: akran yakınlığı ve kıyas
+  tradition: Bayram evlerinde yer yatağını paylaşan kuzenler yarı kardeş sayılır; büyüklerin ilk kıyası da onlarla yapılır.
+  inner: Aynı yerden başlayıp başka yol tutmuş biri, seçmediğin ihtimalleri düşündürür. Kendi hızını onunkiyle ölçmen gerekmiyor.
+  question: Kimseyle kıyaslamasan hayatından ne kadar memnun olurdun?
+  scenes:
+    - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
+      reading: Kuzeninle birlikte büyüdüğünüz günler içinde yerli yerinde. Onu özlemek, ortak hatıralarınıza sahip çıkmaktır.
+      themes: [longing]
+      tone: neutral
+
+- id: akraba
+  name: akraba
+  words: [hısım, sülale, hısım akraba]
+  weight: 1
+  tone: neutral
+  themes: [belonging, exposure]
+  essence: geniş ailenin desteği ve beklentisi
+  tradition: Et tırnaktan ayrılmaz denir; tabirlerde akraba, insanın kökü ve arkasındaki kalabalıktır.
+  inner: Seçmediğin ama seni biçimlendiren bağları tartıyorsun. Sahip çıkılmak hoşuna giderken hesap vermek ağır gelebilir.
+  question: Ailenin hangi beklentisi artık senin isteğin değil?
+
+- id: yenge
+  name: yenge
+  weight: 1
+  tone: neutral
+  themes: [belonging, trust]
+  essence: aileye dışarıdan katılan bakış
+  tradition: Düğün âdetlerinde yenge, geline yol gösteren ve iki ev arasında söz taşıyan kadındır.
+  inner: Hem içeriden hem dışarıdan bakabilen birinin gözüyle aileni görüyorsun. Alıştığın bazı şeyler o açıdan başka görünür.
+  question: Ailene dışarıdan baksan ilk neyi fark ederdin?
+
+- id: eniste
+  name: enişte
+  weight: 1
+  tone: neutral
+  themes: [belonging, trust]
+  essence: teklifli bir yakınlık
+  tradition: Bayram değil, seyran değil diye başlayan söz enişteyi anar; sebebi anlaşılmayan yakınlığı anlatır.
+  inner: Ne tam yabancı ne tam senden olan biriyle mesafeni ayarlıyorsun. Bir davranışın ardındaki niyeti merak ediyor olabilirsin.
+  question: Kiminle ne kadar samimi olmak sana rahat geliyor?
+
+- id: gorumce
+  name: görümce
+  weight: 2
+  tone: neutral
+  themes: [conflict, belonging]
+  essence: paylaşılamayan yer ve sevgi
+  tradition: Düğün manilerinde görümce, gelini süzen gözdür; iyi geçinilince de kız kardeş yerine konur.
+  inner: Bir sevgiyi ya da söz hakkını başkasıyla bölüşmenin inceliği var burada. Yerinin sağlam olduğunu bilmek istiyorsun.
+  question: Nerede yerini savunmak zorunda hissediyorsun?
+
+- id: elti
+  name: elti
+  weight: 2
+  tone: neutral
+  themes: [worth, conflict]
+  essence: yan yana yaşanan sessiz yarış
+  tradition: Kuma gemisi yürümüş, elti gemisi yürümemiş sözü, aynı eve gelin gelenlerin rekabetini anlatır.
+  inner: Seninle aynı konumdaki biriyle kendini ölçüyor olabilirsin. Oysa seni en iyi anlayabilecek kişi de çoğu zaman odur.
+  question: Hangi yarıştan çekilsen rahatlardın?
+
+- id: baldiz
+  name: baldız
+  weight: 1
+  tone: neutral
+  themes: [belonging, voice]
+  essence: ailenin açık sözlü tanığı
+  tradition: Düğünlerde kapıyı tutup damattan bahşiş isteyen baldızdır; kardeşinin gönlünü kollayan kişi bilinir.
+  inner: Yakınlarının gözünde nasıl biri olduğunu merak ediyorsun. Şakayla söylenmiş bir söz aklında kalmış olabilir.
+  question: Şaka diye geçtiğin hangi sözde doğruluk payı vardı?
+
+- id: kayinbirader
+  name: kayınbirader
+  words: [kayınço, kayın birader]
+  weight: 1
+  tone: neutral
+  themes: [belonging, burden]
+  essence: hatır için yürütülen ilişkiler
+  tradition: Kayınbirader, evlilikle kazanılan kardeş sayılır; iki ailenin işi gücü çoğu kez onunla kesişir.
+  inner: Sevdiğin birinin hatırına üstlendiğin şeyleri gözden geçiriyorsun. Gönülden yaptıklarınla mecburen yaptıkların ayrışmak istiyor.
+  question: Hatır için evet dediğin ne var?
+
+- id: bacanak
+  name: bacanak
+  weight: 1
+  tone: bright
+  themes: [belonging]
+  essence: aynı durumda olanların yoldaşlığı
+  tradition: Halk şakalarında bacanaklar, aynı kapıya damat olmanın verdiği sessiz ittifakla anılır.
+  inner: Fazla açıklama yapmadan hâlinden anlayan bir yoldaş arıyorsun. Benzer yerde duranların bakışması bile rahatlatır.
+  question: Seninle aynı gemide olan kim var?
+
+- id: dunur
+  name: dünür
+  weight: 1
+  tone: neutral
+  themes: [belonging, trust]
+  essence: iki tarafı uzlaştırma çabası
+  tradition: Dünür gitmek, Allah'ın emriyle kız istemektir; iki ailenin birbirini tarttığı ilk kahve orada içilir.
+  inner: Farklı alışkanlıkları olan iki tarafı aynı sofraya oturtmaya çalışıyorsun. Nezaketin altında ince bir pazarlık sürüyor.
+  question: Uzlaşırken neyden vazgeçmek istemezsin?
+
+- id: nisanli
+  name: nişanlı
+  words: [yavuklu]
+  weight: 2
+  tone: bright
+  themes: [love, change]
+  essence: verilmiş söz ve bekleme dönemi
+  tradition: Türkülerde yavuklu, mendil verilip yolu gözlenendir; nişanlılık, iki gönlün birbirini tanıma mühleti sayılır.
+  inner: Kararla sonuç arasındaki o ara dönemi yaşıyor gibisin. Heyecanın yanında soru işaretlerinin bulunması bağını küçültmez.
+  question: Bir sözü gönül rahatlığıyla vermek için neyi bilmen gerek?
+  scenes:
+    - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
+      reading: Birlikte kurduğunuz hayaller de yaşadıklarınız kadar gerçekti. Onlara duyduğun özlem, içtenlikle sevmiş olmanın izi.
+      themes: [longing]
+      tone: neutral
+
+- id: hoslanilan-kisi
+  name: hoşlanılan kişi
+  words: [hoşlandığım kişi, hoşlandığım çocuk, hoşlandığım kız, hoşlandığım adam, sevdiğim kişi, sevdiğim adam, platonik]
+  weight: 3
+  tone: bright
+  themes: [love, secret]
+  essence: açılmamış bir gönül
+  tradition: Dervişin fikri neyse zikri de odur denir; gündüz akıldan çıkmayan, gece düşe girer.
+  inner: Rüya onun ne hissettiğini bilemez, ama senin nasıl bir yakınlık istediğini bilir. Gönlün ihtimallerin provasını yapıyor.
+  question: Onu düşünürken kendinde en çok neyi seviyorsun?
+
+- id: ikiz
+  name: ikiz
+  words: [ikiz bebek, ikiz kardeş, üçüz]
+  weight: 2
+  tone: bright
+  themes: [search, abundance]
+  essence: aynı anda iki istek
+  tradition: Tabirciler ikizi katlanan sevince ve katlanan emeğe yorar; benzeyenlere bir elmanın iki yarısı denir.
+  inner: İkisi de sana ait olan iki yön ilgini bekliyor. Belki seçmen değil, ikisine de yer açman gerekiyor.
+  question: İçinde yan yana duran iki istek hangileri?
+
+- id: uvey-anne
+  name: üvey anne
+  words: [üvey ana, analık, cici anne]
+  weight: 2
+  tone: dark
+  themes: [worth, belonging]
+  essence: eksik kalan şefkat ve ayrı tutulmak
+  tradition: Masallar üvey anayı hep katı çizer; hayatta ise doğuran kadar büyütenin de hakkı olduğu söylenir.
+  inner: İlginin koşula bağlı olduğu bir yerde kendini ikinci sırada hissediyor olabilirsin. Sevilmek için uslu durman gerekmemeli.
+  question: Kendine nerede üvey evlat gibi davranıyorsun?
+
+- id: uvey-baba
+  name: üvey baba
+  words: [babalık, cici baba]
+  weight: 2
+  tone: neutral
+  themes: [trust, control]
+  essence: sonradan gelen otorite
+  tradition: Dilimizde babalık etmek diye bir söz vardır; bu yerin kanla değil, emekle de kazanıldığını anlatır.
+  inner: Hayatında söz sahibi olan birinin bu hakkı kazanıp kazanmadığını tartıyorsun. Güven, sende kendi hızıyla oluşur.
+  question: Birine güvenmen için ne görmen gerekir?
+
+- id: uvey-kardes
+  name: üvey kardeş
+  weight: 1
+  tone: neutral
+  themes: [belonging, worth]
+  essence: bölüşülen yuva ve hakkaniyet
+  tradition: Yusuf kıssasında ayrı anneden kardeşler, bir babanın sevgisini paylaşamaz; hikâye yine de afla biter.
+  inner: Sana düşen payın adil olup olmadığını sorguluyorsun. Yarı tanıdık bir yanınla yakınlaşmanın yolunu da arıyor olabilirsin.
+  question: Nerede eşit tutulmak istiyorsun?
+
+- id: evlatlik
+  name: evlatlık
+  words: [evlat edinmek, üvey evlat, koruyucu aile]
+  weight: 2
+  tone: neutral
+  themes: [belonging, care]
+  essence: gönülle seçilen bağ
+  tradition: Eskiden evlat edinilen çocuk, annenin gömleğinin yakasından geçirilir, böylece öz evlat sayılırdı.
+  inner: Ait olmanın doğuştan mı, emekle mi geldiğini yokluyorsun. Başkasından kalan bir şeyi benimsemeye hazırlanıyor olabilirsin.
+  question: Seni seçen ve senin seçtiğin insanlar kimler?
+
+- id: yetim
+  name: yetim
+  words: [öksüz, kimsesiz]
+  weight: 2
+  tone: dark
+  themes: [care, loss]
+  essence: sahip çıkılmayı bekleyen yan
+  tradition: Yetimin başını okşamak büyük sevap bilinir; öksüz kendi göbeğini kendi keser de denir.
+  inner: Erken yaşta kendi işini kendi görmeyi öğrenmiş bir yanın var gibi. O da birinin kanadı altına girmek ister.
+  question: Hangi konuda hep kendi başının çaresine baktın?
+
+- id: dul
+  name: dul
+  words: [dulluk, dul kalmak]
+  weight: 2
+  tone: dark
+  themes: [loss, freedom]
+  essence: tek başına ayakta durmak
+  tradition: Yalnız taş duvar olmaz denir; eski mahallede eşini yitirenin kapısını kollamak komşuluk borcu sayılırdı.
+  inner: Her şey sana kalsa nasıl idare edeceğini tartan yanın konuşuyor. Bu bir işaret değil, gücünü ve yalnızlığını yoklaman.
+  question: Tek başına da yapabildiğini gördüğün ne var?
+
+- id: kuma
+  name: kuma
+  words: [metres, öteki kadın]
+  weight: 3
+  tone: dark
+  themes: [trust, worth]
+  essence: yerini paylaşma korkusu
+  tradition: Türküler ve ağıtlar kumayı, bir evin içinde bölünen gönlün en ağır derdi diye anlatır.
+  inner: Birinin hayatında tek ve vazgeçilmez olduğunu duymak istiyorsun. Rakip sandığın şey bir insan değil, bir meşguliyet de olabilir.
+  question: İlgiyi en çok neyle paylaşmak zorunda kalıyorsun?
+
+- id: sutanne
+  name: sütanne
+  words: [süt anne, sütnine, süt kardeş, sütkardeş]
+  weight: 2
+  tone: bright
+  themes: [care, belonging]
+  essence: kan bağı olmadan gelen şefkat
+  tradition: Süt bağı bizde akrabalık sayılır; aynı sütü emenler ömür boyu kardeş bilinir.
+  inner: Seni büyüten iyiliğin hepsi ailenden gelmedi. Başka kapılardan aldığın destek, içinde hakkının teslim edilmesini bekliyor.
+  question: Akraban olmadığı hâlde sende kimin emeği var?
+
+- id: ecdat
+  name: ecdat
+  words: [soy ağacı, şecere, atalarımız, büyük dede]
+  weight: 2
+  tone: neutral
+  themes: [belonging, longing]
+  essence: senden önce gelenlerin mirası
+  tradition: Yedi göbek atasını saymak eski bir övünçtür; aslını bilmek, kendini bilmenin başı sayılır.
+  inner: Hikâyen seninle başlamadı. Bazı güçlerinin de bazı korkularının da çok eskiden geldiğini seziyor olabilirsin.
+  question: Soyundan neyi sürdürmek, neyi sende bitirmek istersin?
+
+- id: kirve
+  name: kirve
+  words: [sağdıç]
+  weight: 1
+  tone: bright
+  themes: [trust, protection]
+  essence: zor eşikte yanında duran kişi
+  tradition: Sünnette kirve, düğünde sağdıç omuz verir; bu bağ Anadolu'da akrabalık kadar sağlam sayılır.
+  inner: Önemli bir adımı atarken yanında yol yordam bilen birini istiyorsun. Tanıklık edilmek insana cesaret verir.
+  question: Büyük bir gününde yanında nasıl biri dursun isterdin?
+
+- id: gorucu
+  name: görücü
+  words: [görücü usulü, kısmet çıkmak, çöpçatan]
+  weight: 2
+  tone: neutral
+  themes: [exposure, love]
+  essence: beğeniye sunulmak
+  tradition: Görücüye kahve çıkarılır, eve de kıza da alıcı gözle bakılırdı; görücüye çıkmak deyimi oradan kalmadır.
+  inner: Birilerinin seni ölçüp biçtiği duygusu var üstünde. Beğenilmeye çalışırken senin de seçen taraf olduğunu unutma.
+  question: Peki sen onları beğeniyor musun?
+
+- id: bekar
+  name: bekâr
+  words: [bekar, bekârlık, bekarlık]
+  weight: 1
+  tone: neutral
+  themes: [freedom, search]
+  essence: kendi başına olmanın iki yüzü
+  tradition: Bekârlık sultanlıktır diyen de çıkar, yalnızlık Allah'a mahsustur diyen de; halk bu konuda ikiye ayrılır.
+  inner: Kimseye göre ayarlanmamış bir hayatın nasıl olduğunu yokluyorsun. Kendine ait alanla yakınlık isteği birbirini tartıyor.
+  question: Yalnızca kendin için plan yapsan bugün nasıl geçerdi?
+
+- id: cocukluk
+  name: çocukluk
+  words: [çocukluk hâli, küçüklük]
+  weight: 2
+  tone: neutral
+  themes: [longing, care]
+  essence: ilk hâline dönüş
+  tradition: İnsan yedisinde neyse yetmişinde de odur denir; çocukluk, huyun mayalandığı çağ bilinir.
+  inner: Bugünkü bir duygunun kökü çok eskiye uzanıyor olabilir. O küçük hâlin, şimdiki senden anlayış bekliyor.
+  question: Küçüklüğün bugün seni görse neye sevinirdi?
+
+- id: annelik
+  name: annelik
+  words: [anne olmak, analık duygusu]
+  weight: 2
+  tone: bright
+  themes: [care, change]
+  essence: birinden sorumlu olmanın büyüklüğü
+  tradition: Cennet annelerin ayakları altındadır sözü, bu emeğe verilen değeri anlatır; ana hakkı ödenmez bilinir.
+  inner: Koruyup büyütme gücünü yokluyorsun. Bunun bir çocuk olması gerekmez; bir iş, bir insan, hatta kendin de olabilir.
+  question: Şefkatin şu sıra en çok nereye akıyor?
+
+- id: baba-olmak
+  name: baba olmak
+  words: [baba olma]
+  weight: 2
+  tone: bright
+  themes: [care, burden]
+  essence: başkasına dayanak olmak
+  tradition: Baba olunca anlarsın sözü, bazı yüklerin ancak omuza binince bilindiğini anlatır.
+  inner: Güvenilen, arkasına sığınılan kişi olma fikri içinde yer ediyor. Hem gururlandıran hem düşündüren bir sorumluluk bu.
+  question: Sana güvenenlere en çok ne vermek istersin?
+
+- id: lohusa
+  name: lohusa
+  words: [loğusa, lohusalık]
+  weight: 2
+  tone: neutral
+  themes: [care, change]
+  essence: büyük emekten sonraki hassas dönem
+  tradition: Lohusa kırk gün yalnız bırakılmaz; başına al kurdele bağlanır, gelenlere kırmızı şerbet sunulur.
+  inner: Zor bir işi başardıktan sonra da korunmaya ihtiyaç vardır. Hemen eski hızına dönmeni bekleyen belki yalnızca sensin.
+  question: Toparlanmak için kendine yeterince süre tanıdın mı?

@@ -313,3 +313,817 @@
       reading: Evi dolduran misafirler, kendine ait vaktin azaldığını düşündürüyor. Kapıyı biraz kapalı tutmak ayıp değil.
       themes: [burden]
       tone: neutral
+
+- id: kadin
+  name: kadın
+  words: [hanım, bayan]
+  weight: 1
+  tone: neutral
+  themes: [care, secret]
+  essence: sezgili ve hayat veren yan
+  tradition: Eski tabirciler tanınmayan kadını dünyaya ya da içinde bulunulan yıla benzetir, hâlinden mana çıkarırdı.
+  inner: Rüyadaki kadın, duygularınla ve sezginle ilişkini yansıtabilir. Onun tavrında, kendine yakıştırdığın ya da yasakladığın bir şey var.
+  question: O kadının hangi hâli sende de yaşıyor?
+
+- id: adam
+  name: adam
+  words: [erkek, herif]
+  weight: 1
+  tone: neutral
+  themes: [control, secret]
+  essence: harekete geçen ve karar veren yan
+  tradition: Tabirlerde tanınan adam kendisine, tanınmayanı ise rüya sahibinin bahtına ya da rakibine yorulur.
+  inner: Bir erkek figürü çoğu kez güçle, kararla ve mesafeyle ilgili deneyimlerini taşır. Onun karşısındaki hâlin asıl ipucudur.
+  question: Güçlü biri karşısında sen nasıl birine dönüşüyorsun?
+
+- id: insan
+  name: insan
+  words: [insanoğlu]
+  weight: 1
+  tone: neutral
+  themes: [belonging]
+  essence: başkalarında gördüğün kendin
+  tradition: İnsan insanın aynasıdır denir; bir başka söz de insanın zehrini yine insanın aldığını söyler.
+  inner: Rüyandaki herkes biraz da senin malzemenden yapılmıştır. Başkalarıyla yan yana olmanın sende uyandırdığı duyguyu yokluyorsun.
+  question: Şu sıra insanlara yaklaşmak mı, uzaklaşmak mı istiyorsun?
+
+- id: yasli-adam
+  name: yaşlı adam
+  words: [ihtiyar, yaşlı amca, ihtiyar adam]
+  weight: 2
+  tone: neutral
+  themes: [faith, search]
+  essence: tecrübenin ağır ve sakin sesi
+  tradition: Tabirciler tanınmayan ihtiyarı insanın bahtı sayar; masallarda yol ayrımında oturup akıl veren de odur.
+  inner: Aceleyle çözemediğin bir konuda içindeki görmüş geçirmiş yan söz istiyor. Cevabı belki zaten biliyorsun.
+  question: Seksen yaşındaki hâlin bugünkü derdine ne derdi?
+
+- id: yasli-kadin
+  name: yaşlı kadın
+  words: [yaşlı teyze, ihtiyar kadın, kocakarı]
+  weight: 2
+  tone: neutral
+  themes: [faith, care]
+  essence: zamanın süzdüğü sezgi
+  tradition: Eski kitaplar yaşlı kadını dünyanın kendisine benzetir; masallarda ise yolcuyu sınayıp ödüllendiren odur.
+  inner: Kitaptan değil, yaşamaktan gelen bir bilgi sana yaklaşmış. Yaş almakla ilgili duyguların da onun yüzünde belirebilir.
+  question: Yıllar sana neyi dert etmemeyi öğretti?
+
+- id: genc
+  name: genç
+  words: [delikanlı, genç kız, gençlik]
+  weight: 1
+  tone: bright
+  themes: [beginning, freedom]
+  essence: taze güç ve henüz seçilmemiş yollar
+  tradition: Gençlik bir kuştur, uçar derler; delikanlı sözü de kanın hızlı aktığı o çağdan gelir.
+  inner: Hesap yapmadan atılan, her şeyi mümkün sanan yanın kıpırdıyor. O hevesin yaşla bir ilgisi yok.
+  question: Geç kaldım demesen neye başlardın?
+
+- id: is-arkadasi
+  name: iş arkadaşı
+  words: [mesai arkadaşı, meslektaş]
+  weight: 1
+  tone: neutral
+  themes: [worth, trust]
+  essence: iş birliği ve gündelik kıyas
+  tradition: Ahilikte aynı tezgâhı paylaşanlar kardeş sayılırdı; iş arkadaşı o yoldaşlığın bugünkü hâlidir.
+  inner: Günün çoğunu geçirdiğin insanlar geceye de sızar. Emeğin nasıl bölüşüldüğü ya da kimin fark edildiği aklını kurcalıyor olabilir.
+  question: Birlikte çalışırken neye daha çok ihtiyaç duyuyorsun?
+
+- id: sinif-arkadasi
+  name: sınıf arkadaşı
+  words: [okul arkadaşı, lise arkadaşı, sıra arkadaşı, çocukluk arkadaşı]
+  weight: 2
+  tone: neutral
+  themes: [longing, worth]
+  essence: yola birlikte çıktığın günler
+  tradition: Mektep arkadaşlığı unutulmaz denir; yıllar sonra pilav günlerinde buluşmak bu vefanın âdetidir.
+  inner: O yıllardan bir yüz, o zamanki hayallerini hatırlatır. Nereden nereye geldiğini sessizce ölçüyor olabilirsin.
+  question: O sıralarda kurduğun hangi hayal hâlâ canlı?
+
+- id: ogrenci
+  name: öğrenci
+  words: [talebe, çırak, stajyer]
+  weight: 1
+  tone: neutral
+  themes: [trial, beginning]
+  essence: öğrenmeye açık acemi yan
+  tradition: Talebe, talep eden demektir; bilmemek değil, öğrenmemek ayıp sayılır.
+  inner: Bir konuda yeniden işin başında olduğunu hissediyorsun. Acemiliğe izin verdiğinde merakın da geri gelir.
+  question: Hangi konuda bilmiyorum demek seni rahatlatırdı?
+
+- id: hemsire
+  name: hemşire
+  words: [hasta bakıcı, sağlıkçı]
+  weight: 2
+  tone: bright
+  themes: [care]
+  essence: sabırlı ve sessiz bakım
+  tradition: Hemşire sözü aslında kız kardeş demektir; başucunda bekleyen şefkate bu ad boşuna verilmemiştir.
+  inner: Büyük çözümlerden çok küçük, düzenli bir ilgiye ihtiyaç duyuyorsun. Belki de herkesin nöbetini tutan sensin.
+  question: Bugün kendine hangi küçük bakımı borçlusun?
+
+- id: ebe
+  name: ebe
+  weight: 2
+  tone: bright
+  themes: [beginning, protection]
+  essence: yeniliğe yardım eden el
+  tradition: Göbeği kesen ebeye ebe anne denir; tabirlerde gizliyi ortaya çıkaran, darlığı açan kişidir.
+  inner: Ortaya çıkarmaya çalıştığın şey için tecrübeli bir yardım arıyorsun. İşi sen yaparsın, ama yalnız yapman gerekmez.
+  question: Zorlandığında sana kim nefes aldırıyor?
+
+- id: disci
+  name: dişçi
+  words: [diş hekimi, diş doktoru]
+  weight: 2
+  tone: dark
+  themes: [trial, cleansing]
+  essence: ertelenen ama rahatlatan yüzleşme
+  tradition: Eskiden dişi berberler çekerdi; ağrıyan dişi çekip kurtulmak, derdi kökünden bitirmenin misalidir.
+  inner: Kısa bir rahatsızlıktan kaçmak için uzun bir sızıya katlanıyor olabilirsin. Ağzını açmak her anlamda cesaret ister.
+  question: Beş dakikalık cesaretle hangi işi aradan çıkarırdın?
+
+- id: psikolog
+  name: psikolog
+  words: [terapist, psikiyatrist, psikiyatr]
+  weight: 2
+  tone: neutral
+  themes: [voice, cleansing]
+  essence: yargılanmadan dinlenmek
+  tradition: Eski kitaplarda yeri yoktur; dert ortağının, gönül hekiminin bugünkü karşılığı sayılabilir.
+  inner: İçindekileri sıraya koyup yüksek sesle duymak istiyorsun. Kendini anlamaya yönelik bir merak uyanmış.
+  question: Sözün kesilmese anlatmaya nereden başlardın?
+
+- id: hakim
+  name: hâkim
+  words: [hakim, yargıç, savcı]
+  weight: 2
+  tone: neutral
+  themes: [trial, worth]
+  essence: içindeki hüküm veren ses
+  tradition: Eski tabirlerdeki kadı hakkın yerini bulmasıdır; halk ise en adil hâkimin vicdan olduğunu söyler.
+  inner: Bir konuda kimin haklı olduğuna artık karar verilsin istiyorsun. Kendi davanda fazla sert bir yargıç olabilirsin.
+  question: Aynı şeyi bir dostun yapsa ne hüküm verirdin?
+
+- id: avukat
+  name: avukat
+  weight: 2
+  tone: neutral
+  themes: [voice, protection]
+  essence: savunulma ihtiyacı
+  tradition: Eskinin dava vekili ve arzuhâlcisi gibi, derdini anlatamayanın dili olan kişi diye bilinir.
+  inner: Haklı olduğun hâlde kendini anlatamadığın bir mesele var gibi. Birinin senin tarafını tutmasını istiyorsun.
+  question: Kendini savunsan ilk cümlen ne olurdu?
+
+- id: imam
+  name: imam
+  words: [hoca, müftü, vaiz, müezzin, hafız]
+  weight: 2
+  tone: neutral
+  themes: [faith, search]
+  essence: yol gösteren vicdan
+  tradition: İmam önde duran demektir; ad koymadan nikâha, mahallenin her eşiğinde ona danışılırdı.
+  inner: Doğrusunu bilen birine sorup içini rahatlatmak istiyorsun. Aradığın onay, kendi değerlerinle uyum içinde olduğunu duymak.
+  question: Hangi konuda vicdanına danışman gerekiyor?
+
+- id: papaz
+  name: papaz
+  words: [rahip, rahibe, keşiş, haham]
+  weight: 2
+  tone: neutral
+  themes: [faith, secret]
+  essence: dünyadan çekilmek ve içini dökmek
+  tradition: Eski tabirler rahibi dünyadan el çekmeye yorar; Anadolu'nun kaya manastırları bu inzivanın izini taşır.
+  inner: Alıştığından farklı bir dille de olsa maneviyat seni yokluyor. Bir sırrı güvenle bırakacak sessiz bir yer arıyor olabilirsin.
+  question: Bir süreliğine neyden el çekmek isterdin?
+
+- id: kral
+  name: kral
+  words: [padişah, sultan, hükümdar, imparator, hakan]
+  weight: 3
+  tone: neutral
+  themes: [control, worth]
+  essence: kendi hayatına hükmetmek
+  tradition: Tabirlerde padişah kudret ve itibardır; yine de ona, senden büyük Allah var diye seslenilirdi.
+  inner: Son sözü kimin söylediğiyle ilgili bir meselen var. Kendi alanında yetkiyi ele almak hem çekici hem ağır geliyor.
+  question: Hayatının hangi köşesinde söz senin olmalı?
+
+- id: kralice
+  name: kraliçe
+  words: [valide sultan, imparatoriçe, melike]
+  weight: 3
+  tone: bright
+  themes: [worth, control]
+  essence: ağırbaşlı güç ve saygınlık
+  tradition: Saba melikesi Belkıs, danışarak karar veren akıllı hükümdar olarak anlatılır; kraliçe düşü o vakarı taşır.
+  inner: Sesini yükseltmeden sözünü dinleten yanın beliriyor. Değerini ispatlamaya çalışmadan taşımak istiyorsun.
+  question: Değerinden hiç kuşku duymasan nasıl davranırdın?
+
+- id: prenses
+  name: prenses
+  weight: 2
+  tone: bright
+  themes: [worth, love]
+  essence: el üstünde tutulma isteği
+  tradition: Masallarda padişahın kızı sırça köşkte yaşar; uğruna dağlar aşılır ama fikri pek sorulmaz.
+  inner: Nazının çekilmesini isteyen bir yanın var ve bu ayıp değil. Yalnız, beklemek yerine seçmek de isteyebilirsin.
+  question: Bugün kendini nasıl şımartabilirsin?
+
+- id: prens
+  name: prens
+  words: [şehzade, beyaz atlı prens]
+  weight: 2
+  tone: bright
+  themes: [love, search]
+  essence: beklenen kurtarıcı
+  tradition: Masalın şehzadesi, düşünde gördüğü güzel için demir çarık giyip yollara düşer.
+  inner: Birinin gelip her şeyi yoluna koymasını dileyen yanın konuşuyor. Ona yakıştırdığın cesaretin bir kısmı sende de var.
+  question: Başkasından beklediğin hangi adımı kendin atabilirsin?
+
+- id: devlet-baskani
+  name: devlet başkanı
+  words: [cumhurbaşkanı, başbakan, siyasetçi, milletvekili, vali, belediye başkanı, vezir]
+  weight: 2
+  tone: neutral
+  themes: [voice, control]
+  essence: sesini en yukarıya duyurmak
+  tradition: Eski tabirlerde devlet büyüğü, dileğin arz edildiği kapıdır; kişiden çok makamı yorumlanır.
+  inner: Seni aşan kararların hayatına dokunduğunu hissediyorsun. Derdinin, çözebilecek biri tarafından ciddiye alınmasını istiyorsun.
+  question: Yetki sende olsa ilk neyi değiştirirdin?
+
+- id: ataturk
+  name: atatürk
+  words: [mustafa kemal]
+  weight: 3
+  tone: bright
+  themes: [protection, worth]
+  essence: kararlılık ve yeniden kurma gücü
+  tradition: Eski tabir kitaplarından sonra gelir; ortak hafızada zor günde yol açan önderin yerini tutar.
+  inner: İmkânlar dar olsa da ayağa kalkabilen yanına sesleniyorsun. İlkelerine yakışır davranma isteği de içinde güçlü.
+  question: Koşulları beklemeden neye başlayabilirsin?
+
+- id: sarkici
+  name: şarkıcı
+  words: [sanatçı, türkücü, popçu]
+  weight: 2
+  tone: bright
+  themes: [voice, joy]
+  essence: duygusunu saklamadan söyleyen ses
+  tradition: Eski meclislerin hanendesi, herkesin içinden geçeni yüksek sesle söylediği için baş köşeye oturtulurdu.
+  inner: Senin söyleyemediğini söyleyen birine kulak veriyorsun. Duygunu ortaya koyup yine de sevilmek mümkün mü, onu yokluyorsun.
+  question: Şu günlerini hangi şarkı anlatır?
+
+- id: oyuncu
+  name: oyuncu
+  words: [aktör, aktris, dizi oyuncusu, artist]
+  weight: 2
+  tone: neutral
+  themes: [exposure, worth]
+  essence: üstlenilen roller
+  tradition: Meddah tek başına kırk kılığa girerdi; bugünün dizi yüzleri o hikâye anlatıcılarının yerini aldı.
+  inner: Bir oyuncu rüyaya çoğu kez canlandırdığı karakterle girer. O rolde, yaşamak istediğin ya da oynamaktan yorulduğun bir şey var.
+  question: Gün içinde en çok hangi rolü oynuyorsun?
+
+- id: futbolcu
+  name: futbolcu
+  words: [sporcu]
+  weight: 2
+  tone: bright
+  themes: [worth, trial]
+  essence: göz önünde verilen mücadele
+  tradition: Eski meydanların pehlivanı neyse bugünün futbolcusu odur; bütün bir mahallenin umudunu sırtında taşır.
+  inner: Yeteneğini gösterecek bir fırsat, seni tutan bir tribün istiyorsun. Alkışın ardındaki uzun çalışmayı da biliyorsun.
+  question: Kimse izlemezken neye emek veriyorsun?
+
+- id: katil
+  name: katil
+  words: [cani, cellat, seri katil, kiralık katil]
+  weight: 3
+  tone: dark
+  themes: [threat, pursuit]
+  essence: içindeki bir şeyi susturan güç
+  tradition: Tabirciler böyle ürkütücü kişileri gerçek birine değil, insanın kendi öfkesine ve nefsine yorar.
+  inner: Hevesini daha doğmadan kesen bir ses ya da baskı, en korkunç kılığıyla görünmüş. Bu bir tehlike haberi değil.
+  question: Sende neyin yaşamasına izin verilmiyor?
+
+- id: karanlik-figur
+  name: karanlık figür
+  words: [siluet, karaltı, gölge adam, siyahlı adam, kara gölge]
+  weight: 3
+  tone: dark
+  themes: [threat, secret]
+  essence: yüzü seçilmeyen kaygı
+  tradition: Halk dilinde buna karaltı denir; gece gözüyle çalının bile adam sanıldığı bilinir.
+  inner: Zihnin, ne olduğunu bilmediği bir tedirginliğe insan biçimi vermiş. Belirsizlik çoğu zaman gerçeğin kendisinden daha ürkütücüdür.
+  question: Işığı açsan orada ne görmeyi beklerdin?
+
+- id: sapik
+  name: sapık
+  words: [tacizci, takipçi adam]
+  weight: 3
+  tone: dark
+  themes: [threat, protection]
+  essence: çiğnenen sınır ve güvenlik ihtiyacı
+  tradition: Eski tabirlerde mahreme el uzatan kişi, rüya sahibinin kusuruna değil, korunma ihtiyacına yorulur.
+  inner: Böyle bir rüya sarsar ve senin suçun değildir. Bedenine, alanına ve hayır sözüne saygı istemen en temel hakkın.
+  question: Bugün kendini nerede ve kimin yanında güvende hissedersin?
+
+- id: zorba
+  name: zorba
+  words: [kabadayı, mafya, çete, eşkıya, haydut, serseri]
+  weight: 2
+  tone: dark
+  themes: [conflict, threat]
+  essence: kaba güç karşısında hakkını korumak
+  tradition: Eski yol hikâyelerinde eşkıya geçidi tutup haraç alır; halk ise zorla güzellik olmaz der.
+  inner: Sesi çok çıkanın kazandığı bir ortam seni yormuş olabilir. İçinde, boyun eğmek istemeyen bir yan güç topluyor.
+  question: Huzur bozulmasın diye neye katlanıyorsun?
+
+- id: terorist
+  name: terörist
+  words: [saldırgan, canlı bomba]
+  weight: 3
+  tone: dark
+  themes: [threat, control]
+  essence: ansızın bozulan güven
+  tradition: Eski kitaplarda geçmez; oradaki baskın düşleri gibi, ortak korkuların uykuya sızması sayılabilir.
+  inner: Haberlerden ve konuşmalardan biriken tedirginlik gece kendine bir yüz bulmuş. Gündelik hayatının güvende olduğunu hissetmek istiyorsun.
+  question: Bugün zihnini hangi haberlerden dinlendirebilirsin?
+
+- id: dilenci
+  name: dilenci
+  weight: 2
+  tone: neutral
+  themes: [care, worth]
+  essence: istemeye utanan ihtiyaç
+  tradition: Kapıya gelen boş çevrilmez; halk inanışında dilenci kılığında gezenin Hızır olabileceği söylenir.
+  inner: İhmal ettiğin bir ihtiyaç, kenarda sessizce el açmış bekliyor. Vermek sana kolay, istemek zor geliyor olabilir.
+  question: İstemeye çekindiğin şey ne?
+
+- id: fakir
+  name: fakir
+  words: [yoksul, evsiz, gariban]
+  weight: 2
+  tone: neutral
+  themes: [worth, care]
+  essence: yetmeme kaygısı ve sadelik
+  tradition: Gönlü zengin olana fakir denmez; tasavvufta fakr, fazlalıktan arınmanın adıdır.
+  inner: Eksikliğini duyduğun şey maddi olmayabilir; ilgi, vakit ya da takdir de insanı yoksul hissettirir.
+  question: Az olduğu hâlde sana yeten ne var?
+
+- id: deli
+  name: deli
+  words: [meczup, mecnun, divane]
+  weight: 2
+  tone: neutral
+  themes: [freedom, voice]
+  essence: kalıba sığmayan doğruluk
+  tradition: Anadolu'da mahallenin delisine ilişilmez, veli olabilir denir; kimsenin diyemediğini o söyler.
+  inner: Hep makul olmaktan sıkılan bir yanın var. Saçma diye susturduğun bir düşüncede doğruluk payı bulunabilir.
+  question: Ne derler demesen ne yapardın?
+
+- id: sarhos
+  name: sarhoş
+  words: [ayyaş]
+  weight: 2
+  tone: neutral
+  themes: [control]
+  essence: gevşeyen denetim
+  tradition: Sarhoşun mektubu okunmaz denir; tabirciler sarhoşluğu gaflete, şairler ise aşka yorar.
+  inner: Ne yapacağı kestirilemeyen bir hâlle karşı karşıyasın. Hep ayık ve tedbirli kalan taraf olmak yorucu gelebilir.
+  question: Dizginleri güvenle gevşetebildiğin bir yer var mı?
+
+- id: asci
+  name: aşçı
+  words: [aşçıbaşı]
+  weight: 2
+  tone: bright
+  themes: [abundance, care]
+  essence: eldekinden güzel bir şey çıkarmak
+  tradition: Mevlevî dergâhında terbiye mutfakta başlar; aşçı dede yemekle birlikte insanı da pişirirdi.
+  inner: Birbirine uymaz görünen malzemeleri bir araya getirme becerin iş başında. Kıvam için ateş kadar sabır da gerekiyor.
+  question: Hayatında hangi iş kısık ateş istiyor?
+
+- id: dalgic
+  name: dalgıç
+  words: [balık adam]
+  weight: 2
+  tone: neutral
+  themes: [secret, search]
+  essence: derine inme cesareti
+  tradition: Eski şiirde dalgıç, inci için canını denize salandır; tabirde bilginin peşine düşene benzetilir.
+  inner: Yüzeydeki açıklamalar sana yetmiyor, bir duygunun dibini görmek istiyorsun. Arada çıkıp nefes almayı unutma.
+  question: Derine insen ne bulmayı umuyorsun?
+
+- id: coban
+  name: çoban
+  weight: 2
+  tone: bright
+  themes: [care, peace]
+  essence: gözetmek ve bir arada tutmak
+  tradition: Peygamberlerin çoğunun çobanlık ettiği anlatılır; tabirde çoban, emaneti gözeten kişidir.
+  inner: Kimse geride kalmasın diye sürekli sayıp kollayan bir yanın var. O da bir ağaç gölgesinde dinlenmek ister.
+  question: Gözünü ayırsan da yolunu bulacak kimler var?
+
+- id: ciftci
+  name: çiftçi
+  words: [köylü, rençper, bahçıvan]
+  weight: 2
+  tone: bright
+  themes: [abundance, peace]
+  essence: mevsimini bekleyen emek
+  tradition: Ne ekersen onu biçersin denir; tabirlerde çiftçi, hayır işleyip tevekkül eden kişidir.
+  inner: Sonucu hemen görünmeyen bir işe emek veriyorsun. Senin payın ekmek ve sulamak; büyümenin kendi takvimi var.
+  question: Hangi emeğin için henüz hasat vakti değil?
+
+- id: avci
+  name: avcı
+  weight: 2
+  tone: neutral
+  themes: [search, pursuit]
+  essence: hedefe kilitlenmek
+  tradition: Ava giden avlanır denir; Alageyik efsanesi de avın peşinde kendini yitiren avcıyı anlatır.
+  inner: Bir şeyi elde etmeye odaklanmış keskin bir dikkat var rüyanda. Kovalamanın heyecanı, istediğin şeyin önüne geçebilir.
+  question: Peşinde olduğun şeyi yakalasan ne yapardın?
+
+- id: balikci
+  name: balıkçı
+  weight: 2
+  tone: bright
+  themes: [peace, abundance]
+  essence: sabırla nasibini beklemek
+  tradition: Balıkçıya rastgele denir; ağı atmak ondan, ne çıkacağı nasipten bilinir.
+  inner: Elinden geleni yaptığın ve artık beklemen gereken bir yerdesin. Sessiz durmak da işin bir parçası.
+  question: Hangi konuda oltanı atıp arkana yaslanabilirsin?
+
+- id: kasap
+  name: kasap
+  weight: 2
+  tone: dark
+  themes: [conflict, control]
+  essence: kesip ayıran sert karar
+  tradition: Koyun can derdinde, kasap et derdinde sözü, aynı olayın herkese başka dokunduğunu anlatır.
+  inner: Duyguya yer bırakmayan bir kesinlik seni ürkütmüş olabilir. Bazen de ayırıp bitirmek için o kararlılık gerekir.
+  question: Hangi kararı incitmeden ama net vermen gerekiyor?
+
+- id: berber
+  name: berber
+  words: [kuaför]
+  weight: 2
+  tone: neutral
+  themes: [change, trust]
+  essence: görünüşünü başkasına emanet etmek
+  tradition: Berber dükkânı mahallenin haber ocağıdır; saçın ak mı kara mı olduğu da orada önüne düşer.
+  inner: Yenilenmek istiyorsun, ama sonucun başkasının elinde olması seni düşündürüyor. Ne istediğini açık söylemek işe yarar.
+  question: Nasıl bir değişiklik istediğini tarif edebilir misin?
+
+- id: terzi
+  name: terzi
+  weight: 2
+  tone: bright
+  themes: [cleansing, worth]
+  essence: kendine göre biçilmiş bir hayat
+  tradition: Terzilerin piri İdris peygamber bilinir; terzi kendi söküğünü dikemez sözü de meşhurdur.
+  inner: Hazır kalıplar üstüne tam oturmuyor gibi. Kendini daraltmak yerine hayatını ölçüne göre düzeltmek istiyorsun.
+  question: Herkesinkini dikerken hangi söküğün bekliyor?
+
+- id: postaci
+  name: postacı
+  words: [kurye, kargocu, ulak, haberci]
+  weight: 2
+  tone: bright
+  themes: [voice]
+  essence: beklenen cevap
+  tradition: Bak postacı geliyor diye şarkısı söylenir; gurbetin, askerin selamını getiren odur.
+  inner: Kulağın kapıda, bir yerden karşılık bekliyorsun. Belki iletilmeyi bekleyen söz senin içindedir.
+  question: Bugün hangi haberi duymak isterdin?
+
+- id: sofor
+  name: şoför
+  words: [taksici, sürücü, muavin]
+  weight: 1
+  tone: neutral
+  themes: [control, journey]
+  essence: yönü kimin belirlediği
+  tradition: Eski tabirlerdeki kervancının yerini tutar; yolcu canını da vaktini de ona emanet eder.
+  inner: Gidişatın kimin elinde olduğunu yokluyorsun. Taşınmak rahat olsa da varılacak yeri sen söylemek istersin.
+  question: Hayatının direksiyonunda şu sıra kim var?
+
+- id: pilot
+  name: pilot
+  words: [hostes, kabin memuru]
+  weight: 2
+  tone: bright
+  themes: [control, freedom]
+  essence: yüksekte soğukkanlı kalmak
+  tradition: Hezarfen'den beri göğe çıkan kişi cesaretle anılır; pilot, eski tabirlerdeki gemi reisinin ardılıdır.
+  inner: Büyük bir işi sakin kafayla yürütme isteğin beliriyor. Yukarıdan bakınca sarsıntılar da yolun parçası gibi görünür.
+  question: Meselene on bin metreden baksan ne görürdün?
+
+- id: kaptan
+  name: kaptan
+  words: [denizci, gemici, bahriyeli, tayfa]
+  weight: 2
+  tone: neutral
+  themes: [control, journey]
+  essence: dalgada rotayı korumak
+  tradition: Gemisini kurtaran kaptandır denir; iyi denizcinin de fırtınada belli olduğu söylenir.
+  inner: Koşulları seçemesen de rotayı seçebildiğini hatırlıyorsun. Başkalarının sana bakarak sakinleştiği bir yerde olabilirsin.
+  question: Hava nasıl olursa olsun varmak istediğin liman neresi?
+
+- id: itfaiyeci
+  name: itfaiyeci
+  words: [itfaiye, cankurtaran, kurtarma ekibi]
+  weight: 2
+  tone: neutral
+  themes: [protection, burden]
+  essence: her imdada yetişmek
+  tradition: Eski İstanbul'un tulumbacıları yangına yalın ayak koşardı; imdada yetişen kişi mahallenin yiğidi sayılırdı.
+  inner: Acil olanın peşinde koşmaktan önemli olana sıra gelmiyor olabilir. Bir kez de senin yardımına koşulsun istiyorsun.
+  question: Hep senin söndürdüğün hangi yangın aslında başkasının?
+
+- id: bekci
+  name: bekçi
+  words: [güvenlik görevlisi, nöbetçi, muhafız, kapıcı]
+  weight: 1
+  tone: neutral
+  themes: [protection]
+  essence: eşiği koruyan dikkat
+  tradition: Gece bekçisinin düdüğü mahalleye rahat uyuyun demekti; tabirde de bekçi emniyete yorulur.
+  inner: Neyin içeri girip neyin dışarıda kalacağına bakan bir yanın hep uyanık. Seni koruyor, bazen de geçit vermiyor.
+  question: Neyi korumak için bu kadar tetiktesin?
+
+- id: gardiyan
+  name: gardiyan
+  words: [zindancı]
+  weight: 2
+  tone: dark
+  themes: [confinement, control]
+  essence: kendine koyduğun yasaklar
+  tradition: Mahpus türkülerinde gardiyan, anahtarı elinde tutan ama kendi de gününü içeride geçiren kişidir.
+  inner: Sana izin vermeyen sesin dışarıda mı, içeride mi olduğunu soruyorsun. Bazı kuralların süresi çoktan dolmuş olabilir.
+  question: Kimden izin bekliyorsun?
+
+- id: mahkum
+  name: mahkûm
+  words: [mahkum, tutuklu, esir, rehine, köle, tutsak]
+  weight: 2
+  tone: dark
+  themes: [confinement, burden]
+  essence: eli kolu bağlı kalan yan
+  tradition: Halk mahpusa kader mahkûmu der, Allah kurtarsın diye selam verir; ona suçundan önce hâliyle bakar.
+  inner: Seçeneğin yokmuş gibi yaşadığın bir alan var. Çoktan ödenmiş bir bedeli hâlâ ödüyor olabilirsin.
+  question: Hangi konuda kendini artık serbest bırakabilirsin?
+
+- id: hizmetci
+  name: hizmetçi
+  words: [temizlikçi, uşak, hademe, gündelikçi, cariye]
+  weight: 1
+  tone: neutral
+  themes: [burden, worth]
+  essence: görünmeyen emek
+  tradition: Külkedisi'nden bizim masallara, ocağın başında unutulan kişi sonunda kıymeti bilinen olur.
+  inner: Yapılınca fark edilmeyen, yapılmayınca göze batan işler aklında. Emeğin adının konmasını ya da biraz yardım istiyorsun.
+  question: Kimsenin görmediği hangi işi her gün yapıyorsun?
+
+- id: dadi
+  name: dadı
+  words: [bakıcı]
+  weight: 1
+  tone: neutral
+  themes: [care, trust]
+  essence: kıymetlini emanet etmek
+  tradition: Konaklarda dadı, çocuğu büyütüp ömür boyu aileden sayılan kişiydi; emanete sadakatle anılır.
+  inner: Önem verdiğin bir şeyi başkasının eline bırakmayı tartıyorsun. Senin gibi yapmaması, kötü yapması demek değil.
+  question: Hangi sorumluluğu bir günlüğüne devredebilirsin?
+
+- id: garson
+  name: garson
+  weight: 1
+  tone: neutral
+  themes: [care, voice]
+  essence: istemek ve hizmet etmek
+  tradition: Eski meclislerin sakisi gibi, herkesin isteğini aklında tutan ama sofraya oturmayan kişidir.
+  inner: İstekleri karşılamakla kendi isteğini söylemek arasında bir denge arıyorsun. Ne istediğini bilmek ilk adım.
+  question: Sana sorulsa hayattan bugün ne isterdin?
+
+- id: satici
+  name: satıcı
+  words: [esnaf, tüccar, tezgâhtar, pazarcı, çerçi, seyyar satıcı]
+  weight: 1
+  tone: neutral
+  themes: [trust, search]
+  essence: önüne konan teklif
+  tradition: Kimse ayranım ekşi demez; yine de Ahi esnafı, siftah etmemiş komşusuna müşteri yollamasıyla anılır.
+  inner: Sana bir şey beğendirilmeye çalışılıyor gibi. Gerçekten ihtiyacın olanla cazip gösterileni ayırmak istiyorsun.
+  question: Neye ikna edilmeden de evet derdin?
+
+- id: musteri
+  name: müşteri
+  weight: 1
+  tone: neutral
+  themes: [worth, burden]
+  essence: memnun etme çabası
+  tradition: Müşteri velinimettir yazısı dükkânların duvarını süsler; tabirde müşteri, emeğe gösterilen rağbettir.
+  inner: Sunduğun şeyin karşılık bulup bulmadığını merak ediyorsun. Herkesi memnun etmeye çalışmak kendi ölçünü unutturabilir.
+  question: Emeğinin değerini kim belirliyor?
+
+- id: usta
+  name: usta
+  words: [marangoz, tamirci, demirci, tesisatçı, zanaatkâr]
+  weight: 1
+  tone: bright
+  themes: [cleansing, worth]
+  essence: onarmayı bilen el
+  tradition: Sanat altın bileziktir denir; ustalık, peştamal kuşanılarak herkesin önünde teslim edilirdi.
+  inner: Aksayan bir şeyin atılmadan düzelebileceğine inanıyorsun. Yıllar içinde edindiğin beceri sandığından daha çok işe yarar.
+  question: Hangi konuda artık çırak olmadığını kabul etmelisin?
+
+- id: isci
+  name: işçi
+  words: [amele, hamal, madenci]
+  weight: 1
+  tone: neutral
+  themes: [burden, abundance]
+  essence: alın teri ve taşınan yük
+  tradition: İşçinin hakkı teri kurumadan verilir denir; alın teri en helal kazanç bilinir.
+  inner: Durmadan çalışan, pek de şikâyet etmeyen yanın görünmüş. Karşılığını ve paydos saatini soruyor.
+  question: Bugün paydosu ne zaman vereceksin?
+
+- id: memur
+  name: memur
+  words: [bürokrat, noter]
+  weight: 1
+  tone: neutral
+  themes: [control, confinement]
+  essence: onay ve sıra beklemek
+  tradition: Bugün git, yarın gel sözü devlet kapısından kalmadır; memuriyet ise halk gözünde güvence demektir.
+  inner: İlerlemek için birinin mührünü bekliyor gibisin. Düzenin verdiği güvenle tekdüzeliğin sıkıntısı iç içe geçmiş.
+  question: Hangi işin için aslında kimsenin onayı gerekmiyor?
+
+- id: mimar
+  name: mimar
+  words: [mühendis]
+  weight: 1
+  tone: bright
+  themes: [beginning, control]
+  essence: hayatını tasarlamak
+  tradition: Mimar Sinan eserlerini çıraklık, kalfalık ve ustalık diye sıralamıştır derler; sağlam iş sabırla anılır.
+  inner: Aklındaki bir hayal ölçüye, plana dökülmek istiyor. Neyin neyi taşıdığını bilirsen gerisi kolaylaşır.
+  question: Kurmak istediğin şeyin temeli ne olmalı?
+
+- id: ressam
+  name: ressam
+  words: [nakkaş, heykeltıraş]
+  weight: 2
+  tone: bright
+  themes: [joy, voice]
+  essence: dünyayı kendi gözünle göstermek
+  tradition: Mesnevî'de bir grup ressam duvarı boyar, öteki yalnızca cilalar; en güzel resim cilalı duvarda belirir.
+  inner: Sözle anlatamadığın bir şey başka bir dil arıyor. Olanları hangi renkle gördüğün biraz da senin elinde.
+  question: Bugünkü hâlini hangi renkle boyardın?
+
+- id: sair
+  name: şair
+  words: [ozan, halk ozanı, romancı]
+  weight: 2
+  tone: bright
+  themes: [voice]
+  essence: yaşadığına söz bulmak
+  tradition: Halk âşıkları, rüyada pir elinden bade içtikten sonra dillerinin çözüldüğünü anlatır.
+  inner: Yaşadıkların bir hikâyeye dönüşmek istiyor. Doğru kelimeyi bulduğunda duygu da taşınabilir hâle gelir.
+  question: Bu dönemine bir başlık koysan ne olurdu?
+
+- id: bilge
+  name: bilge
+  words: [âlim, alim, bilgin, bilim adamı, bilim insanı, filozof]
+  weight: 2
+  tone: bright
+  themes: [search, faith]
+  essence: anlamaya duyulan açlık
+  tradition: Bilenle bilmeyen bir olmaz denir; tabirlerde âlim, karanlıkta kandil tutan kişidir.
+  inner: Bir meselenin aslını öğrenmek, kulaktan dolma sözlerden kurtulmak istiyorsun. İyi bir soru, cevabın yarısıdır.
+  question: Tek bir soru hakkın olsa neyi sorardın?
+
+- id: rehber
+  name: rehber
+  words: [kılavuz, tercüman]
+  weight: 2
+  tone: bright
+  themes: [search, journey]
+  essence: bilmediğin yerde yol bulmak
+  tradition: Görünen köy kılavuz istemez denir; görünmeyen yolda ise önce yoldaş, sonra yol aranır.
+  inner: Dilini, usulünü bilmediğin bir alana girmiş gibisin. Yol sormak, yürüyenin sen olduğunu değiştirmez.
+  question: Bu yoldan daha önce geçmiş kimden ne öğrenebilirsin?
+
+- id: casus
+  name: casus
+  words: [ajan, muhbir, dedektif]
+  weight: 2
+  tone: neutral
+  themes: [secret, trust]
+  essence: gizlice bilmek ve bilinmek
+  tradition: Yerin kulağı var denir; eski hikâyelerde padişah bile gerçeği öğrenmek için tebdil gezer.
+  inner: Bir ortamda herkesin göründüğü gibi olmadığını seziyorsun. Belki sen de asıl düşünceni saklayarak dolaşıyorsun.
+  question: Açıkça sorsan neyi öğrenebilirdin?
+
+- id: komutan
+  name: komutan
+  words: [subay, general, paşa, çavuş]
+  weight: 2
+  tone: neutral
+  themes: [control, burden]
+  essence: emir veren iç ses
+  tradition: Erkek çocuklar paşam diye sevilir; tabirlerde kumandan, sözü geçen ve sorumluluğu ağır kişidir.
+  inner: Dağınık güçlerini tek hedefe toplamak istiyorsun. Yalnız, kendinle hep emir kipinde konuşmak yorucu olabilir.
+  question: Kendinden emrederek değil, rica ederek ne isteyebilirsin?
+
+- id: pehlivan
+  name: pehlivan
+  words: [savaşçı, yiğit, efe, şövalye]
+  weight: 2
+  tone: bright
+  themes: [conflict, worth]
+  essence: mertçe ortaya konan güç
+  tradition: Kırkpınar'da pehlivan rakibiyle helalleşip tutuşur; güç, edeple birlikte olunca makbul sayılır.
+  inner: Bir meseleyle açıkça, hileye sapmadan boy ölçüşmek istiyorsun. Gücünü bilmek, onu her an kullanmanı gerektirmez.
+  question: Hangi mücadele gerçekten emeğine değer?
+
+- id: ev-sahibi
+  name: ev sahibi
+  words: [kiracı, emlakçı]
+  weight: 1
+  tone: neutral
+  themes: [belonging, control]
+  essence: yerinin ne kadar senin olduğu
+  tradition: Dünyada mekân, ahirette iman denir; başını sokacak yerin kimin olduğu hep gönül meselesi sayılmıştır.
+  inner: Bulunduğun yerde kalıcı mı, iğreti mi olduğunu yokluyorsun. Kimseye sormadan çivi çakabileceğin bir alan istiyorsun.
+  question: Nerede gerçekten yerleşmiş hissediyorsun?
+
+- id: turist
+  name: turist
+  words: [gezgin, seyyah, ecnebi, yolcu]
+  weight: 1
+  tone: bright
+  themes: [journey, freedom]
+  essence: her şeye ilk kez bakan göz
+  tradition: Evliya Çelebi rüyasında şefaat yerine seyahat dilemiş, ömrünü yollarda geçirmiştir diye anlatılır.
+  inner: Alıştığın hayata biraz dışarıdan bakma isteği duyuyorsun. Merak, tanıdık sokakları bile yeniler.
+  question: Kendi gününü bir yabancı gibi gezsen neye şaşırırdın?
+
+- id: gocmen
+  name: göçmen
+  words: [mülteci, muhacir, gurbetçi, göçebe]
+  weight: 2
+  tone: neutral
+  themes: [belonging, longing]
+  essence: iki yer arasında kalmak
+  tradition: Doğduğun yer değil, doyduğun yer denir; gurbet türküleri ise gönlün buna kolay razı olmadığını söyler.
+  inner: Eski yerinden çıkmış, yenisine tam yerleşememiş bir yanın var. Kök salmak zaman ve biraz misafirperverlik ister.
+  question: Nereye gitsen yanında götürdüğün şey ne?
+
+- id: palyaco
+  name: palyaço
+  words: [soytarı]
+  weight: 2
+  tone: neutral
+  themes: [exposure, joy]
+  essence: gülüşün ardında saklanan duygu
+  tradition: Orta oyununun İbiş'i, Kavuklu'su gibi palyaço da güldürürken kimsenin söyleyemediğini söyleyen kişidir.
+  inner: Yüzdeki ifadeyle içteki duygunun tutmadığı bir durum seni tedirgin ediyor olabilir. Hep neşeli görünmek de bir yüktür.
+  question: Şakaya vurduğun hangi şey aslında ciddi?
+
+- id: cambaz
+  name: cambaz
+  words: [akrobat, ip cambazı]
+  weight: 2
+  tone: neutral
+  themes: [control, trial]
+  essence: ince bir ipte denge
+  tradition: Eski şenliklerde cambaz minareler arasına gerilen ipte yürürdü; adı, canıyla oynayan demektir.
+  inner: Birkaç şeyi birden düşürmeden götürmeye çalışıyorsun. Dışarıdan kolay görünen dengenin kaça mal olduğunu sen biliyorsun.
+  question: Ayağın kaysa seni tutacak ağ ne?
+
+- id: sihirbaz
+  name: sihirbaz
+  words: [hokkabaz, illüzyonist]
+  weight: 2
+  tone: neutral
+  themes: [secret, trust]
+  essence: göz boyayan ustalık
+  tradition: Hokkabazlar ne sihirdir ne keramet, el çabukluğu marifet diyerek oyuna başlardı.
+  inner: Fazla kolay görünen bir şeyin ardını merak ediyorsun. Bir yanın da hâlâ şaşırmaya ve inanmaya hevesli.
+  question: Dikkatin bir yere çekilirken neyi kaçırıyorsun?
+
+- id: sahit
+  name: şahit
+  words: [tanık]
+  weight: 1
+  tone: neutral
+  themes: [voice, trust]
+  essence: yaşadığının doğrulanması
+  tradition: Nikâh da senet de iki şahitle tamam olur; şahitlik, hakkın kaybolmaması için borç bilinir.
+  inner: Birinin evet, ben de gördüm demesine ihtiyaç duyuyorsun. Yaşadığın şey, kimse onaylamasa da gerçektir.
+  question: Neyin bilinmesini isterdin?
