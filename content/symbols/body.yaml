@@ -385,3 +385,682 @@
       reading: Uzayan tırnaklar, kendini savunmaya hazır beklediğini düşündürüyor. Her yaklaşan el incitmek için gelmez.
       themes: [protection, conflict]
       tone: neutral
+
+- id: beyin
+  name: beyin
+  weight: 2
+  tone: neutral
+  themes: [control, burden]
+  essence: durmadan çalışan akıl
+  tradition: Eski tabirciler beyni, insanın sakladığı birikime benzetir; halk ise akıl akıldan üstündür der.
+  inner: Bir meseleyi yalnızca düşünerek çözmeye çalışıyor olabilirsin. Zihnin, mesaisinin hiç bitmediğini kendi diliyle anlatıyor.
+  question: Düşünmeyi bıraksan ne hissederdin?
+
+- id: dil
+  name: dil
+  weight: 2
+  tone: neutral
+  themes: [voice]
+  essence: sözün tatlısı ve acısı
+  tradition: Dilin kemiği yok denir; tatlısı yılanı deliğinden çıkarır, tabirde de insanın tercümanıdır.
+  inner: Söylediğin ya da söyleyemediğin bir şey hâlâ içinde dönüyor. Doğru sözü kadar doğru tonu da arıyorsun.
+  question: Aynı şeyi daha yumuşak nasıl söylerdin?
+
+- id: kemik
+  name: kemik
+  words: [kaburga, kemik iliği]
+  weight: 2
+  tone: neutral
+  themes: [protection, secret]
+  essence: en altta duran sağlam yapı
+  tradition: Tabirlerde kemik, insanı ayakta tutan varlıktır; sabrın sonuna gelince de bıçak kemiğe dayandı denir.
+  inner: Bir meselenin süsünü geçip özüne inmişsin. Her şey değişse de sende değişmeden kalan bir şey var.
+  question: Asla ödün vermediğin şey ne?
+
+- id: parmak
+  name: parmak
+  words: [başparmak, serçe parmak, işaret parmağı, yüzük parmağı]
+  weight: 1
+  tone: neutral
+  themes: [belonging, control]
+  essence: ince işler ve yakın bağlar
+  tradition: Beş parmak bir olmaz denir; tabirciler parmakları kardeşlere, evlatlara ya da beş vakte benzetir.
+  inner: Küçük görünen bir ayrıntı bütün dikkatini çekiyor olabilir. Yakınlarının her birine ayrı bir özen gerektiğini biliyorsun.
+  question: Hangi küçük şey sandığından daha önemli?
+
+- id: bas
+  name: baş
+  words: [kafa, kelle]
+  weight: 1
+  tone: neutral
+  themes: [control, worth]
+  essence: aklın ve onurun yeri
+  tradition: Tabirlerde baş, evin ya da işin reisidir; onurlu yaşayana başı dik denir.
+  inner: Çok şeyi aynı anda aklında tutuyorsun. Başını yaslayacak bir yer bulmak, çözüm bulmak kadar iyi gelebilir.
+  question: Kafandan hangi işi bugünlük çıkarabilirsin?
+
+- id: dudak
+  name: dudak
+  weight: 1
+  tone: neutral
+  themes: [love, voice]
+  essence: sözle yakınlığın eşiği
+  tradition: Divan şiirinde dudak goncaya benzer; açılırsa sır dökülür, kapalı kalırsa merak artar.
+  inner: Söylemekle susmak arasındaki o ince çizgide duruyorsun. Şefkat görme ya da gösterme isteğin de dile yakın.
+  question: Hangi güzel sözü içinde bekletiyorsun?
+
+- id: kas
+  name: kaş
+  weight: 1
+  tone: neutral
+  themes: [voice, worth]
+  essence: sözsüz anlatılan duygu
+  tradition: Şairler kaşı yaya ve hilale benzetir; halk ise kaş yaparken göz çıkarmaktan sakındırır.
+  inner: İnsanların yüzündeki en küçük değişikliği okumaya alışmış olabilirsin. Her çatılan kaşın sebebi sen değilsin.
+  question: Sormak yerine tahmin ettiğin ne var?
+
+- id: kirpik
+  name: kirpik
+  weight: 1
+  tone: bright
+  themes: [love, protection]
+  essence: narin bir korunma
+  tradition: Türkülerde kirpik oktur; yanağa düşen kirpikle dilek tutmak da sevilen bir oyundur.
+  inner: En hassas yerini incecik bir perdeyle koruyorsun. Küçük, kimseye söylenmemiş bir dileğin de olabilir.
+  question: Şimdi bir dilek tutsan ne olurdu?
+
+- id: alin-yuz
+  name: alın
+  words: [alın yazısı]
+  weight: 1
+  tone: neutral
+  themes: [worth, faith]
+  essence: onur ve yazgı
+  tradition: Kaderin alna yazıldığı söylenir; utanacak şeyi olmayanın da alnı açık, yüzü aktır.
+  inner: Hayatında neyin yazgı, neyin seçim olduğunu tartıyorsun. Yaptıklarının arkasında rahatça durabilmek senin için önemli.
+  question: Kader deyip geçtiğin neyi değiştirebilirsin?
+
+- id: yanak
+  name: yanak
+  words: [gamze]
+  weight: 1
+  tone: bright
+  themes: [love, exposure]
+  essence: yüze vuran duygu
+  tradition: Türkülerde al yanak sağlığın ve utangaçlığın rengidir; gamze ise güzelliğin nişanı sayılır.
+  inner: Saklamaya çalıştığın bir duygu kendini belli ediyor. Çocukken gördüğün türden teklifsiz bir şefkati de özlemiş olabilirsin.
+  question: En son ne zaman sevinçten yüzün kızardı?
+
+- id: cene
+  name: çene
+  weight: 1
+  tone: neutral
+  themes: [voice, burden]
+  essence: sıkılan ya da yorulan irade
+  tradition: Çok konuşanın çenesi düşük denir; boşa anlatan da çenesini yormuş olur.
+  inner: Ya çok anlatıp duyulmuyor ya da susmak için kendini sıkıyorsun. İkisi de aynı yeri yorar.
+  question: Şu an çeneni gevşetsen ne değişir?
+
+- id: bogaz
+  name: boğaz
+  words: [gırtlak]
+  weight: 1
+  tone: neutral
+  themes: [voice, confinement]
+  essence: düğümlenen söz
+  tradition: Boğaz dokuz boğumdur denir; söz ağızdan çıkmadan önce her boğumda bir kez tartılsın diye.
+  inner: Yutkunup geçtiğin bir şey tam geçmemiş gibi. Sesinle duygun arasındaki yol açılmak istiyor.
+  question: Boğazında düğümlenen şeyin adı ne?
+
+- id: boyun
+  name: boyun
+  words: [ense, gerdan]
+  weight: 1
+  tone: neutral
+  themes: [burden, control]
+  essence: üstlenilen emanet
+  tradition: Tabirciler boynu emanetin yeri sayar; verilen söz bu yüzden boyun borcu diye anılır.
+  inner: Neye razı olup neye direneceğini tartıyorsun. Esnemekle eğilmek arasındaki farkı içinde biliyorsun.
+  question: Boynunun borcu sandığın hangi şey aslında bir tercih?
+
+- id: omuz
+  name: omuz
+  weight: 1
+  tone: neutral
+  themes: [burden, protection]
+  essence: taşıma ve yaslanma
+  tradition: İki omuzda iyiliği ve kötülüğü yazan melekler durur denir; yardım etmek de omuz vermektir.
+  inner: Güvenilir olmanın ağırlığını taşıyorsun. Herkesin yaslandığı omuz da arada bir yaslanmak ister.
+  question: Omzundaki yüklerden hangisini sen seçtin?
+
+- id: kol
+  name: kol
+  words: [pazı, dirsek]
+  weight: 1
+  tone: neutral
+  themes: [protection, care]
+  essence: uzanma ve sarma gücü
+  tradition: Tabirde kol, kardeş ve yardımcıdır; korumaya kol kanat germek denmesi bundandır.
+  inner: Neye yetişebildiğini, kimi sarabildiğini yokluyorsun. Kollarının bir uzunluğu olması eksiklik değil.
+  question: Yetişemediğin için kendini suçladığın ne var?
+
+- id: bilek
+  name: bilek
+  weight: 1
+  tone: neutral
+  themes: [worth, control]
+  essence: kendi gücünle kazanmak
+  tradition: Hak edilmiş şeye bileğinin hakkı denir; bükülemeyen bileği öpmek de mertlik sayılır.
+  inner: İnce görünen ama çok iş gören bir gücün var. Geldiğin yere kendi emeğinle geldiğini hatırlamak istiyorsun.
+  question: Bileğinin hakkıyla kazandığın ne var?
+
+- id: gogus
+  name: göğüs
+  words: [meme, bağır kısmı, sine]
+  weight: 2
+  tone: neutral
+  themes: [care, love]
+  essence: şefkatin ve dayanmanın yeri
+  tradition: Sevilen bağra basılır, zorluğa göğüs gerilir; tabirde geniş göğüs gönül ferahlığıdır.
+  inner: Yumuşaklığınla dayanıklılığın aynı yerde duruyor. Yakınlık verirken kendini ne kadar açtığını tartıyor olabilirsin.
+  question: İçini ne genişletiyor, ne daraltıyor?
+
+- id: sirt
+  name: sırt
+  words: [omurga, kambur]
+  weight: 1
+  tone: neutral
+  themes: [burden, trust]
+  essence: arkanda kalan ve seni tutan
+  tradition: Güvendiği biri olana sırtı pek denir; tabirlerde sırt, insanın dayandığı kişidir.
+  inner: Göremediğin bir yükü epeydir taşıyor olabilirsin. Arkanı rahatça dönebileceğin insanları ayırt ediyorsun.
+  question: Sırtını kime ya da neye dayıyorsun?
+
+- id: bel
+  name: bel
+  weight: 1
+  tone: neutral
+  themes: [burden]
+  essence: yükün bindiği orta yer
+  tradition: Güvenmeye bel bağlamak, toparlanmaya belini doğrultmak denir; bel, gücün düğüm yeri bilinir.
+  inner: Her şeyin dönüp dolaşıp sana dayandığı bir düzen kurulmuş olabilir. Doğrulmak için önce yükü indirmek gerekir.
+  question: Neye fazla bel bağladın?
+
+- id: karin
+  name: karın
+  words: [göbek, göbek deliği]
+  weight: 1
+  tone: neutral
+  themes: [faith, secret]
+  essence: içten gelen his
+  tradition: Sır saklamayana karnında söz durmaz denir; tabirciler karnı insanın evine ve biriktirdiğine benzetir.
+  inner: Aklından önce bedeninin bildiği bir şey var. İçine sinenle sinmeyeni orada hissediyorsun.
+  question: İlk hissin sana ne demişti?
+
+- id: gobek-bagi
+  name: göbek bağı
+  words: [kordon bağı, göbek kordonu]
+  weight: 2
+  tone: neutral
+  themes: [belonging, freedom]
+  essence: besleyen ve bağlayan ilk bağ
+  tradition: Düşen göbek bağı, çocuk okusun diye okul bahçesine, evine bağlı olsun diye eve saklanır.
+  inner: Seni besleyen bir bağın hâlâ gerekli olup olmadığını yokluyorsun. Ayrı bir insan olmak, sevmeyi bırakmak değildir.
+  question: Hangi konuda artık kendi nefesinle yaşayabilirsin?
+
+- id: bacak
+  name: bacak
+  words: [baldır, uyluk]
+  weight: 1
+  tone: neutral
+  themes: [journey, control]
+  essence: ilerleme gücü
+  tradition: Her koyun kendi bacağından asılır denir; tabirlerde bacak, insanın geçimini taşıyan direktir.
+  inner: Gitmek istediğin yerle oraya yetecek gücün arasında hesap yapıyorsun. Adımın küçük olması yönünü değiştirmez.
+  question: Bugün atabileceğin en küçük adım ne?
+
+- id: diz
+  name: diz
+  words: [diz kapağı]
+  weight: 1
+  tone: neutral
+  themes: [control, care]
+  essence: eğilebilmek ve yeniden kalkmak
+  tradition: Büyüğün dizinin dibinde yetişilir, pişmanlıkta diz dövülür; derman da önce dizden çekilir.
+  inner: Gururla teslimiyet arasında bir yerde duruyorsun. Bükülebilmek, ayakta kalmanın şartlarından biridir.
+  question: Hangi konuda biraz esnemek işini kolaylaştırır?
+
+- id: kalca
+  name: kalça
+  words: [popo, basen]
+  weight: 1
+  tone: neutral
+  themes: [exposure, peace]
+  essence: bedeninle yerleşmek
+  tradition: Halk dili huzursuz insana yerinde oturamıyor der; rahatça oturmak, yerini bulmanın işareti sayılır.
+  inner: Bedenine başkalarının gözüyle mi, içinde yaşayan biri olarak mı baktığını yokluyorsun. Yer kaplamaya hakkın var.
+  question: Bedenine bugün ne için teşekkür edebilirsin?
+
+- id: cilt
+  name: cilt
+  words: [deri, ten]
+  weight: 1
+  tone: neutral
+  themes: [protection, exposure]
+  essence: dünyayla arandaki ince sınır
+  tradition: Tabirciler deriyi insanın örtüsü sayar; Yunus da ten fanidir, can ölmez der.
+  inner: Çevrende olan biten sana kolay işliyor olabilir. Hassaslığın kusur değil, yalnızca biraz korunmak istiyor.
+  question: Sana ne iyi dokunuyor, ne batıyor?
+
+- id: vucut
+  name: vücut
+  words: [beden, gövde]
+  weight: 1
+  tone: neutral
+  themes: [worth, care]
+  essence: içinde yaşadığın ilk ev
+  tradition: Beden cana emanet bilinir; eskiler onu kapıları, çarşısı ve sultanı olan bir şehre benzetirdi.
+  inner: Gün boyu yalnızca başınla yaşıyor, gerisini unutuyor olabilirsin. Bedenin yargılanmadan fark edilmek istiyor.
+  question: Bedenin konuşsa senden ne rica ederdi?
+
+- id: sakal
+  name: sakal
+  weight: 2
+  tone: neutral
+  themes: [worth]
+  essence: olgunluk ve sözünün dinlenmesi
+  tradition: Sakalım yok ki sözüm dinlensin denir; tabirlerde sakal vakar ve itibardır.
+  inner: Ciddiye alınmakla ilgili bir meselen var. Tecrübenin dışarıdan da görülmesini istiyor olabilirsin.
+  question: Sözünün nerede daha çok ağırlığı olmalı?
+
+- id: biyik
+  name: bıyık
+  weight: 1
+  tone: neutral
+  themes: [worth, secret]
+  essence: gösterilen sertlik, saklanan gülüş
+  tradition: Bıyığı terleyen delikanlı sayılır; belli etmeden eğlenen de bıyık altından güler.
+  inner: Dışarıya takınılan bir ciddiyetin altında başka bir duygu seziyorsun. Sert görünmek bazen yalnızca alışkanlıktır.
+  question: Ciddi görünmek için neyi saklıyorsun?
+
+- id: kil
+  name: kıl
+  words: [kıllanmak, kıllı, ağda]
+  weight: 1
+  tone: neutral
+  themes: [exposure]
+  essence: göze batan küçük pürüz
+  tradition: Titiz kişi kılı kırk yarar; tabirciler bedendeki fazla kılı birikmiş küçük tasalara yorar.
+  inner: Doğal olanla derli toplu görünme baskısı arasında kalmış olabilirsin. Gözünde büyüyen ayrıntı başkasına görünmüyor bile.
+  question: Hangi küçük kusuru rahat bırakabilirsin?
+
+- id: tiras
+  name: tıraş
+  words: [tıraş olmak, traş, sakal kesmek]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, change]
+  essence: fazlalığı atıp yüzünü açmak
+  tradition: Bayramdan, düğünden, askerden önce tıraş olunur; ardından sıhhatler olsun denir.
+  inner: Yeni bir duruma temiz bir yüzle çıkmaya hazırlanıyorsun. Arkasına saklandığın bir şeyi bırakmak ferahlatabilir.
+  question: Neye hazırlanıyorsun?
+
+- id: peruk
+  name: peruk
+  words: [takma saç, postiş]
+  weight: 2
+  tone: neutral
+  themes: [exposure, secret]
+  essence: ödünç alınmış görünüş
+  tradition: Takke düştü, kel göründü sözü, iğreti örtünün bir gün kaymasından duyulan çekinceyi anlatır.
+  inner: Başka biri gibi görünmek hem oyun hem korunma olabilir. Altındaki hâlinin de kabul görmesini istiyorsun.
+  question: Hangi hâlin sana ödünç gibi geliyor?
+
+- id: takma-dis
+  name: takma diş
+  words: [protez diş, diş teli, implant]
+  weight: 2
+  tone: neutral
+  themes: [exposure, cleansing]
+  essence: eksiği tamamlama çabası
+  tradition: Eski tabirlerde sonradan takılan diş, aileye ya da işe dışarıdan gelen desteğe benzetilir.
+  inner: Bir boşluğu idare edecek bir çözüm bulmuşsun, ama henüz kendinin saymıyorsun. Destek almak sahtelik değildir.
+  question: Alışmak için neye zaman tanıman gerek?
+
+- id: dis-cikarmak
+  name: diş çıkarmak
+  words: [diş çıkmak, süt dişi, yeni diş]
+  weight: 2
+  tone: bright
+  themes: [beginning, change]
+  essence: kaşındıran bir büyüme
+  tradition: İlk diş çıkınca diş buğdayı kaynatılır; dişi ilk gören çocuğa hediye alır.
+  inner: Yeni bir beceri ya da tavır, biraz huzursuzluk vererek yüzeye çıkıyor. Artık daha sert meseleleri çiğneyebilirsin.
+  question: Hangi konuda eskisinden daha güçlüsün?
+
+- id: dovme
+  name: dövme
+  words: [dövme yaptırmak, tatu]
+  weight: 2
+  tone: neutral
+  themes: [worth, longing]
+  essence: silinmesini istemediğin iz
+  tradition: Güneydoğu'da kadınlar dek denen dövmeyi nazardan korunmak ve soyunu belli etmek için taşırdı.
+  inner: Bir yaşantı sende kalıcı bir yer edinmiş. Onu saklamak mı, kimliğinin parçası olarak göstermek mi istediğini tartıyorsun.
+  question: Hiç unutmamak istediğin ne var?
+
+- id: dogum-lekesi
+  name: doğum lekesi
+  words: [et beni, çil]
+  weight: 1
+  tone: neutral
+  themes: [worth]
+  essence: seni sen yapan işaret
+  tradition: Halk, doğum lekesini annenin aşerdiği yemişe bağlar; masallarda kayıp evlat o nişandan tanınır.
+  inner: Seni başkalarından ayıran bir özelliğinle ilişkini yokluyorsun. Kusur sandığın şey, sevenlerin seni tanıdığı yer olabilir.
+  question: Hangi farklılığını artık sevmeye başladın?
+
+- id: sivilce
+  name: sivilce
+  words: [çıban, akne, apse, siğil]
+  weight: 2
+  tone: dark
+  themes: [exposure, cleansing]
+  essence: yüzeye çıkan birikmiş sıkıntı
+  tradition: Dertlerin kaynağına çıban başı denir; tabirciler çıbanın açılmasını ferahlamaya yorar.
+  inner: İçeride tuttuğun küçük bir rahatsızlık görünür olmak istiyor. Kurcalamadan ama yok da saymadan ilgilenmek yeter.
+  question: Küçük diye geçiştirdiğin ne canını sıkıyor?
+
+- id: kirisiklik
+  name: kırışıklık
+  words: [kırışık, yaşlanmak, ihtiyarlamak]
+  weight: 2
+  tone: neutral
+  themes: [change, worth]
+  essence: zamanın bıraktığı çizgiler
+  tradition: Otuz Beş Yaş şiirindeki aynaya bakış gibi, çizgili yüz bizde zamanla hesaplaşmanın resmidir.
+  inner: Vaktin geçtiğini fark etmek, onu neye harcadığını sordurur. Çizgilerin bir kısmı da gülmekten kalmadır.
+  question: Yaş aldıkça kendinde neyi daha çok seviyorsun?
+
+- id: sismanlik
+  name: şişmanlık
+  words: [şişman, şişmanlamak, kilo almak, kilolu]
+  weight: 2
+  tone: neutral
+  themes: [burden, worth]
+  essence: biriktirilen ve yer kaplayan
+  tradition: Bir dirhem et bin ayıp örter denirdi; eski tabirler semizliği bolluğa ve itibara yorar.
+  inner: Rüyadaki ağırlık tartıyla ilgili olmayabilir. Üstüne aldığın duyguları ya da kendine ördüğün koruyucu katı anlatır.
+  question: Taşıdıklarının hangisi sana ait değil?
+
+- id: zayiflamak
+  name: zayıflamak
+  words: [kilo vermek, sıska, cılız, bir deri bir kemik]
+  weight: 2
+  tone: neutral
+  themes: [change, burden]
+  essence: hafiflemekle eksilmek arası
+  tradition: Dertten eriyene iğne ipliğe döndü denir; tabirciler zayıflığı tasaya da yükten kurtulmaya da yorar.
+  inner: Bir şeyleri bırakıyorsun; bunun seni özgürleştirdiğini mi, tükettiğini mi anlamaya çalışıyorsun. Ölçü, kendini nasıl hissettiğin.
+  question: Azalan şey yükün mü, gücün mü?
+
+- id: boy-uzamasi
+  name: boy uzaması
+  words: [boy uzamak, uzun boylu, boy atmak]
+  weight: 2
+  tone: bright
+  themes: [worth, change]
+  essence: kendine sığmayan gelişme
+  tradition: Uzun boy türkülerde selviye benzetilir; tabirlerde boyun uzaması itibarın artmasıyla anılır.
+  inner: Eskiden yetişemediğin şeylere artık uzanabildiğini seziyorsun. Kendini küçük göstermek giderek zorlaşıyor.
+  question: Nerede hâlâ eğilerek duruyorsun?
+
+- id: ter
+  name: ter
+  words: [terlemek, ter içinde]
+  weight: 1
+  tone: neutral
+  themes: [burden, cleansing]
+  essence: harcanan çabanın izi
+  tradition: Alın teri helal kazancın adıdır; terleyen hastanın da hafiflediğine inanılır.
+  inner: Dışarıya belli etmesen de bir şey için çok çabalıyorsun. Zorlandığını kabul etmek emeğine saygıdır.
+  question: Kolaymış gibi gösterdiğin hangi iş seni yoruyor?
+
+- id: nefes
+  name: nefes
+  words: [soluk, nefes almak]
+  weight: 1
+  tone: neutral
+  themes: [peace, freedom]
+  essence: kendine açtığın aralık
+  tradition: Nefesler sayılıdır denir; erenlerin nefesi ise şifa ve dua yerine geçer.
+  inner: Hayatının temposu, almakla vermek arasındaki dengeyi hatırlatıyor. En basit ihtiyacın biraz boşluk olabilir.
+  question: Bugün nerede bir soluk durabilirsin?
+
+- id: nefes-darligi
+  name: nefes darlığı
+  words: [nefes alamamak, nefes daralmak, nefessiz, nefes kesilmek]
+  weight: 3
+  tone: dark
+  themes: [confinement, burden]
+  essence: yer bırakmayan baskı
+  tradition: Sıkıntıya dilimizde darlık, kurtuluşa ferahlık denir; tabirciler daralan nefesi de iç sıkıntısına yorar.
+  inner: Üst üste gelen şeyler sana ait boşluğu daraltmış gibi. Rüya, biraz açıklık isteyen yanının sesi.
+  question: Gününden neyi çıkarsan nefes alırdın?
+
+- id: tukuruk
+  name: tükürük
+  words: [salya, balgam]
+  weight: 1
+  tone: neutral
+  themes: [conflict, voice]
+  essence: içte tutulamayan tepki
+  tradition: Nazar değmesin diye tü tü denir; sözünden dönene ise tükürdüğünü yaladı derler.
+  inner: Ağzında kötü tat bırakan bir şeyi dışarı atmak istiyorsun. Tepkin, neyi kabul etmediğini gösteriyor.
+  question: Neyi artık yutmak istemiyorsun?
+
+- id: kusmak
+  name: kusmak
+  words: [kusma, kusmuk, istifra, mide bulanmak, bulantı]
+  weight: 2
+  tone: dark
+  themes: [cleansing]
+  essence: sindirilemeyeni geri vermek
+  tradition: Tabirciler kusmayı tövbeye ve emaneti sahibine geri vermeye yorar; ardından gelen rahatlık esas sayılır.
+  inner: İçine sinmeyen bir şeyi fazla tutmuş olabilirsin. Hoş olmasa da reddetmek, kendini korumanın bir yoludur.
+  question: Kabul etmiş görünüp sindiremediğin ne var?
+
+- id: diski
+  name: dışkı
+  words: [kaka, bok, büyük abdest, gaita, kaka yapmak]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, exposure]
+  essence: işi bitenden kurtulmak
+  tradition: Halk tabiri bu rüyayı şaşırtıcı biçimde hayra çeker; pisliği kısmete, rahatlamayı dertten kurtulmaya yorar.
+  inner: Alacağını aldığın bir yaşantının artığını bırakma vakti gelmiş olabilir. Utandıran şeyler de insan olmanın parçasıdır.
+  question: Artık işine yaramayan neyi tutuyorsun?
+
+- id: idrar
+  name: idrar
+  words: [çiş, işemek, sidik, çiş yapmak, altına kaçırmak]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, control]
+  essence: tutulanı bırakma ihtiyacı
+  tradition: Eski tabirlerde su dökmek, içte biriken sıkıntının çıkıp gitmesi diye okunur.
+  inner: Uygun zamanı beklerken kendi ihtiyacını hep erteliyor olabilirsin. Bazen de beden uykuda yalnızca kendini hatırlatır.
+  question: Hangi ihtiyacını sürekli sonraya bırakıyorsun?
+
+- id: regl
+  name: regl
+  words: [âdet görmek, adet görmek, adet olmak, adet kanı, âdet kanı, aybaşı, hayız]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, change]
+  essence: kendi döngüne uymak
+  tradition: Halk dilinde aybaşı denmesi, bedenin de ay gibi dolup boşalan bir takvimi olduğunu anlatır.
+  inner: Her gün aynı güçte olman gerekmediğini hatırlıyorsun. İçe çekilmek ve bırakmak da yenilenmenin bir evresi.
+  question: Şu sıra atılma vaktinde misin, dinlenme vaktinde mi?
+
+- id: cinsel-organ
+  name: cinsel organ
+  words: [penis, vajina, avret yeri, mahrem yer, erkeklik organı]
+  weight: 2
+  tone: neutral
+  themes: [exposure, love]
+  essence: mahremiyet ve yaşam gücü
+  tradition: Tabir kitapları bu konuyu çekinmeden ele alır; onu soya, itibara ve saklı tutulan şeye yorar.
+  inner: En özel yanınla, isteklerinle ve sınırlarınla ilgili bir şeyi yokluyorsun. Böyle rüyalar yaygındır, utanılacak tarafı yoktur.
+  question: Yalnızca sana ait kalmasını istediğin ne var?
+
+- id: rahim
+  name: rahim
+  words: [döl yatağı]
+  weight: 2
+  tone: neutral
+  themes: [beginning, protection]
+  essence: koruyup olgunlaştıran iç mekân
+  tradition: Rahim ile merhamet aynı kökten gelir; akrabalık bağına da bu yüzden sıla-i rahim denir.
+  inner: Bir şeyin gözlerden uzakta, acele ettirilmeden oluşabileceği bir yer arıyorsun. Korunmak isteyen belki de sensin.
+  question: Kendini nerede bütünüyle korunmuş hissediyorsun?
+
+- id: mide
+  name: mide
+  weight: 1
+  tone: neutral
+  themes: [burden, faith]
+  essence: yaşananı sindirmek
+  tradition: İçe sinmeyen iş mide bulandırır denir; eskiler mideyi bedenin kazanı sayardı.
+  inner: Yaşadıkların, sindirebildiğinden hızlı geliyor olabilir. Bazı olaylar üzerinde sakin sakin durulmayı ister.
+  question: Hazmetmek için zamana ihtiyaç duyduğun ne var?
+
+- id: ciger
+  name: ciğer
+  words: [akciğer, karaciğer]
+  weight: 2
+  tone: neutral
+  themes: [love, care]
+  essence: en derinden sevmek ve yanmak
+  tradition: Evlada ciğerpare denir; büyük acıda yanan da dilimizde kalp değil, ciğerdir.
+  inner: Canından ayrı tutmadığın biri ya da bir şey aklında. Bu kadar derinden sevmek insanı hassas kılar.
+  question: Kimin derdi sana kendi derdin gibi geliyor?
+
+- id: bagirsak
+  name: bağırsak
+  words: [iç organ, böbrek, dalak]
+  weight: 2
+  tone: neutral
+  themes: [secret, cleansing]
+  essence: içeride sessizce süren ayıklama
+  tradition: Eski tabirciler iç organları, evin içinde saklı duran mala ve sırlara benzetirdi.
+  inner: Kimsenin görmediği bir yerde, yaşadıklarının işe yarayanını yaramayanından ayırıyorsun. Bu sessiz iş de emek ister.
+  question: Son yaşadıklarından neyi saklayıp neyi bırakmak istersin?
+
+- id: damar
+  name: damar
+  words: [nabız]
+  weight: 1
+  tone: neutral
+  themes: [belonging, conflict]
+  essence: derinden akan huy
+  tradition: Huya damar denir; inadı tutanın damarı kabarır, hassas yerine dokunulanın damarına basılmış olur.
+  inner: Seni neyin canlandırdığını ve neyin çileden çıkardığını yokluyorsun. İkisi çoğu zaman aynı değere bağlıdır.
+  question: Damarına en çok ne basıyor?
+
+- id: iskelet
+  name: iskelet
+  words: [kafatası, kuru kafa, kurukafa]
+  weight: 2
+  tone: dark
+  themes: [secret, loss]
+  essence: süsü gitmiş çıplak gerçek
+  tradition: Eski kıssalarda yol kenarındaki kuru kafa dile gelir, yolcuya dünyanın geçiciliğini anlatır.
+  inner: Canlılığı çekilmiş, yalnızca kalıbı kalmış bir şeye bakıyorsun. Özün ne olduğunu görmek ürkütse de netlik verir.
+  question: Hangi alışkanlığının yalnızca kalıbı kaldı?
+
+- id: ceset
+  name: ceset
+  words: [naaş, kadavra, cansız beden]
+  weight: 3
+  tone: dark
+  themes: [loss, secret]
+  essence: bitmiş ama kaldırılmamış bir şey
+  tradition: Ölüyü bekletmemek âdettir; tabirciler ortada kalan cesedi, sonuca bağlanmamış bir işe benzetir.
+  inner: Artık canlı olmayan bir umut ya da ilişki, ne yapacağını bilemediğin için öylece duruyor olabilir. Rüya kimseden haber vermez.
+  question: Neyin bittiğini kendine söylemen gerekiyor?
+
+- id: kucak
+  name: kucak
+  weight: 1
+  tone: bright
+  themes: [care, protection]
+  essence: sarılıp sarmalanmak
+  tradition: Ana kucağı, dilimizde güvenin ilk adıdır; birini benimsemeye de kucak açmak denir.
+  inner: Taşımak ve taşınmak isteği bir arada beliriyor. Yakınlık bazen hiç konuşmadan, yalnızca sığınarak yaşanır.
+  question: Bugün neyi olduğu gibi kucaklayabilirsin?
+
+- id: yumruk
+  name: yumruk
+  weight: 2
+  tone: dark
+  themes: [conflict, control]
+  essence: sıkılmış öfke ve kararlılık
+  tradition: Öfkeyle kalkan zararla oturur denir; sıkılı yumruk yine de birliğin ve direncin işaretidir.
+  inner: İçinde toplanmış bir güç çıkacak yer arıyor. Kapalı el savunur, ama bir şey alamaz.
+  question: Elini açsan içinden ne düşerdi?
+
+- id: kas
+  name: kas
+  words: [kaslı, adale]
+  weight: 1
+  tone: bright
+  themes: [protection, worth]
+  essence: çalışarak kazanılan güç
+  tradition: İşleyen demir ışıldar denir; pazı gücü de zorhanelerde her gün tekrarla kazanılırdı.
+  inner: Zorlandıkça geliştiğin bir alan var. Güçlü olmanın yanında gevşeyebilmeyi de öğreniyorsun.
+  question: Hangi zorluk seni fark ettirmeden güçlendirdi?
+
+- id: yara-izi
+  name: yara izi
+  words: [dikiş izi, faça]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, longing]
+  essence: kapanmış acının hatırası
+  tradition: Yiğit yarasıyla tanınır diye düşünülür; eski hikâyelerde iz, başından geçenin senedi sayılır.
+  inner: Bir zamanlar çok acıyan bir yer artık yalnızca hikâyesini taşıyor. İz, iyileşebildiğinin de kanıtıdır.
+  question: Atlattığın hangi şeyle gurur duyuyorsun?
+
+- id: uzuv-kaybi
+  name: uzuv kaybı
+  words: [kol kopmak, bacak kopmak, parmak kopmak, ampute, kolsuz, bacaksız]
+  weight: 3
+  tone: dark
+  themes: [loss, control]
+  essence: bir parçan eksilmiş gibi hissetmek
+  tradition: Büyük desteğini yitirene kolu kanadı kırıldı denir; tabirde uzuv, insanın yakını ve yardımcısıdır.
+  inner: Kendinden saydığın bir rolden ya da alışkanlıktan ayrılmak böyle görünebilir. Rüya bedenini değil, yeniden denge arayışını anlatır.
+  question: Eksikliğine alışmaya çalıştığın ne var?
+
+- id: kasinti
+  name: kaşıntı
+  words: [kaşınmak, uyuz]
+  weight: 1
+  tone: neutral
+  themes: [conflict, search]
+  essence: rahat vermeyen küçük dürtü
+  tradition: Avuç kaşınınca para, ayak kaşınınca yol akla gelir; halk kaşıntıyı hep bir kıpırtıya bağlar.
+  inner: Yerini tam bulamadığın bir huzursuzluk seni dürtüyor. Üstüne gittikçe artıyorsa asıl istediği başka bir şey olabilir.
+  question: Seni yerinde durdurmayan istek ne?
+
+- id: hapsirmak
+  name: hapşırmak
+  words: [aksırmak, hıçkırık]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, voice]
+  essence: kendiliğinden gelen boşalma
+  tradition: Hapşırana çok yaşa denir; hıçkırık tutanı da birinin andığı söylenir.
+  inner: Denetleyemediğin küçük bir tepki, içeride tuttuğunu ele veriyor. Her şeyin planlı çıkması gerekmez.
+  question: İçinden geldiği gibi davransan ne yapardın?
