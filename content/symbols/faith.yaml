@@ -308,3 +308,551 @@
       reading: Herkesle birlikte dönmek, senden büyük bir düzenin içinde yerin olduğunu hatırlatır.
       themes: [belonging, faith]
       tone: bright
+
+- id: abdest
+  name: abdest
+  words: [abdest almak, gusül, boy abdesti]
+  weight: 2
+  tone: bright
+  themes: [cleansing, faith]
+  essence: arınıp hazırlanmak
+  tradition: Abdest tabirlerde tasadan arınmaya yorulur; öfkelenene de abdest alıp serinlemesi öğütlenir.
+  inner: Önemli bir şeye başlamadan önce üstündeki ağırlığı akıtmak istiyorsun. Niyetini tazelemek bile ferahlık verir.
+  question: Güne temiz başlamak için neyi dünde bırakabilirsin?
+
+- id: ezan
+  name: ezan
+  words: [ezan sesi, ezan okumak, ezan okunmak]
+  weight: 3
+  tone: bright
+  themes: [faith, voice]
+  essence: vaktini hatırlatan çağrı
+  tradition: Yeni doğanın kulağına adı ezanla söylenir; tabirlerde ezan, hayra davet ve duyulan haberdir.
+  inner: Gündelik uğultunun içinden seni asıl önemli olana çağıran bir ses var. Bir şeyin vaktinin geldiğini seziyorsun.
+  question: Seni epeydir çağıran ne?
+
+- id: hac
+  name: hac
+  words: [hacca gitmek, umre, umreye gitmek, hacı, ihram, arafat, medine]
+  weight: 3
+  tone: bright
+  themes: [journey, faith]
+  essence: ömürlük bir niyetin yolu
+  tradition: Hacca giden önce herkesle helalleşir; karınca bile varamasam da yolunda ölürüm demiştir.
+  inner: Seni değiştirecek kadar anlamlı bir yola çıkma isteği taşıyorsun. Unvanları bırakıp sadeleşmek gönlüne iyi geliyor.
+  question: Yıllardır içinde taşıdığın niyet ne?
+
+- id: kilise
+  name: kilise
+  words: [katedral, manastır, şapel, sinagog, havra]
+  weight: 2
+  tone: neutral
+  themes: [faith, search]
+  essence: başka bir dilde aranan huzur
+  tradition: Mardin'de, Antakya'da çanla ezan yan yana duyulur; her mabet, edeple girilen yer bilinir.
+  inner: Tanıdık olsun olmasın, kutsal bir mekân içindeki sessizlik ihtiyacına dokunur. İnandıklarına başka bir pencereden bakıyor olabilirsin.
+  question: Senin için kutsal olan ne?
+
+- id: oruc
+  name: oruç
+  words: [oruç tutmak, oruçlu, niyetli]
+  weight: 2
+  tone: bright
+  themes: [peace, faith]
+  essence: isteğine söz geçirmek
+  tradition: Oruç sabrın yarısı bilinir; tabirciler onu dili tutmaya ve verilen sözü korumaya yorar.
+  inner: Daha değerli bir şey için bir isteğini bekletiyorsun. Eksiklik, elindekinin tadını yeniden öğretir.
+  question: Neye bir süre ara versen kıymetini anlardın?
+
+- id: peygamber
+  name: peygamber
+  words: [nebi, resul, hz muhammed, hazreti muhammed, peygamber efendimiz]
+  weight: 3
+  tone: bright
+  themes: [faith, protection]
+  essence: merhamet ve doğru yol özlemi
+  tradition: Peygamberi görmek, gelenekte düşlerin en kıymetlisi sayılır; salavatla anılır, herkese anlatılmaz.
+  inner: En yüce bildiğin değerlere yakın olma isteğin dile gelmiş. Gönlün, şefkatle yol gösteren bir örnek arıyor.
+  question: Bugün hangi güzel huyu yaşatmak istersin?
+
+- id: kuran
+  name: kuran
+  words: [kur'an, kuranı kerim, kuran okumak, mushaf, ayet, hatim, yasin, cüz]
+  weight: 3
+  tone: bright
+  themes: [faith, search]
+  essence: dayanılan söz ve yol gösteren hikmet
+  tradition: Mushaf evin yüksek yerinde tutulur, öpülüp alna konur; tabirlerde hikmete ve doğruluğa yorulur.
+  inner: Değişmeyen, güvenebileceğin bir söze ihtiyaç duyuyorsun. Karışık bir konuda ölçünü yeniden hatırlamak istiyorsun.
+  question: Zor zamanda sana hangi söz dayanak oluyor?
+
+- id: kurban
+  name: kurban
+  words: [kurban kesmek, kurbanlık]
+  weight: 3
+  tone: neutral
+  themes: [faith, cleansing]
+  essence: değerli olandan vazgeçip paylaşmak
+  tradition: Kurban, İbrahim'in rüyasıyla başlayan kıssayı hatırlatır; kelimenin kökünde yakınlaşmak vardır.
+  inner: Bir şey uğruna neyden vazgeçebileceğini tartıyorsun. Gönülden verilenle mecburen feda edilen aynı izi bırakmaz.
+  question: Yaptığın fedakârlık seni neye yaklaştırıyor?
+
+- id: kefen
+  name: kefen
+  weight: 3
+  tone: dark
+  themes: [change, cleansing]
+  essence: her fazlalıktan soyunmak
+  tradition: Kefenin cebi yok denir; büyük bir tehlikeyi atlatana da kefeni yırttı derler.
+  inner: Sahip olduklarından geriye neyin kaldığını soran bir sadelik bu. Ömürden haber vermez; önceliklerini gözden geçirdiğini gösterir.
+  question: Gerçekten senin diyebileceğin ne var?
+
+- id: kiyamet
+  name: kıyamet
+  words: [mahşer, dünyanın sonu, kıyamet kopmak, ahir zaman]
+  weight: 3
+  tone: dark
+  themes: [change, threat]
+  essence: bildiğin düzenin altüst olması
+  tradition: Tabirciler kıyameti hakkın yerini bulmasına yorar; Nasreddin Hoca ise herkesin kıyametinin kendine olduğunu söyler.
+  inner: Senin dünyanda büyük bir şey yer değiştiriyor olabilir. Her şey sarsılırken aklına ilk gelen, en çok değer verdiğindir.
+  question: Her şey değişse neyi yanında tutardın?
+
+- id: nur
+  name: nur
+  words: [nurlu, nur yüzlü]
+  weight: 3
+  tone: bright
+  themes: [faith, peace]
+  essence: içe doğan aydınlık
+  tradition: İyi insana nur yüzlü, yeni doğana nur topu denir; tabirlerde nur, doğru yolu bulmaktır.
+  inner: Açıklayamadığın ama güvendiğin bir berraklık duyuyorsun. Karışık bir konu içinde kendiliğinden aydınlanıyor olabilir.
+  question: İçine doğan şey ne?
+
+- id: zekat
+  name: zekât
+  words: [zekat, sadaka, fitre, sadaka vermek, hayır yapmak]
+  weight: 2
+  tone: bright
+  themes: [abundance, care]
+  essence: paylaşarak hafiflemek
+  tradition: Az sadaka çok belayı savar denir; eskiler alan utanmasın diye sadaka taşına bırakırdı.
+  inner: Sende olanın başkasına da yarayabileceğini hissediyorsun. Bu vakit, bilgi ya da bir güler yüz de olabilir.
+  question: Sende bol olan neyi paylaşabilirsin?
+
+- id: allah
+  name: allah
+  words: [tanrı, rab, yaradan, mevla]
+  weight: 3
+  tone: bright
+  themes: [faith, protection]
+  essence: en büyük sığınağa yöneliş
+  tradition: Kul sıkışmayınca Hızır yetişmez, Allah bir kapıyı kaparsa bin kapı açar denir; O'nu anmak ferahlık sayılır.
+  inner: Gücünün bittiği yerde seni bilen, duyan bir varlığa yöneliyorsun. Olduğun hâlinle kabul edilmek istiyorsun.
+  question: Elinden geleni yaptıktan sonra neyi emanet edebilirsin?
+
+- id: azrail
+  name: azrail
+  words: [ölüm meleği]
+  weight: 3
+  tone: dark
+  themes: [change, faith]
+  essence: vaktin kıymetini hatırlatan
+  tradition: Dede Korkut'ta Deli Dumrul Azrail'le karşılaşır; hikâye, sevgi sayesinde bağışlanan uzun bir ömürle biter.
+  inner: Bu rüya ömür biçmez. Ertelediklerini ve sevdiklerini ne kadar önemsediğini en sarsıcı yoldan hatırlatır.
+  question: Sonraya bırakmak istemediğin ne var?
+
+- id: secde
+  name: secde
+  words: [secde etmek, secdeye kapanmak]
+  weight: 3
+  tone: bright
+  themes: [faith, cleansing]
+  essence: yükünü yere bırakmak
+  tradition: Kulun Yaradan'a en yakın olduğu an secde bilinir; tabirlerde şükre ve bağışlanmaya yorulur.
+  inner: Her şeyi başında taşımaktan vazgeçtiğin bir an bu. Eğilmek burada yenilgi değil, dinlenmek demek.
+  question: Neyle mücadele etmeyi bırakabilirsin?
+
+- id: seccade
+  name: seccade
+  words: [namazlık]
+  weight: 2
+  tone: bright
+  themes: [peace, faith]
+  essence: kendine ayrılmış temiz bir yer
+  tradition: Seccade çeyizin baş köşesine konur; serildiği her yeri mescit yaptığı söylenir.
+  inner: Kalabalık hayatının içinde kimsenin basmadığı küçük bir alan istiyorsun. Huzur için o kadarı yetebilir.
+  question: Günün hangi beş dakikası yalnızca senin?
+
+- id: tespih
+  name: tespih
+  words: [tesbih, tespih çekmek]
+  weight: 2
+  tone: bright
+  themes: [peace, faith]
+  essence: tane tane sabır
+  tradition: Tespih sabırla birlikte anılır; taneleri bir arada tutan imame de birliğin misalidir.
+  inner: Büyük bir meseleyi küçük, tekrar eden adımlarla taşıyorsun. Düzenli bir ritim zihnini yatıştırıyor.
+  question: İçinden en çok hangi sözü tekrarlıyorsun?
+
+- id: zikir
+  name: zikir
+  words: [zikretmek, salavat, tekbir, ilahi, kelime-i şehadet, şehadet getirmek]
+  weight: 2
+  tone: bright
+  themes: [faith, peace]
+  essence: gönlü toplayan tekrar
+  tradition: Zikir anmak demektir; kalplerin onunla yatıştığına, gönül pasının onunla silindiğine inanılır.
+  inner: Dağınık düşüncelerin arasında tutunacak tek bir söz arıyorsun. Neyi sık anarsan içinde o büyür.
+  question: Neyi daha sık hatırlamak istersin?
+
+- id: besmele
+  name: besmele
+  words: [bismillah, besmele çekmek]
+  weight: 2
+  tone: bright
+  themes: [beginning, protection]
+  essence: iyi niyetle başlamak
+  tradition: Hamura da yola da besmeleyle başlanır; onunla başlayan işin yarım kalmadığına inanılır.
+  inner: Bir eşikte duruyor, ilk adımı güvenle atmak istiyorsun. Niyetini netleştirmek cesaretini toplar.
+  question: Bugün neye niyet ediyorsun?
+
+- id: ayetel-kursi
+  name: ayetel kürsi
+  words: [ayetelkürsi, ayet-el kürsi, felak, nas suresi, felak suresi]
+  weight: 2
+  tone: bright
+  themes: [protection, faith]
+  essence: çevrene çizdiğin koruyucu çember
+  tradition: Yatarken, yola çıkarken, korkunca okunur; büyükler okuyup çocukların üstüne üfler.
+  inner: Korktuğunda neye tutunacağını uykunda bile biliyorsun. Kendini ve sevdiklerini güvende hissetme ihtiyacın öne çıkmış.
+  question: Sana korunduğunu ne hissettiriyor?
+
+- id: fatiha
+  name: fatiha
+  words: [fatiha suresi, fatiha okumak]
+  weight: 2
+  tone: bright
+  themes: [faith, longing]
+  essence: açılış ve hayırla anış
+  tradition: Fatiha açan demektir; söz kesilirken de göçenler anılırken de o okunur.
+  inner: Bir şeyi güzellikle kapatıp ötekini açma isteği duyuyorsun. İyi dilek, elinden başka şey gelmediğinde de verebildiğindir.
+  question: Bugün kimi ya da neyi hayırla anmak istersin?
+
+- id: sela
+  name: sela
+  words: [salâ, sela okunmak, sela verilmek]
+  weight: 2
+  tone: neutral
+  themes: [voice, longing]
+  essence: herkesi durduran sesleniş
+  tradition: Sela cuma gününü de bir vedayı da duyurur; işiten elindeki işi bırakıp kulak verir.
+  inner: Koşturmanın ortasında durup dinlemeye çağrılıyorsun. Bu bir haber değil; hayatındaki insanların kıymetini duyan yanının sesi.
+  question: Bir an dursan neyin kıymetini fark ederdin?
+
+- id: minare
+  name: minare
+  words: [şerefe, kubbe]
+  weight: 2
+  tone: bright
+  themes: [faith, voice]
+  essence: uzaktan görünen yön işareti
+  tradition: Yolcu, köyü önce minaresinden tanır; tabirlerde minare, insanları hayra çağıran kişiye benzetilir.
+  inner: Nerede olduğunu anlamak için başını kaldırıp bakacağın bir değer arıyorsun. Dik durmak, temeli derin olana kolaydır.
+  question: Yolunu şaşırınca neye bakıyorsun?
+
+- id: kible
+  name: kıble
+  weight: 2
+  tone: bright
+  themes: [search, faith]
+  essence: doğru yönü bulmak
+  tradition: Yabancı bir eve varan önce kıbleyi sorar; tabirde kıble, niyetin doğruluğudur.
+  inner: Çabadan önce yönün doğru olup olmadığını bilmek istiyorsun. Küçük bir düzeltme bütün duruşunu değiştirebilir.
+  question: Yüzün gerçekten istediğin tarafa mı dönük?
+
+- id: turbe
+  name: türbe
+  words: [yatır, dergâh, tekke]
+  weight: 2
+  tone: bright
+  themes: [faith, longing]
+  essence: dileğin bırakıldığı eşik
+  tradition: Eyüp Sultan'dan Telli Baba'ya, türbelere dilekle gidilir; çıkarken lokma ya da şeker dağıtılır.
+  inner: İçinde uzun süredir taşıdığın bir dilek, saygıyla bırakılacak bir yer arıyor. Senden önce umut edenlerin varlığı güç veriyor.
+  question: Kimseye söylemediğin dileğin ne?
+
+- id: evliya
+  name: evliya
+  words: [ermiş, şeyh, mürşit, ak sakallı, aksakallı, ak sakallı dede]
+  weight: 3
+  tone: bright
+  themes: [faith, search]
+  essence: içindeki bilge yol gösterici
+  tradition: Anadolu düşlerinin en bilinen konuğu ak sakallı ermiştir; darda kalana görünür, az ve öz söyler.
+  inner: Sakin, çıkarsız bir akla ihtiyaç duyuyorsun. Rüyadaki bilgelik, senin derinde zaten bildiğin şeyden beslenir.
+  question: En sakin hâlin sana ne öğütlerdi?
+
+- id: dervis
+  name: derviş
+  words: [semazen, mevlevi, mevlana, sufi]
+  weight: 2
+  tone: bright
+  themes: [peace, faith]
+  essence: azla yetinen sabırlı gönül
+  tradition: Sabreden derviş muradına ermiş denir; semazen bir eliyle alır, ötekiyle dağıtır.
+  inner: Daha az şeyle daha derin yaşama isteği duyuyorsun. Çevrende her şey dönerken ortada sakin kalmak mümkün.
+  question: Neyin olmasa da olur?
+
+- id: hizir
+  name: hızır
+  words: [hıdırellez, hızır aleyhisselam]
+  weight: 3
+  tone: bright
+  themes: [protection, beginning]
+  essence: dar zamanda yetişen yardım
+  tradition: Hızır'ın bastığı yer yeşerir denir; Hıdırellez gecesi dilekler gül ağacının dibine bırakılır.
+  inner: Çıkış görünmeyen bir yerde bile umudunu koruyan bir yanın var. Yardım çoğu zaman sıradan bir yüzle gelir.
+  question: Sen kimin Hızır'ı olabilirsin?
+
+- id: sehit
+  name: şehit
+  words: [şehitlik]
+  weight: 3
+  tone: neutral
+  themes: [longing, faith]
+  essence: unutulmayan fedakârlık
+  tradition: Şehitler ölmez denir; adları çeşmelere, okullara verilir, hatıraları emanet bilinir.
+  inner: Büyük bir bedelle korunmuş değerleri içinde taşıyorsun. Minnetle hüzün aynı anda gönlüne dokunuyor.
+  question: Sana emanet kalan hangi değeri yaşatıyorsun?
+
+- id: zemzem
+  name: zemzem
+  words: [zemzem suyu]
+  weight: 3
+  tone: bright
+  themes: [cleansing, abundance]
+  essence: çaresizliğin ortasında çıkan kaynak
+  tradition: Hacer'in çölde koşup aradığı sudur; hacdan gelince küçük fincanlarla, dilek tutularak içilir.
+  inner: Çok çabaladığın bir konuda ferahlık arıyorsun. Kaynak bazen koştuğun yerde değil, başladığın yerin yanındadır.
+  question: Gönlün en çok neye susadı?
+
+- id: ramazan
+  name: ramazan
+  words: [iftar, sahur, mahya]
+  weight: 2
+  tone: bright
+  themes: [belonging, peace]
+  essence: birlikte beklemek ve paylaşmak
+  tradition: On bir ayın sultanı diye karşılanır; pide kuyruğu, davul sesi ve açık sofrayla anılır.
+  inner: Hayatın yavaşladığı, herkesin aynı anı beklediği bir düzeni özlüyorsun. Sabrın sonunda paylaşılan şey daha tatlı gelir.
+  question: Kimlerle aynı sofrada olmak sana iyi geliyor?
+
+- id: kandil-gecesi
+  name: kandil gecesi
+  words: [kadir gecesi, berat kandili, miraç, regaip, kandil simidi]
+  weight: 2
+  tone: bright
+  themes: [faith, cleansing]
+  essence: bağışlanma ve yeniden başlama fırsatı
+  tradition: Adını minarelerde yakılan kandillerden alır; o gecelerde simit dağıtılır, dargınlıklar unutulur.
+  inner: Sıradan günlerin arasında özel bir durak arıyorsun. İçin, eski hesapları kapatıp hafiflemeye yatkın.
+  question: Kendini hangi konuda bağışlayabilirsin?
+
+- id: mevlit
+  name: mevlit
+  words: [mevlüt, mevlid, mukabele]
+  weight: 2
+  tone: bright
+  themes: [belonging, faith]
+  essence: sevinci ve acıyı birlikte anmak
+  tradition: Süleyman Çelebi'nin Mevlid'i doğumda da vedada da okunur; gül suyu ve şeker dolaştırılır.
+  inner: Yaşadığın önemli bir şeyin başkalarıyla birlikte anılmasını istiyorsun. Tören, duyguya sığacağı bir kap verir.
+  question: Hangi dönüm noktan sessizce geçip gitti?
+
+- id: tovbe
+  name: tövbe
+  words: [tövbe etmek, istiğfar, tevbe]
+  weight: 2
+  tone: bright
+  themes: [cleansing, change]
+  essence: yanlıştan dönebilmek
+  tradition: Tövbe kapısı hep açıktır denir; kelimenin aslı da geri dönmek demektir.
+  inner: Artık sürdürmek istemediğin bir davranışı fark etmişsin. Pişmanlığın işi seni ezmek değil, yönünü çevirmektir.
+  question: Bugünden sonra neyi başka türlü yapmak istersin?
+
+- id: gunah
+  name: günah
+  words: [haram, günahkâr, vebal]
+  weight: 2
+  tone: dark
+  themes: [faith, burden]
+  essence: vicdanda taşınan ağırlık
+  tradition: Hatasız kul olmaz denir; halk en çok kul hakkından çekinir, gerisinde affa güvenir.
+  inner: Kendi ölçünle başkalarından öğrendiğin yasakları ayırmaya çalışıyorsun. Rüyada olanlardan sorumlu değilsin.
+  question: Duyduğun suçluluk gerçekten sana mı ait?
+
+- id: adak
+  name: adak
+  words: [adak adamak, çaput bağlamak, dilek ağacı]
+  weight: 2
+  tone: neutral
+  themes: [faith, trust]
+  essence: dilek uğruna verilen söz
+  tradition: Dileği olan adak adar, ağaca bez bağlar; muradına erince sözünü tutmak borç bilinir.
+  inner: Çok istediğin bir şey için içinden pazarlık ediyor olabilirsin. Kendine verip unuttuğun bir söz de hatırlanmak isteyebilir.
+  question: Şu olsun, yapacağım dediğin ne vardı?
+
+- id: nazar
+  name: nazar
+  words: [nazar değmek, kem göz, göz değmek]
+  weight: 2
+  tone: dark
+  themes: [trust, exposure]
+  essence: iyi gideni sakınma kaygısı
+  tradition: Güzel şeye maşallah denmeden bakılmaz; nazardan sakınmak için tahtaya vurulur, üzerlik yakılır.
+  inner: Sevincini göstermekten çekinen bir yanın var. İyi giden şeyin tadını, bozulmasını beklemeden çıkarmak istiyorsun.
+  question: Sevinmeye korktuğun ne var?
+
+- id: nazar-boncugu
+  name: nazar boncuğu
+  words: [nazarlık, mavi boncuk, göz boncuğu]
+  weight: 2
+  tone: bright
+  themes: [protection]
+  essence: kıymetliyi koruyan küçük kalkan
+  tradition: Mavi boncuk beşiğe, kapıya, yeni alınan eşyaya takılır; çatlarsa kem gözü üstüne aldı denir.
+  inner: Gözün gibi baktığın bir şey var ve onu dış bakışlardan sakınıyorsun. Küçük bir sınır bile içini rahatlatır.
+  question: Şimdilik neyi kendine saklamak istersin?
+
+- id: kina
+  name: kına
+  words: [kına yakmak, kınalı]
+  weight: 2
+  tone: bright
+  themes: [change, belonging]
+  essence: adanmak ve uğurlanmak
+  tradition: Kına geline, askere ve kurbanlık koça yakılır; üçünde de adanmışlığın işaretidir.
+  inner: Gönlünü verdiğin bir şey sende iz bırakıyor. Rengin tutması için, kınada olduğu gibi, biraz beklemek gerekir.
+  question: Kendini neye adadın?
+
+- id: muska
+  name: muska
+  words: [cevşen, tılsım, hamaylı]
+  weight: 2
+  tone: neutral
+  themes: [protection, secret]
+  essence: yanında taşıdığın gizli güvence
+  tradition: Muska üçgen katlanıp muşambaya sarılır, boyunda taşınır; içini açıp okumak pek hoş görülmez.
+  inner: Elinde olmayan şeylere karşı tutunacak bir güvence arıyorsun. Seni koruyanların bir kısmı kendi sağduyunda saklı.
+  question: Yanında olunca kendini güçlü hissettiğin şey ne?
+
+- id: kursun-dokmek
+  name: kurşun dökmek
+  words: [kurşun döktürmek, tütsü, üzerlik]
+  weight: 2
+  tone: neutral
+  themes: [cleansing, protection]
+  essence: üstündeki ağırlığı dağıtmak
+  tradition: Başa örtü gerilir, erimiş kurşun suya dökülür; döken kadın el benim elim değil der.
+  inner: Sebebini bulamadığın bir ağırlığın biçim kazanıp senden ayrılmasını istiyorsun. Birinin seninle ilgilenmesi bile hafifletir.
+  question: Üstündeki ağırlığın bir şekli olsa neye benzerdi?
+
+- id: beddua
+  name: beddua
+  words: [lanet, beddua etmek, lanetlemek, ah almak]
+  weight: 2
+  tone: dark
+  themes: [conflict, voice]
+  essence: çaresiz kalmış öfkenin sözü
+  tradition: Alma mazlumun ahını denir; haksız bedduanın ise tutmadığına inanılır.
+  inner: Ağır bir söz ya da giderilmemiş bir haksızlık içinde yankılanıyor. Kimsenin öfkesi senin yazgını belirlemez.
+  question: Hangi ağır sözü artık üstünden indirebilirsin?
+
+- id: ruh
+  name: ruh
+  words: [ruh çağırmak, bedenden çıkmak, astral]
+  weight: 2
+  tone: neutral
+  themes: [faith, freedom]
+  essence: görünenin ötesindeki öz
+  tradition: Halk inanışında ruh uykuda bedenden çıkıp gezer; rüya da onun gördükleri sayılır.
+  inner: Kendine biraz uzaktan bakıyor, rollerinin altında kim olduğunu soruyorsun. Görünmeyen ihtiyaçların da sıra bekliyor.
+  question: Ruhuna en son ne iyi geldi?
+
+- id: ahiret
+  name: ahiret
+  words: [öbür dünya, öteki dünya, sırat köprüsü, araf, mizan]
+  weight: 3
+  tone: neutral
+  themes: [faith, trial]
+  essence: hayatın muhasebesi
+  tradition: Dünya ahiretin tarlasıdır denir; Sırat da kıldan ince, kılıçtan keskin diye anlatılır.
+  inner: Yaptıklarının neye değdiğini tartan bir iç hesap içindesin. Terazinin iyilik kefesini de görmeyi unutma.
+  question: Küçümsediğin hangi iyiliğin aslında ağır basıyor?
+
+- id: taziye
+  name: taziye
+  words: [başsağlığı, yas tutmak, matem, ağıt, cenaze evi]
+  weight: 2
+  tone: neutral
+  themes: [loss, belonging]
+  essence: paylaşılan acı
+  tradition: Cenaze evinde ocak yanmaz, yemeği komşular getirir; acının paylaşıldıkça azaldığına inanılır.
+  inner: Büyük ya da küçük bir kaybın fark edilmesini istiyorsun. Üzüntü, yanında biri oturunca daha kolay taşınır.
+  question: Hangi kaybın için kimse geçmiş olsun demedi?
+
+- id: hac
+  name: haç
+  words: [çarmıh, istavroz]
+  weight: 2
+  tone: neutral
+  themes: [faith, burden]
+  essence: inançla taşınan yük
+  tradition: Hristiyan geleneğinde haç, fedakârlığın ve acıdan sonra gelen dirilişin işaretidir.
+  inner: Sevgi ya da inanç uğruna katlandığın bir şeyi düşünüyor olabilirsin. İki yönün kesiştiği bir yerde duruyorsun.
+  question: Katlandığın şey senin için hâlâ anlam taşıyor mu?
+
+- id: tapinak
+  name: tapınak
+  words: [mabet, put, sunak]
+  weight: 2
+  tone: neutral
+  themes: [faith, secret]
+  essence: baş köşeye koyduğun şey
+  tradition: Göbeklitepe'den beri bu topraklarda mabet kurulur; tasavvuf ise asıl putun insanın içinde olduğunu söyler.
+  inner: Hayatında neyi dokunulmaz kıldığını gözden geçiriyorsun. Bazısı bu yeri hak eder, bazısı alışkanlıktan orada durur.
+  question: Gözünde fazla yücelttiğin ne var?
+
+- id: hz-isa
+  name: hz isa
+  words: [hazreti isa, isa peygamber, mesih, meryem ana, hz meryem]
+  weight: 3
+  tone: bright
+  themes: [cleansing, faith]
+  essence: merhamet ve can veren nefes
+  tradition: Divan şiirinde İsa nefesi ölü gönülleri diriltir; Meryem de sabrın ve temizliğin timsalidir.
+  inner: İçinde solmuş bir şeyin şefkatle canlanabileceğini seziyorsun. Yargıdan çok merhamete ihtiyaç duyduğun bir zaman.
+  question: Kime, belki de kendine, daha merhametli bakabilirsin?
+
+- id: hz-ali
+  name: hz ali
+  words: [hazreti ali, zülfikar]
+  weight: 3
+  tone: bright
+  themes: [protection, faith]
+  essence: bilgiyle birleşen yiğitlik
+  tradition: Hazreti Ali ilmin kapısı diye anılır; cenknameleri köy odalarında kış boyu okunurdu.
+  inner: Haklının yanında dururken öfkene yenilmemek istiyorsun. Gücünü adaletle kullanma arzun öne çıkıyor.
+  question: Nerede hem cesur hem adil olman gerekiyor?
+
+- id: cemevi
+  name: cemevi
+  words: [semah, cem töreni]
+  weight: 2
+  tone: bright
+  themes: [belonging, cleansing]
+  essence: rızalıkla kurulan birlik
+  tradition: Cem, dargınlar barışıp herkes birbirinden razı olmadan başlamaz; lokma da eşit bölünür.
+  inner: Kimsenin üstte ya da altta olmadığı bir beraberlik arıyorsun. Gönlün, içindeki küslükleri yatıştırmak istiyor.
+  question: Kendinden razı mısın?
