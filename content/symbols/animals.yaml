@@ -698,3 +698,733 @@
   tradition: Tabirciler yarasayı hem inzivaya çekilmiş kişiye hem yolunu şaşırmış olana yorar.
   inner: Önünü göremediğin bir konuda kulağına ve sezgine yaslanıyor olabilirsin. Yarasa, yolunu kendi sesinin yankısından bulur.
   question: Geceleri aklına üşüşen düşünce gündüz nasıl görünüyor?
+
+- id: bit
+  name: bit
+  words: [bitlenmek]
+  weight: 2
+  tone: dark
+  themes: [exposure, burden]
+  essence: kafaya üşüşen kuruntu ve mahcubiyet
+  tradition: Halk arasında rüyada bit mala yorulur; tabir kitapları ise onu kişinin eline bakanlarla anar.
+  inner: Kafanı kaşındıran, başkalarının bilmesini de istemediğin bir düşünce olabilir. Herkesin başına gelebilen şeylerden utanman gerekmez.
+  question: Hangi işte bir bit yeniği seziyorsun?
+  scenes:
+    - when: [ayıklamak, temizlemek, öldürmek, taramak, kırmak]
+      reading: Bit ayıklamak sabır ister. Sana ait olmayan düşünceleri kendi fikirlerinin arasından tek tek seçiyor olabilirsin.
+      themes: [cleansing]
+      tone: neutral
+    - when: [saç, kafa, baş, kaşınmak]
+      reading: Saçın arasındaki bit, başkalarından bulaşan kaygıları andırıyor. Aklındakilerin hepsi senin derdin olmayabilir.
+    - when: [dökülmek, düşmek]
+      reading: Dökülen bitler, uzun süre içinde tuttuğun rahatsızlıkların ortaya çıkmasına benziyor. Görünür olan, daha kolay temizlenir.
+      themes: [cleansing]
+      tone: neutral
+
+- id: gergedan
+  name: gergedan
+  weight: 2
+  tone: neutral
+  themes: [protection, conflict]
+  essence: kalın zırh ve dosdoğru atılış
+  tradition: Eski acayip yaratık kitapları gergedanı, fili bile boynuzuyla kaldıran yenilmez bir hayvan diye anlatır.
+  inner: İncinmemek için derini kalınlaştırmış olabilirsin. Zırh işe yarar, fakat bazen yumuşak dokunuşları da geçirmez.
+  question: Nerede olduğundan daha sert görünüyorsun?
+
+- id: geyik
+  name: geyik
+  words: [alageyik, karaca, ren geyiği]
+  weight: 2
+  tone: bright
+  themes: [faith, search]
+  essence: peşinden gidilen kutlu çağrı
+  tradition: Kaygusuz Abdal'ı dergâha vurduğu geyik götürür; Anadolu'da geyik erenlerin dostu sayılır, avı hoş görülmez.
+  inner: Seni alıştığın yoldan usulca çeken bir merak olabilir. Geyik zorlamaz; bir görünür, sonra dönüp sana bakar.
+  question: İçinden gelen hangi sessiz çağrıyı erteliyorsun?
+
+- id: kuzu
+  name: kuzu
+  words: [kuzucuk]
+  weight: 2
+  tone: bright
+  themes: [care, beginning]
+  essence: masumiyet ve üstüne titrenen sevgi
+  tradition: Anadolu'da sevilen kim varsa "kuzum" diye çağrılır; tabirlerde kuzu, gönül yumuşaklığına ve sevince yorulur.
+  inner: Dünyanın sertliğinden sakındığın saf bir yanın var. Onu korumak için saklaman değil, yanında durman yeter.
+  question: Kimin yanında kuzu gibi yumuşuyorsun?
+
+- id: okuz
+  name: öküz
+  words: [manda, camız]
+  weight: 2
+  tone: neutral
+  themes: [burden, abundance]
+  essence: ağır işi çeken sabır
+  tradition: Eskiler dünyayı sarı öküzün taşıdığını söylerdi; çiftçi için öküz, ocağın geçim direğiydi.
+  inner: Sen durursan her şey duracakmış gibi hissediyor olabilirsin. Oysa boyunduruk bile iki boyun için yapılır.
+  question: Çektiğin işin öbür ucundan kim tutabilir?
+
+- id: yunus
+  name: yunus
+  words: [yunus balığı]
+  weight: 2
+  tone: bright
+  themes: [joy, protection]
+  essence: duygular içinde neşeli bir yoldaş
+  tradition: Balıkçılar yunusu uğurlu sayar, ona kıymaz; adı da Yunus Peygamber'in kurtuluşunu hatırlatır.
+  inner: Derin duyguların içinde de oyun oynayabilen bir yanın var. Yunus dalar, ama nefes almak için yüzeye çıkmayı unutmaz.
+  question: Zor günlerde seni güldürüp yüzeye çıkaran kim?
+
+- id: zurafa
+  name: zürafa
+  weight: 2
+  tone: neutral
+  themes: [worth, search]
+  essence: farklı durmak ve uzağı görmek
+  tradition: Osmanlı sarayına armağan gelen zürafa, İstanbul'da görülmemiş bir acayiplik diye merakla seyredilmişti.
+  inner: Çevrene pek benzemediğini hissediyor olabilirsin. Seni göze batıran özellik, başkalarının erişemediği dala ulaşmanı da sağlar.
+  question: Hangi farklılığın aslında işine yarıyor?
+
+- id: hamam-bocegi
+  name: hamam böceği
+  words: [hamamböceği, karafatma, kalorifer böceği]
+  weight: 2
+  tone: dark
+  themes: [secret, burden]
+  essence: kuytuda kalan, tekrar eden rahatsızlık
+  tradition: Halk ona karafatma der; tabirlerde kuytudan çıkan haşere, sinsi ama güçsüz bir hasım sayılır.
+  inner: Kapandı sandığın hâlde yeniden beliren bir konu canını sıkıyor olabilir. Böyle şeyler en çok ışıktan ve havadan çekinir.
+  question: Hangi köşeye bakmayı sürekli erteliyorsun?
+  scenes:
+    - when: [öldürmek, ezmek, ilaçlamak, temizlemek]
+      reading: Hamam böceğiyle baş etmek, tiksindiğin bir işe nihayet el atmaya benziyor. Hoşlanmadan da üstesinden gelebilirsin.
+      themes: [cleansing]
+      tone: neutral
+    - when: [ev, mutfak, banyo, yatak]
+      reading: Evde dolaşan hamam böceği, kendi alanında rahat edemediğini düşündürüyor. Bu senin kusurun değil, bir ihtiyacının işareti.
+    - when: [vücut, saç, ağız, uçmak]
+      reading: Fazla yaklaşan böcek, sınırlarının çiğnendiği bir anın ürpertisini taşıyor. İrkilmen, neyi istemediğini açıkça söylüyor.
+      themes: [threat]
+
+- id: kertenkele
+  name: kertenkele
+  words: [keler, iguana, geko]
+  weight: 2
+  tone: neutral
+  themes: [change, protection]
+  essence: bir parçayı bırakıp kurtulabilme
+  tradition: Tabirciler kertenkeleyi ele avuca gelmeyen kişiye yorar; köyde çocuklar kopan kuyruğunun yeniden çıktığını bilir.
+  inner: Kendini kurtarmak için bir şeyden vazgeçmen gerekmiş olabilir. Kertenkele, eksilenin yerinin zamanla dolabildiğini gösterir.
+  question: Geride bıraktığın neyin yeri dolmaya başladı?
+
+- id: kirpi
+  name: kirpi
+  weight: 2
+  tone: neutral
+  themes: [protection, love]
+  essence: dikenlerin altındaki yumuşaklık
+  tradition: Kirpinin yavrusunu "pamuğum" diye sevdiği söylenir; bahçeye gireni de zararlıyı uzak tuttuğu için kovulmaz.
+  inner: Yakınlık isterken bir yandan dikenlerini kaldırıyor olabilirsin. Ne üşüten ne batan bir mesafe bulmak zaman alır.
+  question: Dikenlerin en çok hangi sözde kabarıyor?
+
+- id: koc
+  name: koç
+  weight: 2
+  tone: neutral
+  themes: [faith, conflict]
+  essence: yiğitlik ve adanmışlık
+  tradition: İbrahim kıssasında koç, bir canın bağışlanmasıdır; kilimdeki koçboynuzu ise gücü ve bereketi anlatır.
+  inner: Bir işe başını koyacak kadar kararlı olabilirsin. Koç, bu gücü neye adadığını ve neye tosladığını düşündürür.
+  question: Kafa tuttuğun şey gücünü harcamaya değiyor mu?
+
+- id: kopekbaligi
+  name: köpekbalığı
+  words: [köpek balığı]
+  weight: 3
+  tone: dark
+  themes: [threat, pursuit]
+  essence: derinde dolaşan tehdit
+  tradition: Tabir geleneği yırtıcı deniz hayvanlarını, kendi sularında güçlü olan amansız bir rakibe yorar.
+  inner: Zayıf görünmenin tehlikeli olduğunu düşündüğün bir ortamda olabilirsin. Görünen küçük bir yüzgeçtir; gerisini çoğu zaman kaygı tamamlar.
+  question: Nerede hata yapmaya hakkın yokmuş gibi hissediyorsun?
+  scenes:
+    - when: [saldırmak, ısırmak, kovalamak, yutmak]
+      reading: Köpekbalığının saldırısı, acımasız bulduğun bir rekabeti ya da eleştiriyi andırıyor. Her suda yüzmek zorunda değilsin.
+    - when: [kurtulmak, öldürmek, yakalamak]
+      reading: Köpekbalığından sıyrılmak, korkarken de aklını kullanabildiğini gösteriyor. Bunu kendine hatırlatmaya değer.
+      themes: [control]
+      tone: neutral
+    - when: [dönmek, dolaşmak, yüzgeç, yaklaşmak]
+      reading: Çevrede dolanan köpekbalığı, olmayan ama hep olacakmış gibi duran bir şeyin gerginliğini taşıyor.
+      themes: [threat]
+
+- id: pire
+  name: pire
+  words: [tahtakurusu]
+  weight: 1
+  tone: dark
+  themes: [burden, conflict]
+  essence: yerinde durmayan ufak dert
+  tradition: "\"Pire için yorgan yakılmaz\" denir; tabirlerde pire, zararı az ama huzur kaçıran kişidir."
+  inner: Küçük bir rahatsızlık, her şeyi bırakıp gitme isteği uyandırıyor olabilir. Derdin gerçek boyunu ölçmek rahatlatır.
+  question: Hangi pireyi deve yapıyor olabilirsin?
+
+- id: salyangoz
+  name: salyangoz
+  words: [sümüklü böcek, sümüklüböcek]
+  weight: 1
+  tone: neutral
+  themes: [peace, protection]
+  essence: ağır ama iz bırakan ilerleyiş
+  tradition: Salyangoz yağmurun ardından çıkar; yanlış yerde çabalayana "Müslüman mahallesinde salyangoz satıyor" denir.
+  inner: Dünyayı önce yoklayıp sonra adım atan bir yanın var. Yavaşlığın, hassasiyetinin bir parçası olabilir.
+  question: Hangi konuda kendine daha çok süre tanımalısın?
+
+- id: sincap
+  name: sincap
+  weight: 2
+  tone: bright
+  themes: [abundance, joy]
+  essence: yarını düşünen neşeli telaş
+  tradition: Anadolu'da teyin de denen sincap, sakladığı palamutları unutarak ormanı büyütmesiyle bilinir.
+  inner: İleride lazım olur diye güç, bilgi ya da eşya biriktiriyor olabilirsin. Birazını bugün kullanmak da tedbire dahildir.
+  question: Güzel bir gün için sakladığın neyi bugün çıkarabilirsin?
+
+- id: zebra
+  name: zebra
+  weight: 2
+  tone: neutral
+  themes: [worth, freedom]
+  essence: karşıtlıkları bir arada taşımak
+  tradition: Eski tabirler zebranın akrabası yaban eşeğini, ele gelmeyen, başına buyruk kişiye yorar.
+  inner: Bir konuyu ya ak ya kara görmeye zorlanıyor olabilirsin. Zebra ikisini birden taşır ve deseni yalnız ona aittir.
+  question: Hangi konuda iki şey aynı anda doğru?
+
+- id: ahtapot
+  name: ahtapot
+  words: [kalamar, mürekkep balığı]
+  weight: 2
+  tone: neutral
+  themes: [burden, confinement]
+  essence: her yana uzanan kollar
+  tradition: Ege balıkçıları ahtapotu, girdiği taşın rengini alan ve tuttuğunu bırakmayan zeki bir hayvan bilir.
+  inner: Aynı anda çok yere yetişiyor ya da çok yerden tutuluyor olabilirsin. Her kolun dolu olması şart değil.
+  question: Bir elini boşaltsan neyi bırakırdın?
+
+- id: balina
+  name: balina
+  words: [orka]
+  weight: 2
+  tone: neutral
+  themes: [secret, faith]
+  essence: derinlerden gelen büyük duygu
+  tradition: Yunus Peygamber'i yutan büyük balık, gelenekte insanın karanlıkta kendine dönüp selamete çıkmasını anlatır.
+  inner: Çoktandır derinde yüzen kocaman bir duygu nefes almaya çıkmış olabilir. Büyük olması, sana düşman olduğu anlamına gelmez.
+  question: Kelimelere sığdıramadığın ne var?
+
+- id: boga
+  name: boğa
+  words: [tosun]
+  weight: 2
+  tone: neutral
+  themes: [conflict, control]
+  essence: dizginlenmesi zor kuvvet
+  tradition: Dede Korkut'ta Boğaç, azgın boğayı yenerek adını alır; Anadolu'da boğa çok eskiden beri kudretin simgesidir.
+  inner: İçinde eşinip duran bir öfke ya da kararlılık olabilir. Boğaç da boğayı, dayanmayı bırakıp kenara çekilince devirmişti.
+  question: Hangi çekişmede itmeyi bırakmak işine yarar?
+
+- id: bukalemun
+  name: bukalemun
+  weight: 2
+  tone: neutral
+  themes: [worth, change]
+  essence: ortama göre renk değiştirme
+  tradition: Dilimizde bukalemun, girdiği her çevrenin rengini alan, fikri belli olmayan kişinin adıdır.
+  inner: Herkese ayak uydururken kendi rengini özlemiş olabilirsin. Uyum bir beceridir; yeter ki dönecek bir hâlin olsun.
+  question: Kimse bakmazken sen ne renksin?
+
+- id: circir-bocegi
+  name: cırcır böceği
+  words: [ağustos böceği, cırcırböceği]
+  weight: 1
+  tone: bright
+  themes: [joy, peace]
+  essence: yaz gecesinin tasasız şarkısı
+  tradition: Masalda yazı saz çalarak geçirdiği için ayıplanır; oysa köy gecelerinin ninnisi onun sesidir.
+  inner: Çalışmadığın her an için suçluluk duyuyor olabilirsin. Hayatın karınca kadar şarkıcıya da ihtiyacı var.
+  question: Bugün faydasız ama güzel ne yapabilirsin?
+
+- id: cakal
+  name: çakal
+  weight: 2
+  tone: dark
+  themes: [trust, threat]
+  essence: fırsat kollayan kurnazlık
+  tradition: Halk dilinde çakal, başkasının avından geçinen açıkgözdür; tabirlerde de güvenilmez kişiye yorulur.
+  inner: Yorgun anını kollayan birileri varmış gibi hissediyor olabilirsin. Herkesten kuşkulanmadan da emeğine sahip çıkabilirsin.
+  question: Hangi konuda sınırını daha açık söylemen gerekiyor?
+
+- id: cekirge
+  name: çekirge
+  weight: 2
+  tone: neutral
+  themes: [change, threat]
+  essence: ani sıçrayış ve tüketen kalabalık
+  tradition: Çekirge sürüsü eski çiftçinin korkusuydu; tek çekirge içinse "bir sıçrar, iki sıçrar" denir.
+  inner: Bir meseleyi her seferinde son anda atlatıyor olabilirsin. Sıçramak yerine durup bakmak daha az yorabilir.
+  question: Hep idare ettiğin neyi kökünden çözmek istersin?
+
+- id: dana
+  name: dana
+  words: [buzağı]
+  weight: 2
+  tone: bright
+  themes: [beginning, care]
+  essence: toy ve büyümekte olan güç
+  tradition: Ahırda buzağı doğması köy evinde bayramdır; tabirlerde dana, büyüyüp gelişen nasibe yorulur.
+  inner: Henüz bacakları titreyen bir becerin olabilir. Acemiliği, ileride taşıyabileceği gücü gizliyor; ona sabırla bak.
+  question: Hangi konuda acemi olmana izin verebilirsin?
+
+- id: denizanasi
+  name: denizanası
+  words: [deniz anası]
+  weight: 2
+  tone: dark
+  themes: [threat, secret]
+  essence: yumuşak görünüp yakan temas
+  tradition: Kıyı insanı denizanasının lodosla geldiğini söyler; güzelliğine aldanıp dokunmamayı çocukken öğrenir.
+  inner: Elle tutulur bir sebep gösteremediğin hâlde canını yakan bir şey olabilir. Saydam olması, yok olduğunu göstermez.
+  question: Hangi kibar söz sende yanık bıraktı?
+
+- id: denizati
+  name: denizatı
+  weight: 2
+  tone: bright
+  themes: [care, peace]
+  essence: akıntıda nazikçe tutunmak
+  tradition: Balıkçılar ağa takılan denizatını uğur sayar; yavrularını babanın taşımasıyla da bilinir.
+  inner: Güçlü yüzmeden de yerini koruyabilirsin. Denizatı, ince bir dala sarılmanın bazen yettiğini hatırlatıyor.
+  question: Akıntı sertleşince hangi küçük alışkanlığa tutunuyorsun?
+
+- id: denizyildizi
+  name: denizyıldızı
+  words: [deniz yıldızı]
+  weight: 1
+  tone: bright
+  themes: [cleansing, care]
+  essence: kendini yavaşça onarma
+  tradition: Kıyıya vuran denizyıldızlarını tek tek suya atan kişinin hikâyesi, küçük iyiliğin değerini anlatmak için söylenir.
+  inner: Kopan kolunu sessizce yeniden büyütür denizyıldızı. Sende de kimse görmeden toparlanan bir yer olabilir.
+  question: Bugün tek bir şeyi düzeltebilsen hangisini seçerdin?
+
+- id: fok
+  name: fok
+  words: [fok balığı, deniz aslanı]
+  weight: 2
+  tone: bright
+  themes: [joy, belonging]
+  essence: kendi ortamında rahat etmek
+  tradition: Foça'nın adını foklardan aldığı söylenir; Akdeniz foku, ıssız kıyı mağaralarının utangaç sakinidir.
+  inner: Bir yerde hantal, başka bir yerde kıvrak hissediyor olabilirsin. Fok, değerin değil ortamın değiştiğini gösterir.
+  question: Nerede kendini suya girmiş gibi rahat hissediyorsun?
+
+- id: guve
+  name: güve
+  weight: 1
+  tone: dark
+  themes: [loss, longing]
+  essence: saklananı içten içe eskiten zaman
+  tradition: Çeyiz sandığına güve girmesin diye lavanta ve naftalin konur; tabirlerde güve, ihmalin işaretidir.
+  inner: Kıyamayıp kaldırdığın bir yetenek ya da hayal, beklerken yıpranıyor olabilir. Bazı şeyler kullanıldıkça korunur.
+  question: Sandıktan çıkarıp havalandırmak istediğin ne var?
+
+- id: hayvan
+  name: hayvan
+  words: [yaratıkcık, vahşi hayvan, yabani hayvan, evcil hayvan]
+  weight: 1
+  tone: neutral
+  themes: [freedom, care]
+  essence: içgüdülerin sözsüz dili
+  tradition: Tabirciler her hayvanı huyuna göre bir insana benzetir; evcili dosta, yabanisi hasma yorulur.
+  inner: Aklının açıklayamadığı ama bedeninin bildiği bir şey olabilir. Rüyadaki hayvan, çoğu zaman sözcüklerden önce gelen o histir.
+  question: Hiç düşünmeden davransan bugün ne yapardın?
+
+- id: kanguru
+  name: kanguru
+  weight: 2
+  tone: bright
+  themes: [care, change]
+  essence: sevdiğini yanında taşıyarak ilerlemek
+  tradition: Eski tabir kitapları kanguruyu tanımaz; dilimize, yavruyu göğüste taşıyan askının adı olarak yerleşmiştir.
+  inner: Hem ileri atılmak hem birini ya da bir şeyi yakınında tutmak istiyor olabilirsin. İkisi birlikte de mümkündür.
+  question: Nereye gitsen yanında taşıdığın sorumluluk hangisi?
+
+- id: panter
+  name: panter
+  words: [leopar, pars, jaguar, puma]
+  weight: 2
+  tone: neutral
+  themes: [secret, freedom]
+  essence: sessiz ve kendinden emin güç
+  tradition: Pars, eski Türk takviminde bir yıla adını verir; tabirlerde niyetini belli etmeyen güçlü kişidir.
+  inner: Gösterişe ihtiyaç duymayan bir gücün ya da sakladığın bir tutkun olabilir. Panter, doğru anı beklemeyi bilir.
+  question: Kimseye duyurmadan neye hazırlanıyorsun?
+
+- id: cita
+  name: çita
+  weight: 2
+  tone: neutral
+  themes: [trial, burden]
+  essence: kısa soluklu büyük hız
+  tradition: Eski saraylarda çita av için eğitilir, minyatürlerde süvarinin terkisinde otururken resmedilirdi.
+  inner: En hızlı koşan da hemen ardından uzun uzun dinlenir. Kısa mesafenin temposunu bütün hayatına yaymış olabilirsin.
+  question: Son koşturmandan sonra gerçekten dinlendin mi?
+
+- id: sivrisinek
+  name: sivrisinek
+  words: [sivri sinek]
+  weight: 1
+  tone: dark
+  themes: [burden, voice]
+  essence: uykuyu bölen ince vızıltı
+  tradition: Koca Nemrut'u bir sivrisineğin dize getirdiği anlatılır; "anlayana sivrisinek saz" sözü de bilinir.
+  inner: Tam dinlenecekken başlayan bir düşünce seni rahat bırakmıyor olabilir. Küçük bir uyarı, duyulmak için ısrar ediyor belki.
+  question: Başını yastığa koyunca aklına ilk ne geliyor?
+
+- id: solucan
+  name: solucan
+  weight: 1
+  tone: neutral
+  themes: [secret, change]
+  essence: derinde süren görünmez çalışma
+  tradition: Çiftçi, solucanlı toprağı bereketli bilir; tabirlerde ise sessizce geçinip giden zayıf kimseye yorulur.
+  inner: Hoşuna gitmeyen bazı duygular, içindeki toprağı havalandırıyor olabilir. Her faydalı şey güzel görünmez.
+  question: Sevmediğin hangi deneyim sana bir şey öğretti?
+
+- id: kurtcuk
+  name: kurtçuk
+  words: [larva, kurtlanmak]
+  weight: 2
+  tone: dark
+  themes: [secret, loss]
+  essence: bekletildikçe büyüyen iç sıkıntısı
+  tradition: "\"Ağacın kurdu içinden olur\" denir; kuşkuya kapılanın da içine kurt düştüğü söylenir."
+  inner: Uzun süre kapalı kalmış bir konu içini kemiriyor olabilir. Tiksinti, artık ayıklamak istediğin şeyi gösterir.
+  question: İçine kurt düşüren şeyi açıkça sorsan ne olurdu?
+
+- id: su-aygiri
+  name: su aygırı
+  words: [hipopotam]
+  weight: 2
+  tone: neutral
+  themes: [secret, conflict]
+  essence: sakin görünüşün altındaki ağırlık
+  tradition: Eski seyyahlar Nil'in su aygırını, gündüz suda gizlenip gece ekine çıkan bir dev diye anlatır.
+  inner: Duygularının yalnızca küçük bir kısmını gösteriyor olabilirsin. Uysal sanılman, sınırların olmadığı anlamına gelmez.
+  question: İdare ediyor görünürken aslında neye kızıyorsun?
+
+- id: suluk
+  name: sülük
+  weight: 2
+  tone: dark
+  themes: [burden, trust]
+  essence: gücünü emen bağ
+  tradition: Eski hekimlikte sülük kirli kanı alır; dilde ise yapışıp bırakmayan kişinin adıdır.
+  inner: Verdiğinle aldığın arasındaki denge bozulmuş olabilir. Yanından yorgun ayrıldığın şeyleri fark etmek iyi bir başlangıçtır.
+  question: Neyin ardından kendini tükenmiş hissediyorsun?
+
+- id: kene
+  name: kene
+  weight: 2
+  tone: dark
+  themes: [threat, burden]
+  essence: fark ettirmeden yapışan dert
+  tradition: Bırakmak bilmeyene "kene gibi yapıştı" denir; tabirlerde sırttan geçinen kimseye yorulur.
+  inner: Ne zaman üstlendiğini bile hatırlamadığın bir yük sana tutunmuş olabilir. Böyle şeyler hırsla değil, dikkatle çıkarılır.
+  question: Sana sorulmadan üstüne kalan iş hangisi?
+
+- id: tay
+  name: tay
+  weight: 2
+  tone: bright
+  themes: [beginning, freedom]
+  essence: ele avuca sığmayan taze heves
+  tradition: Yeni yürüyen çocuğa "tay tay" denir; tabirlerde tay, yetişmekte olan bir murattır.
+  inner: Henüz eyer görmemiş bir hevesin var gibi. Ondan hemen iş bekleme; önce biraz koşup kendini tanısın.
+  question: Hangi isteğini kurala bağlamadan denemek istersin?
+
+- id: ugur-bocegi
+  name: uğur böceği
+  words: [uğurböceği, uç uç böceği]
+  weight: 2
+  tone: bright
+  themes: [joy, beginning]
+  essence: küçük bir sevinç ve dilek
+  tradition: Çocuklar onu parmağına alıp "uç uç böceğim" der; konduğu kişiye uğur getirdiğine inanılır.
+  inner: İyi şeylerin mümkün olduğuna inanmak için küçük bir işaret arıyor olabilirsin. Onu fark eden göz zaten sende.
+  question: Bugün hangi ufacık şey yüzünü güldürdü?
+
+- id: yengec
+  name: yengeç
+  weight: 2
+  tone: neutral
+  themes: [protection, secret]
+  essence: sert kabuk ve dolaylı yol
+  tradition: Tabirciler yengeci yanına varılması zor kişiye yorar; yan yan yürüyüşü de masallara konu olmuştur.
+  inner: Bir konuya doğrudan girmek yerine çevresinden dolaşıyor olabilirsin. İçin yumuşak olduğundan kıskacın da hazır bekliyor.
+  question: Dolandırmadan söylesen cümlen ne olurdu?
+
+- id: istakoz
+  name: ıstakoz
+  words: [karides, kerevit]
+  weight: 1
+  tone: neutral
+  themes: [change, protection]
+  essence: büyümek için kabuk bırakma
+  tradition: Eski İstanbul'un balıkçıları ıstakozu sepetle avlar, kabuk değiştirirken kovuğuna çekildiğini bilirdi.
+  inner: Seni koruyan kabuk artık dar geliyor olabilir. Yenisi sertleşene kadar hassas hissetmen çok doğal.
+  question: Hangi eski savunmana artık ihtiyacın yok?
+
+- id: midye
+  name: midye
+  words: [istiridye]
+  weight: 1
+  tone: neutral
+  themes: [secret, protection]
+  essence: sıkıca kapanmış bir iç dünya
+  tradition: İstiridyenin nisan yağmurundan bir damla alıp onu inciye çevirdiği anlatılır.
+  inner: Zorlandıkça daha sıkı kapanan bir yanın olabilir. Açılmak için baskıya değil, güvenli bir suya ihtiyaç duyar.
+  question: Hangi ortamda kendiliğinden açılıyorsun?
+
+- id: tirtil
+  name: tırtıl
+  words: [koza, ipek böceği, ipekböceği]
+  weight: 2
+  tone: neutral
+  themes: [change, beginning]
+  essence: dönüşümden önceki sabırlı dönem
+  tradition: Bursa köylerinde ipek böceği evin bir odasında, dut yaprağıyla ve çocuk gibi özenle büyütülürdü.
+  inner: Olmak istediğin kişiye henüz benzemiyor olabilirsin. Bu ara hâl bir gecikme değil, değişimin kendisidir.
+  question: Şimdiki hâline biraz daha sabır gösterebilir misin?
+
+- id: kirkayak
+  name: kırkayak
+  words: [çıyan]
+  weight: 2
+  tone: dark
+  themes: [threat, burden]
+  essence: çok kollu, ürperten bir tedirginlik
+  tradition: Halk, içten pazarlıklı kişiye çıyan der; tabirlerde de taş altından çıkan sinsi hasımdır.
+  inner: Neresinden tutacağını bilemediğin bir mesele içini ürpertiyor olabilir. Her adımı ayrı düşünmek yürümeyi zorlaştırır.
+  question: Fazla düşündüğün için karışan iş hangisi?
+
+- id: ates-bocegi
+  name: ateş böceği
+  words: [ateşböceği]
+  weight: 2
+  tone: bright
+  themes: [beginning, joy]
+  essence: kendi içinden yanan küçük ışık
+  tradition: Anadolu'da ona yıldız böceği de denir; yaz gecelerinde çocukların peşinden koştuğu ilk mucizedir.
+  inner: Bütün karanlığı aydınlatman gerekmiyor. Ara ara parlayan küçük bir umut da seni sana benzeyenlere gösterir.
+  question: En sıkıntılı gününde bile sönmeyen yanın hangisi?
+
+- id: yusufcuk
+  name: yusufçuk
+  words: [kız böceği, helikopter böceği]
+  weight: 1
+  tone: bright
+  themes: [change, freedom]
+  essence: hafiflik ve yön değiştirebilme
+  tradition: Dere boylarının yusufçuğu temiz suyun habercisi bilinir; takısı da uğur niyetine taşınır.
+  inner: Uzun süre suyun altında büyüyüp sonra kanatlanır yusufçuk. Sen de eski bir ağırlığın üstünde süzülmeyi öğreniyor olabilirsin.
+  question: Hangi konuda fikrini değiştirmek seni hafifletir?
+
+- id: peygamberdevesi
+  name: peygamberdevesi
+  words: [peygamber devesi]
+  weight: 1
+  tone: neutral
+  themes: [peace, faith]
+  essence: kıpırtısız dikkat
+  tradition: Ön ayaklarını dua eder gibi tuttuğu için halk ona saygılı bir ad vermiş, dokunmaktan çekinmiştir.
+  inner: Hareketsiz görünürken aslında bütün dikkatinle bekliyor olabilirsin. Doğru an, telaş edenin gözünden kaçar.
+  question: Hangi konuda biraz daha izlemek istiyorsun?
+
+- id: sirtlan
+  name: sırtlan
+  weight: 2
+  tone: dark
+  themes: [exposure, threat]
+  essence: alaycı ve fırsatçı bakışlar
+  tradition: Tabirlerde sırtlan, düşenin başına üşüşen kimseye yorulur; gülmeyi andıran sesi de hayra alınmaz.
+  inner: Tökezlersen gülecek birileri varmış gibi geliyor olabilir. Hayalindeki o seyirciler, gerçektekilerden çok daha acımasızdır belki.
+  question: Kimin ne diyeceğini düşünmesen neyi denerdin?
+
+- id: kostebek
+  name: köstebek
+  weight: 1
+  tone: neutral
+  themes: [secret, search]
+  essence: yüzeyin altında ilerleyen iş
+  tradition: Bahçıvan köstebeği görmez, tümseğinden tanır; dilimizde içeriden sır taşıyanın da adıdır.
+  inner: Kendisi görünmeyen ama izleri ortaya çıkan bir duygu olabilir. Küçük tepkilerin, altta ne kazıldığını ele verir.
+  question: Son günlerde seni şaşırtan tepkin neydi?
+
+- id: sansar
+  name: sansar
+  words: [gelincik hayvanı, dağ gelinciği]
+  weight: 1
+  tone: dark
+  themes: [trust, secret]
+  essence: gece sessizce sokulan kuşku
+  tradition: Kümesin korkusu sansar, halk dilinde sezdirmeden iş çeviren kişiye ad olmuştur.
+  inner: Özenle koruduğun bir şeyde açık kapı kaldığından endişe ediyor olabilirsin. Bir kez yoklamak, bütün gece dinlemekten iyidir.
+  question: İçinin rahat etmesi için neyi sağlama alabilirsin?
+
+- id: panda
+  name: panda
+  weight: 2
+  tone: bright
+  themes: [peace, care]
+  essence: yumuşak huylu, telaşsız güç
+  tradition: Eski tabirlerde yeri olmayan panda, yurdu Çin'de dostluğun ve barışın simgesi sayılır.
+  inner: Bir süre kimseye bir şey kanıtlamadan yiyip içip dinlenmek istiyor olabilirsin. Sevilmek için çabalaman şart değil.
+  question: Kendine suçluluk duymadan hangi tembelliği bağışlarsın?
+
+- id: koala
+  name: koala
+  weight: 1
+  tone: bright
+  themes: [peace, love]
+  essence: sarılma ve dinlenme ihtiyacı
+  tradition: Tabir kitaplarına girmemiş bu uzak diyar hayvanı, bugün sarılıp bırakmayanlar için şaka yollu anılır.
+  inner: Yorgunluğun, tutunacak sakin bir dal arıyor olabilir. Yakınlık bazen konuşmadan yan yana durmaktır.
+  question: Bugün nereye yaslanıp dinlenebilirsin?
+
+- id: hamster
+  name: hamster
+  words: [kobay, ginepig]
+  weight: 1
+  tone: neutral
+  themes: [burden, care]
+  essence: dönüp duran küçük telaş
+  tradition: Eski tabirlerde geçmez; bugünün dilinde çarkı, koşup da bir yere varamamanın benzetmesi olmuştur.
+  inner: Çok hareket edip aynı yerde kaldığını hissediyor olabilirsin. Çark, içindeki durunca durur.
+  question: Hangi koşturmayı bıraksan hiçbir şey eksilmezdi?
+
+- id: dinozor
+  name: dinozor
+  words: [dinazor]
+  weight: 2
+  tone: neutral
+  themes: [longing, threat]
+  essence: geçmişten kalma iri bir mesele
+  tradition: Eski tabirciler dinozoru bilmezdi; bugün dilimizde devri geçtiği hâlde direnen şeylerin adıdır.
+  inner: Çok eskiden kalma bir korku ya da kural hâlâ kocaman görünüyor olabilir. O günden beri sen epey büyüdün.
+  question: Hangi eski kuralın artık hükmü kalmadı?
+
+- id: kunduz
+  name: kunduz
+  words: [su samuru]
+  weight: 1
+  tone: bright
+  themes: [protection, belonging]
+  essence: dal dal kurulan yuva
+  tradition: Eski Türklerde kunduz suyla ve bereketle anılır; kürkü de değerli armağanlardan sayılırdı.
+  inner: Akıp giden günlerin içinde kendine sakin bir yer kurmaya çalışıyor olabilirsin. Küçük düzenlemeler akıntıyı yavaşlatır.
+  question: Hayatını sakinleştirmek için nereye küçük bir set çekebilirsin?
+
+- id: vasak
+  name: vaşak
+  weight: 2
+  tone: neutral
+  themes: [secret, freedom]
+  essence: keskin göz ve yalnız yürüyüş
+  tradition: Anadolu dağlarının vaşağı pek az görünür; postu Osmanlı sarayının en kıymetli kürklerindendi.
+  inner: Çok şey fark edip pek azını söylüyor olabilirsin. Geride durmak, sana başkalarının kaçırdığını gösteriyor.
+  question: Gördüğün ama kendine sakladığın ne var?
+
+- id: kokarca
+  name: kokarca
+  weight: 1
+  tone: dark
+  themes: [exposure, protection]
+  essence: uzak tutan savunma
+  tradition: Kokarca halk dilinde, dişiyle değil kokusuyla kendini koruyan, yanına varılmaz hayvan diye anılır.
+  inner: İnsanları kendinden uzaklaştırmaktan çekiniyor olabilirsin. Huysuzluğun, çoğu zaman ürktüğün anların savunmasıdır.
+  question: Ters davrandığında aslında neye ihtiyacın oluyor?
+
+- id: lama
+  name: lama
+  words: [alpaka]
+  weight: 1
+  tone: neutral
+  themes: [burden, voice]
+  essence: yükünün sınırını bilmek
+  tradition: Bizim tabirlerde geçmeyen lama, yurdu And Dağları'nda fazla yüklenince çöküp yürümemesiyle tanınır.
+  inner: Uysallığının da bir ölçüsü var. Bu kadarı fazla demek, yolun geri kalanını yürüyebilmeni sağlar.
+  question: Hangi ricaya bu kez hayır demek istersin?
+
+- id: yilan-baligi
+  name: yılan balığı
+  words: [yılanbalığı, müren]
+  weight: 1
+  tone: neutral
+  themes: [search, secret]
+  essence: ele gelmeyen kaygan mesele
+  tradition: Balıkçılar yılan balığını tutması en zor av bilir; dereden çıkıp uzak denizlere gitmesine şaşarlar.
+  inner: Tarif etmeye çalıştıkça elinden kayan bir duygu olabilir. Onu sıkmak yerine nereye gittiğini izleyebilirsin.
+  question: Adını bir türlü koyamadığın his neye benziyor?
+
+- id: japon-baligi
+  name: japon balığı
+  words: [süs balığı]
+  weight: 1
+  tone: bright
+  themes: [care, confinement]
+  essence: küçük bir dünyada parlayan dilek
+  tradition: Nevruz sofralarına konan kırmızı balık canlılığı simgeler; masallarda altın renkli balık dilek dinler.
+  inner: Küçük tuttuğun bir dileğin her gün biraz ilgi bekliyor olabilir. Yeri genişledikçe o da serpilir.
+  question: Hangi isteğine daha büyük bir kap gerekiyor?
+
+- id: pirana
+  name: pirana
+  weight: 2
+  tone: dark
+  themes: [threat, burden]
+  essence: parça parça tüketen istekler
+  tradition: Tabir kitaplarında yer almaz; bugünün dilinde bir şeye hep birden üşüşenler piranaya benzetilir.
+  inner: Herkes senden küçük bir parça istiyor ve toplamı ağır geliyor olabilir. Ufak ricalar da sayılır.
+  question: Gününden kendine ne kadarı kalıyor?
+
+- id: mercan
+  name: mercan
+  words: [mercan resifi, resif]
+  weight: 1
+  tone: bright
+  themes: [belonging, secret]
+  essence: derinde yavaşça kurulan güzellik
+  tradition: Mercan, Kur'an'da inciyle birlikte anılır; halk onu nazara karşı takar, tespihe dizer.
+  inner: Küçük anların üst üste eklenmesiyle kurulmuş, renkli bir iç dünyan var. Böyle yapılar narindir, özen ister.
+  question: Yıllar içinde fark etmeden ne inşa ettin?
+
+- id: boynuz
+  name: boynuz
+  weight: 1
+  tone: neutral
+  themes: [conflict, worth]
+  essence: kendini savunma ve üstünlük
+  tradition: Tabirlerde boynuz kuvvete yorulur; ustasını aşan çırak için de "boynuz kulağı geçer" denir.
+  inner: Yerini korumak için diklenmen gerektiğini hissediyor olabilirsin. Gücünü bilmek, onu her seferinde kullanmayı gerektirmez.
+  question: Kendini kime karşı savunmak zorunda hissediyorsun?
+
+- id: pence
+  name: pençe
+  weight: 1
+  tone: dark
+  themes: [threat, control]
+  essence: tutup bırakmayan güç
+  tradition: İnsanı bırakmayan dert için "pençesine düştü" denir; tabirlerde pençe, elin erdiği kudrettir.
+  inner: Seni sıkıca kavramış bir düşünce olabilir; ya da sen bir şeyi kaybetmemek için fazla sıkıyorsun.
+  question: Neyin biraz gevşemesi sana nefes aldırır?

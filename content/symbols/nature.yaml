@@ -381,3 +381,604 @@
       reading: Dalgaları uzaktan duymak, duygularına kapılmadan eşlik edebildiğini düşündürüyor. Bu ritim seni dinlendiriyor belki.
       themes: [peace]
       tone: bright
+
+- id: ada
+  name: ada
+  weight: 2
+  tone: neutral
+  themes: [peace, confinement]
+  essence: kendine ait, ayrı bir yer
+  tradition: Tabirlerde ada, denizin ortasında selamet sayılır; İstanbullu içinse şehirden kaçıp soluklanmanın adıdır.
+  inner: Herkesten biraz uzaklaşmak istiyor ya da fazla uzak düştüğünü hissediyor olabilirsin. Adayı sığınak yapan, iskelesidir.
+  question: Yalnızlığın şu sıralar seçim mi, mecburiyet mi?
+
+- id: buz
+  name: buz
+  words: [buzlu, buz sarkıtı]
+  weight: 2
+  tone: neutral
+  themes: [confinement, peace]
+  essence: dondurulmuş duygular
+  tradition: Araya soğukluk girince buz gibi olduk, barışınca buzlar eridi denir; tabirlerde buz, bekleyen iştir.
+  inner: Şimdilik hissetmemeyi seçtiğin bir şey olabilir. Buz, içindekini bozmadan saklar; çözülmek için ılık bir ortam bekler.
+  question: İçinde hangi duygu çözülmeyi bekliyor?
+  scenes:
+    - when: [erimek, çözülmek]
+      reading: Eriyen buz, katılaşmış bir tavrın yumuşamasını anlatıyor. Damla damla olması da yeter.
+      themes: [cleansing]
+      tone: bright
+    - when: [kaymak, kırılmak, çatlamak, yürümek]
+      reading: Güven vermeyen buz, her sözünü tartarak ilerlediğin bir durumu andırıyor. Bu kadar dikkat yorucudur.
+      themes: [control]
+      tone: dark
+
+- id: okyanus
+  name: okyanus
+  weight: 3
+  tone: neutral
+  themes: [secret, freedom]
+  essence: sınırı görünmeyen büyüklük
+  tradition: Eskiler ona umman der, dünyayı kuşattığına inanırdı; şiirde sonsuz ilmin ve aşkın adıdır.
+  inner: Ölçemediğin kadar geniş bir duygunun ya da ihtimalin kıyısında olabilirsin. Küçük hissetmek bazen insanı rahatlatır da.
+  question: Bu kadar büyük bir dünyada hangi derdin küçülüyor?
+
+- id: pinar
+  name: pınar
+  words: [kaynak suyu, su kaynağı, göze kaynağı, memba]
+  weight: 2
+  tone: bright
+  themes: [beginning, cleansing]
+  essence: içten kaynayan tazelik
+  tradition: Türkülerde sevdalılar pınar başında buluşur; tabirlerde duru pınar, ardı kesilmeyen hayırdır.
+  inner: Kimse doldurmadan kendiliğinden dolan bir yanın var. Seni tazeleyen o kaynağın yolunu hatırlamak iyi gelebilir.
+  question: Ne yapınca yorulmak yerine canlanıyorsun?
+
+- id: ucurum
+  name: uçurum
+  words: [falez]
+  weight: 3
+  tone: dark
+  themes: [threat, change]
+  essence: bir kararın keskin kenarı
+  tradition: Tabirciler uçurumu sakınılacak bir eşik sayar; birbirini anlamayanların arasında da uçurum var denir.
+  inner: Geri dönüşü yokmuş gibi görünen bir noktada hissediyor olabilirsin. Bir adım geri çekilip bakmak da karardır.
+  question: İki uçtan başka hangi seçeneğin var?
+  scenes:
+    - when: [düşmek, yuvarlanmak, kaymak, uçmak]
+      reading: Uçurumda boşluğa kaymak, dayanaksız kalma korkusunu anlatıyor. Gündüz seni tutan insanları ve alışkanlıkları hatırla.
+      themes: [control]
+    - when: [tutunmak, kurtulmak, kurtarmak, asılı]
+      reading: Uçurumda tutunmak, gücünün sonuna kadar dayandığını düşündürüyor. Yardım istemek için daha fazla yorulmayı bekleme.
+      themes: [burden]
+    - when: [kenar, bakmak, durmak]
+      reading: Uçurumun kenarı ürkütür ama manzarayı da açar. Önündeki kararın büyüklüğünü tartıyor olabilirsin.
+      themes: [search]
+      tone: neutral
+
+- id: volkan
+  name: volkan
+  words: [yanardağ, lav, magma]
+  weight: 3
+  tone: dark
+  themes: [conflict, control]
+  essence: içeride biriken basınç
+  tradition: Uzun süre susup birden öfkelenen için "yanardağ gibi patladı" denir; Kapadokya da eski küllerden doğmuştur.
+  inner: Sakin görünürken içinde kaynayan bir şey olabilir. Azar azar söylenen sözün patlamaya ihtiyacı kalmaz.
+  question: Küçükken söylemediğin için büyüyen ne var?
+
+- id: bataklik
+  name: bataklık
+  words: [batak]
+  weight: 2
+  tone: dark
+  themes: [confinement, burden]
+  essence: çırpındıkça içine çeken durum
+  tradition: Çıkışı zor işe "batağa saplandı" denir; tabirlerde bataklık, uzayıp giden sıkıntıya yorulur.
+  inner: Daha çok uğraşmanın işe yaramadığı bir yerde olabilirsin. Bataklıkta önce çırpınmayı bırakmak, sonra dal aramak gerekir.
+  question: Hangi konuda çabayı artırmak yerine destek isteyebilirsin?
+
+- id: cig
+  name: çığ
+  weight: 3
+  tone: dark
+  themes: [burden, control]
+  essence: küçükten başlayıp büyüyen yığılma
+  tradition: Dağ köylerinde çığ yatağında yüksek sesle konuşulmaz; hızla artan şeye de çığ gibi büyüdü denir.
+  inner: Ertelenen işler ya da sözler üst üste binmiş olabilir. En ufak şeyin fazla gelmesi, biriken yüktendir.
+  question: Yığının en üstünden bugün neyi alabilirsin?
+
+- id: deniz-kabugu
+  name: deniz kabuğu
+  words: [denizkabuğu, deniz minaresi, sedef]
+  weight: 1
+  tone: bright
+  themes: [longing, secret]
+  essence: geçmiş günlerden kalan ses
+  tradition: Kulağa dayanan kabukta denizin duyulduğu söylenir; küçük kabuklar nazara karşı beşiğe de dikilirdi.
+  inner: Bitmiş bir dönemden sakladığın güzel bir şey var gibi. Onu dinlerken duyduğun, biraz da kendi sesindir.
+  question: Hangi küçük hatıra seni hemen başka bir yere götürüyor?
+
+- id: duman
+  name: duman
+  words: [dumanlı]
+  weight: 2
+  tone: dark
+  themes: [secret, search]
+  essence: görüşü örten belirti
+  tradition: "\"Ateş olmayan yerden duman çıkmaz\" denir; bacanın tütmesi ise o evde hayat olduğunu gösterir."
+  inner: Bir şeyin belirtisini seziyor ama kaynağını göremiyor olabilirsin. Tahmin yürütmeden önce havanın açılmasını beklemek iyi gelir.
+  question: Bildiğin ne, yalnızca sezdiğin ne?
+
+- id: kaya
+  name: kaya
+  words: [kayalık]
+  weight: 2
+  tone: neutral
+  themes: [protection, trial]
+  essence: yerinden oynamayan sağlamlık
+  tradition: Güvenilir insana kaya gibi denir; Anadolu'da pek çok kayanın, taş kesilmiş birine dair efsanesi vardır.
+  inner: Değiştiremediğin bir gerçekle karşı karşıya olabilirsin. İtince kıpırdamayan şeye bazen sırt da dayanır.
+  question: Neyi değiştirmeye çalışmak yerine çevresinden dolaşabilirsin?
+
+- id: selale
+  name: şelale
+  words: [çağlayan]
+  weight: 2
+  tone: bright
+  themes: [cleansing, freedom]
+  essence: coşkuyla boşalan duygu
+  tradition: Dilimiz ona sesinden ötürü çağlayan der; tabirlerde gür akan su, bolluk ve gönül ferahlığıdır.
+  inner: Tutmaktan yorulduğun bir sevinç ya da gözyaşı olabilir. Su, döküldüğü yerin biraz ötesinde yeniden durulur.
+  question: Kendini tutmasan içinden ne taşardı?
+
+- id: tepe
+  name: tepe
+  words: [yamaç]
+  weight: 1
+  tone: neutral
+  themes: [journey, search]
+  essence: aşılabilir bir zorluk ve geniş bakış
+  tradition: Masal kahramanı dere tepe düz gider; tabirlerde tepe, dağın küçüğü olarak mütevazı bir mevkidir.
+  inner: Biraz gayretle aşabileceğin bir işin önünde olabilirsin. Azıcık yükselmek bile manzarayı değiştirir.
+  question: Bir adım yukarıdan baksan bu mesele nasıl görünürdü?
+
+- id: tsunami
+  name: tsunami
+  words: [tusunami]
+  weight: 3
+  tone: dark
+  themes: [control, threat]
+  essence: her şeyi kaplayan duygu dalgası
+  tradition: Eski İstanbul tarihleri denizin surları aştığı günü yazar; tabirciler taşan denizi büyük kargaşaya yorar.
+  inner: Uzaktan geldiğini gördüğün ama durduramadığın bir yoğunluk hissediyor olabilirsin. Bu rüya olacakları değil, bunalmışlığın boyunu anlatır.
+  question: Her şey üstüne gelirken senin yüksek yerin neresi?
+  scenes:
+    - when: [kaçmak, tırmanmak, koşmak]
+      reading: Dev dalgadan uzaklaşma çabası, bunaltan bir duyguyla arana mesafe koyma isteğidir. Önce kendini kollaman doğal.
+      themes: [pursuit]
+    - when: [kurtulmak, kurtarmak, tutunmak]
+      reading: Bu kadar büyük bir suya direnmek, dayanma gücünü hatırlatıyor. Zor günlerden daha önce de çıktın.
+      themes: [protection]
+      tone: neutral
+
+- id: vadi
+  name: vadi
+  words: [kanyon]
+  weight: 2
+  tone: neutral
+  themes: [journey, peace]
+  essence: iki yükseklik arasındaki geçit
+  tradition: Mantıku't-Tayr'da kuşlar yedi vadiden geçer; her vadi yolcunun başka bir hâlini olgunlaştırır.
+  inner: İki büyük çabanın arasındaki alçak bir dönemde olabilirsin. Su da yeşillik de doruklarda değil, burada toplanır.
+  question: Bu ara dönem sana ne kazandırıyor?
+
+- id: dere
+  name: dere
+  words: [derecik]
+  weight: 2
+  tone: bright
+  themes: [peace, journey]
+  essence: kendi yolunu bulan küçük akış
+  tradition: "\"Dereyi görmeden paçayı sıvama\" denir; türkülerde dere boyu, buluşmanın ve dertleşmenin yeridir."
+  inner: Gürültüsüz ama sürekli ilerleyen bir şey var hayatında. Dere, önündeki taşla kavga etmez, yanından geçer.
+  question: Hangi işi zorlamadan, akışına bırakabilirsin?
+
+- id: sahil
+  name: sahil
+  words: [kumsal, plaj, deniz kenarı, deniz kıyısı, kıyı]
+  weight: 2
+  tone: bright
+  themes: [peace, change]
+  essence: duyguların kıyısında soluklanma
+  tradition: Eskiler sıkıntıdan çıkmaya "sahil-i selamete ermek" derdi; tabirlerde de kıyı, güvene kavuşmaktır.
+  inner: Bildiğin zeminle bilmediğin derinlik arasında duruyor olabilirsin. Kıyı, karar vermeden de bakabileceğin yerdir.
+  question: Ayağını suya değdirmek kadar küçük bir deneme ne olurdu?
+
+- id: girdap
+  name: girdap
+  words: [anafor, burgaç]
+  weight: 2
+  tone: dark
+  themes: [confinement, control]
+  essence: içine çeken kısır döngü
+  tradition: Divan şairleri aşkı ve derdi girdaba benzetir; Boğaz'ın kayıkçıları anaforların yerini ezbere bilirdi.
+  inner: Aynı düşüncenin çevresinde dönerek derine çekiliyor olabilirsin. Döngüden çoğu zaman yana doğru, başka bir işe uzanarak çıkılır.
+  question: Aklın dönmeye başlayınca seni ne durduruyor?
+
+- id: heyelan
+  name: heyelan
+  words: [toprak kayması]
+  weight: 3
+  tone: dark
+  themes: [control, change]
+  essence: yavaşça gevşeyen zeminin kayması
+  tradition: Karadeniz'de toprağı kökün tuttuğu bilinir; tabirciler yerin kaymasını alışılmış düzenin oynamasına yorar.
+  inner: Uzun süredir içine işleyen bir yorgunluk, dayanaklarını gevşetmiş olabilir. Seni yerinde tutan bağlara özen göstermek iyi gelir.
+  question: Hayatında neyin desteğe ihtiyacı var?
+
+- id: cukur
+  name: çukur
+  words: [obruk, hendek]
+  weight: 2
+  tone: dark
+  themes: [confinement, threat]
+  essence: yolun ortasındaki eksiklik
+  tradition: Tabirlerde çukur hileye yorulur; başkasına çukur kazanın içine kendisinin düştüğü de söylenir.
+  inner: Hep aynı yerde tökezlediğin bir konu olabilir. Çukurun yerini bilmek, yolun yarısını güvenli kılar.
+  question: Hangi boşluğun etrafından dolaşıp duruyorsun?
+
+- id: cayir
+  name: çayır
+  words: [mera, otlak, kırlık]
+  weight: 1
+  tone: bright
+  themes: [peace, freedom]
+  essence: açıklık ve gönül genişliği
+  tradition: Hıdırellez'de çayıra çıkılır; Hızır'ın bastığı yerin yeşerdiğine inanıldığından yeşillik hayra yorulur.
+  inner: Duvarsız, programsız bir genişlik istiyor olabilirsin. Çayırda yol çizilmemiştir; nereye yürüsen olur.
+  question: Gününde boş bırakabileceğin bir saat var mı?
+
+- id: yayla
+  name: yayla
+  weight: 2
+  tone: bright
+  themes: [peace, longing]
+  essence: serinlik ve sade hayata dönüş
+  tradition: Yaz gelince sürüyle yaylaya göçülür; şenliği, horonu ve türküsüyle yayla, ferahlığın öbür adıdır.
+  inner: Hayatın sıcağından biraz yukarı çıkmak istiyor olabilirsin. Az eşya ve temiz hava, neyin yettiğini hatırlatır.
+  question: Nerede derin bir nefes alabiliyorsun?
+
+- id: ova
+  name: ova
+  words: [bozkır, düzlük]
+  weight: 1
+  tone: neutral
+  themes: [journey, peace]
+  essence: engelsiz ama uzun bir düzlük
+  tradition: Bozkır, Neşet Ertaş'ın bozlaklarında sabrın ve garipliğin yurdudur; tabirlerde geniş düzlük ferahlıktır.
+  inner: Ne inişi ne çıkışı olan günlerden geçiyor olabilirsin. Tekdüze görünen yerde ufuk da en geniş hâlindedir.
+  question: Önünde hiç engel olmasa hangi yöne yürürdün?
+
+- id: tarla
+  name: tarla
+  words: [ekin tarlası]
+  weight: 2
+  tone: neutral
+  themes: [abundance, burden]
+  essence: emek bekleyen imkân
+  tradition: "\"Tarlada izi olmayanın harmanda yüzü olmaz\" denir; tabirlerde tarla, kişinin işi ve amelidir."
+  inner: Emek verdiğin ya da vermeyi düşündüğün bir alanı gösteriyor. Toprağın da bazı yıllar nadasa ihtiyacı olur.
+  question: Bu mevsim neyi ekmek, neyi dinlendirmek istersin?
+
+- id: kul
+  name: kül
+  weight: 2
+  tone: neutral
+  themes: [loss, change]
+  essence: yanıp bitenden geriye kalan
+  tradition: "\"Komşu komşunun külüne muhtaçtır\" denir; eskiden ateş, sabaha kalsın diye küle gömülürdü."
+  inner: Bitti dediğin bir duygunun altında hâlâ sıcaklık olabilir. Küllenmek, acının taşınabilir hâle gelmesidir.
+  question: Geçip giden o şeyden sende ne kaldı?
+
+- id: komur
+  name: kömür
+  weight: 1
+  tone: neutral
+  themes: [secret, burden]
+  essence: karanlıkta saklı sıcaklık
+  tradition: Kışlık kömürünü alan evin içi rahat eder; türkülerde ise kömür, sevgilinin gözünün karasıdır.
+  inner: Uzun süre baskı altında kalmış bir yanın, sandığından fazla güç saklıyor olabilir. Tutuşması biraz zaman ister.
+  question: Zor günlerden sana hangi güç kaldı?
+
+- id: odun
+  name: odun
+  words: [kütük]
+  weight: 1
+  tone: neutral
+  themes: [protection, burden]
+  essence: soğuk günlere hazırlık
+  tradition: Yunus Emre'nin dergâha kırk yıl boyunca tek bir eğri odun taşımadığı anlatılır.
+  inner: Sıcaklığın sürmesi için verilen sıradan emeği hatırlatıyor odun. Sevgi de ocak gibi, beslenmek ister.
+  question: İçindeki ateşi hangi küçük alışkanlık besliyor?
+
+- id: toz
+  name: toz
+  words: [tozlu, toz toprak]
+  weight: 1
+  tone: neutral
+  themes: [longing, cleansing]
+  essence: el değmeyenin üstüne çöken zaman
+  tradition: Sevdiğine kusur yakıştırmayan, ona toz kondurmaz; ortalık karışınca da tozdan dumandan ferman okunmaz.
+  inner: Uzun zamandır dokunmadığın bir ilgi ya da anı olabilir. Toz, altındakini bozmaz; bir silmeye bakar.
+  question: Neyin tozunu almak sana iyi gelirdi?
+
+- id: cakil
+  name: çakıl
+  words: [çakıl taşı]
+  weight: 1
+  tone: neutral
+  themes: [peace, change]
+  essence: zamanla yuvarlanan köşeler
+  tradition: Hıdırellez gecesi dilekler, gül dibine ya da su kenarına küçük taşlar dizilerek çizilir.
+  inner: Yaşadıkların bazı sivri yanlarını yumuşatmış olabilir. Çakıl, suyla geçen uzun yılların avuca sığan hâlidir.
+  question: Eskiden seni kızdıran neye artık gülüp geçiyorsun?
+
+- id: damla
+  name: damla
+  words: [su damlası]
+  weight: 1
+  tone: neutral
+  themes: [peace, abundance]
+  essence: azar azar biriken etki
+  tradition: "\"Damlaya damlaya göl olur\" denir; taşı delenin de suyun gücü değil sürekliliği olduğu söylenir."
+  inner: Küçük şeylerin toplamını hissetmeye başlamış olabilirsin. Bardağı dolduran da taşıran da aynı damladır.
+  question: Her gün azar azar neyi biriktiriyorsun?
+
+- id: buhar
+  name: buhar
+  words: [buğu]
+  weight: 1
+  tone: neutral
+  themes: [change, secret]
+  essence: biçim değiştiren duygu
+  tradition: Ortadan kaybolana "buhar olup uçtu" denir; hamamın buharı ise yorgunluğu söküp almasıyla sevilir.
+  inner: İçinde ısınan bir şey dışarı çıkacak yer arıyor olabilir. Kapağı biraz aralamak, taşmasını önler.
+  question: İçindeki basıncı ne hafifletiyor?
+
+- id: kopuk
+  name: köpük
+  words: [baloncuk]
+  weight: 1
+  tone: neutral
+  themes: [joy, loss]
+  essence: hafif ve kısa ömürlü olan
+  tradition: Mevlânâ görünen dünyayı köpüğe, hakikati denize benzetir; çabuk sönen hevese de sabun köpüğü denir.
+  inner: Yüzeyde kabaran bir duygu, altındakini örtüyor olabilir. Köpük inince ne kaldığına bakmak için acele etme.
+  question: Bugünkü telaşının ne kadarı haftaya da önemli?
+
+- id: kaplica
+  name: kaplıca
+  words: [ılıca, termal, sıcak su kaynağı]
+  weight: 2
+  tone: bright
+  themes: [cleansing, peace]
+  essence: derinden gelen sıcaklıkla gevşeme
+  tradition: Anadolu'da çoğu ılıcanın, suyuna girip dermanını bulan bir padişah kızı efsanesi vardır.
+  inner: Uzun zamandır kasılı duran bir yanın gevşemek istiyor olabilir. Hiçbir şey yapmadan durmak da bakımdır.
+  question: Omuzlarını en son ne zaman gerçekten indirdin?
+
+- id: buzdagi
+  name: buzdağı
+  words: [buz dağı, buzul]
+  weight: 2
+  tone: neutral
+  themes: [secret, confinement]
+  essence: azı görünen büyük mesele
+  tradition: Eski tabirlerde geçmez; bugün bir işin bilinen kısmına "buzdağının görünen yüzü" diyoruz.
+  inner: Küçük bir olaya verdiğin büyük tepki, derindeki eski bir konudan geliyor olabilir. Ona yavaşça yaklaş.
+  question: Anlattığının altında anlatmadığın ne var?
+
+- id: vaha
+  name: vaha
+  weight: 2
+  tone: bright
+  themes: [peace, beginning]
+  essence: yorgunluğun ortasında bir soluk
+  tradition: Kervanlar yolunu vahadan vahaya çizerdi; tabirlerde kurak yerde su ve yeşillik, ferahlığa yorulur.
+  inner: Zor bir dönemin içinde sana iyi gelen küçük bir yer ya da insan olabilir. Orada oyalanmaktan çekinme.
+  question: Haftanın hangi saati senin vahan?
+
+- id: serap
+  name: serap
+  weight: 2
+  tone: neutral
+  themes: [longing, trust]
+  essence: yaklaştıkça uzaklaşan umut
+  tradition: Serap, gelenekte susuzun su sandığı aldanıştır; şairler dünyanın vaatlerini ona benzetir.
+  inner: Çok istediğin için olduğundan yakın gördüğün bir şey olabilir. Görüntü yanıltsa da susuzluğun gerçektir.
+  question: O hayalin sana vermesini umduğun asıl şey ne?
+
+- id: kuraklik
+  name: kuraklık
+  words: [kıtlık]
+  weight: 2
+  tone: dark
+  themes: [longing, burden]
+  essence: uzun süren beslenememe hâli
+  tradition: Yusuf kıssasında kurak yıllar, bollukta ayrılan payla atlatılır; Anadolu'da böyle zamanda yağmur duasına çıkılır.
+  inner: İlginin, neşenin ya da ilhamın azaldığı bir dönemde olabilirsin. Böyle günlerde kendinden çiçek değil, dayanmayı beklemek yeter.
+  question: İyi günlerden sakladığın ne sana şimdi destek olur?
+
+- id: afet
+  name: afet
+  words: [doğal afet, felaket]
+  weight: 3
+  tone: dark
+  themes: [threat, control]
+  essence: gücünü aşan olaylar karşısında kaygı
+  tradition: Böyle rüyadan uyanan "hayırdır inşallah" der; gelenekte kötü rüya hayra yorulur, ardından sadaka verilir.
+  inner: Duyduğun haberler ya da üst üste gelen dertler uykuna taşmış olabilir. Rüya olacağı değil, taşıdığın endişeyi gösterir.
+  question: Elinde olanlarla olmayanları ayırsan listen nasıl görünürdü?
+
+- id: akinti
+  name: akıntı
+  weight: 2
+  tone: neutral
+  themes: [control, journey]
+  essence: seni bir yöne çeken görünmez güç
+  tradition: Boşa çabalayana "akıntıya kürek çekiyor" denir; Boğaz'da üstteki su bir yana, dipteki öbür yana akar.
+  inner: Söylediğin yönle içinden çekildiğin yön farklı olabilir. Hangisinin daha güçlü olduğunu fark etmek yorgunluğunu azaltır.
+  question: Kendini bıraksan nereye doğru giderdin?
+
+- id: su-birikintisi
+  name: su birikintisi
+  words: [gölcük]
+  weight: 1
+  tone: neutral
+  themes: [longing, joy]
+  essence: geçmiş yağmurdan kalan iz
+  tradition: Büyükler çevresinden dolaşır, çocuklar içine atlar; tabirlerde durgun su, bekleyen küçük bir tasadır.
+  inner: Geçip gitmiş bir üzüntünün ufak bir izi kalmış olabilir. O kadarcık su bile göğü yansıtır.
+  question: Geçti dediğin hâlde ara sıra ayağını ıslatan ne?
+
+- id: su-alti
+  name: su altı
+  words: [sualtı, deniz dibi, deniz altı]
+  weight: 2
+  tone: neutral
+  themes: [secret, peace]
+  essence: duyguların sessiz derinliği
+  tradition: Efsanede İskender camdan bir fanusla denizin dibine iner; tabirlerde dibe dalmak, ilim ve inci aramaktır.
+  inner: Gündelik gürültünün altındaki asıl hislerine yaklaşmış olabilirsin. Derinde her şey yavaşlar; ara sıra çıkıp nefes almak gerekir.
+  question: Her şey sustuğunda ne hissediyorsun?
+
+- id: korfez
+  name: körfez
+  words: [lagün]
+  weight: 1
+  tone: bright
+  themes: [protection, peace]
+  essence: açık denizden korunan sakinlik
+  tradition: Denizciler sert havada körfeze sığınır; şarkılarda körfezin durgun suyu geçmiş günleri saklar.
+  inner: Dünyadan kopmadan biraz korunmak istiyor olabilirsin. Körfez denize açıktır ama her dalgayı içeri almaz.
+  question: Neyi içeri alıp neyi dışarıda bırakmak istersin?
+
+- id: gelgit
+  name: gelgit
+  words: [medcezir]
+  weight: 2
+  tone: neutral
+  themes: [change, love]
+  essence: yaklaşıp uzaklaşan duygular
+  tradition: Eskiler ona medcezir der, denizin aya uyarak kabarıp çekilmesini gönlün hâllerine benzetirdi.
+  inner: Bir gün isteyip ertesi gün geri çekiliyor olabilirsin. Bu kararsızlık değil, kendi ritmini arayışındır belki.
+  question: Sular çekildiğinde bile değişmeyen isteğin ne?
+
+- id: patika
+  name: patika
+  words: [keçi yolu]
+  weight: 1
+  tone: neutral
+  themes: [journey, search]
+  essence: yürüdükçe açılan kişisel yol
+  tradition: Dağ patikalarını önce sürüler açar; köylü, en kestirme yolu hayvanın bildiğini söyler.
+  inner: Herkesin gittiği yoldan ayrılıp daha dar ama sana uyan bir yol seçiyor olabilirsin. Orada hız değil dikkat gerekir.
+  question: Hangi konuda kendi yolunu açıyorsun?
+
+- id: doga
+  name: doğa
+  words: [tabiat, manzara, yeşillik]
+  weight: 1
+  tone: bright
+  themes: [peace, freedom]
+  essence: sadeliğe ve kendine dönüş
+  tradition: Eskiler kâinatı okunacak bir kitap sayar; rüyadaki yeşilliği gönül ferahlığına yorardı.
+  inner: Ekranlardan ve takvimden uzak bir ritmi özlemiş olabilirsin. Doğada hiçbir şey acele etmez, yine de hepsi yetişir.
+  question: Bugün açık havada on dakikan nerede geçebilir?
+
+- id: yeralti
+  name: yeraltı
+  words: [yer altı]
+  weight: 2
+  tone: neutral
+  themes: [secret, protection]
+  essence: görünenin altındaki katman
+  tradition: Masalda kahraman yedi kat yerin altına iner; Kapadokya halkı da dar günde yeraltı şehirlerine sığınmıştır.
+  inner: Gündüz aklına getirmediğin şeyler aşağıda kendi düzenini kurmuş olabilir. Oraya merakla inmek, korkuyla inmekten farklıdır.
+  question: Kendinden bile sakladığın bir isteğin var mı?
+
+- id: yarik
+  name: yarık
+  words: [çatlak, fay hattı]
+  weight: 1
+  tone: dark
+  themes: [change, conflict]
+  essence: bütünlükte beliren ilk ayrılık
+  tradition: Utanan "yer yarılsa da içine girsem" der; su ise akar, çatlağını bulur.
+  inner: Sağlam görünen bir şeyde küçük bir ayrışma seziyor olabilirsin. Erken fark edilen çatlak daha kolay onarılır.
+  question: Hangi küçük anlaşmazlık ilgini bekliyor?
+
+- id: kristal
+  name: kristal
+  words: [billur, kuvars, ametist]
+  weight: 2
+  tone: bright
+  themes: [secret, worth]
+  essence: zamanla berraklaşan öz
+  tradition: Masallarda billur köşk erişilmez güzelliğin yeridir; duru suya ve sese de billur gibi denir.
+  inner: Uzun süre bulanık kalan bir düşüncen biçim kazanıyor olabilir. Berraklık, sarsılmadan beklemekle oluşur.
+  question: Artık hangi konuda kafan net?
+
+- id: mermer
+  name: mermer
+  weight: 1
+  tone: neutral
+  themes: [worth, peace]
+  essence: kalıcılık ve serin duruş
+  tradition: Marmara adını mermerinden alır; tabirlerde mermer, itibara ve uzun ömürlü esere yorulur.
+  inner: Dışarıya pürüzsüz ve sağlam görünmeye özen gösteriyor olabilirsin. Oysa mermeri güzel yapan, içindeki damarlardır.
+  question: Kusur saydığın hangi iz seni sen yapıyor?
+
+- id: kil
+  name: kil
+  words: [çömlek çamuru]
+  weight: 1
+  tone: neutral
+  themes: [change, joy]
+  essence: biçim almaya hazır olan
+  tradition: Avanoslu ustalar ırmağın kilini yoğurur; Hayyam'dan beri şairler insanı da o çamura benzetir.
+  inner: Henüz kesinleşmemiş bir durum ellerinin arasında olabilir. Yumuşakken bozup yeniden yapmak serbesttir.
+  question: Hayatında neye hâlâ biçim verebilirsin?
+
+- id: ayak-izi
+  name: ayak izi
+  words: [ayak izleri]
+  weight: 2
+  tone: neutral
+  themes: [search, longing]
+  essence: geçenden kalan işaret
+  tradition: Anadolu'da kayalardaki kimi oyuklar ermişlerin, atlarının ayak izi bilinir; örnek alınanın da izinden gidilir.
+  inner: Kimin ardından yürüdüğünü ya da ardında ne bıraktığını düşünüyor olabilirsin. İz yol gösterir, ama adım senindir.
+  question: Kimin izinden gidiyor, nerede ondan ayrılıyorsun?
+
+- id: yanki
+  name: yankı
+  words: [yankılanmak]
+  weight: 1
+  tone: neutral
+  themes: [voice, search]
+  essence: sana geri dönen kendi sesin
+  tradition: Mevlânâ dünyayı dağa, yaptıklarımızı sese benzetir; ne söylersen sana o döner.
+  inner: Bir cevap beklerken yalnız kendi sözlerini duyuyor olabilirsin. Belki önce senin dinlemen gereken bir şey söylüyorsun.
+  question: Başkasından duymak istediğin cümleyi kendine söyler misin?
+
+- id: kutup
+  name: kutup
+  words: [kutuplar, antarktika]
+  weight: 2
+  tone: neutral
+  themes: [confinement, peace]
+  essence: uzak, sessiz ve soğuk bir uç
+  tradition: Tasavvufta kutup, her şey dönerken yerinde duran kişidir; anlaşamayanlara da zıt kutuplar denir.
+  inner: Herkesten çok uzakta, kendi sessizliğinde hissediyor olabilirsin. O açıklık zihni dinlendirir ama insan sıcaklık da ister.
+  question: Sana en son kim sıcak davrandı?
