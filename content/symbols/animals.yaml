@@ -148,7 +148,7 @@
 
 - id: kaplumbaga
   name: kaplumbağa
-  words: [tosbağa, kaplumbaga, caretta]
+  words: [tosbağa, caretta]
   weight: 2
   tone: bright
   themes: [peace, protection]
@@ -213,7 +213,7 @@
 
 - id: kurbaga
   name: kurbağa
-  words: [kurbaga, iribaş, kara kurbağası]
+  words: [iribaş, kara kurbağası]
   weight: 2
   tone: neutral
   themes: [change, secret]
@@ -242,7 +242,7 @@
   question: Kafanda dolaşan tilkilerden hangisi haklı?
   scenes:
     - when: [çalmak, kapmak, kümes, saldırmak, ısırmak]
-      reading: Fırsat kollayan tilki, iyi niyetinin kullanılmasından çekindiğini düşündürüyor. Kapını ne kadar aralayacağına sen karar verirsin.
+      reading: Fırsat kollayan tilki, iyi niyetinin kullanılmasından çekindiğini düşündürüyor. Kapını ne kadar aralamak istediğini sen bilirsin.
       themes: [threat]
       tone: dark
     - when: [kaçmak, saklanmak, kaybolmak]
@@ -1040,7 +1040,7 @@
 
 - id: hayvan
   name: hayvan
-  words: [yaratıkcık, vahşi hayvan, yabani hayvan, evcil hayvan]
+  words: [vahşi hayvan, yabani hayvan, evcil hayvan]
   weight: 1
   tone: neutral
   themes: [freedom, care]
@@ -1273,7 +1273,7 @@
 
 - id: sansar
   name: sansar
-  words: [gelincik hayvanı, dağ gelinciği]
+  words: [ağaç sansarı]
   weight: 1
   tone: dark
   themes: [trust, secret]

@@ -388,7 +388,7 @@
   tone: neutral
   themes: [care, burden]
   essence: başkaları için taşıyıp biriktirme
-  tradition: Eskiler pelikana saka kuşu da der, kesesinde susuz kuşlara su taşıdığını anlatırdı.
+  tradition: Eski hayvan kitapları pelikanın, kesesinde yavrularına ve susuz kuşlara su taşıdığını anlatır.
   inner: Hep birilerine götürmek üzere bir şeyler topluyor olabilirsin. Kesendekilerden kendi payını ayırmayı unutma.
   question: En son yalnız kendin için ne aldın?
 
@@ -442,4 +442,4 @@
   essence: hafiflik ve ince bir iz
   tradition: Masalda Anka, darda kalınca yakılsın diye kahramana bir tüyünü bırakır.
   inner: Bir şeyi daha hafif tutmanın yolu olabilir. Tüy, geçip gitmiş bir güzelliğin sende kalan küçük hatırasıdır.
-  question: Neyi bu kadar ağırdan almasan da olur?
+  question: Neyi bu kadar ciddiye almasan da olur?

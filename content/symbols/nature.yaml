@@ -424,7 +424,7 @@
 
 - id: pinar
   name: pınar
-  words: [kaynak suyu, su kaynağı, göze kaynağı, memba]
+  words: [kaynak suyu, su kaynağı, memba]
   weight: 2
   tone: bright
   themes: [beginning, cleansing]

@@ -221,3 +221,434 @@
     - when: [yaklaşmak, kopmak, yakalanmak]
       reading: Bastıran fırtına, havada sezdiğin bir gerginliği andırıyor. Beklemek bazen konuşmaktan daha çok yorar.
       themes: [threat]
+
+- id: dolu
+  name: dolu
+  words: [dolu yağışı, dolu tanesi]
+  weight: 2
+  tone: dark
+  themes: [threat, loss]
+  essence: ansızın gelen sert sözler
+  tradition: Çiftçi en çok çiçek vaktindeki doludan korkar; kötüden kaçıp betere rastlayan, yağmurdan kaçarken doluya tutulur.
+  inner: Hazırlıksız yakalandığın bir sertlik seni sarsmış olabilir. Dolu gürültülüdür ama kısa sürer; önce narin olanı örtmek yeter.
+  question: Şu sıralar en çok neyi sakınıyorsun?
+
+- id: hava
+  name: hava
+  words: [hava durumu]
+  weight: 1
+  tone: neutral
+  themes: [change, peace]
+  essence: içinde bulunduğun ruh hâli
+  tradition: Tabirlerde açık hava gönül ferahlığına, kapalı hava tasaya yorulur; insanın da havası sorulur.
+  inner: Rüyanın havası çoğu zaman kendi iç havandır. Onu değiştirmeye çalışmadan önce nasıl olduğunu fark etmek yeter.
+  question: Bugün içinin hava durumunu nasıl anlatırdın?
+
+- id: isik
+  name: ışık
+  words: [aydınlık, ışıltı, parıltı]
+  weight: 2
+  tone: bright
+  themes: [beginning, search]
+  essence: anlama ve umut
+  tradition: Türk destanlarında kutlu olan gökten bir ışıkla iner; sevinene de "gözün aydın" denir.
+  inner: Bir konuyu daha açık görmeye başlamış ya da bunu çok istiyor olabilirsin. Sonraki adımı gösterecek kadarı yeter.
+  question: Hangi konuda içine küçük bir aydınlık doğdu?
+  scenes:
+    - when: [sönmek, kesilmek, yanmamak, kapanmak]
+      reading: Kesilen ışık, güvendiğin bir açıklamanın yetmediği anı andırıyor. Gözlerine alışmaları için zaman tanı.
+      themes: [search]
+      tone: dark
+    - when: [beyaz, parlak, parlamak, kamaşmak]
+      reading: Güçlü ışık, görmezden gelinemeyen bir fark edişe benziyor. Ona bir anda değil, azar azar bakabilirsin.
+      themes: [faith]
+
+- id: ruzgar
+  name: rüzgar
+  words: [rüzgâr, yel, esinti, meltem, poyraz, lodos]
+  weight: 2
+  tone: neutral
+  themes: [change, freedom]
+  essence: görünmeden yön değiştiren etki
+  tradition: Rüzgâr Süleyman'ın tahtını taşır; şiirde seher yeli, sevgiliden koku ve haber getirir.
+  inner: Hayatında henüz göremediğin ama teninde hissettiğin bir değişim olabilir. Esişi seçemesen de yelkenini ayarlayabilirsin.
+  question: İçindeki rüzgâr bugünlerde ne yandan esiyor?
+
+- id: gece
+  name: gece
+  words: [gece yarısı, geceleyin]
+  weight: 1
+  tone: neutral
+  themes: [secret, peace]
+  essence: içe dönülen sessiz vakit
+  tradition: "\"Gün doğmadan neler doğar\" denir; gelenekte gece, örten ve dinlendiren bir elbise sayılır."
+  inner: Gündüzün sesleri çekilince duyulan düşüncelerin olabilir. Gece onları büyütür, ama hangisinin önemli olduğunu da gösterir.
+  question: Hangi düşünceni sabaha bırakabilirsin?
+
+- id: gok-gurultusu
+  name: gök gürültüsü
+  words: [gök gürlemek, gökgürültüsü]
+  weight: 2
+  tone: dark
+  themes: [voice, conflict]
+  essence: duyulmak isteyen güçlü ses
+  tradition: Gök gürleyince salavat getirmek âdettir; tabirlerde bu ses, büyüklerden gelen bir ikaz sayılır.
+  inner: Yüksek sesler seni tedirgin ediyor ya da kendi sesin içinde gürlüyor olabilir. Gürültü geldiğinde şimşek çoktan geçmiştir.
+  question: Bağırmadan da duyulsa ne söylerdin?
+
+- id: gokyuzu
+  name: gökyüzü
+  words: [gök, sema, gök yüzü]
+  weight: 1
+  tone: bright
+  themes: [freedom, faith]
+  essence: genişlik ve sınırsız ihtimal
+  tradition: Eski Türkler göğü kutsal bilirdi; bugün de dua eden eller ona doğru açılır.
+  inner: Daralan bir gündemin içinden başını kaldırmak istiyor olabilirsin. Gökyüzü, her havaya yer veren geniş yanındır.
+  question: En son ne zaman durup göğe baktın?
+  scenes:
+    - when: [kırmızı, kızıl, kararmak, siyah, yarılmak]
+      reading: Yabancılaşan gök, her şeye sinen bir tedirginliği andırıyor. Bir duygu bütün manzarayı boyayabilir, ama manzara o değildir.
+      themes: [threat]
+      tone: dark
+    - when: [mavi, masmavi, açık, berrak]
+      reading: Açık gök, zihninde yer açıldığını düşündürüyor. Bu boşluğu hemen yeni bir işle doldurmasan da olur.
+      themes: [peace]
+
+- id: golge
+  name: gölge
+  words: [karaltı, siluet]
+  weight: 2
+  tone: neutral
+  themes: [secret, protection]
+  essence: seninle gelen, az tanıdığın yanın
+  tradition: Karagöz perdesinde dünya bir gölge oyunudur; tabirlerde gölge, bir büyüğün himayesine de yorulur.
+  inner: Kendine yakıştıramadığın bir duygu peşinden geliyor olabilir. Gölge, ancak yakınında bir ışık varsa düşer.
+  question: Başkasında kızdığın hangi huy sana da tanıdık?
+
+- id: hortum
+  name: hortum
+  weight: 3
+  tone: dark
+  themes: [control, change]
+  essence: her şeyi yerinden kaldıran karmaşa
+  tradition: Anadolu'da tozu döndüren küçük hortuma şeytan düğünü denir, içine girmekten sakınılır.
+  inner: Bir konu dönüp dururken çevresindeki her şeyi içine çekiyor olabilir. Sağlam bir yere çekilip geçmesini beklemek de akıllıcadır.
+  question: Hangi mesele, ilgisiz şeyleri de peşine takıyor?
+
+- id: sis
+  name: sis
+  words: [sisli, pus, puslu]
+  weight: 2
+  tone: neutral
+  themes: [search, secret]
+  essence: belirsizlik ve el yordamı
+  tradition: "\"Kurt dumanlı havayı sever\" denir; tabirlerde sis, iç yüzü henüz anlaşılmayan iştir."
+  inner: Uzağı göremediğin bir dönemde olabilirsin. Siste yol, yürüdükçe birkaç adım daha açılır; hepsini baştan bilmen gerekmez.
+  question: Şu an görebildiğin tek adım hangisi?
+
+- id: yildirim
+  name: yıldırım
+  weight: 3
+  tone: dark
+  themes: [change, threat]
+  essence: ansızın inen sarsıcı değişim
+  tradition: Eski Türkler yıldırım düşen yeri göğün dokunduğu yer sayardı; birden gelen sevdaya da yıldırım aşkı denir.
+  inner: Beklemediğin bir söz ya da duygu seni olduğun yere çivilemiş olabilir. Şaşkınlığın geçmesi için kendine süre ver.
+  question: Seni en son ne hazırlıksız yakaladı?
+
+- id: gunes-tutulmasi
+  name: güneş tutulması
+  words: [güneş tutulmak]
+  weight: 3
+  tone: dark
+  themes: [secret, loss]
+  essence: geçici olarak örtülen güç
+  tradition: Eskiden güneş tutulunca teneke çalınır, onu tutan karanlığın gürültüyle kaçırıldığına inanılırdı.
+  inner: Bir kaygı ya da bir başkası, senin ışığının önüne geçmiş olabilir. Örtülen şey eksilmez.
+  question: Kendini nerede gölgede kalmış hissediyorsun?
+
+- id: ay-tutulmasi
+  name: ay tutulması
+  words: [ay tutulmak, kanlı ay]
+  weight: 3
+  tone: neutral
+  themes: [secret, change]
+  essence: gölgelenen sezgi
+  tradition: Anadolu'da ayı ejderhanın tuttuğu söylenir, bıraksın diye davul çalınıp dua edilirdi.
+  inner: Ne hissettiğini bir süredir seçemiyor olabilirsin. Aya düşen gölge dünyanındır; gündelik telaş da iç sesini böyle örter.
+  question: Duygularınla arana ne girdi?
+
+- id: gun-dogumu
+  name: gün doğumu
+  words: [gündoğumu, şafak, tan yeri, seher, fecir]
+  weight: 2
+  tone: bright
+  themes: [beginning]
+  essence: uzun gecenin ardından ilk ışık
+  tradition: Seher, gelenekte duaların kabul vakti bilinir; asker de kavuşmaya kalan günü şafakla sayar.
+  inner: İçinde bir şey yavaş yavaş ağarıyor olabilir. Henüz her yer aydınlanmadı, ama yönleri seçebiliyorsun.
+  question: Yeniden başlasan ilk neyi farklı yapardın?
+
+- id: gun-batimi
+  name: gün batımı
+  words: [günbatımı, alacakaranlık, akşam kızıllığı]
+  weight: 2
+  tone: neutral
+  themes: [change, longing]
+  essence: güzellikle kapanan bir dönem
+  tradition: Ahmet Haşim'in şiirinde akşam kızıllığı hüznün rengidir; halk da gün batarken eve dönmeyi öğütler.
+  inner: Sona eren bir şeye hem üzülüp hem şükrediyor olabilirsin. Bazı renkler yalnızca biterken görünür.
+  question: Neye teşekkür edip onu uğurlamak istersin?
+
+- id: sabah
+  name: sabah
+  weight: 1
+  tone: bright
+  themes: [beginning]
+  essence: tazelenen niyet
+  tradition: "\"Sabah ola, hayrola\" denir; rızkın erken saatte dağıtıldığına inanıldığından dükkânlar erkenden açılır."
+  inner: Dünün yükünü taşımadan başlamak istiyor olabilirsin. Sabah, aynı şeylere dinlenmiş gözle bakma fırsatıdır.
+  question: Güne nasıl başlamak sana iyi gelirdi?
+
+- id: aksam
+  name: akşam
+  words: [akşamüstü, ikindi]
+  weight: 1
+  tone: neutral
+  themes: [peace, belonging]
+  essence: toparlanma ve eve dönüş
+  tradition: "\"Evli evine, köylü köyüne\" diye oyun akşam biter; sofra da ev halkını o vakit toplar."
+  inner: Günün hesabını kapatıp dinlenmeye geçmek istiyor olabilirsin. Yetişmeyenler, yaptıklarının değerini azaltmaz.
+  question: Bugün için bu kadarı yeter diyebilir misin?
+
+- id: gunduz
+  name: gündüz
+  words: [öğle, öğlen, güpegündüz]
+  weight: 1
+  tone: neutral
+  themes: [exposure, worth]
+  essence: her şeyin ortada olduğu vakit
+  tradition: Tabirlerde gündüz geçim ve açıklıktır; önemli işe de "gündüz gözüyle" bakmak öğütlenir.
+  inner: Bir konuyu süslemeden, korkuyla da büyütmeden görmeye hazır olabilirsin. Gölgelerin en kısa olduğu saat budur.
+  question: Hangi meseleye gündüz gözüyle bakmak istersin?
+
+- id: ilkbahar
+  name: ilkbahar
+  words: [bahar, cemre]
+  weight: 2
+  tone: bright
+  themes: [beginning, joy]
+  essence: yeniden canlanma
+  tradition: Cemre önce havaya, sonra suya, en son toprağa düşer; bahar Nevruz'la ve Hıdırellez'le karşılanır.
+  inner: Uzun bir durgunluğun ardından içinde kıpırtılar olabilir. Isınma sırayla olur; önce düşünce, sonra duygu, sonra adım.
+  question: Senin içine ilk cemre nereden düştü?
+
+- id: yaz-mevsimi
+  name: yaz mevsimi
+  words: [yaz günü, yaz sıcağı, yaz akşamı]
+  weight: 1
+  tone: bright
+  themes: [joy, abundance]
+  essence: olgunluk ve gevşeyen günler
+  tradition: "\"Yazın başı pişenin kışın aşı pişer\" denir; yaz hem hasadın hem düğünlerin mevsimidir."
+  inner: Saatin gevşediği, hayatın dışarı taştığı günleri özlüyor olabilirsin. O genişliğin birazı bugüne de sığar.
+  question: Çocukluğunun yazlarından neyi geri isterdin?
+
+- id: sonbahar
+  name: sonbahar
+  words: [güz, hazan]
+  weight: 1
+  tone: neutral
+  themes: [change, longing]
+  essence: toplama ve bırakma vakti
+  tradition: Şiirde hazan ayrılığın mevsimidir; köyde ise bağ bozumunun, kışlık hazırlığın bereketli telaşıdır.
+  inner: Neyi saklayıp neyi bırakacağını ayırdığın bir dönemde olabilirsin. Hafif bir hüzün bu işin doğal eşlikçisidir.
+  question: Bu dönemden yanına neyi almak istersin?
+
+- id: kis
+  name: kış
+  words: [zemheri, karakış]
+  weight: 1
+  tone: neutral
+  themes: [peace, confinement]
+  essence: içe çekilip güç toplama
+  tradition: Halk takviminde kışın en sert günleri zemheridir; masallar da en çok o uzun gecelerde anlatılır.
+  inner: Dışarıdan hiçbir şey olmuyormuş gibi görünen bir dönemde olabilirsin. Kökler en çok böyle zamanda dinlenir.
+  question: Soğuk günlerinde seni ne sıcak tutuyor?
+
+- id: gezegen
+  name: gezegen
+  words: [mars, jüpiter, satürn, venüs, merkür]
+  weight: 2
+  tone: neutral
+  themes: [search, change]
+  essence: bambaşka bir düzen ihtimali
+  tradition: Eskiler yedi gezegeni yedi kat göğe yerleştirir, her birine ayrı bir huy yakıştırırdı.
+  inner: Kuralları farklı bir hayatı merak ediyor ya da kendini çevrene yabancı hissediyor olabilirsin. Herkesin yörüngesi ayrıdır.
+  question: Hayatın şu sıralar neyin çevresinde dönüyor?
+
+- id: uzay
+  name: uzay
+  words: [evren, kainat, uzay boşluğu]
+  weight: 2
+  tone: neutral
+  themes: [freedom, search]
+  essence: ağırlıksızlık ve uçsuz bilinmezlik
+  tradition: Şeyh Galip insana "âlemin özüsün" der; gelenekte koca evren, insanın içinde de dürülüdür.
+  inner: Alıştığın dayanaklardan uzaklaşmış olabilirsin. Bu boşluk hem özgürlük hem yalnızlık verir; ince bir bağ ikisini dengeler.
+  question: Çok uzaklaştığında seni geri çağıran ne?
+
+- id: meteor
+  name: meteor
+  words: [göktaşı, gök taşı, asteroit, meteor yağmuru]
+  weight: 3
+  tone: dark
+  themes: [threat, change]
+  essence: hesapta olmayan büyük etki
+  tradition: Gökten düşen taşlar eskiden kutlu sayılır, demirinden dövülen kılıçlara efsaneler yakıştırılırdı.
+  inner: Senin dışında gelişen bir şeyin planlarını bozmasından çekiniyor olabilirsin. Göğe giren taşların çoğu yere varmadan söner.
+  question: Hangi uzak ihtimal bugününü fazla meşgul ediyor?
+
+- id: kuyruklu-yildiz
+  name: kuyruklu yıldız
+  words: [kuyrukluyıldız]
+  weight: 2
+  tone: neutral
+  themes: [change, beginning]
+  essence: ömürde az rastlanan bir an
+  tradition: Müneccimler kuyruklu yıldızı devir değişimine yorardı; Hüseyin Rahmi, İstanbul'daki telaşını gülerek anlatır.
+  inner: Sıradan akışı bölen, nadir bir şeyin farkında olabilirsin. Onu kaçırma kaygısı, seyretmenin önüne geçmesin.
+  question: Hayatında şu an bir daha aynı olmayacak ne var?
+
+- id: samanyolu
+  name: samanyolu
+  words: [galaksi]
+  weight: 2
+  tone: bright
+  themes: [belonging, faith]
+  essence: büyük bir bütünün parçası olmak
+  tradition: Halk, Samanyolu'nu saman çalan birinin ardında bıraktığı iz diye anlatır; ona hacılar yolu da denir.
+  inner: Dağınık görünen yaşantıların uzaktan bakınca bir yol çiziyor olabilir. Bunu görmek için ışıkları biraz kısmak gerekir.
+  question: Geriye bakınca hangi rastlantılar birbirine bağlanıyor?
+
+- id: dunya
+  name: dünya
+  words: [yerküre, yeryüzü]
+  weight: 1
+  tone: neutral
+  themes: [search, burden]
+  essence: hayatın bütününe bakış
+  tradition: Âşık Veysel dünyayı iki kapılı bir hana benzetir; tabirlerde dünya, kişinin bütün meşgalesidir.
+  inner: Kendi yerini daha büyük bir resmin içinde arıyor olabilirsin. Hepsini omuzlaman gerekmez; sana düşen köşe yeter.
+  question: Senin küçük dünyanda bugün ne önemli?
+
+- id: ufuk
+  name: ufuk
+  words: [ufuk çizgisi]
+  weight: 1
+  tone: bright
+  themes: [journey, beginning]
+  essence: ileriye açılan bakış
+  tradition: Uzağı düşünene ufku geniş denir; denizci de çiftçi de yarının havasını ufkun renginden okur.
+  inner: Bugünün ötesinde bir şey hayal etmeye başlamış olabilirsin. Ufka varılmaz, ama ona yürürken çok yere varılır.
+  question: Uzaklara dalınca gözünün önüne ne geliyor?
+
+- id: kuzey-isiklari
+  name: kuzey ışıkları
+  words: [kutup ışıkları, aurora]
+  weight: 2
+  tone: bright
+  themes: [joy, secret]
+  essence: karanlıkta beliren hayranlık
+  tradition: Kuzeyin halkları bu ışıkları göğün dansı diye anlatır; eskiler bizde ona fecr-i şimali derdi.
+  inner: Açıklamaya çalışmadan hayran kalmayı özlemiş olabilirsin. En uzun gecelerin de kendine özgü renkleri vardır.
+  question: Seni en son ne büyüledi?
+
+- id: ciy
+  name: çiy
+  words: [şebnem, çiy damlası]
+  weight: 1
+  tone: bright
+  themes: [cleansing, beginning]
+  essence: sessizce gelen tazelik
+  tradition: Hıdırellez sabahı otlardan çiy toplanır; bereket olsun diye sütün onunla mayalandığı anlatılır.
+  inner: Büyük bir yağmur beklerken küçük ferahlıkları gözden kaçırıyor olabilirsin. Çiy, kimse duymadan iner ve yeter.
+  question: Bu sabah sana iyi gelen ufacık şey neydi?
+
+- id: ayaz
+  name: ayaz
+  words: [kırağı, soğuk hava]
+  weight: 1
+  tone: dark
+  themes: [confinement, protection]
+  essence: içe işleyen soğukluk
+  tradition: "\"Acı patlıcanı kırağı çalmaz\" denir; bahçıvan yine de erken açan çiçeği ayazdan sakınır."
+  inner: Hevesini gösterdiğin bir anda soğuk karşılanmış olabilirsin. Bu, hevesin yanlış olduğunu değil, örtü istediğini gösterir.
+  question: Taze bir fikrini kimin yanında güvenle açabilirsin?
+
+- id: tipi
+  name: tipi
+  words: [kar fırtınası]
+  weight: 2
+  tone: dark
+  themes: [search, confinement]
+  essence: göz gözü görmeyen telaş
+  tradition: Doğu yollarında tipiye tutulan yolcuya kapı açmak, kim olduğunu sormadan ağırlamak töredir.
+  inner: Her yandan gelen küçük işler yönünü şaşırtmış olabilir. Böyle havada ilerlemekten önce durup ısınmak gelir.
+  question: Hangi kararı ortalık durulana kadar bekletebilirsin?
+
+- id: kum-firtinasi
+  name: kum fırtınası
+  words: [toz fırtınası, toz bulutu]
+  weight: 2
+  tone: dark
+  themes: [search, conflict]
+  essence: izleri silen karışıklık
+  tradition: Kervancılar kum fırtınasında develeri çöktürür, yüzlerini örtüp geçmesini beklerdi.
+  inner: Havada uçuşan sözler neyin doğru olduğunu görmeni zorlaştırıyor olabilir. Toz inmeden yön seçmek zorunda değilsin.
+  question: Kimsenin fikrini duymasan sen ne düşünürdün?
+
+- id: kardan-adam
+  name: kardan adam
+  words: [kardanadam]
+  weight: 2
+  tone: bright
+  themes: [joy, longing]
+  essence: geçici olduğunu bile bile sevinmek
+  tradition: İlk karda mahallenin çocukları kardan adam yapar; gözü kömürden, burnu havuçtan, atkısı evden gelir.
+  inner: Kalıcı olmayacak diye uzak durduğun bir güzellik olabilir. Bazı şeyler yalnızca yaparken duyulan sevinç içindir.
+  question: Sonucunu düşünmeden neyle oyalanmak istersin?
+
+- id: kara-delik
+  name: kara delik
+  words: [karadelik]
+  weight: 2
+  tone: dark
+  themes: [loss, burden]
+  essence: her şeyi yutan boşluk
+  tradition: Eski tabirlerde yoktur; bugün ne verilse dolmayan şeyleri anlatmak için dilimize yerleşmiştir.
+  inner: Vaktini ve dikkatini çeken, karşılığında pek bir şey vermeyen bir konu olabilir. Mesafe arttıkça çekimi azalır.
+  question: Neyden biraz uzak durunca kendine geliyorsun?
+
+- id: sicak-hava
+  name: sıcak hava
+  words: [kavurucu sıcak, bunaltıcı sıcak]
+  weight: 1
+  tone: dark
+  themes: [burden]
+  essence: bunaltan, ağırlaştıran baskı
+  tradition: Yazın en kızgın günlerine eyyam-ı bahur denir; eskiler o günlerde işi sabah serinine bırakırdı.
+  inner: Çevrendeki beklentiler havayı ağırlaştırmış olabilir. Böyle zamanda yavaşlamak tembellik değil, kendini korumaktır.
+  question: Seni ne serinletir?
+
+- id: gok-kapisi
+  name: gök kapısı
+  words: [gök yarılmak, gök açılmak]
+  weight: 2
+  tone: neutral
+  themes: [faith, beginning]
+  essence: dileğe açılan eşik
+  tradition: Halk inanışında kimi kutlu gecelerde gök kapıları açılır, o anı gören dileğini söyler.
+  inner: Duyulmasını çok istediğin bir dileğin olabilir. Onu açık bir cümleye dökmek, önce sana ne istediğini gösterir.
+  question: Tek bir dilek hakkın olsa ne derdin?
