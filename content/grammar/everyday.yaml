@@ -17,14 +17,87 @@ fixed: >-
   inşallah, maşallah, vallahi, valla, beraber, hayırdır, durmadan, giderek, gittikçe, derhal, illa, meğersem, misali,
   mıydı, miydi, muydu, müydü, mısın, misin, musun, müsün, mıyım, miyim, muyum, müyüm, idi, imiş, iken, dair, ait, dek, değin
 
+# Nouns, adjectives, numbers and the pronouns that take suffixes.
 nouns: >-
-  bir, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, yirmi, otuz, kırk, elli, altmış, yetmiş, seksen, doksan, yüz, bin,
-  milyon, sayı, tane, var, yok, değil, gibi, kadar, şey, bişey, birşey, bişi, yer, biri, birisi, kimse, herkes, hepsi, kendi, kim,
-  onlar, bunlar, şunlar, bura, şura, ora, nere, burda, orda, şurda, nerde, alt, üst, ön, arka, yan, iç, dış, ara, orta, karşı, etraf, adam, kadın, karar, karı
+  bir, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, yirmi, otuz, kırk, elli, altmış, yetmiş, seksen, doksan, yüz,
+  bin, milyon, sayı, tane, yarım, yarı, buçuk, çeyrek, çift, tek, ilk, son, birinci, ikinci, üçüncü, sonuncu, birkaç,
+  kaç, az, çok, çoğu, bazı, bütün, tüm, hiçbir, hiçbiri, herhangi, hangi, başka, diğer, öbür, öteki, aynı, sürü,
+  var, yok, değil, gibi, kadar, şey, bişey, birşey, bişi, herşey, hiçbirşey, biri, birisi, birbiri, kimse, herkes,
+  hepsi, hepimiz, kendi, kim, onlar, bunlar, şunlar, bizler, neler, neden, nasıl, bura, şura, ora, nere, burda, orda,
+  şurda, nerde, burdan, ordan, nerden, önceki, sonraki, sonrası, öncesi, dünkü, benimki,
+
+  yer, alt, üst, ön, arka, art, yan, iç, dış, içeri, dışarı, yukarı, aşağı, ileri, geri, sağ, sol, ara, orta, karşı, etraf,
+  çevre, kenar, köşe, uç, dip, taraf, yön, üzeri, öte, peş, yakın, uzak, civar, hiza, boy, kat, sıra, alan, mekan, ortam, bölge,
+  kısım, bölüm, parça, yüzey, zemin, giriş, çıkış, konum, mesafe, metre, kilo, kilometre, santim, adım, karış,
+
+  zaman, vakit, an, saniye, dakika, saat, gün, hafta, ay, yıl, sene, sabah, öğle, öğlen, akşam, gündüz, bugün, yarın,
+  süre, dönem, devir, çağ, kez, kere, defa, sefer, erken, geç, geçen, gelecek, geçmiş, tarih, yaş, pazartesi, salı,
+  çarşamba, perşembe, cuma, cumartesi, pazar, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık,
+
+  adam, kadın, insan, kişi, bey, hanım, bayan, efendi, halk, millet, toplum, grup, üye, sahip, sahne, eleman, yaratık,
+  varlık, cisim, nesne, madde, yapı, ad, isim, adlı, isimli, tip, tür, çeşit, cins, biçim, şekil, tarz, hal, durum, olay, konu,
+  sorun, soru, cevap, yanıt, sebep, sonuç, amaç, anlam, mana, yorum, tabir, rüya, düş, gerçek, hayat, yaşam, dünya, karar,
+  kararlı, kararsız, fikir, düşünce, akıl, bilgi, bilinç, his, duygu, istek, niyet, plan, çare, çözüm, çaba, deneme, fark,
+  dikkat, ilgi, ilişki, bağlantı, etki, tepki, güç, kuvvet, hız, hareket, ses, söz, laf, kelime, cümle, dil, sohbet, muhabbet,
+  haber, iş, görev, kural, hak, izin, yasak, gerek, lazım, ihtiyaç, imkan, ihtimal, mümkün, zor, zorunda, kolay, mecbur, emin,
+  belli, belirli, belirsiz, kesin, tam, yaklaşık, devam, takip, kabul, teklif, rica, teşekkür, özür, selam, yardım, destek,
+  zarar, yarar, fayda, değer, önem, kontrol, hata, yanlış, doğru, yalan, şaka, örnek, resmi, özel, genel, normal, doğal,
+  görüntü, görünüm, bakış, ifade, tavır, davranış, hatıra, anı, merak, şüphe, tahmin, kıyas, uyarı, öneri, başarı, katkı, katı,
+  kalan, yazar, yazı, kazanç, kayıt, kalıp, kalın, kalite, kanun, kanıt, kanal, kanaat, karakter, karma, karmaşa, karışık,
+  karşılık, kasım, kasıt, kasa, kaygı, kaynak, kapsam, kapalı, kara, kuşku, kuşak, kurum, kurul, kuruş, kuram, kusur, kutsal, koşul,
+  koyu, kolaylık, konuk, konut, komik, kuru, kesim, kesit, kıyı, kısa, kızgın, kızıl, kişilik, tanım, tanık, tanıdık, taban,
+  takım, talep, tasa, tasarı, taşıt, tatlı, tavsiye, telaş, temel, terim, ters, terslik, tutum, tuhaf, toplam, toplu, topluluk,
+   yapım, yarım, yasa, yaşlı, yaşıt, yatırım, yayın, yazık, yazılı, yetki, yeter, yeterli, yoğun, yorgun, yöntem,
+  yüzlerce, binlerce, onlarca, defalarca, yıllarca, aylarca, saatlerce, günlerce, yerli, yersiz, yolsuzluk, yollu,
+  bakan, bakım, basın, basit, başkan, başlangıç, başlık, başlı, bedel, beden, belge, benzer, bilim, birim, birlik, birlikte,
+  boyut, bölük, çalışma, çözüm, daire, dahil, dava, dayanıklı, değişik, değişim, deneyim, denge, derece, dergi, devlet, deyim,
+  dizi, düzen, düzey, eğitim, ekonomi, elbet, eser, etkin, evren, gelişme, girişim, görüş, gösteri, gündem, güven,
+  hedef, hizmet, hükümet, ilke, işlem, kamu, kavram, kültür, medya, merkez, model, nitelik, nokta, oran, oyuncu, ölçü, parti,
+  politika, program, proje, sanat, seçim, sektör, sistem, siyaset, sunum, süreç, şart, teknik, ulus, uygulama, ülke, üretim, ürün,
+  veri, yönetim, oy, il, ilçe, ilaç, alım, satım, atım, atış, atık, atak, ayar, ayet, ayıp, ayrı, ayrım, ayrıntı, aydın, ayin,
+  arıza, arsa, arsız, ağır, acı, açı, açık, acil, adet, aday, ani, aşırı, aşama, asıl, balo, bela, boş, bol, canlı, cansız, dalgın,
+  dar, deli, delil, derin, dik, dinç, diri, dizgin, dolu, donuk, durgun, düz, düzgün, eksik, engin, eski, eşit, eşsiz, eşli, evli, farklı,
+  feci, fena, garip, geniş, gergin, gizli, gizlice, güzel, hafif, haklı, haksız, harika, hazır, hızlı, hoş, huzurlu, ılık, ıslak, ıssız,
+  iğrenç, ilginç, ince, iri, iyi, kaba, keskin, kirli, kocaman, koskoca, korkunç, kötü, küçük, küçücük, büyük, minik, minicik, ufak,
+  meşgul, muhteşem, mutlu, mutsuz, müthiş, net, pahalı, parlak, pis, rahat, rahatsız, sade, sağlam, sahte, sakin, sert, serin,
+  sessiz, sıcak, sık, sıkı, sıradan, sivri, soğuk, şirin, taze, temiz, tertemiz, ucuz, uygun, uzun, upuzun, üzgün, yabancı, yalnız,
+  yavaş, yeni, yumuşak, yüksek, alçak, yuvarlak, zayıf, şişman, saçma, sevimli, ciddi, çabuk, çirkin, genç, öz, özgür, üvey, aç, tok,
+  bomboş, bambaşka, paramparça, sırılsıklam, pırıl, hüngür, kıpkırmızı, baygın, dağınık, kırık, yırtık, yanık, bozuk, çürük, ünlü,
+  karı, eşlik, eleştiri, dilim, dilek, dişi, kolon, kumar, kule, kulak, bulanık, ağrı, bağlı, bağımsız, sulu, suçlu, sözlü,
+  sözde, tuzlu, telli, pullu, sağlı, sollu, kanka, abla, hala, dede, nine, ayaklı, katlı, odalı, kollu, yüzlü, gözlü, saçlı,
+  başlı, boylu, tenli, renkli, yüzsüz, tatsız, kalpsiz, sonsuz, telsiz, işsiz, dilsiz, belirti, masum, masal, malum, kalem, kazan,
 
 verbs: >-
-  olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, ekmek, çakmak
+  olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, uyanmak, uyandırmak,
+  ekmek, çakmak, açmak, açılmak, açıklamak, acımak, acıkmak, ağrımak, akmak, aktarmak, alışmak, alınmak, anlamak, anlaşmak,
+  anlaşılmak, anlatmak, anmak, anımsamak, aramak, artmak, asmak, aşmak, atılmak, atlamak, atlatmak, ayırmak, ayrılmak, ayarlamak,
+  azalmak, bağlamak, bağlanmak, bahsetmek, basmak, bastırmak, başarmak, başlamak, batmak, bayılmak, beğenmek, beklemek,
+  belirmek, belirtmek, belirlemek, benzemek, benzetmek, beslemek, bırakmak, bıkmak, bilmek, bilinmek, binmek, birikmek, birleşmek,
+  bitmek, bitirmek, boşalmak, boşaltmak, bozmak, bozulmak, bölmek, bulmak, bulunmak, buluşmak, bulaşmak, büyümek, büyütmek,
+  çağırmak, çalmak, çalışmak, çarpmak, çekmek, çekilmek, çekinmek, çevirmek, çıkmak, çıkarmak, çıkartmak, çizmek, çoğalmak, çökmek,
+  çözmek, dağılmak, dağıtmak, dalmak, davranmak, dayanmak, dayamak, değmek, değişmek, değiştirmek, denemek, denmek, denilmek,
+  devrilmek, dikmek, dikilmek, dilemek, dinlemek, dinlenmek, dizmek, dizilmek, doğmak, dokunmak, dolmak, dolanmak, dolaşmak, doldurmak,
+  donmak, doymak, dökmek, dökülmek, dönmek, dönüşmek, döndürmek, durmak, durdurmak, duymak, düşmek, düşünmek, düşürmek,
+  düzelmek, düzeltmek, edilmek, eğilmek, eğlenmek, eklemek, ellemek, engellemek, erimek, esmek, etkilemek, etkilenmek, geçmek, geçirmek,
+  gelişmek, gerekmek, gerçekleşmek, getirmek, gezmek, gezinmek, girmek, giymek, giyinmek, gizlemek, göndermek, görünmek, görüşmek,
+  göstermek, götürmek, gözükmek, gülmek, güvenmek, hatırlamak, hatırlatmak, hazırlamak, hazırlanmak, hissetmek, hoşlanmak, ısınmak,
+  ıslanmak, içmek, ilerlemek, ilgilenmek, inanmak, incelemek, indirmek, inmek, istemek, işlemek, işitmek, itmek, izlemek, kaçmak, kaçırmak,
+  kaldırmak, kalkmak, kalmak, kanamak, kandırmak, kapamak, kapanmak, kapatmak, kaplamak, kapmak, kapılmak, kararmak, karışmak,
+  karıştırmak, karşılamak, karşılaşmak, katılmak, katmak, katlamak, katlanmak, kavuşmak, kavramak, kaydetmek, kaymak, kaynamak, kazanmak, kesmek,
+  kesilmek, kırmak, kırılmak, kızmak, kızarmak, kıymak, koklamak, kokmak, konmak, konuşmak, kopmak, koparmak, korkmak, korkutmak,
+  korumak, koşmak, kovmak, koymak, kullanmak, kurmak, kurtulmak, kurumak, küçülmek, küsmek, okumak, okşamak, oluşmak, oluşturmak, oturmak,
+  oynamak, ödemek, öğrenmek, öğretmek, ölçmek, önlemek, örtmek, özlemek, parlamak, patlamak, paylaşmak, rahatlamak, rastlamak, saçmak,
+  saçılmak, sağlamak, saklamak, saldırmak, sallamak, sallanmak, salmak, sanmak, sarmak, sarkmak, satmak, saymak, seçmek, sermek,
+  seslenmek, sevmek, sevinmek, seyretmek, sığmak, sıkmak, sıkılmak, sıkışmak, silmek, sokmak, solmak, sormak, soymak, sökmek, sönmek,
+  söylemek, söylenmek, sunmak, susmak, sürmek, sürüklemek, sürünmek, süzülmek, şaşırmak, şişmek, takmak, takılmak, tanımak, tanışmak,
+  taşımak, taşmak, tatmak, tıkanmak, titremek, toplamak, toplanmak, toparlamak, tutmak, tutunmak, tutuşmak, uğramak, uğraşmak,
+  ulaşmak, ummak, unutmak, utanmak, uyarmak, uygulamak, uzaklaşmak, uzamak, uzanmak, uzatmak, üretmek, üşümek, üzmek, üzülmek, varmak,
+  vazgeçmek, vurmak, yağmak, yakalamak, yaklaşmak, yakmak, yakışmak, yalvarmak, yanmak, yanaşmak, yanılmak, yansımak, yapışmak, yaramak,
+  yaratmak, yaslanmak, yaşamak, yaşanmak, yatmak, yatırmak, yaymak, yayılmak, yazmak, yenmek, yerleşmek, yerleştirmek, yetişmek, yetmek,
+  yıkamak, yıkmak, yıkılmak, yırtmak, yollamak, yorulmak, yorumlamak, yönelmek, yönetmek, yutmak, yükselmek, yürümek, zannetmek, zorlamak,
+  zorlanmak, zıplamak
 
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-
-  kazmak
+  uymak, kanmak, atamak, ermek, sürümek, dişlemek, bilemek, bulamak, karmak, aymak, yormak, kazımak, dinmek, sinmek, ata, kanı,
+  yolmak, dolamak, yarmak

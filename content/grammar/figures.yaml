@@ -1,4 +1,60 @@
-idioms: dalga geçmek, göz atmak, yüzünden
-framing: dün gece, bu gece, rüya
-waking: uyanmak, gerçek hayatta, gerçekte, normalde
-literal: deniz, havuz, otobüs, uçak, tren
+# Phrases whose words are not meant as symbols. They are written like a symbol's words, but nothing except a
+# particle may stand between their parts, so give each noun the suffixes that it has in the idiom.
+idioms: >-
+  yüzünden, yüzümden, o yüzden, bu yüzden, şu yüzden, yüz üstü, yüz yüze, yüz vermek, yüz tutmak, yüz çevirmek, su yüzüne çıkmak,
+  yüzü asılmak, gün yüzü, iç yüzü, iki yüzlü,
+
+  göz atmak, göz göze, göz kulak olmak, göz gezdirmek, göz ucuyla, göz kararı, göz yummak, göz alıcı, göz kamaştırıcı,
+  göz alabildiğine, göz gözü görmemek, göz açıp kapayıncaya, göz önü, gözümün önü, gözlerimin önü, gözüm önü, göze almak, göze çarpmak,
+  gözüme çarpmak, gözüme ilişmek, gözüm takılmak, gözden kaybolmak, gözden kaçırmak, gözden geçirmek, gözümü açmak,
+  gözlerimi açmak, gözümü kapatmak, gözlerimi kapatmak, gözümü ayırmamak, gözünü dikmek, gözlerini dikmek, gözümü alamamak,
+  gözlerime inanamamak, gözüne kestirmek, gözü dönmek, kaşla göz arası,
+
+  baş başa, baş etmek, başa çıkmak, başa dönmek, baştan sona, baştan aşağı, baştan beri, en baştan, en başta, ilk başta, en başı, başta, baştan,
+  tek başına, yalnız başına, kendi başına, bir başına, başına gelmek, başından geçmek, baş ucu, yanı başı, başının ucu, aklı başına gelmek,
+  baş göstermek, başımı kaldırmak, başımı çevirmek, başını sallamak, başını çevirmek, masa başı, köşe başı, hafta başı, ay başı, iş başı,
+  kafaya takmak, kafasına takmak, kafayı yemek, kafası karışmak, kafamı kaldırmak, kafamı çevirmek, kafasını çevirmek, kafasını sallamak,
+  kafa yormak, kafa dinlemek, kafadan atmak, kafamda,
+
+  elde etmek, ele almak, ele geçirmek, ele vermek, el atmak, el koymak, elinden gelmek, elde değil, elimde değil, elimde olmadan, ikinci el,
+  eli ayağı, elim ayağım, el alem, el yordamıyla, ayağa kalkmak, ayakta durmak, ayakta kalmak, ayakta, ayak uydurmak, ayak üstü, ayak ucu,
+  kulak vermek, kulak asmak, kulak misafiri, kulak kabartmak, kulağına gelmek, kol kola, kol gezmek, diz boyu, dize gelmek,
+  dile getirmek, dile gelmek, dil dökmek, dilimin ucu, burun buruna, burnunun dibi, burnunu sokmak, ağız birliği, ağzına kadar, ağzı açık kalmak,
+  ağzından kaçırmak, yüreği ağzına gelmek, kalbi kırılmak, kalbini kırmak, kalbi çarpmak, kalbi küt küt, kalbi yerinden çıkmak, boyun eğmek,
+  omuz silkmek, sırt üstü, sırt çevirmek, bel bağlamak, dişini sıkmak, kan ter, kanı donmak, kanı ısınmak, kan beynine sıçramak,
+  tüyleri diken diken, diken diken, diken üstü, ödü kopmak, ödü patlamak, içi yanmak, canı yanmak, canını yakmak, içi parçalanmak, içine doğmak, içi erimek,
+  nefes nefese, bir deri bir kemik, saçma sapan, saç baş,
+
+  dalga geçmek, kafa bulmak, yol açmak, yol vermek, yolunda gitmek, yoluna girmek, bir yolunu bulmak, hava atmak, hava almak, havaya girmek,
+  su gibi, buz gibi, taş gibi, dağ gibi, ay gibi, gül gibi, mis gibi, deli gibi, pamuk gibi, kar gibi, cam gibi, kuş gibi, çiçek gibi, ateş gibi, bal gibi,
+  buz kesmek, ateş pahası, ateş püskürmek, etekleri tutuşmak, etekleri zil çalmak, küplere binmek, pire için yorgan, ipin ucu, ip ucu,
+  çam devirmek, baltayı taşa vurmak, suya düşmek, kazık atmak, kazık yemek, ayvayı yemek, hapı yutmak, nalları dikmek, pabucu dama atılmak,
+  keçileri kaçırmak, karnı zil çalmak, kurt gibi, tadını çıkarmak, tadı kaçmak, bardaktan boşanmak, bardağı taşıran, çorap söküğü, süt dökmüş kedi,
+  dünyalar benim olmak, dünyalar kadar, dünya güzeli, dünyalar tatlısı, dünyanın en, dünya başına yıkılmak, kapı dışarı, ana baba günü, in cin,
+  balık etli, kuş bakışı, kuş uçuşu, kar beyazı, kar etmek, kar amacı, kan kırmızısı, bal rengi, gül kurusu, altın sarısı, altın rengi, gece mavisi, kahve rengi,
+  deniz mavisi, gök mavisi, buz mavisi, kül rengi, ten rengi, toprak rengi, kömür karası, çimen yeşili, su yeşili, limon sarısı, süt beyazı, fıstık yeşili,
+
+  aklına düşmek, yola düşmek, payına düşmek, yorgun düşmek, bitkin düşmek, ters düşmek, şüpheye düşmek, telaşa düşmek, dehşete düşmek, derde düşmek,
+  duruma düşmek, üstüne düşen, ayrı düşmek, küçük düşmek, uykusu kaçmak, keyfi kaçmak, huzuru kaçmak, aklını kaçırmak, aklını kaybetmek, kendini kaybetmek,
+  bilincini kaybetmek, vakit kaybetmek, zaman kaybetmek, dengesini kaybetmek, kontrolünü kaybetmek, ortadan kaybolmak, korkudan ölmek, gülmekten ölmek, meraktan ölmek,
+  açlıktan ölmek, utançtan ölmek, sıkıntıdan ölmek, yorgunluktan ölmek, vakit öldürmek, zaman öldürmek, mutluluktan uçmak, sevinçten uçmak, sevinçten havalara uçmak,
+  aklından uçmak, gözyaşlarına boğulmak, hıçkırıklara boğulmak, uykuya dalmak, düşüncelere dalmak, içeri dalmak, telefona sarılmak, söz vermek, ter boşanmak,
+  ışık tutmak, gölge düşürmek, ilaç gibi, masal gibi, film gibi, film şeridi, rüya gibi, kabus gibi, cennet gibi, allah allah, allah aşkına, allah korusun, allaha şükür,
+  allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola
+
+# How people begin and end the telling of a dream.
+framing: >-
+  dün gece, bu gece, geçen gece, önceki gece, evvelki gece, her gece, o gece, dün akşam, bu akşam, geçen akşam, bu sabah, dün sabah, sabaha karşı,
+  gece rüyamda, sabah rüyamda, gece gördüğüm, gecedir, sabah uyanmak, sabah kalkmak, iyi geceler, iyi akşamlar, hayırlı geceler,
+  rüya, rüya görmek, rüya tabiri, hayırlara vesile, allah hayırlara çıkarsın, allah hayra çıkarsın, merhaba hocam, hocam rüyamda, selam hocam,
+  anlamına gelmek, anlama gelmek, teşekkür etmek, merak etmek, yardımcı olmak, cevap yazmak, yorum yazmak, uyanmak, uykudan uyanmak, uykumda
+
+# A clause with one of these is about waking life, so its symbols rank low.
+waking: >-
+  uyanmak, gerçek hayatta, gerçekte, normalde, normal hayatta, gerçek hayatımda, yatmadan önce, uyumadan önce, bu arada, şu an, şu anda, yaşındayım
+
+# Nouns that stay themselves inside another symbol's phrase: "denize girmek" is swimming, and the sea.
+literal: >-
+  deniz, havuz, göl, su, otobüs, uçak, tren, vapur, araba, gemi, telefon, çanta, cüzdan, para, altın, ev, sevgili, okul, sınav, merdiven,
+  asansör, bebek, çocuk, yılan, köpek, kedi, at, balık, ekmek, kapı, cam, pencere, dağ, ağaç, mezar, kitap, mektup, yüzük, gelinlik, ayakkabı,
+  bisiklet, silah, bıçak, kan, ateş, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü, saç, diş
