@@ -21,7 +21,8 @@ clothing: Giyim kuşam
 valuables: Para ve takı
 objects: Eşyalar
 technology: Teknoloji
-sport: Spor, oyun ve sanat
+sport: Spor ve oyun
+arts: Müzik ve sanat
 faith: İnanç
 myth: Masal ve efsane
 colours: Renkler, sayılar ve şekiller
