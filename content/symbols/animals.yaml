@@ -53,7 +53,7 @@
 
 - id: kedi
   name: kedi
-  words: [kedicik, pisi, pisicik, tekir, sarman]
+  words: [kedicik, pisi, pisicik, tekir]
   weight: 3
   tone: neutral
   themes: [freedom, trust]
@@ -391,7 +391,7 @@
 
 - id: ceylan
   name: ceylan
-  words: [ahu, maral, antilop]
+  words: [maral, antilop]
   weight: 2
   tone: bright
   themes: [love, freedom]
@@ -1061,7 +1061,7 @@
 
 - id: panter
   name: panter
-  words: [leopar, pars, jaguar, puma]
+  words: [leopar, jaguar, puma]
   weight: 2
   tone: neutral
   themes: [secret, freedom]
@@ -1351,7 +1351,7 @@
   tone: dark
   themes: [exposure, protection]
   essence: uzak tutan savunma
-  tradition: Kokarca halk dilinde, dişiyle değil kokusuyla kendini koruyan, yanına varılmaz hayvan diye anılır.
+  tradition: Dilimiz ona adını kokusundan vermiştir; dişine değil kokusuna güvendiği için yanına kimse varmaz.
   inner: İnsanları kendinden uzaklaştırmaktan çekiniyor olabilirsin. Huysuzluğun, çoğu zaman ürktüğün anların savunmasıdır.
   question: Ters davrandığında aslında neye ihtiyacın oluyor?
 

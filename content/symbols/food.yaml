@@ -51,7 +51,7 @@
   themes: [abundance, secret]
   essence: içte saklı tatlılık
   tradition: Kur'an'da üzerine yemin edilen incir, tek meyvede sayısız çekirdek taşıdığı için bereket sayılır.
-  inner: İncir çiçeğini içinde açar. Senin de dışarıdan görünmeyen, ancak yakından tanıyanın bildiği bir zenginliğin var.
+  inner: İncir çiçeğini içinde açar. Senin de dışarıdan görünmeyen, ancak seni iyi tanıyanın bildiği bir zenginliğin var.
   question: İncir çekirdeğini doldurmayan hangi dert tadını kaçırıyor?
   scenes:
     - when: [çürük, ham, ezilmek, kurtlu]
@@ -724,7 +724,7 @@
 
 - id: yemek
   name: yemek
-  words: [yiyecek, aş]
+  words: [yiyecek]
   weight: 1
   tone: bright
   themes: [abundance, care]
@@ -931,7 +931,7 @@
   tone: neutral
   themes: [longing, peace]
   essence: bekletilen şeyin keskinleşmesi
-  tradition: Güzün kurulan turşu kışın açılır; kullanılmayan şey için de "turşusunu mu kuracaksın" denir.
+  tradition: Güzün kurulan turşu kışın açılır; kullanmadığı şeyi saklayana da turşusunu kuruyor denir.
   inner: Uzun süredir kapalı tuttuğun bir söz ya da heves olabilir. Bekledikçe keskinleşir; kapağı açmanın bir vakti vardır.
   question: Neyin turşusunu kuruyorsun?
 
@@ -990,7 +990,7 @@
 
 - id: serbet
   name: şerbet
-  words: [şurup, meyve suyu, üzüm suyu]
+  words: [meyve suyu, üzüm suyu]
   weight: 1
   tone: bright
   themes: [joy, belonging]
@@ -1121,7 +1121,7 @@
 
 - id: ispanak
   name: ıspanak
-  words: [pazı, semizotu]
+  words: [semizotu]
   weight: 1
   tone: neutral
   themes: [burden, protection]
@@ -1214,7 +1214,7 @@
 
 - id: gazoz
   name: gazoz
-  words: [kola, soda, maden suyu]
+  words: [soda, maden suyu]
   weight: 1
   tone: bright
   themes: [joy, longing]
@@ -1241,7 +1241,7 @@
   tone: bright
   themes: [search, joy]
   essence: alışılmadık bir tat merakı
-  tradition: Tabirciler uzak diyar yemişini, gurbetten gelen nasibe ve tanıdık olmayan sevince yorar.
+  tradition: Sıcak ülkelerin meyveleri eski tabirlerde pek geçmez; ama ilk kez tadılan yemişte dilek tutmak âdettir.
   inner: Bildiklerinin dışında bir şey denemek istiyor olabilirsin. Nasıl açılacağını bilmemen, sevmeyeceğin anlamına gelmez.
   question: Hiç denemediğin neyi merak ediyorsun?
 
@@ -1266,17 +1266,6 @@
   tradition: Mevlitte misafirin avucuna gül suyu dökülür; güllaç da kokusunu ondan alır.
   inner: Geçmiş bir güzelliğin özü sende kalmış olabilir. Gül solsa da kokusu başka bir biçimde sürer.
   question: Hangi güzel anının kokusu hâlâ üstünde?
-
-- id: ciger
-  name: ciğer
-  words: [kokoreç, işkembe, paça]
-  weight: 1
-  tone: neutral
-  themes: [love, care]
-  essence: en içten duyulan bağ
-  tradition: En sevilene "ciğerim" denir; derin acıda ciğer yanar, uzaktan isteyen de kedi gibi bakar.
-  inner: Çok içeriden hissettiğin bir sevgi ya da istek olabilir. Böyle duygular kibar sözlere kolay sığmaz.
-  question: İçin en çok kime, neye titriyor?
 
 - id: pamuk-seker
   name: pamuk şeker

@@ -27,7 +27,6 @@
 
 - id: deniz
   name: deniz
-  words: [derya]
   weight: 3
   tone: neutral
   themes: [freedom, secret]
@@ -55,7 +54,7 @@
 
 - id: ates
   name: ateş
-  words: [alev, köz, kor, kıvılcım]
+  words: [alev, köz, kıvılcım]
   weight: 3
   tone: neutral
   themes: [love, conflict]
@@ -756,17 +755,6 @@
   inner: Yüzeyde kabaran bir duygu, altındakini örtüyor olabilir. Köpük inince ne kaldığına bakmak için acele etme.
   question: Bugünkü telaşının ne kadarı haftaya da önemli?
 
-- id: kaplica
-  name: kaplıca
-  words: [ılıca, termal, sıcak su kaynağı]
-  weight: 2
-  tone: bright
-  themes: [cleansing, peace]
-  essence: derinden gelen sıcaklıkla gevşeme
-  tradition: Anadolu'da çoğu ılıcanın, suyuna girip dermanını bulan bir padişah kızı efsanesi vardır.
-  inner: Uzun zamandır kasılı duran bir yanın gevşemek istiyor olabilir. Hiçbir şey yapmadan durmak da bakımdır.
-  question: Omuzlarını en son ne zaman gerçekten indirdin?
-
 - id: buzdagi
   name: buzdağı
   words: [buz dağı, buzul]
@@ -874,17 +862,6 @@
   inner: Bir gün isteyip ertesi gün geri çekiliyor olabilirsin. Bu kararsızlık değil, kendi ritmini arayışındır belki.
   question: Sular çekildiğinde bile değişmeyen isteğin ne?
 
-- id: patika
-  name: patika
-  words: [keçi yolu]
-  weight: 1
-  tone: neutral
-  themes: [journey, search]
-  essence: yürüdükçe açılan kişisel yol
-  tradition: Dağ patikalarını önce sürüler açar; köylü, en kestirme yolu hayvanın bildiğini söyler.
-  inner: Herkesin gittiği yoldan ayrılıp daha dar ama sana uyan bir yol seçiyor olabilirsin. Orada hız değil dikkat gerekir.
-  question: Hangi konuda kendi yolunu açıyorsun?
-
 - id: doga
   name: doğa
   words: [tabiat, manzara, yeşillik]
@@ -929,17 +906,7 @@
   inner: Uzun süre bulanık kalan bir düşüncen biçim kazanıyor olabilir. Berraklık, sarsılmadan beklemekle oluşur.
   question: Artık hangi konuda kafan net?
 
-- id: mermer
-  name: mermer
-  weight: 1
-  tone: neutral
-  themes: [worth, peace]
-  essence: kalıcılık ve serin duruş
-  tradition: Marmara adını mermerinden alır; tabirlerde mermer, itibara ve uzun ömürlü esere yorulur.
-  inner: Dışarıya pürüzsüz ve sağlam görünmeye özen gösteriyor olabilirsin. Oysa mermeri güzel yapan, içindeki damarlardır.
-  question: Kusur saydığın hangi iz seni sen yapıyor?
-
-- id: kil
+- id: kil-camur
   name: kil
   words: [çömlek çamuru]
   weight: 1

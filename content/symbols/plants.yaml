@@ -141,7 +141,7 @@
 
 - id: arpa
   name: arpa
-  words: [yulaf, çavdar, darı]
+  words: [yulaf, çavdar]
   weight: 1
   tone: neutral
   themes: [journey, abundance]
@@ -163,7 +163,6 @@
 
 - id: ekin
   name: ekin
-  words: [hasat, harman]
   weight: 2
   tone: bright
   themes: [abundance, peace]
@@ -357,7 +356,7 @@
   inner: Gölgesinde dinlendiğin birini anıyor ya da başkalarına gölge oluyor olabilirsin. Çınar da suya yakın yerde büyür.
   question: Senin çınarın kim, sen kime gölge oluyorsun?
 
-- id: cam
+- id: cam-agaci
   name: çam
   words: [çam ağacı, kozalak, köknar, ladin]
   weight: 1
@@ -457,7 +456,7 @@
 
 - id: cali
   name: çalı
-  words: [çalılık, funda]
+  words: [çalılık]
   weight: 1
   tone: neutral
   themes: [secret, confinement]
@@ -479,7 +478,6 @@
 
 - id: feslegen
   name: fesleğen
-  words: [reyhan]
   weight: 1
   tone: bright
   themes: [love, belonging]
@@ -534,7 +532,7 @@
 
 - id: saman
   name: saman
-  words: [samanlık, saman balyası]
+  words: [saman balyası]
   weight: 1
   tone: neutral
   themes: [abundance, peace]

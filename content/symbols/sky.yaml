@@ -201,7 +201,7 @@
 
 - id: firtina
   name: fırtına
-  words: [kasırga, tayfun, bora]
+  words: [kasırga, tayfun]
   weight: 3
   tone: dark
   themes: [conflict, control]
@@ -265,7 +265,7 @@
 
 - id: ruzgar
   name: rüzgar
-  words: [rüzgâr, yel, esinti, meltem, poyraz, lodos]
+  words: [rüzgâr, yel, esinti, poyraz, lodos]
   weight: 2
   tone: neutral
   themes: [change, freedom]
@@ -298,7 +298,7 @@
 
 - id: gokyuzu
   name: gökyüzü
-  words: [gök, sema, gök yüzü]
+  words: [gök, gök yüzü]
   weight: 1
   tone: bright
   themes: [freedom, faith]
@@ -317,13 +317,12 @@
 
 - id: golge
   name: gölge
-  words: [karaltı, siluet]
   weight: 2
   tone: neutral
   themes: [secret, protection]
   essence: seninle gelen, az tanıdığın yanın
   tradition: Karagöz perdesinde dünya bir gölge oyunudur; tabirlerde gölge, bir büyüğün himayesine de yorulur.
-  inner: Kendine yakıştıramadığın bir duygu peşinden geliyor olabilir. Gölge, ancak yakınında bir ışık varsa düşer.
+  inner: Kendine yakıştıramadığın bir duygu peşinden geliyor olabilir. Gölge, ancak bir yerde ışık varsa düşer.
   question: Başkasında kızdığın hangi huy sana da tanıdık?
 
 - id: hortum
@@ -381,7 +380,7 @@
 
 - id: gun-dogumu
   name: gün doğumu
-  words: [gündoğumu, şafak, tan yeri, seher, fecir]
+  words: [gündoğumu, şafak, tan yeri, fecir]
   weight: 2
   tone: bright
   themes: [beginning]
@@ -479,7 +478,7 @@
 
 - id: gezegen
   name: gezegen
-  words: [mars, jüpiter, satürn, venüs, merkür]
+  words: [jüpiter, satürn, venüs, merkür]
   weight: 2
   tone: neutral
   themes: [search, change]
@@ -490,7 +489,7 @@
 
 - id: uzay
   name: uzay
-  words: [evren, kainat, uzay boşluğu]
+  words: [kainat, uzay boşluğu]
   weight: 2
   tone: neutral
   themes: [freedom, search]
@@ -567,7 +566,7 @@
 
 - id: ciy
   name: çiy
-  words: [şebnem, çiy damlası]
+  words: [çiy damlası]
   weight: 1
   tone: bright
   themes: [cleansing, beginning]
