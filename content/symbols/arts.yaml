@@ -119,7 +119,7 @@
 
 - id: ud
   name: ud
-  words: [ut, tambur, cümbüş]
+  words: [tambur]
   weight: 2
   tone: bright
   themes: [longing, peace]
@@ -152,7 +152,7 @@
 
 - id: kemence
   name: kemençe
-  words: [tulum çalgısı, akordeon]
+  words: [akordeon]
   weight: 2
   tone: bright
   themes: [joy, belonging]
@@ -183,17 +183,6 @@
   inner: Sende duran ama el değmeden ses vermeyen bir beceri var. Biraz vakit ve acemilik payı istiyor.
   question: Hangi yeteneğine vakit ayırmak isterdin?
 
-- id: konser
-  name: konser
-  words: [festival, resital]
-  weight: 2
-  tone: bright
-  themes: [joy, belonging]
-  essence: ortak coşkuya karışmak
-  tradition: Eski şenliklerin, meydan fasıllarının bugünkü hâlidir; birbirini tanımayanlar aynı nakaratta buluşur.
-  inner: Duygunu başkalarıyla aynı anda, yüksek sesle yaşamak istiyorsun. Aynı şeyi hissedenlerin varlığı yalnızlığı azaltır.
-  question: Coşkunu kiminle paylaşabiliyorsun?
-
 - id: orkestra
   name: orkestra
   words: [koro, orkestra şefi]
@@ -207,7 +196,7 @@
 
 - id: sahne
   name: sahne
-  words: [sahneye çıkmak, podyum]
+  words: [podyum]
   weight: 2
   tone: neutral
   themes: [exposure, worth]
@@ -215,17 +204,6 @@
   tradition: Sahne tozunu yutan bir daha bırakamaz denir; ustaların bile perde öncesi titrediği anlatılır.
   inner: Görülme isteğiyle yanılma korkusu aynı ışığın altında duruyor. Heyecanın, ortaya koyduğun şeyi önemsediğini gösterir.
   question: Hazır olmayı beklemeden neyi gösterebilirsin?
-
-- id: tiyatro
-  name: tiyatro
-  words: [piyes, müsamere, opera, temsil]
-  weight: 2
-  tone: neutral
-  themes: [exposure, trust]
-  essence: oynanan roller ve perde arkası
-  tradition: Orta oyunu her ne kadar sürçülisan ettikse affola diye biter; hayat da sık sık oyuna benzetilir.
-  inner: Bir ortamda herkesin ezberini okuduğunu hissediyor olabilirsin. Sana verilen rolün dışında da söyleyeceklerin var.
-  question: Metni sen yazsan rolün nasıl değişirdi?
 
 - id: film
   name: film
@@ -251,7 +229,7 @@
 
 - id: plak
   name: plak
-  words: [kaset, gramofon, pikap çalar]
+  words: [kaset, gramofon]
   weight: 2
   tone: neutral
   themes: [longing]
@@ -259,17 +237,6 @@
   tradition: Taş plaklar eski sesleri saklar; aynı sözü yineleyene de bozuk plak gibi denir.
   inner: Geçmişten bir duygu aynı yerden tekrar çalıyor. Tadını çıkarmak da öbür yüzünü çevirmek de elinde.
   question: Zihninde hangi cümle takılıp duruyor?
-
-- id: halay
-  name: halay
-  words: [horon, zeybek, halk oyunu, folklor]
-  weight: 2
-  tone: bright
-  themes: [belonging, joy]
-  essence: omuz omuza aynı adım
-  tradition: Halayda serçe parmaklar kenetlenir, baştaki mendil sallar; gelen herkese halkada yer açılır.
-  inner: Bir topluluğun ritmine katılmak, taşınmak ve taşımak istiyorsun. Adımı şaşırsan da halka seni götürür.
-  question: Kimlerle aynı adımı atmak sana güç veriyor?
 
 - id: bale
   name: bale
@@ -282,31 +249,9 @@
   inner: Zor olanı kolaymış gibi göstermeye alışmış olabilirsin. Tabanını yere tam basmaya da hakkın var.
   question: Kusursuz görünmek için nereni zorluyorsun?
 
-- id: tablo
-  name: tablo
-  words: [yağlı boya, portre, resim yapmak, tuval]
-  weight: 2
-  tone: bright
-  themes: [joy, secret]
-  essence: çerçeveye alınmış bir bakış
-  tradition: Ebru ustası suya çizdiğinin aynısını bir daha yapamaz; her resim bir anın izi sayılır.
-  inner: Bir duyguyu karşına koyup seyretmek istiyorsun. Birkaç adım geri çekilince lekeler anlam kazanır.
-  question: Büyük resme baksan ne görürdün?
-
-- id: heykel
-  name: heykel
-  words: [büst, abide, anıt]
-  weight: 2
-  tone: neutral
-  themes: [confinement, worth]
-  essence: donup kalmış bir ideal
-  tradition: Anadolu efsanelerinde insanlar bir sözle taş kesilir; kayalar onların adıyla anılır.
-  inner: Birini ya da kendini hiç değişmeyen bir kalıba koymuş olabilirsin. Hayranlık güzel, ama taş sarılmaya karşılık vermez.
-  question: Hangi duruşunu korumaktan yoruldun?
-
 - id: siir
   name: şiir
-  words: [dize, mısra, mâni]
+  words: [mısra]
   weight: 2
   tone: bright
   themes: [voice, love]
@@ -336,17 +281,6 @@
   tradition: Karagöz perdesi ibret perdesi diye anılır; suretler oynar, oynatan görünmez.
   inner: Hareketlerinin ne kadarının kendi isteğin olduğunu sorguluyorsun. İpi fark etmek, onu gevşetmenin başlangıcıdır.
   question: Hangi söz seni hemen harekete geçiriyor?
-
-- id: sirk
-  name: sirk
-  words: [panayır, karnaval]
-  weight: 2
-  tone: neutral
-  themes: [joy, control]
-  essence: renkli bir kargaşa
-  tradition: Kasabaya panayır çadırı kurulunca gündelik düzen birkaç gün askıya alınırdı.
-  inner: Çevrende aynı anda çok fazla gösteri dönüyor olabilir. Eğlenmekle eğlendirmek zorunda kalmak arasındaki farkı hissediyorsun.
-  question: Hangi curcunayı yalnızca seyretmekle yetinebilirsin?
 
 - id: oyuncak
   name: oyuncak
@@ -447,7 +381,6 @@
 
 - id: satranc
   name: satranç
-  words: [dama]
   weight: 2
   tone: neutral
   themes: [control, conflict]
@@ -510,3 +443,36 @@
   tradition: Mahalle aralarında misket ütülür, topaç çevrilirdi; bir avuç cam, çocuğun bütün servetiydi.
   inner: Başkasına değersiz görünen ama senin için kıymetli şeyleri hatırlıyorsun. Sevinmek bir zamanlar çok az şey isterdi.
   question: Senin küçük hazinen ne?
+
+- id: kanun-sazi
+  name: kanun sazı
+  words: [arp, santur]
+  weight: 2
+  tone: bright
+  themes: [peace, control]
+  essence: ince ayarla gelen ahenk
+  tradition: Kanunun onlarca teli küçük mandallarla ayarlanır; makam değişince el de sessizce mandala gider.
+  inner: Pek çok ayrıntıyı aynı anda uyumlu tutmaya çalışıyorsun. Bazen bütün ezgiyi düzelten, tek bir küçük ayardır.
+  question: Hangi küçük değişiklik gününün havasını düzeltir?
+
+- id: evcilik
+  name: evcilik
+  words: [evcilik oynamak]
+  weight: 2
+  tone: bright
+  themes: [belonging, longing]
+  essence: yuva hayalinin provası
+  tradition: Çocuklar minderden ev kurar, boş fincandan çay içer; büyüklerden ne gördüyse onu oynar.
+  inner: Yuvanın nasıl olması gerektiğine dair ilk fikirlerini yokluyorsun. O zaman öğrendiğin rolleri bugün yeniden dağıtabilirsin.
+  question: Evde hangi rolü hiç sorgulamadan üstlendin?
+
+- id: kumdan-kale
+  name: kumdan kale
+  words: [oyun hamuru]
+  weight: 2
+  tone: neutral
+  themes: [joy, change]
+  essence: kalıcı olmasa da güzel olan
+  tradition: Her yaz kıyıda yeniden kurulur; çocuklar dalganın geldiğini bile bile kulesini süsler.
+  inner: Emek verdiğin bir şeyin ne kadar dayanıklı olduğunu düşünüyorsun. Yapmanın keyfi, sonuç değişse de sende kalır.
+  question: Kalıcı olmasa da yapmaya değer bulduğun ne var?

@@ -10,7 +10,7 @@
   question: Bugün kendine hangi konuda daha şefkatli davranabilirsin?
   scenes:
     - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
-      reading: Annenle arandaki bağ, ölümün bile eksiltemediği bir yerde duruyor. Ondan sana geçen ne varsa elinde, sesinde, huyunda yaşıyor.
+      reading: Annenle arandaki bağ, hiçbir ayrılığın eksiltemediği bir yerde duruyor. Ondan sana geçen ne varsa elinde, sesinde, huyunda yaşıyor.
       themes: [longing]
       tone: neutral
     - when: [ölmek, hasta, hastalanmak, cenaze, bayılmak]
@@ -38,7 +38,7 @@
   question: Kimden bir aferin duymak sana iyi gelirdi?
   scenes:
     - when: [rahmetli, rahmetlik, merhum, merhume, vefat etmek, ölmüş, ölen]
-      reading: Babanın yeri kimseyle dolmaz; rüya da o yeri senin için saklı tutuyor. Ondan öğrendiklerin hâlâ sırtını dayayabileceğin kadar sağlam.
+      reading: Babanın sendeki yeri kimseyle dolmaz; rüya da o yeri saklı tutuyor. Ondan öğrendiklerin hâlâ sırtını dayayabileceğin kadar sağlam.
       themes: [longing]
       tone: neutral
     - when: [ölmek, hasta, hastalanmak, cenaze, kriz]
@@ -128,7 +128,7 @@
 
 - id: es
   name: eş
-  words: [koca, zevce, hayat arkadaşı]
+  words: [koca, karım, karısı, zevce, hayat arkadaşı]
   weight: 2
   tone: neutral
   themes: [love, trust]
@@ -156,7 +156,7 @@
 
 - id: sevgili
   name: sevgili
-  words: [erkek arkadaş, kız arkadaş, flört, manita]
+  words: [erkek arkadaş, kız arkadaş, manita]
   weight: 2
   tone: bright
   themes: [love, trust]
@@ -198,7 +198,7 @@
       themes: [cleansing, longing]
       tone: neutral
     - when: [evlenmek, düğün, nişanlanmak, başkası]
-      reading: Eski sevgilinin geleceğine dair bir sahne, zihninin o hikâyeye son yazma çabasıdır. Senin hikâyen ise devam ediyor.
+      reading: Eski sevgilini böyle bir sahnede görmek, zihninin o hikâyeye son yazma çabasıdır. Senin hikâyen ise devam ediyor.
       themes: [loss, change]
       tone: neutral
     - when: [mesaj, aramak, yazmak, konuşmak, telefon]
@@ -794,7 +794,7 @@
 
 - id: yetim
   name: yetim
-  words: [öksüz, kimsesiz]
+  words: [öksüz]
   weight: 2
   tone: dark
   themes: [care, loss]
@@ -858,17 +858,6 @@
   inner: Önemli bir adımı atarken yanında yol yordam bilen birini istiyorsun. Tanıklık edilmek insana cesaret verir.
   question: Büyük bir gününde yanında nasıl biri dursun isterdin?
 
-- id: gorucu
-  name: görücü
-  words: [görücü usulü, kısmet çıkmak, çöpçatan]
-  weight: 2
-  tone: neutral
-  themes: [exposure, love]
-  essence: beğeniye sunulmak
-  tradition: Görücüye kahve çıkarılır, eve de kıza da alıcı gözle bakılırdı; görücüye çıkmak deyimi oradan kalmadır.
-  inner: Birilerinin seni ölçüp biçtiği duygusu var üstünde. Beğenilmeye çalışırken senin de seçen taraf olduğunu unutma.
-  question: Peki sen onları beğeniyor musun?
-
 - id: bekar
   name: bekâr
   words: [bekar, bekârlık, bekarlık]
@@ -923,3 +912,14 @@
   tradition: Lohusa kırk gün yalnız bırakılmaz; başına al kurdele bağlanır, gelenlere kırmızı şerbet sunulur.
   inner: Zor bir işi başardıktan sonra da korunmaya ihtiyaç vardır. Hemen eski hızına dönmeni bekleyen belki yalnızca sensin.
   question: Toparlanmak için kendine yeterince süre tanıdın mı?
+
+- id: eski-arkadas
+  name: eski arkadaş
+  words: [eski dost]
+  weight: 2
+  tone: neutral
+  themes: [longing, trust]
+  essence: yarım kalmış bir yakınlık
+  tradition: Eski dost düşman olmaz denir; her şeyin yenisi, dostun eskisi makbul sayılır.
+  inner: Yolların ayrıldığı biri, onun yanındaki hâlini hatırlatır. Her dostluğun sürmesi gerekmez, ama bıraktığı iz senindir.
+  question: O dostlukta bulduğun neyi bugün de arıyorsun?

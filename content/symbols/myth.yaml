@@ -367,23 +367,12 @@
   themes: [cleansing, search]
   essence: tükenmeyen tazelik
   tradition: İskender onu karanlıklar ülkesinde arar, Hızır bulur; Lokman Hekim'in reçetesini ise rüzgâr suya uçurur.
-  inner: Güzel bir şeyin hiç bitmemesini ya da yorgunluğunun bir yudumda geçmesini diliyorsun. Seni tazeleyen kaynak yakınında olabilir.
+  inner: Güzel bir şeyin hiç bitmemesini ya da yorgunluğunun bir yudumda geçmesini diliyorsun. Seni tazeleyen kaynak elinin altında olabilir.
   question: Seni her seferinde ne canlandırıyor?
-
-- id: gorunmezlik
-  name: görünmezlik
-  words: [görünmez olmak, görünmez adam]
-  weight: 2
-  tone: neutral
-  themes: [exposure, freedom]
-  essence: gözden uzak olmanın iki yüzü
-  tradition: Masallarda başa geçirilince sahibini görünmez eden bir külah vardır; kardeşler onu paylaşamaz.
-  inner: Rahat bırakılmak isteğiyle fark edilmemenin sızısı birbirine karışmış olabilir. Kimin seni görmesini istediğini seçebilirsin.
-  question: Kimden saklanmak, kime görünmek istersin?
 
 - id: zaman-yolculugu
   name: zaman yolculuğu
-  words: [zaman makinesi, geçmişe gitmek, geleceğe gitmek, ışınlanmak]
+  words: [zaman makinesi, geleceğe gitmek, ışınlanmak]
   weight: 2
   tone: neutral
   themes: [longing, search]
@@ -435,3 +424,14 @@
   tradition: Karagöz perdesinin renkli torunudur; orada düşen kalkar, ezilen eski hâline döner.
   inner: Hataların kalıcı iz bırakmadığı bir hafiflik özlüyorsun. Çocukken sevdiğin kahramanlar bugün de bir ihtiyacını anlatır.
   question: Çocukken kimin yerinde olmak isterdin?
+
+- id: hayvana-donusmek
+  name: hayvana dönüşmek
+  words: [kuşa dönüşmek, şekil değiştirmek, taşa dönüşmek]
+  weight: 3
+  tone: neutral
+  themes: [change, freedom]
+  essence: başka bir tabiatı denemek
+  tradition: Menkıbelerde erenler don değiştirir; Hacı Bektaş'ın Anadolu'ya güvercin donunda geldiği anlatılır.
+  inner: Her zamanki hâlinle yapamadığını başka bir biçimde deniyorsun. Büründüğün şey, ihtiyaç duyduğun bir özelliği taşıyor.
+  question: Bir günlüğüne hangi huyu ödünç almak isterdin?

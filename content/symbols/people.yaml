@@ -100,7 +100,7 @@
 
 - id: asker
   name: asker
-  words: [askerlik, mehmetçik, ordu, nefer]
+  words: [mehmetçik, ordu, nefer]
   weight: 2
   tone: neutral
   themes: [burden, protection]
@@ -130,11 +130,11 @@
   themes: [care, cleansing]
   essence: derdini anlatma ve çare arayışı
   tradition: Derdini söylemeyen derman bulamaz denir; tabirlerde hekim, akıl danışılan bilgili kişiye yorulur.
-  inner: Birinin seni dikkatle dinleyip neyin olduğunu anlamasını istiyorsun. Bu, bedenden çok gönlün ilgi bekleyişidir.
+  inner: Birinin seni dikkatle dinleyip neyin olduğunu anlamasını istiyorsun. İlgi bekleyen, bedeninden çok gönlün olabilir.
   question: Biri içtenlikle neyin var diye sorsa ne derdin?
   scenes:
     - when: [muayene, kontrol, tahlil, bakmak]
-      reading: Muayene, kendine yakından bakmaya razı olduğunu gösteriyor. İyi olduğunu güvendiğin bir ağızdan duymak istiyorsun.
+      reading: Muayene, kendine dikkatle bakmaya razı olduğunu gösteriyor. İyi olduğunu güvendiğin bir ağızdan duymak istiyorsun.
       themes: [care, trust]
       tone: neutral
     - when: [söylemek, demek, haber, teşhis]
@@ -162,7 +162,7 @@
       themes: [control, protection]
       tone: neutral
     - when: [ev, girmek, kapı, pencere, zorlamak]
-      reading: İçeri sokulan hırsız, en özel alanına karışıldığı duygusunu anlatır. Kapını kime ne kadar açacağına sen karar verirsin.
+      reading: İçeri sokulan hırsız, en özel alanına karışıldığı duygusunu anlatır. Kapının anahtarı da söz hakkı da sende.
       themes: [threat, protection]
       tone: dark
     - when: [çalmak, almak, götürmek, çanta, altın]
@@ -172,7 +172,7 @@
 
 - id: kalabalik
   name: kalabalık
-  words: [izdiham, insan seli]
+  words: [insan seli]
   weight: 1
   tone: neutral
   themes: [exposure, belonging]
@@ -404,7 +404,7 @@
 
 - id: ogrenci
   name: öğrenci
-  words: [talebe, çırak, stajyer]
+  words: [talebe, çırak]
   weight: 1
   tone: neutral
   themes: [trial, beginning]
@@ -479,7 +479,7 @@
 
 - id: imam
   name: imam
-  words: [hoca, müftü, vaiz, müezzin, hafız]
+  words: [müftü, vaiz, müezzin, hafız]
   weight: 2
   tone: neutral
   themes: [faith, search]
@@ -501,7 +501,7 @@
 
 - id: kral
   name: kral
-  words: [padişah, sultan, hükümdar, imparator, hakan]
+  words: [padişah, sultan, hükümdar, imparator]
   weight: 3
   tone: neutral
   themes: [control, worth]
@@ -512,7 +512,7 @@
 
 - id: kralice
   name: kraliçe
-  words: [valide sultan, imparatoriçe, melike]
+  words: [valide sultan, imparatoriçe]
   weight: 3
   tone: bright
   themes: [worth, control]
@@ -604,7 +604,7 @@
   tone: dark
   themes: [threat, pursuit]
   essence: içindeki bir şeyi susturan güç
-  tradition: Tabirciler böyle ürkütücü kişileri gerçek birine değil, insanın kendi öfkesine ve nefsine yorar.
+  tradition: Eskiler böyle kâbuslara karışık düş der, onları haber saymaz; uyanınca hayırdır inşallah deyip geçerdi.
   inner: Hevesini daha doğmadan kesen bir ses ya da baskı, en korkunç kılığıyla görünmüş. Bu bir tehlike haberi değil.
   question: Sende neyin yaşamasına izin verilmiyor?
 
@@ -626,7 +626,7 @@
   tone: dark
   themes: [threat, protection]
   essence: çiğnenen sınır ve güvenlik ihtiyacı
-  tradition: Eski tabirlerde mahreme el uzatan kişi, rüya sahibinin kusuruna değil, korunma ihtiyacına yorulur.
+  tradition: Gelenekte böyle korkulu düşler yorulmaz; göreni bağlamadığı, ona bir kusur da yüklemediği kabul edilir.
   inner: Böyle bir rüya sarsar ve senin suçun değildir. Bedenine, alanına ve hayır sözüne saygı istemen en temel hakkın.
   question: Bugün kendini nerede ve kimin yanında güvende hissedersin?
 
@@ -846,13 +846,13 @@
 
 - id: bekci
   name: bekçi
-  words: [güvenlik görevlisi, nöbetçi, muhafız, kapıcı]
+  words: [güvenlik görevlisi, muhafız, kapıcı]
   weight: 1
   tone: neutral
   themes: [protection]
   essence: eşiği koruyan dikkat
   tradition: Gece bekçisinin düdüğü mahalleye rahat uyuyun demekti; tabirde de bekçi emniyete yorulur.
-  inner: Neyin içeri girip neyin dışarıda kalacağına bakan bir yanın hep uyanık. Seni koruyor, bazen de geçit vermiyor.
+  inner: Hayatına gireni çıkanı kollayan bir yanın hep uyanık. Seni koruyor, bazen de geçit vermiyor.
   question: Neyi korumak için bu kadar tetiktesin?
 
 - id: gardiyan
@@ -868,7 +868,7 @@
 
 - id: mahkum
   name: mahkûm
-  words: [mahkum, tutuklu, esir, rehine, köle, tutsak]
+  words: [mahkum, tutuklu, köle]
   weight: 2
   tone: dark
   themes: [confinement, burden]
@@ -938,7 +938,7 @@
   themes: [cleansing, worth]
   essence: onarmayı bilen el
   tradition: Sanat altın bileziktir denir; ustalık, peştamal kuşanılarak herkesin önünde teslim edilirdi.
-  inner: Aksayan bir şeyin atılmadan düzelebileceğine inanıyorsun. Yıllar içinde edindiğin beceri sandığından daha çok işe yarar.
+  inner: Aksayan bir şeyi atmak yerine onarmak istiyorsun. Yıllar içinde edindiğin beceri sandığından daha çok işe yarar.
   question: Hangi konuda artık çırak olmadığını kabul etmelisin?
 
 - id: isci
@@ -954,7 +954,7 @@
 
 - id: memur
   name: memur
-  words: [bürokrat, noter]
+  words: [bürokrat]
   weight: 1
   tone: neutral
   themes: [control, confinement]
@@ -1127,3 +1127,68 @@
   tradition: Nikâh da senet de iki şahitle tamam olur; şahitlik, hakkın kaybolmaması için borç bilinir.
   inner: Birinin evet, ben de gördüm demesine ihtiyaç duyuyorsun. Yaşadığın şey, kimse onaylamasa da gerçektir.
   question: Neyin bilinmesini isterdin?
+
+- id: hoca
+  name: hoca
+  weight: 2
+  tone: neutral
+  themes: [search, trial]
+  essence: akıl danışılan kişi
+  tradition: Okulda da camide de bilene hoca denir; hocanın vurduğu yerde gül biter sözü o eski hürmetten kalmadır.
+  inner: Bir konuda senden iyi bilen birinin sözüne ihtiyaç duyuyorsun. Onun gözünde nasıl göründüğün de aklını kurcalıyor olabilir.
+  question: Hangi konuda akıl danışmak sana iyi gelirdi?
+
+- id: tanidik
+  name: tanıdık
+  words: [eş dost, hemşehri, hemşeri]
+  weight: 1
+  tone: neutral
+  themes: [belonging, secret]
+  essence: hayatının kıyısındaki bir yüz
+  tradition: Bir fincan kahvenin kırk yıl hatırı vardır; bizde küçük bir aşinalık bile bağ sayılır.
+  inner: Pek düşünmediğin biri rüyaya kendisi için değil, çağrıştırdığı bir dönem ya da huy için girer.
+  question: O kişi aklına ilk neyi getiriyor?
+
+- id: eczaci
+  name: eczacı
+  words: [aktar]
+  weight: 1
+  tone: bright
+  themes: [cleansing, search]
+  essence: derdine uygun ölçüyü bulmak
+  tradition: Eski çarşının aktarı her otun hangi derde, ne kadar geldiğini bilirdi; eczacı onun mirasçısıdır.
+  inner: Başkasına iyi gelenin sana uymayabileceğini seziyorsun. Aradığın şey büyük bir çare değil, doğru ölçü olabilir.
+  question: Neyin azı sana iyi geliyor, çoğu dokunuyor?
+
+- id: firinci
+  name: fırıncı
+  words: [simitçi]
+  weight: 1
+  tone: bright
+  themes: [abundance, care]
+  essence: gün doğmadan başlayan emek
+  tradition: Fırıncı mahalle uyurken kalkar; askıda ekmek âdeti de onun tezgâhında yaşar.
+  inner: Başkalarının günü iyi başlasın diye erkenden yorulan bir yanın var. Yoğurduğun işin mayalanmaya da vakti olmalı.
+  question: Her gün yaptığın hangi iş birilerini doyuruyor?
+
+- id: kuyumcu
+  name: kuyumcu
+  words: [sarraf]
+  weight: 2
+  tone: bright
+  themes: [worth, trust]
+  essence: kıymet bilen göz
+  tradition: Altının kıymetini sarraf bilir denir; insanı bir bakışta tanıyana da insan sarrafı derler.
+  inner: Değerini anlayacak birinin karşısına çıkmak istiyorsun. Yanlış terazide hafif gelmek, ayarının düşük olduğunu göstermez.
+  question: Kıymetin en çok nerede biliniyor?
+
+- id: gazeteci
+  name: gazeteci
+  words: [muhabir, spiker, sunucu]
+  weight: 1
+  tone: neutral
+  themes: [voice, exposure]
+  essence: olanı açığa çıkaran soru
+  tradition: Eskiden haberi çarşıda tellal duyururdu; gazeteci, o sesin soru da soran bugünkü hâlidir.
+  inner: Bir olayın doğrusunun bilinmesini istiyor, ama kendi hikâyenin başkasının ağzından anlatılmasından çekiniyorsun.
+  question: Yaşadığını sen anlatsan nereden başlardın?
