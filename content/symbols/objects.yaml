@@ -357,3 +357,884 @@
     - when: [hazırlamak, toplamak, doldurmak]
       reading: Bavul hazırlamak, içinde bir gitme fikrinin olgunlaştığını gösterir. Bu bir yerden de olabilir, bir alışkanlıktan da.
       themes: [change, beginning]
+
+- id: defter
+  name: defter
+  words: [not defteri, ajanda, hatıra defteri]
+  weight: 1
+  tone: neutral
+  themes: [secret, longing]
+  essence: içinde tuttuğun kayıt
+  tradition: Defter tabirde insanın yapıp ettikleridir; geçmişi kurcalayana da eski defterleri açma denir.
+  inner: Kimin ne dediğini, neyin yarım kaldığını içinde bir yere yazıyorsun. Bazı sayfalar çevrilmeye hazır olabilir.
+  question: Temiz bir sayfanın başına ne yazardın?
+
+- id: kagit
+  name: kağıt
+  words: [kâğıt, not kağıdı]
+  weight: 1
+  tone: neutral
+  themes: [voice, beginning]
+  essence: henüz yazılmamış ihtimal
+  tradition: Eskiler yerde gördükleri yazılı kâğıdı kaldırıp duvar kovuğuna koyar, söze hürmet ederdi.
+  inner: Aklında dolaşan bir şey elle tutulur hâle gelmek istiyor. Yazıya dökülen düşünce çoğu zaman daha az korkutur.
+  question: Aklındakini tek satıra sığdırsan ne olurdu?
+
+- id: yazi
+  name: yazı
+  words: [el yazısı, harf]
+  weight: 2
+  tone: neutral
+  themes: [secret, voice]
+  essence: çözülmeyi bekleyen anlam
+  tradition: Söz uçar, yazı kalır denir; kadere de bizde alın yazısı adı verilir.
+  inner: Yaşadıklarının sana bir şey söylediğini seziyor, onu sökmeye çalışıyor olabilirsin. Kelimelerden çok bıraktığı duyguya bak.
+  question: Bugünlerin sana ne anlatmaya çalışıyor?
+
+- id: murekkep
+  name: mürekkep
+  words: [hokka, divit]
+  weight: 1
+  tone: neutral
+  themes: [voice, worth]
+  essence: silinmeyen bir iz
+  tradition: Okumuş kişiye mürekkep yalamış denir; hattatlar onu kandil isinden sabırla döverek yapardı.
+  inner: Geri alınmayacak bir söz söylemenin ağırlığını hissediyor olabilirsin. İz bırakmak, biraz da lekelenmeyi göze almaktır.
+  question: Hangi sözünün kalıcı olmasını isterdin?
+
+- id: silgi
+  name: silgi
+  weight: 1
+  tone: neutral
+  themes: [cleansing, trial]
+  essence: hatayı geri alma isteği
+  tradition: Eski kâtipler yanlışı ıslatıp siler, üstüne yeniden yazardı; bağışlamak da defterden silmekle anlatılır.
+  inner: Keşke öyle yapmasaydım dediğin bir an aklında olabilir. İzi biraz kalsa da üstüne doğrusu yazılabilir.
+  question: Hangi hatana artık öğrendiğim şey diyebilirsin?
+
+- id: cetvel
+  name: cetvel
+  words: [mezura, pergel, gönye]
+  weight: 1
+  tone: neutral
+  themes: [control, trial]
+  essence: her şeyi ölçüye vurma
+  tradition: Ustalar bin ölçüp bir biçmeyi öğütler; ölçü aletleri tabirde doğruluğa yorulur.
+  inner: Kendini çok düz bir çizgiye göre değerlendiriyor olabilirsin. Elle çizilen hayat biraz eğri olur, yine de güzeldir.
+  question: Kendini kimin ölçüsüyle ölçüyorsun?
+
+- id: zarf
+  name: zarf
+  weight: 1
+  tone: neutral
+  themes: [secret, voice]
+  essence: henüz açılmamış söz
+  tradition: Eskiler zarfa değil mazrufa, yani dışına değil içindekine bakmayı öğütlerdi.
+  inner: Öğrenmek isteyip de öğrenmekten çekindiğin bir şey olabilir. Kapalı kaldıkça içine bütün ihtimaller sığar.
+  question: Bilmek mi seni daha çok rahatlatır, beklemek mi?
+
+- id: gazete
+  name: gazete
+  words: [dergi, manşet]
+  weight: 1
+  tone: neutral
+  themes: [voice, exposure]
+  essence: dış dünyanın sesi
+  tradition: Eskinin tellalı neyse gazete odur; tabirde duyulan, dilden dile yayılan habere yorulur.
+  inner: Başkalarının gündemi seninkinin önüne geçmiş olabilir. Kendi hayatında olup bitenler de haber değeri taşıyor.
+  question: Bugünün senin için manşeti ne olurdu?
+
+- id: harita
+  name: harita
+  words: [kroki, atlas]
+  weight: 2
+  tone: neutral
+  themes: [search, journey]
+  essence: bütünü görme isteği
+  tradition: Piri Reis haritasını başka denizcilerin çizimlerinden de yararlanarak yapmıştı; harita, devralınan tecrübenin simgesidir.
+  inner: Adım atmadan önce bütün yolu bilmek istiyor olabilirsin. Oysa her harita önce şu an nerede durduğunu sorar.
+  question: Hayatının haritasında buradasın işareti nerede?
+
+- id: pusula
+  name: pusula
+  weight: 2
+  tone: bright
+  themes: [search, faith]
+  essence: içindeki yön duygusu
+  tradition: Ne yapacağını bilemeyene pusulayı şaşırdı denir; eskiler kıbleyi de yolda onunla bulurdu.
+  inner: Dışarıdan çok ses gelse de içinde hep aynı yeri gösteren bir şey var. Durunca ibre de durulur.
+  question: Herkes susunca için hangi yönü gösteriyor?
+
+- id: takvim
+  name: takvim
+  words: [takvim yaprağı]
+  weight: 1
+  tone: neutral
+  themes: [trial, change]
+  essence: sayılan günler
+  tradition: Saatli Maarif takvimi cemreyi de fırtınayı da yazar, her sabah bir yaprağı koparılırdı.
+  inner: Bir tarihe doğru gün sayıyor ya da zamanın hızına şaşıyor olabilirsin. Aradaki sıradan günler de ömre dâhil.
+  question: Beklediğin güne kadar olan günleri nasıl geçirmek istersin?
+
+- id: kimlik
+  name: kimlik
+  words: [kimlik kartı, nüfus cüzdanı, hüviyet]
+  weight: 2
+  tone: neutral
+  themes: [worth, search]
+  essence: kim olduğunun kanıtı
+  tradition: Eskiler ona kafa kâğıdı derdi; tabirde ad ve mühür, kişinin tanınmasına yorulur.
+  inner: Rollerin değişirken ben kimim sorusu öne çıkmış olabilir. Hiçbir kartın hanelerine sığmayan yanların var.
+  question: Adını ve işini söylemeden kendini nasıl tanıtırdın?
+
+- id: pasaport
+  name: pasaport
+  words: [vize]
+  weight: 2
+  tone: neutral
+  themes: [freedom, change]
+  essence: başka bir hayata geçiş izni
+  tradition: Eskiden yola mürur tezkeresiyle çıkılırdı; tabirde böyle izin kâğıtları engelin kalkmasıyla anılır.
+  inner: Sınırlarının ötesine geçmek istiyor, buna hakkın olup olmadığını yokluyor olabilirsin. İlk izin insanın kendinden çıkar.
+  question: Kendine neyin iznini vermedin?
+
+- id: bilet
+  name: bilet
+  words: [uçak bileti, otobüs bileti]
+  weight: 1
+  tone: neutral
+  themes: [journey, trial]
+  essence: eline geçmiş bir fırsat
+  tradition: Eski tabirlerde yoktur; kervanda ayrılmış yer gibi, niyetin karara dönmesi diye okunur.
+  inner: Bir şeye katılma hakkını kazanıp kazanmadığını düşünüyor olabilirsin. Bilet tek başına götürmez; kalkıp gitmek sana kalır.
+  question: Elindeki hangi imkânı henüz kullanmadın?
+
+- id: dosya
+  name: dosya
+  words: [belge, evrak, klasör]
+  weight: 1
+  tone: neutral
+  themes: [burden, trial]
+  essence: kapanmamış bir mesele
+  tradition: Osmanlı'da derdi olan arzuhâlciye gider, hâlini kâğıda döktürürdü; yazılı belge tabirde delil sayılır.
+  inner: Zihninde haklılığını kanıtlamak için delil topladığın bir konu olabilir. Her dosyanın bir gün rafa kalkması gerekir.
+  question: Hangi dosyayı içinde kapatmak istiyorsun?
+
+- id: muhur
+  name: mühür
+  words: [damga, kaşe]
+  weight: 2
+  tone: neutral
+  themes: [worth, trust]
+  essence: son sözü söyleme yetkisi
+  tradition: Mühür kimdeyse Süleyman odur denir; tabirde de yetkiye ve kesinleşen işe yorulur.
+  inner: Bir konunun artık kesinleşmesini istiyor olabilirsin. Kendi hayatında onay makamının kim olduğunu da yokluyorsun.
+  question: Hangi kararın arkasında adınla durabilirsin?
+
+- id: davetiye
+  name: davetiye
+  weight: 1
+  tone: bright
+  themes: [belonging]
+  essence: aralarına çağrılma isteği
+  tradition: Anadolu'da düğüne okuntuyla çağrılır; kapı kapı dağıtılan küçük armağan, hatır saymanın işaretidir.
+  inner: Akla gelen, yeri ayrılan biri olmak istiyorsun. Çağrılmak güzeldir; gidip gitmemek yine senin seçimindir.
+  question: Nereye çağrılsan içten içe sevinirdin?
+
+- id: bayrak
+  name: bayrak
+  words: [sancak, türk bayrağı, flama]
+  weight: 2
+  tone: bright
+  themes: [belonging, worth]
+  essence: uğruna dik durduğun değer
+  tradition: Bayrak tabirde şeref ve birliktir; Anadolu'da düğün evinin damına da bayrak dikilir.
+  inner: Kendinden büyük bir şeye ait olmanın gururunu arıyor olabilirsin. Neyin tarafında olduğunu belli etmek sana güç verir.
+  question: Hangi değerini yere düşürmemeye özen gösteriyorsun?
+
+- id: ip
+  name: ip
+  words: [halat, urgan, sicim]
+  weight: 2
+  tone: neutral
+  themes: [trust, control]
+  essence: tutunduğun ya da seni tutan bağ
+  tradition: İp tabirde ahit ve bağlılıktır; güvenilmeyen kişi için ipiyle kuyuya inilmez denir.
+  inner: Bir bağın ne kadar yük çektiğini yokluyor olabilirsin. Hep gergin tutmak da büsbütün salmak da yorar.
+  question: Hangi ipi biraz gevşetsen elin rahatlar?
+  scenes:
+    - when: [kopmak, kesmek, incelmek]
+      reading: Kopan ip, uzun süredir tek başına asıldığın bir bağı düşündürüyor. Ellerinin ne kadar yorulduğunu fark et.
+      themes: [loss]
+      tone: dark
+
+- id: iplik
+  name: iplik
+  words: [yumak, makara, yün]
+  weight: 1
+  tone: neutral
+  themes: [search, care]
+  essence: ince ince süren bir bağ
+  tradition: Eğrilen iplik tabirde uzun işe ve sabra yorulur; zayıf bağ için pamuk ipliği denir.
+  inner: Karışık görünen bir meselenin ucunu arıyor olabilirsin. İnce bağlar da yan yana gelince sağlam bir doku olur.
+  question: Hangi ince bağı koparmadan sürdürmek istiyorsun?
+
+- id: dugum
+  name: düğüm
+  words: [kördüğüm]
+  weight: 2
+  tone: dark
+  themes: [confinement, search]
+  essence: çözülmeyi bekleyen mesele
+  tradition: Halk inanışında düğüm işi bağlar; bu yüzden doğumda ve nikâhta düğümler çözülür.
+  inner: Çektikçe sıkılaşan bir konu olabilir içinde. Düğümler güçle değil, nereden dolandığına sabırla bakınca açılır.
+  question: Boğazında düğümlenen söz hangisi?
+
+- id: semsiye
+  name: şemsiye
+  weight: 2
+  tone: neutral
+  themes: [protection]
+  essence: duygulara karşı aldığın tedbir
+  tradition: Eskiden gölgelik hükümdarın başı üstünde taşınırdı; tabirde himayeye, kollayan bir büyüğe yorulur.
+  inner: Yağanı durduramasan da ne kadar ıslanacağını seçebilirsin. Kendine küçük, taşınabilir bir korunak kurmuş olabilirsin.
+  question: Şemsiyenin altına kimi alıyorsun, seni kim alıyor?
+
+- id: baston
+  name: baston
+  words: [asa, değnek, koltuk değneği]
+  weight: 2
+  tone: neutral
+  themes: [protection, faith]
+  essence: yaslanmayı kabul etme
+  tradition: Musa'nın asası denizi yarmıştı; tabirde asa, sözüne güvenilen bir destekçiye yorulur.
+  inner: Her yolu desteksiz yürümek zorunda değilsin. Yaslanacak bir şey aramak, devam etmeye niyetli olduğunu gösterir.
+  question: Hangi yardımı kabul etmek sana zor geliyor?
+
+- id: kutu
+  name: kutu
+  words: [koli, paket, kargo]
+  weight: 1
+  tone: neutral
+  themes: [secret]
+  essence: içi merak edilen şey
+  tradition: Huyu anlaşılmayan kişiye kapalı kutu denir; tabirde kutu, saklanan söze ve emanete yorulur.
+  inner: Bir duyguyu paketleyip kaldırmış ya da içinden ne çıkacağını bilmediğin bir durumla karşılaşmış olabilirsin.
+  question: Kapağı kaldırınca ne bulmayı umuyorsun?
+
+- id: torba
+  name: torba
+  words: [poşet, çuval]
+  weight: 1
+  tone: neutral
+  themes: [burden]
+  essence: ayıklanmadan taşınan yük
+  tradition: Boş çuvalın ayakta durmadığı söylenir; tabirde torba, içindekine göre rızka ya da yüke yorulur.
+  inner: Birbiriyle ilgisiz dertleri aynı yere doldurmuş olabilirsin. Tek tek çıkarınca bazılarının hafif olduğu görülür.
+  question: Yükünden ilk neyi çıkarırdın?
+
+- id: bohca
+  name: bohça
+  words: [çıkın]
+  weight: 1
+  tone: neutral
+  themes: [journey, secret]
+  essence: derlenip toplanmış niyet
+  tradition: Nişan bohçası iki aile arasında hatır taşır; gitmeye karar veren de bohçasını toplar.
+  inner: Senin için gerçekten kıymetli olanlar dört köşesi düğümlenecek kadar az olabilir. Onları bir araya getiriyorsun.
+  question: Bohçana hangi üç şeyi koyardın?
+
+- id: kafes
+  name: kafes
+  words: [kuş kafesi]
+  weight: 2
+  tone: dark
+  themes: [confinement, freedom]
+  essence: güvenli ama dar bir hayat
+  tradition: Mevlânâ canı ten kafesindeki kuşa benzetir; kafesin altından olması da bülbülü avutmaz.
+  inner: Rahatın yerinde olsa bile kanat açamadığın bir alan olabilir. Bazen kapı açıktır da alışkanlık içeride tutar.
+  question: Kapı açık olsa ilk nereye giderdin?
+
+- id: tuzak
+  name: tuzak
+  words: [kapan, fare kapanı]
+  weight: 2
+  tone: dark
+  themes: [trust, threat]
+  essence: fazla kolay görünene duyulan kuşku
+  tradition: Divan şiirinde tuzak hep bir yem tanesiyle anılır; tabirde hileye karşı uyanıklık sayılır.
+  inner: Bir teklifin ya da alışkanlığın seni bağlamasından çekiniyor olabilirsin. Kuşkun kanıt değildir, ama soru sormak için yeter.
+  question: Hangi durumda hep aynı yere takılıyorsun?
+
+- id: olta
+  name: olta
+  words: [balık ağı, çengel, kanca]
+  weight: 1
+  tone: neutral
+  themes: [search, peace]
+  essence: sabırla beklenen karşılık
+  tradition: Olta atana rastgele denir; emek insandan, nasip denizden bilinir.
+  inner: Görmediğin bir derinliğe niyetini bırakmış, karşılık bekliyor olabilirsin. Beklemenin kendisi de insanı durultur.
+  question: Sonucu gelmese de uğraşmaya değer bulduğun ne?
+
+- id: terazi
+  name: terazi
+  words: [tartı, kantar, baskül]
+  weight: 2
+  tone: neutral
+  themes: [search, worth]
+  essence: hakkaniyet arayışı
+  tradition: Terazi tabirde adalettir; eski esnaf, hak geçmesin diye kefeyi müşteriden yana ağdırırdı.
+  inner: İki seçeneği ya da verdiğinle aldığını tartıyor olabilirsin. Kefelerden birine kendi isteğini koymayı unutma.
+  question: Kendine karşı da adil misin?
+
+- id: cekic
+  name: çekiç
+  words: [balyoz, tokmak]
+  weight: 1
+  tone: neutral
+  themes: [control, conflict]
+  essence: kararlı bir vuruş
+  tradition: Demir tavında dövülür denir; çekiç ustanın elinde yapan, aceminin elinde kıran güçtür.
+  inner: Bir meseleyi kesin biçimde yerine oturtmak istiyor olabilirsin. Gücünden çok nereye vurduğun önemlidir.
+  question: Hangi iş kuvvet değil, isabet istiyor?
+
+- id: civi
+  name: çivi
+  words: [raptiye]
+  weight: 1
+  tone: neutral
+  themes: [confinement, protection]
+  essence: yerine sabitlenmiş şey
+  tradition: Bir mıh bir nalı, bir nal bir atı kurtarır denir; küçük olan hafife alınmaz.
+  inner: Aklına çakılıp kalmış bir söz ya da karar olabilir. Bir şeyi taşıyorsa kalsın; yalnız batıyorsa sökülebilir.
+  question: Zihnine çakılı hangi cümle artık bir şey taşımıyor?
+
+- id: vida
+  name: vida
+  words: [tornavida, cıvata]
+  weight: 1
+  tone: neutral
+  themes: [control, cleansing]
+  essence: bütünü tutan küçük ayrıntı
+  tradition: Eski tabirlerdeki çivi gibi işin sağlamlığıyla anılır; ustalar fazla sıkılanın yalama olduğunu bilir.
+  inner: Düzeninde hafifçe sallanan bir yer fark etmiş olabilirsin. Baştan kurmak yerine ufak bir ayar yetebilir.
+  question: Hayatında neyin küçük bir ayara ihtiyacı var?
+
+- id: matkap
+  name: matkap
+  weight: 1
+  tone: neutral
+  themes: [control, conflict]
+  essence: ısrarla derine inme
+  tradition: Eski kitaplarda burgu diye geçen aletin torunudur; sert işi sebatla delmeyi akla getirir.
+  inner: Bir düşünce zihninde aynı noktayı oyup duruyor olabilir. Israrın bir şeye yer açıyor mu, ona bak.
+  question: Hangi konuda biraz sessizliğe ihtiyacın var?
+
+- id: testere
+  name: testere
+  words: [hızar, bıçkı]
+  weight: 1
+  tone: neutral
+  themes: [change, conflict]
+  essence: gide gele verilen ayrılma kararı
+  tradition: Eskiler keser gibi hep bana değil, testere gibi bir sana bir bana olmayı öğütler.
+  inner: Tek hamlede bitmeyen bir kopuşun içinde olabilirsin. Gidip gelmelerin kararsızlık değil, işin kendi usulüdür belki.
+  question: Neyden yavaş yavaş ayrılıyorsun?
+
+- id: balta
+  name: balta
+  words: [nacak, keser]
+  weight: 2
+  tone: dark
+  themes: [conflict, change]
+  essence: kökten kesme isteği
+  tradition: Ağacın baltaya, sapın benden diye sitem ettiği anlatılır; en derin kesik yakından gelir.
+  inner: Sabrın tükendiğinde her şeyi bir vuruşta bitirmek isteyebilirsin. Budamanın yettiği yerde gövdeye kıymak gerekmez.
+  question: Kesmek istediğin bütün ağaç mı, tek bir dal mı?
+
+- id: kurek
+  name: kürek
+  words: [kazma, çapa]
+  weight: 1
+  tone: neutral
+  themes: [secret, burden]
+  essence: derine inen emek
+  tradition: Kazma kürek alın terinin simgesidir; boşa giden çabaya ise akıntıya kürek çekmek denir.
+  inner: Bir şeyi ortaya çıkarmak ya da yerinden oynatmak için kol gücüyle uğraşıyor gibisin. Arada doğrulup nereye vardığına bak.
+  question: Emeğin seni istediğin yere yaklaştırıyor mu?
+
+- id: orak
+  name: orak
+  words: [tırpan, tırmık, yaba]
+  weight: 1
+  tone: neutral
+  themes: [abundance, change]
+  essence: ektiğini toplama vakti
+  tradition: Ne ekersen onu biçersin denir; orak köyde yılın emeğinin eve döndüğü mevsime adını verir.
+  inner: Bir dönemin sonuçlarıyla yüz yüze olabilirsin. Toplamak, aynı zamanda tarlayı yeni bir şeye boşaltmaktır.
+  question: Hangi emeğinin tamamlandığını kabul edebilirsin?
+
+- id: alet-cantasi
+  name: alet çantası
+  words: [pense, kerpeten, ingiliz anahtarı, mengene]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, control]
+  essence: onarmaya yeten beceriler
+  tradition: Alet işler, el övünür denir; usta, takımına gösterdiği özenden belli olur.
+  inner: Her sorunu aynı yolla çözmeye çalışıyor olabilirsin. Yıllar içinde edindiğin başka beceriler de elinin altında.
+  question: Bu mesele hangi huyunu işe koşmanı istiyor?
+
+- id: tutkal
+  name: tutkal
+  words: [yapıştırıcı, zamk, koli bandı]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, care]
+  essence: parçaları bir arada tutma çabası
+  tradition: Eski ustalar kırık çiniyi atmaz, kenetleyip kullanırdı; onarmak, kıymet bilmenin işareti sayılırdı.
+  inner: Çevrendekileri bir arada tutan kişi sen olabilirsin. Bir şeyin tutması için iki yüzün de yanaşması gerekir.
+  question: Neyi yalnız sen tuttuğun için dağılmıyor?
+
+- id: firca
+  name: fırça
+  words: [boya fırçası, tuval, boya]
+  weight: 1
+  tone: bright
+  themes: [joy, change]
+  essence: hayata kendi rengini verme
+  tradition: Nakkaşlar en ince çizgiyi birkaç kıllık fırçayla çekerdi; boya tabirde hâlin değişmesine yorulur.
+  inner: Olanı olduğu gibi bırakmak yerine ona kendinden bir şey katmak istiyorsun. İlk sürüşün kusursuz olması gerekmez.
+  question: Günlerine hangi renk eksik?
+
+- id: miknatis
+  name: mıknatıs
+  weight: 1
+  tone: neutral
+  themes: [love, control]
+  essence: açıklayamadığın bir çekim
+  tradition: Eski şairler sevgilinin çekimini mıknatısa ve samanı çeken kehribara benzetirdi.
+  inner: Aklın başka söylese de seni kendine çeken bir şey olabilir. Neye çekildiğin, neyi eksik hissettiğini de anlatır.
+  question: Dönüp dolaşıp neye yaklaşıyorsun?
+
+- id: durbun
+  name: dürbün
+  words: [teleskop]
+  weight: 1
+  tone: neutral
+  themes: [search, longing]
+  essence: uzağa dikilmiş göz
+  tradition: Dürbün, uzağı gören demektir; eskiler ileriyi düşünen kişiyi de bu sözle överdi.
+  inner: İlerideki ya da uzaktaki bir şeye öyle odaklanmışsın ki yanı başın bulanık kalıyor olabilir.
+  question: Hemen yanında duran neyi gözden kaçırıyorsun?
+
+- id: buyutec
+  name: büyüteç
+  words: [mikroskop]
+  weight: 1
+  tone: neutral
+  themes: [search, control]
+  essence: ayrıntıda büyüyen mesele
+  tradition: Küçük şeyi büyütene pireyi deve yaptı denir; titiz araştıran ise kılı kırk yarar.
+  inner: Bir söze ya da kusura çok uzun bakmış olabilirsin. Merceği indirince her şey kendi boyuna döner.
+  question: Gözünde büyüttüğün şeyin gerçek boyu ne?
+
+- id: kibrit
+  name: kibrit
+  words: [çakmak, çıra]
+  weight: 1
+  tone: neutral
+  themes: [beginning, conflict]
+  essence: başlatmaya yeten kıvılcım
+  tradition: Eskiden sönen ocak için komşudan ateş istenirdi; küçük kıvılcım hem yuvayı ısıtır hem harmanı yakar.
+  inner: İçinde tutuşmaya hazır bir heves ya da öfke olabilir. Onu neyin yanında çaktığın sonucu belirler.
+  question: Kıvılcımını neyi ısıtmak için kullanmak istersin?
+
+- id: mesale
+  name: meşale
+  weight: 2
+  tone: bright
+  themes: [voice, protection]
+  essence: elden ele geçen ışık
+  tradition: Fener alaylarında meşale önde taşınır; bizde bilginin ve kuşaktan kuşağa geçen ülkünün simgesidir.
+  inner: Başkalarının da önünü aydınlatan bir sorumluluk üstlenmiş olabilirsin. Kolun yorulunca devretmek ışığı söndürmez.
+  question: Kimden aldığın ışığı taşıyorsun?
+
+- id: odun
+  name: odun
+  words: [kütük, tahta]
+  weight: 1
+  tone: neutral
+  themes: [burden, protection]
+  essence: ateşi besleyen hazırlık
+  tradition: Yunus Emre'nin dergâha yıllarca tek bir eğri odun taşımadığı anlatılır.
+  inner: Sıcaklığın sürmesi için birinin onu beslemesi gerekir. Bir ilişkiye ya da işe sessizce emek taşıyor olabilirsin.
+  question: Senin ateşini ne besliyor?
+
+- id: komur
+  name: kömür
+  words: [mangal kömürü]
+  weight: 1
+  tone: neutral
+  themes: [secret, protection]
+  essence: karanlıkta saklı sıcaklık
+  tradition: Kışlık kömürü almak evin içini rahatlatır; türkülerde sevgilinin gözü de kömüre benzetilir.
+  inner: Gösterişsiz, hatta sevimsiz bulduğun bir yanın uzun süre dayanan bir güç saklıyor olabilir.
+  question: Hangi zor tecrüben bugün seni ısıtıyor?
+
+- id: sigara
+  name: sigara
+  words: [tütün, nargile, pipo, izmarit, sigara içmek]
+  weight: 2
+  tone: neutral
+  themes: [burden, control]
+  essence: dumanla ertelenen sıkıntı
+  tradition: Türkülerde tütün efkârın yoldaşıdır; tabirde duman, gelip geçen keyfe ve tasaya yorulur.
+  inner: Kısa bir molaya ya da içini çekmeye ihtiyacın olabilir. Alışkanlıklar rüyaya çoğu kez yerini tuttukları duyguyla gelir.
+  question: Daraldığında aslında neye uzanmak istiyorsun?
+
+- id: tarak
+  name: tarak
+  words: [saç fırçası]
+  weight: 1
+  tone: bright
+  themes: [cleansing, peace]
+  essence: karışanı usulca açma
+  tradition: Tarak tabirde tasanın dağılmasıdır; şairler onu sevgilinin saçına değebildiği için kıskanır.
+  inner: Dolaşmış düşüncelerini tel tel ayırmak istiyor olabilirsin. Uçlardan, en kolay yerden başlamak daha az acıtır.
+  question: Karışık işlerinin en kolay ucu hangisi?
+
+- id: dis-fircasi
+  name: diş fırçası
+  words: [diş macunu, misvak]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, voice]
+  essence: sözüne gösterdiğin özen
+  tradition: Misvak eskiden beri temizlik âdetidir; tabirde ağzı arıtmak, dili kötü sözden sakınmaya yorulur.
+  inner: Ağzında tadı kalmış bir konuşma olabilir. Güne ve insanlara daha temiz bir sözle başlamak istiyorsun.
+  question: Hangi konuşmayı daha tatlı bitirmek isterdin?
+
+- id: mendil
+  name: mendil
+  words: [peçete]
+  weight: 1
+  tone: neutral
+  themes: [longing, love]
+  essence: gözyaşına ve vedaya eşlik eden incelik
+  tradition: Mendil eskiden sevdanın gizli diliydi; bayramda harçlık saklar, garda ayrılığa sallanırdı.
+  inner: Teselli etmek ya da edilmek istediğin bir duygu var gibi. Bazen çözüm değil, uzatılan bir el yeter.
+  question: Üzüldüğünde yanında nasıl durulmasını istersin?
+
+- id: kolonya
+  name: kolonya
+  words: [gül suyu]
+  weight: 1
+  tone: bright
+  themes: [cleansing, belonging]
+  essence: ikram edilen ferahlık
+  tradition: Gelen misafirin avucuna kolonya dökmek hoş geldin demektir; içi daralana da ilk o uzatılır.
+  inner: Küçük bir tazelenmeyle kendine gelmeye ihtiyacın olabilir. Tanıdık bir koku gibi seni hemen toparlayan şeyleri hatırla.
+  question: Seni bir dakikada kendine getiren ne?
+
+- id: biberon
+  name: biberon
+  words: [emzik]
+  weight: 2
+  tone: neutral
+  themes: [care]
+  essence: avutulma ve beslenme ihtiyacı
+  tradition: Tabirde süt veren her şey şefkate yorulur; ağlamayan çocuğa meme verilmediği de söylenir.
+  inner: Sürekli ilgi isteyen bir işin ya da kendi içinde avutulmayı bekleyen bir yanın olabilir.
+  question: İhtiyacını söylemeden anlaşılmasını mı bekliyorsun?
+
+- id: ceyiz
+  name: çeyiz
+  words: [çeyizlik]
+  weight: 2
+  tone: neutral
+  themes: [beginning, belonging]
+  essence: geleceğe hazırlanan emek
+  tradition: Kız beşikte, çeyiz sandıkta denir; düğünden önce serilir, yılların emeği konu komşuya gösterilirdi.
+  inner: Henüz gelmemiş bir hayat için uzun zamandır hazırlanıyor olabilirsin. Biriktirdiklerinin hangisi senin zevkin, ona bak.
+  question: Hazırlandığın hayat hâlâ istediğin hayat mı?
+
+- id: dantel
+  name: dantel
+  words: [oya, nakış, kanaviçe]
+  weight: 1
+  tone: bright
+  themes: [care, voice]
+  essence: sabırla işlenen incelik
+  tradition: Anadolu'da oya bir dildir; biber oyası kırgınlığı, çayır çimen oyası hoşnutluğu anlatır.
+  inner: Duygularını açıkça söylemek yerine yaptığın işlere işliyor olabilirsin. Herkes o dili okuyamayabilir.
+  question: Emeğinle anlattığını bir kez de sözle söylesen ne derdin?
+
+- id: kilic
+  name: kılıç
+  words: [pala, yatağan]
+  weight: 2
+  tone: neutral
+  themes: [conflict, protection]
+  essence: hakkını savunan kararlılık
+  tradition: Kılıç tabirde güç ve keskin sözdür; atasözü onun kendi kınını kesmediğini söyler.
+  inner: Bir konuda net bir tavır almak istiyor olabilirsin. Gücün olgunluğu, ne zaman kınında kalacağını bilmektir.
+  question: Hangi mücadele gerçekten senin mücadelen?
+
+- id: ok
+  name: ok
+  words: [ok ve yay, mızrak]
+  weight: 2
+  tone: neutral
+  themes: [voice, journey]
+  essence: hedefe yönelmiş niyet
+  tradition: Ağızdan çıkan söz yaydan çıkan oka benzetilir; şiirde sevgilinin kirpiği de oktur.
+  inner: Gücünü tek bir noktaya toplamak istiyor olabilirsin. İleri gitmeden önce biraz geri çekilmek işin doğasındadır.
+  question: Şu sıralar asıl hedefin ne?
+
+- id: kalkan
+  name: kalkan
+  words: [zırh, miğfer]
+  weight: 2
+  tone: neutral
+  themes: [protection]
+  essence: incinmemek için kuşandığın tavır
+  tradition: Zırh tabirde emniyettir; demiri yumuşatıp zırh örmek Davud peygamberin hüneri diye anlatılır.
+  inner: Şakayla, suskunlukla ya da hep güçlü görünerek kendini koruyor olabilirsin. Zırh darbeyi de keser, dokunuşu da.
+  question: Nerede artık savunmada durman gerekmiyor?
+
+- id: mermi
+  name: mermi
+  words: [kurşun, fişek, barut]
+  weight: 2
+  tone: dark
+  themes: [threat, conflict]
+  essence: hızla gelip saplanan söz
+  tradition: Ağır söze kurşun gibi denir; aynı kurşun, nazar için suya dökülünce korkuyu alır diye bilinir.
+  inner: Kısacık bir anın sende uzun süren bir etkisi kalmış olabilir. İçeride duran şey, fark edilince hafiflemeye başlar.
+  question: Hangi söz içinde hâlâ duruyor?
+
+- id: bomba
+  name: bomba
+  words: [el bombası, dinamit, mayın, füze]
+  weight: 3
+  tone: dark
+  themes: [threat, control]
+  essence: patlamasından korkulan gerginlik
+  tradition: Eski tabirlerdeki gülle ve yıldırım gibi, ansızın gelen sarsıcı sözle bir tutulur.
+  inner: Bir konunun çevresinde nefesini tutarak dolaşıyor olabilirsin. Rüya bir olayı haber vermez; taşıdığın tetikte olma hâlini gösterir.
+  question: Hangi gerginliği büyümeden konuşabilirsin?
+
+- id: sopa
+  name: sopa
+  words: [kamçı, kırbaç, cop]
+  weight: 2
+  tone: dark
+  themes: [conflict, burden]
+  essence: zorla yürütülen düzen
+  tradition: Üstü kapalı gözdağına aba altından sopa göstermek denir; tabirde sert söze yorulur.
+  inner: Kendini azarlayarak çalıştırıyor ya da bir baskının gölgesinde davranıyor olabilirsin. Korku hızlandırır ama yorar.
+  question: Kendine tatlı dille söylesen aynı şeyi nasıl söylerdin?
+
+- id: kelepce
+  name: kelepçe
+  weight: 2
+  tone: dark
+  themes: [confinement]
+  essence: elini kolunu bağlayan durum
+  tradition: Bağlı el tabirde işten alıkonmaya yorulur; kimi tabirci bunu yanlıştan el çekmek diye de okur.
+  inner: Ne yapacağını bildiğin hâlde yapamadığın bir durum olabilir. Seni tutan bir söz mü, suçluluk mu, ayırmaya değer.
+  question: Ellerin serbest olsa ilk ne yapardın?
+
+- id: zehir
+  name: zehir
+  words: [ağu]
+  weight: 2
+  tone: dark
+  themes: [threat, trust]
+  essence: içe yavaşça işleyen kırgınlık
+  tradition: Şahmeran masalında aynı sudan hem zehir hem şifa çıkar; acı söze de zehir zemberek denir.
+  inner: Azar azar maruz kaldığın bir söz ya da ortam tadını kaçırıyor olabilir. Sana iyi gelmeyeni adlandırmak panzehirin başıdır.
+  question: Neyden sonra kendini hep kötü hissediyorsun?
+
+- id: maske
+  name: maske
+  weight: 2
+  tone: neutral
+  themes: [secret, exposure]
+  essence: yüzünün önünde tuttuğun yüz
+  tradition: Köy seyirlik oyunlarında yüzünü örten, söylenemeyeni söyler; aslı anlaşılanın da maskesi düşer.
+  inner: Hissettiğinle gösterdiğin arasında bir aralık olabilir. Bu seni bir süre korur, ama altında nefes almak zorlaşır.
+  question: Kimin yanında yüzünü dinlendirebiliyorsun?
+
+- id: taht
+  name: taht
+  weight: 2
+  tone: bright
+  themes: [worth, control]
+  essence: kendi hayatında söz sahibi olma
+  tradition: Taht tabirde mertebedir; büyükler yine de evladın tahtını yapıp bahtını yapamadıklarını söyler.
+  inner: Sözünün geçmesini, yerinin tartışılmamasını istiyor olabilirsin. Yüksek yer biraz yalnızlık ve sorumlulukla birlikte gelir.
+  question: Gönlünün tahtında şu an ne oturuyor?
+
+- id: can
+  name: çan
+  words: [çıngırak]
+  weight: 1
+  tone: neutral
+  themes: [voice]
+  essence: uyandıran bir ses
+  tradition: Kervanın kalktığı çan sesinden anlaşılırdı; şairler bu sesi gafletten uyanma çağrısı sayar.
+  inner: İçinde bir şey dikkatini toplamanı istiyor. Bir başlangıcı ya da bitişi artık fark etmeye hazır olabilirsin.
+  question: Neyin vakti geldiğini içten içe biliyorsun?
+
+- id: duduk
+  name: düdük
+  words: [siren]
+  weight: 1
+  tone: neutral
+  themes: [voice, control]
+  essence: dur diyen uyarı
+  tradition: Gece bekçisinin düdüğü mahalleye uyanık biri var derdi; Hoca'ya göre de onu parayı veren çalar.
+  inner: Bir şeye yeter demek ya da yardım çağırmak istiyor olabilirsin. Sesinin duyulması için kibar olması şart değil.
+  question: Hangi gidişe dur demek istiyorsun?
+
+- id: nal
+  name: nal
+  words: [at nalı]
+  weight: 1
+  tone: bright
+  themes: [protection, beginning]
+  essence: uğura duyulan ihtiyaç
+  tradition: Kapı üstüne çakılan nal uğur sayılır; hevesli için iş üç nalla bir ata kaldı denir.
+  inner: Elinde küçük bir başlangıç, içinde büyük bir umut olabilir. Şansın yanına biraz da hazırlık koymak istiyorsun.
+  question: Elindeki küçük parçayla neye başlayabilirsin?
+
+- id: eyer
+  name: eyer
+  words: [semer, dizgin, yular]
+  weight: 1
+  tone: neutral
+  themes: [control, journey]
+  essence: gücü yönlendirme becerisi
+  tradition: Eyerli binek tabirde sözü geçen işe yorulur; yönetimi üstlenen de dizginleri ele alır.
+  inner: İçindeki güçlü bir isteği bastırmadan yönetmeyi öğreniyor olabilirsin. Fazla çekmek de büsbütün bırakmak da yoldan eder.
+  question: Hangi konuda dizginleri yeniden eline almak istersin?
+
+- id: cark
+  name: çark
+  words: [dişli]
+  weight: 1
+  tone: neutral
+  themes: [control, change]
+  essence: seni de döndüren düzen
+  tradition: Şairler talihten çark-ı felek diye yakınır; o döndükçe alttaki üste, üstteki alta geçer.
+  inner: Durursan her şey duracakmış gibi hissediyor olabilirsin. Büyük bir düzenin içinde kendi payını abartmak da yorar.
+  question: Bir gün dursan gerçekten ne aksardı?
+
+- id: yelpaze
+  name: yelpaze
+  weight: 1
+  tone: bright
+  themes: [peace, secret]
+  essence: harareti zarafetle dindirme
+  tradition: Yelpaze tabirde insanı ferahlatan dosta benzetilir; eski meclislerde gülüşü saklamaya da yarardı.
+  inner: İçin yanarken dışarıya serin görünmeye çalışıyor olabilirsin. Kendine biraz hava aldırmanın incelikli yolları var.
+  question: Seni ne serinletir, ne yatıştırır?
+
+- id: tutsu
+  name: tütsü
+  words: [buhur, buhurdan, üzerlik]
+  weight: 1
+  tone: bright
+  themes: [cleansing, protection]
+  essence: ağırlaşan havayı dağıtma
+  tradition: Anadolu'da nazara karşı üzerlik yakılır, dumanı oda oda gezdirilir.
+  inner: Bir tartışmadan ya da ziyaretten sonra üstünde kalan havayı değiştirmek istiyor olabilirsin. Küçük törenler zihne bitti demenin yoludur.
+  question: Evinin havasını ne hafifletir?
+
+- id: celenk
+  name: çelenk
+  weight: 1
+  tone: neutral
+  themes: [longing, worth]
+  essence: söz yerine gönderilen saygı
+  tradition: Osmanlı'da çelenk yiğitliğe verilen bir nişandı; bugün düğünde de uğurlamada da hatır bildirir.
+  inner: Bir emeğin ya da kapanan bir dönemin hakkını vermek istiyor olabilirsin. Anmak, tamamlamanın bir yoludur.
+  question: Neye içinden bir teşekkür borçlusun?
+
+- id: kurdele
+  name: kurdele
+  words: [fiyonk]
+  weight: 1
+  tone: bright
+  themes: [beginning, love]
+  essence: tatlı bir bağ ve başlangıç
+  tradition: Kırmızı kurdele nişanda yüzükleri bağlar, lohusanın saçına ve okumayı söken çocuğun yakasına takılır.
+  inner: Attığın bir adımın fark edilip kutlanmasını istiyor olabilirsin. Küçük eşikler de tören hak eder.
+  question: Hangi küçük başarına kurdele takardın?
+
+- id: tekerlekli-sandalye
+  name: tekerlekli sandalye
+  words: [sedye]
+  weight: 2
+  tone: neutral
+  themes: [care, control]
+  essence: destekle yol alma
+  tradition: Eski tabirlerde geçmez; başkalarının omzunda taşınan tahtırevan gibi, yardımla alınan yolu akla getirir.
+  inner: Bu bir sağlık haberi değildir. İlerlemenin tek bir biçimi olmadığını, destek almanın da yol almak olduğunu anlatır.
+  question: Hangi işi başka bir yolla yapmak seni rahatlatır?
+
+- id: daktilo
+  name: daktilo
+  weight: 1
+  tone: neutral
+  themes: [voice, longing]
+  essence: harf harf tartılan söz
+  tradition: Adliye önündeki arzuhâlciler, derdini yazamayanın sesini yıllarca daktiloyla kâğıda geçirdi.
+  inner: Silip düzeltmeden, olduğu gibi anlatmak istediğin bir hikâyen olabilir. Yavaş söylenen söz daha iyi yerleşir.
+  question: Derdini bir dilekçeye döksen ne talep ederdin?
+
+- id: plak
+  name: plak
+  words: [kaset, gramofon, pikap]
+  weight: 1
+  tone: neutral
+  themes: [longing]
+  essence: dönüp duran bir hatıra
+  tradition: Taş plaklar eski sesleri bugüne taşır; aynı sözü yineleyene de bozuk plak denir.
+  inner: İçinde eski bir duygu yeniden çalıyor olabilir. Güzel geliyorsa dinle; takıldıysa öbür yüzünü çevirebilirsin.
+  question: Aklında en çok hangi nakarat dönüyor?
+
+- id: jilet
+  name: jilet
+  words: [tıraş bıçağı, tıraş makinesi]
+  weight: 1
+  tone: dark
+  themes: [control, conflict]
+  essence: çok ince bir çizgide durma
+  tradition: Kusursuz giyinene jilet gibi denir; eski berberin hüneri, keskini incitmeden kullanmasıydı.
+  inner: Hata kaldırmayan bir titizlikle yaşıyor olabilirsin. Kendine yönelen eleştirinin ağzını biraz köreltmek iyi gelir.
+  question: Kendine nerede daha yumuşak davranabilirsin?
+
+- id: can-simidi
+  name: can simidi
+  words: [can yeleği]
+  weight: 2
+  tone: bright
+  themes: [protection]
+  essence: zor anda uzanan yardım
+  tradition: Denizcinin son güvencesidir; dilimizde dar günde yetişen her yardıma can simidi denir.
+  inner: Her şeyi kendi kulacınla aşmak zorunda değilsin. Bir süre yalnızca su üstünde kalmak da yeterli bir çabadır.
+  question: Zorlandığında tutunduğun şey ne?
+
+- id: SKIP
+  name: kaydırma taşı
+  weight: 1
+  tone: neutral
+  themes: [peace]
+  essence: x
+  tradition: x
+  inner: x
+  question: x
