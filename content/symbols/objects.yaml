@@ -1229,12 +1229,13 @@
   inner: Her şeyi kendi kulacınla aşmak zorunda değilsin. Bir süre yalnızca su üstünde kalmak da yeterli bir çabadır.
   question: Zorlandığında tutunduğun şey ne?
 
-- id: SKIP
-  name: kaydırma taşı
+- id: zimba
+  name: zımba
+  words: [ataş, ataç]
   weight: 1
   tone: neutral
-  themes: [peace]
-  essence: x
-  tradition: x
-  inner: x
-  question: x
+  themes: [control]
+  essence: dağılmasın diye tutturulanlar
+  tradition: Eski ciltçiler yaprakları şirazeyle tuttururdu; düzeni bozulan iş için şirazesi kaydı denir.
+  inner: Dağınık işlerini bir araya getirip tek bir bütün hâlinde görmek istiyor olabilirsin. Küçük bir düzen zihni rahatlatır.
+  question: Hangi dağınık işleri aynı başlıkta toplayabilirsin?

@@ -112,3 +112,240 @@
     - when: [çıkmak, kendim]
       reading: Ekranda görünmek, yaşadıklarının fark edilmesini istediğini ya da kendine dışarıdan bakmaya başladığını gösterir.
       themes: [exposure, worth]
+
+- id: buzdolabi
+  name: buzdolabı
+  words: [derin dondurucu, buzluk]
+  weight: 1
+  tone: neutral
+  themes: [care, confinement]
+  essence: soğukta bekletilen duygular
+  tradition: Eski tel dolabın ve kilerin yerini tutar; dolu olması evin bereketiyle bir görülür.
+  inner: Bozulmasın diye soğuttuğun bir konu ya da ertelediğin bir ihtiyaç olabilir. Beklemenin de bir süresi vardır.
+  question: Neyi artık çıkarıp çözülmeye bırakabilirsin?
+
+- id: camasir-makinesi
+  name: çamaşır makinesi
+  words: [kurutma makinesi]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, change]
+  essence: çalkalanarak gelen arınma
+  tradition: Dere kenarında tokaçla yıkanan çamaşırın bugünkü hâlidir; yıkamak tabirde tasadan kurtulmaya yorulur.
+  inner: Duyguların birbirine karışmış, dönüp duruyor olabilir. Bazı süreçlerin kapağı, bitmeden açılmaz.
+  question: Hangi sürecin tamamlanmasını sabırla bekleyebilirsin?
+
+- id: bulasik-makinesi
+  name: bulaşık makinesi
+  weight: 1
+  tone: neutral
+  themes: [burden, cleansing]
+  essence: yükü devretme isteği
+  tradition: Eski kitaplarda yoktur; evde işin bir ucundan tutan yardımcı el gibi düşünülür.
+  inner: Her şeyi kendi elinle yapmak zorunda olmadığını fark ediyor olabilirsin. Başkası farklı dizse de iş görülür.
+  question: Hangi işi kontrol etmeden devredebilirsin?
+
+- id: elektrikli-supurge
+  name: elektrikli süpürge
+  words: [elektrik süpürgesi, robot süpürge]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, control]
+  essence: iz bırakmadan toparlama isteği
+  tradition: Çalı süpürgesinin torunudur; ev süpürmek tabirde dağınık işleri ve tasayı gidermekle anılır.
+  inner: Ortadaki her huzursuzluğu hemen içine çekip yok etmek istiyor olabilirsin. Topladıkların da bir yerde birikir.
+  question: Herkesin tozunu alırken kendi içini ne zaman boşaltıyorsun?
+
+- id: utu
+  name: ütü
+  words: [ütü masası]
+  weight: 1
+  tone: neutral
+  themes: [control, exposure]
+  essence: kırışıkları düzeltme çabası
+  tradition: Kömürlü ütüyle bayramlık hazırlamak arife işiydi; düzgün giysi, evin özenini gösterirdi.
+  inner: Her şey pürüzsüz görünsün diye uğraşıyor olabilirsin. Aynı yerde fazla durmak, düzeltmek istediğini yakabilir.
+  question: Hangi kırışıklık öyle kalsa da olur?
+
+- id: dikis-makinesi
+  name: dikiş makinesi
+  weight: 1
+  tone: bright
+  themes: [cleansing, joy]
+  essence: parçalardan bütün çıkarma
+  tradition: Dikiş makinesi nice evde hem çeyizin baş köşesi hem de geçimin sessiz ortağıydı.
+  inner: Ayrı duran parçaları kendi ölçüne göre birleştirmek istiyorsun. Hazırı uymuyorsa yenisini yapacak becerin var.
+  question: Hayatının hangi iki parçasını birleştirmek istersin?
+
+- id: klima
+  name: klima
+  words: [vantilatör]
+  weight: 1
+  tone: neutral
+  themes: [control, peace]
+  essence: ortamın havasını ayarlama
+  tradition: Eski evlerin serinliği avludan ve kalın duvardan gelirdi; serin esinti tabirde ferahlık sayılır.
+  inner: Çevrendeki gerginliği hep sen düşürüyor olabilirsin. Herkesi rahat ettiren ayar sana soğuk gelebilir.
+  question: Senin rahat ettiğin hava nasıl bir hava?
+
+- id: elektrik
+  name: elektrik
+  words: [priz, kablo, elektrik direği]
+  weight: 2
+  tone: neutral
+  themes: [control, love]
+  essence: içinden geçen güç ve gerilim
+  tradition: Eski tabirlerde şimşeğe yakın durur; bugün ısınamadığımız kişi için elektrik alamadım deriz.
+  inner: Seni canlandıran şeyle geren şey aynı kaynaktan geliyor olabilir. Aynı hatta çok yük binince sigorta atar.
+  question: Gücünü aynı anda kaç yere dağıtıyorsun?
+  scenes:
+    - when: [kesilmek, gitmek, kesinti]
+      reading: Kesilen elektrik, gücünün birden çekildiği bir anı andırır. Mecburi duruşlar bazen ertelenmiş dinlenmenin yerini tutar.
+      themes: [burden]
+      tone: dark
+    - when: [çarpmak, çarpılmak, kıvılcım]
+      reading: Elektrik çarpması, hazırlıksız yakalandığın bir sözün ya da duygunun sarsıntısını taşır.
+      themes: [threat]
+      tone: dark
+
+- id: sarj
+  name: şarj
+  words: [şarj aleti, pil, batarya, akü]
+  weight: 1
+  tone: neutral
+  themes: [burden, care]
+  essence: kalan gücünün ölçüsü
+  tradition: Eskiler kandilin yağı bitti derdi; bugün aynı yorgunluğu pilim bitti diye anlatıyoruz.
+  inner: Günü son çizgide tamamlıyor olabilirsin. Dolmak için tamamen tükenmeyi beklemen gerekmez.
+  question: Seni gerçekten ne dolduruyor?
+
+- id: internet
+  name: internet
+  words: [wifi, modem]
+  weight: 1
+  tone: neutral
+  themes: [voice, belonging]
+  essence: herkese bağlı olma hâli
+  tradition: Eski tabirlerde yoktur; haberin bir uçtan öbür uca dolaştığı kervan yollarına benzetilebilir.
+  inner: Her şeyden haberdar olup yine de kopuk hissedebilirsin. Aradığın, bağlantıdan çok yakınlık olabilir.
+  question: Kiminle ekransız bir saat geçirmek isterdin?
+
+- id: sifre
+  name: şifre
+  words: [parola, pin kodu]
+  weight: 2
+  tone: neutral
+  themes: [secret, trial]
+  essence: içeri alan doğru söz
+  tradition: Masalda kaya açıl susam açıl denince açılır; sözü unutan ise içeride kalır.
+  inner: Sana ait bir şeye ulaşmak için bile kendini kanıtlaman gerekiyormuş gibi hissediyor olabilirsin. Zorlamayınca hatırlamak kolaylaşır.
+  question: Sana ulaşmak isteyen biri hangi sözü söylemeli?
+
+- id: kamera
+  name: kamera
+  words: [fotoğraf makinesi, güvenlik kamerası, video]
+  weight: 2
+  tone: neutral
+  themes: [exposure]
+  essence: üzerinde hissettiğin göz
+  tradition: Eski tabirlerde geçmez; yerin kulağı var sözündeki görülme ve duyulma hissinin bugünkü aracıdır.
+  inner: Yaşarken bir yandan da kendini dışarıdan izliyor olabilirsin. Kayıt yokmuş gibi geçen anlar insanı dinlendirir.
+  question: Kimse izlemiyorken nasıl birisin?
+
+- id: goruntulu-arama
+  name: görüntülü arama
+  words: [görüntülü konuşma, görüntülü konuşmak, facetime]
+  weight: 1
+  tone: neutral
+  themes: [longing, voice]
+  essence: görüp de dokunamama
+  tradition: Masallarda uzaktakini gösteren sihirli ayna vardı; gurbetteki aileler için bugün onun yerini tutar.
+  inner: Yakın görünen ama tam doyurmayan bir temas yaşıyor olabilirsin. Aynı odada susabilmeyi özlemek doğaldır.
+  question: Kimin sahiden yanında olmak isterdin?
+
+- id: radyo
+  name: radyo
+  words: [telsiz]
+  weight: 1
+  tone: neutral
+  themes: [voice, longing]
+  essence: uzaktan gelen tanıdık ses
+  tradition: Bir zamanlar bütün ev ajans saatinde radyonun başına toplanır, üstüne de dantel örterdi.
+  inner: Arka planda sürekli konuşan bir iç sesin olabilir. Cızırtının arasından sana iyi gelen yayını seçebilirsin.
+  question: İçinde en çok hangi ses açık?
+
+- id: kulaklik
+  name: kulaklık
+  words: [hoparlör]
+  weight: 1
+  tone: neutral
+  themes: [peace, voice]
+  essence: neyi duyacağını seçme
+  tradition: Eskiler can kulağıyla dinlemekten söz ederdi; kulaklık, kalabalıkta kendi köşesine çekilmenin yeni yoludur.
+  inner: Dışarının sesini kısıp kendi ritmine dönmek istiyor olabilirsin. Bu arada duymadığın bir sesleniş var mı, ona da bak.
+  question: Hangi sesi kısmak, hangisini açmak istersin?
+
+- id: mikrofon
+  name: mikrofon
+  words: [megafon]
+  weight: 2
+  tone: neutral
+  themes: [voice, exposure]
+  essence: söz sırasının sana gelmesi
+  tradition: Eskiden sesi meydana tellal duyururdu; âşıklar meclisinde de söz, sırası gelene bırakılırdı.
+  inner: Duyulmak istiyor, ama herkes dinlerken ne diyeceğinden çekiniyor olabilirsin. Titreyen ses de yerine ulaşır.
+  question: Herkes bir dakika seni dinlese ne söylerdin?
+
+- id: kumanda
+  name: kumanda
+  words: [uzaktan kumanda]
+  weight: 1
+  tone: neutral
+  themes: [control]
+  essence: yerinden kalkmadan değiştirme isteği
+  tradition: Masalların sihirli değneğine benzer; bugünün evlerinde sözün kimde olduğunu da şakayla karışık o gösterir.
+  inner: Bazı anları durdurmak, bazılarını ileri sarmak istiyor olabilirsin. İnsanlar ise düğmeyle değil, konuşarak değişir.
+  question: Elinde olsa hangi anı biraz durdururdun?
+
+- id: robot
+  name: robot
+  words: [yapay zeka, yapay zekâ]
+  weight: 2
+  tone: neutral
+  themes: [control, burden]
+  essence: hissetmeden işleyen düzen
+  tradition: Cezerî sekiz yüz yıl önce su döken otomatlar yapmıştı; kendi kendine işleyen kul eski bir hayaldir.
+  inner: Günlerini düşünmeden, ezberden yürütüyor olabilirsin. Yorulman ve duygulanman bir arıza değildir.
+  question: Bugün neyi alışkanlıkla değil, isteyerek yapabilirsin?
+
+- id: navigasyon
+  name: navigasyon
+  words: [gps]
+  weight: 1
+  tone: neutral
+  themes: [search, control]
+  essence: yönü başkasından dinleme
+  tradition: Kervanın önündeki kılavuzun bugünkü sesidir; eskiler yine de sora sora Bağdat bulunur derdi.
+  inner: Her adımda doğru yolda olduğunu duymak istiyor olabilirsin. Bir sapağı kaçırınca rota yeniden çizilir, yolculuk bitmez.
+  question: Kimse tarif etmese hangi yoldan giderdin?
+
+- id: makine
+  name: makine
+  words: [cihaz, jeneratör]
+  weight: 1
+  tone: neutral
+  themes: [burden, control]
+  essence: durmadan çalışması beklenen güç
+  tradition: Eski tabirlerin dolabı ve çıkrığı gibi, düzgün işleyen her düzenek yolunda giden işe yorulur.
+  inner: Kendinden aralıksız verim bekliyor olabilirsin. En sağlam düzenek bile bakım için durdurulur.
+  question: Son bakım molanı ne zaman verdin?
+
+- id: hesap-makinesi
+  name: hesap makinesi
+  weight: 1
+  tone: neutral
+  themes: [control, burden]
+  essence: her şeyi hesaba vurma
+  tradition: Eski esnaf hesabı çeteleyle tutar, dostluk başka alışveriş başka diye de eklerdi.
+  inner: Bir kararı artılar ve eksilerle çözmeye çalışıyor olabilirsin. Sonuç içine sinmiyorsa hesaba katmadığın bir duygu vardır.
+  question: Rakama gelmeyen hangi şey senin için önemli?

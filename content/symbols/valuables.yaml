@@ -189,3 +189,299 @@
     - when: [hediye, takmak, vermek]
       reading: Boyna takılan kolye, birinin gönlünde özel bir yerin olduğunu bilme isteğini anlatır.
       themes: [love]
+
+- id: elmas
+  name: elmas
+  words: [pırlanta]
+  weight: 2
+  tone: bright
+  themes: [worth]
+  essence: baskı altında oluşmuş sağlamlık
+  tradition: Kaşıkçı Elması'nın çöplükte bulunup üç kaşığa satıldığı anlatılır; kıymet, bilenin elinde ortaya çıkar.
+  inner: Zor zamanların sende bıraktığı berrak ve kırılmaz bir yan var. Onu sıradan bir taş sanıyor olabilirsin.
+  question: Zorluklar sende neyi sağlamlaştırdı?
+  scenes:
+    - when: [kaybetmek, çalınmak, düşmek]
+      reading: Yitirilen elmas, eşi olmadığını düşündüğün bir şeyi koruyamama kaygısıdır. Ona verdiğin değeri bugün gösterebilirsin.
+      themes: [loss]
+      tone: dark
+    - when: [sahte, kırılmak, cam]
+      reading: Elmasın umduğun gibi çıkmaması, kusursuz sandığın bir şeye daha gerçekçi bakmaya başladığını düşündürüyor.
+      themes: [trust]
+      tone: neutral
+    - when: [bulmak, parlamak, hediye]
+      reading: Karşına çıkan elmas, kendinde ya da bir yakınında yeni fark ettiğin bir kıymeti anlatır.
+      themes: [worth, secret]
+
+- id: inci
+  name: inci
+  words: [inci kolye, sedef]
+  weight: 2
+  tone: bright
+  themes: [worth, cleansing]
+  essence: sabırla güzelleşen bir sızı
+  tradition: İncinin, sedefe düşen nisan yağmurundan doğduğuna inanılırdı; tabirde güzel söze ve ilme yorulur.
+  inner: Bir zamanlar içini acıtan şeyi kat kat sarıp bir olgunluğa çevirmiş olabilirsin.
+  question: Hangi sızın zamanla bir inceliğe dönüştü?
+  scenes:
+    - when: [dağılmak, kopmak, saçılmak, dökülmek]
+      reading: Saçılan inciler, özenle dizdiğin bir düzenin bozulmasını andırır. Kopan yalnızca iptir; taneler değerinden bir şey yitirmez.
+      themes: [loss]
+      tone: neutral
+    - when: [bulmak, çıkarmak, istiridye]
+      reading: İnciyi bulmak, kapalı duran bir duygunun içinden güzel bir şey çıkabildiğini gösteriyor.
+      themes: [secret]
+    - when: [takmak, dizmek, hediye]
+      reading: Dizili inci, yaşadıklarını anlamlı bir sıraya koyup gururla taşıma isteğidir.
+      themes: [worth, peace]
+
+- id: mucevher
+  name: mücevher
+  words: [takı, ziynet, cevher, broş]
+  weight: 2
+  tone: bright
+  themes: [worth]
+  essence: üstüne titrediğin değerler
+  tradition: Ziynet tabirde sevinç ve itibardır; aile yadigârı olanı, taşından çok hatırası için saklanır.
+  inner: Sende ışıldayan ama yalnız özel günlerde ortaya çıkardığın yanlar olabilir. Kutuda duran parıltıyı kimse göremez.
+  question: Hangi güzel yanını daha sık gösterebilirsin?
+
+- id: hazine
+  name: hazine
+  words: [define, gömü]
+  weight: 3
+  tone: bright
+  themes: [secret, worth]
+  essence: içinde gömülü duran zenginlik
+  tradition: Halk hikâyelerinde defineyi uzakta arayan, sonunda onu kendi evinin altında bulur.
+  inner: Henüz el sürmediğin bir yeteneğin ya da kıymetini geç fark ettiğin bir bağın olabilir. Aradığın çok uzakta değildir belki.
+  question: Uzakta aradığın neyin bir parçası zaten sende?
+
+- id: bozuk-para
+  name: bozuk para
+  words: [madeni para, bozukluk, sikke, kuruş]
+  weight: 1
+  tone: neutral
+  themes: [abundance, worth]
+  essence: küçük ama biriken değerler
+  tradition: Tabirciler ufak parayı ufak söze yorar; gelinin başından saçılanı ise bereket dileğidir.
+  inner: Önemsiz sandığın küçük işler gününün çoğunu alıyor olabilir. Küçük sevinçler de aynı şekilde birikir.
+  question: Gün içinde vaktini nelere bozduruyorsun?
+
+- id: doviz
+  name: döviz
+  words: [dolar, euro, avro, sterlin]
+  weight: 1
+  tone: neutral
+  themes: [worth, control]
+  essence: değeri durmadan değişen güvence
+  tradition: Eski tabirlerde yabancı akçe gurbetle anılır; bugün gündelik dilde geçim kaygısının ölçüsü olmuştur.
+  inner: Elinde olmayan iniş çıkışlar güven duygunu etkiliyor olabilir. Rüya piyasayı değil, sabit bir dayanak arayışını anlatır.
+  question: Şartlar değişse de değeri değişmeyen neyin var?
+
+- id: kredi-karti
+  name: kredi kartı
+  words: [banka kartı]
+  weight: 1
+  tone: neutral
+  themes: [burden, control]
+  essence: bedeli sonraya bırakılan istek
+  tradition: Bakkalın veresiye defterinin bugünkü hâlidir; o defter itibarla açılır, sözle kapanırdı.
+  inner: Bugünü çıkarmak için yarının gücünden harcıyor olabilirsin. İnsanın sabrının da bir limiti vardır.
+  question: Hangi yorgunluğu sürekli sonraya devrediyorsun?
+
+- id: borc
+  name: borç
+  words: [borç almak, borç vermek, senet, taksit, kredi]
+  weight: 2
+  tone: dark
+  themes: [burden, trust]
+  essence: ödenmemiş hissedilen karşılık
+  tradition: Borç yiğidin kamçısıdır denir; gelenek, helalleşmeden kapanmayan gönül borcunu daha ağır sayar.
+  inner: Birine karşı kendini eksik ya da alacaklı hissediyor olabilirsin. Her iyilik geri ödensin diye yapılmaz.
+  question: Kendini kime, neden borçlu hissediyorsun?
+
+- id: fatura
+  name: fatura
+  words: [makbuz, dekont]
+  weight: 1
+  tone: dark
+  themes: [burden]
+  essence: önüne gelen bedel
+  tradition: Eski tabirlerde geçmez; dilimizde bir işin sonucuna katlanana faturası ona çıktı denir.
+  inner: Bir seçimin ya da temponun sana neye mal olduğunu hesaplıyor olabilirsin. Başkasının payını da ödüyorsan bunu fark et.
+  question: Hangi bedel aslında sana ait değil?
+
+- id: miras
+  name: miras
+  words: [vasiyet, vasiyetname]
+  weight: 2
+  tone: neutral
+  themes: [belonging, burden]
+  essence: senden öncekilerden kalanlar
+  tradition: Ölüm hak, miras helal denir; büyükler yine de en iyi mirasın güzel ad olduğunu söyler.
+  inner: Ailenden huylar, korkular ve beceriler de devralırsın. Hangisini sürdürüp hangisini bırakacağını ayıklıyor olabilirsin.
+  question: Sana kalanlardan hangisini kendin de seçerdin?
+
+- id: tapu
+  name: tapu
+  words: [tapu senedi]
+  weight: 1
+  tone: bright
+  themes: [protection, belonging]
+  essence: burası benim diyebilme
+  tradition: Dünyada mekân, ahirette iman denir; tapu bizde kök salmanın kâğıda dökülmüş hâlidir.
+  inner: Kimsenin seni çıkaramayacağı bir yer istiyor olabilirsin. Bu bir ev kadar, bir ilişkideki ya da işteki yerin de olabilir.
+  question: Nerede yerinin sağlam olduğunu duymaya ihtiyacın var?
+
+- id: piyango
+  name: piyango
+  words: [loto, ikramiye, piyango bileti, çekiliş]
+  weight: 2
+  tone: bright
+  themes: [abundance, freedom]
+  essence: her şeyin birden değişmesi dileği
+  tradition: Yılbaşı biletiyle hayal kurmak âdettendir; beklenmedik şansa da başına talih kuşu kondu denir.
+  inner: Rüya bir kazancı haber vermez; yüklerinin bir anda kalkmasını ne kadar istediğini gösterir. Kurduğun hayal, önceliklerini ele verir.
+  question: Hiç kaygın kalmasa ilk sabahını nasıl geçirirdin?
+
+- id: kumbara
+  name: kumbara
+  weight: 1
+  tone: bright
+  themes: [beginning, protection]
+  essence: damla damla biriken umut
+  tradition: Çocuğa kumbarayla birlikte damlaya damlaya göl olur sözü de verilir.
+  inner: Küçük ve düzenli çabalarının bir yere vardığına inanmak istiyorsun. Dışarıdan görünmese de içerisi ağırlaşıyor.
+  question: Her gün azıcık neye emek veriyorsun?
+
+- id: celik-kasa
+  name: çelik kasa
+  words: [para kasası, kasa]
+  weight: 1
+  tone: neutral
+  themes: [protection, secret]
+  essence: kimseye açılmayan kıymet
+  tradition: Eskinin demir kuşaklı sandığı gibi kasa da tabirde ağzı sıkı, emin kimseye benzetilir.
+  inner: En değerli duygularını öyle iyi saklamış olabilirsin ki sen de zor ulaşıyorsun. Şifreyi bilen biri olması rahatlatır.
+  question: İçini açacak şifreyi kim biliyor?
+
+- id: tac
+  name: taç
+  words: [kraliçe tacı]
+  weight: 2
+  tone: bright
+  themes: [worth]
+  essence: el üstünde tutulma isteği
+  tradition: Çok sevilen baş tacı edilir; atasözü de taç giyen başın akıllandığını söyler.
+  inner: Emeğinin açıkça takdir edilmesini istiyor olabilirsin. Taç, başını dik tutmayı da ağırlığını taşımayı da öğretir.
+  question: Kendinle hangi konuda gurur duyuyorsun?
+
+- id: madalya
+  name: madalya
+  words: [rozet, plaket]
+  weight: 1
+  tone: bright
+  themes: [worth, trial]
+  essence: görülmüş bir çaba
+  tradition: İstiklal Madalyası ailelerde kuşaktan kuşağa saklanır; nişan takmak, hizmeti unutmadık demektir.
+  inner: Kimsenin bilmediği mücadelelerin için de bir aferin duymak istiyor olabilirsin. Onu ilk söyleyen sen olabilirsin.
+  question: Hangi sessiz mücadelen madalyayı hak ediyor?
+
+- id: halhal
+  name: halhal
+  words: [hızma, piercing]
+  weight: 1
+  tone: bright
+  themes: [joy, freedom]
+  essence: adımına kattığın kendi sesin
+  tradition: Halhal ve hızma Anadolu türkülerinde güzelin gelişini duyuran, ona yakıştırılan süslerdir.
+  inner: Kendini küçük ama sana özgü bir işaretle belli etmek istiyorsun. Herkese benzememek hoşuna gidiyor olabilir.
+  question: Seni sen yapan küçük ayrıntı ne?
+
+- id: yakut
+  name: yakut
+  words: [lal taşı]
+  weight: 2
+  tone: bright
+  themes: [love, worth]
+  essence: içten içe yanan tutku
+  tradition: Eskiler yakutun rengini güneşten sabırla aldığına inanır, onu gönül ferahlığına yorardı.
+  inner: Dışarıdan sakin görünen ama derinde sıcak kalan bir isteğin var. Zaman onu soğutmamış, koyulaştırmış olabilir.
+  question: Yıllardır sönmeyen isteğin hangisi?
+
+- id: zumrut
+  name: zümrüt
+  words: [yeşim]
+  weight: 2
+  tone: bright
+  themes: [peace, beginning]
+  essence: solmayan bir tazelik
+  tradition: Eski inanışta zümrüde bakmak gözü dinlendirir; Kaf Dağı'nın da zümrütten olduğu anlatılır.
+  inner: Mevsim ne olursa olsun içinde yeşil kalan bir yer var. Yorulduğunda gözünü oraya çevirmek istiyorsun.
+  question: Neye bakmak içini dinlendiriyor?
+
+- id: firuze
+  name: firuze
+  words: [safir, akik, kehribar, ametist, değerli taş]
+  weight: 1
+  tone: bright
+  themes: [protection, peace]
+  essence: yanında taşınan sükûnet
+  tradition: Firuze ve akik yüzük taşı yapılır, taşıyanı nazardan ve tasadan koruduğuna inanılırdı.
+  inner: Dokununca seni kendine getiren küçük bir dayanak arıyor olabilirsin. Gücü, ona yüklediğin anlamdan gelir.
+  question: Sana iyi geldiği için yanından ayırmadığın ne var?
+
+- id: kristal
+  name: kristal
+  words: [billur]
+  weight: 1
+  tone: bright
+  themes: [search, peace]
+  essence: berrak görme isteği
+  tradition: Duru suya ve temiz sese billur gibi denir; saydamlık eskiden beri iç temizliğinin resmidir.
+  inner: Bir konuda her şeyin açık seçik olmasını istiyorsun. Tek bir ışık, içinden geçince pek çok renge ayrılabilir.
+  question: Hangi konuda açıklığa ihtiyacın var?
+
+- id: bakir
+  name: bakır
+  words: [tunç, bronz]
+  weight: 1
+  tone: neutral
+  themes: [belonging, cleansing]
+  essence: bakım istedikçe yaşayan değer
+  tradition: Bakır kap çeyizin demirbaşıydı; kalaylandıkça yenilenir, nineden toruna geçerdi.
+  inner: Gösterişli olmayan ama her gün işini gören bağların var. Arada bir elden geçirilmek onlara yeter.
+  question: Hangi eski bağın kalay vakti geldi?
+
+- id: demir
+  name: demir
+  words: [çelik]
+  weight: 1
+  tone: neutral
+  themes: [protection, control]
+  essence: eğilmeyen irade
+  tradition: Demir tabirde kuvvettir; Ergenekon destanında çıkış yolu demir dağ eritilerek açılır.
+  inner: Dayanmak için sertleşmiş olabilirsin. Demir bile biçim değiştirmek için zora değil, sıcaklığa ihtiyaç duyar.
+  question: Seni ne yumuşatır?
+
+- id: pas
+  name: pas
+  words: [paslanmak, hurda, teneke]
+  weight: 1
+  tone: dark
+  themes: [loss, cleansing]
+  essence: kullanılmayanın üstüne çöken zaman
+  tradition: İşleyen demir pas tutmaz denir; tasavvufta gönlün pası da güzel sözle silinir.
+  inner: Uzun süredir el sürmediğin bir becerin ya da dostluğun olabilir. İlk gıcırtı, altının çürüdüğünü göstermez.
+  question: Neyin pasını silmek istersin?
+
+- id: boncuk
+  name: boncuk
+  weight: 1
+  tone: bright
+  themes: [joy, care]
+  essence: tek tek dizilen küçük sevinçler
+  tradition: Herkesi ayrı ayrı hoş tutana mavi boncuk dağıtıyor denir; boncuk, gönül almanın en ufak birimidir.
+  inner: Hayatını büyük olaylardan çok küçük anlar süslüyor. Onları bir ipe dizince ortaya bir desen çıkar.
+  question: Bugünden ipe hangi küçük anı dizersin?

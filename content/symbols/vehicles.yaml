@@ -186,3 +186,355 @@
     - when: [beklemek, oturmak]
       reading: İstasyonda beklemek, kararını vermiş ama vaktini kollayan yanını anlatır. Hazırlık da yolun bir bölümüdür.
       themes: [peace, change]
+
+- id: fren
+  name: fren
+  words: [el freni, fren tutmamak, fren patlamak]
+  weight: 3
+  tone: dark
+  themes: [control]
+  essence: durabilme gücü
+  tradition: Eski tabirlerdeki dizginin yerini tutar; gemi azıya alan at, söz dinlemeyen gidişe yorulurdu.
+  inner: Hayatının hızını kesip kesemediğini yokluyor olabilirsin. Rüya bir kaza haberi değil, yavaşlama ihtiyacının sesidir.
+  question: Neye dur demekte zorlanıyorsun?
+  scenes:
+    - when: [tutmamak, patlamak, çalışmamak, basamamak, bulamamak]
+      reading: Tutmayan fren, başlattığın bir şeyin artık seni sürüklediği hissini taşır. Önce gazdan ayağını çekmek bile bir başlangıçtır.
+      themes: [control, threat]
+
+- id: direksiyon
+  name: direksiyon
+  words: [dümen, vites]
+  weight: 2
+  tone: neutral
+  themes: [control]
+  essence: yön verme sorumluluğu
+  tradition: İşi yönetene dümende denir; eskiler iyi kaptanın fırtınada belli olduğunu söyler.
+  inner: Kararların sende olmasını hem istiyor hem bunun ağırlığını duyuyor olabilirsin. Yön, çoğu zaman küçük düzeltmelerle korunur.
+  question: Hangi kararı başkasına bırakmaktan vazgeçebilirsin?
+
+- id: trafik
+  name: trafik
+  words: [trafik sıkışıklığı]
+  weight: 2
+  tone: dark
+  themes: [confinement, trial]
+  essence: elinde olmayan gecikme
+  tradition: Eski kitaplarda yoktur; tabirdeki daralan yol gibi, sabrı sınayan engel diye okunur.
+  inner: Gücün ve niyetin olduğu hâlde başkalarının hızına bağlı kalmış olabilirsin. Sürekli şerit değiştirmek her zaman yol aldırmaz.
+  question: Hızlandıramadığın bir bekleyişi nasıl hafifletebilirsin?
+
+- id: trafik-isigi
+  name: trafik ışığı
+  words: [kırmızı ışık, yeşil ışık, trafik lambası]
+  weight: 1
+  tone: neutral
+  themes: [control, search]
+  essence: geçmek için beklenen işaret
+  tradition: Yeni bir simgedir; dilimize izin vermek anlamında yeşil ışık yakmak diye yerleşmiştir.
+  inner: Şimdi mi, biraz sonra mı diye tarttığın bir adım olabilir. Durmak da gitmek kadar yolun parçasıdır.
+  question: İçindeki ışık bu konuda hangi renkte?
+
+- id: tekerlek
+  name: tekerlek
+  words: [lastik, teker]
+  weight: 1
+  tone: neutral
+  themes: [journey, control]
+  essence: işleri yürüten döngü
+  tradition: İşi engellenenin tekerine çomak sokulur; teker kırılınca yol gösterenin çok olduğu da söylenir.
+  inner: Hayatını taşıyan gündelik düzenlerden biri ilgi istiyor olabilir. Tek bir yerde hava azalınca bütün gidiş ağırlaşır.
+  question: Gündelik düzeninde neyin havası azalmış?
+
+- id: benzin
+  name: benzin
+  words: [yakıt, mazot, benzinlik, benzin istasyonu]
+  weight: 1
+  tone: neutral
+  themes: [burden, journey]
+  essence: yola devam ettiren güç
+  tradition: Eski yolcunun azığı ve atının yemi neyse odur; azıksız yola çıkmak tedbirsizlik sayılırdı.
+  inner: Seni neyin yürüttüğünü ve ondan ne kadar kaldığını yokluyor olabilirsin. İkmal için durmak vakit kaybı değildir.
+  question: Devam edebilmek için neye ihtiyacın var?
+
+- id: ehliyet
+  name: ehliyet
+  words: [sürücü belgesi, ruhsat]
+  weight: 1
+  tone: neutral
+  themes: [trial, freedom]
+  essence: yeterli sayılma isteği
+  tradition: Ehliyet, işin ehli olmaktan gelir; eskiden usta, hazır gördüğü çırağa icazet verirdi.
+  inner: Kendi başına yol almaya hazır olup olmadığını sorguluyor olabilirsin. Ustalık izinden sonra, yolda gelir.
+  question: Hangi konuda artık acemi olmadığını kabul edebilirsin?
+
+- id: emniyet-kemeri
+  name: emniyet kemeri
+  weight: 1
+  tone: neutral
+  themes: [protection]
+  essence: seni yerinde tutan tedbir
+  tradition: Deveni bağla, sonra tevekkül et öğüdünün bugünkü yolculuklardaki karşılığı gibidir.
+  inner: Hızlanan bir dönemde kendini sağlama almak istiyorsun. Biraz sıkan bazı bağlar, sarsıntıda seni tutanlardır.
+  question: Hangi alışkanlığın seni savrulmaktan koruyor?
+
+- id: dikiz-aynasi
+  name: dikiz aynası
+  words: [yan ayna]
+  weight: 1
+  tone: neutral
+  themes: [longing, search]
+  essence: ilerlerken geriye bakma
+  tradition: Masallarda yola çıkana ardına bakma diye tembih edilir; dikiz aynası o bakışın ölçülü hâlidir.
+  inner: Geride kalan bir şeyi gözünün ucuyla izliyor olabilirsin. Arada bakmak yeter; yol önünde duruyor.
+  question: Gözün geçmişte en çok neye takılıyor?
+
+- id: taksi
+  name: taksi
+  words: [uber]
+  weight: 1
+  tone: neutral
+  themes: [journey, control]
+  essence: yönü söyleyip gerisini bırakma
+  tradition: Eskinin kiralık faytonu gibi, başkasının yardımıyla ama kendi niyetinle alınan yol diye okunur.
+  inner: Bir yere varmak için destek almaya hazır olabilirsin. Yardımın işe yaraması için adresi açık söylemen gerekir.
+  question: Nereye diye sorsalar ne cevap verirdin?
+
+- id: dolmus
+  name: dolmuş
+  words: [minibüs, servis aracı]
+  weight: 1
+  tone: neutral
+  themes: [belonging, voice]
+  essence: omuz omuza gidilen kısa yol
+  tradition: Adını dolunca kalkan eski kayıklardan alır; ücretin elden ele uzatıldığı küçük bir güven düzenidir.
+  inner: Başkalarıyla aynı akışta giderken kendi ihtiyacını seslendirmen gerekebilir. Söylemezsen durağını kimse bilmez.
+  question: Nerede müsait bir yerde inecek var demek istiyorsun?
+
+- id: metro
+  name: metro
+  words: [tramvay, marmaray, metro istasyonu]
+  weight: 1
+  tone: neutral
+  themes: [journey, secret]
+  essence: alışkanlıkla akan günler
+  tradition: Eski tabirlerde yoktur; şehrin içinden görünmeden geçen yol olarak gizli geçitlere benzetilebilir.
+  inner: Günlerin belli duraklar arasında, etrafa bakmadan geçiyor olabilir. Yüzeyde görünmese de içinde bir şeyler yol alıyor.
+  question: Her gün geçtiğin yolda neyi artık görmüyorsun?
+
+- id: durak
+  name: durak
+  words: [otobüs durağı]
+  weight: 1
+  tone: neutral
+  themes: [search, peace]
+  essence: sıranı beklediğin ara
+  tradition: Eski yolların menzili gibi durak da varılan yer değil, soluklanılan yer sayılır.
+  inner: Seni ileri taşıyacak bir şeyin gelmesini bekliyor olabilirsin. Her gelene binmek gerekmez; bazen yürümek de seçenektir.
+  question: Beklemeyi bıraksan ilk adımın ne olurdu?
+
+- id: otogar
+  name: otogar
+  words: [terminal]
+  weight: 1
+  tone: neutral
+  themes: [longing, change]
+  essence: uğurlamalar ve yol başları
+  tradition: Otogar asker uğurlamasının, öğrenci bavulunun ve memleketten gelen kolinin ortak kapısıdır.
+  inner: Gitmekle kalmak arasında, her yönden çağrıldığın bir yerde olabilirsin. En yüksek ses, senin yolunu bilen ses olmayabilir.
+  question: Gönlün hangi yöne bilet almak istiyor?
+
+- id: ray
+  name: ray
+  words: [demiryolu, tren yolu, tren rayı]
+  weight: 1
+  tone: neutral
+  themes: [journey, confinement]
+  essence: önceden çizilmiş hat
+  tradition: Düzelen iş rayına oturur, bozulan raydan çıkar; dilimiz düzeni demiryoluyla anlatır.
+  inner: Belli bir çizgide gitmek sana güven veriyor ama sapma payı bırakmıyor olabilir. Her hattın bir makası vardır.
+  question: Üstünde gittiğin çizgiyi kim çizdi?
+
+- id: kamyon
+  name: kamyon
+  words: [tır, kamyonet]
+  weight: 2
+  tone: neutral
+  themes: [burden]
+  essence: uzun yolda taşınan ağır yük
+  tradition: Eskinin yük devesi bugün kamyondur; arkasına yazılan sözler de yolun halk şiiridir.
+  inner: Çok şey taşıyabildiğin için sana çok şey yükleniyor olabilir. Ağır yükle ne hızlanmak kolaydır ne durmak.
+  question: Yükünün hangi kısmını ilk durakta indirebilirsin?
+
+- id: motosiklet
+  name: motosiklet
+  words: [motor, motorsiklet, scooter]
+  weight: 2
+  tone: neutral
+  themes: [freedom, control]
+  essence: korunaksız bir özgürlük
+  tradition: Eski tabirlerdeki yağız atın bugünkü akrabasıdır; hız, gençlik ve gözü peklikle anılır.
+  inner: Kimseyi beklemeden, rüzgârı yüzünde duyarak gitmek isteyen bir yanın var. O serbestlik denge ve dikkat de ister.
+  question: Hayatında nerede biraz daha cesur olmak istiyorsun?
+
+- id: traktor
+  name: traktör
+  words: [biçerdöver, pulluk]
+  weight: 1
+  tone: bright
+  themes: [abundance, burden]
+  essence: ağır ama verimli ilerleyiş
+  tradition: Öküzle sabanın yerini almıştır; köyde hem tarlayı sürer hem düğün alayını taşır.
+  inner: Hızlı gitmesen de geçtiğin yeri işleyerek ilerliyorsun. Bazı işler süratten çok çekiş gücü ister.
+  question: Hangi işte yavaşlığın aslında gücün?
+
+- id: ambulans
+  name: ambulans
+  words: [cankurtaran]
+  weight: 2
+  tone: dark
+  themes: [care, threat]
+  essence: ertelenemeyen yardım ihtiyacı
+  tradition: Eskiler ona cankurtaran derdi; darda yetişen her yardım gibi Hızır'la birlikte anılır.
+  inner: Rüya kötü bir haber taşımaz. İçinde sıraya konmak istemeyen, hemen ilgi bekleyen bir duygu olabilir.
+  question: Hangi ihtiyacına artık yol vermen gerekiyor?
+
+- id: itfaiye
+  name: itfaiye
+  words: [itfaiye aracı]
+  weight: 2
+  tone: neutral
+  themes: [protection, conflict]
+  essence: harareti söndürmeye koşan güç
+  tradition: Eski İstanbul'da yangına mahallenin tulumbacıları koşardı; imdada yetişmek yiğitlik sayılırdı.
+  inner: Çevrende her parlayan krize ilk koşan sen olabilirsin. Hep söndürmekle uğraşan, kendi işine vakit bulamaz.
+  question: Hangi yangın senin söndürmen gereken bir yangın değil?
+
+- id: helikopter
+  name: helikopter
+  words: [drone]
+  weight: 2
+  tone: neutral
+  themes: [search, protection]
+  essence: yukarıdan bakış ve hızlı çıkış
+  tradition: Eski kitaplarda geçmez; masalda kahramanı kuyudan çıkaran Anka gibi, gökten gelen yardımı çağrıştırır.
+  inner: Bir durumun içinden çekilip alınmayı ya da ona tepeden bakmayı istiyor olabilirsin. Aynı noktanın üstünde dönmek ise yorar.
+  question: Bu meseleye yukarıdan baksan ne görürdün?
+
+- id: kayik
+  name: kayık
+  words: [sandal, kano, sal, şişme bot]
+  weight: 2
+  tone: neutral
+  themes: [journey, peace]
+  essence: kendi küreğinle aşılan duygular
+  tradition: Kayık tabirde küçük ama yeten bir kurtuluş vesilesidir; eski İstanbul mehtaba onunla çıkardı.
+  inner: Duygularına çok yakın, her kıpırtıyı hissederek ilerliyor olabilirsin. Küçük teknede denge, sakin oturmakla bulunur.
+  question: Nerede kürek çekmeli, nerede akıntıya güvenmelisin?
+
+- id: tekne
+  name: tekne
+  words: [yelkenli, yelken, sürat teknesi]
+  weight: 2
+  tone: bright
+  themes: [freedom, journey]
+  essence: rüzgârla anlaşarak yol alma
+  tradition: Denizciler yola çıkana pruvan neta olsun der; dolu yelken tabirde işlerin rast gitmesidir.
+  inner: Şartları değiştiremesen de onlara göre yön tutabilirsin. Kıyıdan biraz açılmak, kendi sesini duymana yarar.
+  question: Şu an esen rüzgârı nasıl kendi lehine çevirebilirsin?
+
+- id: vapur
+  name: vapur
+  words: [feribot, arabalı vapur]
+  weight: 2
+  tone: bright
+  themes: [change, peace]
+  essence: iki yaka arasında soluklanma
+  tradition: Vapur, çayı, simidi ve martısıyla şehrin en telaşlı insanına bile mola verdiren geçittir.
+  inner: Hayatının iki ayrı yakası arasında gidip geliyor olabilirsin. Aradaki o kısa vakit, yalnız sana ait olandır.
+  question: İki sorumluluğun arasında kendine nasıl bir ara verebilirsin?
+
+- id: denizalti
+  name: denizaltı
+  weight: 2
+  tone: neutral
+  themes: [secret, protection]
+  essence: derinlere korunarak inme
+  tradition: Eski hikâyelerde İskender'in cam bir sandıkla denizin dibine indiği anlatılır.
+  inner: Derin duygularına, onlara kapılmadan bakmak istiyor olabilirsin. Uzun süre sessiz giden de arada yüzeye çıkmalıdır.
+  question: Kimseye belli etmeden içinde neyi araştırıyorsun?
+
+- id: at-arabasi
+  name: at arabası
+  words: [fayton, kağnı]
+  weight: 1
+  tone: neutral
+  themes: [longing, journey]
+  essence: eski usul, ağır bir gidiş
+  tradition: Gelin eskiden süslü arabayla götürülürdü; kağnı ise hafızamızda sabrın ve fedakârlığın taşıtıdır.
+  inner: Hayatın sana fazla hızlı geliyor olabilir. Yolu görerek, sesleri duyarak gidilen bir tempoyu özlüyorsun belki.
+  question: Neyi eski usul, yavaş yavaş yapmak isterdin?
+
+- id: kervan
+  name: kervan
+  words: [kafile]
+  weight: 2
+  tone: neutral
+  themes: [journey, belonging]
+  essence: birlikte alınan uzun yol
+  tradition: Kervan yolda düzülür denir; tabirde de yoldaşlığa ve uzaktan gelen nasibe yorulur.
+  inner: Uzun bir işte yalnız olmadığını bilmek istiyorsun. Başlamak için her eksiğin tamamlanmasını beklemen gerekmeyebilir.
+  question: Bu yolu kimlerle yürümek istersin?
+
+- id: bebek-arabasi
+  name: bebek arabası
+  words: [puset]
+  weight: 2
+  tone: bright
+  themes: [care, beginning]
+  essence: yanında büyüttüğün sorumluluk
+  tradition: Yörüğün sırtında taşıdığı beşiğin şehirdeki hâlidir; beşik gibi şefkat ve emanetle anılır.
+  inner: Nereye gitsen yanında götürdüğün, hızını ona göre ayarladığın bir şey var. Bu bir insan da olabilir, bir hayal de.
+  question: Adımlarını neye göre yavaşlattın?
+
+- id: el-arabasi
+  name: el arabası
+  weight: 1
+  tone: neutral
+  themes: [burden]
+  essence: sefer sefer taşınan iş
+  tradition: Bahçenin ve inşaatın emektarıdır; yükü kendi koluyla götürmek tabirde alın terine yorulur.
+  inner: Büyük bir yığını küçük seferlerle eritiyor olabilirsin. Fazla doldurmak yolu kısaltmaz, dengeyi bozar.
+  question: Bugünün payına ne kadar yük yeter?
+
+- id: teleferik
+  name: teleferik
+  words: [telesiyej]
+  weight: 2
+  tone: neutral
+  themes: [trust, change]
+  essence: boşluğun üstünde güvenerek ilerleme
+  tradition: Eski tabirlerde yoktur; Karadeniz yamaçlarında yükü ve insanı karşıya geçiren tele varangel denir.
+  inner: Ayağın yere değmeden, tek bir bağa güvenerek geçtiğin bir dönem olabilir. Aşağıya değil, manzaraya bakmak da mümkün.
+  question: Şu sıralar neye güvenerek ilerliyorsun?
+
+- id: karavan
+  name: karavan
+  weight: 1
+  tone: bright
+  themes: [freedom, belonging]
+  essence: evini yanında götüren özgürlük
+  tradition: Adı kervandan gelir; Yörüklerin yaylaya evleriyle birlikte göçmesini hatırlatır.
+  inner: Hem gitmek hem yuvanda kalmak istiyor olabilirsin. Sana ev hissi veren şeyler, sandığından az yer tutar.
+  question: Bir yere bağlı olmasan nerede uyanmak isterdin?
+
+- id: is-makinesi
+  name: iş makinesi
+  words: [kepçe operatörü, vinç, dozer, buldozer, ekskavatör]
+  weight: 2
+  tone: neutral
+  themes: [change, control]
+  essence: zemini değiştiren büyük güç
+  tradition: Eski kitaplarda yoktur; masalların dağ deviren devleri gibi, hem yıkan hem yol açan kuvveti çağrıştırır.
+  inner: Ufak düzeltmelerin yetmediği bir konu olabilir. Değişimin senin elinle mi, sana rağmen mi olduğunu yokluyorsun.
+  question: Yer açılsa oraya ne kurmak isterdin?
