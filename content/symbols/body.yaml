@@ -236,7 +236,7 @@
   themes: [worth]
   essence: kendini taşıyışın ve canlılığın
   tradition: Türkülerde sırma saç güzelliğin nişanıdır; tabirciler gür saçı itibara, dağınığını gönül karışıklığına yorar.
-  inner: Saç, kendini nasıl gördüğünle yakından ilgilidir. Yılların emeğini de değişme hevesini de tellerinde taşır.
+  inner: Saç, kendini nasıl gördüğünü ele verir. Yılların emeğini de değişme hevesini de tellerinde taşır.
   question: Kendini en çok ne zaman kendin gibi hissediyorsun?
   scenes:
     - when: [beyazlamak, ağarmak, beyaz, ak, bembeyaz]
@@ -316,7 +316,7 @@
   question: Canından can kattığın şey seni de besliyor mu?
   scenes:
     - when: [durmamak, akmak, fışkırmak, kaybetmek]
-      reading: Akıp giden kan, bir işin ya da ilişkinin senden sürekli güç çektiğini düşündürüyor. Kendine de pay ayırmalısın.
+      reading: Akıp giden kan, bir işin ya da ilişkinin senden sürekli güç çektiğini düşündürüyor. Birazını da kendine saklayabilirsin.
       themes: [burden, loss]
       tone: dark
     - when: [bulaşmak, leke, silmek, temizlemek, yıkamak]
@@ -330,7 +330,7 @@
 
 - id: ciplaklik
   name: çıplaklık
-  words: [çıplak, çırılçıplak, soyunmak, üryan]
+  words: [çıplak, çırılçıplak, üryan]
   weight: 3
   tone: dark
   themes: [exposure, freedom]
@@ -556,7 +556,7 @@
 
 - id: gogus
   name: göğüs
-  words: [meme, bağır kısmı, sine]
+  words: [meme, sine]
   weight: 2
   tone: neutral
   themes: [care, love]
@@ -683,7 +683,7 @@
   inner: Dışarıya takınılan bir ciddiyetin altında başka bir duygu seziyorsun. Sert görünmek bazen yalnızca alışkanlıktır.
   question: Ciddi görünmek için neyi saklıyorsun?
 
-- id: kil
+- id: kil-tuy
   name: kıl
   words: [kıllanmak, kıllı, ağda]
   weight: 1
@@ -723,7 +723,7 @@
   tone: neutral
   themes: [exposure, cleansing]
   essence: eksiği tamamlama çabası
-  tradition: Eski tabirlerde sonradan takılan diş, aileye ya da işe dışarıdan gelen desteğe benzetilir.
+  tradition: Tabirlerde dişler ev halkıdır; takma olanı, bugünün gözüyle, sonradan edinilen bir desteği düşündürür.
   inner: Bir boşluğu idare edecek bir çözüm bulmuşsun, ama henüz kendinin saymıyorsun. Destek almak sahtelik değildir.
   question: Alışmak için neye zaman tanıman gerek?
 
@@ -795,7 +795,7 @@
 
 - id: zayiflamak
   name: zayıflamak
-  words: [kilo vermek, sıska, cılız, bir deri bir kemik]
+  words: [kilo vermek, sıska, cılız]
   weight: 2
   tone: neutral
   themes: [change, burden]
@@ -828,7 +828,7 @@
 
 - id: nefes
   name: nefes
-  words: [soluk, nefes almak]
+  words: [nefes almak]
   weight: 1
   tone: neutral
   themes: [peace, freedom]
@@ -935,7 +935,7 @@
   inner: Yaşadıkların, sindirebildiğinden hızlı geliyor olabilir. Bazı olaylar üzerinde sakin sakin durulmayı ister.
   question: Hazmetmek için zamana ihtiyaç duyduğun ne var?
 
-- id: ciger
+- id: ciger-organ
   name: ciğer
   words: [akciğer, karaciğer]
   weight: 2
@@ -1010,7 +1010,7 @@
   inner: İçinde toplanmış bir güç çıkacak yer arıyor. Kapalı el savunur, ama bir şey alamaz.
   question: Elini açsan içinden ne düşerdi?
 
-- id: kas
+- id: kas-adale
   name: kas
   words: [kaslı, adale]
   weight: 1
@@ -1028,7 +1028,7 @@
   tone: neutral
   themes: [cleansing, longing]
   essence: kapanmış acının hatırası
-  tradition: Yiğit yarasıyla tanınır diye düşünülür; eski hikâyelerde iz, başından geçenin senedi sayılır.
+  tradition: Yara geçer, izi kalır denir; eski hikâyelerde yıllar sonra dönen kişi o izden tanınır.
   inner: Bir zamanlar çok acıyan bir yer artık yalnızca hikâyesini taşıyor. İz, iyileşebildiğinin de kanıtıdır.
   question: Atlattığın hangi şeyle gurur duyuyorsun?
 

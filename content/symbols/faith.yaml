@@ -263,7 +263,7 @@
 
 - id: dua
   name: dua
-  words: [dua etmek, dua okumak, niyaz, yakarmak, amin]
+  words: [dua etmek, dua okumak, niyaz, amin]
   weight: 2
   tone: bright
   themes: [faith, voice]
@@ -355,7 +355,7 @@
 
 - id: oruc
   name: oruç
-  words: [oruç tutmak, oruçlu, niyetli]
+  words: [oruç tutmak, oruçlu]
   weight: 2
   tone: bright
   themes: [peace, faith]
@@ -447,7 +447,7 @@
   tone: bright
   themes: [faith, protection]
   essence: en büyük sığınağa yöneliş
-  tradition: Kul sıkışmayınca Hızır yetişmez, Allah bir kapıyı kaparsa bin kapı açar denir; O'nu anmak ferahlık sayılır.
+  tradition: Allah bir kapıyı kaparsa bin kapıyı açar denir; rüyada O'nu anmak gönül ferahlığı sayılır.
   inner: Gücünün bittiği yerde seni bilen, duyan bir varlığa yöneliyorsun. Olduğun hâlinle kabul edilmek istiyorsun.
   question: Elinden geleni yaptıktan sonra neyi emanet edebilirsin?
 
@@ -606,7 +606,7 @@
 
 - id: hizir
   name: hızır
-  words: [hıdırellez, hızır aleyhisselam]
+  words: [hızır aleyhisselam]
   weight: 3
   tone: bright
   themes: [protection, beginning]
@@ -683,7 +683,7 @@
 
 - id: gunah
   name: günah
-  words: [haram, günahkâr, vebal]
+  words: [haram, günahkâr]
   weight: 2
   tone: dark
   themes: [faith, burden]
@@ -727,7 +727,7 @@
 
 - id: kina
   name: kına
-  words: [kına yakmak, kınalı]
+  words: [kınalı]
   weight: 2
   tone: bright
   themes: [change, belonging]
@@ -791,18 +791,7 @@
   inner: Yaptıklarının neye değdiğini tartan bir iç hesap içindesin. Terazinin iyilik kefesini de görmeyi unutma.
   question: Küçümsediğin hangi iyiliğin aslında ağır basıyor?
 
-- id: taziye
-  name: taziye
-  words: [başsağlığı, yas tutmak, matem, ağıt, cenaze evi]
-  weight: 2
-  tone: neutral
-  themes: [loss, belonging]
-  essence: paylaşılan acı
-  tradition: Cenaze evinde ocak yanmaz, yemeği komşular getirir; acının paylaşıldıkça azaldığına inanılır.
-  inner: Büyük ya da küçük bir kaybın fark edilmesini istiyorsun. Üzüntü, yanında biri oturunca daha kolay taşınır.
-  question: Hangi kaybın için kimse geçmiş olsun demedi?
-
-- id: hac
+- id: hac-carmih
   name: haç
   words: [çarmıh, istavroz]
   weight: 2

@@ -212,7 +212,7 @@
 
 - id: eski-es
   name: eski eş
-  words: [eski koca, eski karı]
+  words: [eski koca, eski karım, eski karısı]
   weight: 3
   tone: neutral
   themes: [longing, change]

@@ -52,7 +52,7 @@
 
 - id: emzirmek
   name: emzirmek
-  words: [emzirme, anne sütü, süt emmek]
+  words: [emzirme, bebek emzirmek, anne sütü, süt emmek]
   weight: 3
   tone: bright
   themes: [care, abundance]
@@ -200,7 +200,7 @@
 
 - id: kalp-krizi
   name: kalp krizi
-  words: [kalp durmak, kriz geçirmek]
+  words: [kalp durmak]
   weight: 3
   tone: dark
   themes: [threat, burden]
@@ -244,7 +244,7 @@
 
 - id: dilsiz
   name: dilsiz
-  words: [dil tutulmak, kekelemek, kekeme]
+  words: [kekelemek, kekeme]
   weight: 2
   tone: dark
   themes: [voice, confinement]
@@ -271,7 +271,7 @@
   tone: neutral
   themes: [control, care]
   essence: destekle yol almak
-  tradition: Eski tabirlerde yeri yoktur; taşınarak gidilen tahtırevan gibi, yardımla alınan yolu düşündürür.
+  tradition: Yeni bir imgedir; eskiden taşınarak gidilen tahtırevan gibi, yardımla alınan yolu düşündürür.
   inner: Bağımsızlıkla yardım kabul etmek arasındaki ilişkiyi yokluyorsun. Doğru destek insanı kısıtlamaz, yolunu açar.
   question: Hangi yardımı kabul etsen daha özgür olurdun?
 
@@ -288,7 +288,6 @@
 
 - id: yanik
   name: yanık
-  words: [su toplamak, haşlanmak]
   weight: 2
   tone: dark
   themes: [trust, loss]
@@ -365,7 +364,7 @@
 
 - id: zehir
   name: zehir
-  words: [zehirlenmek, zehirlemek, ağu]
+  words: [ağu]
   weight: 3
   tone: dark
   themes: [trust, threat]
@@ -387,7 +386,7 @@
 
 - id: koma
   name: koma
-  words: [yoğun bakım, bitkisel hayat, narkoz]
+  words: [bitkisel hayat, narkoz]
   weight: 3
   tone: dark
   themes: [confinement, loss]

@@ -424,14 +424,3 @@
   tradition: Karagöz perdesinin renkli torunudur; orada düşen kalkar, ezilen eski hâline döner.
   inner: Hataların kalıcı iz bırakmadığı bir hafiflik özlüyorsun. Çocukken sevdiğin kahramanlar bugün de bir ihtiyacını anlatır.
   question: Çocukken kimin yerinde olmak isterdin?
-
-- id: hayvana-donusmek
-  name: hayvana dönüşmek
-  words: [kuşa dönüşmek, şekil değiştirmek, taşa dönüşmek]
-  weight: 3
-  tone: neutral
-  themes: [change, freedom]
-  essence: başka bir tabiatı denemek
-  tradition: Menkıbelerde erenler don değiştirir; Hacı Bektaş'ın Anadolu'ya güvercin donunda geldiği anlatılır.
-  inner: Her zamanki hâlinle yapamadığını başka bir biçimde deniyorsun. Büründüğün şey, ihtiyaç duyduğun bir özelliği taşıyor.
-  question: Bir günlüğüne hangi huyu ödünç almak isterdin?

@@ -950,7 +950,7 @@
   essence: alın teri ve taşınan yük
   tradition: İşçinin hakkı teri kurumadan verilir denir; alın teri en helal kazanç bilinir.
   inner: Durmadan çalışan, pek de şikâyet etmeyen yanın görünmüş. Karşılığını ve paydos saatini soruyor.
-  question: Bugün paydosu ne zaman vereceksin?
+  question: Bugün kendine ne zaman paydos verebilirsin?
 
 - id: memur
   name: memur
@@ -1192,3 +1192,13 @@
   tradition: Eskiden haberi çarşıda tellal duyururdu; gazeteci, o sesin soru da soran bugünkü hâlidir.
   inner: Bir olayın doğrusunun bilinmesini istiyor, ama kendi hikâyenin başkasının ağzından anlatılmasından çekiniyorsun.
   question: Yaşadığını sen anlatsan nereden başlardın?
+
+- id: kiz
+  name: kız
+  weight: 1
+  tone: bright
+  themes: [beginning, freedom]
+  essence: taze ve hevesli bir yan
+  tradition: Tabirciler tanınmayan kızı yeni başlayan bir yıla, dünyanın güler yüzüne benzetir.
+  inner: Henüz kalıba girmemiş, ne olmak istediğini merak eden bir yanın görünmüş. Onun hâlinde kendi heveslerinden bir iz bulabilirsin.
+  question: O kız sana kendinden neyi hatırlatıyor?
