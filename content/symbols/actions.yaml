@@ -194,7 +194,7 @@
   tone: neutral
   themes: [search]
   essence: eksikliği duyulanın peşine düşme
-  tradition: Arayan Mevlasını da bulur, belasını da denir; gelenek, arayışta niyete bakar.
+  tradition: Atasözünde arayan Mevlasını da bulur, belasını da; gelenek, arayışta niyete bakar.
   inner: Eksikliğini duyduğun ama belki adını koyamadığın bir şey var. Aranan çoğu zaman bir duygunun yerini tutar.
   question: Bulsan içini rahatlatacak şey ne?
   scenes:
@@ -367,7 +367,7 @@
   tone: dark
   themes: [voice, conflict]
   essence: duyulmak için yükselen ses
-  tradition: Tabirnameler yükselen sesi huzursuzluğa yorar; Karacaoğlan'dan ağıtlara, feryat içteki derdin dışa vurmasıdır.
+  tradition: Tabirnameler yükselen sesi huzursuzluğa yorar; ağıtlarda ise feryat, içe sığmayan derdin yoludur.
   inner: Ses, alçakken duyulmadığında yükselir. İçinde ya da çevrende ciddiye alınmayı bekleyen bir söz var gibi.
   question: Sakin sakin söylediğin hâlde duyulmayan ne var?
   scenes:
@@ -525,7 +525,7 @@
   tone: neutral
   themes: [care, protection]
   essence: dar zamanda uzanan el
-  tradition: Kul sıkışmayınca Hızır yetişmez denir; dar anda uzanan el, gelenekte onun eli sayılır.
+  tradition: Halk inanışında kul sıkışınca Hızır yetişir; dar anda uzanan el, onun eli sayılır.
   inner: Korunmaya değer bulduğun bir şey var. Rüyada yardım bekleyen, bazen insanın kendi ihmal edilmiş yanıdır.
   question: Herkese uzattığın eli kendine de uzatıyor musun?
   scenes:
@@ -568,7 +568,7 @@
   tone: neutral
   themes: [trial, longing]
   essence: vakti başkasının elinde olan bir umut
-  tradition: Sabırla koruk helva olur denir; gelenek beklemeyi boş durmak saymaz.
+  tradition: Koruğu helva eden sabırdır; gelenek, beklemeyi hiçbir zaman boş durmak saymaz.
   inner: Hayatının bir köşesi askıda duruyor gibi. Beklemek bazen olgunlaştırır, bazen de ilk adımı başkasına bırakmanın adıdır.
   question: Beklediğin şey olmadan da ne yapabilirsin?
 - id: bulmak
@@ -588,9 +588,19 @@
   tone: neutral
   themes: [voice]
   essence: söz yoluyla kurulan bağ
-  tradition: İnsan konuşa konuşa anlaşır denir; tekke geleneğinde sohbet, olgunlaşmanın yoludur.
+  tradition: Atalara göre insan konuşa konuşa anlaşır; tekke geleneğinde sohbet, olgunlaşmanın yoludur.
   inner: Rüyadaki konuşmalar çoğu kez insanın kendiyle yarım kalmış sohbetleridir. Akılda kalan cümle, en çok ihtiyaç duyulandır.
   question: Rüyadan tek bir cümle saklasan hangisi olurdu?
+  scenes:
+    - when: [rahmetli, ölmüş, merhum]
+      reading: Yitirdiğin biriyle konuşmak, onun sesinin sende yaşadığını gösterir. Sana ne diyebileceğini hâlâ biliyorsun.
+      themes: [longing]
+    - when: [anlamamak, anlaşılmamak, duymamak, dinlememek]
+      reading: Yerine varmayan sözler, aynı şeyi anlatıp durmaktan yorulduğunu düşündürüyor. Anlaşılmak iki kişilik bir iştir.
+      themes: [voice]
+    - when: [hayvan, kedi, köpek, kuş, bebek]
+      reading: Dili olmayanın dile gelmesi masallarda hep önemli bir andır. Söz hakkı vermediğin bir sezgin konuşmak istiyor olabilir.
+      themes: [secret, voice]
 - id: susmak
   name: susmak
   words: [sessizlik, suskun, sessiz kalmak, konuşmamak]
@@ -598,7 +608,7 @@
   tone: neutral
   themes: [voice, peace]
   essence: söylenmeyenin ağırlığı ya da huzuru
-  tradition: Söz gümüşse sükût altındır denir; dervişler az konuşmayı terbiyenin başı sayar.
+  tradition: Gelenek sözü gümüşe, sükûtu altına benzetir; dervişler az konuşmayı terbiyenin başı sayar.
   inner: Kimi sessizlik dinlendirir, kimi sessizlik mesafe koyar. Rüyadakinin hangisi olduğunu sende bıraktığı duygu söyler.
   question: Son sustuğunda içinden ne geçiyordu?
 - id: seslenmek
@@ -663,7 +673,7 @@
   question: Hangi olayı bir de başka gözle okuyabilirsin?
 - id: resim-yapmak
   name: resim yapmak
-  words: [resim çizmek, çizmek, karalamak]
+  words: [resim çizmek, karalamak]
   weight: 2
   tone: bright
   themes: [joy, voice]
@@ -719,17 +729,17 @@
   tone: bright
   themes: [love, care]
   essence: gönlün elle tutulur hâli
-  tradition: Çam sakızı çoban armağanı denir; gelenek hediyenin büyüklüğüne değil, hatırına bakar.
+  tradition: Çobanın armağanı çam sakızıdır; gelenek hediyenin büyüklüğüne değil, taşıdığı hatıra bakar.
   inner: Söze dökülmeyen bir yakınlık el değiştiriyor. Vermek kadar, verileni mahcup olmadan alabilmek de sevgiye dahildir.
   question: Vermek mi sana daha kolay geliyor, almak mı?
 - id: paylasmak
   name: paylaşmak
-  words: [bölüşmek, ikram etmek, ikram, dağıtmak]
+  words: [bölüşmek, ikram etmek, ikram]
   weight: 1
   tone: bright
   themes: [abundance, belonging]
   essence: bölündükçe çoğalan şey
-  tradition: Komşuda pişer, bize de düşer denir; gelen tabak da boş geri gönderilmez.
+  tradition: Komşuda pişenden bize de düşer; gelen tabağı boş göndermemek de âdettendir.
   inner: Elindekini başkalarıyla anlamlı bulan bir yanın var. Adil bir paylaşımda herkes gibi sana da pay düşer.
   question: Neyi paylaşınca eksilmediğini fark ettin?
 - id: yardim-etmek
@@ -739,7 +749,7 @@
   tone: bright
   themes: [care, protection]
   essence: yükün iki kişiye bölünmesi
-  tradition: El eli yıkar, iki el de yüzü denir; gelenekte yardım tek yönlü sayılmaz.
+  tradition: Atasözünde el eli yıkar, iki el de yüzü; gelenekte yardım tek yönlü sayılmaz.
   inner: Destek vermekle almak arasındaki dengen gündemde. Hep aynı tarafta duran insan zamanla yorulur.
   question: En son ne zaman yardım istedin?
 - id: korumak
@@ -749,7 +759,7 @@
   tone: neutral
   themes: [protection, care]
   essence: kıymetli olana kanat germe
-  tradition: Sakınılan göze çöp batar denir; halk korumayı över, fazlasına da gülümser.
+  tradition: Halk korumayı över, ama sakınılan göze çöp battığını söyleyerek fazlasına gülümser.
   inner: Zarar görmesini istemediğin bir şey var. Onun çevresinde ne kadar sıkı durduğun, sendeki yerini gösteriyor.
   question: Sen herkesi kollarken seni kim kolluyor?
 - id: el-ele-tutusmak
@@ -789,7 +799,7 @@
   tone: bright
   themes: [care, love]
   essence: sözsüz şefkat
-  tradition: Yetimin başını okşamak gelenekte kalbi yumuşatan iyiliklerden sayılır.
+  tradition: Bir yetimin başını okşamak, gelenekte insanın kendi kalbini de yumuşatan iyiliklerden sayılır.
   inner: Çözüm değil, yumuşaklık arayan bir yerin var. Bazı yorgunluklar öğütle değil, şefkatle geçer.
   question: Bugün sana nasıl davranılsa iyi gelirdi?
 - id: kucagina-almak
@@ -834,7 +844,7 @@
   question: Kendini hangi konuda bağışlamak isterdin?
 - id: yalvarmak
   name: yalvarmak
-  words: [yakarmak, diz çökmek, ayaklarına kapanmak]
+  words: [diz çökmek, ayaklarına kapanmak]
   weight: 2
   tone: dark
   themes: [voice, control]
@@ -890,7 +900,7 @@
   themes: [conflict]
   essence: söz bulamayan tepki
   tradition: Öfkeyle kalkan zararla oturur denir; tabirciler vuruşu çoğu kez dokunan söze yorar.
-  inner: Bir tepki, kelimeye dönüşemeden harekete geçmiş. Altındaki cümleyi bulmak gerginliği azaltır.
+  inner: Bir tepki, kelimeye dönüşemeden harekete geçmiş gibi. Altında yatan cümleyi bulmak gerginliği epey azaltır.
   question: Bu tepki bir cümle olsa ne derdi?
 - id: itmek
   name: itmek
@@ -949,7 +959,7 @@
   tone: dark
   themes: [control, exposure]
   essence: bir anlık denge kaybı
-  tradition: Bir sürçen atın başı kesilmez denir; gelenek tek hatayı hoş görür.
+  tradition: Atalar bir kez sürçen atın başını kesmez; gelenek tek hatayı hoş görür.
   inner: Küçük bir yanlışın büyük görünmesinden çekiniyor olabilirsin. Sendelemek, bedenin dengeyi yeniden bulma yoludur.
   question: Hangi küçük hatanı gözünde büyütüyorsun?
 - id: tutunmak
@@ -1126,12 +1136,12 @@
   question: Hangi konuyu biraz havalandırmak iyi gelirdi?
 - id: bulasik-yikamak
   name: bulaşık yıkamak
-  words: [bulaşık, tabak yıkamak]
+  words: [tabak yıkamak]
   weight: 1
   tone: neutral
   themes: [burden, cleansing]
   essence: olup bitenin ardını toplama
-  tradition: Tekke mutfağında bulaşık bir hizmet mertebesiydi; kabı arıtanın gönlü de arınır denirdi.
+  tradition: Mevlevi mutfağında bulaşıkçılık on sekiz hizmetten biriydi; derviş, kap yıkayarak da olgunlaşırdı.
   inner: Herkesin keyfinden arta kalan işi ya da duyguyu toplayan biri hep olur. O görünmez emek aklını kurcalıyor.
   question: Ardını toplamak hep sana mı düşüyor?
 - id: yikamak
@@ -1166,7 +1176,7 @@
   question: Hangi kırışıklık olduğu gibi kalabilir?
 - id: ortaligi-toplamak
   name: ortalığı toplamak
-  words: [ev toplamak, oda toplamak, dolap düzenlemek, yerleştirmek, dağınıklık, darmadağın]
+  words: [ev toplamak, oda toplamak, dolap düzenlemek, dağınıklık, darmadağın]
   weight: 1
   tone: neutral
   themes: [control, cleansing]
@@ -1186,7 +1196,7 @@
   question: Başkalarınınkini dikerken kendi hangi söküğün bekliyor?
 - id: orgu-ormek
   name: örgü örmek
-  words: [örmek, nakış işlemek, dokumak, dokuma, tığ işi, oya yapmak]
+  words: [nakış işlemek, dokumak, dokuma, tığ işi, oya yapmak, kazak örmek, atkı örmek, patik örmek]
   weight: 2
   tone: bright
   themes: [peace, care]
@@ -1251,7 +1261,7 @@
   tone: bright
   themes: [abundance]
   essence: emeğin toplanma vakti
-  tradition: Ne ekersen onu biçersin denir; harman sonu köyde düğünlerin ve helalleşmenin vaktidir.
+  tradition: Atalara göre insan ektiğini biçer; köyde düğünler de hesaplar da harman sonuna bırakılır.
   inner: Uzun süredir verdiğin emeğin neye dönüştüğüne bakma isteği bu. Yeniden ekmeden önce toplananı görmek gerekir.
   question: Geçmişteki hangi emeğinin meyvesini bugün yiyorsun?
 - id: meyve-toplamak
@@ -1264,15 +1274,15 @@
   tradition: Vaktinde toplanan meyve tabirde zahmetsiz nasiptir; yoldan geçene de göz hakkı ayrılır.
   inner: Elinin yetiştiği yerde hazır duran güzellikler var. Bazen gereken tek şey uzanıp almaya izin vermektir.
   question: Hazır olduğu hâlde almadığın ne var?
-- id: kazmak
-  name: kazmak
-  words: [çukur kazmak, toprağı kazmak, eşelemek, kazı yapmak]
+- id: toprak-kazmak
+  name: toprak kazmak
+  words: [çukur kazmak, eşelemek, kazı yapmak, yer kazmak, kuyu kazmak]
   weight: 2
   tone: neutral
   themes: [secret, search]
   essence: altta yatanı ortaya çıkarma
   tradition: Ferhat dağı sevdası için kazar; tabirde kazmak, emekle gizli olana ulaşmaktır.
-  inner: Yüzeydeki açıklama sana yetmiyor. Derine inerken ne aradığını hatırlamak, yorulmanı önler.
+  inner: Yüzeydeki açıklama sana artık yetmiyor. Derine inerken ne aradığını hatırlamak, boşuna yorulmanı önler.
   question: Hangi sorunun peşini bırakamıyorsun?
 - id: gommek
   name: gömmek
@@ -1327,13 +1337,13 @@
   question: Peşinde olduğun şey eline geçse ne değişirdi?
 - id: sut-sagmak
   name: süt sağmak
-  words: [sağmak, inek sağmak]
+  words: [inek sağmak]
   weight: 2
   tone: bright
   themes: [abundance, care]
   essence: bakımın karşılığında gelen bereket
   tradition: Sağmak tabirde helal nasibe yorulur; yaylada sağımcı, hayvanı türküyle sakinleştirir.
-  inner: Zorla değil, güvenle alınabilen şeyleri düşündürüyor. Veren tarafın da doyması gerekir.
+  inner: Zorla değil, ancak güvenle alınabilen şeyleri düşündürüyor. Bereketin sürmesi için veren tarafın da doyması gerekir.
   question: Sürekli verdiğin yerde sen neyle besleniyorsun?
 - id: tamir-etmek
   name: tamir etmek
@@ -1342,7 +1352,7 @@
   tone: bright
   themes: [cleansing, control]
   essence: bozulandan vazgeçmeme
-  tradition: Eskiden kap kalaylanır, çorap yamanırdı; onarmak, eşyanın hatırını saymaktı.
+  tradition: Eskiden kap kalaylanır, çorap yamanırdı; bir şeyi onarmak, onun hatırını saymak demekti.
   inner: Aksayan bir şeyi hâlâ emek vermeye değer buluyorsun. Önce neresinin bozuk olduğunu görmek işi kolaylaştırır.
   question: Hayatında küçük bir onarım bekleyen ne var?
 - id: insa-etmek
@@ -1357,12 +1367,12 @@
   question: Kurduğun şeyin temelinde ne olsun istersin?
 - id: boyamak
   name: boyamak
-  words: [badana, badana yapmak, duvar boyamak, boya yapmak]
+  words: [badana yapmak, duvar boyamak, boya yapmak]
   weight: 2
   tone: bright
   themes: [change, cleansing]
   essence: aynı yere yeni bir yüz
-  tradition: Baharda evi kireçle badanalamak âdettir; kışın isi böyle uğurlanır.
+  tradition: Baharda evi kireçle badanalamak eski âdettir; kışın isi duvarlardan böyle uğurlanır.
   inner: Her şeyi değiştirmeden havayı değiştirmek istiyorsun. Boya bazen tazeler, bazen de yalnızca örter.
   question: Hayatının hangi köşesi yeni bir renk istiyor?
 - id: kirmak
@@ -1372,7 +1382,7 @@
   tone: neutral
   themes: [loss, change]
   essence: eski bütünlüğün bozulması
-  tradition: Evde bir şey kırılınca nazar çıktı denir; cana geleceğine mala gelsin diye teselli edilir.
+  tradition: Evde bardak tabak kırılınca halk nazar çıktı der, üzülmek yerine ferahlar.
   inner: Gerginlik taşıyan bir şey sınırına gelmiş gibi. Kırılan yer, neyin narin olduğunu da gösterir.
   question: Neye daha nazik davranmak istersin?
 - id: kesmek
@@ -1382,7 +1392,7 @@
   tone: neutral
   themes: [change, control]
   essence: ayırma ve karar verme
-  tradition: İki ölç, bir biç denir; ustalar kesmeyi geri dönüşü olmayan iş bilir.
+  tradition: Ustalar iki kez ölçüp bir kez biçer; kesmeyi geri dönüşü olmayan iş bilirler.
   inner: Bir şeyi ötekinden ayırma ihtiyacı var. Büyük bir mesele, parçalara bölününce ele gelir.
   question: Hayatından neyi biraz kısaltmak isterdin?
 - id: yirtmak
@@ -1432,12 +1442,12 @@
   tone: dark
   themes: [control, burden]
   essence: elde tutulamayan fazlalık
-  tradition: İki karpuz bir koltuğa sığmaz denir; düşen şey, kucağın dolu olduğunu haber verir.
+  tradition: Atasözü iki karpuzu bir koltuğa sığdırmaz; halk, düşeni kucağın doluluğuna verir.
   inner: Aynı anda çok şeyi tutmaya çalışınca biri kayar. Bu sakarlıktan çok, ellerin sayısıyla ilgilidir.
   question: Elindekilerden hangisini kendi isteğinle bırakabilirsin?
 - id: baglamak
   name: bağlamak
-  words: [düğümlemek, düğüm atmak, bağlanmak]
+  words: [düğümlemek, düğüm atmak]
   weight: 1
   tone: neutral
   themes: [trust, confinement]
@@ -1453,7 +1463,7 @@
   themes: [cleansing, freedom]
   essence: dolaşık olanın açılması
   tradition: Düğüm çözmek tabirde işin kolaylaşmasıdır; Anadolu'da doğum kolay olsun diye düğümler çözülürdü.
-  inner: Karışık bir meselenin ucunu arıyorsun. Düğümler çekiştirince değil, gevşetince açılır.
+  inner: Karışık bir meselenin ucunu arıyorsun sanki. Düğümler çekiştirince değil, sabırla gevşetince açılır.
   question: Hangi meselede biraz gevşemek işe yarar?
 - id: kilitlemek
   name: kilitlemek
@@ -1463,7 +1473,7 @@
   themes: [protection, secret]
   essence: içeridekini güvenceye alma
   tradition: Kapını kilitle, komşunu hırsız tutma denir; gelenekte tedbir, güvensizlik sayılmaz.
-  inner: Neyin içeride, neyin dışarıda kalacağına karar verme ihtiyacı var. Anahtarın kimde olduğu her şeyi değiştirir.
+  inner: İçeride tutulacak olanla dışarıda bırakılanı ayırma ihtiyacı var. Anahtarın kimde olduğu her şeyi değiştirir.
   question: Neyi yalnız kendine saklamak istersin?
 - id: kapi-calmak
   name: kapı çalmak
@@ -1502,7 +1512,7 @@
   tone: neutral
   themes: [search, trust]
   essence: başkasının bilgisine güvenme
-  tradition: Sora sora Bağdat bulunur denir; yol göstermek de gelenekte sadaka sayılır.
+  tradition: Bağdat bile sora sora bulunur; yolunu şaşırana yol göstermek gelenekte sadaka sayılır.
   inner: Her şeyi tek başına bilmek zorunda olmadığını hatırlatıyor. Aynı yoldan geçmiş birinin tek cümlesi yetebilir.
   question: Bu yolu senden önce kim yürüdü?
 - id: ogretmek
@@ -1512,7 +1522,7 @@
   tone: neutral
   themes: [voice, care]
   essence: tecrübenin elden ele geçmesi
-  tradition: Bilginin zekâtı öğretmektir denir; usta, sanatını el vererek yaşatır.
+  tradition: Eskiler öğretmeyi bilginin zekâtı sayar; usta, sanatını çırağına el vererek yaşatır.
   inner: Rüyada verilen öğüt, kimin ağzından çıkarsa çıksın senin bildiğin bir şeydir. Belki uygulanma sırası gelmiştir.
   question: Başkasına kolayca verdiğin hangi öğüt sana da lazım?
 - id: seyretmek
@@ -1563,7 +1573,7 @@
   themes: [beginning, faith]
   essence: isteğin açıkça söylenmesi
   tradition: Yıldız kayınca, iki adaşın arasında durunca dilek tutulur; halk umuda hep bahane bulur.
-  inner: Ne istediğini kendine söylemeye yaklaşıyorsun. Dilek, adı konunca yön göstermeye başlar.
+  inner: Ne istediğini kendine açıkça söylemeye yaklaşıyorsun. Bir dilek, adı konunca yön göstermeye başlar.
   question: Tek bir hakkın olsa ne dilerdin?
 - id: islanmak
   name: ıslanmak
@@ -1607,7 +1617,7 @@
   question: Şakaya vurarak söylediğin hangi şey aslında ciddi?
 - id: flort-etmek
   name: flört etmek
-  words: [flört, cilve, kur yapmak, göz kırpmak, bakışmak, göz göze gelmek]
+  words: [cilve, kur yapmak, göz kırpmak, bakışmak, göz göze gelmek]
   weight: 2
   tone: bright
   themes: [love, joy]
@@ -1615,3 +1625,53 @@
   tradition: Eski İstanbul'da gönül işi mendille, bakışla anlatılırdı; naz da bu dilin parçasıydı.
   inner: Fark edilmek ve hafifçe heyecanlanmak isteyen bir yanın var. Bu, kimseye verilmiş bir söz değil, canlılığın işareti.
   question: Kendini en son ne zaman ışıl ışıl hissettin?
+- id: cignemek
+  name: çiğnemek
+  words: [lokma çiğnemek, yutamamak, yutkunmak]
+  weight: 1
+  tone: neutral
+  themes: [voice, burden]
+  essence: içe sindirilemeyen bir konu
+  tradition: Çiğnemeden yutulmaz atasözü, en kolay görünen işin bile emek istediğini hatırlatır.
+  inner: Ne kabul edebildiğin ne de bırakabildiğin bir mesele dönüp duruyor. Her şeyi içine sindirmek zorunda değilsin.
+  question: Aklında evirip çevirdiğin konu ne?
+- id: tukurmek
+  name: tükürmek
+  words: [yüzüne tükürmek, yüzüme tükürmek]
+  weight: 1
+  tone: neutral
+  themes: [conflict, cleansing]
+  essence: içte tutulmak istenmeyenin reddi
+  tradition: Halk nazar değmesin diye tü tü der; aynı hareket yerine göre hem korur hem reddeder.
+  inner: Ağızda kötü tat bırakan bir söz ya da durum dışarı atılmak istiyor. Kabul etmemek de bir cevaptır.
+  question: Hangi tatsızlığı daha fazla taşımak istemiyorsun?
+- id: uyandirmak
+  name: uyandırmak
+  words: [uyandırılmak, uyandıramamak, sarsarak uyandırmak]
+  weight: 1
+  tone: neutral
+  themes: [beginning, voice]
+  essence: dikkatin bir şeye çağrılması
+  tradition: Tasavvufta uyanmak gafletten çıkmaktır; Mevleviler mumu yakmaya da uyandırmak derdi.
+  inner: Bir süredir sessiz duran bir istek ya da farkındalık kıpırdıyor. Onu sarsmadan, yavaşça çağırmak daha iyi gelir.
+  question: İçinde uyuyan hangi heves kalkmaya hazır?
+- id: kurek-cekmek
+  name: kürek çekmek
+  words: [küreklere asılmak, kano]
+  weight: 2
+  tone: neutral
+  themes: [journey, burden]
+  essence: kendi kol gücüyle ilerleme
+  tradition: Boşa giden emeğe akıntıya kürek çekmek deriz; eski kayıkçılar önce suyun huyunu öğrenirdi.
+  inner: İlerlemen bütünüyle kendi gayretine kalmış gibi. Arada kürekleri bırakıp suyun nereye aktığına bakmak güç kazandırır.
+  question: Emeğin akıntıyla mı, akıntıya karşı mı?
+- id: ates-yakmak
+  name: ateş yakmak
+  words: [soba yakmak, ocak yakmak, odun kırmak]
+  weight: 2
+  tone: bright
+  themes: [beginning, protection]
+  essence: sıcaklığı kendi eliyle başlatma
+  tradition: Ocağın tütsün duası, evin ve soyun sürmesini diler; komşudan ateş almak eski bir yakınlıktır.
+  inner: Bir hevesi ya da bir yakınlığı canlandırmak için emek veriliyor. İlk kıvılcım, büyük odundan önce ince çıra ister.
+  question: Hangi küçük kıvılcımı korumak istersin?

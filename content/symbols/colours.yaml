@@ -145,7 +145,7 @@
   tone: bright
   themes: [cleansing, protection]
   essence: içi açan bir berraklık
-  tradition: Selçuklu çinilerinin rengidir; firuze taşının taşıyanı nazardan sakındığına inanılır.
+  tradition: Selçuklu çinilerinin baş rengidir; firuze taşının, onu taşıyanı nazardan sakındığına inanılır.
   inner: Sığ ve duru bir koy gibi, içini olduğu gibi gösterebildiğin bir rahatlığı çağrıştırıyor.
   question: Kimin yanında için dışın bir olabiliyor?
 - id: rengarenk

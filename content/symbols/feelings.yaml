@@ -75,7 +75,7 @@
   tone: dark
   themes: [conflict]
   essence: aşılan bir sınırın habercisi
-  tradition: Keskin sirke küpüne zarar denir; gelenek öfkeyi yok saymayı değil, dizginlemeyi över.
+  tradition: Atalar öfkeyi küpüne zarar veren keskin sirkeye benzetir; yok saymayı değil, dizginlemeyi över.
   inner: Öfkenin altında çoğu zaman incinmiş ya da yorulmuş bir yer bulunur. Sıcaklığı geçince geriye kalan cümleye bak.
   question: Hangi sınırın fark edilmesini istiyorsun?
 - id: kaygi
@@ -95,7 +95,7 @@
   tone: dark
   themes: [trial, control]
   essence: her şeye birden yetişme hâli
-  tradition: Acele işe şeytan karışır denir; eskiler ağır ve düşünerek davranmaya teenni derdi.
+  tradition: Halk acele işe şeytanın karıştığını söyler; eskiler ağır ve düşünerek davranmaya teenni derdi.
   inner: Her şeyin aynı anda acil göründüğü bir dönemden geçiyor olabilirsin. Sıraya girince işlerin çoğu sesini alçaltır.
   question: Bugün hangi iş yarını bekleyebilir?
 - id: kiskanclik

@@ -1,6 +1,6 @@
 - id: dugun
   name: düğün
-  words: [düğün yapmak, düğüne gitmek, düğün salonu, düğün dernek, gelin alayı]
+  words: [düğün yapmak, düğüne gitmek, düğün dernek, gelin alayı]
   weight: 3
   tone: bright
   themes: [change, belonging]
@@ -233,7 +233,7 @@
   tone: bright
   themes: [joy, belonging]
   essence: sevince ayrılan vakit
-  tradition: Osmanlı şenlikleri surnamelere yazılırdı; gelenekte sevinç, paylaşılınca tamamlanmış sayılır.
+  tradition: Osmanlı şenlikleri gün gün surnamelere yazılırdı; gelenekte sevinç, ancak paylaşılınca tamamlanmış sayılır.
   inner: Bir işten ötekine geçerken durup sevinmeyi atlıyor olabilirsin. İnsan, kutladığı şeyi daha iyi hatırlar.
   question: Kutlamadan geçtiğin hangi küçük başarın var?
 - id: ziyafet
@@ -258,7 +258,7 @@
   question: Nereye çağrılsan düşünmeden giderdin?
 - id: piknik
   name: piknik
-  words: [piknik yapmak, mangal yapmak, mesire]
+  words: [piknik yapmak, mangal yapmak]
   weight: 2
   tone: bright
   themes: [peace, belonging]
@@ -321,7 +321,7 @@
       reading: Yitirdiğin biriyle vedalaşmak, yarım kalan sözlere rüyanın açtığı bir yerdir. Söylemek istediklerini bugün de yazabilirsin.
       themes: [longing, cleansing]
     - when: [ağlamak, sarılmak, istememek]
-      reading: Zor gelen veda, bağın derinliğini gösterir. Bırakmaya hemen hazır olman gerekmiyor.
+      reading: Zor gelen veda, bağın derinliğini gösterir. Bırakmaya hemen hazır olman gerekmiyor, kendine zaman tanı.
       themes: [loss, love]
     - when: [gülümsemek, gülmek, huzur]
       reading: Güler yüzlü bir uğurlama, bir bitişle barışmaya başladığını düşündürüyor. Güzel olan, bitince de güzel kalır.
@@ -334,7 +334,7 @@
   tone: bright
   themes: [longing, love]
   essence: hasretin dindiği an
-  tradition: Dağ dağa kavuşmaz, insan insana kavuşur denir; masallar da hep bu anla biter.
+  tradition: Atasözünde dağ dağa kavuşmaz ama insan insana kavuşur; masallar da hep bu anla biter.
   inner: Ayrı düştüğün bir şeyle yeniden bütün olma isteğini taşıyor. Bu bir insan kadar, eski bir hâlin de olabilir.
   question: Kendinin hangi hâline yeniden kavuşmak isterdin?
 - id: bulusma
@@ -429,7 +429,7 @@
   question: Kimse bilmeyecek olsa oyunu hangi seçeneğe verirdin?
 - id: gurbet
   name: gurbet
-  words: [yurt dışı, yurtdışı, yurt dışına çıkmak, yabancı ülke, göç, göç etmek]
+  words: [yurt dışına çıkmak, göç, göç etmek]
   weight: 2
   tone: neutral
   themes: [longing, change]
@@ -439,7 +439,7 @@
   question: Nereye gidersen git yanında ne götürürdün?
 - id: eve-donus
   name: eve dönüş
-  words: [memlekete dönmek, memlekete gitmek, sıla, köye dönmek, yuvaya dönmek]
+  words: [memlekete dönmek, memlekete gitmek, köye dönmek, yuvaya dönmek]
   weight: 2
   tone: bright
   themes: [belonging, longing]

@@ -71,7 +71,7 @@
   tone: dark
   themes: [confinement, control]
   essence: isteyip de harekete geçememe
-  tradition: Anadolu'da uykuda çöken ağırlığa ağır basması denir; uyanınca bir yudum su içmek âdettendir.
+  tradition: Anadolu'da uykuda çöken bu hâlin adı ağırbasandır; korkuyla uyanana bir yudum su içirilir.
   inner: Bir yanın davranmak isterken öteki frene basıyor gibi. Donup kalmak güçsüzlük değil, fazla yüklenmiş birinin kendini koruma biçimidir.
   question: Hangi konuda iki ayrı yöne birden çekiliyorsun?
   scenes:
@@ -176,7 +176,7 @@
       tone: bright
 - id: savas
   name: savaş
-  words: [savaşmak, harp, cenk, cephe, işgal, bombardıman, muharebe, çatışma]
+  words: [savaşmak, harp, cenk, işgal, bombardıman, muharebe, çatışma]
   weight: 3
   tone: dark
   themes: [conflict, threat]
@@ -307,7 +307,7 @@
       themes: [burden]
 - id: mahsur-kalmak
   name: mahsur kalmak
-  words: [kilitli kalmak, kapalı kalmak, sıkışıp kalmak, sıkışmak, çıkamamak, kapana kısılmak, asansörde kalmak, içeride kalmak]
+  words: [kilitli kalmak, kapalı kalmak, sıkışıp kalmak, çıkamamak, kapana kısılmak, asansörde kalmak, içeride kalmak]
   weight: 3
   tone: dark
   themes: [confinement]
@@ -409,6 +409,16 @@
   tradition: Eski tabirler dayağı tersine çevirip faydaya yorar; halkın vicdanı ise zulüm ile abat olunmaz der.
   inner: Kimse şiddeti hak etmez. Rüya, sertlik karşısında korunmak isteyen yanını gösteriyor; ağır geldiyse güvendiğin biriyle paylaşabilirsin.
   question: Kendini nerede, kimin yanında güvende hissediyorsun?
+  scenes:
+    - when: [izlemek, ayırmak, korumak, araya girmek]
+      reading: Şiddete tanık olmak, bir haksızlık karşısında duyduğun sızıyı anlatır. Her şeyi durduramaman, umursamadığın anlamına gelmez.
+      themes: [care, conflict]
+    - when: [anne, baba, eş, koca, abi, sevgili]
+      reading: Sertliğin yakın birinin adıyla anılması ağır gelir. Hiçbir bağ bunu haklı kılmaz; güvende olmak istemen en doğal hakkın.
+      themes: [protection, trust]
+    - when: [karşı koymak, kaçmak, kurtulmak]
+      reading: Şiddetten uzaklaşmaya çalışan yan, kendi değerini bilen yanındır. Onun sesini gündüz de ciddiye alabilirsin.
+      themes: [protection]
 - id: taciz
   name: taciz
   words: [taciz edilmek, taciz etmek, tacize uğramak, tecavüz, tecavüze uğramak, sarkıntılık, zorla dokunmak, istismar]
@@ -416,7 +426,7 @@
   tone: dark
   themes: [threat, protection]
   essence: çiğnenen sınır ve güven ihtiyacı
-  tradition: Gelenek böyle rüyayı yormaz, kâbus sayar; görene hiçbir kusur ve vebal yüklemez.
+  tradition: Gelenekte kâbus yorulmaz; uykuda görülen hiçbir şey insana kusur ya da vebal sayılmaz.
   inner: Bu rüya senin suçun ya da isteğin değil. Sarstıysa anlam aramak zorunda değilsin; güvendiğin biriyle konuşmak iyi gelebilir.
   question: Bugün kendini güvende hissetmene ne yardım eder?
 - id: sevismek
@@ -558,7 +568,7 @@
   tone: dark
   themes: [exposure, cleansing]
   essence: kendi ihtiyacına yer bulamama
-  tradition: Tabirde hacet gidermek tasadan kurtulmaktır; yer bulamamak, derdini dökecek köşe aramaya benzetilir.
+  tradition: Tabirnameler hacet gidermeyi tasadan kurtulmaya, bunu yapamamayı da içte kalan sıkıntıya yorar.
   inner: Kendi ihtiyaçlarını hep uygun bir zamana erteliyor olabilirsin. Bazen de beden, uykuda yalnızca kendini hatırlatır.
   question: Hangi ihtiyacını sürekli sıranın sonuna koyuyorsun?
 - id: eve-birinin-girmesi
@@ -568,7 +578,7 @@
   tone: dark
   themes: [threat, protection]
   essence: özel alanın zorlanması
-  tradition: Gelenekte eve izinsiz girilmez; eşikte seslenmek, hanenin mahremiyetine saygıdır.
+  tradition: Gelenekte kimsenin evine izinsiz girilmez; eşikte durup seslenmek, hanenin mahremiyetine saygıdır.
   inner: Sana ait alana, vaktine ya da kararlarına fazla yaklaşan bir şey var gibi. Sınır çizmek kabalık sayılmaz.
   question: Hangi kapını biraz daha sıkı kapatmak istersin?
 - id: disarida-kalmak
@@ -613,7 +623,7 @@
       themes: [cleansing, love]
 - id: kusmek
   name: küsmek
-  words: [küs, darılmak, küslük, dargın, surat asmak]
+  words: [darılmak, küslük, dargın, surat asmak]
   weight: 2
   tone: dark
   themes: [conflict, voice]
@@ -638,7 +648,7 @@
   tone: dark
   themes: [threat, control]
   essence: baskı altında seçim yapma
-  tradition: Yağmadan gürleyen buluta benzetilir; eski tabirciler rüyadaki tehdidi çoğu kez emniyete çevirir.
+  tradition: Eski tabirciler rüyadaki gözdağını çoğu kez tersine çevirir, korkunun ardında emniyet görür.
   inner: Bir kararı istekle değil, sonucundan çekinerek verdiğin olmuş mu? Rüya, o baskının sesini büyütüp duyuruyor.
   question: Korku aradan çekilse kararın ne olurdu?
 - id: kandirilmak
@@ -658,12 +668,12 @@
   tone: dark
   themes: [trust, secret]
   essence: söylenenle hissedilen arasındaki açık
-  tradition: Yalancının mumu yatsıya kadar yanar denir; gelenekte doğruluk, en hafif yüktür.
+  tradition: Yalancının mumu ancak yatsıya kadar yanar; gelenekte doğruluk, taşıması en hafif yüktür.
   inner: Bir yerde görünenle gerçek olan örtüşmüyor gibi. Bu bazen yalnızca yorgunken iyiyim demek kadar küçüktür.
   question: Nerede biraz daha açık sözlü olmak isterdin?
-- id: sir
-  name: sır
-  words: [sır saklamak, sır vermek, sır öğrenmek, ifşa olmak, gizli gerçek]
+- id: sir-saklamak
+  name: sır saklamak
+  words: [sır vermek, sır öğrenmek, ifşa olmak, gizli gerçek, sır söylemek]
   weight: 2
   tone: neutral
   themes: [secret, trust]
@@ -688,7 +698,7 @@
   tone: dark
   themes: [exposure, trust]
   essence: yokluğunda söylenenlerin tedirginliği
-  tradition: Elin ağzı torba değil ki büzesin denir; gelenek gıybeti kul hakkı sayar.
+  tradition: Halk, elin ağzının torba gibi büzülmediğini bilir; gıybeti de kul hakkı sayar.
   inner: Hikâyenin başkalarının ağzında değişmesi insanı huzursuz eder. Kimin fikrinin gerçekten önemli olduğunu ayırma vakti olabilir.
   question: Kaç kişinin görüşü senin için sahiden önemli?
 - id: haber-almak
@@ -732,7 +742,7 @@
   question: Birikmeden söyleyebileceğin küçük rahatsızlık ne?
 - id: ev-yikilmasi
   name: ev yıkılması
-  words: [ev yıkılmak, bina yıkılmak, bina yıkılması, bina çökmek, ev çökmek, tavan çökmek, göçük, enkaz altında kalmak]
+  words: [ev yıkılmak, bina yıkılmak, bina yıkılması, bina çökmek, ev çökmek, tavan çökmek, enkaz altında kalmak]
   weight: 3
   tone: dark
   themes: [loss, change]
@@ -740,6 +750,16 @@
   tradition: Dilimizde büyük üzüntü dünyası başına yıkılmaktır; Mevlânâ ise hazinenin viranede bulunduğunu söyler.
   inner: Güvendiğin bir düzenin değişmesi içini sarsmış olabilir. Yaşanmış ya da izlenmiş yıkımlar da rüyada uzun süre yankılanır.
   question: Her şey değişse de ayakta kalan dayanağın ne?
+  scenes:
+    - when: [kurtulmak, kurtarmak, sağ, çıkmak]
+      reading: Yıkıntının içinden çıkan hayat, asıl yuvanın duvarlardan ibaret olmadığını hatırlatıyor. Dayanma gücün de rüyada yerini almış.
+      themes: [protection]
+    - when: [eski, çocukluk, köy]
+      reading: Geçmişten bir evin yıkılması, bir dönemin artık yalnız hatırada durduğunu kabul etmenin hüznünü taşıyor.
+      themes: [longing, change]
+    - when: [aile, anne, çocuk, baba, kardeş]
+      reading: Yıkımın ortasında sevdiklerini düşünmek, güvenliklerini ne kadar önemsediğini gösterir. Bu bir haber değil, sevginin kaygılı yüzü.
+      themes: [care, threat]
 - id: ucak-dusmesi
   name: uçak düşmesi
   words: [uçak düşmek, uçak kazası, uçak çakılmak, acil iniş, türbülans]
@@ -787,7 +807,7 @@
   tone: dark
   themes: [search, journey]
   essence: seçilen yönden duyulan kuşku
-  tradition: Yanlış hesap Bağdat'tan döner denir; halk, dönmek için hiçbir mesafeyi uzak saymaz.
+  tradition: Yanlış hesap Bağdat'tan bile döner; halk, dönmek için hiçbir mesafeyi uzak saymaz.
   inner: Bir seçimin seni istediğin yere götürüp götürmediğini sorguluyorsun sanki. Fark etmek, yön değiştirmenin yarısıdır.
   question: Bugünkü yolun hâlâ senin istediğin yere mi gidiyor?
 - id: sira-beklemek
@@ -892,7 +912,7 @@
   question: Mecburum dediğin şeylerin hangisi gerçekten öyle?
 - id: ezilmek
   name: ezilmek
-  words: [altında kalmak, izdiham, ezmek, çiğnenmek]
+  words: [altında kalmak, ezmek, çiğnenmek]
   weight: 2
   tone: dark
   themes: [burden, worth]
@@ -930,3 +950,43 @@
   tradition: Büyük tehlikeyi atlatana kefeni yırttı denir; ardından şükür için lokma dağıtılır.
   inner: Zor bir şeyi geride bırakmış olmanın şaşkınlığını taşıyor. Böyle anlar, neyin önemli olduğunu bir çırpıda gösterir.
   question: Bugün sana hediye edilmiş olsa onu nasıl geçirirdin?
+- id: yanlis-yapmak
+  name: yanlış yapmak
+  words: [hata yapmak, sakarlık, pot kırmak, yüzüne gözüne bulaştırmak, becerememek, beceriksizlik]
+  weight: 1
+  tone: dark
+  themes: [trial, worth]
+  essence: kusursuz olma baskısı
+  tradition: Hatasız kul olmaz sözü dilimizden düşmez; eskiler beşerin şaştığını baştan kabul eder.
+  inner: Yanılmaya kendinde pek az pay bırakıyorsun sanki. Oysa bildiğin çoğu şeyi bir zamanlar yanlış yaparak öğrendin.
+  question: Hangi hatan sana iyi bir şey öğretti?
+- id: taninmamak
+  name: tanınmamak
+  words: [beni tanımamak, tanımazlıktan gelmek, beni hatırlamamak, yabancı gibi davranmak]
+  weight: 2
+  tone: dark
+  themes: [belonging, worth]
+  essence: tanıdık gözlerde yabancı kalma
+  tradition: Yusuf'u kardeşleri yıllar sonra tanıyamaz; kıssada değişen insanın hâlini yeniden anlatması gerekir.
+  inner: Değiştiğin hâlde çevren seni eski hâlinle biliyor olabilir. Bugünkü seni tanıtmak da bir yakınlık kurma yoludur.
+  question: Yakınlarının sende henüz bilmediği ne var?
+- id: karanlikta-kalmak
+  name: karanlıkta kalmak
+  words: [elektrik kesilmek, elektrikler gitmek, ışıklar sönmek, ışığı yakamamak, ışık yanmamak]
+  weight: 2
+  tone: dark
+  themes: [search, threat]
+  essence: alışılmış işaretlerin kaybolması
+  tradition: Tabirde sönen kandil şaşkınlığa yorulur; halk ise gecenin en koyu anını sabaha en yakın bilir.
+  inner: Önünü görmek için güvendiğin bir şey şimdilik işlemiyor gibi. Böyle anlarda el yordamı ve sezgi devreye girer.
+  question: Göremediğinde neye güvenerek ilerliyorsun?
+- id: odeyememek
+  name: ödeyememek
+  words: [para yetmemek, parasız kalmak, param yetmemek, hesabı ödeyememek, kart geçmemek]
+  weight: 2
+  tone: dark
+  themes: [worth, exposure]
+  essence: karşılığını verememe mahcubiyeti
+  tradition: Eski çarşıda veresiye defteri vardı; hayır sahipleri, kimse mahcup olmasın diye onu gizlice kapatırdı.
+  inner: Senden beklenenle verebildiğin arasında bir açık hissediyorsun sanki. Her ilişki kasada ödeşmeyi gerektirmez.
+  question: Kime karşı kendini hep eksik kalmış sayıyorsun?

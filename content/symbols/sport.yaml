@@ -8,9 +8,9 @@
   tradition: Eski kitaplarda futbol yoktur; Kaşgarlı Mahmud ise ayakla oynanan tepük adlı bir oyundan söz eder.
   inner: Kiminle aynı tarafta olduğun ve payına ne düştüğüyle ilgili bir rüya. Her topa tek başına koşmak gerekmez.
   question: Hayatında pası kime gönül rahatlığıyla verirsin?
-- id: gol
-  name: gol
-  words: [gol atmak, gol yemek]
+- id: gol-atmak
+  name: gol atmak
+  words: [gol yemek, gol olmak]
   weight: 2
   tone: neutral
   themes: [worth, trial]
@@ -34,7 +34,7 @@
       themes: [worth]
       tone: bright
     - when: [sonuncu, geride, kaybetmek, yetişememek]
-      reading: Geride kalmak, yaşıtlarının takvimiyle kendini ölçtüğünü düşündürüyor. Herkes aynı çizgiden başlamadı.
+      reading: Geride kalmak, yaşıtlarının takvimiyle kendini ölçtüğünü düşündürüyor. Oysa herkes aynı çizgiden başlamadı.
       themes: [worth, trial]
       tone: dark
     - when: [başlamak, hazırlanmak, beklemek]
@@ -48,7 +48,7 @@
   themes: [worth, joy]
   essence: emeğin karşılığını görme
   tradition: Sabreden derviş muradına ermiş denir; gelenekte asıl galip, kendi öfkesini yenendir.
-  inner: Başarabildiğini hissetmeye ihtiyacın var gibi. Kimsenin alkışlamadığı küçük galibiyetler de sayılır.
+  inner: Bir şeyi başarabildiğini hissetmeye ihtiyacın var gibi. Kimsenin alkışlamadığı küçük galibiyetler de sayılır.
   question: Son zamanlarda sessizce neyin üstesinden geldin?
 - id: yenilgi
   name: yenilgi
@@ -68,7 +68,7 @@
   themes: [conflict, trial]
   essence: göğüs göğüse bir güç denemesi
   tradition: Kırkpınar'da cazgır, alta düştüm diye yerinme, üste çıktım diye sevinme der.
-  inner: Uzaktan çözülmeyen, seni yakından uğraştıran bir mesele var gibi. İnsan güreştiği şeyi zamanla iyi tanır.
+  inner: Uzaktan çözülmeyen, seni göğüs göğüse uğraştıran bir mesele var gibi. İnsan güreştiği şeyi zamanla iyi tanır.
   question: Uğraştığın şey sana kendi gücün hakkında ne öğretti?
 - id: basketbol
   name: basketbol
@@ -108,11 +108,11 @@
   themes: [conflict, protection]
   essence: kurala bağlanmış öfke
   tradition: Eski yorumlarda yumruk sert söze benzetilir; ring ise o sertliğe kural ve süre koyar.
-  inner: Kendini savunma gücünü yokluyor olabilirsin. Gardını hep yukarıda tutmak kolları yorar.
+  inner: Kendini savunma gücünü yokluyor olabilirsin. Gardını gün boyu yukarıda tutmak en güçlü kolları bile yorar.
   question: Kimin yanında gardını indirebiliyorsun?
 - id: spor-yapmak
   name: spor yapmak
-  words: [spor, egzersiz, antrenman, spor salonu, idman, koşu bandı]
+  words: [egzersiz, antrenman, spor salonu, idman, koşu bandı]
   weight: 1
   tone: bright
   themes: [control, beginning]
@@ -242,7 +242,7 @@
   question: Adım atabilmek için hangi güvenceye ihtiyacın var?
 - id: tezahurat
   name: tezahürat
-  words: [taraftar, tribün, takım tutmak]
+  words: [taraftar, takım tutmak]
   weight: 1
   tone: bright
   themes: [belonging, voice]

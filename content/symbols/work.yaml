@@ -182,6 +182,16 @@
   tradition: İşe girene eli ekmek tuttu denir; gelenekte bu, kendi ayakları üstünde durmanın adıdır.
   inner: Becerilerinin işe yaradığı bir yer arıyor olabilirsin. Kullanılmayan bir yeteneğin sıra bekliyor gibi.
   question: Hangi becerin daha çok kullanılmak istiyor?
+  scenes:
+    - when: [bilmemek, yapamamak, acemi, korkmak]
+      reading: Yeni işte bocalamak, daha başlamadan usta olmayı beklediğini düşündürüyor. İlk günler herkes için öğrenme günleridir.
+      themes: [trial]
+    - when: [sevinmek, mutlu, kabul, teklif]
+      reading: Kabul edilmenin sevinci, emeğinin bir yerde istendiğini duyma ihtiyacını gösteriyor. Sunacak şeyin olduğunu sen de biliyorsun.
+      themes: [worth, joy]
+    - when: [eski, tekrar, yeniden]
+      reading: Bildik bir işe yeniden başlamak, orada bıraktığın bir beceriyi ya da düzeni özlediğini sezdiriyor.
+      themes: [longing]
 - id: istifa
   name: istifa
   words: [istifa etmek, işten ayrılmak, işi bırakmak, işten çıkmak]
@@ -262,6 +272,16 @@
   tradition: İlim tahsili gelenekte beşikten mezara sürer; tabirde ilim meclisi, ufkun genişlemesine yorulur.
   inner: Kim olmak istediğini yeniden sorduğun bir dönemde olabilirsin. İhtimallerin açık olduğu o duygu hâlâ içinde.
   question: Bugün yeniden seçsen neyi öğrenmek isterdin?
+  scenes:
+    - when: [kazanmak, yerleşmek, kabul]
+      reading: Üniversiteye kabul edilmek, önünde yeni bir alan açılmasını istediğini anlatıyor. Öğrenme hevesinin yaşı yok.
+      themes: [beginning, worth]
+    - when: [bitmemek, bitirememek, eksik, kalmak]
+      reading: Bitmeyen okul, içinde tamamlanmadı diye duran bir işi andırıyor. Belki eksik olan yalnızca senin oldu demen.
+      themes: [trial]
+    - when: [arkadaş, yurt, kantin, eski]
+      reading: O yılların havası, daha az yükle daha çok ihtimal taşıdığın bir zamana özlemini gösteriyor.
+      themes: [longing]
 - id: ders
   name: ders
   words: [derse girmek, ders anlatmak, ders dinlemek, kurs, dershane]
@@ -329,7 +349,7 @@
   tone: dark
   themes: [exposure, worth]
   essence: kendi bildiğine güvenememe
-  tradition: Taşıma suyla değirmen dönmez denir; gelenek, ödünç bilgiyi kalıcı saymaz.
+  tradition: Taşıma suyla değirmen dönmediği gibi, gelenekte ödünç bilgi de kalıcı sayılmaz.
   inner: Başkalarının cevapları seninkinden doğruymuş gibi gelebilir. Oysa herkesin önündeki soru kâğıdı başka.
   question: Kimseye bakmadan cevaplasan ne yazardın?
 - id: tahtaya-kalkmak
@@ -379,7 +399,7 @@
   tone: neutral
   themes: [trust]
   essence: şartları belli bir güven
-  tradition: Söz uçar, yazı kalır denir; ahde vefa gelenekte insanın ölçüsü sayılır.
+  tradition: Eskiler sözün uçtuğunu, yazının kaldığını bilir; ahde vefayı insanın ölçüsü sayar.
   inner: Bir ilişkide kimin ne verip ne beklediğinin netleşmesini istiyor olabilirsin. Konuşulmamış anlaşmalar en çok yoranlardır.
   question: Hiç konuşmadan kabul ettiğin hangi şart var?
 - id: is-kurmak
@@ -409,7 +429,7 @@
   tone: bright
   themes: [worth]
   essence: takdir edilme ihtiyacı
-  tradition: Marifet iltifata tabidir denir; eskiden hüner sahibine hilat giydirilirdi.
+  tradition: Eskiler marifetin iltifata tabi olduğunu bilir, hüner sahibine herkesin önünde hilat giydirirdi.
   inner: Çaban uzun süredir olağan sayılıyor olabilir. Bir eline sağlık duymak istemek kibir değildir.
   question: Hangi emeğin için teşekkür duymak isterdin?
 - id: ceza
@@ -419,7 +439,7 @@
   tone: dark
   themes: [burden, trial]
   essence: bedel ödeme duygusu
-  tradition: Gelenek cezanın yanına affı koyar; affetmek büyüklüğün şanındandır denir.
+  tradition: Gelenek cezanın yanına hep affı koyar; bağışlamayı büyüklüğün şanından sayar.
   inner: Küçük bir hatanın hesabını içinde uzatıyor olabilirsin. Ders alındıysa cezanın sürmesi gerekmez.
   question: Hangi hatanın bedelini çoktan ödedin?
 - id: sahitlik
@@ -429,7 +449,7 @@
   tone: neutral
   themes: [voice, faith]
   essence: gördüğünü söyleme sorumluluğu
-  tradition: Doğru şahitlik gelenekte emanet sayılır; bildiğini saklamak vebal bilinir.
+  tradition: Doğru şahitlik gelenekte bir emanet sayılır; gördüğünü bile bile saklamak vebal bilinir.
   inner: Gördüğün ya da yaşadığın bir şeyin doğrulanmasını istiyor olabilirsin. Kendi tanıklığın da geçerlidir.
   question: Gördüğün hâlde görmemiş gibi yaptığın bir şey var mı?
 - id: sorguya-cekilmek
@@ -454,7 +474,7 @@
   question: Yeterince iyi senin için nerede başlıyor?
 - id: evrak-isi
   name: evrak işi
-  words: [resmi daire, devlet dairesi, dilekçe, form doldurmak, başvuru]
+  words: [dilekçe, form doldurmak, başvuru]
   weight: 1
   tone: dark
   themes: [confinement, burden]
@@ -479,7 +499,7 @@
   tone: neutral
   themes: [trial, control]
   essence: fikri sonuca ulaştırma çabası
-  tradition: Kervan yolda düzülür denir; halk, her ayrıntının baştan bilinemeyeceğini kabul eder.
+  tradition: Eski tüccarın kervanı yolda düzülürdü; halk, her ayrıntının baştan bilinemediğini kabul eder.
   inner: Aklında biçim almayı bekleyen bir iş var gibi. Bütünü göz korkuttuğunda ilk parçası yeterince küçüktür.
   question: Aklındaki işin en küçük ilk adımı ne?
 - id: matematik
@@ -489,7 +509,7 @@
   tone: neutral
   themes: [control, search]
   essence: doğru cevabı bulma isteği
-  tradition: Evdeki hesap çarşıya uymaz denir; gelenek hesabı över ama hayata da pay bırakır.
+  tradition: Evdeki hesap çarşıya her zaman uymaz; gelenek hesabı över ama hayata da pay bırakır.
   inner: Duyguyla ilgili bir meseleyi akılla çözmeye uğraşıyor olabilirsin. Bazı soruların birden fazla doğru cevabı vardır.
   question: Hesabı bir yana bıraksan gönlün ne derdi?
 - id: pazarlik
@@ -512,3 +532,13 @@
   tradition: Hababam Sınıfı'ndan beri okul duvarından atlamak, bizde haylazlığın en sevilen hikâyesidir.
   inner: Hep uslu ve sorumlu olmaktan sıkılan bir yanın var gibi. Küçük, zararsız bir kaçamak istiyor olabilir.
   question: Bugün neyi bir kereliğine asabilirsin?
+- id: sinifini-bulamamak
+  name: sınıfını bulamamak
+  words: [sınıf bulamamak, sınav salonu bulamamak, sınav yeri bulamamak, sınava alınmamak, giriş belgesi unutmak]
+  weight: 2
+  tone: dark
+  themes: [search, trial]
+  essence: kendini gösterecek yere varamama
+  tradition: Eski tabirlerde okul koridoru yoktur; aradığı kapıyı bulamamak, işin gecikmesiyle anlatılırdı.
+  inner: Hazır olsan bile bunu gösterecek yeri bulamıyormuşsun gibi gelebilir. Zorluk bazen soruda değil, ona giden yoldadır.
+  question: Yeteneğini göstermek için nasıl bir ortama ihtiyacın var?
