@@ -1256,17 +1256,6 @@
   inner: Herkesle aynı zamanda olgunlaşmadığını düşünüyor olabilirsin. Bazı yemişlerin vakti, ötekiler bitince gelir.
   question: Geç kaldım dediğin ne, belki tam vaktinde?
 
-- id: gul-suyu
-  name: gül suyu
-  words: [gülsuyu]
-  weight: 1
-  tone: bright
-  themes: [faith, cleansing]
-  essence: gönül ferahlatan incelik
-  tradition: Mevlitte misafirin avucuna gül suyu dökülür; güllaç da kokusunu ondan alır.
-  inner: Geçmiş bir güzelliğin özü sende kalmış olabilir. Gül solsa da kokusu başka bir biçimde sürer.
-  question: Hangi güzel anının kokusu hâlâ üstünde?
-
 - id: pamuk-seker
   name: pamuk şeker
   words: [pamuk şekeri, elma şekeri, pişmaniye]

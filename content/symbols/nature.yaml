@@ -488,7 +488,7 @@
 
 - id: deniz-kabugu
   name: deniz kabuğu
-  words: [denizkabuğu, deniz minaresi, sedef]
+  words: [denizkabuğu, deniz minaresi]
   weight: 1
   tone: bright
   themes: [longing, secret]
@@ -678,27 +678,6 @@
   tradition: "\"Komşu komşunun külüne muhtaçtır\" denir; eskiden ateş, sabaha kalsın diye küle gömülürdü."
   inner: Bitti dediğin bir duygunun altında hâlâ sıcaklık olabilir. Küllenmek, acının taşınabilir hâle gelmesidir.
   question: Geçip giden o şeyden sende ne kaldı?
-
-- id: komur
-  name: kömür
-  weight: 1
-  tone: neutral
-  themes: [secret, burden]
-  essence: karanlıkta saklı sıcaklık
-  tradition: Kışlık kömürünü alan evin içi rahat eder; türkülerde ise kömür, sevgilinin gözünün karasıdır.
-  inner: Uzun süre baskı altında kalmış bir yanın, sandığından fazla güç saklıyor olabilir. Tutuşması biraz zaman ister.
-  question: Zor günlerden sana hangi güç kaldı?
-
-- id: odun
-  name: odun
-  words: [kütük]
-  weight: 1
-  tone: neutral
-  themes: [protection, burden]
-  essence: soğuk günlere hazırlık
-  tradition: Yunus Emre'nin dergâha kırk yıl boyunca tek bir eğri odun taşımadığı anlatılır.
-  inner: Sıcaklığın sürmesi için verilen sıradan emeği hatırlatıyor odun. Sevgi de ocak gibi, beslenmek ister.
-  question: İçindeki ateşi hangi küçük alışkanlık besliyor?
 
 - id: toz
   name: toz
@@ -894,17 +873,6 @@
   tradition: Utanan "yer yarılsa da içine girsem" der; su ise akar, çatlağını bulur.
   inner: Sağlam görünen bir şeyde küçük bir ayrışma seziyor olabilirsin. Erken fark edilen çatlak daha kolay onarılır.
   question: Hangi küçük anlaşmazlık ilgini bekliyor?
-
-- id: kristal
-  name: kristal
-  words: [billur, kuvars, ametist]
-  weight: 2
-  tone: bright
-  themes: [secret, worth]
-  essence: zamanla berraklaşan öz
-  tradition: Masallarda billur köşk erişilmez güzelliğin yeridir; duru suya ve sese de billur gibi denir.
-  inner: Uzun süre bulanık kalan bir düşüncen biçim kazanıyor olabilir. Berraklık, sarsılmadan beklemekle oluşur.
-  question: Artık hangi konuda kafan net?
 
 - id: kil-camur
   name: kil
