@@ -94,7 +94,7 @@
 
 - id: bicak
   name: bıçak
-  words: [çakı, hançer, ustura, satır]
+  words: [çakı, hançer, ustura]
   weight: 2
   tone: dark
   themes: [conflict, threat]
@@ -602,7 +602,7 @@
 
 - id: baston
   name: baston
-  words: [asa, değnek, koltuk değneği]
+  words: [asa, değnek]
   weight: 2
   tone: neutral
   themes: [protection, faith]
@@ -635,7 +635,6 @@
 
 - id: bohca
   name: bohça
-  words: [çıkın]
   weight: 1
   tone: neutral
   themes: [journey, secret]
@@ -657,7 +656,7 @@
 
 - id: tuzak
   name: tuzak
-  words: [kapan, fare kapanı]
+  words: [fare kapanı]
   weight: 2
   tone: dark
   themes: [trust, threat]
@@ -690,7 +689,7 @@
 
 - id: cekic
   name: çekiç
-  words: [balyoz, tokmak]
+  words: [balyoz]
   weight: 1
   tone: neutral
   themes: [control, conflict]
@@ -744,12 +743,12 @@
 
 - id: balta
   name: balta
-  words: [nacak, keser]
+  words: [nacak]
   weight: 2
   tone: dark
   themes: [conflict, change]
   essence: kökten kesme isteği
-  tradition: Ağacın baltaya, sapın benden diye sitem ettiği anlatılır; en derin kesik yakından gelir.
+  tradition: Ağacın baltaya, sapın benden diye sitem ettiği anlatılır; en derin kesik tanıdık elden gelir.
   inner: Sabrın tükendiğinde her şeyi bir vuruşta bitirmek isteyebilirsin. Budamanın yettiği yerde gövdeye kıymak gerekmez.
   question: Kesmek istediğin bütün ağaç mı, tek bir dal mı?
 
@@ -929,7 +928,6 @@
 
 - id: kolonya
   name: kolonya
-  words: [gül suyu]
   weight: 1
   tone: bright
   themes: [cleansing, belonging]
@@ -962,7 +960,7 @@
 
 - id: dantel
   name: dantel
-  words: [oya, nakış, kanaviçe]
+  words: [nakış, kanaviçe]
   weight: 1
   tone: bright
   themes: [care, voice]
@@ -1028,7 +1026,7 @@
 
 - id: sopa
   name: sopa
-  words: [kamçı, kırbaç, cop]
+  words: [kamçı, kırbaç]
   weight: 2
   tone: dark
   themes: [conflict, burden]
@@ -1047,27 +1045,6 @@
   inner: Ne yapacağını bildiğin hâlde yapamadığın bir durum olabilir. Seni tutan bir söz mü, suçluluk mu, ayırmaya değer.
   question: Ellerin serbest olsa ilk ne yapardın?
 
-- id: zehir
-  name: zehir
-  words: [ağu]
-  weight: 2
-  tone: dark
-  themes: [threat, trust]
-  essence: içe yavaşça işleyen kırgınlık
-  tradition: Şahmeran masalında aynı sudan hem zehir hem şifa çıkar; acı söze de zehir zemberek denir.
-  inner: Azar azar maruz kaldığın bir söz ya da ortam tadını kaçırıyor olabilir. Sana iyi gelmeyeni adlandırmak panzehirin başıdır.
-  question: Neyden sonra kendini hep kötü hissediyorsun?
-
-- id: maske
-  name: maske
-  weight: 2
-  tone: neutral
-  themes: [secret, exposure]
-  essence: yüzünün önünde tuttuğun yüz
-  tradition: Köy seyirlik oyunlarında yüzünü örten, söylenemeyeni söyler; aslı anlaşılanın da maskesi düşer.
-  inner: Hissettiğinle gösterdiğin arasında bir aralık olabilir. Bu seni bir süre korur, ama altında nefes almak zorlaşır.
-  question: Kimin yanında yüzünü dinlendirebiliyorsun?
-
 - id: taht
   name: taht
   weight: 2
@@ -1078,9 +1055,9 @@
   inner: Sözünün geçmesini, yerinin tartışılmamasını istiyor olabilirsin. Yüksek yer biraz yalnızlık ve sorumlulukla birlikte gelir.
   question: Gönlünün tahtında şu an ne oturuyor?
 
-- id: can
-  name: çan
-  words: [çıngırak]
+- id: can-sesi
+  name: çan sesi
+  words: [kilise çanı, çan çalmak]
   weight: 1
   tone: neutral
   themes: [voice]
@@ -1145,7 +1122,7 @@
 
 - id: tutsu
   name: tütsü
-  words: [buhur, buhurdan, üzerlik]
+  words: [buhur, buhurdan]
   weight: 1
   tone: bright
   themes: [cleansing, protection]
@@ -1175,17 +1152,6 @@
   inner: Attığın bir adımın fark edilip kutlanmasını istiyor olabilirsin. Küçük eşikler de tören hak eder.
   question: Hangi küçük başarına kurdele takardın?
 
-- id: tekerlekli-sandalye
-  name: tekerlekli sandalye
-  words: [sedye]
-  weight: 2
-  tone: neutral
-  themes: [care, control]
-  essence: destekle yol alma
-  tradition: Eski tabirlerde geçmez; başkalarının omzunda taşınan tahtırevan gibi, yardımla alınan yolu akla getirir.
-  inner: Bu bir sağlık haberi değildir. İlerlemenin tek bir biçimi olmadığını, destek almanın da yol almak olduğunu anlatır.
-  question: Hangi işi başka bir yolla yapmak seni rahatlatır?
-
 - id: daktilo
   name: daktilo
   weight: 1
@@ -1195,17 +1161,6 @@
   tradition: Adliye önündeki arzuhâlciler, derdini yazamayanın sesini yıllarca daktiloyla kâğıda geçirdi.
   inner: Silip düzeltmeden, olduğu gibi anlatmak istediğin bir hikâyen olabilir. Yavaş söylenen söz daha iyi yerleşir.
   question: Derdini bir dilekçeye döksen ne talep ederdin?
-
-- id: plak
-  name: plak
-  words: [kaset, gramofon, pikap]
-  weight: 1
-  tone: neutral
-  themes: [longing]
-  essence: dönüp duran bir hatıra
-  tradition: Taş plaklar eski sesleri bugüne taşır; aynı sözü yineleyene de bozuk plak denir.
-  inner: İçinde eski bir duygu yeniden çalıyor olabilir. Güzel geliyorsa dinle; takıldıysa öbür yüzünü çevirebilirsin.
-  question: Aklında en çok hangi nakarat dönüyor?
 
 - id: jilet
   name: jilet
@@ -1239,3 +1194,13 @@
   tradition: Eski ciltçiler yaprakları şirazeyle tuttururdu; düzeni bozulan iş için şirazesi kaydı denir.
   inner: Dağınık işlerini bir araya getirip tek bir bütün hâlinde görmek istiyor olabilirsin. Küçük bir düzen zihni rahatlatır.
   question: Hangi dağınık işleri aynı başlıkta toplayabilirsin?
+
+- id: x
+  name: tabure
+  weight: 1
+  tone: neutral
+  themes: [peace]
+  essence: x
+  tradition: x
+  inner: x
+  question: x
