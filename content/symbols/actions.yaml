@@ -633,7 +633,7 @@
   question: İçindeki en kısık ses ne diyor?
 - id: sarki-soylemek
   name: şarkı söylemek
-  words: [türkü söylemek, mırıldanmak, ninni söylemek, şarkı, türkü]
+  words: [türkü söylemek, mırıldanmak, ninni söylemek]
   weight: 2
   tone: bright
   themes: [voice, joy]
@@ -653,7 +653,7 @@
   question: Kendini yüreklendirmek için ne yaparsın?
 - id: yazi-yazmak
   name: yazı yazmak
-  words: [yazmak, yazı, not tutmak, günlük tutmak, şiir yazmak]
+  words: [yazmak, not tutmak, günlük tutmak, şiir yazmak]
   weight: 1
   tone: neutral
   themes: [voice]
@@ -804,7 +804,7 @@
   question: Bugün sana nasıl davranılsa iyi gelirdi?
 - id: kucagina-almak
   name: kucağına almak
-  words: [kucağıma almak, kucakta taşımak, kucağımda tutmak, kucak]
+  words: [kucağıma almak, kucakta taşımak, kucağımda tutmak]
   weight: 2
   tone: bright
   themes: [care]
@@ -1657,7 +1657,7 @@
   question: İçinde uyuyan hangi heves kalkmaya hazır?
 - id: kurek-cekmek
   name: kürek çekmek
-  words: [küreklere asılmak, kano]
+  words: [küreklere asılmak]
   weight: 2
   tone: neutral
   themes: [journey, burden]

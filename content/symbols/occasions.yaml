@@ -188,7 +188,7 @@
   question: Nerede misafir gibi, nerede evinde gibisin?
 - id: kina-gecesi
   name: kına gecesi
-  words: [kına yakmak, kına töreni]
+  words: [kına töreni]
   weight: 3
   tone: neutral
   themes: [change, belonging]
@@ -248,7 +248,7 @@
   question: Neyden kendine hep en küçük payı ayırıyorsun?
 - id: davet
   name: davet
-  words: [davetiye, davet etmek, davet edilmek]
+  words: [davet etmek, davet edilmek]
   weight: 1
   tone: bright
   themes: [belonging]

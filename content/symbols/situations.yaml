@@ -653,7 +653,7 @@
   question: Korku aradan çekilse kararın ne olurdu?
 - id: kandirilmak
   name: kandırılmak
-  words: [dolandırılmak, kandırmak, dolandırmak, hile, oyuna gelmek, tuzağa düşmek, tuzak]
+  words: [dolandırılmak, kandırmak, dolandırmak, hile, oyuna gelmek, tuzağa düşmek]
   weight: 2
   tone: dark
   themes: [trust]
@@ -792,7 +792,7 @@
   question: Devam edebilmek için neyi tazelemen gerek?
 - id: trafikte-kalmak
   name: trafikte kalmak
-  words: [trafik, trafik sıkışmak, yol kapanmak, yol tıkanmak]
+  words: [trafik sıkışmak, yol kapanmak, yol tıkanmak]
   weight: 1
   tone: dark
   themes: [confinement, trial]
@@ -932,7 +932,7 @@
   question: Neyin ardından kendini hep biraz kötü hissediyorsun?
 - id: sarhos-olmak
   name: sarhoş olmak
-  words: [sarhoş, sarhoşluk, kafayı bulmak, çakırkeyif]
+  words: [sarhoşluk, kafayı bulmak, çakırkeyif]
   weight: 2
   tone: neutral
   themes: [control, freedom]

@@ -424,7 +424,7 @@
   question: Seni yeniden dolduran şey ne?
 - id: odul
   name: ödül
-  words: [ödül almak, ödül kazanmak, plaket, mükâfat]
+  words: [ödül almak, ödül kazanmak, mükâfat]
   weight: 2
   tone: bright
   themes: [worth]
