@@ -1277,3 +1277,14 @@
   tradition: Masalda kapıyı "açıl susam açıl" sözü açar; çörek otu da nazara karşı cepte taşınır.
   inner: Büyük bir düğüm, küçük ve doğru bir sözle çözülebilir. Aradığın anahtar önemsemediğin bir ayrıntıda olabilir.
   question: Hangi küçük söz sende kapıları açıyor?
+
+- id: gul-suyu
+  name: gül suyu
+  words: [gülsuyu]
+  weight: 1
+  tone: bright
+  themes: [faith, cleansing]
+  essence: gönül ferahlatan incelik
+  tradition: Mevlitte misafirin avucuna gül suyu dökülür; güllaç da kokusunu ondan alır.
+  inner: Geçmiş bir güzelliğin özü sende kalmış olabilir. Gül solsa da kokusu başka bir biçimde sürer.
+  question: Hangi güzel anının kokusu hâlâ üstünde?
