@@ -6,7 +6,7 @@
   themes: [journey, worth]
   essence: hayatta yürüme biçimin
   tradition: Ayakkabı tabirde yola ve hayat arkadaşına yorulur; üst üste binen pabuç da halk arasında yolculukla anılır.
-  inner: Üstlendiğin rolün ayağına uyup uymadığını yokluyor olabilirsin. Dışarıdan güzel duranın nereden vurduğunu yalnız giyen bilir.
+  inner: Ayakkabı, üstlendiğin rolün sana uyup uymadığını sorar. Dışarıdan güzel duranın nereden vurduğunu yalnız giyen bilir.
   question: Yürüdüğün hayat ayağına rahat geliyor mu?
   scenes:
     - when: [kaybetmek, kaybolmak, bulamamak, aramak, çalınmak, tek]
@@ -144,7 +144,7 @@
 
 - id: basortusu
   name: başörtüsü
-  words: [eşarp, türban, yazma, tülbent, yemeni, baş örtüsü]
+  words: [eşarp, türban, tülbent, baş örtüsü]
   weight: 2
   tone: neutral
   themes: [protection, worth]
@@ -172,7 +172,7 @@
   themes: [worth, protection]
   essence: başının üstünde taşıdığın rol
   tradition: Başlık eskiden kişinin işini ve mevkisini gösterirdi; muhasebe yapan da şapkasını önüne koyup düşünür.
-  inner: Gün içinde birden fazla kimliğe girip çıkıyor olabilirsin. Hangisinin altında kendin gibi düşündüğünü yokluyorsun.
+  inner: İnsan gün içinde şapka değiştirir gibi rol değiştirir. Hangisinin altında kendin gibi düşündüğünü yokluyorsun.
   question: Şapkanı önüne koysan kendine ilk neyi sorardın?
   scenes:
     - when: [uçmak, düşmek, kaybetmek, çıkarmak]
@@ -236,7 +236,7 @@
   themes: [protection]
   essence: soğuğa karşı kuşandığın kabuk
   tradition: Kışlık giysi tabirde, mevsiminde giyilirse himayeye; vakitsiz giyilirse yüke yorulur.
-  inner: Soğuk bulduğun bir ortama karşı kendini kalınca sarmış olabilirsin. Hava değiştiyse önünü açmayı deneyebilirsin.
+  inner: Soğuk bulduğumuz ortamlarda içimizi de kalınca sararız. Hava değiştiyse önünü açmayı deneyebilirsin.
   question: Hangi geçmiş kış için hâlâ kalın giyiniyorsun?
 
 - id: pantolon
@@ -247,7 +247,7 @@
   themes: [worth, control]
   essence: gündelik hayattaki duruşun
   tradition: Eski tabirlerde şalvar, kişinin mahremiyetini korumasıdır; işe girişen de önce paçaları sıvar.
-  inner: Rahat hareket etmekle derli toplu görünmek arasında bir denge arıyor olabilirsin. Sana uyan kalıp, adımını kısaltmayandır.
+  inner: Bir yanda rahat hareket etmek var, bir yanda derli toplu görünmek. Sana uyan kalıp, adımını kısaltmayandır.
   question: Hangi kalıp hareketini kısıtlıyor?
 
 - id: etek
@@ -257,18 +257,18 @@
   themes: [joy, exposure]
   essence: salınarak var olma
   tradition: Sevinenin etekleri zil çalar, telaşlananın etekleri tutuşur; sırrını açan da eteğindeki taşı döker.
-  inner: İçinden geldiği gibi davranmakla bakışları hesaba katmak arasında kalmış olabilirsin. Kendi rahatın da bir ölçüdür.
+  inner: Etek, içinden geldiği gibi salınmakla bakışları hesaba katmak arasındaki gelgiti anlatır. Kendi rahatın da bir ölçüdür.
   question: Eteğinde dökülmeyi bekleyen hangi taş var?
 
 - id: kemer
   name: kemer
-  words: [kuşak, kemer tokası]
+  words: [kemer tokası]
   weight: 1
   tone: neutral
   themes: [control, burden]
   essence: kendini sıkı tutma
   tradition: Kuşak bağlamak ahilikte ustalığa, düğünde gayrete işarettir; darlıkta ise kemer sıkılır.
-  inner: Dağılmamak için kendini epey sıkıyor olabilirsin. Bir delik gevşetmek, her şeyi bırakmak demek değildir.
+  inner: Kemer, dağılmamak için kendini ne kadar sıktığını düşündürür. Bir delik gevşetmek, her şeyi bırakmak demek değildir.
   question: Hangi kuralını bir parmak gevşetebilirsin?
 
 - id: gozluk
@@ -301,7 +301,7 @@
   themes: [worth, love]
   essence: sabırdan doğan yumuşaklık
   tradition: Sabırla koruğun helva, dut yaprağının atlas olduğu söylenir; ipek o sabrın kumaşıdır.
-  inner: Sana nazik davranılmasını istiyor olabilirsin. Yumuşaklığın, sanıldığından çok daha dayanıklı bir yanındır.
+  inner: İpek, nazik davranılma isteğini taşır. Yumuşaklığın, sanıldığından çok daha dayanıklı bir yanındır.
   question: Hayatında neyin daha yumuşak olmasını isterdin?
 
 - id: kiyafet
@@ -312,7 +312,7 @@
   themes: [exposure, worth]
   essence: ortama göre seçtiğin görünüş
   tradition: İnsan kıyafetiyle karşılanır, sözüyle uğurlanır denir; tabirde giysi kişinin o günkü hâlidir.
-  inner: Bulunduğun yere uyup uymadığını tartıyor olabilirsin. Uyum sağlamakla kendin kalmak arasında bir orta yol var.
+  inner: Kıyafet, bulunduğun yere uyup uymadığını tartan yanını gösterir. Uyum sağlamakla kendin kalmak arasında bir orta yol var.
   question: Kendini en çok hangi hâlinle kendin gibi hissediyorsun?
   scenes:
     - when: [bulamamak, seçememek, uygunsuz, yanlış, ters]
@@ -328,7 +328,7 @@
   themes: [worth, trial]
   essence: ciddiye alınma isteği
   tradition: Eskiden takım elbise bayrama, düğüne ve devlet kapısına saklanır, bir ömür giyilirdi.
-  inner: Önemli bulduğun bir eşikte yeterli görünmek istiyor olabilirsin. Duruşunu kumaştan çok içindeki hazırlık taşır.
+  inner: Önemli eşiklerde insan yeterli görünmek ister. Duruşunu kumaştan çok içindeki hazırlık taşır.
   question: Kime kendini kanıtlamaya çalışıyorsun?
 
 - id: kravat
@@ -372,7 +372,7 @@
   themes: [care, peace]
   essence: tanıdık bir şefkat
   tradition: Derviş bir lokma bir hırkayla yetinir; anneler de kapıdan çıkana hırkanı al der.
-  inner: Gösterişe değil, bildik bir sıcaklığa ihtiyaç duyuyor olabilirsin. Seni düşünen birinin varlığı omzunu ısıtır.
+  inner: Hırka, gösterişe değil bildik bir sıcaklığa duyulan ihtiyaçtır. Seni düşünen birinin varlığı omzunu ısıtır.
   question: Kimin ilgisi üstünde hırka gibi duruyor?
 
 - id: kazak
@@ -437,7 +437,7 @@
   themes: [exposure, secret]
   essence: yalnız sana ait olan
   tradition: Tabirde iç giysi kişinin sırrıdır; temizliği, içiyle dışının bir olmasına yorulur.
-  inner: En özel duygularının ne kadar korunduğunu yokluyor olabilirsin. Kime ne kadar açılacağını yalnız sen belirlersin.
+  inner: İç çamaşırı, en özel duygularının ne kadar korunduğuyla ilgilidir. Kime ne kadar açılacağını yalnız sen belirlersin.
   question: Hangi yanını yalnızca kendine saklamak istiyorsun?
 
 - id: mayo
@@ -459,7 +459,7 @@
   themes: [peace, belonging]
   essence: ev içinin teklifsizliği
   tradition: Misafire terlik uzatmak onu evden saymaktır; ters dönen terlik de hemen düzeltilir.
-  inner: Kendini yormadan dolaşabildiğin, bildik bir alan arıyor olabilirsin. Bu rahatlık uzun yola yetmez ama dinlendirir.
+  inner: Terlik, kendini yormadan dolaşabildiğin bildik alanı anlatır. Bu rahatlık uzun yola yetmez ama dinlendirir.
   question: Nerede misafir gibi değil, ev halkı gibisin?
 
 - id: cizme
@@ -470,7 +470,7 @@
   themes: [protection, journey]
   essence: zor zemine hazırlık
   tradition: Masal kahramanı uzun yola demir çarıkla çıkar; haddini aşana ise çizmeyi aştı denir.
-  inner: Çamurlu bir meselenin içinden geçmeye hazırlanıyor olabilirsin. Sağlam basınca her şey üstüne bulaşmaz.
+  inner: Çizme, çamurlu bir meselenin içinden geçmeyi göze almaktır. Sağlam basınca her şey üstüne bulaşmaz.
   question: Zor bir konuya girerken seni ne korur?
 
 - id: kurk
@@ -480,12 +480,12 @@
   themes: [worth, protection]
   essence: dış görünüşe gösterilen itibar
   tradition: Nasreddin Hoca, ikramın kendisine değil giysisine yapıldığını görünce ye kürküm ye demiştir.
-  inner: Sana mı, taşıdığın sıfata mı değer verildiğini merak ediyor olabilirsin. Sahici ilgi kürksüz günlerde belli olur.
+  inner: Değer verilen sen misin, taşıdığın sıfat mı; kürk bunu merak ettirir. Sahici ilgi kürksüz günlerde belli olur.
   question: Hiçbir unvanın olmasa yanında kimler kalırdı?
 
 - id: kaftan
   name: kaftan
-  words: [bindallı, cübbe, pelerin, aba]
+  words: [bindallı, cübbe, pelerin]
   weight: 2
   tone: bright
   themes: [worth, belonging]
@@ -554,7 +554,7 @@
   themes: [exposure, cleansing]
   essence: çıkmayacağından korkulan iz
   tradition: Giysideki leke tabirde tasaya ve dile düşme kaygısına, yıkanması ise ferahlığa yorulur.
-  inner: Küçük bir hatayı bütün hikâyenmiş gibi görüyor olabilirsin. Gözün hep oraya gitse de kumaşın gerisi tertemiz.
+  inner: Küçük bir hata, sahibine bütün hikâyesiymiş gibi görünür. Gözün hep oraya gitse de kumaşın gerisi tertemiz.
   question: Başkası yapsa çoktan unutacağın hangi hatayı taşıyorsun?
 
 - id: makyaj
@@ -609,7 +609,7 @@
   themes: [love, longing]
   essence: ardında bıraktığın iz
   tradition: Güzel koku tabirde iyi addır; Yakup da oğlunun kokusunu çok uzaktan duymuştu.
-  inner: Sözden önce gelen, gittikten sonra kalan bir etkiyi düşünüyor olabilirsin. Koku, hatıraların en kısa yoludur.
+  inner: Parfüm, sözden önce gelen ve sen gittikten sonra kalan etkindir. Koku, hatıraların en kısa yoludur.
   question: İnsanlarda nasıl bir his bırakmak istersin?
 
 - id: krem
@@ -623,17 +623,6 @@
   inner: Sert şartlarda kurumuş bir yanın yumuşamak istiyor olabilir. Böyle bakımlar bir kerede değil, her gün azar azar işler.
   question: Hangi yanın her gün biraz ilgi istiyor?
 
-- id: peruk
-  name: peruk
-  words: [takma saç, postiş]
-  weight: 2
-  tone: neutral
-  themes: [secret, change]
-  essence: ödünç alınmış bir görünüş
-  tradition: Tabirde eklenen saç, başkasından gelen süs sayılır; eski oyunlarda kılık değiştirmenin de ilk adımıdır.
-  inner: Başka biri olmayı denemek ya da hassas bir yanını korumak istiyor olabilirsin. İkisi de anlaşılır isteklerdir.
-  question: Bir günlüğüne başka biri olsan neyi denerdin?
-
 - id: toka
   name: toka
   words: [saç tokası, saç bandı]
@@ -644,28 +633,6 @@
   tradition: Saçı toplamak tabirde işleri derlemeye yorulur; kız çocuklarına alınan ilk süs de çoğu kez tokadır.
   inner: Önünü görebilmek için düşüncelerini şöyle bir toplamak istiyorsun. Çok sıkı tutturursan akşama başın yorulur.
   question: Gözünün önünden neyi çeksen daha iyi görürdün?
-
-- id: dovme
-  name: dövme
-  words: [tatuaj]
-  weight: 2
-  tone: neutral
-  themes: [worth, longing]
-  essence: tene yazılmış bir hikâye
-  tradition: Güneydoğu'da deq denen dövmeler nazardan korunmak ve soyunu belli etmek için işlenirdi.
-  inner: Seni kalıcı biçimde değiştiren bir şeyi sahiplenmek istiyor ya da geri dönüşsüz bir karardan çekiniyor olabilirsin.
-  question: Hiç unutmamak istediğin şey ne?
-
-- id: kina
-  name: kına
-  words: [kına yakmak]
-  weight: 2
-  tone: bright
-  themes: [belonging, change]
-  essence: sevinçle hüznün karıştığı adanış
-  tradition: Kına geline, askere ve kurbana yakılır; üçünde de bir şeye adanmanın işaretidir.
-  inner: Bir şeye gönül verirken başka bir şeyle vedalaşıyor olabilirsin. Aynı anda sevinmek ve hüzünlenmek çelişki değildir.
-  question: Kendini neye adamak sana anlamlı geliyor?
 
 - id: kostum
   name: kostüm
@@ -680,7 +647,7 @@
 
 - id: bebek-kiyafeti
   name: bebek kıyafeti
-  words: [zıbın, kundak, bebek ayakkabısı, bebek elbisesi]
+  words: [zıbın, bebek ayakkabısı, bebek elbisesi]
   weight: 2
   tone: bright
   themes: [care, beginning]
@@ -710,3 +677,14 @@
   tradition: Bıkan yaka silker, geçinemeyenin iki yakası bir araya gelmez; dilimiz derdi hep oraya iliştirir.
   inner: Bir iş ya da bir insan senden sürekli karşılık bekliyor olabilir. Biraz mesafe istemek nefesini açar.
   question: Yakanı neyden kurtarmak isterdin?
+
+- id: nisanlik
+  name: nişanlık
+  words: [nişan elbisesi]
+  weight: 2
+  tone: bright
+  themes: [love, beginning]
+  essence: niyetini görünür kılma
+  tradition: Nişanlığı çoğu yörede oğlan evi alır; o elbise, verilen sözün herkese duyurulmasıdır.
+  inner: İçinde verilmiş ama henüz tamamına ermemiş bir kararın heyecanı var. Aradaki bu dönem, emin olmak için tanınmış vakittir.
+  question: Hangi niyetini artık başkalarına da söylemeye hazırsın?

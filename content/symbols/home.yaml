@@ -1,6 +1,6 @@
 - id: ev
   name: ev
-  words: [yuva, hane, müstakil ev, bahçeli ev]
+  words: [hane, müstakil ev, bahçeli ev]
   weight: 2
   tone: neutral
   themes: [belonging, protection]
@@ -76,7 +76,7 @@
   themes: [change, search]
   essence: içeriyle dışarı arasındaki karar
   tradition: Tabirde kapı evin büyüğünü temsil eder; halk ise bir kapıyı kapayanın başkasını açtığını söyler.
-  inner: Kapı hem davet hem sınırdır. Hayatına kimi, neyi alacağını ve neyi dışarıda bırakacağını tartıyor olabilirsin.
+  inner: Kapı hem davet hem sınırdır. Hayatına kimi, neyi alacağını ve neyi dışarıda bırakacağını sana sorar.
   question: Hangi kapının önünde gereğinden uzun bekledin?
   scenes:
     - when: [kilitli, açılmamak, açamamak, kapalı, kilitlenmek]
@@ -175,7 +175,7 @@
   themes: [worth, belonging]
   essence: insanlar arasındaki yerin
   tradition: Oturulan yer tabirde mevki sayılır; gelene iskemle çekmek de onu meclise kabul etmektir.
-  inner: Sandalye tek kişilik bir yerdir. Bir ailede, işte ya da dost meclisinde sana ayrılan yeri yokluyor olabilirsin.
+  inner: Sandalye tek kişilik bir yerdir. Ailede, işte ya da dost meclisinde sana ayrılan yeri düşündürür.
   question: Nerede hâlâ ucuna ilişerek oturuyorsun?
   scenes:
     - when: [boş]
@@ -311,7 +311,7 @@
   themes: [worth, secret]
   essence: kendinle göz göze gelme
   tradition: Tasavvufta gönül, pası silindikçe hakikati gösteren bir aynadır; dost da dostun aynası sayılır.
-  inner: Kendini nasıl gördüğünle başkalarının seni nasıl gördüğü arasında gidip geliyor olabilirsin. Ayna, yargılamadan bakmaya çağırır.
+  inner: Bir senin gördüğün sen var, bir de başkalarının gördüğü. Ayna, yargılamadan bakmaya çağırır.
   question: Kendine sevdiğin birine bakar gibi baksan ne görürdün?
   scenes:
     - when: [kırılmak, kırık, çatlamak, çatlak, kırmak]
@@ -333,7 +333,7 @@
   themes: [cleansing]
   essence: günün yükünden arınma
   tradition: Yıkanılan yer tabirde kederden sıyrılmaya yorulur; çıkana sıhhatler olsun denmesi de bir ferahlık dileğidir.
-  inner: Kapısını kapatıp kimseye cevap vermeden kalabildiğin bir yere ihtiyaç duyuyor olabilirsin. Banyo, üstüne sinenleri bırakmanın yeridir.
+  inner: Kapıyı kapatıp kimseye cevap vermeden kalabilmek de bir ihtiyaçtır. Banyo, üstüne sinenleri bırakmanın yeridir.
   question: Bugünün hangi izini suyla birlikte akıtmak isterdin?
   scenes:
     - when: [kirli, pis, tıkanmak, taşmak]
@@ -402,7 +402,7 @@
   themes: [cleansing, exposure]
   essence: içte tutulanı bırakma ihtiyacı
   tradition: Tabirde hela, insanın sıkıntısını bırakıp çıktığı yerdir; bu yüzden çoğunlukla ferahlığa yorulur.
-  inner: En sade ihtiyaçlarını bile sıraya koyuyor olabilirsin. Tuvalet, içinde tuttuğunu kimseye hesap vermeden bırakma isteğini anlatır.
+  inner: Koşturan insan en sade ihtiyaçlarını bile sıraya koyar. Tuvalet, içinde tuttuğunu kimseye hesap vermeden bırakma isteğini anlatır.
   question: Ayıp olmasın diye neyi içinde tutuyorsun?
   scenes:
     - when: [bulamamak, aramak, sıra, dolu]
@@ -489,7 +489,7 @@
   themes: [care, longing]
   essence: içindeki küçüğe ayrılan yer
   tradition: Çocuğun yattığı köşe nazarlıkla ve ninniyle korunur, evin en çok sakınılan yeri bilinirdi.
-  inner: Korunmak, oynamak ve büyümek isteyen bir şeye yer hazırlıyor olabilirsin. Bu, kendi çocuk yanın da olabilir.
+  inner: Bu oda, korunmak, oynamak ve büyümek isteyen bir şeye ayırdığın yerdir. Bu, kendi çocuk yanın da olabilir.
   question: Küçükken seni ne avuturdu?
 
 - id: koridor
@@ -526,7 +526,7 @@
   themes: [confinement, protection]
   essence: yükselebileceğini sandığın sınır
   tradition: Tabirde tavan evi ayakta tutan büyüğe yorulur; eski ustalar göbeğine gökyüzünü andıran süsler işlerdi.
-  inner: Seni örten şey, ne kadar doğrulabileceğini de belirler. Kendine koyduğun üst sınırı yokluyor olabilirsin.
+  inner: Seni örten şey, ne kadar doğrulabileceğini de belirler. Tavan, kendine koyduğun üst sınırı düşündürür.
   question: Bu kadarı bana yeter derken sahiden öyle mi hissediyorsun?
   scenes:
     - when: [çökmek, akmak, damlamak, çatlamak]
@@ -553,12 +553,12 @@
   themes: [change]
   essence: bir adım kala duraklama
   tradition: Anadolu'da eşiğe basılmaz, oturulmaz; derviş de dergâhın eşiğini saygıyla selamlayıp geçer.
-  inner: Ne içeride ne dışarıda sayıldığın bir noktada olabilirsin. Küçük bir adımın büyük anlam taşıması seni yavaşlatıyor.
+  inner: Eşikte insan ne içeride sayılır ne dışarıda. Küçük bir adımın büyük anlam taşıması seni yavaşlatıyor.
   question: Neyin eşiğinde duruyorsun?
 
 - id: avlu
   name: avlu
-  words: [iç avlu, taşlık]
+  words: [iç avlu]
   weight: 1
   tone: bright
   themes: [belonging, peace]
@@ -607,7 +607,7 @@
   themes: [belonging, longing]
   essence: etrafında toplanılan sıcaklık
   tradition: Soba, üstünde kestanesi ve portakal kabuğuyla bütün evi tek odaya toplayan kış hatırasıdır.
-  inner: Birilerine sokulma, aynı sıcaklığı paylaşma ihtiyacı duyuyor olabilirsin. Isınmak için doğru mesafeyi bulmak da bir hünerdir.
+  inner: Soba, birilerine sokulma ve aynı sıcaklığı paylaşma ihtiyacını anlatır. Isınmak için doğru mesafeyi bulmak da bir hünerdir.
   question: İçini en çok kimin yakınlığı ısıtıyor?
 
 - id: mangal
@@ -645,7 +645,7 @@
   themes: [secret, protection]
   essence: gösterdiğinle sakladığın arasındaki örtü
   tradition: Tasavvufta perde, hakikatle araya giren her şeydir; tabirde ise ayıbın örtülmesine yorulur.
-  inner: Ne kadar görüneceğini kendin ayarlamak istiyorsun. Bakışları kesen örtünün ışığı da azalttığını fark etmiş olabilirsin.
+  inner: Ne kadar görüneceğini kendin ayarlamak istiyorsun. Yalnız, bakışları kesen örtü ışığı da azaltır.
   question: Hangi konuda perdeyi bir parmak aralayabilirsin?
 
 - id: koltuk
@@ -656,7 +656,7 @@
   themes: [peace, worth]
   essence: yerleşilmiş bir rahatlık
   tradition: Koltuk dilimizde makamın öbür adıdır; tabirde de rahat oturulan yer itibara yorulur.
-  inner: Şeklini almış bir alışkanlığın içinde oturuyor olabilirsin. Dinlendiriyorsa ne güzel; kalkmayı zorlaştırıyorsa fark etmeye değer.
+  inner: Alışkanlıklar da koltuk gibi zamanla insanın şeklini alır. Dinlendiriyorsa ne güzel; kalkmayı zorlaştırıyorsa fark etmeye değer.
   question: Rahatın seni dinlendiriyor mu, oyalıyor mu?
 
 - id: sedir
@@ -733,7 +733,7 @@
   themes: [peace, secret]
   essence: başını bırakabildiğin güven
   tradition: Evlenenlere bir yastıkta kocayın denir; vicdanı rahat olan da başını yastığa rahat koyar.
-  inner: Yastık, kimseye söylemediklerini bilen sırdaştır. Düşüncelerini bir süreliğine bırakabileceğin yumuşak bir yer arıyor olabilirsin.
+  inner: Yastık, kimseye söylemediklerini bilen sırdaştır. Düşüncelerini bir süreliğine bırakabileceğin yumuşak bir yerin özlemini taşır.
   question: Başını rahat koyman için neyin hallolması gerek?
 
 - id: yorgan
@@ -744,7 +744,7 @@
   themes: [protection, peace]
   essence: sarılıp korunma isteği
   tradition: Atasözü ayağı yorgana göre uzatmayı öğütler; tabirde yorgan, insanı örten huzur ve dirliktir.
-  inner: Dünyayla arana yumuşak bir kat koymak istiyor olabilirsin. Bazı günler çözüm değil, yalnızca sıcaklık gerekir.
+  inner: Yorgan, dünyayla arana koyduğun yumuşak bir kattır. Bazı günler çözüm değil, yalnızca sıcaklık gerekir.
   question: Seni sarıp sarmalayan küçük alışkanlığın hangisi?
 
 - id: carsaf
@@ -755,7 +755,7 @@
   themes: [cleansing, peace]
   essence: tene değen ferahlık
   tradition: Misafire sakız gibi çarşaf sermek ev sahibinin yüz akıdır; durgun deniz de çarşafa benzetilir.
-  inner: Özel hayatında kırışıkları düzeltip temiz bir sayfa açma isteği duyuyor olabilirsin. Küçük bir tazelik bile uykuyu değiştirir.
+  inner: Çarşaf, özel hayatındaki kırışıkları düzeltip ferahlama isteğini anlatır. Küçük bir tazelik bile uykuyu değiştirir.
   question: Dünden kalan neyi havalandırmak istersin?
 
 - id: havlu
@@ -766,7 +766,7 @@
   themes: [cleansing, care]
   essence: zorluğun ardından gelen özen
   tradition: Misafire peşkir tutmak eski bir hürmettir; pes edene ise bugün havlu attı denir.
-  inner: Yoğun bir duygunun içinden çıkmış, kurulanmaya çalışıyor olabilirsin. Toparlanma kısmı da ilgiyi hak eder.
+  inner: Yoğun bir duygunun içinden çıkan insan hemen kurumaz. Toparlanma kısmı da ilgiyi hak eder.
   question: Zor bir günün ardından kendine nasıl bakıyorsun?
 
 - id: lamba
@@ -787,7 +787,7 @@
 
 - id: musluk
   name: musluk
-  words: [çeşme musluğu, lavabo, evye]
+  words: [lavabo, evye]
   weight: 1
   tone: neutral
   themes: [control, cleansing]
@@ -869,7 +869,7 @@
   themes: [belonging, change]
   essence: yerleşmiş alışkanlıklar
   tradition: Ev eşyası tabirde hanenin hâlini gösterir; yuva kurana da ev düzüyor denir.
-  inner: İçindeki düzeni gözden geçiriyor olabilirsin. Bazı alışkanlıklar sırf hep orada durdukları için yer kaplar.
+  inner: Eşyalar, içindeki düzenin nasıl yerleştiğini gösterir. Bazı alışkanlıklar sırf hep orada durdukları için yer kaplar.
   question: Neyin yerini değiştirsen ferahlardın?
 
 - id: tablo
@@ -880,7 +880,7 @@
   themes: [longing, search]
   essence: çerçevelenmiş bir bakış
   tradition: Eski evlerin duvarına Bu da geçer yâ Hû gibi levhalar asılır, göz her gün ondan öğüt alırdı.
-  inner: Bir olayı hep aynı çerçeveden görüyor olabilirsin. Bir adım geri çekilince resmin başka yerleri de seçilir.
+  inner: Hep aynı çerçeveden bakılan olay, hep aynı görünür. Bir adım geri çekilince resmin başka yerleri de seçilir.
   question: Çerçevenin dışında neyi bırakmış olabilirsin?
 
 - id: vazo
@@ -966,7 +966,7 @@
   themes: [cleansing]
   essence: izleri çıkarma isteği
   tradition: Sabun tabirde kederden arınmadır; hiçbir işe karışmayana ise suya sabuna dokunmuyor denir.
-  inner: Üstünde kalmış bir sözden ya da pişmanlıktan kurtulmak istiyor olabilirsin. Kendini hırpalamadan da temizlenmek mümkün.
+  inner: Sabun, üstünde kalmış bir sözden ya da pişmanlıktan kurtulma isteğidir. Kendini hırpalamadan da temizlenmek mümkün.
   question: Hangi pişmanlığını artık durulayabilirsin?
 
 - id: sunger
@@ -988,7 +988,7 @@
   themes: [cleansing, exposure]
   essence: elden geçirilen özel meseleler
   tradition: Ak çamaşır tabirde gönül temizliğidir; saklı kusurlar ortaya dökülünce kirli çamaşırlardan söz edilir.
-  inner: Ev içinde kalmasını istediğin konuları ayıklıyor olabilirsin. Bazı şeyler ancak havaya ve güneşe çıkınca ferahlar.
+  inner: Çamaşır, ev içinde kalmasını istediğin konuları çağrıştırır. Bazı şeyler ancak havaya ve güneşe çıkınca ferahlar.
   question: Kimin yanında dağınık hâlinden utanmıyorsun?
 
 - id: bulasik
@@ -1021,7 +1021,7 @@
   themes: [belonging, abundance]
   essence: birlikte doymanın bereketi
   tradition: Bolluk dilenirken Halil İbrahim bereketi denir; kurulu sofra tabirde dirliğe ve dostluğa yorulur.
-  inner: Karnından çok gönlünü doyuran bir beraberliği arıyor olabilirsin. Sofrada yerinin olması, sorgusuz kabul edilmektir.
+  inner: Sofra, karnından çok gönlünü doyuran bir beraberliği anlatır. Sofrada yerinin olması, sorgusuz kabul edilmektir.
   question: Kimleri aynı sofrada görmek isterdin?
 
 - id: tabak
@@ -1032,12 +1032,12 @@
   themes: [abundance, care]
   essence: önüne konan pay
   tradition: Komşudan gelen tabak boş gönderilmez; tabirde de kap, kişinin nasibini gösterir.
-  inner: Hayattan payına düşeni ve bunun sana yetip yetmediğini tartıyor olabilirsin. Biraz daha istemek de, doydum demek de hakkın.
+  inner: Tabak, hayattan payına düşenin sana yetip yetmediğini sorar. Biraz daha istemek de, doydum demek de hakkın.
   question: Tabağında istemediğin hâlde duran ne var?
 
 - id: bardak
   name: bardak
-  words: [su bardağı, çay bardağı, kupa]
+  words: [su bardağı, çay bardağı]
   weight: 1
   tone: neutral
   themes: [abundance, control]
@@ -1068,7 +1068,7 @@
   themes: [joy, love]
   essence: paylaşılan coşku
   tradition: Divan şiirinde kadeh aşkla dolan gönüldür; Cem'in kadehinde bütün dünyanın göründüğü anlatılır.
-  inner: Bir şeyin şerefine durup sevinmek istiyor olabilirsin. Başardıklarını kutlamadan geçtiysen içindeki ses bunu hatırlatıyor.
+  inner: Kadeh, bir şeyin şerefine durup sevinme çağrısıdır. Başardıklarını kutlamadan geçtiysen içindeki ses bunu hatırlatıyor.
   question: Neyin şerefine bir an durmak istersin?
 
 - id: kasik
@@ -1121,7 +1121,7 @@
   themes: [belonging, abundance]
   essence: herkese yetecek kadar emek
   tradition: Aşure ve düğün aşı kazanda kaynar; yeniçeriler ise itirazlarını kazan kaldırarak gösterirdi.
-  inner: Kendinden çok daha fazla kişiyi düşünerek yaşıyor olabilirsin. Büyük kazan tek kolla karışmaz.
+  inner: Kazan, kendinden başka pek çok kişiyi düşünerek yaşayanların kabıdır. Büyük kazan tek kolla karışmaz.
   question: Kepçeyi biraz da kime verebilirsin?
 
 - id: tepsi
@@ -1132,7 +1132,7 @@
   themes: [care, exposure]
   essence: özenle sunulan şey
   tradition: Kahve de nişan yüzüğü de tepsiyle gelir; zahmetsiz verilene altın tepside sunuldu denir.
-  inner: Bir şeyi dökmeden, herkesi hoşnut ederek taşımaya çalışıyor olabilirsin. Elinin biraz titremesi ikramın değerini düşürmez.
+  inner: Hiçbir şeyi dökmeden herkesi hoşnut etmek ince bir denge ister. Elinin biraz titremesi ikramın değerini düşürmez.
   question: Kimin beğenisi için bu kadar dikkatli yürüyorsun?
 
 - id: caydanlik
@@ -1186,7 +1186,7 @@
   themes: [protection, longing]
   essence: bozulmadan saklanmak istenen tat
   tradition: Yazın tadı kışa kavanozla taşınır; gurbetteki evlada memleket de onun içinde gönderilir.
-  inner: Güzel bir dönemi olduğu gibi korumak istiyor olabilirsin. Saklanan şey, açılıp paylaşıldığında işini tamamlar.
+  inner: İnsan güzel bir dönemin kapağını kapatıp onu olduğu gibi korumak ister. Saklanan şey, açılıp paylaşıldığında işini tamamlar.
   question: Hangi günün tadını saklamak isterdin?
 
 - id: elek
@@ -1197,7 +1197,7 @@
   themes: [search, cleansing]
   essence: özü kabuktan ayırma
   tradition: İşini tamamlayan ununu eleyip eleğini asar; çok titizlenen de ince eleyip sık dokur.
-  inner: Duyduklarını ya da çevrendeki insanları ayıklıyor olabilirsin. Her söylenenin sende kalması gerekmez.
+  inner: Elek, duyduklarını ve yaşadıklarını ayıklayan yanındır. Her söylenenin sende kalması gerekmez.
   question: Eleğin üstünde ne kalsın istersin?
 
 - id: oklava
@@ -1224,7 +1224,7 @@
 
 - id: sepet
   name: sepet
-  words: [küfe, sele]
+  words: [küfe]
   weight: 1
   tone: bright
   themes: [abundance, burden]
@@ -1298,9 +1298,9 @@
   inner: Üstünden çıkarıp bir kenara asmak istediğin bir görev olabilir. Orada durur; gerektiğinde yeniden giyersin.
   question: Bu akşam hangi rolünü kapının yanına asabilirsin?
 
-- id: korkuluk-demiri
-  name: korkuluk demiri
-  words: [tırabzan, trabzan]
+- id: tirabzan
+  name: tırabzan
+  words: [trabzan, merdiven korkuluğu]
   weight: 1
   tone: neutral
   themes: [protection]
@@ -1330,3 +1330,14 @@
   tradition: Eski kalelerin ve konakların altında, dar günde kullanılan gizli yollar bulunduğu anlatılır.
   inner: Çok iyi bildiğini sandığın bir durumda bile denenmemiş bir yol bulunabilir. Sezgin duvarları yokluyor.
   question: Hangi ihtimali hiç hesaba katmadın?
+
+- id: dus
+  name: duş
+  words: [duş başlığı]
+  weight: 1
+  tone: bright
+  themes: [cleansing]
+  essence: baştan aşağı tazelenme
+  tradition: Baştan dökülen temiz su tabirde ferahlıktır; eskiler yıkanırken son tası dertler aksın diye dökerdi.
+  inner: Duş, günle aranda çektiğin kısa bir çizgidir. Uzun bir tatil bulamasan da birkaç dakikalık yalnızlık seni toparlayabilir.
+  question: Gün içinde kendini nasıl sıfırlıyorsun?

@@ -6,7 +6,7 @@
   themes: [search, secret]
   essence: bir düğümü çözecek imkân
   tradition: Anahtar tabirde kapalı işlerin açılmasıdır; eskiler sabra da ferahlığın anahtarı derdi.
-  inner: Büyük kapıları küçücük bir şey açar. Uğraştığın meselede güçten çok doğru sözü ya da doğru anı arıyor olabilirsin.
+  inner: Büyük kapıları küçücük bir şey açar. Uğraştığın mesele de belki güç değil, doğru sözü ya da doğru anı bekliyor.
   question: Hangi küçük adım önündeki büyük kapıyı aralar?
   scenes:
     - when: [kaybetmek, kaybolmak, bulamamak, aramak, unutmak]
@@ -55,7 +55,7 @@
   themes: [search, secret]
   essence: okunmayı bekleyen bir bilgi
   tradition: Tabirciler kitabı hikmete ve habere yorar; tasavvufta insanın kendisi de okunacak bir kitaptır.
-  inner: Yaşadıklarına bir anlam, dağınık olaylara bir sıra arıyor olabilirsin. Kitap, tek sayfanın bütün hikâye olmadığını söyler.
+  inner: İnsan yaşadıklarına bir anlam, dağınık olaylara bir sıra arar. Kitap, tek sayfanın bütün hikâye olmadığını söyler.
   question: Hayatının bu bölümüne hangi başlığı koyardın?
   scenes:
     - when: [okuyamamak, anlamamak, boş, silik]
@@ -146,7 +146,7 @@
   themes: [voice, longing]
   essence: yerine ulaşmak isteyen söz
   tradition: Mektup tabirde uzaktan haberdir; türküler onu turnalara emanet eder, hasret çeken ucunu yakardı.
-  inner: Yüz yüze söylenemeyen, düşünüle düşünüle olgunlaşmış bir söz var sanki. Onu duymayı da söylemeyi de bekliyor olabilirsin.
+  inner: Yüz yüze söylenemeyen, düşünüle düşünüle olgunlaşmış bir söz var sanki. Belki duymayı bekliyorsun, belki söylemeyi.
   question: Göndermeyeceğin bir mektup yazsan kime yazardın?
   scenes:
     - when: [okuyamamak, açamamak, boş, yırtmak, kaybolmak]
@@ -168,7 +168,7 @@
   themes: [threat, conflict]
   essence: güç ve savunma ihtiyacı
   tradition: Tabirde silah, hasma karşı kuvvet sayılır; halk yine de şeytan doldurur diyerek ondan sakınır.
-  inner: Bir yerde sözün yetmediğini, gücün konuştuğunu hissediyor olabilirsin. Silah, korkuyla öfkenin birbirine ne kadar yakın durduğunu gösterir.
+  inner: Sözün yetmediği hissedilen yerde rüyaya güç girer. Silah, korkuyla öfkenin birbirine ne kadar yakın durduğunu gösterir.
   question: Nerede kendini sürekli savunmada hissediyorsun?
   scenes:
     - when: [tutukluk, patlamamak, çalışmamak, boş]
@@ -232,7 +232,7 @@
   themes: [change, conflict]
   essence: kesip biçme kararı
   tradition: Makası boşa açıp kapamak kavga çıkarır denir; nişan kurdelesini kesen makas ise hayırlı başlangıçtır.
-  inner: Hayatında fazla gelen bir şeyi ayırmak istiyor olabilirsin. Terzi gibi, kesmeden önce iki kere ölçmek iyidir.
+  inner: Makas, hayatında fazla gelen bir şeyi ayırma isteğidir. Terzi gibi, kesmeden önce iki kere ölçmek iyidir.
   question: Neyi biraz kısaltsan üstüne tam otururdu?
   scenes:
     - when: [kesmemek, kör, paslı, kırık]
@@ -277,7 +277,7 @@
   themes: [confinement]
   essence: koparması zor bir bağ
   tradition: Boyundaki zincir tabirde vebal sayılır; Mecnun'un zinciri ise gönüllü bağlılığın simgesidir.
-  inner: Tek tek hafif görünen mecburiyetler birbirine eklenince ağırlaşır. Sadakatle tutsaklık arasındaki farkı yokluyor olabilirsin.
+  inner: Tek tek hafif görünen mecburiyetler birbirine eklenince ağırlaşır. Zincir, sadakatin nerede bitip tutsaklığın nerede başladığını sorar.
   question: Seni tutan halkalardan en gevşek olanı hangisi?
   scenes:
     - when: [kırmak, kopmak, kırılmak, çözmek, kurtulmak]
@@ -344,7 +344,7 @@
   themes: [journey, burden]
   essence: yanında taşıdığın geçmiş
   tradition: Tahta bavul gurbete çıkanların simgesidir; eski tabirlerde de yol yükü, insanın hazırlığına yorulur.
-  inner: Bir değişime hazırlanırken neyin seninle geleceğini ayıklıyor olabilirsin. Her hatıranın her yolculuğa çıkması gerekmez.
+  inner: Bavul, bir değişime neyi yanında götüreceğinin seçimidir. Her hatıranın her yolculuğa çıkması gerekmez.
   question: Artık taşımasan da olur dediğin ne var?
   scenes:
     - when: [ağır, sığmamak, kapanmamak, taşıyamamak]
@@ -388,7 +388,7 @@
   themes: [secret, voice]
   essence: çözülmeyi bekleyen anlam
   tradition: Söz uçar, yazı kalır denir; kadere de bizde alın yazısı adı verilir.
-  inner: Yaşadıklarının sana bir şey söylediğini seziyor, onu sökmeye çalışıyor olabilirsin. Kelimelerden çok bıraktığı duyguya bak.
+  inner: Yaşadıkların sana bir şey söylüyor, sen de onu sökmeye çalışıyorsun sanki. Kelimelerden çok bıraktığı duyguya bak.
   question: Bugünlerin sana ne anlatmaya çalışıyor?
 
 - id: murekkep
@@ -452,7 +452,7 @@
   themes: [search, journey]
   essence: bütünü görme isteği
   tradition: Piri Reis haritasını başka denizcilerin çizimlerinden de yararlanarak yapmıştı; harita, devralınan tecrübenin simgesidir.
-  inner: Adım atmadan önce bütün yolu bilmek istiyor olabilirsin. Oysa her harita önce şu an nerede durduğunu sorar.
+  inner: Adım atmadan önce bütün yolu bilmek insanı rahatlatır. Oysa her harita önce şu an nerede durduğunu sorar.
   question: Hayatının haritasında buradasın işareti nerede?
 
 - id: pusula
@@ -473,7 +473,7 @@
   themes: [trial, change]
   essence: sayılan günler
   tradition: Saatli Maarif takvimi cemreyi de fırtınayı da yazar, her sabah bir yaprağı koparılırdı.
-  inner: Bir tarihe doğru gün sayıyor ya da zamanın hızına şaşıyor olabilirsin. Aradaki sıradan günler de ömre dâhil.
+  inner: Takvim, gözünü diktiğin bir tarihi ya da zamanın şaşırtan hızını hatırlatır. Aradaki sıradan günler de ömre dâhil.
   question: Beklediğin güne kadar olan günleri nasıl geçirmek istersin?
 
 - id: kimlik
@@ -495,7 +495,7 @@
   themes: [freedom, change]
   essence: başka bir hayata geçiş izni
   tradition: Eskiden yola mürur tezkeresiyle çıkılırdı; tabirde böyle izin kâğıtları engelin kalkmasıyla anılır.
-  inner: Sınırlarının ötesine geçmek istiyor, buna hakkın olup olmadığını yokluyor olabilirsin. İlk izin insanın kendinden çıkar.
+  inner: Pasaport, alıştığın sınırların ötesine geçme hakkını simgeler. İlk izin insanın kendinden çıkar.
   question: Kendine neyin iznini vermedin?
 
 - id: bilet
@@ -506,7 +506,7 @@
   themes: [journey, trial]
   essence: eline geçmiş bir fırsat
   tradition: Eski tabirlerde yoktur; kervanda ayrılmış yer gibi, niyetin karara dönmesi diye okunur.
-  inner: Bir şeye katılma hakkını kazanıp kazanmadığını düşünüyor olabilirsin. Bilet tek başına götürmez; kalkıp gitmek sana kalır.
+  inner: Bilet, bir şeye katılmaya hakkın olduğunun kâğıda dökülmüş hâlidir. Bilet tek başına götürmez; kalkıp gitmek sana kalır.
   question: Elindeki hangi imkânı henüz kullanmadın?
 
 - id: dosya
@@ -528,7 +528,7 @@
   themes: [worth, trust]
   essence: son sözü söyleme yetkisi
   tradition: Mühür kimdeyse Süleyman odur denir; tabirde de yetkiye ve kesinleşen işe yorulur.
-  inner: Bir konunun artık kesinleşmesini istiyor olabilirsin. Kendi hayatında onay makamının kim olduğunu da yokluyorsun.
+  inner: Mühür, sürüncemedeki bir konunun artık kesinleşmesi isteğidir. Kendi hayatında onay makamının kim olduğunu da yokluyorsun.
   question: Hangi kararın arkasında adınla durabilirsin?
 
 - id: davetiye
@@ -549,7 +549,7 @@
   themes: [belonging, worth]
   essence: uğruna dik durduğun değer
   tradition: Bayrak tabirde şeref ve birliktir; Anadolu'da düğün evinin damına da bayrak dikilir.
-  inner: Kendinden büyük bir şeye ait olmanın gururunu arıyor olabilirsin. Neyin tarafında olduğunu belli etmek sana güç verir.
+  inner: Bayrak, kendinden büyük bir şeye ait olmanın gururunu taşır. Neyin tarafında olduğunu belli etmek sana güç verir.
   question: Hangi değerini yere düşürmemeye özen gösteriyorsun?
 
 - id: ip
@@ -560,7 +560,7 @@
   themes: [trust, control]
   essence: tutunduğun ya da seni tutan bağ
   tradition: İp tabirde ahit ve bağlılıktır; güvenilmeyen kişi için ipiyle kuyuya inilmez denir.
-  inner: Bir bağın ne kadar yük çektiğini yokluyor olabilirsin. Hep gergin tutmak da büsbütün salmak da yorar.
+  inner: İp, bir bağın ne kadar yük çekebildiğini düşündürür. Hep gergin tutmak da büsbütün salmak da yorar.
   question: Hangi ipi biraz gevşetsen elin rahatlar?
   scenes:
     - when: [kopmak, kesmek, incelmek]
@@ -576,7 +576,7 @@
   themes: [search, care]
   essence: ince ince süren bir bağ
   tradition: Eğrilen iplik tabirde uzun işe ve sabra yorulur; zayıf bağ için pamuk ipliği denir.
-  inner: Karışık görünen bir meselenin ucunu arıyor olabilirsin. İnce bağlar da yan yana gelince sağlam bir doku olur.
+  inner: En karışık meselenin bile bir ucu vardır. İnce bağlar da yan yana gelince sağlam bir doku olur.
   question: Hangi ince bağı koparmadan sürdürmek istiyorsun?
 
 - id: dugum
@@ -597,7 +597,7 @@
   themes: [protection]
   essence: duygulara karşı aldığın tedbir
   tradition: Eskiden gölgelik hükümdarın başı üstünde taşınırdı; tabirde himayeye, kollayan bir büyüğe yorulur.
-  inner: Yağanı durduramasan da ne kadar ıslanacağını seçebilirsin. Kendine küçük, taşınabilir bir korunak kurmuş olabilirsin.
+  inner: Yağanı durduramasan da ne kadar ıslanacağını seçebilirsin. Şemsiye, kendine kurduğun o küçük, taşınabilir korunaktır.
   question: Şemsiyenin altına kimi alıyorsun, seni kim alıyor?
 
 - id: baston
@@ -619,7 +619,7 @@
   themes: [secret]
   essence: içi merak edilen şey
   tradition: Huyu anlaşılmayan kişiye kapalı kutu denir; tabirde kutu, saklanan söze ve emanete yorulur.
-  inner: Bir duyguyu paketleyip kaldırmış ya da içinden ne çıkacağını bilmediğin bir durumla karşılaşmış olabilirsin.
+  inner: Kutu, paketleyip kaldırdığın bir duyguyu ya da içinden ne çıkacağını henüz bilmediğin bir durumu andırır.
   question: Kapağı kaldırınca ne bulmayı umuyorsun?
 
 - id: torba
@@ -630,7 +630,7 @@
   themes: [burden]
   essence: ayıklanmadan taşınan yük
   tradition: Boş çuvalın ayakta durmadığı söylenir; tabirde torba, içindekine göre rızka ya da yüke yorulur.
-  inner: Birbiriyle ilgisiz dertleri aynı yere doldurmuş olabilirsin. Tek tek çıkarınca bazılarının hafif olduğu görülür.
+  inner: Birbiriyle ilgisiz dertler aynı yere dolunca tek ve ağır bir yük gibi gelir. Tek tek çıkarınca bazılarının hafif olduğu görülür.
   question: Yükünden ilk neyi çıkarırdın?
 
 - id: bohca
@@ -662,7 +662,7 @@
   themes: [trust, threat]
   essence: fazla kolay görünene duyulan kuşku
   tradition: Divan şiirinde tuzak hep bir yem tanesiyle anılır; tabirde hileye karşı uyanıklık sayılır.
-  inner: Bir teklifin ya da alışkanlığın seni bağlamasından çekiniyor olabilirsin. Kuşkun kanıt değildir, ama soru sormak için yeter.
+  inner: Tuzak, bir teklifin ya da alışkanlığın seni bağlamasından duyduğun çekinceyi anlatır. Kuşkun kanıt değildir, ama soru sormak için yeter.
   question: Hangi durumda hep aynı yere takılıyorsun?
 
 - id: olta
@@ -673,7 +673,7 @@
   themes: [search, peace]
   essence: sabırla beklenen karşılık
   tradition: Olta atana rastgele denir; emek insandan, nasip denizden bilinir.
-  inner: Görmediğin bir derinliğe niyetini bırakmış, karşılık bekliyor olabilirsin. Beklemenin kendisi de insanı durultur.
+  inner: Olta, dibini görmediğin bir suya niyetini bırakıp beklemektir. Beklemenin kendisi de insanı durultur.
   question: Sonucu gelmese de uğraşmaya değer bulduğun ne?
 
 - id: terazi
@@ -684,7 +684,7 @@
   themes: [search, worth]
   essence: hakkaniyet arayışı
   tradition: Terazi tabirde adalettir; eski esnaf, hak geçmesin diye kefeyi müşteriden yana ağdırırdı.
-  inner: İki seçeneği ya da verdiğinle aldığını tartıyor olabilirsin. Kefelerden birine kendi isteğini koymayı unutma.
+  inner: İçinde bir tartı işliyor; bazen iki seçenek, bazen verdiğinle aldığın arasında. Kefelerden birine kendi isteğini koymayı unutma.
   question: Kendine karşı da adil misin?
 
 - id: cekic
@@ -695,7 +695,7 @@
   themes: [control, conflict]
   essence: kararlı bir vuruş
   tradition: Demir tavında dövülür denir; çekiç ustanın elinde yapan, aceminin elinde kıran güçtür.
-  inner: Bir meseleyi kesin biçimde yerine oturtmak istiyor olabilirsin. Gücünden çok nereye vurduğun önemlidir.
+  inner: Çekiç, bir meseleyi kesin biçimde yerine oturtma isteğidir. Gücünden çok nereye vurduğun önemlidir.
   question: Hangi iş kuvvet değil, isabet istiyor?
 
 - id: civi
@@ -738,7 +738,7 @@
   themes: [change, conflict]
   essence: gide gele verilen ayrılma kararı
   tradition: Eskiler keser gibi hep bana değil, testere gibi bir sana bir bana olmayı öğütler.
-  inner: Tek hamlede bitmeyen bir kopuşun içinde olabilirsin. Gidip gelmelerin kararsızlık değil, işin kendi usulüdür belki.
+  inner: Bazı kopuşlar tek hamlede bitmez. Gidip gelmelerin kararsızlık değil, işin kendi usulüdür belki.
   question: Neyden yavaş yavaş ayrılıyorsun?
 
 - id: balta
@@ -771,7 +771,7 @@
   themes: [abundance, change]
   essence: ektiğini toplama vakti
   tradition: Ne ekersen onu biçersin denir; orak köyde yılın emeğinin eve döndüğü mevsime adını verir.
-  inner: Bir dönemin sonuçlarıyla yüz yüze olabilirsin. Toplamak, aynı zamanda tarlayı yeni bir şeye boşaltmaktır.
+  inner: Orak, bir dönemin sonuçlarını kucaklama vaktini anlatır. Toplamak, aynı zamanda tarlayı yeni bir şeye boşaltmaktır.
   question: Hangi emeğinin tamamlandığını kabul edebilirsin?
 
 - id: alet-cantasi
@@ -857,7 +857,7 @@
   themes: [voice, protection]
   essence: elden ele geçen ışık
   tradition: Fener alaylarında meşale önde taşınır; bizde bilginin ve kuşaktan kuşağa geçen ülkünün simgesidir.
-  inner: Başkalarının da önünü aydınlatan bir sorumluluk üstlenmiş olabilirsin. Kolun yorulunca devretmek ışığı söndürmez.
+  inner: Meşale, başkalarının da önünü aydınlatan bir sorumluluktur. Kolun yorulunca devretmek ışığı söndürmez.
   question: Kimden aldığın ışığı taşıyorsun?
 
 - id: odun
@@ -901,7 +901,7 @@
   themes: [cleansing, peace]
   essence: karışanı usulca açma
   tradition: Tarak tabirde tasanın dağılmasıdır; şairler onu sevgilinin saçına değebildiği için kıskanır.
-  inner: Dolaşmış düşüncelerini tel tel ayırmak istiyor olabilirsin. Uçlardan, en kolay yerden başlamak daha az acıtır.
+  inner: Dolaşmış düşünceler de saç gibi tel tel açılır. Uçlardan, en kolay yerden başlamak daha az acıtır.
   question: Karışık işlerinin en kolay ucu hangisi?
 
 - id: dis-fircasi
@@ -955,7 +955,7 @@
   themes: [beginning, belonging]
   essence: geleceğe hazırlanan emek
   tradition: Kız beşikte, çeyiz sandıkta denir; düğünden önce serilir, yılların emeği konu komşuya gösterilirdi.
-  inner: Henüz gelmemiş bir hayat için uzun zamandır hazırlanıyor olabilirsin. Biriktirdiklerinin hangisi senin zevkin, ona bak.
+  inner: Çeyiz, henüz gelmemiş bir hayat için yapılan uzun hazırlıktır. Biriktirdiklerinin hangisi senin zevkin, ona bak.
   question: Hazırlandığın hayat hâlâ istediğin hayat mı?
 
 - id: dantel
@@ -977,7 +977,7 @@
   themes: [conflict, protection]
   essence: hakkını savunan kararlılık
   tradition: Kılıç tabirde güç ve keskin sözdür; atasözü onun kendi kınını kesmediğini söyler.
-  inner: Bir konuda net bir tavır almak istiyor olabilirsin. Gücün olgunluğu, ne zaman kınında kalacağını bilmektir.
+  inner: Kılıç, bir konuda net tavır alma isteğini gösterir. Gücün olgunluğu, ne zaman kınında kalacağını bilmektir.
   question: Hangi mücadele gerçekten senin mücadelen?
 
 - id: ok
@@ -988,7 +988,7 @@
   themes: [voice, journey]
   essence: hedefe yönelmiş niyet
   tradition: Ağızdan çıkan söz yaydan çıkan oka benzetilir; şiirde sevgilinin kirpiği de oktur.
-  inner: Gücünü tek bir noktaya toplamak istiyor olabilirsin. İleri gitmeden önce biraz geri çekilmek işin doğasındadır.
+  inner: Ok, dağınık gücünü tek bir noktaya toplamayı anlatır. İleri gitmeden önce biraz geri çekilmek işin doğasındadır.
   question: Şu sıralar asıl hedefin ne?
 
 - id: kalkan
@@ -999,7 +999,7 @@
   themes: [protection]
   essence: incinmemek için kuşandığın tavır
   tradition: Zırh tabirde emniyettir; demiri yumuşatıp zırh örmek Davud peygamberin hüneri diye anlatılır.
-  inner: Şakayla, suskunlukla ya da hep güçlü görünerek kendini koruyor olabilirsin. Zırh darbeyi de keser, dokunuşu da.
+  inner: Kimi şakayla korunur, kimi susarak, kimi hep güçlü görünerek. Zırh darbeyi de keser, dokunuşu da.
   question: Nerede artık savunmada durman gerekmiyor?
 
 - id: mermi
@@ -1021,7 +1021,7 @@
   themes: [threat, control]
   essence: patlamasından korkulan gerginlik
   tradition: Eski tabirlerdeki gülle ve yıldırım gibi, ansızın gelen sarsıcı sözle bir tutulur.
-  inner: Bir konunun çevresinde nefesini tutarak dolaşıyor olabilirsin. Rüya bir olayı haber vermez; taşıdığın tetikte olma hâlini gösterir.
+  inner: Bomba, çevresinde nefesini tutarak dolaştığın bir konuyu andırır. Rüya bir olayı haber vermez; taşıdığın tetikte olma hâlini gösterir.
   question: Hangi gerginliği büyümeden konuşabilirsin?
 
 - id: sopa
@@ -1052,7 +1052,7 @@
   themes: [worth, control]
   essence: kendi hayatında söz sahibi olma
   tradition: Taht tabirde mertebedir; büyükler yine de evladın tahtını yapıp bahtını yapamadıklarını söyler.
-  inner: Sözünün geçmesini, yerinin tartışılmamasını istiyor olabilirsin. Yüksek yer biraz yalnızlık ve sorumlulukla birlikte gelir.
+  inner: Taht, sözünün geçmesi ve yerinin tartışılmaması isteğidir. Yüksek yer biraz yalnızlık ve sorumlulukla birlikte gelir.
   question: Gönlünün tahtında şu an ne oturuyor?
 
 - id: can-sesi
@@ -1128,7 +1128,7 @@
   themes: [cleansing, protection]
   essence: ağırlaşan havayı dağıtma
   tradition: Anadolu'da nazara karşı üzerlik yakılır, dumanı oda oda gezdirilir.
-  inner: Bir tartışmadan ya da ziyaretten sonra üstünde kalan havayı değiştirmek istiyor olabilirsin. Küçük törenler zihne bitti demenin yoludur.
+  inner: Bazı konuşmaların havası, bittikten sonra da odada kalır. Küçük törenler zihne bitti demenin yoludur.
   question: Evinin havasını ne hafifletir?
 
 - id: celenk
@@ -1149,7 +1149,7 @@
   themes: [beginning, love]
   essence: tatlı bir bağ ve başlangıç
   tradition: Kırmızı kurdele nişanda yüzükleri bağlar, lohusanın saçına ve okumayı söken çocuğun yakasına takılır.
-  inner: Attığın bir adımın fark edilip kutlanmasını istiyor olabilirsin. Küçük eşikler de tören hak eder.
+  inner: Kurdele, attığın bir adımın fark edilip kutlanması dileğini taşır. Küçük eşikler de tören hak eder.
   question: Hangi küçük başarına kurdele takardın?
 
 - id: daktilo
@@ -1195,12 +1195,46 @@
   inner: Dağınık işlerini bir araya getirip tek bir bütün hâlinde görmek istiyor olabilirsin. Küçük bir düzen zihni rahatlatır.
   question: Hangi dağınık işleri aynı başlıkta toplayabilirsin?
 
-- id: x
-  name: tabure
+- id: tebesir
+  name: tebeşir
+  words: [kara tahta, yazı tahtası]
   weight: 1
   tone: neutral
-  themes: [peace]
-  essence: x
-  tradition: x
-  inner: x
-  question: x
+  themes: [trial, longing]
+  essence: silinip yeniden yazılabilen ders
+  tradition: Mektebe başlayan çocuk eskiden âmin alayıyla uğurlanırdı; tebeşir tozu hâlâ ilk harflerin hatırasıdır.
+  inner: Tebeşirle yazılan hiçbir şey kesin değildir. Öğrenirken yanılmaya, silip baştan denemeye hakkın olduğunu hatırlatır.
+  question: Hayat sana şu sıralar hangi dersi çalıştırıyor?
+
+- id: etiket
+  name: etiket
+  words: [fiyat etiketi]
+  weight: 1
+  tone: neutral
+  themes: [worth, exposure]
+  essence: üstüne yapıştırılan tanım
+  tradition: Eskiden mala yafta asılırdı; insana haksız yere takılan ada da bu yüzden yafta denir.
+  inner: Uslu, güçlü, zor gibi sıfatlar insanın üstünde yıllarca kalır. Sana bir zamanlar yakıştırılan, bugünkü hâlini anlatmayabilir.
+  question: Hangi sıfatı üstünden sökmek isterdin?
+
+- id: daragaci
+  name: darağacı
+  words: [dar ağacı, idam sehpası]
+  weight: 3
+  tone: dark
+  themes: [threat, worth]
+  essence: kendine verilen ağır hüküm
+  tradition: Hallâc-ı Mansur'dan beri darağacı, şiirimizde inandığı sözden dönmeyenlerin meydanı diye anılır.
+  inner: Bu görüntü bir haber taşımaz; yargılanma korkusunun en sert hâlidir. İçindeki hâkim, savunmanı dinlemeden karar veriyor olabilir.
+  question: Seni seven biri savunmanı yapsa ne söylerdi?
+
+- id: tuvalet-kagidi
+  name: tuvalet kağıdı
+  words: [tuvalet kâğıdı, ıslak mendil, kağıt havlu]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, exposure]
+  essence: yokluğunda fark edilen küçük ihtiyaç
+  tradition: Eski tabirlerde geçmez; ibrik ve peşkir gibi temizliğe yarayan şeyler ferahlıkla birlikte anılır.
+  inner: Bazı ihtiyaçlar sözünü etmeye değmez görünür, eksilince insanı zorda bırakır. Onları dile getirmekte utanılacak bir şey yok.
+  question: Küçük diye istemeye çekindiğin ne var?

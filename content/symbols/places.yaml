@@ -6,7 +6,7 @@
   themes: [journey]
   essence: hayatının gidişatı
   tradition: Âşık Veysel ömrü uzun ince bir yola benzetir; tabirde de düz yol doğruluğa yorulur.
-  inner: Nereden gelip nereye gittiğini tarttığın bir dönemde olabilirsin. Yol, varılacak yerden çok gidişin sana uyup uymadığını sorar.
+  inner: İnsan nereden gelip nereye gittiğini tartarken rüyasına yollar girer. Yol, varılacak yerden çok gidişin sana uyup uymadığını sorar.
   question: Yürüdüğün yolu bugün yeniden seçer miydin?
   scenes:
     - when: [ayrılmak, çatallanmak, ayrım, seçmek]
@@ -32,7 +32,7 @@
   themes: [change, journey]
   essence: iki yaka arasındaki geçiş
   tradition: Köprü tabirde darlıktan selamete geçiştir; yaptırmak da eskiden en makbul hayırlardan sayılırdı.
-  inner: İki dönemi, iki insanı ya da kendi içindeki iki isteği birbirine bağlamaya çalışıyor olabilirsin.
+  inner: Köprü, ayrı duranı birleştirme çabasıdır; iki dönemi, iki insanı ya da kendi içindeki iki isteği.
   question: Karşı yakada seni çeken ne var?
   scenes:
     - when: [yıkılmak, çökmek, kopmak, yıkık, düşmek]
@@ -312,7 +312,7 @@
   themes: [belonging, worth]
   essence: kat kat kurulmuş bir hayat
   tradition: Sağlam yapı tabirde sağlam işe yorulur; eskiler binayı da insanı da temeline bakarak tartardı.
-  inner: Yıllar içinde üst üste koyduğun kararları ve yan yana yaşadığın insanları bir bütün olarak görmeye çalışıyor olabilirsin.
+  inner: Üst üste konmuş kararlar, yan yana yaşanan insanlar; bina, kurduğun hayatı sana karşıdan ve bütün hâliyle gösterir.
   question: Kurduğun hayatı ayakta tutan temel ne?
   scenes:
     - when: [yıkılmak, çökmek, sallanmak, devrilmek]
@@ -334,7 +334,7 @@
   themes: [belonging, longing]
   essence: kökler ve sade bir hayat
   tradition: Köy bizde sıla demektir; gitmesek de görmesek de bizim bildiğimiz yer olarak anılır.
-  inner: Daha yavaş akan, herkesin birbirini adıyla bildiği bir hayata özlem duyuyor olabilirsin. Köy, sadeleşme isteğini taşır.
+  inner: Daha yavaş akan, herkesin birbirini adıyla bildiği bir hayat içinde bir yerden sesleniyor. Köy, sadeleşme isteğini taşır.
   question: Hayatından neyi eksiltsen daha çok kendin olurdun?
   scenes:
     - when: [boş, terk, ıssız, yıkık]
@@ -424,7 +424,7 @@
 
 - id: memleket
   name: memleket
-  words: [sıla, vatan]
+  words: [vatan]
   weight: 2
   tone: bright
   themes: [belonging, longing]
@@ -468,13 +468,13 @@
 
 - id: park
   name: park
-  words: [çocuk parkı, mesire]
+  words: [çocuk parkı]
   weight: 1
   tone: bright
   themes: [peace, joy]
   essence: günün ortasında bir mola
   tradition: Eskinin mesire yerleri gibi park da gönül eğlemeye, dostla buluşup ferahlamaya yorulur.
-  inner: Hiçbir yere yetişmeden vakit geçirmeyi özlemiş olabilirsin. Park, dinlenmek için çok uzağa gitmek gerekmediğini hatırlatır.
+  inner: Hiçbir yere yetişmeden geçen vakit de bir ihtiyaçtır. Park, dinlenmek için çok uzağa gitmek gerekmediğini hatırlatır.
   question: En son ne zaman amaçsızca oyalandın?
 
 - id: pazar-yeri
@@ -496,7 +496,7 @@
   themes: [worth, abundance]
   essence: dünyaya sunduğun emek
   tradition: Ahiler dükkânı sabah duayla açar, siftahı komşuyla paylaşırdı; tabirde de geçim kapısı sayılır.
-  inner: İnsanlara neyi sunduğunu, neyi tezgâhın altında tuttuğunu düşünüyor olabilirsin. Her dükkânın bir kapanış saati de vardır.
+  inner: Herkesin insanlara sunduğu bir yanı, bir de tezgâh altında tuttuğu vardır. Her dükkânın bir kapanış saati de vardır.
   question: Kendini başkalarına günde kaç saat açık tutuyorsun?
 
 - id: vitrin
@@ -512,13 +512,13 @@
 
 - id: kale
   name: kale
-  words: [hisar, sur, kale burcu]
+  words: [hisar, kale burcu]
   weight: 2
   tone: neutral
   themes: [protection, confinement]
   essence: sağlam tutulan savunma
   tradition: Kale tabirde emniyet ve sağlam inançtır; halk yine de onun içeriden fethedildiğini bilir.
-  inner: Kolay incinmemek için çevrene kalın duvarlar örmüş olabilirsin. Güvende olmak güzel, ama kalenin bir kapısı da olmalı.
+  inner: İncinmiş insan duvarlarını kalın örer. Güvende olmak güzel, ama kalenin bir kapısı da olmalı.
   question: Kimin için kapını biraz aralayabilirsin?
   scenes:
     - when: [yıkılmak, yıkık, kuşatmak, saldırmak]
@@ -540,7 +540,7 @@
   themes: [protection, confinement]
   essence: yüksekteki yalnızlık
   tradition: Kız Kulesi efsanesinde korunmak için kapatılan bir kız, Galata'da ise kanat takan Hezarfen anlatılır.
-  inner: Uzak durmak sana geniş bir görüş sağlıyor, ama sesler yukarıya zor ulaşır. Mesafenin bedelini tartıyor olabilirsin.
+  inner: Uzak durmak sana geniş bir görüş sağlıyor, ama sesler yukarıya zor ulaşır. Kule, mesafenin bu bedelini hatırlatır.
   question: Kendini korurken neyden uzak kaldın?
 
 - id: gokdelen
@@ -551,7 +551,7 @@
   themes: [worth, trial]
   essence: baş döndüren hedefler
   tradition: Eski tabirlerdeki yüksek kulenin yerini tutar; yükseklik orada hem mertebe hem gurur sınavıdır.
-  inner: Çıtayı çok yukarı koymuş olabilirsin. Büyük hedeflerin yanında insan kendini bir gün dev, bir gün ufacık hisseder.
+  inner: Gökdelen, yukarılara koyduğun çıtanın resmidir. Büyük hedeflerin yanında insan kendini bir gün dev, bir gün ufacık hisseder.
   question: Kime göre yükselmeye çalışıyorsun?
 
 - id: konak
@@ -573,7 +573,7 @@
   themes: [peace, worth]
   essence: kendine ayırdığın rahatlık
   tradition: Eskinin sayfiye köşkü bugün villadır; tabirde bahçeli geniş mesken gönül rahatlığı diye okunur.
-  inner: Kimseye çarpmadan yaşayabileceğin bir genişlik özlüyor olabilirsin. Hayalindeki rahatlık metrekareden çok sessizlikle ilgilidir belki.
+  inner: Villa, kimseye çarpmadan yaşanacak bir genişliğin özlemidir. Hayalindeki rahatlık metrekareden çok sessizlikle ilgilidir belki.
   question: Rahat bir hayat deyince aklına ilk hangi an geliyor?
 
 - id: kulube
@@ -584,7 +584,7 @@
   themes: [peace, protection]
   essence: aza razı bir sığınak
   tradition: Yakup'un, oğlunu beklediği yere şairler hüzünler kulübesi der; dervişe ise kulübe saraydan geniş gelir.
-  inner: Hayatını en gerekli olana indirme isteği duyuyor olabilirsin. Küçük bir yer, insanın kendini daha kolay duyduğu yerdir.
+  inner: Kulübe, hayatı en gerekli olana indirme isteğini anlatır. Küçük bir yer, insanın kendini daha kolay duyduğu yerdir.
   question: Sana gerçekten yeten ne kadar?
 
 - id: cadir
@@ -619,12 +619,12 @@
   themes: [loss, longing]
   essence: bitmiş bir dönemin kalıntısı
   tradition: Eskiler definenin viranede saklandığını söyler, yıkık görünen gönlü hor görmemeyi öğütlerdi.
-  inner: Bir zamanlar içinde yaşadığın bir hayalin yerini yokluyor olabilirsin. Ayakta kalan taşlar, neyin sahici olduğunu gösterir.
+  inner: Gönül, bir zamanlar içinde yaşadığı hayalin yerini arada bir yoklar. Ayakta kalan taşlar, neyin sahici olduğunu gösterir.
   question: Biten bir şeyden sana sağlam ne kaldı?
 
 - id: enkaz
   name: enkaz
-  words: [moloz, göçük]
+  words: [moloz]
   weight: 3
   tone: dark
   themes: [loss, burden]
@@ -652,7 +652,7 @@
   themes: [change, confinement]
   essence: içinden geçilmesi gereken dar dönem
   tradition: Ferhat'ın dağı delmesi sabrın timsalidir; bugün de umut, tünelin ucundaki ışıkla anlatılır.
-  inner: Etrafından dolaşamadığın bir sürecin içinde olabilirsin. Tünel dardır ama bir yere varmak için yapılmıştır.
+  inner: Bazı dönemlerin etrafından dolaşılmaz, içinden geçilir. Tünel dardır ama bir yere varmak için yapılmıştır.
   question: Dar zamanlarda sana yönünü ne hatırlatıyor?
   scenes:
     - when: [ışık, çıkmak, aydınlık]
@@ -668,7 +668,7 @@
   themes: [search, confinement]
   essence: dönüp dolaşıp aynı yere gelme
   tradition: Girit efsanesinde labirentten güçle değil, girişte bağlanan bir yumak iple çıkıldığı anlatılır.
-  inner: Aynı düşüncenin çevresinde dönüyor olabilirsin. İçeriden karmakarışık görünen şey, dışarıdan bakan birine daha sade gelir.
+  inner: Labirent, aynı düşüncenin çevresinde dönüp duran bir zihni andırır. İçeriden karmakarışık görünen şey, dışarıdan bakan birine daha sade gelir.
   question: Bu meselenin ipinin ucu nerede başlıyor?
 
 - id: kavsak
@@ -690,7 +690,7 @@
   themes: [trial, burden]
   essence: nefes isteyen bir çaba
   tradition: Yokuş tabirde zahmettir; halk her yokuşun bir inişi olduğunu söyleyerek yolcuyu teselli eder.
-  inner: Aynı adımların eskisinden çok güç istediği bir dönemde olabilirsin. Yavaşlamanın sebebi sen değil, yolun eğimidir.
+  inner: Bazı dönemlerde aynı adımlar eskisinden çok güç ister. Yavaşlamanın sebebi sen değil, yolun eğimidir.
   question: Nerede durup soluklanmaya izin verebilirsin?
 
 - id: liman
@@ -771,7 +771,7 @@
   themes: [longing, secret]
   essence: camın ardına konmuş geçmiş
   tradition: Eski tabirlerde geçmez; yadigârların saklandığı hazine odası gibi, hatıra ve ibretle birlikte düşünülür.
-  inner: Bazı anılarını el değmeden, hep aynı ışıkta saklıyor olabilirsin. Onlara artık acımadan bakabilmek de bir yol almaktır.
+  inner: Bazı anılar içimizde el değmeden, hep aynı ışıkta durur. Onlara artık acımadan bakabilmek de bir yol almaktır.
   question: Hayatının müzesinde baş köşeye neyi koyardın?
 
 - id: sinema
@@ -782,7 +782,7 @@
   themes: [search, joy]
   essence: hayatına uzaktan bakma
   tradition: Yazlık sinemalar mahallenin birlikte ağlayıp güldüğü yerdi; geçmiş için de film şeridi gibi denir.
-  inner: Kendi duygunu başkasının hikâyesinde tanımak daha kolaydır. Yaşadıklarına bir seyirci mesafesinden bakmak istiyor olabilirsin.
+  inner: Kendi duygunu başkasının hikâyesinde tanımak daha kolaydır. Sinema, yaşadıklarına bir seyirci mesafesinden bakma fırsatıdır.
   question: Hayatın film olsa başroldekine ne öğütlerdin?
 
 - id: tiyatro
@@ -793,12 +793,12 @@
   themes: [exposure, worth]
   essence: oynanan roller
   tradition: Orta oyununda ve Karagöz'de sahne dünyanın aynası sayılır, oyun sürçülisan için af dilenerek biter.
-  inner: Bir yerde içinden geleni değil, senden beklenen repliği söylüyor olabilirsin. Her rolün bir de kulisi olmalı.
+  inner: Tiyatro, içinden geleni değil de senden beklenen repliği söylediğin anları hatırlatır. Her rolün bir de kulisi olmalı.
   question: Hangi rolünden bir akşamlık izin isterdin?
 
 - id: lokanta
   name: lokanta
-  words: [restoran, restaurant, lokanta masası]
+  words: [restoran, restaurant]
   weight: 1
   tone: bright
   themes: [abundance, care]
@@ -815,7 +815,7 @@
   themes: [belonging, voice]
   essence: sohbete ayrılmış vakit
   tradition: Gönül ne kahve ister ne kahvehane, gönül sohbet ister kahve bahane, diye boşuna denmemiştir.
-  inner: Gündemi olmayan bir konuşmayı özlemiş olabilirsin. Bazen insanların arasında öylece oturmak bile yalnızlığı hafifletir.
+  inner: Kafe, gündemi olmayan bir konuşmanın özlemini taşır. Bazen insanların arasında öylece oturmak bile yalnızlığı hafifletir.
   question: Bu hafta kiminle havadan sudan konuşmak isterdin?
 
 - id: meyhane
@@ -869,7 +869,7 @@
   themes: [trust, protection]
   essence: biriktirdiğin güven
   tradition: Eski tabirlerdeki sarrafın ve emanetçinin yerini tutar; ak akçenin kara gün için saklandığı yerdir.
-  inner: Gücünü, sabrını ve güvenini nereye yatırdığını hesaplıyor olabilirsin. İnsan kendinden de durmadan çekemez.
+  inner: Buradaki hesap paranın değil; gücünü, sabrını ve güvenini nereye yatırdığının hesabı. İnsan kendinden de durmadan çekemez.
   question: Zor günler için içinde ne biriktirdin?
 
 - id: karakol
@@ -913,18 +913,17 @@
   themes: [change, worth]
   essence: yenilenmek için kendini emanet etme
   tradition: Berber dükkânı mahallenin haber yeriydi; gelin başı ve damat tıraşı da yeni hayata orada hazırlar.
-  inner: İçindeki bir değişikliğin dışarıdan da görünmesini istiyor olabilirsin. Nasıl olmak istediğini tarif etmek işin yarısıdır.
+  inner: İçerideki değişiklik, bir süre sonra dışarıdan da görünmek ister. Nasıl olmak istediğini tarif etmek işin yarısıdır.
   question: Kendinde neyi ucundan azıcık değiştirmek isterdin?
 
 - id: kuyumcu-dukkani
   name: kuyumcu dükkanı
-  words: [kuyumcu, sarraf]
   weight: 2
   tone: bright
   themes: [worth, trust]
   essence: kıymetin ölçüldüğü yer
   tradition: Altının kıymetini sarraf bilir denir; insanı iyi tanıyana da insan sarrafı adı verilir.
-  inner: Değerini anlayacak bir göz arıyor olabilirsin. Yanlış tezgâhta ucuza sayılmak, ayarının düşük olduğunu göstermez.
+  inner: Herkes değerini anlayacak bir göz arar. Yanlış tezgâhta ucuza sayılmak, ayarının düşük olduğunu göstermez.
   question: Senin kıymetini en iyi kim biliyor?
 
 - id: ciftlik
@@ -946,7 +945,7 @@
   themes: [care, protection]
   essence: gösterişsiz ama gerekli emek
   tradition: Dolu ahır köyde hanenin direği sayılır; iki gönül bir olunca samanlığın seyran olduğu da söylenir.
-  inner: Kimsenin alkışlamadığı işlerle hayatı ayakta tutuyor olabilirsin. Ahır, en sade ihtiyaçlarının da bakım istediğini hatırlatır.
+  inner: Hayatı çoğu zaman kimsenin alkışlamadığı işler ayakta tutar. Ahır, en sade ihtiyaçlarının da bakım istediğini hatırlatır.
   question: Görünmeyen hangi emeğin için kendine teşekkür edebilirsin?
 
 - id: ambar
@@ -968,7 +967,7 @@
   themes: [change, burden]
   essence: yaşananı öğütüp özünü çıkarma
   tradition: Değirmen tabirde rızık kapısıdır; atasözü onun taşıma suyla dönmediğini de ekler.
-  inner: Aynı konuyu içinde çevirip duruyor olabilirsin. Bu dönüş bir şeyi inceltiyor mu, yalnız seni mi yoruyor, ona bak.
+  inner: Zihin de değirmen gibi aynı konuyu çevirip durur. Bu dönüş bir şeyi inceltiyor mu, yalnız seni mi yoruyor, ona bak.
   question: Seni döndüren su kendi kaynağından mı geliyor?
 
 - id: han
@@ -990,7 +989,7 @@
   themes: [control, burden]
   essence: set çekilmiş duygular
   tradition: Eskiler suyu bentlerle dizginlerdi; taşan coşku için de bendini aşmak sözü kullanılır.
-  inner: Sakin görünmek için arkada büyük bir birikimi tutuyor olabilirsin. Kapakları azar azar açmak, o gücü işe yarar kılar.
+  inner: Durgun bir yüzün ardında büyük bir birikim durabilir. Kapakları azar azar açmak, o gücü işe yarar kılar.
   question: İçinde tuttuğunun birazını nereye akıtabilirsin?
 
 - id: maden-ocagi
@@ -1039,7 +1038,7 @@
 
 - id: stadyum
   name: stadyum
-  words: [stat, tribün]
+  words: [stat]
   weight: 1
   tone: neutral
   themes: [belonging, exposure]
@@ -1078,7 +1077,7 @@
   themes: [belonging, exposure]
   essence: herkesin önünde yaşanan dönüm noktası
   tradition: Köy meydanındaki düğünün şehirdeki yeridir; iki ailenin birbirini görüp tarttığı meclis bilinir.
-  inner: Özel kararlarının ne kadar çok seyircisi olduğunu hissediyor olabilirsin. Kalabalığın beklentisiyle kendi sevincini ayırmak iyi gelir.
+  inner: En özel kararların bile ne çok seyircisi olur. Kalabalığın beklentisiyle kendi sevincini ayırmak iyi gelir.
   question: Yalnız kendin için kutlasan nasıl kutlardın?
 
 - id: ogrenci-yurdu
@@ -1122,7 +1121,7 @@
   themes: [trial, change]
   essence: geçmek için verilen hesap
   tradition: Serhat türküleri sınırı ayrılıkla anar; eski derbentlerde de yolcuya kim olduğu, ne taşıdığı sorulurdu.
-  inner: Yeni bir döneme geçerken yeterli olup olmadığını sorguluyor olabilirsin. Bazı yüklerin öbür tarafa geçmesi gerekmez.
+  inner: Yeni bir döneme geçerken insanın içinde bir görevli belirir, yeterli misin diye sorar. Bazı yüklerin öbür tarafa geçmesi gerekmez.
   question: İlerlemek için kimin iznini bekliyorsun?
 
 - id: cit
@@ -1144,7 +1143,7 @@
   themes: [worth, confinement]
   essence: donup kalmış bir görüntü
   tradition: Tabirciler cansız sureti aldatıcı görünüşe yorar; efsanelerde de taş kesilen insanlar anlatılır.
-  inner: Birini ya da kendini kusursuz ve kıpırtısız bir hâlde tutuyor olabilirsin. Canlı olan değişir, yorulur, yanılır.
+  inner: Heykel, zihninde kusursuz ve kıpırtısız tuttuğun birini, belki de kendini anlatır. Canlı olan değişir, yorulur, yanılır.
   question: Kimi kaidesinden indirsen daha rahat severdin?
 
 - id: anitkabir
@@ -1186,7 +1185,7 @@
   themes: [joy, cleansing]
   essence: elinle biçim verme isteği
   tradition: Usta ocağında çırak, zanaatla birlikte sabrı da öğrenir, sonunda beline peştamal kuşanırdı.
-  inner: Düşünmekten çok yapmaya ihtiyaç duyuyor olabilirsin. Atölyede dağınıklık ayıp değildir; orada her şey yapım aşamasındadır.
+  inner: Bazı günler düşünmek değil, yapmak iyi gelir. Atölyede dağınıklık ayıp değildir; orada her şey yapım aşamasındadır.
   question: Ellerinle ne yapmayı özledin?
 
 - id: mezbaha
@@ -1202,7 +1201,7 @@
 
 - id: cardak
   name: çardak
-  words: [kameriye, kamelya çardağı]
+  words: [kameriye]
   weight: 1
   tone: bright
   themes: [peace, belonging]
@@ -1243,3 +1242,14 @@
   tradition: Eski yollarda menzil taşları yolcuya yerini bildirirdi; tabirde yol işareti, öğüt veren kişiye benzetilir.
   inner: Birinin sana açıkça şuradan git demesini istiyor olabilirsin. İşaretler ancak varmak istediğin yeri bilince işe yarar.
   question: Bir işaret görsen üstünde ne yazmasını umardın?
+
+- id: lunapark
+  name: lunapark
+  words: [dönme dolap, atlıkarınca, çarpışan araba]
+  weight: 2
+  tone: bright
+  themes: [joy, control]
+  essence: güvenli bir heyecan
+  tradition: Eski bayram yerlerinde dönme dolaplar kurulur, çocuklar harçlıklarını orada sevince çevirirdi.
+  inner: İçindeki çocuk hem korkmak hem gülmek istiyor. İniş çıkışların bir oyun gibi de yaşanabildiğini hatırlatan bir yerdir burası.
+  question: En son ne zaman sevinçten çığlık attın?

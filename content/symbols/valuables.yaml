@@ -6,7 +6,7 @@
   themes: [worth, abundance]
   essence: kararmayan bir öz değer
   tradition: Tabirciler altını kimi zaman sevince, sarılığından ötürü kimi zaman tasaya yorar; halk kıymetini sarrafın bildiğini söyler.
-  inner: Rüyadaki altın cüzdanından çok gönlünle ilgilidir. Sende zamanla eskimeyen bir şeyin fark edilmesini istiyor olabilirsin.
+  inner: Rüyadaki altın cüzdanından çok gönlünle ilgilidir. Sende zamanla eskimeyen, fark edilmeyi bekleyen bir şeyi gösterir.
   question: Hangi yanının kıymeti yeterince bilinmiyor?
   scenes:
     - when: [kaybetmek, çalınmak, kaybolmak, bozdurmak]
@@ -32,7 +32,7 @@
   themes: [worth, abundance]
   essence: emeğine biçilen karşılık
   tradition: Tabirde para çoğu kez söze ve dedikoduya yorulur; halk ona elin kiri der, geçer.
-  inner: Rüyada para, hesabından çok gücünü nereye harcadığını anlatır. Verdiğinle aldığın arasındaki dengeyi yokluyor olabilirsin.
+  inner: Rüyada para, hesabından çok gücünü nereye harcadığını anlatır. Asıl hesap, verdiğinle aldığın arasındadır.
   question: Emeğinin karşılığını en çok nerede görmek istiyorsun?
   scenes:
     - when: [kaybetmek, çalınmak, yetmemek, kaybolmak, bitmek]
@@ -83,7 +83,7 @@
   themes: [love, trust]
   essence: verilmiş bir söz
   tradition: Yüzük, Süleyman'ın mühründen beri yetkinin ve ahdin simgesidir; bizde söz de onunla kesilir.
-  inner: Bir insana, bir işe ya da kendine verdiğin sözü düşünüyor olabilirsin. Yüzük, bağlılığın sende nasıl durduğunu sorar.
+  inner: Söz bir insana da verilir, bir işe de, insanın kendisine de. Yüzük, bağlılığın sende nasıl durduğunu sorar.
   question: Hangi sözünü bugün de aynı gönülle verirdin?
   scenes:
     - when: [kaybetmek, kaybolmak, düşmek, bulamamak, çalınmak]
@@ -152,7 +152,7 @@
   themes: [worth, protection]
   essence: kolunda taşıdığın güvence
   tradition: Zanaat için kolda altın bilezik denir; düğünde takılanı da zor günün güvencesi sayılır.
-  inner: Kimsenin elinden alamayacağı becerilerini ve dayanaklarını düşünüyor olabilirsin. Bilezik, kendine yetebilme isteğini taşır.
+  inner: Kimsenin elinden alamayacağı becerilerin ve dayanakların var. Bilezik, kendine yetebilme isteğini taşır.
   question: Senin kolundaki altın bilezik hangi becerin?
   scenes:
     - when: [kırılmak, kaybetmek, çalınmak, bozdurmak, satmak]
@@ -198,7 +198,7 @@
   themes: [worth]
   essence: baskı altında oluşmuş sağlamlık
   tradition: Kaşıkçı Elması'nın çöplükte bulunup üç kaşığa satıldığı anlatılır; kıymet, bilenin elinde ortaya çıkar.
-  inner: Zor zamanların sende bıraktığı berrak ve kırılmaz bir yan var. Onu sıradan bir taş sanıyor olabilirsin.
+  inner: Zor zamanların sende bıraktığı berrak ve kırılmaz bir yan var. Belki sen onu hâlâ sıradan bir taş sanıyorsun.
   question: Zorluklar sende neyi sağlamlaştırdı?
   scenes:
     - when: [kaybetmek, çalınmak, düşmek]
@@ -215,13 +215,13 @@
 
 - id: inci
   name: inci
-  words: [inci kolye, sedef]
+  words: [inci kolye]
   weight: 2
   tone: bright
   themes: [worth, cleansing]
   essence: sabırla güzelleşen bir sızı
   tradition: İncinin, sedefe düşen nisan yağmurundan doğduğuna inanılırdı; tabirde güzel söze ve ilme yorulur.
-  inner: Bir zamanlar içini acıtan şeyi kat kat sarıp bir olgunluğa çevirmiş olabilirsin.
+  inner: İnci, bir zamanlar içini acıtan şeyin kat kat sarılıp olgunluğa dönüşmüş hâlidir.
   question: Hangi sızın zamanla bir inceliğe dönüştü?
   scenes:
     - when: [dağılmak, kopmak, saçılmak, dökülmek]
@@ -298,7 +298,7 @@
   themes: [burden, trust]
   essence: ödenmemiş hissedilen karşılık
   tradition: Borç yiğidin kamçısıdır denir; gelenek, helalleşmeden kapanmayan gönül borcunu daha ağır sayar.
-  inner: Birine karşı kendini eksik ya da alacaklı hissediyor olabilirsin. Her iyilik geri ödensin diye yapılmaz.
+  inner: Borç, birine karşı kendini eksik ya da alacaklı hissettiğin yeri gösterir. Her iyilik geri ödensin diye yapılmaz.
   question: Kendini kime, neden borçlu hissediyorsun?
 
 - id: fatura
@@ -320,7 +320,7 @@
   themes: [belonging, burden]
   essence: senden öncekilerden kalanlar
   tradition: Ölüm hak, miras helal denir; büyükler yine de en iyi mirasın güzel ad olduğunu söyler.
-  inner: Ailenden huylar, korkular ve beceriler de devralırsın. Hangisini sürdürüp hangisini bırakacağını ayıklıyor olabilirsin.
+  inner: Ailenden huylar, korkular ve beceriler de devralırsın. Hangisini sürdürüp hangisini bırakacağın ise sana kalmış.
   question: Sana kalanlardan hangisini kendin de seçerdin?
 
 - id: tapu
@@ -331,7 +331,7 @@
   themes: [protection, belonging]
   essence: burası benim diyebilme
   tradition: Dünyada mekân, ahirette iman denir; tapu bizde kök salmanın kâğıda dökülmüş hâlidir.
-  inner: Kimsenin seni çıkaramayacağı bir yer istiyor olabilirsin. Bu bir ev kadar, bir ilişkideki ya da işteki yerin de olabilir.
+  inner: Tapu, kimsenin seni çıkaramayacağı bir yerin özlemidir. Bu bir ev kadar, bir ilişkideki ya da işteki yerin de olabilir.
   question: Nerede yerinin sağlam olduğunu duymaya ihtiyacın var?
 
 - id: piyango
@@ -374,18 +374,18 @@
   themes: [worth]
   essence: el üstünde tutulma isteği
   tradition: Çok sevilen baş tacı edilir; atasözü de taç giyen başın akıllandığını söyler.
-  inner: Emeğinin açıkça takdir edilmesini istiyor olabilirsin. Taç, başını dik tutmayı da ağırlığını taşımayı da öğretir.
+  inner: Emek, açıkça takdir edilmek ister. Taç, başını dik tutmayı da ağırlığını taşımayı da öğretir.
   question: Kendinle hangi konuda gurur duyuyorsun?
 
 - id: madalya
   name: madalya
-  words: [rozet, plaket]
+  words: [rozet]
   weight: 1
   tone: bright
   themes: [worth, trial]
   essence: görülmüş bir çaba
   tradition: İstiklal Madalyası ailelerde kuşaktan kuşağa saklanır; nişan takmak, hizmeti unutmadık demektir.
-  inner: Kimsenin bilmediği mücadelelerin için de bir aferin duymak istiyor olabilirsin. Onu ilk söyleyen sen olabilirsin.
+  inner: Kimsenin bilmediği mücadeleler de bir aferin bekler. Onu ilk söyleyen sen olabilirsin.
   question: Hangi sessiz mücadelen madalyayı hak ediyor?
 
 - id: halhal
@@ -412,7 +412,6 @@
 
 - id: zumrut
   name: zümrüt
-  words: [yeşim]
   weight: 2
   tone: bright
   themes: [peace, beginning]
@@ -423,7 +422,7 @@
 
 - id: firuze
   name: firuze
-  words: [safir, akik, kehribar, ametist, değerli taş]
+  words: [safir, akik, kehribar, değerli taş]
   weight: 1
   tone: bright
   themes: [protection, peace]
@@ -462,7 +461,7 @@
   themes: [protection, control]
   essence: eğilmeyen irade
   tradition: Demir tabirde kuvvettir; Ergenekon destanında çıkış yolu demir dağ eritilerek açılır.
-  inner: Dayanmak için sertleşmiş olabilirsin. Demir bile biçim değiştirmek için zora değil, sıcaklığa ihtiyaç duyar.
+  inner: İnsan dayanmak için sertleşir. Demir bile biçim değiştirmek için zora değil, sıcaklığa ihtiyaç duyar.
   question: Seni ne yumuşatır?
 
 - id: pas
@@ -485,3 +484,25 @@
   tradition: Herkesi ayrı ayrı hoş tutana mavi boncuk dağıtıyor denir; boncuk, gönül almanın en ufak birimidir.
   inner: Hayatını büyük olaylardan çok küçük anlar süslüyor. Onları bir ipe dizince ortaya bir desen çıkar.
   question: Bugünden ipe hangi küçük anı dizersin?
+
+- id: maas
+  name: maaş
+  words: [maaş almak, harçlık, bahşiş]
+  weight: 1
+  tone: neutral
+  themes: [worth, abundance]
+  essence: emeğinin tanınması
+  tradition: İşçinin hakkını alın teri kurumadan vermek, gelenekte kul hakkının gereği sayılır.
+  inner: Rüya kazancını haber vermez; çabanın görülüp görülmediğini sorar. Karşılık bazen bir teşekkür, bazen dinlenme hakkıdır.
+  question: Karşılığı hiç konuşulmayan hangi işi yapıyorsun?
+
+- id: kira
+  name: kira
+  words: [kira ödemek, kiralık ev]
+  weight: 1
+  tone: neutral
+  themes: [burden, belonging]
+  essence: bir yerde kalmanın bedeli
+  tradition: Eskiler dünyayı kiralık eve benzetir, insanın burada mal sahibi değil misafir olduğunu söylerdi.
+  inner: Bir yerde ya da bir gönülde kalabilmek için durmadan bir şey ödemek yorar. Karşılıksız kabul edilmeyi özlemen doğal.
+  question: Nerede yerini hak etmek zorunda hissetmiyorsun?

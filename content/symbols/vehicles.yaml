@@ -34,7 +34,7 @@
   themes: [journey, protection]
   essence: duyguların üstünde uzun bir yolculuk
   tradition: Nuh'un gemisinden ötürü tabirde gemi kurtuluştur; ona binen, tufandan korunmuş sayılır.
-  inner: Kolay dönülmeyen, uzun soluklu bir sürecin içinde olabilirsin. Gemi, büyük duyguları batmadan taşıma gücünü simgeler.
+  inner: Bazı süreçler uzun solukludur, yarı yolda inilmez. Gemi, büyük duyguları batmadan taşıma gücünü simgeler.
   question: Dalgalı günlerde seni suyun üstünde ne tutuyor?
   scenes:
     - when: [batmak, alabora, batık, devrilmek]
@@ -57,7 +57,7 @@
   themes: [journey, trial]
   essence: rayı önceden döşenmiş bir gidiş
   tradition: Tren eski tabirlerdeki kervanın yerini tutar; türkülerde kara tren hem gurbeti hem beklenen haberi taşır.
-  inner: Saati ve durakları başkalarınca belirlenmiş bir düzende ilerliyor olabilirsin. Bu kimi gün güven verir, kimi gün dar gelir.
+  inner: Tren, saati ve durakları başkalarınca belirlenmiş bir düzende ilerlemeye benzer. Bu kimi gün güven verir, kimi gün dar gelir.
   question: Kendi takvimine göre mi yaşıyorsun, başkalarınınkine göre mi?
   scenes:
     - when: [kaçırmak, yetişememek, kaçmak, yetişmek]
@@ -106,7 +106,7 @@
   themes: [freedom, control]
   essence: kendi gücünle kurduğun denge
   tradition: Eski kitaplarda bisiklet yoktur; bizde karne hediyesi ve çocukluğun ilk özgürlüğü olarak hatırlanır.
-  inner: Dengeyi durarak değil, ilerleyerek bulduğun bir dönemde olabilirsin. Bisiklet, kendi emeğinle gitmenin sade sevincini taşır.
+  inner: Bazı dengeler durarak değil, ilerleyerek bulunur. Bisiklet, kendi emeğinle gitmenin sade sevincini taşır.
   question: Hangi işte arkandan tutan el olmadan da gidebilirsin?
   scenes:
     - when: [düşmek, devrilmek, sürememek]
@@ -129,7 +129,7 @@
   themes: [journey, belonging]
   essence: başkalarıyla paylaşılan gidişat
   tradition: Otobüs bugünün kafilesidir; eskiler kafileyle yola çıkmayı dayanışma sayar, önce yoldaş sonra yol derdi.
-  inner: Çevrendekilerle aynı yöne gidiyorsun ama herkesin durağı ayrı. Ortak bir düzen içinde kendi payını düşünüyor olabilirsin.
+  inner: Çevrendekilerle aynı yöne gidiyorsun ama herkesin durağı ayrı. Otobüs, ortak bir gidişin içinde kendi yerini düşündürür.
   question: Herkes gittiği için gittiğin bir yön var mı?
   scenes:
     - when: [kaçırmak, yetişememek, beklemek, gelmemek]
@@ -173,7 +173,7 @@
   themes: [change, search]
   essence: iki yolculuk arasındaki duraklama
   tradition: Garlar hafızamızda gurbetin kapısıdır; Haydarpaşa'nın merdivenleri nice yeni hayatın ilk sahnesi olmuştur.
-  inner: Gelenleri ve gidenleri izlerken kendi sıranı düşünüyor olabilirsin. İstasyon, yön değiştirmenin mümkün olduğu yerdir.
+  inner: Gelenleri ve gidenleri izleyen insan kendi sırasını düşünür. İstasyon, yön değiştirmenin mümkün olduğu yerdir.
   question: Harekete geçmek için neyi bekliyorsun?
   scenes:
     - when: [boş, ıssız, terk]
@@ -189,13 +189,13 @@
 
 - id: fren
   name: fren
-  words: [el freni, fren tutmamak, fren patlamak]
+  words: [el freni]
   weight: 3
   tone: dark
   themes: [control]
   essence: durabilme gücü
   tradition: Eski tabirlerdeki dizginin yerini tutar; gemi azıya alan at, söz dinlemeyen gidişe yorulurdu.
-  inner: Hayatının hızını kesip kesemediğini yokluyor olabilirsin. Rüya bir kaza haberi değil, yavaşlama ihtiyacının sesidir.
+  inner: Fren, istediğinde hayatının hızını kesip kesemediğini sorar. Rüya bir kaza haberi değil, yavaşlama ihtiyacının sesidir.
   question: Neye dur demekte zorlanıyorsun?
   scenes:
     - when: [tutmamak, patlamak, çalışmamak, basamamak, bulamamak]
@@ -210,7 +210,7 @@
   themes: [control]
   essence: yön verme sorumluluğu
   tradition: İşi yönetene dümende denir; eskiler iyi kaptanın fırtınada belli olduğunu söyler.
-  inner: Kararların sende olmasını hem istiyor hem bunun ağırlığını duyuyor olabilirsin. Yön, çoğu zaman küçük düzeltmelerle korunur.
+  inner: Kararların sende olması hem özgürlüktür hem ağırlık. Yön, çoğu zaman küçük düzeltmelerle korunur.
   question: Hangi kararı başkasına bırakmaktan vazgeçebilirsin?
 
 - id: trafik
@@ -221,7 +221,7 @@
   themes: [confinement, trial]
   essence: elinde olmayan gecikme
   tradition: Eski kitaplarda yoktur; tabirdeki daralan yol gibi, sabrı sınayan engel diye okunur.
-  inner: Gücün ve niyetin olduğu hâlde başkalarının hızına bağlı kalmış olabilirsin. Sürekli şerit değiştirmek her zaman yol aldırmaz.
+  inner: Trafik, gücün ve niyetin olduğu hâlde başkalarının hızına bağlı kalmaktır. Sürekli şerit değiştirmek her zaman yol aldırmaz.
   question: Hızlandıramadığın bir bekleyişi nasıl hafifletebilirsin?
 
 - id: trafik-isigi
@@ -254,7 +254,7 @@
   themes: [burden, journey]
   essence: yola devam ettiren güç
   tradition: Eski yolcunun azığı ve atının yemi neyse odur; azıksız yola çıkmak tedbirsizlik sayılırdı.
-  inner: Seni neyin yürüttüğünü ve ondan ne kadar kaldığını yokluyor olabilirsin. İkmal için durmak vakit kaybı değildir.
+  inner: Yakıt, seni neyin yürüttüğünü ve ondan ne kadar kaldığını düşündürür. İkmal için durmak vakit kaybı değildir.
   question: Devam edebilmek için neye ihtiyacın var?
 
 - id: ehliyet
@@ -297,7 +297,7 @@
   themes: [journey, control]
   essence: yönü söyleyip gerisini bırakma
   tradition: Eskinin kiralık faytonu gibi, başkasının yardımıyla ama kendi niyetinle alınan yol diye okunur.
-  inner: Bir yere varmak için destek almaya hazır olabilirsin. Yardımın işe yaraması için adresi açık söylemen gerekir.
+  inner: Her yere kendi gücünle varman gerekmez. Yardımın işe yaraması için adresi açık söylemen gerekir.
   question: Nereye diye sorsalar ne cevap verirdin?
 
 - id: dolmus
@@ -390,7 +390,6 @@
 
 - id: ambulans
   name: ambulans
-  words: [cankurtaran]
   weight: 2
   tone: dark
   themes: [care, threat]
@@ -399,9 +398,9 @@
   inner: Rüya kötü bir haber taşımaz. İçinde sıraya konmak istemeyen, hemen ilgi bekleyen bir duygu olabilir.
   question: Hangi ihtiyacına artık yol vermen gerekiyor?
 
-- id: itfaiye
-  name: itfaiye
-  words: [itfaiye aracı]
+- id: itfaiye-araci
+  name: itfaiye aracı
+  words: [itfaiye arabası]
   weight: 2
   tone: neutral
   themes: [protection, conflict]
@@ -423,13 +422,13 @@
 
 - id: kayik
   name: kayık
-  words: [sandal, kano, sal, şişme bot]
+  words: [sandal, şişme bot]
   weight: 2
   tone: neutral
   themes: [journey, peace]
   essence: kendi küreğinle aşılan duygular
   tradition: Kayık tabirde küçük ama yeten bir kurtuluş vesilesidir; eski İstanbul mehtaba onunla çıkardı.
-  inner: Duygularına çok yakın, her kıpırtıyı hissederek ilerliyor olabilirsin. Küçük teknede denge, sakin oturmakla bulunur.
+  inner: Kayıkta duygularına çok yakınsın, her kıpırtıyı hissedersin. Küçük teknede denge, sakin oturmakla bulunur.
   question: Nerede kürek çekmeli, nerede akıntıya güvenmelisin?
 
 - id: tekne
@@ -451,7 +450,7 @@
   themes: [change, peace]
   essence: iki yaka arasında soluklanma
   tradition: Vapur, çayı, simidi ve martısıyla şehrin en telaşlı insanına bile mola verdiren geçittir.
-  inner: Hayatının iki ayrı yakası arasında gidip geliyor olabilirsin. Aradaki o kısa vakit, yalnız sana ait olandır.
+  inner: Vapur, hayatının iki ayrı yakası arasındaki gidiş gelişi anlatır. Aradaki o kısa vakit, yalnız sana ait olandır.
   question: İki sorumluluğun arasında kendine nasıl bir ara verebilirsin?
 
 - id: denizalti
@@ -525,12 +524,12 @@
   themes: [freedom, belonging]
   essence: evini yanında götüren özgürlük
   tradition: Adı kervandan gelir; Yörüklerin yaylaya evleriyle birlikte göçmesini hatırlatır.
-  inner: Hem gitmek hem yuvanda kalmak istiyor olabilirsin. Sana ev hissi veren şeyler, sandığından az yer tutar.
+  inner: Karavan, hem gitmek hem yuvanda kalmak isteyen yanını gösterir. Sana ev hissi veren şeyler, sandığından az yer tutar.
   question: Bir yere bağlı olmasan nerede uyanmak isterdin?
 
 - id: is-makinesi
   name: iş makinesi
-  words: [kepçe operatörü, vinç, dozer, buldozer, ekskavatör]
+  words: [vinç, dozer, buldozer, ekskavatör]
   weight: 2
   tone: neutral
   themes: [change, control]
@@ -538,3 +537,36 @@
   tradition: Eski kitaplarda yoktur; masalların dağ deviren devleri gibi, hem yıkan hem yol açan kuvveti çağrıştırır.
   inner: Ufak düzeltmelerin yetmediği bir konu olabilir. Değişimin senin elinle mi, sana rağmen mi olduğunu yokluyorsun.
   question: Yer açılsa oraya ne kurmak isterdin?
+
+- id: korna
+  name: korna
+  words: [korna çalmak]
+  weight: 1
+  tone: neutral
+  themes: [voice, conflict]
+  essence: sabırsız bir sesleniş
+  tradition: Bizde korna başlı başına bir dildir; gelin alayında sevinci, dar sokakta sitemi anlatır.
+  inner: Fark edilmek için sesini yükseltmen gereken ya da arkandan acele ettirildiğin bir durum olabilir. Kendi hızın da geçerlidir.
+  question: Seni kim, ne için acele ettiriyor?
+
+- id: roket
+  name: roket
+  words: [uzay gemisi, uzay mekiği, uzay aracı]
+  weight: 2
+  tone: bright
+  themes: [freedom, beginning]
+  essence: alışılmışın çekiminden kurtulma
+  tradition: Evliya Çelebi, Lagari Hasan'ın barutlu fişekle Sarayburnu'ndan göğe yükseldiğini anlatır.
+  inner: Küçük adımların yetmediği, büyük bir sıçrama isteyen bir hayalin var sanki. En çok güç, yerden ilk ayrılışta harcanır.
+  question: Hangi hayalin için geri sayımı başlatmak isterdin?
+
+- id: tank
+  name: tank
+  words: [zırhlı araç, panzer]
+  weight: 2
+  tone: dark
+  themes: [threat, control]
+  essence: önüne geleni ezen güç
+  tradition: Eski kitaplarda yoktur; savaş filleri gibi, karşısında durulması zor bir kuvveti akla getirir.
+  inner: Söz dinlemeyen bir baskıyı ya da incinmemek için hissizleşerek ilerleyen yanını anlatır. Kalın zırhın içinden dışarısı az görünür.
+  question: Nerede güç yerine anlayış görmek isterdin?
