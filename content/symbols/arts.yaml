@@ -262,7 +262,7 @@
 
 - id: maske
   name: maske
-  words: [maskeli, kostüm]
+  words: [maskeli]
   weight: 2
   tone: neutral
   themes: [secret, exposure]

@@ -749,7 +749,7 @@
 
 - id: kursun-dokmek
   name: kurşun dökmek
-  words: [kurşun döktürmek, tütsü, üzerlik]
+  words: [kurşun döktürmek, üzerlik]
   weight: 2
   tone: neutral
   themes: [cleansing, protection]
