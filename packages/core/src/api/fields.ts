@@ -40,3 +40,6 @@ export const WRITER_LABELS: Record<Writer, string> = { model: 'Yapay zekâ yorum
 
 /** `writer: 'lexicon'` is "Sözlüğe göre yorumla". */
 export const retrySchema = z.object({ writer: z.literal('lexicon').optional() }).nullish();
+
+/** `?wait=true` holds the reply for a pending record until it changes, for up to 20 s. */
+export const waitQuerySchema = z.object({ wait: z.stringbool().optional() });

@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { ContentFolder, gather } from '@ruya/content';
+import { loadInterpreter } from '@ruya/interpreter';
+import { OperatorError } from '../operator-error';
+
+/** Everything that reads the seed files. Each throws a `ContentError` for what is wrong. */
+const READERS: ((content: ContentFolder) => unknown)[] = [loadInterpreter];
+
+export function checkContent(folder: string | undefined): void {
+  const content = new ContentFolder(folder);
+  if (!existsSync(content.dir)) throw new OperatorError(`There is no folder ${content.dir}.`);
+  gather(READERS.map((read) => () => read(content)));
+  console.log(`The content in ${content.dir} is in order.`);
+}

@@ -1,0 +1,37 @@
+import { EventEmitter } from 'node:events';
+import { sql } from 'drizzle-orm';
+import type { Db } from './database';
+import type { Queue } from './queue';
+
+const CHANNEL = 'record_changed';
+const ANY_RECORD = Symbol('any record');
+
+/** Tells every API process, through LISTEN and NOTIFY, that a record has changed. */
+export class Changes {
+  readonly #events = new EventEmitter().setMaxListeners(0);
+  #listener?: { close(): Promise<void> };
+
+  async start(queue: Queue): Promise<void> {
+    this.#listener = await queue.boss.getDb().listen?.(
+      CHANNEL,
+      (id) => this.#events.emit(id),
+      () => this.#events.emit(ANY_RECORD),
+    );
+  }
+
+  /** Heard when `tx` commits. */
+  async announce(tx: Db, id: string): Promise<void> {
+    await tx.execute(sql`select pg_notify(${CHANNEL}, ${id})`);
+  }
+
+  /** Calls `wake` when the record may have changed. Returns what stops that. */
+  watch(id: string, wake: () => void): () => void {
+    this.#events.on(id, wake).on(ANY_RECORD, wake);
+    return () => this.#events.off(id, wake).off(ANY_RECORD, wake);
+  }
+
+  async stop(): Promise<void> {
+    this.#events.emit(ANY_RECORD);
+    await this.#listener?.close();
+  }
+}

@@ -1,0 +1,36 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Log } from '../log';
+import { OperatorError } from '../operator-error';
+import { DRIZZLE_OPTIONS, MIGRATIONS, type Database } from './database';
+
+const MIGRATION_LOCK = 0x52757961;
+
+/** Processes that start together take turns. The lock ends with the connection. */
+async function migrateAlone(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL: can't connect (${error.message || error.code})`);
+  });
+  try {
+    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle({ client }), MIGRATIONS);
+  } finally {
+    client.release(true);
+  }
+}
+
+export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+  const connection = { connectionString, connectionTimeoutMillis: 10_000 };
+  const pool = new pg.Pool(connection);
+  // Without a listener, a connection that breaks ends the process.
+  const logLoss = (err: Error): void => log.warn({ err }, 'A database connection was lost');
+  pool.on('error', logLoss).on('connect', (client) => client.on('error', logLoss));
+  await migrateAlone(pool);
+  return {
+    db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
+    queueOptions: { ...connection, max: 5 },
+    vacuum: () => Promise.resolve(),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,49 @@
+import type { Interpretation } from '@ruya/core';
+import type { Interpreter } from '@ruya/interpreter';
+import { and, desc, eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import type { TextModels } from '../../services/text-model';
+import { Awaited } from '../waiting/awaited';
+import type { WaitingRoom } from '../waiting/waiting-room';
+import { modelOfLane } from '../waiting/writers';
+import { interpretDream } from './interpret-dream';
+import { dreams } from './tables';
+
+export type AwaitedDreams = Awaited<typeof dreams>;
+
+interface Deps {
+  db: Db;
+  room: WaitingRoom;
+  interpreter: Interpreter;
+  models: TextModels;
+}
+
+/** What she was told lately, so that the composer doesn't say it again. */
+async function recentReadings(
+  db: Db,
+  userId: string,
+): Promise<Omit<Interpretation, 'summary' | 'symbols'>[]> {
+  const rows = await db
+    .select({ psychMessage: dreams.psychMessage, guidance: dreams.guidance, affirmation: dreams.affirmation })
+    .from(dreams)
+    .where(and(eq(dreams.userId, userId), eq(dreams.status, 'ready')))
+    .orderBy(desc(dreams.createdAt))
+    .limit(30);
+  return rows.flatMap(({ psychMessage, guidance, affirmation }) =>
+    psychMessage && guidance && affirmation ? [{ psychMessage, guidance, affirmation }] : [],
+  );
+}
+
+export function awaitedDreams({ db, room, interpreter, models }: Deps): AwaitedDreams {
+  return new Awaited(room, {
+    name: 'dream',
+    table: dreams,
+    limit: { kind: 'interpretation', perDay: 10 },
+    failureCode: 'model_failed',
+    missingMessage: 'Bu rüya bulunamadı.',
+    async produce({ userId, text, signAtTime }, lane) {
+      const recent = await recentReadings(db, userId);
+      return interpretDream(interpreter, modelOfLane(models, lane), { text, sign: signAtTime, recent });
+    },
+  });
+}

@@ -1,0 +1,100 @@
+import {
+  dreamListQuerySchema,
+  dreamMonthsSchema,
+  dreamPageSchema,
+  dreamSchema,
+  dreamSearchSchema,
+  idParamsSchema,
+  newDreamSchema,
+  retrySchema,
+  waitQuerySchema,
+  type Dream,
+  type DreamPage,
+  type DreamSearch,
+} from '@ruya/core';
+import type { Db } from '../../db/database';
+import { NO_CONTENT, type Routes } from '../../http/routes';
+import type { TextModels } from '../../services/text-model';
+import { profileOf, requireConsent } from '../profile/profiles';
+import { textLane } from '../waiting/writers';
+import { archiveMonths, searchArchive } from './archive';
+import type { AwaitedDreams } from './awaited-dreams';
+import type { Journal } from './journal';
+import type { DreamRow } from './tables';
+
+interface Deps {
+  db: Db;
+  models: TextModels;
+  journal: Journal;
+  awaited: AwaitedDreams;
+}
+
+/** The reply's schema drops the columns that are the server's own. */
+const toDream = (row: DreamRow): Dream => ({ ...row, createdAt: row.createdAt.toISOString() });
+
+export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
+  async function page(userId: string, search: DreamSearch): Promise<DreamPage> {
+    const { items, nextCursor } = await searchArchive(db, userId, search);
+    return { items: items.map(toDream), nextCursor };
+  }
+
+  return (api) => {
+    api.post(
+      '/dreams',
+      { schema: { body: newDreamSchema, response: { 200: dreamSchema, 201: dreamSchema } } },
+      async ({ caller, body }, reply) => {
+        const { dream, isNew } = await journal.write(caller.userId, body);
+        return reply.status(isNew ? 201 : 200).send(toDream(dream));
+      },
+    );
+
+    api.get(
+      '/dreams',
+      { schema: { querystring: dreamListQuerySchema, response: { 200: dreamPageSchema } } },
+      ({ caller, query }) => page(caller.userId, query),
+    );
+
+    // A POST, so that what she searches for is in no URL.
+    api.post(
+      '/dreams/search',
+      { schema: { body: dreamSearchSchema, response: { 200: dreamPageSchema } } },
+      ({ caller, body }) => page(caller.userId, body),
+    );
+
+    api.get('/dreams/months', { schema: { response: { 200: dreamMonthsSchema } } }, async ({ caller }) => ({
+      items: await archiveMonths(db, caller.userId),
+    }));
+
+    api.get(
+      '/dreams/:id',
+      { schema: { params: idParamsSchema, querystring: waitQuerySchema, response: { 200: dreamSchema } } },
+      async ({ caller, params, query }) => toDream(await awaited.get(caller.userId, params.id, query.wait)),
+    );
+
+    api.post(
+      '/dreams/:id/retry',
+      { schema: { params: idParamsSchema, body: retrySchema, response: { 200: dreamSchema } } },
+      async ({ caller, params, body }) => {
+        await awaited.get(caller.userId, params.id);
+        requireConsent(await profileOf(db, caller.userId));
+        return toDream(
+          await awaited.retry(caller.userId, params.id, textLane(models, body?.writer), !!body?.writer),
+        );
+      },
+    );
+
+    api.delete(
+      '/dreams/:id',
+      { schema: { params: idParamsSchema, response: NO_CONTENT } },
+      async ({ caller, params }, reply) => {
+        await journal.erase(caller.userId, params.id);
+        reply.status(204);
+      },
+    );
+
+    api.delete('/dreams', { schema: { response: NO_CONTENT } }, async ({ caller }, reply) => {
+      await journal.erase(caller.userId);
+      reply.status(204);
+    });
+  };
+}

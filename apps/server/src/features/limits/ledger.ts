@@ -1,0 +1,39 @@
+import type { PlainDate } from '@ruya/core';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { ApiError } from '../../http/api-error';
+import { usage } from './tables';
+
+export interface DailyLimit {
+  kind: string;
+  perDay: number;
+}
+
+/** Failures are refunded, so this is what bounds the work that one person can cause. */
+const ATTEMPTS_PER_DAY = 30;
+
+/** One statement, so the limit holds under concurrent requests. */
+export async function reserve(
+  tx: Db,
+  userId: string,
+  day: PlainDate,
+  { kind, perDay }: DailyLimit,
+): Promise<void> {
+  const reserved = await tx
+    .insert(usage)
+    .values({ userId, day, kind, used: 1, attempts: 1 })
+    .onConflictDoUpdate({
+      target: [usage.userId, usage.day, usage.kind],
+      set: { used: sql`${usage.used} + 1`, attempts: sql`${usage.attempts} + 1` },
+      setWhere: and(lt(usage.used, perDay), lt(usage.attempts, ATTEMPTS_PER_DAY)),
+    })
+    .returning();
+  if (reserved.length === 0) throw new ApiError(429, 'daily_limit', 'Günlük sınıra ulaştın');
+}
+
+export async function refund(tx: Db, userId: string, day: PlainDate, { kind }: DailyLimit): Promise<void> {
+  await tx
+    .update(usage)
+    .set({ used: sql`${usage.used} - 1` })
+    .where(and(eq(usage.userId, userId), eq(usage.day, day), eq(usage.kind, kind)));
+}

@@ -1,0 +1,54 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { ApiError, invalidInput } from './api-error';
+
+const FIELD_NAMES: Record<string, string> = {
+  id: 'Kimlik',
+  text: 'Rüya metni',
+  title: 'Başlık',
+  dreamDate: 'Rüya tarihi',
+  query: 'Arama',
+  month: 'Ay',
+  cursor: 'Sayfa imleci',
+  limit: 'Sayfa boyu',
+  email: 'E-posta',
+  password: 'Şifre',
+  currentPassword: 'Şimdiki şifre',
+  newPassword: 'Yeni şifre',
+  code: 'Kod',
+  displayName: 'Ad',
+  birthDate: 'Doğum tarihi',
+  gender: 'Cinsiyet',
+  signOverride: 'Burç',
+  notifyDaily: 'Bildirim tercihi',
+  dataConsent: 'Açık rıza',
+};
+
+const FRAMEWORK_ERRORS: Record<number, [code: string, message: string]> = {
+  404: ['not_found', 'Aradığın şey bulunamadı.'],
+  413: ['too_large', 'Gönderilen veri çok büyük.'],
+  415: ['not_json', 'İstek JSON olarak gönderilmeli (Content-Type: application/json).'],
+};
+
+function toApiError(error: FastifyError): ApiError | undefined {
+  if (error instanceof ApiError) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const [issue] = error.validation;
+    const field = issue?.instancePath.split('/')[1];
+    return invalidInput(`${field ? (FIELD_NAMES[field] ?? field) : 'İstek'}: ${issue?.message}`);
+  }
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY')
+    return new ApiError(400, 'bad_json', 'İstek geçerli bir JSON değil.');
+  const status = error.statusCode ?? 500;
+  if (status >= 500) return undefined;
+  return new ApiError(status, ...(FRAMEWORK_ERRORS[status] ?? ['bad_request', 'İstek okunamadı.']));
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const known = toApiError(error);
+  if (!known) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const { status, code, message, retryAfterSeconds } =
+    known ?? new ApiError(500, 'server_error', 'Bizden kaynaklanan bir sorun oldu. Birazdan yeniden dene.');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.status(status).send({ code, message });
+}

@@ -1,0 +1,55 @@
+import helmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { Settings } from '../settings';
+import { apiPlugin, type ApiOptions } from './api';
+import { replyWithError } from './error-reply';
+import { webAppPlugin } from './web-app';
+
+/** Holds the longest dream even when it is sent decomposed and escaped. */
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+/** Many clients send `Content-Type: application/json` with no body on a DELETE or a bare POST. */
+function acceptOnlyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+export async function createHttpServer(
+  settings: Settings,
+  log: FastifyBaseLogger,
+  api: ApiOptions,
+): Promise<FastifyInstance> {
+  z.config(z.locales.tr());
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  acceptOnlyJson(app);
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(apiPlugin, { ...api, prefix: '/api' });
+  await app.register(webAppPlugin, { root: settings.WEB_DIR });
+  return app;
+}

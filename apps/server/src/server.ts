@@ -1,0 +1,88 @@
+import { mkdirSync } from 'node:fs';
+import { ContentFolder } from '@ruya/content';
+import { loadInterpreter } from '@ruya/interpreter';
+import type { FastifyInstance } from 'fastify';
+import type { Clock as QueueClock } from 'pg-boss';
+import { systemClock, type Clock } from './clock';
+import { Changes } from './db/changes';
+import type { Database, Db } from './db/database';
+import { Queue } from './db/queue';
+import { createAuth } from './features/auth';
+import { createDreams } from './features/dreams';
+import { profileRoutes } from './features/profile/routes';
+import { symbolRoutes } from './features/symbols/routes';
+import { WaitingRoom } from './features/waiting/waiting-room';
+import { createHttpServer } from './http/http-server';
+import type { Log } from './log';
+import { createSecret, keptKey } from './secret';
+import { createMailer } from './services/mailer/mailer';
+import { createTextModels } from './services/text-model';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  log: Log;
+  /** One half of the server; both by default. */
+  role?: 'api' | 'worker';
+  clock?: Clock;
+  queueClock?: QueueClock;
+  content?: ContentFolder;
+}
+
+export interface Server {
+  /** Where it listens. Empty for a worker. */
+  url: string;
+  http: FastifyInstance;
+  db: Db;
+  queue: Queue;
+  stop(): Promise<void>;
+}
+
+/** Only the driver that is used is loaded. */
+async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Database> {
+  if (DATABASE_URL) return (await import('./db/postgres')).openPostgres(DATABASE_URL, log);
+  return (await import('./db/embedded')).openEmbedded(DATA_DIR);
+}
+
+/** Wires the server together: every feature is handed what it needs here, and nowhere else. */
+export async function startServer(options: ServerOptions): Promise<Server> {
+  const { settings, log, role, clock = systemClock, content = new ContentFolder() } = options;
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const secret = createSecret(settings.SECRET ?? keptKey(settings.DATA_DIR));
+  const mailer = createMailer(settings);
+  const interpreter = loadInterpreter(content);
+
+  const database = await openDatabase(settings, log);
+  const { db } = database;
+  const queue = new Queue(database, log, options.queueClock);
+  const changes = new Changes();
+  const room = new WaitingRoom({ db, clock, queue, changes, log });
+  const models = createTextModels(settings);
+  queue.define('vacuum', { schedule: '0 4 * * *' }, () => database.vacuum());
+
+  let url = '';
+  const publicUrl = (): string => settings.PUBLIC_URL ?? url;
+  const afterDeletion = (): Promise<void> => Promise.resolve();
+  const auth = createAuth({ db, clock, queue, secret, mailer, log, publicUrl, afterDeletion });
+  const http = await createHttpServer(settings, log, {
+    identify: auth.identify,
+    routes: [
+      ...auth.routes,
+      profileRoutes({ db, clock }),
+      createDreams({ db, clock, room, interpreter, models }),
+      symbolRoutes(interpreter.lexicon),
+    ],
+  });
+
+  await queue.start({ work: role !== 'api' });
+  await changes.start(queue);
+  if (role !== 'worker') url = await http.listen({ port: settings.PORT, host: settings.HOST });
+
+  async function stop(): Promise<void> {
+    await Promise.all([http.close(), changes.stop()]);
+    await queue.stop();
+    await models.stop();
+    await database.close();
+  }
+  return { url, http, db, queue, stop };
+}

@@ -1,0 +1,45 @@
+import { resolve } from 'node:path';
+import { projectPath } from '@ruya/content';
+import envPaths from 'env-paths';
+import * as z from 'zod';
+import { OperatorError } from './operator-error';
+
+const folders = envPaths('ruya-defteri', { suffix: '' });
+const webUrl = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
+const folder = z.string().overwrite((path) => resolve(path));
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: webUrl.optional(),
+  /** Addresses or ranges, separated by commas, of the proxies whose X-Forwarded-For is believed. */
+  TRUST_PROXY: z.string().optional(),
+  DATA_DIR: folder.default(folders.data),
+  WEB_DIR: folder.default(projectPath('apps/mobile/dist')),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  SECRET: z.string().min(32).optional(),
+  TEXT_MODEL: z.union([z.enum(['auto', 'lexicon']), webUrl]).default('auto'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.email().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A variable that is set but empty counts as unset. */
+export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
+  const result = settingsSchema.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  throw new OperatorError(
+    result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
+  );
+}
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
+
+/** Whether only this machine can reach the server: it listens on loopback, and no proxy publishes it. */
+export function isLoopbackOnly({ HOST, PUBLIC_URL, TRUST_PROXY }: Settings): boolean {
+  return LOOPBACK.test(HOST) && !TRUST_PROXY && (!PUBLIC_URL || LOOPBACK.test(new URL(PUBLIC_URL).hostname));
+}

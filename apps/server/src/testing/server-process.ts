@@ -1,0 +1,42 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { projectPath } from '@ruya/content';
+
+/** Node's arguments that run `ruya` from source, and from the bundle. */
+export const RUYA_SOURCE = ['--import', 'tsx', projectPath('apps/server/src/entries/ruya.ts')];
+export const RUYA_BUNDLE = [projectPath('apps/server/dist/ruya.js')];
+
+export interface ServerProcess {
+  url: string;
+  pid: number | undefined;
+  /** Resolves with its exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** `ruya serve` as a process of its own. Rejects with what it printed if it ends before it serves. */
+export async function spawnServer(
+  env: NodeJS.ProcessEnv,
+  ruya = RUYA_SOURCE,
+  args: string[] = [],
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [...ruya, 'serve', ...args], { env: { ...process.env, ...env } });
+  const exited = once(child, 'close');
+  let printed = '';
+  child.stderr.on('data', (chunk) => (printed += chunk));
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', (chunk) => {
+      const announced = String(chunk).match(/^Rüya Defteri: (\S+)/m)?.[1];
+      if (announced) resolve(announced);
+    });
+    exited.then(() => reject(new Error(printed)), reject);
+  });
+  return {
+    url,
+    pid: child.pid,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+      return child.exitCode;
+    },
+  };
+}
