@@ -1064,3 +1064,13 @@
   tradition: Hapşırana çok yaşa denir; hıçkırık tutanı da birinin andığı söylenir.
   inner: Denetleyemediğin küçük bir tepki, içeride tuttuğunu ele veriyor. Her şeyin planlı çıkması gerekmez.
   question: İçinden geldiği gibi davransan ne yapardın?
+
+- id: gozyasi
+  name: gözyaşı
+  weight: 2
+  tone: neutral
+  themes: [cleansing, loss]
+  essence: yolunu bulan duygu
+  tradition: Tabirciler serin akan gözyaşını sevince, sıcak akanı tasaya yorar; halk onu rahmet diye de anar.
+  inner: Gündüz sırası gelmeyen bir duygu gece kendine yol bulmuş. Yumuşamak, dağılmak demek değil.
+  question: En son neye gözlerin doldu?
