@@ -1338,6 +1338,6 @@
   tone: bright
   themes: [cleansing]
   essence: baştan aşağı tazelenme
-  tradition: Baştan dökülen temiz su tabirde ferahlıktır; eskiler yıkanırken son tası dertler aksın diye dökerdi.
+  tradition: Hamam tasının yerini almıştır; baştan dökülen temiz su tabirde tasadan arınmaya yorulur.
   inner: Duş, günle aranda çektiğin kısa bir çizgidir. Uzun bir tatil bulamasan da birkaç dakikalık yalnızlık seni toparlayabilir.
   question: Gün içinde kendini nasıl sıfırlıyorsun?

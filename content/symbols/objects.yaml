@@ -1197,7 +1197,6 @@
 
 - id: tebesir
   name: tebeşir
-  words: [kara tahta, yazı tahtası]
   weight: 1
   tone: neutral
   themes: [trial, longing]

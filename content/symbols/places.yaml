@@ -1245,7 +1245,7 @@
 
 - id: lunapark
   name: lunapark
-  words: [dönme dolap, atlıkarınca, çarpışan araba]
+  words: [çarpışan araba]
   weight: 2
   tone: bright
   themes: [joy, control]

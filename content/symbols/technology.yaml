@@ -78,7 +78,7 @@
   themes: [exposure, worth]
   essence: başkalarının gözündeki görüntün
   tradition: Eski tabirlerde yoktur; çeşme başının ve mahalle meydanının, yani el âlemin bugünkü adresidir.
-  inner: Kendi hayatının içini başkalarının vitriniyle kıyaslıyor olabilirsin. Görülme isteğiyle saklanma isteği burada yan yana durur.
+  inner: Kendi hayatının içini başkalarının vitriniyle kıyaslamak yorar. Görülme isteğiyle saklanma isteği burada yan yana durur.
   question: Kimseye göstermesen de seni mutlu eden ne var?
   scenes:
     - when: [engellemek, engellenmek, silmek, çıkarmak]
@@ -164,7 +164,7 @@
   themes: [control, exposure]
   essence: kırışıkları düzeltme çabası
   tradition: Kömürlü ütüyle bayramlık hazırlamak arife işiydi; düzgün giysi, evin özenini gösterirdi.
-  inner: Her şey pürüzsüz görünsün diye uğraşıyor olabilirsin. Aynı yerde fazla durmak, düzeltmek istediğini yakabilir.
+  inner: Ütü, her şey pürüzsüz görünsün diye verdiğin uğraşı anlatır. Aynı yerde fazla durmak, düzeltmek istediğini yakabilir.
   question: Hangi kırışıklık öyle kalsa da olur?
 
 - id: dikis-makinesi
@@ -216,7 +216,7 @@
   themes: [burden, care]
   essence: kalan gücünün ölçüsü
   tradition: Eskiler kandilin yağı bitti derdi; bugün aynı yorgunluğu pilim bitti diye anlatıyoruz.
-  inner: Günü son çizgide tamamlıyor olabilirsin. Dolmak için tamamen tükenmeyi beklemen gerekmez.
+  inner: Şarj, günün sonunda sana ne kadar güç kaldığını sorar. Dolmak için tamamen tükenmeyi beklemen gerekmez.
   question: Seni gerçekten ne dolduruyor?
 
 - id: internet
@@ -249,7 +249,7 @@
   themes: [exposure]
   essence: üzerinde hissettiğin göz
   tradition: Eski tabirlerde geçmez; yerin kulağı var sözündeki görülme ve duyulma hissinin bugünkü aracıdır.
-  inner: Yaşarken bir yandan da kendini dışarıdan izliyor olabilirsin. Kayıt yokmuş gibi geçen anlar insanı dinlendirir.
+  inner: Kamera, yaşarken bir yandan da kendini dışarıdan izleyen gözündür. Kayıt yokmuş gibi geçen anlar insanı dinlendirir.
   question: Kimse izlemiyorken nasıl birisin?
 
 - id: goruntulu-arama
@@ -285,17 +285,6 @@
   inner: Dışarının sesini kısıp kendi ritmine dönmek istiyor olabilirsin. Bu arada duymadığın bir sesleniş var mı, ona da bak.
   question: Hangi sesi kısmak, hangisini açmak istersin?
 
-- id: mikrofon
-  name: mikrofon
-  words: [megafon]
-  weight: 2
-  tone: neutral
-  themes: [voice, exposure]
-  essence: söz sırasının sana gelmesi
-  tradition: Eskiden sesi meydana tellal duyururdu; âşıklar meclisinde de söz, sırası gelene bırakılırdı.
-  inner: Duyulmak istiyor, ama herkes dinlerken ne diyeceğinden çekiniyor olabilirsin. Titreyen ses de yerine ulaşır.
-  question: Herkes bir dakika seni dinlese ne söylerdin?
-
 - id: kumanda
   name: kumanda
   words: [uzaktan kumanda]
@@ -315,7 +304,7 @@
   themes: [control, burden]
   essence: hissetmeden işleyen düzen
   tradition: Cezerî sekiz yüz yıl önce su döken otomatlar yapmıştı; kendi kendine işleyen kul eski bir hayaldir.
-  inner: Günlerini düşünmeden, ezberden yürütüyor olabilirsin. Yorulman ve duygulanman bir arıza değildir.
+  inner: Robot, düşünmeden ve ezberden yürütülen günleri andırır. Yorulman ve duygulanman bir arıza değildir.
   question: Bugün neyi alışkanlıkla değil, isteyerek yapabilirsin?
 
 - id: navigasyon
