@@ -1,0 +1,31 @@
+import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import type * as z from 'zod';
+import { KEEP_OFFLINE } from './cache';
+import { api } from './client';
+
+const FIRST_POLL_MS = 30;
+const SLOWEST_POLL_MS = 1000;
+
+/**
+ * The query of a record that the server is still writing: a dream, a picture, a reading.
+ * While it is pending it is asked for with `?wait=true`, which the server holds until it changes.
+ */
+export function awaitedRecord<T extends { status: string }>(
+  queryKey: QueryKey,
+  path: string,
+  schema: z.ZodType<T>,
+): UseQueryOptions<T> {
+  return {
+    queryKey,
+    meta: KEEP_OFFLINE,
+    queryFn: ({ client }) =>
+      api.get(client.getQueryData<T>(queryKey)?.status === 'pending' ? `${path}?wait=true` : path, schema),
+    staleTime: ({ state }) => (state.data?.status === 'pending' ? 0 : 30_000),
+    refetchInterval: ({ state }) => {
+      if (state.data?.status !== 'pending') return false;
+      return state.error
+        ? SLOWEST_POLL_MS
+        : Math.min(FIRST_POLL_MS * 2 ** state.dataUpdateCount, SLOWEST_POLL_MS);
+    },
+  };
+}

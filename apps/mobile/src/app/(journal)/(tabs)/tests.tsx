@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { EmptyState, Screen } from '@/ui';
+
+export default function TestsTab(): ReactNode {
+  return (
+    <Screen title="Testler">
+      <EmptyState icon="crystal" title="Bu sayfa henüz boş" />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { NewDreamScreen as default } from '@/features/dreams/new-dream-screen';

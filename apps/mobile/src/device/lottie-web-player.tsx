@@ -1,0 +1,26 @@
+import { setWasmUrl } from '@lottiefiles/dotlottie-react';
+import playerWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
+import { Asset } from 'expo-asset';
+import LottieView from 'lottie-react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LottieProps } from './types';
+
+setWasmUrl(Asset.fromModule(playerWasm).uri);
+
+export default function LottieWebPlayer({ source, size, still, loop = true }: LottieProps): ReactNode {
+  const [loaded, setLoaded] = useState(false);
+  const square = { width: size, height: size };
+  return (
+    <View style={square}>
+      {!loaded && <View style={StyleSheet.absoluteFill}>{still}</View>}
+      <LottieView
+        source={source}
+        autoPlay
+        loop={loop}
+        webStyle={square}
+        onAnimationLoaded={() => setLoaded(true)}
+      />
+    </View>
+  );
+}

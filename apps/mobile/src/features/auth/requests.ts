@@ -1,0 +1,83 @@
+import {
+  type Account,
+  accountSchema,
+  authOptionsSchema,
+  type MailMode,
+  mailSentSchema,
+  type Redemption,
+  tokensSchema,
+} from '@ruya/core';
+import { useQuery } from '@tanstack/react-query';
+import { match } from 'ts-pattern';
+import { api, endSession, failureOf, KEEP_OFFLINE, keptDeviceKey, noReply, send, startSession } from '@/api';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+type MailPurpose = 'link' | 'password-reset';
+export type Intent = 'sign-in' | 'sign-up' | MailPurpose;
+
+export interface Attempt extends Credentials {
+  intent: Intent;
+}
+
+const signUpReply = tokensSchema.or(mailSentSchema);
+
+async function signIn(credentials: Credentials): Promise<void> {
+  const body = { ...credentials, deviceKey: keptDeviceKey.read() ?? undefined };
+  await startSession(await send({ method: 'POST', path: '/auth/sign-in', reply: tokensSchema, body }));
+}
+
+/** Opens the account at once, unless the address must first be proven by mail. */
+async function signUp(body: Credentials): Promise<{ mailSent: boolean }> {
+  const reply = await send({ method: 'POST', path: '/auth/sign-up', reply: signUpReply, body });
+  if ('mailSent' in reply) return reply;
+  await startSession(reply);
+  return { mailSent: false };
+}
+
+async function askForMail(purpose: MailPurpose, email: string): Promise<void> {
+  await send({ method: 'POST', path: `/auth/${purpose}`, reply: noReply, body: { email } });
+}
+
+/** Resolves to whether she must now look in her mail. */
+export function attempt({ intent, ...credentials }: Attempt): Promise<boolean> {
+  return match(intent)
+    .with('sign-up', async () => (await signUp(credentials)).mailSent)
+    .with('link', 'password-reset', (purpose) => askForMail(purpose, credentials.email).then(() => true))
+    .with('sign-in', () =>
+      signIn(credentials).then(
+        () => false,
+        (error: unknown) => failureOf(error).code === 'proof_required' || Promise.reject(error),
+      ),
+    )
+    .exhaustive();
+}
+
+export async function redeem(body: Redemption): Promise<void> {
+  await startSession(await send({ method: 'POST', path: '/auth/redeem', reply: tokensSchema, body }));
+}
+
+/** The phone's copy is wiped even when the server can't be told. */
+export async function signOut(): Promise<void> {
+  await api.post('/auth/sign-out', noReply).catch(() => null);
+  endSession({ keepDrafts: false });
+}
+
+export function useMailMode(): MailMode | undefined {
+  const options = useQuery({
+    queryKey: ['auth-options'],
+    queryFn: () => send({ method: 'GET', path: '/auth/options', reply: authOptionsSchema }),
+  });
+  return options.data?.mail;
+}
+
+export function useAccount(): Account | undefined {
+  return useQuery({
+    queryKey: ['account'],
+    queryFn: () => api.get('/auth/account', accountSchema),
+    meta: KEEP_OFFLINE,
+  }).data;
+}

@@ -1,0 +1,7 @@
+import { capitalize, type Dream, formatDay, listOf } from '@ruya/core';
+
+/** Her own title; otherwise the dream's central symbols, or its day. */
+export function titleOf(dream: Dream): string {
+  const central = dream.symbols.slice(0, 2).map(({ symbol }) => symbol);
+  return dream.title || capitalize(listOf(central)) || `${formatDay(dream.dreamDate)} rüyası`;
+}

@@ -1,0 +1,109 @@
+import {
+  type Dream,
+  type DreamMonths,
+  dreamMonthsSchema,
+  type DreamPage,
+  dreamPageSchema,
+  dreamSchema,
+} from '@ruya/core';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api, awaitedRecord, KEEP_OFFLINE } from '@/api';
+
+/** Whatever is computed from her dreams has a key under this one, and is fetched again when one changes. */
+export const JOURNAL = ['dreams'] as const;
+const LISTS = { queryKey: [...JOURNAL, 'list'] };
+const DREAM = 'dream';
+export const dreamKey = (id: string): QueryKey => [DREAM, id];
+
+const PENDING_LIST_POLL_MS = 3000;
+
+type Pages = InfiniteData<DreamPage>;
+
+export interface ArchiveFilter {
+  query?: string;
+  month?: string;
+}
+
+export function useArchive(filter: ArchiveFilter = {}): UseInfiniteQueryResult<Dream[]> {
+  return useInfiniteQuery({
+    queryKey: [...LISTS.queryKey, filter],
+    // A POST, so that what she searches for never appears in a URL.
+    queryFn: ({ pageParam }) =>
+      api.post('/dreams/search', dreamPageSchema, { ...filter, cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: dreamsIn,
+    placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      dreamsIn(state.data).some(({ status }) => status === 'pending') && PENDING_LIST_POLL_MS,
+    ...(filter.query ? { gcTime: 60_000 } : { meta: KEEP_OFFLINE }),
+  });
+}
+
+function dreamsIn(list: Pages | undefined): Dream[] {
+  return list?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function useDreamMonths(): UseQueryResult<DreamMonths> {
+  return useQuery({
+    queryKey: [...JOURNAL, 'months'],
+    queryFn: () => api.get('/dreams/months', dreamMonthsSchema),
+    meta: KEEP_OFFLINE,
+  });
+}
+
+function editLists(client: QueryClient, edit: (dreams: Dream[]) => Dream[]): void {
+  client.setQueriesData<Pages>(
+    LISTS,
+    (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, items: edit(page.items) })) },
+  );
+}
+
+/** A dream opens at once from any list that holds it, offline too; and the lists follow what becomes of it. */
+export function useDream(id: string): UseQueryResult<Dream> {
+  const client = useQueryClient();
+  const query = useQuery({
+    ...awaitedRecord(dreamKey(id), `/dreams/${encodeURIComponent(id)}`, dreamSchema),
+    initialData: () =>
+      client
+        .getQueriesData<Pages>(LISTS)
+        .flatMap(([, list]) => dreamsIn(list))
+        .find((dream) => dream.id === id),
+    initialDataUpdatedAt: 0,
+  });
+  const dream = query.data;
+  useEffect(() => {
+    if (dream) editLists(client, (dreams) => dreams.map((each) => (each.id === dream.id ? dream : each)));
+  }, [client, dream]);
+  return query;
+}
+
+/** Call with a dream that the server has just made or changed. */
+export function showDream(client: QueryClient, dream: Dream): void {
+  client.setQueryData(dreamKey(dream.id), dream);
+  void client.invalidateQueries({ queryKey: JOURNAL });
+}
+
+export async function deleteDream(client: QueryClient, id: string): Promise<void> {
+  await api.delete(`/dreams/${id}`);
+  editLists(client, (dreams) => dreams.filter((dream) => dream.id !== id));
+  client.removeQueries({ queryKey: dreamKey(id) });
+  void client.invalidateQueries({ queryKey: JOURNAL });
+}
+
+export async function deleteArchive(client: QueryClient): Promise<void> {
+  await api.delete('/dreams');
+  client.removeQueries({ queryKey: [DREAM] });
+  await client.resetQueries({ queryKey: JOURNAL });
+}

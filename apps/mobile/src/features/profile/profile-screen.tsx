@@ -1,0 +1,72 @@
+import { DISCLAIMER, formatDate, ZODIAC } from '@ruya/core';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useProfile } from '@/api';
+import { useAccount } from '@/features/auth/requests';
+import { Card, Column, Label, MenuRow, Notice, Screen, Section, Sheet, space, Text, ZodiacWheel } from '@/ui';
+import { DeleteAccountSheet, DeleteArchiveSheet, SignOutSheet } from './leaving-sheets';
+import { NotifyToggle } from './notify-toggle';
+import { PrivacySheet } from './privacy';
+
+type Open = 'disclaimer' | 'privacy' | 'sign-out' | 'delete-archive' | 'archive-deleted' | 'delete-account';
+
+export function ProfileScreen(): ReactNode {
+  const profile = useProfile();
+  const account = useAccount();
+  const [open, setOpen] = useState<Open | null>(null);
+  const close = (): void => setOpen(null);
+
+  return (
+    <Screen>
+      <Column center gap="xs" style={{ paddingTop: space.md }}>
+        <ZodiacWheel sign={profile.sign} size={216} />
+        <Text variant="title" center style={{ maxWidth: '100%' }}>
+          {profile.displayName}
+        </Text>
+        <Label center>{`${ZODIAC[profile.sign].name} · ${formatDate(profile.birthDate)}`}</Label>
+      </Column>
+
+      <Card>
+        <MenuRow
+          icon="person"
+          label="Profili düzenle"
+          hint={account?.email}
+          onPress={() => router.push('/account/edit')}
+        />
+        <MenuRow icon="key" label="Şifreyi değiştir" onPress={() => router.push('/account/password')} />
+        <MenuRow icon="leave" label="Çıkış yap" onPress={() => setOpen('sign-out')} />
+      </Card>
+
+      <Card>
+        <NotifyToggle />
+      </Card>
+
+      <Section title="Gizlilik">
+        <Card>
+          <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
+          <MenuRow icon="lock" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />
+          <MenuRow
+            danger
+            icon="journal"
+            label="Rüya arşivini sil"
+            onPress={() => setOpen('delete-archive')}
+          />
+          <MenuRow danger icon="trash" label="Hesabı sil" onPress={() => setOpen('delete-account')} />
+        </Card>
+        {open === 'archive-deleted' && <Notice icon="check" message="Rüya arşivin silindi." />}
+      </Section>
+
+      {open === 'disclaimer' && (
+        <Sheet title="Yorumlar hakkında" onClose={close}>
+          <Text variant="reading">{DISCLAIMER}</Text>
+        </Sheet>
+      )}
+      {open === 'privacy' && <PrivacySheet onClose={close} />}
+      {open === 'sign-out' && <SignOutSheet onClose={close} />}
+      {open === 'delete-archive' && (
+        <DeleteArchiveSheet onClose={close} onDeleted={() => setOpen('archive-deleted')} />
+      )}
+      {open === 'delete-account' && <DeleteAccountSheet onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { Redirect } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { profileAtom } from '@/api';
+import { signOut } from '@/features/auth/requests';
+import { Button, Column, Ornament, Screen, space, Text } from '@/ui';
+import { ProfileForm } from './profile-form';
+
+export function SetupScreen(): ReactNode {
+  if (useAtomValue(profileAtom) !== 'missing') return <Redirect href="/" />;
+  return (
+    <Screen>
+      <Column center gap="sm" style={{ paddingTop: space.lg }}>
+        <Ornament />
+        <Text variant="title" center>
+          Seni tanıyalım
+        </Text>
+        <Text tone="muted" center>
+          Rüyalarını burcuna göre yorumlayabilmemiz için.
+        </Text>
+      </Column>
+      <Column gap="xs">
+        <ProfileForm />
+        <Button variant="quiet" label="Başka bir hesapla gir" onPress={signOut} />
+      </Column>
+    </Screen>
+  );
+}

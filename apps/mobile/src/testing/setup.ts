@@ -1,0 +1,16 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
+import { endSession } from '@/api';
+import { resetDevice } from './device';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('@/device/storage', () => ({ storage: require('./device').storage }));
+jest.mock('@/device/token-vault', () => ({ tokenVault: require('./device').tokenVault }));
+
+beforeEach(resetDevice);
+afterEach(() => endSession({ keepDrafts: false }));

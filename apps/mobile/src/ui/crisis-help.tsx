@@ -1,0 +1,57 @@
+import { CRISIS_HELP } from '@ruya/core';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { colors, radius, space } from './tokens';
+import { Touchable } from './touchable';
+
+/** A tablet may have no dialler; the number is there to read all the same. */
+const dial = (number: string): Promise<unknown> => Linking.openURL(`tel:${number}`).catch(() => null);
+
+export function CrisisHelp(): ReactNode {
+  return (
+    <Card gilded>
+      <Column center gap="sm" role="alert">
+        <Icon name="heart" size={34} />
+        <Text variant="heading" tone="goldLight" center>
+          {CRISIS_HELP.title}
+        </Text>
+        <Text center>{CRISIS_HELP.message}</Text>
+      </Column>
+      {CRISIS_HELP.lines.map(({ number, label }) => (
+        <Touchable
+          key={number}
+          role="link"
+          aria-label={`${number}, ${label}: ara`}
+          onPress={() => dial(number)}
+          style={styles.line}
+        >
+          <Icon name="phone" />
+          <Text variant="subheading" tone="goldLight">
+            {number}
+          </Text>
+          <Text variant="caption" style={styles.label}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.goldDeep,
+    backgroundColor: colors.goldWash,
+  },
+  label: { flex: 1 },
+});
