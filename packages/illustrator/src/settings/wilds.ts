@@ -1,0 +1,206 @@
+import type { Random } from '@ruya/core';
+import { mix } from '../paint/color';
+import { noise } from '../paint/noise';
+import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
+import { flat, form } from '../shapes/art';
+import { puff } from '../shapes/clouds';
+import { lerp, series, within, type Point } from '../shapes/geometry';
+import { INK } from '../shapes/inks';
+import { polygon, polyline, ribbon } from '../shapes/paths';
+import { boughs, foliage, palm, pine } from '../shapes/trees';
+import type { Layer } from '../styles/style';
+import type { Setting } from './setting';
+import {
+  below,
+  boulder,
+  flowersInCorners,
+  frondsInCorners,
+  hill,
+  layer,
+  peaks,
+  range,
+  rolling,
+  seasonal,
+  turf,
+  valleyed,
+} from './terrain';
+
+/** A row of pines that stand taller towards the sides, leaving a clearing. */
+function pines(level: number, height: number, count: number, depth: number, random: Random): Layer {
+  const trees = series(count, (t) =>
+    pine(
+      [t * WIDTH + within(random, -16, 16), level + 12],
+      height * within(random, 0.7, 1) * (0.3 + Math.abs(t - 0.5) * 1.4),
+      random,
+    ),
+  );
+  return layer('scenery', depth, form(trees, INK.pine));
+}
+
+/** Two great trees at the picture's sides, their crowns meeting overhead. */
+function canopy(scene: Scene, random: Random): Layer {
+  const trunk = (x: number, inward: number): ReturnType<typeof ribbon>[] => [
+    ribbon(
+      [
+        [x - inward * 10, scene.shore + 130],
+        [x + inward * 6, 1100],
+        [x - inward * 8, 560],
+        [x + inward * 30, -40],
+      ],
+      [62, 38, 34, 30, 24],
+    ),
+    boughs([x, 330], 180 - inward * 52, 190, 3, 14, random).wood,
+  ];
+  const crowns = series(26, (t): Point => [
+    t * WIDTH,
+    Math.abs(t - 0.5) ** 3 * 2300 + within(random, -20, 110),
+  ]);
+  const corners = series(12, (t, index): Point => [
+    index % 2 ? within(random, 0, 170) : WIDTH - within(random, 0, 170),
+    t * 230,
+  ]);
+  return layer(
+    'scenery',
+    0.16,
+    form([...trunk(6, 1), ...trunk(WIDTH - 6, -1)], INK.bark),
+    ...foliage([...crowns, ...corners], 84, seasonal(scene, INK.green), random),
+  );
+}
+
+export const forest: Setting = {
+  middle: 'land',
+  stage(scene, random) {
+    const { horizon } = scene;
+    const green = seasonal(scene, INK.green);
+    return {
+      distance: [
+        pines(horizon - 30, 380, 36, 0.92, random),
+        hill(rolling(horizon - 20, 20, random), 0.85, green),
+        pines(horizon, 560, 20, 0.68, random),
+        hill(rolling(horizon + 16, 24, random), 0.5, green),
+        layer(
+          'scenery',
+          0.42,
+          form(
+            [60, 150, WIDTH - 50].map((x) => pine([x, horizon + 60], within(random, 520, 700), random)),
+            INK.pine,
+          ),
+        ),
+      ],
+      near: [turf(scene, mix(INK.green, INK.pine, 0.4), random, 10), canopy(scene, random)],
+      foreground: [frondsInCorners(INK.green, 0.22, random)],
+    };
+  },
+};
+
+export const mountains: Setting = {
+  middle: 'land',
+  wild: true,
+  stage(scene, random) {
+    const { horizon } = scene;
+    return {
+      distance: [
+        range(valleyed(peaks(horizon, 560, random), scene), horizon + 80, 0.8, horizon - 280),
+        range(valleyed(peaks(horizon + 20, 300, random), scene), horizon + 80, 0.6, horizon - 230),
+        pines(horizon + 10, 170, 50, 0.5, random),
+        hill(rolling(horizon + 24, 30, random), 0.42, seasonal(scene, INK.green)),
+      ],
+      near: [turf(scene, mix(INK.green, INK.slate, 0.35), random, 8)],
+      foreground: [
+        layer(
+          'rock',
+          0,
+          form(
+            [boulder([90, HEIGHT - 70], 200, random), boulder([WIDTH - 110, HEIGHT - 40], 240, random)],
+            INK.slate,
+          ),
+        ),
+        flowersInCorners(INK.lilac, random),
+      ],
+    };
+  },
+};
+
+function dune(level: number, rise: number, depth: number, random: Random): Layer {
+  const summit = within(random, 150, WIDTH - 150);
+  const crest = (x: number): number =>
+    level - rise * Math.exp(-Math.hypot(x - summit, 30) / 300) + Math.sin(x / 190 + summit) * 10;
+  const inside = below(crest);
+  const spine = series(24, (t): Point => [
+    summit + Math.sin(t * 5) * 90 * t ** 0.6 - t * 120,
+    crest(summit) + t * (rise + 130),
+  ]);
+  const lee = polygon([[summit, 0], ...spine, [-30, level + 150], [-30, 0]]);
+  return layer(
+    'ground',
+    depth,
+    form(inside, mix(INK.sand, INK.orange, 0.35)),
+    flat(lee, INK.tile, { inside, alpha: 0.4 }),
+  );
+}
+
+export const desert: Setting = {
+  middle: 'land',
+  wild: true,
+  stage(scene, random) {
+    const { horizon, shore } = scene;
+    const ripples = series(13, (rank) =>
+      polyline(
+        series(50, (t) => [t * WIDTH, lerp(shore + 40, HEIGHT, rank ** 1.3) + noise(t * 3, rank * 2) * 26]),
+      ),
+    );
+    return {
+      distance: [
+        dune(horizon - 10, 170, 0.8, random),
+        dune(horizon + 14, 120, 0.55, random),
+        layer(
+          'scenery',
+          0.45,
+          ...palm([70, horizon + 60], 250, 0.14),
+          ...palm([130, horizon + 64], 180, 0.24),
+        ),
+        dune(horizon + 110, 80, 0.32, random),
+      ],
+      near: [
+        layer(
+          'ground',
+          0.1,
+          form(below(rolling(shore, 60, random)), INK.sand),
+          flat(ripples, INK.tile, { line: 2.4, alpha: 0.3 }),
+        ),
+      ],
+      foreground: [frondsInCorners(INK.brown, 0.1, random)],
+    };
+  },
+};
+
+/** A bank of heaped cloud across the whole picture. */
+function cloudBank(level: number, size: number, depth: number, random: Random): Layer {
+  const heaps = series(Math.ceil((WIDTH / size) * 1.7) + 1, (t) =>
+    form(
+      puff([t * WIDTH + within(random, -40, 40), level + within(random, -0.08, 0.08) * size], size, random),
+      INK.white,
+    ),
+  );
+  return layer(
+    'cloud',
+    depth,
+    form(
+      below(() => level - size * 0.06),
+      INK.white,
+    ),
+    ...heaps,
+  );
+}
+
+export const sky: Setting = {
+  middle: 'air',
+  stage: ({ horizon, shore }, random) => ({
+    distance: [
+      cloudBank(horizon + 20, 300, 0.9, random),
+      cloudBank(lerp(horizon, shore, 0.55), 460, 0.55, random),
+    ],
+    near: [cloudBank(shore + 130, 640, 0.25, random)],
+    foreground: [cloudBank(HEIGHT + 30, 760, 0, random)],
+  }),
+};

@@ -1,0 +1,152 @@
+import { fill, glowing, pool, radial, using } from '../paint/brush';
+import { faded, litBy, mix } from '../paint/color';
+import { gild } from '../paint/foil';
+import { bloom, grain, vignette } from '../paint/lens';
+import { noise, veil } from '../paint/noise';
+import { PAGE, type Time } from '../scene/scene';
+import { smoothstep, toward, series } from '../shapes/geometry';
+import { INK } from '../shapes/inks';
+import { circle, ribbon } from '../shapes/paths';
+import { backlit } from './backlight';
+import { CLOUD_COVER, cloudDeck, halo, moon, showsSun, skyGradient, stars, weathered } from './heavens';
+import { isActor, type Palette, type Sheet, type Style } from './style';
+import { glitter, reflection, waterWash, withinShape } from './water';
+
+const PALETTES: Record<Time, Palette> = {
+  dawn: {
+    sky: ['#27447c', '#5a78ad', '#b9a5c0', '#f7c3a6', '#ffe6b3'],
+    haze: '#e6bfb4',
+    light: '#ffe2b0',
+    shade: '#1d1d33',
+    water: '#4b6c96',
+  },
+  day: {
+    sky: ['#17509f', '#3279c4', '#6aa9dd', '#b3d6ea', '#f2eedc'],
+    haze: '#c3dbe6',
+    light: '#fff6dc',
+    shade: '#16283a',
+    water: '#1e7fa0',
+  },
+  dusk: {
+    sky: ['#111a48', '#353a7c', '#94568c', '#ee8560', '#ffc873'],
+    haze: '#cf8580',
+    light: '#ffc47c',
+    shade: '#140d20',
+    water: '#38386c',
+  },
+  night: {
+    sky: ['#040818', '#091536', '#132a58', '#264a7c', '#5478a0'],
+    haze: '#3f6190',
+    light: '#d9e8ff',
+    shade: '#040713',
+    water: '#10264a',
+  },
+};
+
+/** The light that falls on the side turned away from the sun. */
+const AMBIENT: Record<Time, string> = { dawn: '#a08ea4', day: '#cfd0d2', dusk: '#84607c', night: '#46588c' };
+
+const UNDERWATER: Palette = {
+  sky: ['#6fd0dc', '#2394b8', '#0f6396', '#0b4476', '#0c3a66'],
+  haze: '#12598a',
+  light: '#d6fbff',
+  shade: '#03142b',
+  water: '#0b4476',
+};
+
+function sunbeams({ context, scene, palette, drift }: Sheet): void {
+  const [sunX, sunY] = scene.orb.at;
+  using(context, { globalCompositeOperation: 'screen' }, () =>
+    veil(context, PAGE, 6, [palette.light, palette.light], (x, y) => {
+      const away = Math.hypot(x - sunX, y - sunY) + 1;
+      const beam = noise(((x - sunX) / away) * 4 + drift, ((y - sunY) / away) * 4);
+      return [0, (0.11 + beam * 0.07) * smoothstep(950, 60, away)];
+    }),
+  );
+}
+
+export const realistic: Style = {
+  palette: (scene) =>
+    scene.setting === 'underwater' ? UNDERWATER : weathered(PALETTES[scene.time], scene, '#6c7a92'),
+  sky(sheet) {
+    const { context, scene, palette } = sheet;
+    const clouded = CLOUD_COVER[scene.weather];
+    skyGradient(sheet);
+    if (scene.time !== 'day')
+      stars(sheet, showsSun(scene) ? 130 : 900, INK.white, showsSun(scene) ? 0.5 : 1 - clouded * 0.7);
+    halo(sheet, palette.light, 760, showsSun(scene) ? 0.62 - clouded * 0.3 : 0.45);
+    if (showsSun(scene)) {
+      halo(sheet, palette.light, scene.orb.radius * 2.2, 1);
+      glowing(
+        context,
+        { shape: circle(scene.orb.at, Math.min(84, scene.orb.radius * 0.55)) },
+        '#fffdf2',
+        INK.starlight,
+        70,
+      );
+    } else moon(sheet, '#f6f5ea', '#98a5ba');
+    const underside = mix(
+      palette.sky[1] ?? palette.shade,
+      scene.time === 'day' ? INK.white : palette.shade,
+      scene.time === 'day' ? 0.5 - clouded * 0.4 : 0.25,
+    );
+    cloudDeck(
+      sheet,
+      [underside, mix(palette.light, palette.haze, showsSun(scene) ? 0.25 : 0.6)],
+      0.15 + clouded * 0.85,
+    );
+  },
+  tone({ scene, palette }, color, layer) {
+    const ambient = scene.setting === 'underwater' ? '#6fb0cc' : AMBIENT[scene.time];
+    if (layer.role === 'cloud')
+      return mix(litBy(color, mix(ambient, INK.white, 0.25)), palette.haze, 0.3 + layer.depth * 0.5);
+    if (isActor(layer))
+      return mix(litBy(color, mix(ambient, palette.light, 0.3)), palette.haze, layer.depth * 0.2);
+    const shaded = mix(litBy(color, ambient), palette.shade, layer.role === 'plant' ? 0.5 : 0.22);
+    return mix(shaded, mix(palette.sky[2] ?? palette.haze, palette.haze, 0.5), layer.depth ** 1.7 * 0.78);
+  },
+  form: (sheet, part, layer) => backlit(sheet, part, layer, sheet.palette.light),
+  gold: ({ context }, part) => gild(context, part),
+  water(sheet, surface) {
+    withinShape(sheet, surface, () => {
+      waterWash(sheet);
+      reflection(sheet, 0.62);
+      glitter(sheet, mix(sheet.palette.water, sheet.palette.shade, 0.5), sheet.palette.light);
+    });
+  },
+  emblem({ context, palette }, { shape, centre, radius }) {
+    const globe = { shape: circle(centre, radius * 0.94) };
+    pool(context, centre, radius * 1.7, palette.light, 0.35);
+    fill(
+      context,
+      globe,
+      radial(context, centre, radius * 0.94, [
+        faded(palette.shade, 0.5),
+        faded(palette.shade, 0.45),
+        faded(palette.shade, 0.3),
+        faded(palette.light, 0.5),
+      ]),
+    );
+    glowing(context, { shape }, INK.starlight, INK.orange, 22);
+    fill(
+      context,
+      {
+        shape: ribbon(
+          series(5, (t) => toward(centre, 195 + t * 60, radius * 0.85)),
+          [0, 3, 0],
+        ),
+      },
+      faded(INK.white, 0.85),
+    );
+    fill(context, { ...globe, line: 1.4 }, faded(palette.light, 0.7));
+  },
+  mist: 0.28,
+  luminous: true,
+  finish(sheet) {
+    bloom(sheet.context, 0.26);
+    vignette(sheet.context, sheet.palette.shade, 0.55);
+    grain(sheet.context, 3.5);
+  },
+  glare: (sheet) => showsSun(sheet.scene) && sunbeams(sheet),
+  caption: { face: 'script', onDark: () => INK.white, onLight: INK.navy },
+};

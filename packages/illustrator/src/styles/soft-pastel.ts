@@ -1,0 +1,182 @@
+import { downward, fill, glowing, outline, pool, radial, rimmed, using } from '../paint/brush';
+import { faded, lightness, mix, ramp } from '../paint/color';
+import { WIDTH, type Time } from '../scene/scene';
+import { boundsOf, form } from '../shapes/art';
+import { puff } from '../shapes/clouds';
+import { series, toward, within } from '../shapes/geometry';
+import { INK } from '../shapes/inks';
+import { circle, crescent, join, ribbon, sparkle } from '../shapes/paths';
+import { CLOUD_COVER, skyGradient, stars } from './heavens';
+import { rubChalk } from './paper';
+import { isActor, type Palette, type Sheet, type Style } from './style';
+import { dashes, waterWash, waveLines, withinShape } from './water';
+
+const MILK = '#fffafc';
+const PLUM = '#6a4c9c';
+const BUTTER = '#ffe39a';
+const CHALKS = [PLUM, '#a088d8', '#dab4e8', '#ffdfe6', MILK];
+const RAINBOW = ['#c6b0f5', '#a8d8f5', '#b8efcf', '#fff0a8', '#ffcaa8', '#ffaec6'];
+
+const PALETTES: Record<Time, Palette> = {
+  dawn: {
+    sky: ['#c4c4f6', '#e4c8f2', '#ffcfe0', '#ffdcc8', '#fff2cc'],
+    haze: '#f6d2e6',
+    light: BUTTER,
+    shade: '#b49ade',
+    water: '#aee2e6',
+  },
+  day: {
+    sky: ['#a6d4f6', '#c0e4f8', '#d8f2ee', '#f6f4dc', '#ffe6e4'],
+    haze: '#dcdff6',
+    light: BUTTER,
+    shade: '#a2a8e2',
+    water: '#9ce0de',
+  },
+  dusk: {
+    sky: ['#b4a2ea', '#d6acec', '#fab4d6', '#ffc4be', '#ffe2b8'],
+    haze: '#eebfe0',
+    light: BUTTER,
+    shade: '#a686d6',
+    water: '#b4ccf2',
+  },
+  night: {
+    sky: ['#6f6cc4', '#8c84d8', '#b29ee6', '#dab6ec', '#fad0e6'],
+    haze: '#cbb2ea',
+    light: '#fff2c0',
+    shade: '#8570c8',
+    water: '#a0b4ee',
+  },
+};
+
+const UNDERWATER: Palette = {
+  sky: ['#dcf8ee', '#b4ecea', '#a2d8f2', '#b0c4f4', '#c8bcf2'],
+  haze: '#bcc8f4',
+  light: MILK,
+  shade: '#9a98de',
+  water: '#a2d8f2',
+};
+
+function rainbowHalo({ context, scene }: Sheet): void {
+  const { at, radius } = scene.orb;
+  const inner = radius + 46;
+  const clear = series(Math.round(inner / 15), () => faded(MILK, 0.3));
+  const stops = [...clear, ...RAINBOW.map((color) => faded(color, 0.9)), faded(MILK, 0)];
+  fill(context, { shape: circle(at, stops.length * 15) }, radial(context, at, stops.length * 15, stops));
+}
+
+function clouds({ context, scene, palette, random }: Sheet): void {
+  series(4 + Math.round(CLOUD_COVER[scene.weather] * 4), (t, index) => {
+    const x = index % 2 ? within(random, -40, 150) : WIDTH - within(random, -40, 150);
+    const shape = puff(
+      [x, index ? 520 + t * (scene.horizon - 520) : 190],
+      within(random, 300, 440) + t * 160,
+      random,
+    );
+    rimmed(context, { shape }, mix(palette.haze, palette.shade, 0.25), MILK, [4, -18], 13);
+  });
+}
+
+export const softPastel: Style = {
+  palette: ({ time, setting }) => (setting === 'underwater' ? UNDERWATER : PALETTES[time]),
+  sky(sheet) {
+    const { context, scene, palette } = sheet;
+    const { at, radius } = scene.orb;
+    skyGradient(sheet);
+    stars(sheet, 520, MILK);
+    rainbowHalo(sheet);
+    const orb = {
+      shape: scene.time === 'night' && scene.orb.radius < 200 ? crescent(at, radius) : circle(at, radius),
+    };
+    glowing(context, orb, MILK, MILK, 40);
+    rimmed(context, orb, '#ffcf96', mix(palette.light, MILK, 0.35), [-8, -10], 16);
+    clouds(sheet);
+  },
+  tone({ palette }, color, layer) {
+    const chalk = ramp(CHALKS, lightness(color) * 1.15);
+    if (isActor(layer)) return mix(mix(color, MILK, 0.2), chalk, 0.28);
+    return mix(
+      mix(mix(color, MILK, 0.42), chalk, layer.role === 'plant' ? 0.2 : 0.34),
+      palette.haze,
+      layer.depth * 0.6,
+    );
+  },
+  form({ context, palette }, part, layer) {
+    const box = boundsOf(part.shape);
+    if (isActor(layer)) {
+      glowing(context, part, MILK, faded(MILK, 0.7), 10);
+      outline(context, part, mix(part.color, PLUM, 0.45), 0.9);
+      rimmed(
+        context,
+        part,
+        mix(part.color, PLUM, 0.26),
+        downward(context, box, [mix(part.color, MILK, 0.16), part.color]),
+        [5, -3],
+        5,
+      );
+    } else {
+      const body = downward(context, box, [
+        part.color,
+        mix(part.color, layer.depth > 0.3 ? palette.haze : palette.shade, 0.6),
+      ]);
+      const soft = layer.role === 'plant' || layer.role === 'scenery' ? 0 : 9;
+      rimmed(context, part, mix(part.color, MILK, 0.65), body, [0, 3 + soft * 1.5], soft);
+    }
+  },
+  gold({ context }, part) {
+    outline(context, part, '#d9a066', part.line ? 0.3 : 0.9);
+    fill(context, part, BUTTER);
+  },
+  water(sheet, surface) {
+    withinShape(sheet, surface, () => {
+      waterWash(sheet);
+      fill(sheet.context, { shape: waveLines(sheet, 12), line: 3 }, faded(MILK, 0.6));
+      fill(sheet.context, { shape: dashes(sheet, 50) }, faded('#fff6d0', 0.95));
+    });
+  },
+  emblem({ context }, { shape, color, centre, radius }) {
+    const bubble = { shape: circle(centre, radius * 0.95) };
+    pool(context, centre, radius * 1.5, MILK, 0.8);
+    fill(context, bubble, radial(context, centre, radius * 0.95, [MILK, MILK, MILK, '#fdeaf6', '#d6e4fc']));
+    fill(context, { ...bubble, line: 3 }, downward(context, boundsOf(bubble.shape), RAINBOW));
+    fill(
+      context,
+      {
+        shape: ribbon(
+          series(5, (t) => toward(centre, 200 + t * 50, radius * 0.85)),
+          [0, 4, 0],
+        ),
+      },
+      '#ffffff',
+    );
+    fill(
+      context,
+      { shape },
+      downward(context, boundsOf(shape), [mix(color, INK.pink, 0.35), mix(color, PLUM, 0.45)]),
+    );
+  },
+  mist: 0.2,
+  luminous: false,
+  foreground: ({ random }) => [
+    {
+      role: 'cloud',
+      depth: 0,
+      art: [
+        form(puff([60, 1880], 700, random), MILK),
+        form(puff([WIDTH - 40, 1900], 760, random), MILK),
+        form(puff([500, 1990], 760, random), MILK),
+      ],
+    },
+  ],
+  finish(sheet) {
+    const { context, random } = sheet;
+    const twinkles = series(16, (_, index) =>
+      sparkle(
+        [index % 2 ? within(random, 20, 90) : WIDTH - within(random, 20, 90), within(random, 60, 1800)],
+        within(random, 8, 19),
+      ),
+    );
+    using(context, {}, () => fill(context, { shape: join(twinkles) }, MILK));
+    rubChalk(sheet);
+  },
+  caption: { face: 'script', onDark: () => MILK, onLight: '#5a3d8e' },
+};
