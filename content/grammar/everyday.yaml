@@ -5,7 +5,7 @@
 fixed: >-
   ve, ile, ama, fakat, ancak, lakin, çünkü, veya, ya, yahut, ki, da, de, mi, mı, mu, mü, bile, dahi, ise, hem, ne, eğer,
   yani, meğer, meğerse, oysa, halbuki, sanki, galiba, belki, acaba, keşke, zaten, hatta, bari, madem, yoksa, derken, diye,
-  için, göre, rağmen, karşın, dolayı, ötürü, beri, üzere, boyunca, sonra, önce, evvel, şimdi, hemen, henüz, hâlâ, artık,
+  için, göre, rağmen, karşın, dolayı, ötürü, beri, boyunca, sonra, önce, evvel, şimdi, hemen, henüz, hâlâ, artık,
   yine, gene, tekrar, yeniden, birden, aniden, ansızın, birdenbire, bazen, hep, hiç, asla, daima, sürekli, gayet, epey,
   daha, en, pek, fazla, biraz, bayağı, baya, iyice, sadece, yalnızca, aslında, gerçekten, cidden, resmen, adeta, tabii,
   tabi, elbette, evet, hayır, tamam, peki, lütfen, işte, haydi, hadi, aman, eyvah, falan, filan, felan, neyse, nasılsa,
@@ -15,7 +15,8 @@ fixed: >-
   bundan, bunun, bununla, şuna, şunu, şunda, şundan, şunun, neyi, neyin, neye, neydi, neymiş, dün, demin, hani, üstelik,
   ayrıca, özellikle, genelde, genellikle, kesinlikle, muhtemelen, tamamen, neredeyse, nerdeyse, sanırım, merhaba,
   inşallah, maşallah, vallahi, valla, beraber, hayırdır, durmadan, giderek, gittikçe, derhal, illa, meğersem, misali,
-  mıydı, miydi, muydu, müydü, mısın, misin, musun, müsün, mıyım, miyim, muyum, müyüm, idi, imiş, iken, dair, ait, dek, değin
+  mıydı, miydi, muydu, müydü, mısın, misin, musun, müsün, mıyım, miyim, muyum, müyüm, idi, imiş, iken, dair, ait, dek, değin,
+  zarfında, allahtan, ölümüne, yalandan, nazarında, şudur, budur, odur, nedir, şakadan
 
 # Nouns, adjectives, numbers and the pronouns that take suffixes.
 nouns: >-
@@ -66,6 +67,10 @@ nouns: >-
   karı, eşlik, eleştiri, dilim, dilek, dişi, kolon, kumar, kule, kulak, bulanık, ağrı, bağlı, bağımsız, sulu, suçlu, sözlü,
   sözde, tuzlu, telli, pullu, sağlı, sollu, kanka, abla, hala, dede, nine, ayaklı, katlı, odalı, kollu, yüzlü, gözlü, saçlı,
   başlı, boylu, tenli, renkli, yüzsüz, tatsız, kalpsiz, sonsuz, telsiz, işsiz, dilsiz, belirti, masum, masal, malum, kalem, kazan,
+  aksiyon, alıcı, belde, boktan, çekici, çile, çiğ, çini, doku, doküman, etken, file, gülle, hafıza, hacim, it, kaçamak, kasık,
+  katılım, kazanım, kazık, kese, kopuk, korse, kul, miskin, narin, plaka, pusu, sarışın, seksi, sürat, şiş, şut, tabaka, taksim,
+  tulum, ün, yaman, diplomasi, psikiyatri, mimari, askeri, insani, servis, ıssızlık, can, tanıdık, kıyım, selim, alevi, yunan,
+  üzere
 
 verbs: >-
   olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, uyanmak, uyandırmak,
@@ -95,9 +100,14 @@ verbs: >-
   vazgeçmek, vurmak, yağmak, yakalamak, yaklaşmak, yakmak, yakışmak, yalvarmak, yanmak, yanaşmak, yanılmak, yansımak, yapışmak, yaramak,
   yaratmak, yaslanmak, yaşamak, yaşanmak, yatmak, yatırmak, yaymak, yayılmak, yazmak, yenmek, yerleşmek, yerleştirmek, yetişmek, yetmek,
   yıkamak, yıkmak, yıkılmak, yırtmak, yollamak, yorulmak, yorumlamak, yönelmek, yönetmek, yutmak, yükselmek, yürümek, zannetmek, zorlamak,
-  zorlanmak, zıplamak
+  zorlanmak, zıplamak,
+  abanmak, arınmak, boğuşmak, bürünmek, caymak, çatmak, erişmek, göçmek, incinmek, kasmak, kesişmek, kısmak, ovmak, sarınmak,
+  sokulmak, susamak, takınmak, tırsmak, tüymek, uyuşmak, yazışmak, kaynatmak, soğutmak, soğumak, güldürmek, ağlatmak, susturmak
 
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-
   uymak, kanmak, atamak, ermek, sürümek, dişlemek, bilemek, bulamak, karmak, aymak, yormak, kazımak, dinmek, sinmek, ata, kanı,
-  yolmak, dolamak, yarmak
+  yolmak, dolamak, yarmak,
+  kas, kil, sal, cop, askı, tas, sur, cani, alim, pisi, kuma, sele, teke, dama, dize, sine, harami, hasım, kot, erguvani, çil,
+  ur, kuzin, turunç, sala, nalın, talebe, kışla, oya, tipi, yunmak, kor, ağu, aba, çağla, ermiş, yemiş, yatır, inşa, org, aş, ut, ney,
+  basın, nisan, kasım, ayin, atım, terim, tayin, tasa, dürüm, pişi, öç, kapan, kalkan, kaşe, yamak, üçüz, çalışma, düşünce, anlaşma

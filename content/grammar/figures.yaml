@@ -58,3 +58,6 @@ literal: >-
   deniz, havuz, göl, su, otobüs, uçak, tren, vapur, araba, gemi, telefon, çanta, cüzdan, para, altın, ev, sevgili, okul, sınav, merdiven,
   asansör, bebek, çocuk, yılan, köpek, kedi, at, balık, ekmek, kapı, cam, pencere, dağ, ağaç, mezar, kitap, mektup, yüzük, gelinlik, ayakkabı,
   bisiklet, silah, bıçak, kan, ateş, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü, saç, diş
+
+# The last words of noun phrases in which those nouns stay themselves too: "deniz kenarı", "araba kazası".
+literalHeads: kenar, kıyı, dip, kaza, baskın

@@ -34,13 +34,11 @@
   for:
     before: tanıdık, yabancı, bir
 - word: kar
-  rivals: karı
-  usually: word
+  rivals: karı, karım, karısı
+  usually: other
   for:
-    forms: kar, karlar, karda, karla, karlı, kardan
-    near: yağmak, erimek, beyaz, bembeyaz, soğuk, kış, buz, küremek, üşümek, lapa
+    near: yağmak, erimek, beyaz, bembeyaz, soğuk, kış, buz, küremek, üşümek, lapa, avuç
   against:
-    forms: karım, karımı, karıma, karımla, karımın, karımdan, karımmış
     after: koca
 - word: karın
   rivals: kar, karı
@@ -60,10 +58,13 @@
   rivals: alt, altı
   usually: other
   for:
-    forms: altın, altınlar, altınları, altınlarım, altınlarımı, altınların, altınla, altınım, altınımı, altınını, altındı, altınmış, altınlarını
-    before: çeyrek, gram, yarım, tam, saf, som, külçe, sahte, cumhuriyet
-    after: yapılmış, yapılma, yapılmıştı, bilezik, kolye, yüzük, küpe, taç, taht, bozdurmak, saray
-    near: kuyumcu, bilezik, takmak, parlamak, bozdurmak
+    forms: altın, altınlar, altınları, altınlarım, altınlarımı, altınların, altınla, altınım, altınımı, altınını, altındı, altınmış, altınlarını, altını
+    before: çeyrek, gram, yarım, saf, som, külçe, sahte, cumhuriyet, hepsi, tamamen
+    after: yapılmış, yapılma, yapılmıştı, bilezik, kolye, yüzük, küpe, taç, taht, bozdurmak, saray, kafes, dönüşmek, bir
+  against:
+    forms: altında, altındaki, altındaydım, altındaydı, altındayım
+    before: tamlayan, su, yer, toprak, göz, el, masa, yastık, köprü
+    after: değiştirmek, ıslatmak, çizmek, temizlemek, kapatmak, açmak, kısmak, üstüne, bezlemek
 - word: koyun
   rivals: koymak, koy, koyu, köy
   usually: word
@@ -78,6 +79,8 @@
   usually: word
   against:
     forms: koydu, koydum, koyduk, koymuş, koydular
+    before: buraya, oraya, yere, masaya, onu
+    after: dedi, diye
     near: deniz, tekne, yüzmek
 - word: kaz
   rivals: kazmak, kaza
@@ -252,7 +255,7 @@
     forms: ayıyı, ayıya, ayının, ayılar, ayıdan, ayıyla
     near: orman, kovalamak, saldırmak, pençe, kaçmak, boz, kutup, mağara, yavru
 - word: kurt
-  rivals: kurmak
+  rivals: kurmak, kur
   usually: word
   against:
     before: sofra, çadır, hayal, masa, yuva, düzen, iş, kamp, tuzak, saat, alarm, sofrayı, masayı, çadırı, iletişim, bağ
@@ -262,6 +265,152 @@
   usually: other
   for:
     forms: kayan, kayar, kayarak, kayarken, kayıp
+- word: ölmüş
+  rivals: ölmek, olmak
+  usually: other
+  for:
+    after: &kin >-
+      olan, anne, baba, dede, nine, anneanne, babaanne, eş, koca, kardeş, abi, abla, teyze, amca, dayı, hala, akraba, arkadaş, kaynana,
+      kayınvalide, kayınpeder, komşu, oğul, kızım, kuzen, yenge, enişte, biri, birisi, insan, kişi, yakın, sevgili, kedi, köpek,
+      kuş, balık, fare, yılan, hayvan, bebek, çocuk, adam, kadın
+  against:
+    before: anne, baba, dede, kardeş, abi, abla, eş, ben, ne, hasta
+    forms: ölmüşüm, ölmüştü, ölmüştüm, ölmüşler, ölmüşüz
+- word: ölen
+  rivals: ölmek, olmak
+  usually: other
+  for:
+    after: *kin
+  against:
+    forms: olan
+- word: kuma
+  rivals: kum
+  usually: word
+  for:
+    after: gelmek, getirmek, almak, olmak
+    before: üstüme, üzerime
+- word: tipi
+  rivals: tip
+  usually: word
+  for:
+    near: kar, fırtına, soğuk, rüzgar, dağ
+- word: kışla
+  rivals: kış
+  usually: word
+  for:
+    near: asker, komutan, askerlik, nöbet
+- word: kalkan
+  rivals: kalkmak
+  usually: other
+  for:
+    near: kılıç, zırh, savaş, mızrak, ok
+- word: sandık
+  rivals: sanmak
+  usually: word
+  against:
+    before: öldü, olduğunu, öyle, biz, geldi, gitti, bitti
+- word: kuran
+  rivals: kurmak
+  usually: word
+  against:
+    before: sofra, sofrayı, çadır, hayal, tuzak, şirketi
+- word: dolmuş
+  rivals: dolmak
+  usually: other
+  for:
+    forms: dolmuşa, dolmuşta, dolmuştan, dolmuşu, dolmuşun, dolmuştaydım, dolmuşla
+    after: beklemek, durak, şoför, gelmek
+- word: cam
+  rivals: cami
+  usually: other
+  for:
+    after: kırmak, kırılmak, açmak, silmek, kapatmak, kırık, patlamak, çatlamak, tıklatmak
+    before: tamlayan
+    forms: camin, camini, camina, caminda, camindan
+- word: hal
+  rivals: halı
+  usually: word
+  against:
+    before: kırmızı, yerde, yerdeki, uçan, büyük, bir, yeni
+    after: yıkamak, sermek, silkelemek, dokumak, süpürmek, üstünde, üzerinde, saha
+- word: elmas
+  rivals: elma
+  usually: word
+  against:
+    near: yemek, ısırmak, ağaç, çürük, kırmızı
+- word: boyun
+  rivals: boy
+  usually: other
+  for:
+    near: ağrı, kırılmak, tutulmak, fıtık
+- word: örmek
+  rivals: ordu
+  usually: word
+  against:
+    near: asker, savaş, düşman, komutan, tank
+- word: yoğurt
+  rivals: yoğurmak
+  usually: word
+  against:
+    before: hamur
+- word: kış
+  rivals: kişi
+  usually: other
+- word: halay
+  rivals: hala
+  usually: word
+  against:
+    after: sarılmak
+- word: çizme
+  rivals: çizmek
+  usually: word
+  against:
+    forms: çizmeye, çizmek, çizmeden
+    before: resim
+- word: kazma
+  rivals: kazmak
+  usually: word
+  against:
+    forms: kazmaya, kazmadan
+    before: çukur, mezar, toprağı, kuyu
+- word: dövme
+  rivals: dövmek
+  usually: word
+  against:
+    forms: dövmeye, dövmeden
+    before: beni, onu
+- word: sarma
+  rivals: sarmak
+  usually: word
+  against:
+    forms: sarmaya, sarmadan
+- word: dolma
+  rivals: dolmak
+  usually: word
+  against:
+    forms: dolmaya, dolmadan
+- word: yazma
+  rivals: yazmak
+  usually: other
+  for:
+    near: oyalı, baş, örtmek, bağlamak, beyaz
+  against:
+    forms: yazmaya, yazmayı, yazmadan
+- word: bağlama
+  rivals: bağlamak
+  usually: other
+  for:
+    near: çalmak, türkü, saz
+- word: kıyma
+  rivals: kıymak
+  usually: word
+  against:
+    forms: kıymaya, kıymadan
+- word: kola
+  rivals: kol
+  usually: word
+  against:
+    before: kol, sağ, sol
 
 # The same lemma, another sense
 
@@ -379,3 +528,135 @@
   usually: other
   for:
     near: kasap, kesmek, bıçak, et, doğramak
+- word: araç
+  usually: word
+  against:
+    forms: aracı, aracılığıyla
+- word: tatlı
+  usually: other
+  for:
+    forms: tatlılar, tatlıyı, tatlıları, tatlıdan, tatlısı, tatlının
+    after: yemek, yapmak, ikram, dağıtmak, tabak, tepsi, almak, pişirmek
+    before: şerbetli, sütlü, tepsi, tabak
+- word: hava
+  usually: word
+  against:
+    forms: havada, havaya, havadan, havalara, havası
+- word: dünya
+  usually: other
+  for:
+    near: uzay, gezegen, dönmek, yukarıdan, küre, ay, yıldız
+- word: cephe
+  usually: word
+  against:
+    before: dış, ön, arka, tamlayan
+- word: sınıf
+  usually: word
+  against:
+    before: birinci, ikinci, üçüncü, son, orta, sayı
+- word: dev
+  usually: other
+  for:
+    forms: devler, devi, devin, devle, devden, devlerin
+    after: beni, bana, vardı, gelmek, kovalamak, gördüm, çıkmak
+  against:
+    after: bir, bi, gibi
+- word: deli
+  usually: word
+  against:
+    after: gibi, olmak, etmek, dolu
+- word: vurmak
+  usually: word
+  against:
+    before: kıyıya, karaya, güneş, ışık, yüzüme, dışa, açığa
+- word: kesmek
+  usually: word
+  against:
+    before: yol, ön, söz, nefes, ses, umut, ilişki, buz, konuşmayı, ağlamayı, irtibat, ayak
+- word: saymak
+  usually: word
+  against:
+    forms: sayılır, sayılmaz, sayılırdı
+- word: okumak
+  usually: word
+  against:
+    before: üniversite, lise, okul, üniversitede, meydan
+- word: çalışmak
+  usually: word
+  against:
+    before: mastar, araba, makine, telefon, asansör, motor
+- word: aramak
+  usually: word
+  against:
+    before: telefonla, telefondan, görüntülü, polisi, ambulansı, itfaiyeyi
+- word: bulmak
+  usually: word
+  against:
+    before: kendimi, kendimizi, kendini, fırsat
+- word: kaybolmak
+  usually: word
+  against:
+    before: birden, aniden, ortadan, gözden
+- word: sarılmak
+  usually: word
+  against:
+    before: battaniyeye, beze, kefene, havluya, çarşafa, kağıda, örtüye, kundağa, yorgana
+- word: uyumak
+  usually: word
+  against:
+    after: rüyamda, önce
+    before: tekrar, geri, gece
+- word: hoca
+  usually: word
+  against:
+    near: ders, sınıf, sınav, okul, üniversite, ödev, tahta, tez
+- word: kuyruk
+  usually: word
+  against:
+    near: beklemek, sıra, gişe, kasa, bilet
+- word: yaş
+  usually: other
+  for:
+    near: göz, yanak, akmak, süzülmek
+- word: kıyı
+  usually: word
+  against:
+    after: köşe
+- word: hakim
+  usually: word
+  against:
+    after: olmak, değil
+    before: sessizlik, renk
+- word: şahit
+  usually: word
+  against:
+    after: olmak
+- word: bebek
+  usually: word
+  against:
+    before: göz
+- word: tepe
+  usually: word
+  against:
+    forms: tepemde, tepeme, tepemden, tepemizde, tepemize, tepesinde, tepesine, tepesinden, tepesindeydim
+    after: tırnağa, takla
+- word: ağız
+  usually: word
+  against:
+    before: mağaranın, kuyunun, kapının, yol, tünelin, çuvalın, şişenin
+- word: dal
+  usually: word
+  against:
+    before: sigara, spor, bilim
+- word: boğaz
+  usually: word
+  against:
+    near: vapur, köprü, istanbul, deniz, yalı, manzara, tekne
+- word: perde
+  usually: word
+  against:
+    before: sis
+- word: hortum
+  usually: word
+  against:
+    near: fil, sulamak, yıkamak, musluk, itfaiye, bahçe

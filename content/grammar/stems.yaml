@@ -3,21 +3,24 @@
 # The last p, ç, t or k softens before a vowel. Nouns of several syllables in p, ç and k do so without being listed.
 softening: >-
   gitmek, etmek, tatmak, gütmek, ditmek,
-  kap, dip, cep, kalp, harp, gök, çok, renk, denk, cenk, uç, taç, güç, genç, borç, burç, tunç, harç, hınç, öç, dinç,
+  felç, kap, dip, cep, kalp, harp, gök, çok, renk, denk, cenk, uç, taç, güç, genç, borç, burç, tunç, harç, hınç, öç, dinç,
   dert, yurt, kurt, dört, tat, art, but, cilt, bant,
   kağıt, kanat, kilit, yoğurt, armut, ceset, simit, söğüt, geçit, umut, ümit, öğüt, ağıt, yiğit, vücut, şehit, senet,
   kiremit, nohut, zümrüt, mescit, cellat, damat, evlat, avurt, çeşit, şerit, tehdit, inat, murat,
-  feryat, icat, mabet, lahit, kayıt, mevlit, şahit, üstat, züğürt, milat, maksat, metot, ahit, vaat, tereddüt, hasat, velet
+  feryat, icat, mabet, lahit, kayıt, mevlit, şahit, üstat, züğürt, milat, maksat, metot, ahit, vaat, tereddüt, hasat, velet,
+  tokat, bozkurt, tülbent, lacivert, mürşit, ecdat, pomat, haydut, bent, stat, hudut, piramit, gasp, cirit, nakit, vinç, grup, kasıt, ant, adet
 
 # Nouns of several syllables whose p, ç or k stays.
 hard: >-
-  ahlak, hukuk, merak, ittifak, evrak, idrak, iştirak, tazyik, tebrik, teşvik, tetkik, nutuk, ufuk, misvak, helak, mahluk, emlak, infilak, ketçap, laptop
+  ahlak, hukuk, merak, ittifak, evrak, idrak, iştirak, tazyik, teşvik, tetkik, nutuk, ufuk, misvak, helak, mahluk, emlak, infilak, ketçap, laptop,
+  sandviç, otopark, kapkaç, erzak, aşık
 
 vowelDrop: >-
   ağız, burun, alın, karın, boyun, göğüs, oğul, beyin, gönül, omuz, bağır, böğür, koyun, geniz, beniz, akıl, fikir,
   isim, resim, şehir, nehir, zehir, kabir, ömür, sabır, şükür, vakit, kayıp, kayıt, keşif, hapis, zihin, cisim, emir,
   izin, kısım, nesil, asıl, şekil, sihir, zikir, ufuk, lahit, ahit, rahim, nabız, nefis, kibir, küfür, zulüm, hüzün,
-  özür, seyir, metin, nakit, nakil, keyif, devir, asır, haciz, kutup, ilim, hüküm, nutuk, avuç, kayın, vahiy
+  özür, seyir, metin, nakit, nakil, keyif, devir, asır, haciz, kutup, ilim, hüküm, nutuk, avuç, kayın, vahiy,
+  zülüf, defin, gusül, hatim, mühür, hasım, fecir, tavır, kasıt, uzuv
 
 doubling: >-
   hak, his, sır, af, hat, zan, zam, hac, rab, tıp, ret, şer, haz, had, üs
@@ -28,7 +31,8 @@ frontHarmony: >-
   şefkat, sadakat, cemaat, kanaat, nasihat, istirahat, vaat, itaat, menfaat, ziraat, sürat, harp, misal, sual, hilal,
   helal, iptal, ihmal, işgal, ideal, metal, kristal, festival, terminal, final, sinyal, general, amiral, normal, moral,
   sembol, protokol, ampul, kabul, usul, meşgul, mahsul, meçhul, resul, şarampol, golf, vals, santral, katedral, dijital,
-  orijinal, istiklal, ihtilal, idrak, emlak, helak, kefal, sosyal, lokal, mineral, spiral, jurnal, gusül, tuval
+  orijinal, istiklal, ihtilal, idrak, emlak, helak, kefal, sosyal, lokal, mineral, spiral, jurnal, gusül, tuval,
+  vebal, hol
 
 # Nouns that end in a possessive suffix: "gökkuşağına", "gökkuşakları".
 compounds: >-
@@ -37,7 +41,8 @@ compounds: >-
   ateşböceği, uğurböceği, hamamböceği, ipekböceği, yılbaşı, yüzbaşı, onbaşı, binbaşı, cumhurbaşkanı, cezaevi, huzurevi,
   doğumevi, anaokulu, kuşburnu, samanyolu, demiryolu, karayolu, ebemkuşağı, hindistancevizi, aslanağzı, akşamüstü,
   ayışığı, günbatımı, gündoğumu, yeraltı, sualtı, çamsakızı, camgöbeği, kahverengi, suaygırı, köpekbalığı,
-  yunusbalığı, göktaşı, mezartaşı, gözbebeği, elbezi, bilinçaltı, dereotu, semizotu, çörekotu, yavruağzı
+  yunusbalığı, göktaşı, mezartaşı, gözbebeği, elbezi, bilinçaltı, dereotu, semizotu, çörekotu, yavruağzı,
+  tahtakurusu, peygamberdevesi, kafatası, cemevi, balayı, insanoğlu, milletvekili, bakımevi, üzeri
 
 # Nouns that look like infinitives. Those that are verbs too are also among the everyday verbs.
 nounsInMak: >-

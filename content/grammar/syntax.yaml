@@ -6,6 +6,16 @@ articles: bir, bi
 subjects: ben, biz, sen, siz, o, onlar, biri, birisi, herkes, kimse, adam, kadın
 # They mean little alone, so their noun stands right before them: "dans etmek", "gelin olmak".
 lightVerbs: etmek, olmak, yapmak, edilmek, kalmak, atmak, vermek, almak, çekmek, gelmek, görmek, geçmek, tutmak
+# With them the noun takes no suffix either: "anne olmak" is not "annem oldu".
+auxiliaries: etmek, olmak, edilmek
+# Their noun is in the dative even where a phrase lists it bare: "uçak binmek".
+dativeVerbs: binmek, girmek, çarpmak, gitmek, kalmak, yetişmek, bakmak, sarılmak, basmak, saldırmak
+# They count a thing without taking its place as the subject: "dişlerimin hepsi döküldü".
+quantities: hepsi, biri, birisi, tane, yarı, çoğu, birkaç, iki, üç, tamam, tüm, kısım, bir
+# After an infinitive they mean that it has not happened: "ısırmak üzereydi".
+intentions: istemek, üzere, için, niyet
+# In a scene these are what the symbol does, not what is done to it.
+attacks: ısırmak, sokmak, kovalamak, saldırmak, tırmalamak, havlamak, gagalamak
 likeness: gibi, kadar, misali
 # After "gibi" they leave the comparison as the only name for the thing: "yılan gibi bir şey".
 vagueNouns: şey, bişey, birşey, bişi, yer, biri, birisi, yaratık, varlık, hayvan, mekan, ortam, bina, alan, yapı, cisim

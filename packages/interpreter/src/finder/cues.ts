@@ -1,9 +1,11 @@
+import { byCost } from '../words/parse';
 import { likelyParses, typingHabit } from '../words/typing-habit';
 import { parseForgivingly } from '../words/typos';
 import { Vocabulary } from '../words/vocabulary';
 import type { Word } from '../words/word-reader';
 import { compilePhrase, learnVerbs } from './phrase';
-import { isLikely, PhraseIndex, withoutOverlaps, type PhraseMatch } from './phrase-index';
+import { isLikely, withoutOverlaps } from './overlaps';
+import { PhraseIndex, type PhraseMatch } from './phrase-index';
 import type { Syntax } from './syntax';
 
 export type CueMatch<Key> = Omit<PhraseMatch<Key>, 'phrase'>;
@@ -41,10 +43,13 @@ export function compileCues<Key extends string>(
         if (more.length === 0) return word;
         return {
           ...word,
-          parses: [...word.parses, ...likelyParses(more, habit)].sort((a, b) => a.cost - b.cost),
+          parses: byCost([...word.parses, ...likelyParses(more, habit)]),
         };
       });
-      return withoutOverlaps(index.match(reread).filter((match) => isLikely(match, reread, CUE_LEEWAY)));
+      return withoutOverlaps(
+        index.match(reread).filter((match) => isLikely(match, reread, CUE_LEEWAY)),
+        words.length,
+      );
     },
   };
 }

@@ -8,7 +8,7 @@ import { affirmedMentions, spansOf, type Meaning } from './mentions';
 import { Names } from './names';
 import { compilePhrase } from './phrase';
 import { PhraseIndex } from './phrase-index';
-import { rankSymbols, type RankedSymbol } from './ranking';
+import { rankSymbols, wakingClauses, type RankedSymbol } from './ranking';
 import { Scenes } from './scenes';
 import { syntaxOf } from './syntax';
 
@@ -36,12 +36,12 @@ export function createFinder(lexicon: Lexicon): Finder {
   const meanings = new PhraseIndex<Meaning>(syntax);
   for (const symbol of symbols) {
     for (const text of [symbol.name, ...symbol.words]) {
-      const [phrase, ...twins] = compilePhrase(vocabulary, text);
-      if (phrase)
-        for (const each of phrase.length > 1 ? [phrase, ...twins] : [phrase]) meanings.add(symbol, each);
+      const phrases = compilePhrase(vocabulary, text);
+      // A lone word is the symbol in one reading only: the noun "ekmek", not the verb.
+      for (const phrase of text.includes(' ') ? phrases : phrases.slice(0, 1)) meanings.add(symbol, phrase);
     }
   }
-  const { idioms, framing, waking, literal } = grammar.figures;
+  const { idioms, framing, waking, literal, literalHeads } = grammar.figures;
   for (const [meaning, texts] of [
     ['figure', [...idioms, ...framing]],
     ['waking', waking],
@@ -52,7 +52,7 @@ export function createFinder(lexicon: Lexicon): Finder {
   const scenes = new Scenes(vocabulary, syntax, symbols);
   const homonyms = new Homonyms(vocabulary, grammar.homonyms);
   const names = new Names(grammar.names);
-  const mentionRules = { syntax, literal: new Set(literal) };
+  const mentionRules = { syntax, literal: new Set(literal), literalHeads: new Set(literalHeads) };
 
   return {
     read(text) {
@@ -63,15 +63,10 @@ export function createFinder(lexicon: Lexicon): Finder {
 
       const matches = meanings.match(words);
       const mentions = affirmedMentions(matches, words, unmeant, mentionRules);
-      const awake = new Set<number>();
-      for (const match of matches) {
-        if (match.key !== 'waking' || match.negated) continue;
-        const at = match.words[0] as number;
-        const previous = words[at - 1];
-        awake.add((words[at] as Word).clause);
-        if (previous?.parses[0]?.form === 'converb') awake.add(previous.clause);
-      }
-      return { found: spansOf(mentions, words), symbols: rankSymbols(mentions, words, awake, scenes), words };
+      for (const { key, words: indexes } of matches)
+        if (key === 'figure') for (const index of indexes) unmeant.add(index);
+      const symbols = rankSymbols(mentions, words, unmeant, wakingClauses(matches, words), scenes);
+      return { found: spansOf(mentions, words), symbols, words };
     },
     cues: (phrases) => compileCues(vocabulary, syntax, phrases),
     lemmas: (word) => [

@@ -1,7 +1,8 @@
 import type { FoundSymbol } from '@ruya/core';
 import type { DreamSymbol } from '../lexicon/symbol';
 import { isAnyOf, type Word } from '../words/word-reader';
-import { isLikely, withoutOverlaps, type PhraseMatch } from './phrase-index';
+import { isLikely, withoutOverlaps } from './overlaps';
+import type { PhraseMatch } from './phrase-index';
 import type { Syntax } from './syntax';
 
 /** What a phrase stands for: a symbol, words that only look like one, or a sign that she speaks of being awake. */
@@ -19,6 +20,8 @@ export interface MentionRules {
   syntax: Syntax;
   /** Nouns that stay themselves inside another symbol's phrase: the sea in "denize girmek". */
   literal: ReadonlySet<string>;
+  /** The last words of noun phrases in which they do so too: "deniz kenarı". */
+  literalHeads: ReadonlySet<string>;
 }
 
 /** The symbols that the text affirms, in its order. `unmeant` words are names, or homonyms in another sense. */
@@ -26,7 +29,7 @@ export function affirmedMentions(
   matches: PhraseMatch<Meaning>[],
   words: Word[],
   unmeant: Set<number>,
-  { syntax, literal }: MentionRules,
+  { syntax, literal, literalHeads }: MentionRules,
 ): Mention[] {
   const candidates = matches.filter((match) => {
     const { key, negated, words: indexes } = match;
@@ -37,43 +40,47 @@ export function affirmedMentions(
       key === 'figure' || !negated || match.parse.kind !== 'verb' || syntax.lightVerbs.has(match.parse.lemma)
     );
   });
-  const alone = new Map(
-    candidates
-      .filter((match) => match.words.length === 1)
-      .reverse()
-      .map((match) => [match.words[0], match]),
-  );
 
   const mentions: Mention[] = [];
   const mention = ({ key, negated, parse }: PhraseMatch<Meaning>, indexes: number[]): void => {
     const isVerb = parse.kind === 'verb';
     if (typeof key === 'string' || negated || (!isVerb && isSimile(words, indexes.at(-1) as number, syntax)))
       return;
-    mentions.push({ symbol: key, words: indexes.toSorted((a, b) => a - b), isVerb });
-  };
-  const figuresLast = candidates.toSorted((a, b) => rankInTies(a) - rankInTies(b));
-  for (const match of withoutOverlaps(figuresLast)) {
-    const { key } = match;
-    const own = match.words.filter((index, at) => {
-      const noun = alone.get(index);
-      const staysItself =
-        noun &&
-        typeof key !== 'string' &&
-        noun.key !== key &&
-        match.parse.kind === 'verb' &&
-        at < match.words.length - 1 &&
-        literal.has(noun.parse.lemma) &&
-        !key.name.includes(noun.parse.lemma);
-      if (staysItself) mention(noun, [index]);
-      return !staysItself;
+    mentions.push({
+      symbol: key,
+      words: indexes.length > 1 ? indexes.toSorted((a, b) => a - b) : indexes,
+      isVerb,
     });
+  };
+  const literalAt = new Map<number | undefined, PhraseMatch<Meaning>>();
+  for (const match of candidates) {
+    if (match.words.length === 1 && literal.has(match.parse.lemma)) literalAt.set(match.words[0], match);
+  }
+
+  for (const match of withoutOverlaps(candidates, words.length)) {
+    const { key, parse } = match;
+    const freesNouns =
+      match.words.length > 1 &&
+      typeof key !== 'string' &&
+      (parse.kind === 'verb' || literalHeads.has(parse.lemma));
+    const own = !freesNouns
+      ? match.words
+      : match.words.filter((index) => {
+          const noun = literalAt.get(index);
+          if (
+            !noun ||
+            noun.key === key ||
+            index === match.words.at(-1) ||
+            key.name.includes(noun.parse.lemma)
+          )
+            return true;
+          mention(noun, [index]);
+          return false;
+        });
     mention(match, own);
   }
   return mentions.sort((a, b) => (a.words[0] as number) - (b.words[0] as number));
 }
-
-/** Of two equal matches a figure of speech wins: it was listed because it misleads. */
-const rankInTies = ({ key }: PhraseMatch<Meaning>): number => (key === 'figure' ? 0 : 1);
 
 /** "kuş gibi uçuyordum" has no bird in it, but "mağara gibi bir yer" is how dreams show a cave. */
 function isSimile(words: Word[], last: number, syntax: Syntax): boolean {

@@ -1,13 +1,25 @@
 import type { Parse } from '../words/parse';
-import { isAnyOf, type Word } from '../words/word-reader';
+import { isAnyOf, isBareNoun, type Word } from '../words/word-reader';
 import type { Phrase } from './phrase';
 import type { Syntax } from './syntax';
 
 /** How many other words may stand between a verb and its noun. */
-const LONGEST_GAP = 5;
+export const LONGEST_GAP = 5;
+/** How far before its noun a modifier may stand. */
+export const LONGEST_MODIFIER = 4;
 
-/** Whether a word of her text, read as `parse`, has the suffixes that a phrase's `part` asks for. */
-export function fits(part: Parse, parse: Parse): boolean {
+/** A place where a phrase may end: the word at `head`, read as `parse`. */
+export interface Site {
+  words: Word[];
+  head: number;
+  parse: Parse;
+  /** An idiom's words stand together, and its nouns take no further suffix. */
+  tight: boolean;
+  syntax: Syntax;
+}
+
+/** Whether a word read as `parse` has the suffixes that a phrase's `part` asks for, and if `exact`, no others. */
+export function fits(part: Parse, parse: Parse, exact = false): boolean {
   if (part.lemma !== parse.lemma || part.kind !== parse.kind) return false;
   if (part.kind === 'verb') {
     if (part.negated && (!parse.negated || (part.ability && !parse.ability))) return false;
@@ -18,120 +30,108 @@ export function fits(part: Parse, parse: Parse): boolean {
   if (part.derived ? part.derived !== parse.derived : parse.derived === 'like') return false;
   if (part.possessive && !parse.possessive) return false;
   if (part.possessive === '1sg' && !parse.possessive?.startsWith('1')) return false;
+  if (exact && (part.case !== parse.case || !part.possessive !== !parse.possessive)) return false;
   return (!part.case || part.case === parse.case) && (!part.plural || parse.plural);
 }
 
-/**
- * The indexes of the words that make up `phrase`, in the order of its parts, given that the word at `head`,
- * read as `headParse`, fits its last part. A `tight` phrase lets only particles stand between its words.
- */
-export function matchPhrase(
-  phrase: Phrase,
-  words: Word[],
-  head: number,
-  headParse: Parse,
-  syntax: Syntax,
-  tight: boolean,
-): number[] | undefined {
-  const indexes = [head];
+/** The indexes of the words that make up `phrase`, in the order of its parts, given that its last part fits `site`. */
+export function matchPhrase(phrase: Phrase, site: Site): number[] | undefined {
+  const indexes = [site.head];
   for (let at = phrase.length - 2; at >= 0; at--) {
-    const part = phrase[at] as Parse;
-    const from = indexes[0] as number;
-    let index: number | undefined;
-    if (headParse.kind !== 'verb') index = modifierBefore(part, phrase[at + 1] as Parse, words, from, syntax);
-    else {
-      const bound =
-        tight ||
-        part.kind !== 'noun' ||
-        (from === head && syntax.lightVerbs.has(headParse.lemma) && !part.case);
-      index = argumentBefore(part, words, from, head, headParse, syntax, bound);
-      if (index === undefined && !bound && phrase.length === 2)
-        index = argumentAfter(part, words, head, headParse);
-    }
+    const [part, next, from] = [phrase[at] as Parse, phrase[at + 1] as Parse, indexes[0] as number];
+    const index =
+      site.parse.kind === 'verb'
+        ? (argumentBefore(part, from, site) ?? (phrase.length === 2 ? argumentAfter(part, site) : undefined))
+        : modifierBefore(part, next, from, site);
     if (index === undefined) return undefined;
     indexes.unshift(index);
   }
   return indexes;
 }
 
-/** "eski sevgili", "eski bir sevgili", and for "köpek yavrusu" also "köpeğin yavrusu". */
+/** "eski sevgili", "eski bir sevgili", "tanımadığım yaşlı bir adam", and for "köpek yavrusu" "köpeğin yavrusu". */
 function modifierBefore(
   part: Parse,
   next: Parse,
-  words: Word[],
   from: number,
-  syntax: Syntax,
+  { words, syntax, tight }: Site,
 ): number | undefined {
-  const index =
-    !next.possessive && isAnyOf(words[from - 1], syntax.articles) && !syntax.articles.has(part.lemma)
-      ? from - 2
-      : from - 1;
-  if (words[from]?.afterPause || words[index + 1]?.afterPause) return undefined;
   const modifies = (parse: Parse): boolean =>
     fits(part, parse) &&
     parse.negated === part.negated &&
     parse.form === part.form &&
-    ((parse.case === part.case && !parse.possessive === !part.possessive) ||
-      (parse.case === 'genitive' && !!next.possessive));
-  return words[index]?.parses.some(modifies) ? index : undefined;
-}
-
-function isArgument(part: Parse, parse: Parse): boolean {
-  if (!fits(part, parse)) return false;
-  if (part.kind !== 'noun') return parse.negated === part.negated;
-  if (parse.form || parse.derived !== part.derived) return false;
-  return (
-    !!part.case || (parse.case !== 'locative' && parse.case !== 'ablative' && parse.case !== 'instrumental')
-  );
-}
-
-function argumentBefore(
-  part: Parse,
-  words: Word[],
-  from: number,
-  head: number,
-  verb: Parse,
-  syntax: Syntax,
-  bound: boolean,
-): number | undefined {
-  const { sentence, clause } = words[head] as Word;
-  let rivalSubject = false;
-  for (let index = from - 1; index >= from - 1 - LONGEST_GAP; index--) {
+    (fits(part, parse, true) || (parse.case === 'genitive' && !!next.possessive && !tight));
+  for (let index = from - 1; index >= from - LONGEST_MODIFIER && !words[index + 1]?.afterPause; index--) {
     const word = words[index];
-    if (word?.sentence !== sentence) return undefined;
-    const parse = word.parses.find((each) => isArgument(part, each));
-    if (parse) {
-      if (index + 1 < from && ownsNext(parse, words[index + 1])) return undefined;
-      // Only a subject carries over to the next verb: "dişim sallandı ve düştü".
-      const carriesOver = !parse.case && !rivalSubject && !verb.person?.startsWith('1') && !!parse.possessive;
-      return word.clause === clause || carriesOver || (index + 1 === from && !words[from]?.afterPause)
-        ? index
-        : undefined;
-    }
-    if (bound && !isAnyOf(word, syntax.particles)) return undefined;
-    const [other] = word.parses;
-    rivalSubject ||=
-      isAnyOf(word, syntax.subjects) || (other?.kind === 'noun' && !other.case && !!other.possessive);
+    if (word?.parses.some(modifies)) return index;
+
+    if (
+      tight ||
+      next.possessive ||
+      !(isAnyOf(word, syntax.articles) || (part.form && isBareNoun(word?.parses[0])))
+    )
+      break;
   }
   return undefined;
 }
 
-/** "evin anahtarını" and "ev anahtarını" speak of the key. */
-function ownsNext(parse: Parse, next: Word | undefined): boolean {
-  const owned = next?.parses[0];
+/** Whether `part` must stand right before its verb, as in "dans etmek" and "havaya uçmak". */
+function isBound(part: Parse, { tight, parse, syntax }: Site): boolean {
+  return tight || part.kind !== 'noun' || (syntax.lightVerbs.has(parse.lemma) && !part.case);
+}
+
+/** A bare noun of a phrase may be the verb's subject or object. */
+function isArgument(part: Parse, parse: Parse, { tight, parse: verb, syntax }: Site): boolean {
+  if (!fits(part, parse, tight || syntax.auxiliaries.has(verb.lemma))) return false;
+  if (part.kind !== 'noun') return parse.negated === part.negated;
+  if (parse.form || parse.derived !== part.derived) return false;
+  if (part.case || !parse.case || parse.case === 'accusative') return true;
+  // A subject may be in the genitive: "dişimin düştüğünü", "dişlerimin hepsi".
+  return parse.case === 'genitive' || (parse.case === 'dative' && syntax.dativeVerbs.has(verb.lemma));
+}
+
+function argumentBefore(part: Parse, from: number, site: Site): number | undefined {
+  const { words, head, syntax } = site;
+  const { sentence, clause } = words[head] as Word;
+  let isAdjacent = true;
+  let rivalSubject = false;
+  for (let index = from - 1; index >= from - 1 - LONGEST_GAP; index--) {
+    const word = words[index];
+    if (word?.sentence !== sentence) return undefined;
+    const parse = word.parses.find((each) => isArgument(part, each, site));
+    if (parse) {
+      if (isAdjacent) return words[from]?.afterPause && !parse.possessive ? undefined : index;
+      if (ownsNext(parse, words[index + 1], syntax)) return undefined;
+      if (parse.case) return word.clause === clause ? index : undefined;
+      // Apart from its verb a noun without a case is the subject, and may be that of the next verb too.
+      const isSubject = !rivalSubject && !site.parse.person?.startsWith('1');
+      return isSubject && (word.clause === clause || parse.possessive || word.clause === clause - 1)
+        ? index
+        : undefined;
+    }
+    isAdjacent &&= isAnyOf(word, syntax.particles);
+    if (!isAdjacent && isBound(part, site)) return undefined;
+    const [other] = word.parses;
+    const isOwned =
+      other?.kind === 'noun' && !other.case && !!other.possessive && !isAnyOf(word, syntax.quantities);
+    rivalSubject ||= isOwned || isAnyOf(word, syntax.subjects);
+  }
+  return undefined;
+}
+
+/** "evin anahtarını" and "ev anahtarını" speak of the key, but "dişlerimin hepsi" of the teeth. */
+function ownsNext(parse: Parse, next: Word | undefined, syntax: Syntax): boolean {
   const canOwn = parse.case === 'genitive' || (!parse.case && !parse.possessive && !parse.plural);
-  return (
-    canOwn &&
-    owned?.kind === 'noun' &&
-    owned.possessive === '3sg' &&
-    !/^(hep|biri|tane|yarı|çoğu)/.test(owned.lemma)
-  );
+  return canOwn && next?.parses[0]?.possessive === '3sg' && !isAnyOf(next, syntax.quantities);
 }
 
 /** "dökülen dişlerim", or "döküldü dişlerim" where the sentence ends with it. */
-function argumentAfter(part: Parse, words: Word[], head: number, verb: Parse): number | undefined {
+function argumentAfter(part: Parse, site: Site): number | undefined {
+  const { words, head, parse: verb } = site;
   const word = words[head + 1];
-  if (!word || word.afterPause || !word.parses.some((parse) => isArgument(part, parse))) return undefined;
-  const endsSentence = words[head + 2]?.afterPause ?? true;
-  return verb.form === 'participle' || (verb.form === 'finite' && endsSentence) ? head + 1 : undefined;
+  if (!word || word.afterPause || isBound(part, site)) return undefined;
+  const isInverted = verb.form === 'finite' && (words[head + 2]?.afterPause ?? true);
+  const noun = verb.form === 'participle' ? { ...part, case: word.parses[0]?.case } : part;
+  const follows = isInverted || (verb.form === 'participle' && !part.case);
+  return follows && word.parses.some((parse) => isArgument(noun, parse, site)) ? head + 1 : undefined;
 }

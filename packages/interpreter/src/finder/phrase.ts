@@ -7,7 +7,10 @@ export type Phrase = Parse[];
 
 const INFLECTED_INFINITIVE = /(?:mamak|memek|[ae]bilmek)$/;
 
-const wordsOf = (text: string): string[] => text.split(/[ -]/).map((word) => spellingOf(word));
+/** A word known only from a phrase gives way where a listed word fits as well. */
+const PHRASE_ONLY = 0.3;
+const TIE = 0.15;
+const KINDS = ['noun', 'verb', 'other'] as const;
 
 /** Teaches the vocabulary the verbs of a phrase, which other phrases may hold in inflected form. */
 export function learnVerbs(vocabulary: Vocabulary, text: string): void {
@@ -22,27 +25,49 @@ export function learnHeadword(vocabulary: Vocabulary, text: string): void {
 }
 
 /**
- * The ways to read a phrase; its unknown words join the vocabulary.
- * There are two where it ends in a word like "yemek", which is both a noun and a verb.
+ * The ways to read a phrase, the likeliest first; its unknown words join the vocabulary.
+ * "yüzü kızarmak" has two, since "yüzü" may be an object or someone's face, and so has "bal yemek".
  */
 export function compilePhrase(vocabulary: Vocabulary, text: string): Phrase[] {
-  const words = wordsOf(text);
-  const phrase = words.map((word, index) =>
-    partOf(vocabulary, word, index > 0 && index === words.length - 1),
-  );
-  const last = words.at(-1) ?? '';
-  const twins = (['verb', 'other'] as const).filter(
-    (kind) => kind !== phrase.at(-1)?.kind && vocabulary.has(last, kind),
-  );
-  return [phrase, ...twins.map((kind) => [...phrase.slice(0, -1), bareParse(last, kind)])];
+  let phrases = vocabulary.compiled.get(text);
+  if (phrases) return phrases;
+  const cut = Math.max(text.lastIndexOf(' '), text.lastIndexOf('-'));
+  const heads = cut < 0 ? [[]] : compileHead(vocabulary, text.slice(0, cut));
+  phrases = extend(heads, partsOf(vocabulary, spellingOf(text.slice(cut + 1)), cut >= 0));
+  vocabulary.compiled.set(text, phrases);
+  return phrases;
 }
 
-function partOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse {
-  const kind = vocabulary.kindOf(word);
-  if (vocabulary.has(word, kind)) return bareParse(word, kind);
-  const parse = vocabulary.parseExact(word).find((each) => isDictionaryLike(each, kind));
-  if (parse) return parse;
+function compileHead(vocabulary: Vocabulary, text: string): Phrase[] {
+  let heads: Phrase[] = [[]];
+  for (const word of text.split(/[ -]/))
+    heads = extend(
+      heads,
+      compilePhrase(vocabulary, word).map(([part]) => part as Parse),
+    );
+  return heads;
+}
 
+function extend(heads: Phrase[], parts: Parse[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const head of heads) for (const part of parts) phrases.push(head.concat(part));
+  return phrases;
+}
+
+function partsOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse[] {
+  const kind = vocabulary.kindOf(word);
+  const listed = KINDS.filter((each) => vocabulary.has(word, each)).map((each) => bareParse(word, each));
+  if (listed.length > 0 && !vocabulary.isRare(word)) return listed;
+
+  const parses = vocabulary.parseExact(word).filter((parse) => isDictionaryLike(parse, kind));
+  const likeliest = parses.filter(({ cost }) => cost < (parses[0]?.cost ?? 0) + TIE);
+  const owned = endsPhrase ? likeliest.filter(({ possessive }) => possessive) : [];
+  const parts = [...listed, ...(owned.length > 0 ? owned : likeliest).filter(({ lemma }) => lemma !== word)];
+  return parts.length > 0 ? parts : [learn(vocabulary, word, endsPhrase)];
+}
+
+function learn(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse {
+  const kind = word.length === 1 ? 'other' : vocabulary.kindOf(word);
   if (kind === 'verb' && INFLECTED_INFINITIVE.test(word)) {
     const lemma = plainInfinitive(word);
     vocabulary.add(lemma, 'verb');
@@ -52,8 +77,8 @@ function partOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Pars
       ability: word.length - lemma.length > 2,
     };
   }
-  if (endsPhrase && /[ıiuü]$/.test(word)) vocabulary.addCompound(word);
-  else vocabulary.add(word, kind);
+  if (endsPhrase && kind === 'noun' && /[ıiuü]$/.test(word)) vocabulary.addCompound(word);
+  else vocabulary.add(word, kind, PHRASE_ONLY);
   return bareParse(word, kind);
 }
 

@@ -1,6 +1,7 @@
 import type { DreamSymbol, Scene } from '../lexicon/symbol';
 import type { Word } from '../words/word-reader';
-import type { Mention } from './mentions';
+import type { Meaning, Mention } from './mentions';
+import type { PhraseMatch } from './phrase-index';
 import type { Scenes } from './scenes';
 
 export interface RankedSymbol {
@@ -19,7 +20,8 @@ const AWAKE = 0.45;
 export function rankSymbols(
   mentions: Mention[],
   words: Word[],
-  awake: Set<number>,
+  unmeant: ReadonlySet<number>,
+  awake: ReadonlySet<number>,
   scenes: Scenes,
 ): RankedSymbol[] {
   const bySymbol = new Map<DreamSymbol, Mention[]>();
@@ -46,7 +48,7 @@ export function rankSymbols(
   return [...bySymbol]
     .map(([symbol, own]) => {
       const dreamt = own.filter((mention) => !awake.has(headOf(mention).clause));
-      const scene = scenes.of(symbol, own, words, mentionAt);
+      const scene = scenes.of(symbol, own, { words, mentionAt, unmeant });
       const score =
         symbol.weight +
         Math.max(...own.map(prominence)) +
@@ -55,4 +57,17 @@ export function rankSymbols(
       return { symbol, score: dreamt.length > 0 ? score : score * AWAKE, mentions: own, scene };
     })
     .sort((a, b) => b.score - a.score);
+}
+
+/** The clauses that tell of waking life, with a converb that leads into one: "ağlayarak uyandım". */
+export function wakingClauses(matches: PhraseMatch<Meaning>[], words: Word[]): Set<number> {
+  const clauses = new Set<number>();
+  for (const { key, negated, words: indexes } of matches) {
+    if (key !== 'waking' || negated) continue;
+    const at = indexes[0] as number;
+    clauses.add((words[at] as Word).clause);
+    const previous = words[at - 1];
+    if (previous?.parses[0]?.form === 'converb') clauses.add(previous.clause);
+  }
+  return clauses;
 }

@@ -40,7 +40,13 @@ const homonymSchema = z.strictObject({
   against: signsSchema,
 });
 
-const figuresSchema = z.strictObject({ idioms: list, framing: list, waking: list, literal: list });
+const figuresSchema = z.strictObject({
+  idioms: list,
+  framing: list,
+  waking: list,
+  literal: list,
+  literalHeads: list,
+});
 const namesSchema = z.strictObject({ names: list, before: list, after: list });
 
 const syntaxSchema = z.strictObject({
@@ -49,6 +55,11 @@ const syntaxSchema = z.strictObject({
   articles: list,
   subjects: list,
   lightVerbs: list,
+  auxiliaries: list,
+  dativeVerbs: list,
+  quantities: list,
+  intentions: list,
+  attacks: list,
   likeness: list,
   vagueNouns: list,
   denial: list,

@@ -1,5 +1,5 @@
 import { harmonyOf, isVowel, plainAt, soundOf, type Sound } from './letters';
-import type { Features } from './parse';
+import { bareParse, type Features } from './parse';
 import { SUFFIXES, type State } from './suffixes';
 
 /** What may follow a stem or suffix whose last letter changes before a vowel. */
@@ -13,9 +13,9 @@ export interface Step {
   next: State;
   sound: Sound;
   cost: number;
-  says: Partial<Features>;
+  says: Features;
   /** Filled on first use. */
-  junction?: Junction;
+  junction: Junction | undefined;
 }
 
 /** The ways on from one state after one sound. */
@@ -23,15 +23,16 @@ export interface Junction {
   /** By the code of their first letter, without its mark. */
   steps: (Step[] | undefined)[];
   /** Set where the word may end here. */
-  end?: { cost: number; says: Partial<Features> };
+  end: { cost: number; says: Features } | undefined;
 }
 
+const NOTHING: Features = bareParse('', 'other');
 const junctions = new Map<State, Junction[]>();
 
 export function junctionOf(state: State, sound: Sound): Junction {
   const bySound = junctions.get(state) ?? [];
   junctions.set(state, bySound);
-  return (bySound[sound.index] ??= gatherSteps({ steps: [] }, state, sound, 0, {}));
+  return (bySound[sound.index] ??= gatherSteps({ steps: [], end: undefined }, state, sound, 0, NOTHING));
 }
 
 function gatherSteps(
@@ -39,12 +40,12 @@ function gatherSteps(
   state: State,
   sound: Sound,
   costSoFar: number,
-  said: Partial<Features>,
+  said: Features,
 ): Junction {
   if (state === 'end') junction.end ??= { cost: costSoFar, says: said };
   for (const [shape, next, ownCost, ownSays] of SUFFIXES[state]) {
     const cost = costSoFar + ownCost;
-    const says = { ...said, ...ownSays };
+    const says = ownSays ? Object.assign(bareParse('', 'other'), said, ownSays) : said;
     if (shape === '') {
       gatherSteps(junction, next, sound, cost, says);
       continue;
@@ -59,6 +60,7 @@ function gatherSteps(
         next,
         cost,
         says,
+        junction: undefined,
         sound: soundOf(spelling, harmonyOf(spelling, sound.harmony)),
       };
       (junction.steps[plainAt(spelling, 0)] ??= []).push(step);

@@ -19,6 +19,12 @@ export function plainAt(word: string, index: number): number {
   return PLAIN[word.charCodeAt(index)] ?? 0;
 }
 
+export function withoutMarks(word: string): string {
+  let plain = '';
+  for (let index = 0; index < word.length; index++) plain += String.fromCharCode(plainAt(word, index));
+  return plain;
+}
+
 export function markAt(word: string, index: number): number {
   return MARK_BITS[word.charCodeAt(index)] ?? 0;
 }

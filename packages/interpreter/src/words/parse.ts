@@ -52,3 +52,22 @@ export function bareParse(lemma: string, kind: Parse['kind']): Parse {
     derived: undefined,
   };
 }
+
+/** A later suffix overrides an earlier one. Spelt out, since `Object.assign` took a third of the reading time. */
+export function addFeatures(parse: Parse, says: Features): void {
+  parse.plural ||= says.plural;
+  parse.negated ||= says.negated;
+  parse.ability ||= says.ability;
+  parse.possessive = says.possessive ?? parse.possessive;
+  parse.case = says.case ?? parse.case;
+  parse.person = says.person ?? parse.person;
+  parse.tense = says.tense ?? parse.tense;
+  parse.form = says.form ?? parse.form;
+  parse.derived = says.derived ?? parse.derived;
+}
+
+/** Sorts in place, the cheapest first. A word has few parses, and they are mostly in order already. */
+export function byCost(parses: Parse[]): Parse[] {
+  const isSorted = parses.every(({ cost }, at) => at === 0 || (parses[at - 1] as Parse).cost <= cost);
+  return isSorted ? parses : parses.sort((a, b) => a.cost - b.cost);
+}

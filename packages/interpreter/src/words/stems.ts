@@ -1,5 +1,5 @@
 import type { StemFacts } from '../lexicon/grammar';
-import { spell, type Before } from './automaton';
+import { type Before, type Junction } from './automaton';
 import { harmonyOf, isVowel, soundOf, syllables, type Harmony, type Sound } from './letters';
 import type { Parse } from './parse';
 import type { State } from './suffixes';
@@ -14,6 +14,8 @@ export interface Stem {
   before: Before;
   cost: number;
   passive: boolean;
+  /** Filled on first use. */
+  junction: Junction | undefined;
 }
 
 export type StemRules = Record<Exclude<keyof StemFacts, 'misspellings'>, Set<string>>;
@@ -39,7 +41,7 @@ function stem(
   cost = 0,
   sound = soundOf(spelling),
 ): Stem {
-  return { spelling, lemma: '', kind, state, sound, before, cost, passive: false };
+  return { spelling, lemma: '', kind, state, sound, before, cost, passive: false, junction: undefined };
 }
 
 export function stemsOf(lemma: string, kind: Stem['kind'], rules: StemRules): Stem[] {
@@ -118,8 +120,9 @@ function verbStems(infinitive: string, rules: StemRules): Stem[] {
     // "demek" and "yemek" narrow before y: "diyerek", "yiyip".
     if (root.length === 2) stems.push(stem(`${clipped}iy`, 'verb', 'verb', 'vowel'));
   }
-  const passive =
-    softRoot + spell(isVowel(root.at(-1)) || root.endsWith('l') ? '(I)n' : 'Il', soundOf(softRoot));
-  stems.push({ ...stem(passive, 'verb', 'highAorist', 'anything', PASSIVE), passive: true });
+  const passiveSuffix = isVowel(root.at(-1)) ? 'n' : harmonyOf(root) + (root.endsWith('l') ? 'n' : 'l');
+  const passive = stem(softRoot + passiveSuffix, 'verb', 'highAorist', 'anything', PASSIVE);
+  passive.passive = true;
+  stems.push(passive);
   return stems;
 }

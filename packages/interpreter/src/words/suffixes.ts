@@ -199,8 +199,13 @@ const VERB_STATES = {
     ['lAr', 'tensed', 0.3, { person: '3pl' }],
   ],
   spokenPresent: [
-    ['', 'tensed', 0],
-    ['', 'pastPerson', 0.2],
+    ['', 'pastPerson', 0],
+    ['DI', 'pastPerson', 0.1],
+    ['mIş', 'person', 0.2],
+    ['sA', 'pastPerson', 0.6],
+    ['ken', 'end', 0.2, CONVERB],
+    ['lAr', 'tensed', 0.3, { person: '3pl' }],
+    ['sIn', 'end', 0.6, { person: '2sg' }],
     ['z', 'end', 0.2, { person: '1pl' }],
   ],
   past: [

@@ -1,5 +1,5 @@
 import { markAt } from './letters';
-import type { Parse } from './parse';
+import { byCost, type Parse } from './parse';
 import type { Token } from './tokens';
 
 /** How she types in this text: the marked letters that she uses at all, as bits. */
@@ -30,5 +30,5 @@ export function likelyParses(parses: Parse[], habit: TypingHabit): Parse[] {
     best = Math.min(best, parse.cost);
   }
   if (parses.length === 1 && best < Infinity) return parses;
-  return parses.filter(({ cost }) => cost < best + MARGIN).sort((a, b) => a.cost - b.cost);
+  return byCost(parses.filter(({ cost }) => cost < best + MARGIN));
 }

@@ -1,5 +1,5 @@
 import type { Grammar } from '../lexicon/grammar';
-import { syllables } from './letters';
+
 import type { Parse } from './parse';
 import { compoundStems, stemRules, stemsOf, type StemRules } from './stems';
 import { WordParser } from './word-parser';
@@ -11,6 +11,8 @@ const RARITY = 1.3;
 export class Vocabulary {
   readonly parser = new WordParser();
   readonly rules: StemRules;
+  /** The phrases compiled against it so far: scenes repeat each other's words many times. */
+  readonly compiled = new Map<string, Parse[][]>();
   readonly #known = { noun: new Set<string>(), verb: new Set<string>(), other: new Set<string>() };
   readonly #rare: Set<string>;
 
@@ -27,17 +29,19 @@ export class Vocabulary {
     return this.#known[kind].has(lemma) || (this.base?.has(lemma, kind) ?? false);
   }
 
-  kindOf(lemma: string): 'noun' | 'verb' {
-    return /m[ae]k$/.test(lemma) && syllables(lemma) > 1 && !this.rules.nounsInMak.has(lemma)
-      ? 'verb'
-      : 'noun';
+  isRare(lemma: string): boolean {
+    return this.#rare.has(lemma);
   }
 
-  add(lemma: string, kind: Parse['kind'] = this.kindOf(lemma)): void {
+  kindOf(lemma: string): 'noun' | 'verb' {
+    return /..m[ae]k$/.test(lemma) && !this.rules.nounsInMak.has(lemma) ? 'verb' : 'noun';
+  }
+
+  add(lemma: string, kind: Parse['kind'] = this.kindOf(lemma), doubt = 0): void {
     if (this.has(lemma, kind)) return;
     this.#known[kind].add(lemma);
     const { misspellings } = this.grammar.stems;
-    const rarity = this.#rare.has(lemma) ? RARITY : 0;
+    const rarity = this.#rare.has(lemma) ? RARITY : doubt;
     for (const spelling of [
       lemma,
       ...(Object.hasOwn(misspellings, lemma) ? (misspellings[lemma] ?? []) : []),
@@ -45,7 +49,7 @@ export class Vocabulary {
       for (const stem of stemsOf(spelling, kind, this.rules)) {
         stem.lemma = lemma;
         stem.cost += rarity + (spelling === lemma ? 0 : 0.3);
-        this.parser.add(stem);
+        this.parser.stems.add(stem);
       }
     }
   }
@@ -53,7 +57,7 @@ export class Vocabulary {
   /** The unknown last word of a phrase such as "cam fanusu", which may end in a possessive suffix. */
   addCompound(lemma: string): void {
     this.add(lemma, 'noun');
-    for (const stem of compoundStems(lemma)) this.parser.add(stem);
+    for (const stem of compoundStems(lemma)) this.parser.stems.add(stem);
   }
 
   /** The parses of a correctly spelt word, the likeliest first. */

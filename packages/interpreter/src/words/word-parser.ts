@@ -1,6 +1,7 @@
 import { junctionOf, type Before, type Junction } from './automaton';
 import { EITHER_I, markAt, plainAt } from './letters';
-import { bareParse, type Features, type Parse } from './parse';
+import { addFeatures, bareParse, byCost, type Features, type Parse } from './parse';
+import { StemTrie } from './stem-trie';
 import type { Stem } from './stems';
 
 /** No Turkish word that people write is longer, and the bound keeps hostile input cheap. */
@@ -12,46 +13,33 @@ const STRAY_IN_STEM = 1 << 6;
 const STRAY_IN_SUFFIX = 1 << 7;
 const MISMATCH = -1;
 
-interface TrieNode {
-  children: Map<number, TrieNode> | undefined;
-  stems: Stem[] | undefined;
-}
-
 /** Finds every way to read a word as a known stem and a chain of suffixes, with or without its marks. */
 export class WordParser {
-  readonly #root: TrieNode = { children: undefined, stems: undefined };
-
-  add(stem: Stem): void {
-    let node = this.#root;
-    for (let index = 0; index < stem.spelling.length; index++) {
-      const letter = plainAt(stem.spelling, index);
-      let child = (node.children ??= new Map<number, TrieNode>()).get(letter);
-      if (!child) node.children.set(letter, (child = { children: undefined, stems: undefined }));
-      node = child;
-    }
-    (node.stems ??= []).push(stem);
-  }
+  readonly stems = new StemTrie();
 
   /** `word` is in lower case. The likeliest parse comes first. */
   parse(word: string): Parse[] {
     const search: Search = { word, path: [], parses: [] };
-    let node: TrieNode | undefined = word.length > LONGEST_WORD ? undefined : this.#root;
-    for (let index = 0; node && index < word.length; index++) {
-      node = node.children?.get(plainAt(word, index));
-      if (!node?.stems) continue;
-      for (const stem of node.stems) {
+    if (word.length > LONGEST_WORD) return search.parses;
+    for (let node = 0, index = 0; index < word.length; index++) {
+      node = this.stems.next(node, word, index);
+      if (!node) break;
+      const stems = this.stems.stemsAt(node);
+      if (!stems) continue;
+      for (const stem of stems) {
         const marks = compare(word, 0, stem.spelling, true);
-        if (marks !== MISMATCH)
-          walk(search, stem, junctionOf(stem.state, stem.sound), index + 1, stem.before, stem.cost, marks);
+        if (marks === MISMATCH) continue;
+        stem.junction ??= junctionOf(stem.state, stem.sound);
+        walk(search, stem, stem.junction, index + 1, stem.before, stem.cost, marks);
       }
     }
-    return search.parses.length > 1 ? search.parses.sort((a, b) => a.cost - b.cost) : search.parses;
+    return byCost(search.parses);
   }
 }
 
 interface Search {
   word: string;
-  path: Partial<Features>[];
+  path: Features[];
   parses: Parse[];
 }
 
@@ -69,8 +57,8 @@ function walk(
   if (at === word.length) {
     if (!junction.end || before === 'vowel') return;
     const parse = bareParse(stem.lemma, stem.kind);
-    for (const says of path) Object.assign(parse, says);
-    Object.assign(parse, junction.end.says);
+    for (const says of path) addFeatures(parse, says);
+    addFeatures(parse, junction.end.says);
     parse.passive = stem.passive;
     parse.unmarked = marks & (STRAY_IN_STEM - 1);
     parse.cost =

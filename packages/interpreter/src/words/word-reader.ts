@@ -7,6 +7,7 @@ import type { Vocabulary } from './vocabulary';
 export interface Word extends Token {
   /** Counted through the whole text. A clause ends with its verb, or at punctuation. */
   clause: number;
+
   /** The likeliest first; none for an unknown word. */
   parses: Parse[];
 }
@@ -19,7 +20,17 @@ export function readWords(vocabulary: Vocabulary, text: string): Word[] {
   const habit = typingHabit(tokens);
   return tokens.map(({ text, spelling, start, end, sentence, afterPause }) => {
     const parses = likelyParses(parseForgivingly(vocabulary.parser, spelling), habit);
-    return { text, spelling, start, end, sentence, afterPause, clause: 0, parses };
+    return {
+      text,
+      spelling,
+      start,
+      end,
+      sentence,
+      afterPause,
+      clause: 0,
+
+      parses,
+    };
   });
 }
 
@@ -27,7 +38,12 @@ export function isAnyOf(word: Word | undefined, lemmas: ReadonlySet<string>): bo
   return word !== undefined && lemmas.has(word.parses[0]?.lemma ?? word.spelling);
 }
 
-export function endsClause({ parses: [parse], spelling }: Word): boolean {
+/** A noun or adjective as it stands before another: no case, no owner, no tense. */
+export function isBareNoun(parse: Parse | undefined): boolean {
+  return parse?.kind === 'noun' && !parse.case && !parse.possessive && !parse.form;
+}
+
+function endsClause({ parses: [parse], spelling }: Word): boolean {
   return parse ? parse.form === 'finite' || parse.form === 'converb' : LOOKS_LIKE_A_VERB.test(spelling);
 }
 
