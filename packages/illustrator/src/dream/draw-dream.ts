@@ -33,6 +33,7 @@ function paintScene(sheet: Sheet, style: Style): void {
   paintLayers(sheet, style, [...(style.props?.(sheet) ?? []), ...elementLayers(scene, 'beyond', random)]);
   if (enclosed) downpour(sheet);
   paintLayers(sheet, style, near);
+  style.backdrop?.(sheet);
   if (!enclosed) mist(sheet, scene.shore, Math.max(0, style.mist + fog - 0.3) * 0.7);
   paintLayers(sheet, style, [
     ...elementLayers(scene, 'near', random),

@@ -1,7 +1,7 @@
+import { upperCase } from '@ruya/core';
 import { fill, glowing, pool, using, type Context } from '../paint/brush';
 import { faded } from '../paint/color';
 import { letter } from '../paint/lettering';
-import { upperCase } from '@ruya/core';
 import { centreOf, mirroredBox } from '../scene/boxes';
 import { CAPTION_AREA, WIDTH, type Scene } from '../scene/scene';
 import type { Box } from '../shapes/art';
@@ -26,7 +26,7 @@ export function paintEmblems(sheet: Sheet, style: Style): void {
     const centre = centreOf(onPage(sheet.scene, emblem.box));
     const radius = emblem.box.width / 2;
     style.emblem(sheet, {
-      shape: icon(emblem.icon, centre, radius * 1.1),
+      shape: icon(emblem.icon, centre, radius * 1.2),
       color: INK[emblem.color],
       centre,
       radius,
@@ -62,7 +62,7 @@ export function paintCaption(sheet: Sheet, style: Style): void {
   const paint = light ? onLight : onDark(sheet, CAPTION_AREA);
   const { y, width: maxWidth } = CAPTION_AREA;
   const middle = WIDTH / 2;
-  pool(context, centreOf(CAPTION_AREA), 620, light ? INK.white : sheet.palette.shade, 0.45, 0.26);
+  pool(context, centreOf(CAPTION_AREA), 760, light ? INK.white : sheet.palette.shade, 0.62, 0.3);
   using(context, {}, () => {
     fill(
       context,

@@ -1,7 +1,7 @@
 import type { Random } from '@ruya/core';
 import { mix } from '../paint/color';
 import { flat, form, gold, light, type Art, type Color } from '../shapes/art';
-import { arcade, hipRoof, konak, mosque, spire, tower, dome } from '../shapes/buildings';
+import { arcade, dome, hipRoof, konak, mosque, spire, tower } from '../shapes/buildings';
 import { series, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { arch, circle, limb, rect, svg } from '../shapes/paths';
@@ -136,6 +136,6 @@ export const LANDMARKS = {
   lighthouse: element('far', 120, 440, lighthouse),
   bridge: element('far', 480, 200, bridge),
   graves: element('far', 330, 330, graves),
-  tree: element('ground', 460, 540, (random, color = INK.green) => leafyTree([0, 0], 500, color, random)),
-  tent: element('ground', 350, 280, tent),
+  tree: element('ground', 700, 820, (random, color = INK.green) => leafyTree([0, 0], 500, color, random)),
+  tent: element('ground', 560, 450, tent),
 } satisfies Record<string, Element>;

@@ -52,16 +52,16 @@ const child = person('unspecified', INK.yellow, {
 });
 
 export const PEOPLE = {
-  woman: element('ground', 250, 600, person('female', INK.teal, { hairstyle: 'bun' })),
-  girl: element('ground', 260, 580, person('female', INK.yellow, { hair: INK.brown })),
-  man: element('ground', 260, 630, person('male', INK.blue)),
-  someone: element('ground', 260, 600, person('unspecified', INK.green)),
-  grandmother: element('ground', 240, 560, person('female', INK.violet, { hairstyle: 'bun', hair: SILVER })),
-  grandfather: element('ground', 250, 600, person('male', INK.brown, { hair: SILVER })),
-  child: element('ground', 240, 350, child),
-  bride: element('ground', 400, 600, person('female', INK.white, { hairstyle: 'bun', pose: POSES.standing })),
-  shadow: element('ground', 240, 580, shadow),
-  crowd: element('ground', 460, 400, crowd),
+  woman: element('ground', 300, 720, person('female', INK.teal, { hairstyle: 'bun' })),
+  girl: element('ground', 310, 700, person('female', INK.yellow, { hair: INK.brown })),
+  man: element('ground', 310, 760, person('male', INK.blue)),
+  someone: element('ground', 310, 730, person('unspecified', INK.green)),
+  grandmother: element('ground', 290, 680, person('female', INK.violet, { hairstyle: 'bun', hair: SILVER })),
+  grandfather: element('ground', 300, 720, person('male', INK.brown, { hair: SILVER })),
+  child: element('ground', 290, 420, child),
+  bride: element('ground', 480, 720, person('female', INK.white, { hairstyle: 'bun', pose: POSES.standing })),
+  shadow: element('ground', 290, 730, shadow),
+  crowd: element('ground', 760, 660, crowd),
   angel: element(
     'sky',
     420,

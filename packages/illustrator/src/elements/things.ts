@@ -223,9 +223,9 @@ function wave(): Art {
 }
 
 export const THINGS = {
-  door: element('ground', 290, 480, door),
-  stairs: element('ground', 420, 520, stairs),
-  mirror: element('ground', 220, 470, mirror),
+  door: element('ground', 420, 700, door),
+  stairs: element('ground', 520, 680, stairs),
+  mirror: element('ground', 290, 620, mirror),
   well: element('ground', 270, 350, well),
   fountain: element('ground', 340, 330, fountain),
   fire: element('ground', 250, 370, fire),

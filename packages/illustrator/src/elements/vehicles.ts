@@ -125,8 +125,8 @@ function balloon(_: Random, color: Color = INK.coral): Art {
 }
 
 export const VEHICLES = {
-  car: element('ground', 440, 200, car),
-  bus: element('ground', 480, 210, bus),
+  car: element('ground', 640, 280, car),
+  bus: element('ground', 820, 350, bus),
   train: element('far', 500, 250, train),
   bicycle: element('ground', 330, 230, () => cutOut('dutch-bike')(INK.teal)),
   sailboat: element('afloat', 300, 350, sailboat),

@@ -1,8 +1,8 @@
 import type { Random } from '@ruya/core';
 import { mix } from '../paint/color';
 import { flat, form, type Art, type Color } from '../shapes/art';
-import { angleOf, curveThrough, lerp, plus, series, between, toward, TURN, within } from '../shapes/geometry';
 import type { Point } from '../shapes/geometry';
+import { angleOf, between, curveThrough, lerp, plus, series, toward, TURN, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { polygon, type Shape } from '../shapes/paths';
 

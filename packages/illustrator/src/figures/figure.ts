@@ -3,7 +3,7 @@ import { flat, form, moved, placed, type Art, type Color } from '../shapes/art';
 import { plus, points, turned } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { blob, ribbon } from '../shapes/paths';
-import { crownHair, flowingHair, type Hairstyle } from './hair';
+import { hairArt, type Hairstyle } from './hair';
 import { ear, face, headShape, type Profile } from './head';
 import { GIRTH, handShape, limbShape } from './limbs';
 import { MOTIFS } from './motifs';
@@ -60,7 +60,7 @@ export function figureArt(figure: Figure, random: Random): Art {
     ...outfit.behind,
     ...wings,
     ...placed(motif.halo?.() ?? [], onHead),
-    ...flowingHair(skeleton, hairstyle, hair, random),
+
     form(
       [limbShape(farArm, GIRTH.arm, build.girth), handShape(farArm, 'open', build.girth ** 0.7)],
       INK.skin,
@@ -69,7 +69,7 @@ export function figureArt(figure: Figure, random: Random): Art {
     form([neck, blob(points(SHOULDERS).map(onTorso)), moved(headShape(build.profile), onHead)], INK.skin),
     ...outfit.clothes,
     ...placed(face(build.profile, hair, figure.gender === 'female'), onHead),
-    ...placed(crownHair(hairstyle, hair), onHead),
+    ...hairArt(skeleton, onHead, hairstyle, hair, random),
     ...placed(hairstyle === 'short' ? ear(INK.skin) : [], onHead),
     form(
       [limbShape(nearArm, GIRTH.arm, build.girth), handShape(nearArm, 'resting', build.girth ** 0.7)],

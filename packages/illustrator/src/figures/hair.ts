@@ -1,8 +1,8 @@
 import type { Random } from '@ruya/core';
 import { mix } from '../paint/color';
-import { flat, form, moved, type Art, type Color } from '../shapes/art';
-import { angleOf, curveThrough, lerp, plus, series, toward, turned, within } from '../shapes/geometry';
+import { flat, form, moved, type Art, type Color, type Placement } from '../shapes/art';
 import type { Curve, Point } from '../shapes/geometry';
+import { angleOf, curveThrough, lerp, plus, series, toward, turned, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { circle, ellipse, join, limb, ribbon, svg, type Shape } from '../shapes/paths';
 import type { Skeleton } from './skeleton';
@@ -26,43 +26,50 @@ function lock({ head, pose }: Skeleton, rank: number, length: number, phase: num
   const middle = toward(leaving, heading * 0.72 + lerp(-4, 6, rank), reach * 0.45);
   const tip = toward(middle, heading + lerp(-26, 10, rank), reach * 0.55);
   const flow = curveThrough([onHead(lerp(-165, -90, rank), lerp(36, 8, rank)), leaving, middle, tip]);
-  return (t) => toward(flow(t), heading + 90, Math.sin(t * 11 + phase + rank * 1.6) * 17 * length * t * t);
+  return (t) => toward(flow(t), heading + 90, Math.sin(t * 11 + phase + rank * 1.6) * 24 * length * t * t);
 }
 
-/** The hair that streams behind the body. */
-export function flowingHair(skeleton: Skeleton, style: Hairstyle, color: Color, random: Random): Art {
-  if (style === 'short' || style === 'bun') return [];
-  const length = style === 'long' ? 1.08 : 0.3;
+const CAPS: Record<Hairstyle, () => Shape> = {
+  long: () => svg(SWEPT_CAP),
+  bob: () => svg(SWEPT_CAP),
+  bun: () => join(svg(SWEPT_CAP), circle([-54, -8], 21)),
+  short: () =>
+    join(
+      svg(SHORT_CAP),
+      series(8, (t) => ellipse(toward([-3, -17], 146 + t * 150, 42 - t * 6), 17, 10, 24 - t * 150)),
+    ),
+};
+
+const LENGTHS: Partial<Record<Hairstyle, number>> = { long: 1.05, bob: 0.3 };
+
+/** The hair on the head and the hair that streams from it, as one mass. */
+export function hairArt(
+  skeleton: Skeleton,
+  onHead: Placement,
+  style: Hairstyle,
+  color: Color,
+  random: Random,
+): Art {
+  const length = LENGTHS[style];
   const phase = within(random, 0, 6);
   const strands = (count: number, radii: number[], shortest: number): Shape[] =>
-    series(count, (rank) =>
-      ribbon(
-        lock(skeleton, rank, length * within(random, shortest, 1.08), phase + random() * 0.7),
-        radii,
-        40,
-      ),
-    );
-  const mass = join(strands(13, [10, 13, 13, 11, 6.5, 0], 0.72), strands(12, [1, 1.2, 1.4, 1.2, 0], 0.95));
-  return [
-    form(mass, color),
-    flat(strands(11, [0, 0.6, 1.7, 1.2, 0], 0.7), sheen(color), { alpha: 0.65, inside: mass }),
-  ];
-}
-
-/** The hair on the head itself. */
-export function crownHair(style: Hairstyle, color: Color): Art {
-  const tufts = series(8, (t) => ellipse(toward([-3, -17], 146 + t * 150, 42 - t * 6), 17, 10, 24 - t * 150));
-  const cap = {
-    long: () => svg(SWEPT_CAP),
-    bob: () => svg(SWEPT_CAP),
-    bun: () => join(svg(SWEPT_CAP), circle([-54, -8], 21)),
-    short: () => join(svg(SHORT_CAP), tufts),
-  }[style]();
+    length
+      ? series(count, (rank) =>
+          ribbon(
+            lock(skeleton, rank, length * within(random, shortest, 1.08), phase + random() * 0.5),
+            radii,
+            40,
+          ),
+        )
+      : [];
   const combed = series(5, (t) =>
-    moved(limb('30,-30,0 4,-36,1.300 -26,-18,1.300 -38,18,0'), {
-      at: [2, -20 + t * 20],
-      scale: 1.05 - t * 0.4,
-    }),
+    moved(limb('30,-30,0 4,-36,1.1 -26,-18,1.1 -42,16,0'), { at: [2, -20 + t * 20], scale: 1.05 - t * 0.4 }),
   );
-  return [form(cap, color), flat(combed, sheen(color), { alpha: 0.6, inside: cap })];
+  const mass = join(
+    moved(CAPS[style](), onHead),
+    strands(13, [10, 14, 14, 13, 8, 0], 0.72),
+    strands(9, [1, 1.2, 1.4, 1.2, 0], 0.95),
+  );
+  const shine = [moved(join(combed), onHead), ...strands(10, [0, 0.5, 1.6, 1.2, 0], 0.7)];
+  return [form(mass, color), flat(shine, sheen(color), { alpha: 0.6, inside: mass })];
 }

@@ -24,8 +24,8 @@ const circlet = (): Art => [gold([ribbon(BROW, [1.6, 2, 1.6]), ...series(8, (t) 
 
 /** The sign's animal, hovering over the hand in a ring of stars. */
 const familiar = (animal: (coat: Color) => Art) => (): Art => [
-  ...fitted(animal(INK.yellow), { x: -52, y: -160, width: 150, height: 128 }).map((part): Part =>
-    part.finish === 'form' && part.color === INK.yellow ? { ...part, finish: 'gold' } : part,
+  ...fitted(animal(INK.yellow), { x: -58, y: -166, width: 164, height: 138 }).map((part): Part =>
+    part.finish === 'form' ? { ...part, finish: 'gold' } : part,
   ),
   light(
     series(9, (t, index) => sparkle(toward([22, -92], 60 + t * 240, 90), index % 2 ? 4 : 7.5)),

@@ -38,3 +38,15 @@ export function ramp(stops: readonly Color[], t: number): Color {
   const index = Math.floor(position);
   return mix(nth(stops, index), nth(stops, index + 1), position - index);
 }
+
+/** The same hue, as bright as it can be. */
+export function brightest(color: Color): Color {
+  const peak = Math.max(1, ...rgbOf(color));
+  return combine(color, color, (channel) => (channel * 255) / peak);
+}
+
+/** From 0 to 1: how far green leads the other two channels. */
+export function greenness(color: Color): number {
+  const [red, green, blue] = rgbOf(color);
+  return clamp((green - (red + blue) / 2) / 36) * (green >= red ? 1 : 0);
+}

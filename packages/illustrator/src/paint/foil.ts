@@ -1,5 +1,5 @@
 import { boundsOf, type Part } from '../shapes/art';
-import { fill, gradient, type Context, type Paint } from './brush';
+import { fill, gradient, outline, type Context, type Paint } from './brush';
 
 /** From the deepest shade of gold leaf to its glint. */
 export const GOLD = ['#4a2a3a', '#a06a28', '#d9a646', '#f3d588', '#fff6d8'] as const;
@@ -14,3 +14,9 @@ export function foilFor(context: Context, { shape }: Pick<Part, 'shape'>): Paint
 
 export const gild = (context: Context, part: Pick<Part, 'shape' | 'line'>): void =>
   fill(context, part, foilFor(context, part));
+
+/** Gold leaf with a dark edge, which parts it from other gold and from a bright sky. */
+export function emboss(context: Context, part: Pick<Part, 'shape' | 'line'>): void {
+  if (!part.line) outline(context, part, '#6b3f1ecc', 0.9);
+  gild(context, part);
+}

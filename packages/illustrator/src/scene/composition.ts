@@ -1,9 +1,10 @@
-import type { Random } from '@ruya/core';
+import type { Random, Sign } from '@ruya/core';
 import { POSES, type PoseName } from '../figures/poses';
 import { skeletonOf } from '../figures/skeleton';
 import type { Box } from '../shapes/art';
-import { between, nth, plus, series, turned, within, type Point } from '../shapes/geometry';
+import { between, distance, nth, plus, points, series, turned, within, type Point } from '../shapes/geometry';
 import { boxAround } from './boxes';
+import type { Mood } from './mood';
 import type { Scene, SceneFigure, Viewpoint } from './scene';
 
 export type Composition = Pick<Scene, 'viewpoint' | 'horizon' | 'shore' | 'orb'> &
@@ -16,48 +17,54 @@ interface View {
   scale: number;
   foot: Point;
   flight: Point;
-  orb: Point;
+  /** Places for the sun or moon: high, and low for dawn and dusk. */
+  orbs: { high: Point[]; low: Point[] };
   radius: number;
 }
+
+const HALO = points('400,820 330,900 640,700');
 
 const VIEWS: Record<Viewpoint, View> = {
   wide: {
     horizon: 1190,
-    shore: 1520,
+    shore: 1500,
     scale: 0.92,
-    foot: [300, 1645],
-    flight: [440, 960],
-    orb: [640, 740],
+    foot: [330, 1645],
+    flight: [450, 1000],
+    orbs: { high: points('620,700 400,700 800,700'), low: points('760,1040 620,760 400,740') },
     radius: 135,
   },
   vista: {
     horizon: 1090,
-    shore: 1490,
-    scale: 0.74,
-    foot: [270, 1630],
-    flight: [380, 1010],
-    orb: [500, 750],
-    radius: 165,
+    shore: 1470,
+    scale: 0.76,
+    foot: [290, 1630],
+    flight: [400, 1060],
+    orbs: { high: points('520,720 700,700 800,680'), low: points('640,930 760,900 440,720') },
+    radius: 160,
   },
   close: {
-    horizon: 1300,
-    shore: 1550,
-    scale: 1.06,
-    foot: [290, 1660],
-    flight: [500, 1040],
-    orb: [420, 840],
-    radius: 215,
+    horizon: 1290,
+    shore: 1530,
+    scale: 1.02,
+    foot: [330, 1660],
+    flight: [500, 1060],
+    orbs: { high: HALO, low: HALO },
+    radius: 205,
   },
   portrait: {
     horizon: 1270,
-    shore: 1540,
+    shore: 1520,
     scale: 1.5,
-    foot: [270, 2070],
-    flight: [500, 1040],
-    orb: [340, 920],
-    radius: 225,
+    foot: [310, 2070],
+    flight: [500, 1060],
+    orbs: { high: HALO.slice(1), low: HALO.slice(1) },
+    radius: 215,
   },
 };
+
+/** Where the sign's motif hovers, from the palm. */
+const MOTIF: Point = [22, -90];
 
 const ORDERS: Viewpoint[][] = [
   ['wide', 'portrait', 'vista'],
@@ -65,30 +72,44 @@ const ORDERS: Viewpoint[][] = [
   ['wide', 'portrait', 'vista'],
 ];
 
+/** Wide poses move along, to keep their trailing foot in the picture. */
+const STEP_IN: Partial<Record<PoseName, number>> = { sitting: -50, running: 90, dancing: 60 };
+
+const HANGING_MOTIFS: Sign[] = ['libra', 'sagittarius', 'aquarius'];
 const UPRIGHT: PoseName[] = ['standing', 'walking', 'reaching'];
 
 /** `order` is fixed for a dream, so that its variants take different viewpoints. */
-export function compose(pose: PoseName, variant: number, order: number, random: Random): Composition {
+export function compose(
+  { pose, time }: Pick<Mood, 'pose' | 'time'>,
+  variant: number,
+  order: number,
+  random: Random,
+): Composition {
   const chosen = nth(nth(ORDERS, order % ORDERS.length), variant % 3);
   const standIn = order % ORDERS.length === 1 ? 'wide' : 'close';
   const viewpoint = chosen === 'portrait' && !UPRIGHT.includes(pose) ? standIn : chosen;
-  const { horizon, shore, foot, flight, orb, radius, ...view } = VIEWS[viewpoint];
+  const { horizon, shore, foot, flight, orbs, radius, ...view } = VIEWS[viewpoint];
   const { airborne } = POSES[pose];
   const scale = airborne ? view.scale * 0.88 : view.scale;
-  const x =
-    pose === 'sitting' ? foot[0] - 70 : pose === 'running' || pose === 'dancing' ? foot[0] + 50 : foot[0];
+  const x = foot[0] + (STEP_IN[pose] ?? 0) * scale;
+  const { floor, palm } = skeletonOf(POSES[pose]);
+  const at: Point = airborne ? flight : [x, foot[1] - floor * scale];
+  const motif = plus(at, plus(palm, MOTIF), scale);
+  const places = time === 'dawn' || time === 'dusk' ? orbs.low : orbs.high;
+  // A golden motif would vanish against the sun or moon.
+  const orb = places.find((place) => distance(place, motif) > radius + 70 * scale) ?? nth(places, 0);
   return {
     viewpoint,
     horizon,
     shore,
     scale,
-    at: airborne ? flight : [x, foot[1] - skeletonOf(POSES[pose]).floor * scale],
-    orb: { at: [orb[0] + within(random, -24, 24), orb[1] + within(random, -10, 30)], radius },
+    at,
+    orb: { at: [orb[0] + within(random, -12, 12), orb[1] + within(random, -10, 30)], radius },
   };
 }
 
 /** The room that the figure takes, as small boxes along its body, hair, cloth, wings and motif. */
-export function figureBoxes({ pose: name, at, scale, winged }: SceneFigure): Box[] {
+export function figureBoxes({ pose: name, at, scale, winged, sign }: SceneFigure): Box[] {
   const pose = POSES[name];
   const { head, palm, onTorso, farArm, nearArm, frontLeg, backLeg } = skeletonOf(pose);
   const along = (from: Point, to: Point, radius: number): [Point, number][] =>
@@ -98,8 +119,8 @@ export function figureBoxes({ pose: name, at, scale, winged }: SceneFigure): Box
   );
   const spots: [Point, number][] = [
     [head, 92],
-    [plus(palm, [22, -84]), 104],
-    [plus(palm, [22, 70]), 84],
+    [plus(palm, MOTIF), 96],
+    ...(HANGING_MOTIFS.includes(sign) ? along(plus(palm, [24, 20]), plus(palm, [24, 100]), 78) : []),
     ...along(head, [0, 0], 62),
     ...along(head, plus(head, pose.breeze, 1.25), 66),
     ...along(onTorso([-30, -150]), plus(onTorso([-60, 60]), pose.breeze, 1.1), 90),

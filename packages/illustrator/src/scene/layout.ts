@@ -12,7 +12,7 @@ interface Wish {
   feet: readonly [from: number, to: number];
   /** The best place for its middle. */
   ideal: Point;
-  /** Shrinks with distance from the viewer. */
+  /** Keeps in proportion to the figure, and shrinks with distance. */
   grounded?: boolean;
   /** Out of doors, so an enclosed setting shows it only through its opening. */
   outside?: boolean;
@@ -31,7 +31,7 @@ export class Layout {
   readonly #taken: Box[];
 
   constructor(
-    private readonly view: Pick<Scene, 'horizon' | 'shore' | 'orb'>,
+    private readonly view: Pick<Scene, 'horizon' | 'shore' | 'orb'> & { scale: number },
     private readonly setting: Setting,
     figure: Box[],
     private readonly random: Random,
@@ -55,6 +55,7 @@ export class Layout {
       feet: [nearest, FLOOR - 16],
       ideal: [800, FLOOR - 60 - size[1] / 2],
       grounded: true,
+      least: 0.8,
     };
     if (habitat === 'sky') return this.#place(aloft);
     if (habitat === 'far')
@@ -63,30 +64,31 @@ export class Layout {
         feet: [horizon + 24, horizon + 64],
         ideal: [810, horizon - 100],
         outside: true,
+        least: 0.45,
       });
     if (habitat === 'ground') return this.#place(standing);
     if (middle === 'water')
-      return this.#place({ size, feet: [horizon + 70, shore - 60], ideal: [800, horizon + 60] });
+      return this.#place({ size, feet: [horizon + 70, shore - 60], ideal: [800, horizon + 60], least: 0.45 });
     if (middle === 'deep' || middle === 'air')
       return this.#place({ size, feet: [CEILING, shore], ideal: [780, horizon + 60] });
     return this.#place(habitat === 'swims' ? { ...aloft, outside: false } : standing);
   }
 
   emblem(rank: number): Box | undefined {
-    const side = rank === 0 ? 270 : 200;
+    const side = rank === 0 ? 320 : 230;
     return this.#place({
       size: [side, side],
       feet: [CEILING, this.view.shore - 40],
       ideal: rank === 0 ? [840, 1010] : [860, 720],
       airy: true,
-      least: 0.66,
+      least: 0.6,
     });
   }
 
   constellation(): Box {
     const box = this.#place({
       size: [250, 190],
-      feet: [CEILING, this.view.horizon - 60],
+      feet: [CEILING, 700],
       ideal: [170, 540],
       airy: true,
       least: 0.4,
@@ -113,7 +115,8 @@ export class Layout {
     return series(Math.ceil((feet[1] - feet[0]) / 36) + 1, (t) =>
       Math.round(lerp(feet[0], feet[1], t)),
     ).flatMap((foot) => {
-      const scale = shrink * (grounded ? lerp(0.5, 1, (foot - horizon) / (FLOOR - horizon)) : 1);
+      const nearness = lerp(0.22, 1, (foot - horizon) / (FLOOR - horizon));
+      const scale = shrink * (grounded ? nearness * Math.min(1.12, this.view.scale + 0.1) : 1);
       const [width, height] = [Math.round(size[0] * scale), Math.round(size[1] * scale)];
       return series(24, (t) => ({
         x: Math.round(SAFE_AREA.x + 16 + t * (SAFE_AREA.width - width - 32)),

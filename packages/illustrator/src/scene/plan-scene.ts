@@ -68,7 +68,7 @@ export function planScene(content: PictureContent, brief: DreamBrief): Scene {
   const { setting, pose, time, weather, dress } = moodOf(pictures, brief, seededRandom(brief.seed));
   const seed = `${hashOf(brief.seed)}/${variant}`;
   const random = seededRandom(seed);
-  const { at, scale, ...view } = compose(pose, variant, hashOf(`order/${brief.seed}`), random);
+  const { at, scale, ...view } = compose({ pose, time }, variant, hashOf(`order/${brief.seed}`), random);
   const figure: SceneFigure = {
     gender,
     sign,
@@ -78,7 +78,7 @@ export function planScene(content: PictureContent, brief: DreamBrief): Scene {
     color: dress,
     winged: pose === 'flying' && setting !== 'underwater',
   };
-  const layout = new Layout(view, SETTINGS[setting], figureBoxes(figure), random);
+  const layout = new Layout({ ...view, scale }, SETTINGS[setting], figureBoxes(figure), random);
   const constellation = layout.constellation();
   const { elements, emblems, title } = cast(pictures, layout);
   const place = content.settings[setting];

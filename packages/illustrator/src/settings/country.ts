@@ -19,6 +19,7 @@ import {
   range,
   rolling,
   seasonal,
+  shrubs,
   turf,
   valleyed,
 } from './terrain';
@@ -43,7 +44,7 @@ function farmland(scene: Scene, random: Random): Layer[] {
     hill(
       rolling(lerp(horizon, shore, 0.65), 60, random),
       0.32,
-      seasonal(scene, mix(INK.lime, INK.yellow, 0.5)),
+      seasonal(scene, mix(INK.lime, INK.yellow, 0.2)),
     ),
   ];
 }
@@ -105,10 +106,10 @@ export const garden: Setting = {
       ...series(46, (t) => arch([t * WIDTH, horizon], 9, 62)),
     ];
     const overhead = [
-      boughs([-30, 190], 104, 170, 4, 16, random),
-      boughs([WIDTH + 30, 170], 256, 160, 4, 16, random),
+      boughs([-30, 150], 106, 150, 4, 12, random),
+      boughs([WIDTH + 30, 130], 254, 140, 4, 12, random),
     ];
-    const tips = overhead.flatMap((bough) => bough.tips).filter(([, y]) => y < 215);
+    const tips = overhead.flatMap((bough) => bough.tips);
     return {
       distance: [
         hill(rolling(horizon - 40, 110, random), 0.9, seasonal(scene, INK.green)),
@@ -128,6 +129,8 @@ export const garden: Setting = {
           form(railing, INK.white),
         ),
         hill(() => horizon + 4, 0.4, seasonal(scene, INK.lime)),
+        hill(rolling(horizon + 170, 50, random), 0.28, seasonal(scene, mix(INK.lime, INK.green, 0.5))),
+        shrubs(scene, seasonal(scene, INK.green), random, bloom),
       ],
       near: [
         turf(scene, INK.green, random, 50),

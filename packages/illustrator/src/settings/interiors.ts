@@ -1,15 +1,14 @@
-import { FillType } from '@napi-rs/canvas';
 import type { Random } from '@ruya/core';
+import { draped, hang } from '../figures/cloth';
 import { mix } from '../paint/color';
 import { fractal } from '../paint/noise';
 import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
-import { flat, form, gold, light, placed, type Art } from '../shapes/art';
+import { flat, form, gold, light, moved, placed, type Art } from '../shapes/art';
 import { dome, spire } from '../shapes/buildings';
 import { lerp, series, toward, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { arch, circle, ellipse, join, leaf, polygon, rect, sparkle, svg, type Shape } from '../shapes/paths';
 import { cypress } from '../shapes/trees';
-import { draped, hang } from '../figures/cloth';
 import type { Layer } from '../styles/style';
 import { paving } from './country';
 import { OPENING, type Setting } from './setting';
@@ -29,11 +28,9 @@ import {
 const SPAN = OPENING.right - OPENING.left;
 const SILL_DROP = 90;
 
-function wallAround(opening: Shape, floor: number): Shape {
-  const wall = join(rect(-40, -40, WIDTH + 80, floor + 40), opening);
-  wall.setFillType(FillType.EvenOdd);
-  return wall.simplify().asWinding();
-}
+/** A mirrored shape winds the other way, and so cuts a hole. */
+const wallAround = (opening: Shape, floor: number): Shape =>
+  join(rect(-40, -40, WIDTH + 80, floor + 40), moved(opening, { at: [WIDTH, 0], flip: true }));
 
 function view(scene: Scene, random: Random): Layer[] {
   const { horizon } = scene;
@@ -56,6 +53,11 @@ const lantern = ([x, y]: Point): Art => [
   light(svg(`M${x - 20} ${y - 30}h40l8 30l-13 34h-30l-13-34Z`), INK.lamp),
   gold(svg(`M${x - 7} ${y - 30}l-4 30l5 34M${x + 7} ${y - 30}l4 30l-5 34M${x - 28} ${y}h56`), { line: 1.6 }),
 ];
+
+const starTiles = (): Shape[] =>
+  series(150, (_, index) =>
+    sparkle([(index % 10) * 120 + (Math.floor(index / 10) % 2) * 60, Math.floor(index / 10) * 96], 9),
+  );
 
 function carpet(top: number): Art {
   const rug = (inset: number): Shape =>
@@ -80,8 +82,8 @@ function carpet(top: number): Art {
     flat(rug(22), INK.sand, { line: 5 }),
     flat(rug(62), INK.navy),
     flat(rug(62), INK.sand, { line: 2 }),
-    flat(medallion, INK.red),
-    flat(medallion, INK.sand, { line: 2 }),
+    flat(medallion, INK.wine),
+    flat(medallion, INK.sand, { line: 1.5, alpha: 0.6 }),
   ];
 }
 
@@ -93,9 +95,7 @@ export const room: Setting = {
     const floor = sill + 50;
     const opening = arch([WIDTH / 2, sill], SPAN, sill - 450);
     const wall = wallAround(opening, floor);
-    const pattern = series(150, (_, index) =>
-      sparkle([(index % 10) * 120 + (Math.floor(index / 10) % 2) * 60, Math.floor(index / 10) * 96], 9),
-    );
+
     const curtain = draped(
       hang(
         [
@@ -131,7 +131,7 @@ export const room: Setting = {
           'scenery',
           0.14,
           form(wall, mix(INK.violet, INK.slate, 0.5)),
-          flat(pattern, INK.sand, { inside: wall, alpha: 0.35 }),
+          flat(starTiles(), INK.sand, { inside: wall, alpha: 0.35 }),
           flat(opening, INK.cream, { line: 18 }),
           gold(opening, { line: 3 }),
           form(rect(OPENING.left - 40, sill - 6, SPAN + 80, 24), INK.cream),
@@ -158,9 +158,13 @@ export const hall: Setting = {
   stage(scene, random) {
     const floor = scene.horizon + SILL_DROP;
     const bay = (grow: number, foot: number): Shape =>
-      arch([WIDTH / 2, foot + 60], SPAN + grow * 2, foot + 60 - 470 + grow * 0.2);
+      arch([WIDTH / 2, foot], SPAN + grow * 2, foot - 530 + grow * 0.6);
     const wall = (grow: number, foot: number, depth: number): Layer => {
       const inside = wallAround(bay(grow, foot), foot);
+      const surround = join(
+        arch([WIDTH / 2, foot], SPAN + grow * 2 + 76, foot - 488 + grow * 0.6),
+        moved(bay(grow, foot), { at: [WIDTH, 0], flip: true }),
+      );
       const columns = [-1, 1].map((side) => WIDTH / 2 + side * (SPAN / 2 + grow + 30));
       const stripes = series(15, (t) =>
         polygon([
@@ -169,12 +173,14 @@ export const hall: Setting = {
           toward([WIDTH / 2, 980], 98 + t * 170, 900),
         ]),
       );
-      const voussoirs = join(stripes).op(bay(grow, foot).stroke({ width: 96 }), 1);
+
       return layer(
         'scenery',
         depth,
-        form(inside, INK.stone),
-        flat(voussoirs, INK.tile, { inside }),
+        form(inside, mix(INK.teal, INK.navy, 0.55)),
+        flat(starTiles(), INK.cream, { inside, alpha: 0.3 }),
+        flat(surround, INK.cream),
+        flat(stripes, INK.tile, { inside: surround }),
         form(
           columns.flatMap((x) => [
             rect(x - 28, 990, 56, foot - 990),
@@ -217,16 +223,16 @@ export const cave: Setting = {
   stage(scene, random) {
     const floor = scene.horizon + SILL_DROP;
     const place = random() * 50;
-    const mouth = (grow: number): Shape =>
-      polygon(
-        series(150, (t): Point => {
-          const rough = 1 + fractal(t * 9 + place, grow, 4) * 0.09;
-          return [
-            WIDTH / 2 - Math.cos(t * Math.PI) * (450 + grow) * rough,
-            floor + 260 - Math.sin(t * Math.PI) ** 0.6 * (floor - 240 + grow * 0.5) * rough,
-          ];
-        }),
-      );
+    const rockFace = (grow: number, foot: number): Shape => {
+      const mouth = series(150, (t): Point => {
+        const rough = 1 + fractal(t * 9 + place, grow, 4) * 0.08;
+        return [
+          WIDTH / 2 - Math.cos(t * Math.PI) * (440 + grow) * rough,
+          foot - Math.sin(t * Math.PI) ** 0.6 * (foot - 540 + grow * 0.6) * rough,
+        ];
+      });
+      return polygon([[-40, -40], [-40, foot], ...mouth, [WIDTH + 40, foot], [WIDTH + 40, -40]]);
+    };
     const crystals = (x: number): Shape[] =>
       series(7, (t) =>
         leaf([x + (t - 0.5) * 90, HEIGHT - 90], lerp(222, 138, t), within(random, 110, 220), 30),
@@ -234,14 +240,14 @@ export const cave: Setting = {
     return {
       distance: view(scene, random),
       near: [
-        layer('rock', 0.19, form(wallAround(mouth(0), floor + 200), INK.slate)),
+        layer('rock', 0.19, form(rockFace(0, floor + 60), INK.slate)),
         hill(rolling(floor + 10, 30, random), 0.2, mix(INK.slate, INK.brown, 0.35)),
         layer(
           'rock',
           0.05,
           form(
             [
-              wallAround(mouth(100), floor + 240),
+              rockFace(80, floor + 260),
               boulder([0, floor + 270], 130, random),
               boulder([WIDTH, floor + 270], 130, random),
             ],

@@ -3,10 +3,11 @@ import { mix } from '../paint/color';
 import { fractal, noise } from '../paint/noise';
 import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
 import { flat, form, type Color } from '../shapes/art';
-import { series, smoothstep, within, type Point } from '../shapes/geometry';
+import { series, smoothstep, toward, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
-import { blob, polygon, type Shape } from '../shapes/paths';
+import { blob, circle, polygon, type Shape } from '../shapes/paths';
 import { blossom, floweringBush, grass, sprig, stalk } from '../shapes/plants';
+import { foliage } from '../shapes/trees';
 import type { Layer } from '../styles/style';
 
 /** The height of a skyline at each x. */
@@ -85,20 +86,25 @@ export function hill(skyline: Skyline, depth: number, color: Color, floor?: numb
   return layer('ground', depth, form(below(skyline, floor), color));
 }
 
+/** Settings whose grass and flowers run on to the horizon. */
+const SPREADS_BACK: Scene['setting'][] = ['forest', 'garden', 'meadow', 'mountains', 'road'];
+
 /** The grassy ground that the figure stands on. */
 export function turf(scene: Scene, color: Color, random: Random, flowers = 0): Layer {
   const edge = rolling(scene.shore + 14, 44, random);
   const green = seasonal(scene, color);
-  const spot = (): Point => [random() * WIDTH, within(random, scene.shore + 30, HEIGHT)];
-  const tufts = series(26, () => {
+  const from = SPREADS_BACK.includes(scene.setting) ? scene.horizon + 70 : scene.shore + 30;
+  const spot = (): Point => [random() * WIDTH, within(random, from, HEIGHT)];
+  const nearness = (y: number): number => (y - scene.horizon) / (HEIGHT - scene.horizon);
+  const tufts = series(70, () => {
     const [x, y] = spot();
-    return grass(() => y, x - 22, x + 22, 20 + (y - scene.shore) * 0.07, random);
+    return grass(() => y, x - 30 * nearness(y), x + 30 * nearness(y), 6 + nearness(y) * 40, random);
   });
-  const blooms = series(scene.weather === 'snow' ? 0 : flowers, (_, index) => {
+  const blooms = series(scene.weather === 'snow' ? 0 : flowers * 2, (_, index) => {
     const at = spot();
     return blossom(
       at,
-      5 + (at[1] - scene.shore) * 0.022,
+      2 + nearness(at[1]) * 12,
       [INK.white, INK.red, INK.pink][index % 3] ?? INK.white,
       index * 31,
     );
@@ -106,7 +112,7 @@ export function turf(scene: Scene, color: Color, random: Random, flowers = 0): L
   return layer(
     'ground',
     0.1,
-    form([below(edge), grass(edge, 0, WIDTH, 22, random)], green),
+    form([below(edge), grass(edge, 0, WIDTH, 16, random)], green),
     flat(tufts, mix(green, INK.pine, 0.55)),
     ...blooms.flat(),
   );
@@ -152,4 +158,21 @@ export function frondsInCorners(color: Color, slimness: number, random: Random):
       ),
     );
   return layer('plant', 0, form(fronds(-50), mix(color, INK.navy, 0.4)), form(fronds(-10), color));
+}
+
+/** Low shrubs along both sides, with blossom or berries of `petal` if given. */
+export function shrubs({ horizon }: Scene, color: Color, random: Random, petal?: Color): Layer {
+  const centres = series(16, (t, index): Point => [
+    index % 2 ? within(random, 0, 230 - t * 170) : WIDTH - within(random, 0, 230 - t * 170),
+    horizon + 10 + t * 130,
+  ]);
+  const blooms = centres.flatMap((centre) =>
+    series(7, () => circle(toward(centre, random() * 360, random() * 38), within(random, 3, 6))),
+  );
+  return layer(
+    'scenery',
+    0.34,
+    ...foliage(centres, 46, color, random),
+    ...(petal ? [flat(blooms, petal)] : []),
+  );
 }

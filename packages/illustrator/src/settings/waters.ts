@@ -2,7 +2,7 @@ import type { Random } from '@ruya/core';
 import { noise } from '../paint/noise';
 import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
 import { flat, form, light } from '../shapes/art';
-import { series, smoothstep, toward, within, type Point } from '../shapes/geometry';
+import { series, smoothstep, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { circle, ellipse, leaf, ribbon, type Shape } from '../shapes/paths';
 import { stalk } from '../shapes/plants';
@@ -151,7 +151,7 @@ export const underwater: Setting = {
     });
     const coral = (x: number, height: number): Shape => boughs([x, HEIGHT], 180, height, 5, 18, random).wood;
     const bubbles = series(44, (_, index) =>
-      circle(toward([side(index, 150), within(random, 100, 1600)], 90, 0), within(random, 3, 13)),
+      circle([side(index, 150), within(random, 100, 1600)], within(random, 3, 13)),
     );
     return {
       distance: [

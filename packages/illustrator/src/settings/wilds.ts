@@ -21,6 +21,7 @@ import {
   range,
   rolling,
   seasonal,
+  shrubs,
   turf,
   valleyed,
 } from './terrain';
@@ -78,6 +79,7 @@ export const forest: Setting = {
         hill(rolling(horizon - 20, 20, random), 0.85, green),
         pines(horizon, 560, 20, 0.68, random),
         hill(rolling(horizon + 16, 24, random), 0.5, green),
+        hill(rolling(horizon + 130, 60, random), 0.34, green),
         layer(
           'scenery',
           0.42,
@@ -86,6 +88,7 @@ export const forest: Setting = {
             INK.pine,
           ),
         ),
+        shrubs(scene, green, random),
       ],
       near: [turf(scene, mix(INK.green, INK.pine, 0.4), random, 10), canopy(scene, random)],
       foreground: [frondsInCorners(INK.green, 0.22, random)],

@@ -78,7 +78,7 @@ export function flyingBird(at: Point, size: number, beat: number): Shape {
     );
   const tail = series(3, (t) => leaf([-16, 4], -92 + t * 34, 34, 6));
   const body = [limb('-22,5,3 -4,3,8 14,-2,6.5 24,-7,5.5'), leaf([26, -7], 84, 12, 3)];
-  return moved(join(wing(lerp(236, 200, beat), 76), wing(lerp(190, 166, beat), 62), tail, body), {
+  return moved(join(wing(lerp(222, 196, beat), 78), wing(lerp(158, 170, beat), 66), tail, body), {
     at,
     scale: size / 100,
     turn: -8,

@@ -1,6 +1,6 @@
 import { Path2D } from '@napi-rs/canvas';
-import { curveThrough, ease, headingAt, nth, points, radians, series, toward, TURN } from './geometry';
 import type { Curve, Point } from './geometry';
+import { curveThrough, ease, headingAt, nth, points, radians, series, toward, TURN } from './geometry';
 
 /** Every closed shape here winds clockwise, so that joined shapes fill as one. */
 export type Shape = Path2D;

@@ -1,4 +1,4 @@
-import { downward, fill, rimmed, using } from '../paint/brush';
+import { downward, fill, pool, rimmed, using } from '../paint/brush';
 import { mix } from '../paint/color';
 import { fieldImage, fractal, noise } from '../paint/noise';
 import { once } from '../paint/once';
@@ -24,12 +24,13 @@ const TEXTURES = {
   ground: once(() =>
     fieldImage(RELIEF_BOX, 2, GREYS, (x, y) => {
       const away = 500 / (y + 160);
-      return [0.5 + fractal(((x - WIDTH / 2) / 170) * away, away * 9, 6) * 0.42, 1];
+      const grit = noise(x / 5, y / 2.6) * 0.16 + noise((x / 22) * away, away * 60) * 0.12;
+      return [0.5 + fractal(((x - WIDTH / 2) / 170) * away, away * 9, 4) * 0.24 + grit, 1];
     }),
   ),
 };
 
-function texture({ context, scene }: Sheet, part: Part, layer: Layer): void {
+function texture({ context, scene, palette }: Sheet, part: Part, layer: Layer): void {
   if (layer.role !== 'rock' && layer.role !== 'ground') return;
   const image = TEXTURES[layer.role]();
   const top = layer.role === 'ground' ? scene.horizon - 120 : Math.max(0, boundsOf(part.shape).y);
@@ -37,6 +38,8 @@ function texture({ context, scene }: Sheet, part: Part, layer: Layer): void {
   using(context, { globalCompositeOperation: 'soft-light', globalAlpha: 0.75 - layer.depth * 0.35 }, () => {
     context.clip(part.shape);
     context.drawImage(image, 0, top, WIDTH, height);
+    if (layer.role === 'ground')
+      pool(context, [scene.orb.at[0], scene.shore - 60], 900, palette.light, 1, 0.5);
   });
 }
 
@@ -50,7 +53,7 @@ export function backlit(sheet: Sheet, part: Part, layer: Layer, rim: Color): voi
       context,
       part,
       mix(part.color, rim, 0.7),
-      downward(context, box, [part.color, mix(part.color, palette.shade, 0.4)]),
+      downward(context, box, [part.color, mix(part.color, palette.sky[1] ?? palette.shade, 0.6)]),
       [0, 26],
       14,
     );
@@ -59,7 +62,7 @@ export function backlit(sheet: Sheet, part: Part, layer: Layer, rim: Color): voi
     rimmed(context, part, mix(part.color, rim, 0.8), body, toward([0, 0], sunward, -3.6), 1.6);
   } else {
     const foot =
-      layer.depth > 0.3 ? mix(part.color, palette.haze, 0.5) : mix(part.color, palette.shade, 0.75);
+      layer.depth > 0.3 ? mix(part.color, palette.haze, 0.5) : mix(part.color, palette.shade, 0.55);
     const reach = isLand(layer) && layer.depth > 0.3 ? Math.max(160, scene.horizon + 70 - box.y) : box.height;
     const body = downward(context, { ...box, height: reach }, [part.color, foot]);
     if (layer.depth > 0.55) fill(context, part, body);

@@ -1,9 +1,10 @@
-import { fill, glowing, pool } from '../paint/brush';
+import { downward, fill, glowing, pool } from '../paint/brush';
 import { faded, lightness, mix, ramp, rgbOf } from '../paint/color';
+import { emboss } from '../paint/foil';
 import { bloom, grain, vignette } from '../paint/lens';
 import { HEIGHT, WIDTH, type Time } from '../scene/scene';
 import { SETTINGS } from '../settings';
-import { form, type Color } from '../shapes/art';
+import { boundsOf, form, type Color } from '../shapes/art';
 import { series, smoothstep, toward, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { circle, ellipse, join, leaf, ribbon } from '../shapes/paths';
@@ -19,7 +20,7 @@ const BLOOD = [PITCH, '#5c0a18', '#b3182c', '#e2483f', '#ffb08a'];
 const BONE = '#e9dfc8';
 
 const gloom = (haze: Color, light: Color): Palette => ({
-  sky: ['#03070a', '#08141a', '#11282f', mix('#11282f', haze, 0.6), haze],
+  sky: ['#060e14', '#0e212a', '#1a3840', mix('#1a3840', haze, 0.6), haze],
   haze,
   light,
   shade: PITCH,
@@ -27,15 +28,15 @@ const gloom = (haze: Color, light: Color): Palette => ({
 });
 
 const PALETTES: Record<Time, Palette> = {
-  dawn: gloom('#587074', '#ff8a4a'),
-  day: gloom('#5b8a88', '#d8f2dc'),
-  dusk: gloom('#5a4a5e', '#ff5540'),
-  night: gloom('#37666c', '#f8453a'),
+  dawn: gloom('#728a8a', '#ff8a4a'),
+  day: gloom('#6ea29e', '#d8f2dc'),
+  dusk: gloom('#7c5c6c', '#ff5540'),
+  night: gloom('#467e84', '#f8453a'),
 };
 
 function redness(color: Color): number {
   const [red, green, blue] = rgbOf(color);
-  return smoothstep(0.42, 0.6, (red - (green + blue) / 2) / (red + 1));
+  return smoothstep(0.24, 0.32, (red - green - Math.abs(green - blue)) / (red + 1));
 }
 
 /** By day the sun is in eclipse; otherwise the moon is red. */
@@ -69,14 +70,14 @@ export const darkFantasy: Style = {
   },
   tone({ palette }, color, layer) {
     const value = lightness(color);
-    const exposure = isActor(layer) ? 1 : layer.role === 'cloud' ? 0.5 : 0.3;
-    const ashen = ramp(ASHES, value * exposure + (layer.role === 'subject' ? 0.1 : 0));
+    const exposure = isActor(layer) ? 1.12 : layer.role === 'cloud' ? 0.58 : 0.46;
+    const ashen = ramp(ASHES, value * exposure + (layer.role === 'subject' ? 0.2 : 0));
     const toned = mix(ashen, ramp(BLOOD, value * (isActor(layer) ? 1.05 : 0.75)), redness(color));
-    return isActor(layer) ? mix(toned, color, 0.12) : mix(toned, palette.haze, layer.depth ** 1.6 * 0.66);
+    return isActor(layer) ? mix(toned, color, 0.22) : mix(toned, palette.haze, layer.depth ** 1.6 * 0.66);
   },
   form: (sheet, part, layer) =>
     backlit(sheet, part, layer, isActor(layer) ? mix(sheet.palette.light, BONE, 0.25) : sheet.palette.haze),
-  gold: ({ context }, part) => fill(context, part, '#d9b27a'),
+  gold: ({ context }, part) => emboss(context, part),
   water(sheet, surface) {
     withinShape(sheet, surface, () => {
       waterWash(sheet);
@@ -89,7 +90,7 @@ export const darkFantasy: Style = {
       toward(centre, t * 360, radius * (0.89 + Math.sin(t * Math.PI * 10 + phase) * 0.035));
     const thorns = series(26, (t) => leaf(vine(0)(t), t * 360 + within(random, -40, 40), radius * 0.16, 4));
     pool(context, centre, radius * 1.7, '#e02a20', 0.6);
-    fill(context, { shape: circle(centre, radius * 0.88) }, faded(PITCH, 0.88));
+    fill(context, { shape: circle(centre, radius * 0.88) }, faded(PITCH, 0.5));
     fill(
       context,
       {
@@ -100,7 +101,7 @@ export const darkFantasy: Style = {
       },
       '#b08a62',
     );
-    glowing(context, { shape }, BONE, '#ff4020', 20);
+    glowing(context, { shape }, downward(context, boundsOf(shape), [BONE, BONE, '#e08a5a']), '#ff4020', 26);
   },
   mist: 0.62,
   luminous: true,
@@ -108,15 +109,16 @@ export const darkFantasy: Style = {
   props({ scene, random }) {
     if (!SETTINGS[scene.setting].wild) return [];
     const trees = [
-      boughs([WIDTH + 24, scene.shore + 160], 184, 430, 6, 22, random),
-      boughs([-30, scene.horizon + 100], 174, 300, 6, 24, random),
+      boughs([WIDTH + 16, scene.horizon + 200], 178, 250, 5, 20, random),
+      boughs([WIDTH + 30, 250], 250, 130, 5, 24, random),
+      boughs([-30, 170], 104, 110, 5, 24, random),
     ];
     return [{ role: 'scenery', depth: 0.1, art: trees.map(({ wood }) => form(wood, INK.black)) }];
   },
   finish(sheet) {
     embers(sheet);
     bloom(sheet.context, 0.3);
-    vignette(sheet.context, PITCH, 0.7);
+    vignette(sheet.context, PITCH, 0.55);
     grain(sheet.context, 4);
   },
   caption: { face: 'capitals', onDark: () => BONE, onLight: PITCH },

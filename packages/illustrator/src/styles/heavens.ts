@@ -88,7 +88,11 @@ export function cloudDeck(
   veil(context, skyBox(scene), 2.5, colors, (x, y) => {
     const fromOrb = Math.hypot(x - orb.at[0], y - orb.at[1]) + 1;
     const here = density(x, y, 6);
-    const thickness = here - threshold - 0.34 * smoothstep(orb.radius * 2, 0, fromOrb);
+    const thickness =
+      here -
+      threshold -
+      0.6 * smoothstep(orb.radius * 2.2, orb.radius * 0.4, fromOrb) -
+      0.3 * smoothstep(190, 40, Math.abs(y - 350));
     if (thickness < 0) return [1, 0];
     const sunward = density(x + ((orb.at[0] - x) / fromOrb) * 16, y + ((orb.at[1] - y) / fromOrb) * 16, 4);
     const lit = 0.2 + (here - sunward) * 1.5 - thickness * 0.55 + 0.75 * smoothstep(900, 0, fromOrb);

@@ -1,6 +1,6 @@
-import { downward, fill, glowing, outline, pool, rimmed, using } from '../paint/brush';
+import { downward, fill, glowing, outline, radial, rimmed, using } from '../paint/brush';
 import { faded, lightness, mix, ramp } from '../paint/color';
-import { foilFor, gild, GOLD } from '../paint/foil';
+import { emboss, foilFor, gild, GOLD } from '../paint/foil';
 import { bloom, grain, vignette } from '../paint/lens';
 import { fractal, veil } from '../paint/noise';
 import { HEIGHT, WIDTH, type Time } from '../scene/scene';
@@ -88,8 +88,8 @@ export const mystical: Style = {
     const value = lightness(color);
     if (role === 'subject') return ramp(GOLD, 0.2 + value * 0.85);
     if (role === 'plant') return ramp(GOLD, 0.08 + value * 0.85);
-    if (role === 'figure') return mix(color, ramp(VIOLETS, value * 1.2), 0.5);
-    return mix(ramp(VIOLETS, value * (role === 'cloud' ? 0.72 : 0.42)), palette.haze, depth ** 1.6 * 0.62);
+    if (role === 'figure') return mix(color, ramp(VIOLETS, value * 1.25), 0.36);
+    return mix(ramp(VIOLETS, value * (role === 'cloud' ? 0.72 : 0.52)), palette.haze, depth ** 1.6 * 0.62);
   },
   form({ context, palette }, part, layer) {
     const box = boundsOf(part.shape);
@@ -126,7 +126,7 @@ export const mystical: Style = {
       fill(context, part, downward(context, box, [part.color, foot]));
     }
   },
-  gold: ({ context }, part) => gild(context, part),
+  gold: ({ context }, part) => emboss(context, part),
   water(sheet, surface) {
     withinShape(sheet, surface, () => {
       waterWash(sheet);
@@ -136,10 +136,14 @@ export const mystical: Style = {
     });
   },
   emblem({ context }, { shape, centre, radius }) {
-    pool(context, centre, radius * 1.7, INK.lilac, 0.5);
-    fill(context, { shape: circle(centre, radius * 0.86) }, faded(MIDNIGHT, 0.86));
-    gild(context, { shape: circle(centre, radius * 0.86), line: 2.4 });
-    gild(context, { shape: rays(centre, 64, radius * 0.91, radius * 1.06), line: 1.2 });
+    const shade = [0.85, 0.85, 0.8, 0.6, 0].map((alpha) => faded(VIOLETS[1] ?? MIDNIGHT, alpha));
+    fill(context, { shape: circle(centre, radius * 1.2) }, radial(context, centre, radius * 1.2, shade));
+    gild(context, { shape: rays(centre, 56, radius * 0.8, radius), line: 1.3 });
+    gild(context, {
+      shape: join(
+        [0, 90, 180, 270].map((angle) => sparkle(toward(centre, angle, radius * 0.92), radius * 0.11)),
+      ),
+    });
     glowing(context, { shape }, foilFor(context, { shape }), faded(GOLD[2], 0.6), 14);
   },
   mist: 0.22,

@@ -25,45 +25,61 @@ const chalkStrokes = pageOf(
   (x, y) => noise((x + y * 0.75) / 7, (y - x * 0.75) / 130) * 0.7 + noise(x / 2.6, y / 2.6) * 0.45,
 );
 
-/** Where pigment gathered as it dried: soft clouds, and blooms with a hard, dark shore. */
-function pooling(drift: number): (x: number, y: number) => number {
-  const step = 3;
-  const columns = WIDTH / step;
-  const pools = Float32Array.from({ length: (columns * HEIGHT) / step }, (_, at) => {
-    const [x, y] = [(at % columns) * step, Math.floor(at / columns) * step];
-    const wet = fractal(x / 430 + drift, y / 380, 5);
-    const bloom = smoothstep(0.27, 0.3, wet) * -0.17 + smoothstep(0.05, 0, Math.abs(wet - 0.26)) * 0.1;
-    return wet * -0.2 + bloom;
-  });
-  return (x, y) => pools[Math.floor(y / step) * columns + Math.floor(x / step)] ?? 0;
+/** Pigment and margin change slowly, so they are worked out for cells of this many pixels. */
+const CELL = 3;
+const COLUMNS = WIDTH / CELL;
+
+function cellsOf(value: (x: number, y: number) => number): Float32Array {
+  const cells = new Float32Array((COLUMNS * HEIGHT) / CELL);
+  for (let at = 0; at < cells.length; at++)
+    cells[at] = value((at % COLUMNS) * CELL, Math.floor(at / COLUMNS) * CELL);
+  return cells;
 }
 
-/** How far a pixel lies inside the painted area, whose edge the brush left ragged. */
+/** How far a point lies inside the painted area, whose edge the brush left ragged. */
 function inset(x: number, y: number, drift: number): number {
-  const [side, end] = [Math.min(x, WIDTH - x) - 34, Math.min(y, HEIGHT - y) - 84];
+  const side = Math.min(x, WIDTH - x) - 30;
+  const end = Math.min(y, HEIGHT - y) - 76;
   const plain = Math.min(side, end, (side + end) * 0.7 - 36);
-  return plain > 70 ? plain : plain + fractal(x / 210 + drift, y / 150, 5) * (end < side ? 46 : 24);
+  return plain > 70 ? plain : plain + fractal(x / 260 + drift, y / 240, 4) * (end < side ? 38 : 20);
 }
 
-/** Turns flat colour into pigment on cold-pressed paper: wobbly edges, pools, grain and a bare margin. */
+/** Where pigment gathered as it dried: soft clouds, blooms with a dark shore, and the wash's own edge. */
+function pooling(x: number, y: number, drift: number): number {
+  const wet = fractal(x / 470 + drift, y / 420, 5);
+  const bloom = smoothstep(0.32, 0.35, wet) * -0.12 + smoothstep(0.05, 0, Math.abs(wet - 0.31)) * 0.1;
+  return wet * -0.22 + bloom + smoothstep(14, 0, inset(x, y, drift)) * 0.55;
+}
+
+/** Lets every edge wander a little, as water does on rough paper. */
+export function waver({ context }: Sheet): void {
+  const image = context.getImageData(0, 0, WIDTH, HEIGHT);
+  const pixels = new Uint32Array(image.data.buffer, image.data.byteOffset, WIDTH * HEIGHT);
+  const [straight, sway] = [pixels.slice(), wobble()];
+  for (let at = 3 * WIDTH; at < pixels.length - 3 * WIDTH; at++) {
+    pixels[at] = straight[at + ((sway[at] ?? 0) >> 6) + ((sway[pixels.length - at] ?? 0) >> 6) * WIDTH] ?? 0;
+  }
+  context.putImageData(image, 0, 0);
+}
+
+/** Turns flat colour into pigment on cold-pressed paper: pools, grain and a bare margin. */
 export function dryOnPaper({ context, drift }: Sheet): void {
   const image = context.getImageData(0, 0, WIDTH, HEIGHT);
   const { data } = image;
-  const wet = data.slice();
-  const [grain, sway, pooled, paper] = [tooth(), wobble(), pooling(drift), rgbOf(PAPER)];
+  const [grain, paper] = [tooth(), rgbOf(PAPER)];
+  const pools = cellsOf((x, y) => pooling(x, y, drift));
+  const margin = cellsOf((x, y) => inset(x, y, drift));
   for (let y = 0, pixel = 0; y < HEIGHT; y++) {
+    const row = Math.floor(y / CELL) * COLUMNS;
     for (let x = 0; x < WIDTH; x++, pixel++) {
+      const cell = row + Math.floor(x / CELL);
       const rough = (grain[pixel] ?? 0) / 127;
-      const depth = inset(x, y, drift) + rough * 3;
-      const density = 1 + pooled(x, y) + rough * 0.1 + smoothstep(14, 0, depth) * 0.4;
-      const painted = smoothstep(0, 2, depth);
-      const shift =
-        Math.round((sway[pixel] ?? 0) / 120) + Math.round((sway[sway.length - 1 - pixel] ?? 0) / 120) * WIDTH;
+      const thickness = (pools[cell] ?? 0) + rough * 0.17;
+      const painted = clamp((margin[cell] ?? 0) / 4 + rough);
       for (let channel = 0; channel < 3; channel++) {
-        const color = (wet[(pixel + shift) * 4 + channel] ?? 255) / 255;
-        const pigment = color - (color - color * color) * (density - 1) * 1.5;
-        data[pixel * 4 + channel] =
-          (1 - painted + pigment * painted) * ((paper[channel] ?? 255) + rough * 2.5);
+        const color = (data[pixel * 4 + channel] ?? 0) / 255;
+        const pigment = color - (color - color * color) * thickness;
+        data[pixel * 4 + channel] = (1 - painted + pigment * painted) * ((paper[channel] ?? 0) + rough * 2.5);
       }
     }
   }

@@ -1,12 +1,12 @@
-import { fill, glowing, pool, radial, using } from '../paint/brush';
-import { faded, litBy, mix } from '../paint/color';
-import { gild } from '../paint/foil';
+import { glowing, pool, rimmed, using } from '../paint/brush';
+import { litBy, mix } from '../paint/color';
+import { emboss, foilFor } from '../paint/foil';
 import { bloom, grain, vignette } from '../paint/lens';
 import { noise, veil } from '../paint/noise';
 import { PAGE, type Time } from '../scene/scene';
-import { smoothstep, toward, series } from '../shapes/geometry';
+import { series, smoothstep, toward, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
-import { circle, ribbon } from '../shapes/paths';
+import { circle, join, sparkle } from '../shapes/paths';
 import { backlit } from './backlight';
 import { CLOUD_COVER, cloudDeck, halo, moon, showsSun, skyGradient, stars, weathered } from './heavens';
 import { isActor, type Palette, type Sheet, type Style } from './style';
@@ -44,7 +44,7 @@ const PALETTES: Record<Time, Palette> = {
 };
 
 /** The light that falls on the side turned away from the sun. */
-const AMBIENT: Record<Time, string> = { dawn: '#a08ea4', day: '#cfd0d2', dusk: '#84607c', night: '#46588c' };
+const AMBIENT: Record<Time, string> = { dawn: '#bca2a8', day: '#f4ecd8', dusk: '#a06c78', night: '#5c74b0' };
 
 const UNDERWATER: Palette = {
   sky: ['#6fd0dc', '#2394b8', '#0f6396', '#0b4476', '#0c3a66'],
@@ -77,12 +77,14 @@ export const realistic: Style = {
     halo(sheet, palette.light, 760, showsSun(scene) ? 0.62 - clouded * 0.3 : 0.45);
     if (showsSun(scene)) {
       halo(sheet, palette.light, scene.orb.radius * 2.2, 1);
-      glowing(
-        context,
-        { shape: circle(scene.orb.at, Math.min(84, scene.orb.radius * 0.55)) },
-        '#fffdf2',
-        INK.starlight,
-        70,
+      using(context, { filter: 'blur(5px)' }, () =>
+        glowing(
+          context,
+          { shape: circle(scene.orb.at, scene.orb.radius * 0.5) },
+          '#fffdf2',
+          INK.starlight,
+          70,
+        ),
       );
     } else moon(sheet, '#f6f5ea', '#98a5ba');
     const underside = mix(
@@ -99,14 +101,14 @@ export const realistic: Style = {
   tone({ scene, palette }, color, layer) {
     const ambient = scene.setting === 'underwater' ? '#6fb0cc' : AMBIENT[scene.time];
     if (layer.role === 'cloud')
-      return mix(litBy(color, mix(ambient, INK.white, 0.25)), palette.haze, 0.3 + layer.depth * 0.5);
+      return mix(litBy(color, mix(ambient, INK.white, 0.5)), palette.haze, 0.2 + layer.depth * 0.5);
     if (isActor(layer))
       return mix(litBy(color, mix(ambient, palette.light, 0.3)), palette.haze, layer.depth * 0.2);
-    const shaded = mix(litBy(color, ambient), palette.shade, layer.role === 'plant' ? 0.5 : 0.22);
+    const shaded = mix(litBy(color, ambient), palette.shade, layer.role === 'plant' ? 0.3 : 0.12);
     return mix(shaded, mix(palette.sky[2] ?? palette.haze, palette.haze, 0.5), layer.depth ** 1.7 * 0.78);
   },
   form: (sheet, part, layer) => backlit(sheet, part, layer, sheet.palette.light),
-  gold: ({ context }, part) => gild(context, part),
+  gold: ({ context }, part) => emboss(context, part),
   water(sheet, surface) {
     withinShape(sheet, surface, () => {
       waterWash(sheet);
@@ -114,37 +116,22 @@ export const realistic: Style = {
       glitter(sheet, mix(sheet.palette.water, sheet.palette.shade, 0.5), sheet.palette.light);
     });
   },
-  emblem({ context, palette }, { shape, centre, radius }) {
-    const globe = { shape: circle(centre, radius * 0.94) };
-    pool(context, centre, radius * 1.7, palette.light, 0.35);
-    fill(
-      context,
-      globe,
-      radial(context, centre, radius * 0.94, [
-        faded(palette.shade, 0.5),
-        faded(palette.shade, 0.45),
-        faded(palette.shade, 0.3),
-        faded(palette.light, 0.5),
-      ]),
-    );
-    glowing(context, { shape }, INK.starlight, INK.orange, 22);
-    fill(
-      context,
-      {
-        shape: ribbon(
-          series(5, (t) => toward(centre, 195 + t * 60, radius * 0.85)),
-          [0, 3, 0],
-        ),
-      },
-      faded(INK.white, 0.85),
-    );
-    fill(context, { ...globe, line: 1.4 }, faded(palette.light, 0.7));
+  emblem({ context, palette, random }, { shape, centre, radius }) {
+    const motes = series(46, (_, index) => {
+      const at = toward(centre, random() * 360, radius * within(random, 0.72, 1));
+      return index % 8 ? circle(at, within(random, 0.8, 2.4)) : sparkle(at, within(random, 7, 13));
+    });
+    pool(context, centre, radius * 1.8, palette.shade, 0.7);
+    pool(context, centre, radius * 1.3, INK.orange, 0.4);
+    glowing(context, { shape }, INK.lamp, INK.orange, 44);
+    rimmed(context, { shape }, INK.starlight, foilFor(context, { shape }), [2, 3], 1.5);
+    glowing(context, { shape: join(motes) }, INK.starlight, INK.lamp, 8);
   },
   mist: 0.28,
   luminous: true,
   finish(sheet) {
     bloom(sheet.context, 0.26);
-    vignette(sheet.context, sheet.palette.shade, 0.55);
+    vignette(sheet.context, sheet.palette.shade, 0.42);
     grain(sheet.context, 3.5);
   },
   glare: (sheet) => showsSun(sheet.scene) && sunbeams(sheet),

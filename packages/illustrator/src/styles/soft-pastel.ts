@@ -1,11 +1,12 @@
-import { downward, fill, glowing, outline, pool, radial, rimmed, using } from '../paint/brush';
-import { faded, lightness, mix, ramp } from '../paint/color';
+import { downward, fill, glowing, outline, radial, rimmed } from '../paint/brush';
+import { brightest, faded, greenness, lightness, mix, ramp } from '../paint/color';
 import { WIDTH, type Time } from '../scene/scene';
+import { below } from '../settings/terrain';
 import { boundsOf, form } from '../shapes/art';
 import { puff } from '../shapes/clouds';
-import { series, toward, within } from '../shapes/geometry';
+import { series, toward, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
-import { circle, crescent, join, ribbon, sparkle } from '../shapes/paths';
+import { circle, crescent, join, sparkle } from '../shapes/paths';
 import { CLOUD_COVER, skyGradient, stars } from './heavens';
 import { rubChalk } from './paper';
 import { isActor, type Palette, type Sheet, type Style } from './style';
@@ -15,6 +16,7 @@ const MILK = '#fffafc';
 const PLUM = '#6a4c9c';
 const BUTTER = '#ffe39a';
 const CHALKS = [PLUM, '#a088d8', '#dab4e8', '#ffdfe6', MILK];
+const MINTS = ['#4f9aa8', '#6cbdb4', '#94dcc2', '#bdeecb', '#e6f8d4'];
 const RAINBOW = ['#c6b0f5', '#a8d8f5', '#b8efcf', '#fff0a8', '#ffcaa8', '#ffaec6'];
 
 const PALETTES: Record<Time, Palette> = {
@@ -57,8 +59,9 @@ const UNDERWATER: Palette = {
 };
 
 function rainbowHalo({ context, scene }: Sheet): void {
-  const { at, radius } = scene.orb;
-  const inner = radius + 46;
+  const spansSky = scene.viewpoint === 'vista';
+  const at: Point = spansSky ? [WIDTH / 2, scene.horizon + 40] : scene.orb.at;
+  const inner = spansSky ? 540 : scene.orb.radius + 46;
   const clear = series(Math.round(inner / 15), () => faded(MILK, 0.3));
   const stops = [...clear, ...RAINBOW.map((color) => faded(color, 0.9)), faded(MILK, 0)];
   fill(context, { shape: circle(at, stops.length * 15) }, radial(context, at, stops.length * 15, stops));
@@ -94,10 +97,11 @@ export const softPastel: Style = {
   tone({ palette }, color, layer) {
     const chalk = ramp(CHALKS, lightness(color) * 1.15);
     if (isActor(layer)) return mix(mix(color, MILK, 0.2), chalk, 0.28);
+    const tint = mix(mix(brightest(color), MILK, 0.3), chalk, 0.5);
     return mix(
-      mix(mix(color, MILK, 0.42), chalk, layer.role === 'plant' ? 0.2 : 0.34),
+      mix(tint, ramp(MINTS, lightness(color) * 1.3), greenness(color)),
       palette.haze,
-      layer.depth * 0.6,
+      layer.depth ** 1.5 * 0.55,
     );
   },
   form({ context, palette }, part, layer) {
@@ -116,7 +120,7 @@ export const softPastel: Style = {
     } else {
       const body = downward(context, box, [
         part.color,
-        mix(part.color, layer.depth > 0.3 ? palette.haze : palette.shade, 0.6),
+        mix(part.color, layer.depth > 0.3 ? MILK : palette.shade, 0.36),
       ]);
       const soft = layer.role === 'plant' || layer.role === 'scenery' ? 0 : 9;
       rimmed(context, part, mix(part.color, MILK, 0.65), body, [0, 3 + soft * 1.5], soft);
@@ -133,21 +137,31 @@ export const softPastel: Style = {
       fill(sheet.context, { shape: dashes(sheet, 50) }, faded('#fff6d0', 0.95));
     });
   },
-  emblem({ context }, { shape, color, centre, radius }) {
-    const bubble = { shape: circle(centre, radius * 0.95) };
-    pool(context, centre, radius * 1.5, MILK, 0.8);
-    fill(context, bubble, radial(context, centre, radius * 0.95, [MILK, MILK, MILK, '#fdeaf6', '#d6e4fc']));
-    fill(context, { ...bubble, line: 3 }, downward(context, boundsOf(bubble.shape), RAINBOW));
+  emblem({ context, random }, { shape, color, centre, radius }) {
+    const cushion = puff([centre[0], centre[1] + radius * 0.94], radius * 1.8, random);
+    fill(
+      context,
+      { shape: circle(centre, radius * 1.1) },
+      radial(
+        context,
+        centre,
+        radius * 1.1,
+        [0.9, 0.9, 0.7, 0].map((alpha) => faded(MILK, alpha)),
+      ),
+    );
+    rimmed(context, { shape: cushion }, '#dcc4ee', MILK, [2, -10], 7);
     fill(
       context,
       {
-        shape: ribbon(
-          series(5, (t) => toward(centre, 200 + t * 50, radius * 0.85)),
-          [0, 4, 0],
+        shape: join(
+          [110, 150, 205, 250].map((angle, index) =>
+            sparkle(toward(centre, angle, radius * 0.88), index % 2 ? 9 : 15),
+          ),
         ),
       },
-      '#ffffff',
+      '#ffcf7a',
     );
+    outline(context, { shape }, MILK, 4);
     fill(
       context,
       { shape },
@@ -161,6 +175,10 @@ export const softPastel: Style = {
       role: 'cloud',
       depth: 0,
       art: [
+        form(
+          below(() => 1850),
+          MILK,
+        ),
         form(puff([60, 1880], 700, random), MILK),
         form(puff([WIDTH - 40, 1900], 760, random), MILK),
         form(puff([500, 1990], 760, random), MILK),
@@ -175,7 +193,7 @@ export const softPastel: Style = {
         within(random, 8, 19),
       ),
     );
-    using(context, {}, () => fill(context, { shape: join(twinkles) }, MILK));
+    fill(context, { shape: join(twinkles) }, MILK);
     rubChalk(sheet);
   },
   caption: { face: 'script', onDark: () => MILK, onLight: '#5a3d8e' },

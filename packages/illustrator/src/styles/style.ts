@@ -44,7 +44,7 @@ export interface Style {
   /** Paints gold in this style's medium. */
   gold: (sheet: Sheet, part: Part) => void;
   water: (sheet: Sheet, surface: Shape) => void;
-  /** Sets an emblem's shape in a medallion. */
+  /** Shows an emblem's shape, with this style's ornament around it. */
   emblem: (sheet: Sheet, emblem: { shape: Shape; color: Color; centre: Point; radius: number }) => void;
   /** How thickly mist lies on the horizon in clear weather, from 0 to 1. */
   mist: number;
@@ -52,8 +52,10 @@ export interface Style {
   luminous: boolean;
   /** The colour that the figure always wears in this style. */
   dress?: Color;
-  /** Frames the scene before the figure steps in. */
+  /** Scenery of the style's own. */
   props?: (sheet: Sheet) => Layer[];
+  /** Works on the finished setting, before anyone steps into it. */
+  backdrop?: (sheet: Sheet) => void;
   /** Stands in front of everything. */
   foreground?: (sheet: Sheet) => Layer[];
   /** Light that falls across the finished scene, before it is mirrored. */

@@ -1,13 +1,14 @@
 import { downward, fill, outline, pool, rimmed, using } from '../paint/brush';
-import { faded, litBy, mix } from '../paint/color';
+import { brightest, faded, litBy, mix } from '../paint/color';
 import { fractal, veil } from '../paint/noise';
 import { HEIGHT, WIDTH, type Time } from '../scene/scene';
 import { boundsOf, moved, type Color } from '../shapes/art';
 import { series, smoothstep, toward, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { blob, circle, join } from '../shapes/paths';
+import { blossom, sprig } from '../shapes/plants';
 import { CLOUD_COVER, showsSun, skyBox, skyGradient, stars, weathered } from './heavens';
-import { dryOnPaper } from './paper';
+import { dryOnPaper, waver } from './paper';
 import { isActor, isLand, type Palette, type Sheet, type Style } from './style';
 import { dashes, swell, waterBox, waterWash, withinShape } from './water';
 
@@ -108,11 +109,14 @@ export const watercolor: Style = {
   },
   tone({ scene, palette }, color, layer) {
     if (isActor(layer)) return mix(color, WHITE, 0.1);
-    const dusky = mix(color, palette.shade, scene.time === 'night' ? 0.42 : 0.14);
+    const dusky =
+      scene.time === 'night'
+        ? litBy(mix(color, palette.water, 0.25), '#b4c4ff')
+        : mix(color, brightest(color), 0.22);
     return mix(
       mix(dusky, WHITE, layer.role === 'plant' ? 0.06 : 0.2),
       palette.haze,
-      layer.depth ** 1.2 * 0.72,
+      layer.depth ** 1.6 * 0.74,
     );
   },
   form(sheet, part, layer) {
@@ -137,10 +141,10 @@ export const watercolor: Style = {
         context,
         box,
         8,
-        [mix(part.color, palette.shade, 0.6), mix(part.color, palette.light, 0.7)],
+        [deepened(mix(part.color, palette.water, 0.12), 0.75), mix(part.color, '#fff4cc', 0.6)],
         (x, y) => {
           const charge = fractal(x / 300 + drift + box.y, y / (isLand(layer) ? 130 : 260), 3);
-          return [0.5 + charge * 4, Math.abs(charge) * (isActor(layer) ? 0.55 : 0.8)];
+          return [0.5 + charge * 4, Math.abs(charge) * (isActor(layer) ? 0.5 : 0.75)];
         },
       ),
     );
@@ -168,19 +172,25 @@ export const watercolor: Style = {
         ),
       ),
     });
-    fill(context, blot(0.99), faded(WHITE, 0.92));
-    rimmed(context, blot(0.9), mix(color, WHITE, 0.45), mix(color, WHITE, 0.86), [3, 2], 7);
-    using(context, {}, () =>
-      rimmed(
-        context,
-        { shape },
-        mix(deepened(color, 1), SEPIA, 0.55),
-        mix(deepened(color, 0.35), SEPIA, 0.12),
-        [0, 0],
-        2,
-      ),
+    const wreath = [1, -1].map((side) =>
+      sprig((t) => toward(centre, side * (4 + t * 118), radius * 0.87), 7, radius * 0.24),
+    );
+    using(context, { filter: 'blur(7px)' }, () => fill(context, blot(0.92), faded(WHITE, 0.88)));
+    rimmed(context, blot(0.78), faded(color, 0.25), faded(WHITE, 0.5), [3, 2], 9);
+    fill(context, { shape: join(wreath) }, mix(INK.green, INK.teal, 0.4));
+    for (const petals of blossom(toward(centre, 0, radius * 0.86), radius * 0.14, INK.coral))
+      fill(context, petals, petals.color);
+    outline(context, { shape }, faded(SEPIA, 0.7), 0.9);
+    rimmed(
+      context,
+      { shape },
+      deepened(color, 1),
+      downward(context, boundsOf(shape), [mix(color, WHITE, 0.3), deepened(color, 0.5)]),
+      [0, 0],
+      3,
     );
   },
+  backdrop: waver,
   mist: 0,
   luminous: false,
   finish(sheet) {
