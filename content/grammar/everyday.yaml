@@ -70,7 +70,9 @@ nouns: >-
   aksiyon, alıcı, belde, boktan, çekici, çile, çiğ, çini, doku, doküman, etken, file, gülle, hafıza, hacim, it, kaçamak, kasık,
   katılım, kazanım, kazık, kese, kopuk, korse, kul, miskin, narin, plaka, pusu, sarışın, seksi, sürat, şiş, şut, tabaka, taksim,
   tulum, ün, yaman, diplomasi, psikiyatri, mimari, askeri, insani, servis, ıssızlık, can, tanıdık, kıyım, selim, alevi, yunan,
-  üzere
+  üzere,
+  kovan,
+  bağlam
 
 verbs: >-
   olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, uyanmak, uyandırmak,
@@ -110,4 +112,6 @@ rare: >-
   yolmak, dolamak, yarmak,
   kas, kil, sal, cop, askı, tas, sur, cani, alim, pisi, kuma, sele, teke, dama, dize, sine, harami, hasım, kot, erguvani, çil,
   ur, kuzin, turunç, sala, nalın, talebe, kışla, oya, tipi, yunmak, kor, ağu, aba, çağla, ermiş, yemiş, yatır, inşa, org, aş, ut, ney,
-  basın, nisan, kasım, ayin, atım, terim, tayin, tasa, dürüm, pişi, öç, kapan, kalkan, kaşe, yamak, üçüz, çalışma, düşünce, anlaşma
+  basın, nisan, kasım, ayin, atım, terim, tayin, tasa, dürüm, pişi, öç, kapan, kalkan, kaşe, yamak, üçüz, çalışma, düşünce, anlaşma,
+  dilim,
+  aday, dişli

@@ -40,7 +40,9 @@ idioms: >-
   açlıktan ölmek, utançtan ölmek, sıkıntıdan ölmek, yorgunluktan ölmek, vakit öldürmek, zaman öldürmek, mutluluktan uçmak, sevinçten uçmak, sevinçten havalara uçmak,
   aklından uçmak, gözyaşlarına boğulmak, hıçkırıklara boğulmak, uykuya dalmak, düşüncelere dalmak, içeri dalmak, telefona sarılmak, söz vermek, ter boşanmak,
   ışık tutmak, gölge düşürmek, ilaç gibi, masal gibi, film gibi, film şeridi, rüya gibi, kabus gibi, cennet gibi, allah allah, allah aşkına, allah korusun, allaha şükür,
-  allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola
+  allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola,
+  taş kalpli, ay yüzlü, güle güle, eşi benzeri, koç burcu, boğa burcu, ikizler burcu, yengeç burcu, aslan burcu, başak burcu,
+  terazi burcu, akrep burcu, oğlak burcu, kova burcu, balık burcu, şeker hastası, karnı burnunda, avuç avuç, bir avuç, cirit atmak
 
 # How people begin and end the telling of a dream.
 framing: >-
@@ -57,7 +59,7 @@ waking: >-
 literal: >-
   deniz, havuz, göl, su, otobüs, uçak, tren, vapur, araba, gemi, telefon, çanta, cüzdan, para, altın, ev, sevgili, okul, sınav, merdiven,
   asansör, bebek, çocuk, yılan, köpek, kedi, at, balık, ekmek, kapı, cam, pencere, dağ, ağaç, mezar, kitap, mektup, yüzük, gelinlik, ayakkabı,
-  bisiklet, silah, bıçak, kan, ateş, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü, saç, diş
+  bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü, saç, diş
 
 # The last words of noun phrases in which those nouns stay themselves too: "deniz kenarı", "araba kazası".
 literalHeads: kenar, kıyı, dip, kaza, baskın

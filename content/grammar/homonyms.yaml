@@ -1,7 +1,7 @@
 # Words with more than one reading, and the signs that tell which is meant. See docs/finder.md.
 #
 # With `rivals`, a rule applies where the same letters can be read as one of those lemmas, and decides between them.
-# Without, it decides whether the word has the symbol's sense or another.
+# Without, it decides whether the word has the symbol's sense or another, for which `otherwise` may give a word.
 
 # The same letters, another lemma
 
@@ -9,7 +9,7 @@
   rivals: atmak, ata, atamak
   usually: other
   for:
-    forms: at, ata, atı, atın, atlar, atları, atların, atlara, atım, atıma, atımı, atını, atına, atımız
+    forms: ata, atlar, atları, atların, atlara, atım, atıma, atımı, atını, atına, atımız
     before: bir, bi, beyaz, siyah, kahverengi, kır, doru, yağız, kanatlı, vahşi, güzel, büyük, bembeyaz, simsiyah
     near: binmek, dörtnala, yele, kişnemek, ahır, eyer, nal, şahlanmak
   against:
@@ -58,9 +58,9 @@
   rivals: alt, altı
   usually: other
   for:
-    forms: altın, altınlar, altınları, altınlarım, altınlarımı, altınların, altınla, altınım, altınımı, altınını, altındı, altınmış, altınlarını, altını
+    forms: altın, altınlar, altınları, altınlarım, altınlarımı, altınların, altınla, altınım, altınımı, altınını, altındı, altınmış, altınlarını
     before: çeyrek, gram, yarım, saf, som, külçe, sahte, cumhuriyet, hepsi, tamamen
-    after: yapılmış, yapılma, yapılmıştı, bilezik, kolye, yüzük, küpe, taç, taht, bozdurmak, saray, kafes, dönüşmek, bir
+    after: yapılmış, yapılma, yapılmıştı, bilezik, kolye, yüzük, küpe, taç, taht, bozdurmak, saray, kafes, dönüşmek, bir, bulmak, çalmak, takmak, satmak
   against:
     forms: altında, altındaki, altındaydım, altındaydı, altındayım
     before: tamlayan, su, yer, toprak, göz, el, masa, yastık, köprü
@@ -108,7 +108,7 @@
   rivals: taşımak
   usually: other
   for:
-    near: nehir, dere, ırmak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup
+    near: nehir, dere, ırmak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
   against:
     near: kova, sırt, kucak, omuz
 - word: yıkmak
@@ -125,6 +125,7 @@
   rivals: kanamak
   usually: word
   against:
+    before: burun, el, parmak, diz, ayak, dudak, kol, yara, çok
     near: burun, el, parmak, diş, yara, diz, ayak, dudak, kol, ağız, kesmek, kan, baş
   for:
     near: kuş, kırık, kırılmak, uçmak, melek, kelebek, güvercin
@@ -163,7 +164,7 @@
     after: dede, anneanne, babaanne, nine, baba, anne, teyze, amca, dayı, hala, akraba
   against:
     before: >-
-      ne, hasta, hamile, mutlu, bir, bi, şey, gibi, yok, var, sahip, emin, pişman, memnun, şok, aşık, gelin, deprem, yangın, kaza, sabah, akşam, gece, çok, iyi, kötü,
+      yalın, ne, hasta, hamile, mutlu, bir, bi, şey, gibi, yok, var, sahip, emin, pişman, memnun, şok, aşık, gelin, deprem, yangın, kaza, sabah, akşam, gece, çok, iyi, kötü,
       sebep, neden, fark, belli, nasıl, öyle, böyle, evde, orda, yanımda, burada, kan, bebeğim, çocuğum, kızım, oğlum, ölmüş, vefat, tuhaf, garip, rahatsız, teslim
     forms: olan, olarak, olup, olsun, olsa, olur, olabilir, olmalı, olmuyor, olmadı, olmuyordu
 - word: ölü
@@ -285,7 +286,7 @@
     forms: olan
 - word: kuma
   rivals: kum
-  usually: word
+  usually: other
   for:
     after: gelmek, getirmek, almak, olmak
     before: üstüme, üzerime
@@ -417,7 +418,7 @@
 - word: yüz
   usually: word
   against:
-    before: iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı
+    before: iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
     after: lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
@@ -434,8 +435,9 @@
 - word: dolu
   usually: other
   for:
+    forms: doluya, doludan, dolunun, dolular
     after: yağmak, tane, vurmak, yağış, fırtına
-    near: yağmak
+    before: yağan, büyüklüğünde, gökten
 - word: ocak
   usually: word
   against:
@@ -510,6 +512,7 @@
     near: üzüm, bahçe, asma, köy, salkım
 - word: çay
   usually: word
+  otherwise: dere
   against:
     after: kenar, kıyı, boyunca, yatağı
 - word: sıra
@@ -592,7 +595,8 @@
 - word: bulmak
   usually: word
   against:
-    before: kendimi, kendimizi, kendini, fırsat
+    before: fırsat
+    near: kendimi, kendimizi
 - word: kaybolmak
   usually: word
   against:
@@ -608,6 +612,7 @@
     before: tekrar, geri, gece
 - word: hoca
   usually: word
+  otherwise: öğretmen
   against:
     near: ders, sınıf, sınav, okul, üniversite, ödev, tahta, tez
 - word: kuyruk
@@ -650,6 +655,7 @@
     before: sigara, spor, bilim
 - word: boğaz
   usually: word
+  otherwise: boğaziçi
   against:
     near: vapur, köprü, istanbul, deniz, yalı, manzara, tekne
 - word: perde
@@ -660,3 +666,8 @@
   usually: word
   against:
     near: fil, sulamak, yıkamak, musluk, itfaiye, bahçe
+- word: ateş
+  usually: word
+  otherwise: hastalık
+  against:
+    forms: ateşim, ateşimi, ateşimin

@@ -16,7 +16,7 @@ hard: >-
   sandviç, otopark, kapkaç, erzak, aşık
 
 vowelDrop: >-
-  ağız, burun, alın, karın, boyun, göğüs, oğul, beyin, gönül, omuz, bağır, böğür, koyun, geniz, beniz, akıl, fikir,
+  ağız, burun, alın, karın, boyun, göğüs, oğul, beyin, gönül, omuz, bağır, böğür,  geniz, beniz, akıl, fikir,
   isim, resim, şehir, nehir, zehir, kabir, ömür, sabır, şükür, vakit, kayıp, kayıt, keşif, hapis, zihin, cisim, emir,
   izin, kısım, nesil, asıl, şekil, sihir, zikir, ufuk, lahit, ahit, rahim, nabız, nefis, kibir, küfür, zulüm, hüzün,
   özür, seyir, metin, nakit, nakil, keyif, devir, asır, haciz, kutup, ilim, hüküm, nutuk, avuç, kayın, vahiy,

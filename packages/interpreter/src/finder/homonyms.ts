@@ -12,6 +12,7 @@ const GREATEST_LEAD = 1.5;
 interface Rule {
   rivals: Set<string> | undefined;
   usual: number;
+  otherwise: string | undefined;
   for: Signs;
   against: Signs;
 }
@@ -25,6 +26,7 @@ export class Homonyms {
       const rule = {
         rivals: homonym.rivals && new Set(homonym.rivals),
         usual: homonym.usually === 'word' ? USUAL : -USUAL,
+        otherwise: homonym.otherwise,
         for: compileSigns(vocabulary, homonym.for),
         against: compileSigns(vocabulary, homonym.against),
       };
@@ -53,7 +55,9 @@ export class Homonyms {
             word.parses = word.parses.filter(({ lemma }) =>
               wins ? !rivals.has(lemma) : lemma !== own.lemma,
             );
-          else if (!wins && own === word.parses[0]) otherSense.add(index);
+          else if (wins || own !== word.parses[0]) continue;
+          else if (rule.otherwise) word.parses = [{ ...own, lemma: rule.otherwise }];
+          else otherSense.add(index);
         }
       }
     });

@@ -34,7 +34,8 @@ export function affirmedMentions(
   const candidates = matches.filter((match) => {
     const { key, negated, words: indexes } = match;
     if (key === 'waking' || !isLikely(match, words)) return false;
-    if (indexes.length === 1) return !unmeant.has(indexes[0] as number);
+    // An order tells of nothing that happened: "kaç dedi".
+    if (indexes.length === 1) return !unmeant.has(indexes[0] as number) && match.parse.tense !== 'imperative';
     // "dişim dökülmedi" still speaks of a tooth, but "dans etmedim" of no dance.
     return (
       key === 'figure' || !negated || match.parse.kind !== 'verb' || syntax.lightVerbs.has(match.parse.lemma)

@@ -3,6 +3,8 @@ import { isAnyOf, type Word } from '../words/word-reader';
 
 const CAPITALISED = /^\p{Lu}\p{M}*\p{Ll}/u;
 
+const LOWER_CASE = /^\p{Ll}/u;
+
 /** Tells a person called Deniz or Gül from the sea and the rose. */
 export class Names {
   readonly #names: Set<string>;
@@ -20,7 +22,7 @@ export class Names {
     const candidates = words.flatMap((word, index) => (this.#couldBeName(word) ? [index] : []));
     if (candidates.length === 0) return [];
     // Some people capitalise every word.
-    const capitalsTell = words.filter(({ text }) => CAPITALISED.test(text)).length < words.length * 0.6;
+    const capitalsTell = words.filter(({ text }) => LOWER_CASE.test(text)).length > words.length / 4;
     const sure = new Set(
       candidates.filter(
         (index) => this.#isIntroduced(words, index) || (capitalsTell && isWrittenAsName(words, index)),

@@ -15,7 +15,10 @@ export function isLikely(
 function strengthOf({ words, negated, phrase }: PhraseMatch<unknown>): number {
   const spread = Math.abs((words[words.length - 1] as number) - (words[0] as number));
   let demands = 0;
-  for (const part of phrase) if (part.negated || part.case || part.derived || part.form) demands++;
+  for (const part of phrase) {
+    if (part.negated || part.possessive || part.case || part.derived || part.form) demands++;
+    if (part.ability) demands++;
+  }
   return words.length * 10_000 - spread * 100 - (negated ? 10 : 0) + demands;
 }
 

@@ -22,6 +22,8 @@ export interface Site {
 export function fits(part: Parse, parse: Parse, exact = false): boolean {
   if (part.lemma !== parse.lemma || part.kind !== parse.kind) return false;
   if (part.kind === 'verb') {
+    // "isteme" is both "don't ask" and "asking".
+    if (parse.tense === 'imperative' && parse.negated && !part.negated) return false;
     if (part.negated && (!parse.negated || (part.ability && !parse.ability))) return false;
     return (
       !part.form || part.form === 'infinitive' || (part.form === parse.form && part.tense === parse.tense)
@@ -102,7 +104,8 @@ function argumentBefore(part: Parse, from: number, site: Site): number | undefin
     if (parse) {
       if (isAdjacent) return words[from]?.afterPause && !parse.possessive ? undefined : index;
       if (ownsNext(parse, words[index + 1], syntax)) return undefined;
-      if (parse.case) return word.clause === clause ? index : undefined;
+      const isCounted = parse.case === 'genitive' && isAnyOf(words[index + 1], syntax.quantities);
+      if (parse.case && !isCounted) return word.clause === clause ? index : undefined;
       // Apart from its verb a noun without a case is the subject, and may be that of the next verb too.
       const isSubject = !rivalSubject && !site.parse.person?.startsWith('1');
       return isSubject && (word.clause === clause || parse.possessive || word.clause === clause - 1)

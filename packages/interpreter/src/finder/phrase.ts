@@ -9,7 +9,7 @@ const INFLECTED_INFINITIVE = /(?:mamak|memek|[ae]bilmek)$/;
 
 /** A word known only from a phrase gives way where a listed word fits as well. */
 const PHRASE_ONLY = 0.3;
-const TIE = 0.15;
+const TIE = 0.55;
 const KINDS = ['noun', 'verb', 'other'] as const;
 
 /** Teaches the vocabulary the verbs of a phrase, which other phrases may hold in inflected form. */
@@ -57,12 +57,16 @@ function extend(heads: Phrase[], parts: Parse[]): Phrase[] {
 function partsOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse[] {
   const kind = vocabulary.kindOf(word);
   const listed = KINDS.filter((each) => vocabulary.has(word, each)).map((each) => bareParse(word, each));
-  if (listed.length > 0 && !vocabulary.isRare(word)) return listed;
+  // A listed word may be another's inflection too: "ata" in "ata binmek", "dişi" in "süt dişi".
+  const mayBeInflected = vocabulary.isRare(word) || (endsPhrase && /[ıiuü]$/.test(word));
+  if (listed.length > 0 && !mayBeInflected) return listed;
 
-  const parses = vocabulary.parseExact(word).filter((parse) => isDictionaryLike(parse, kind));
+  const parses = vocabulary
+    .parseExact(word)
+    .filter((parse) => parse.lemma !== word && isDictionaryLike(parse, kind));
   const likeliest = parses.filter(({ cost }) => cost < (parses[0]?.cost ?? 0) + TIE);
   const owned = endsPhrase ? likeliest.filter(({ possessive }) => possessive) : [];
-  const parts = [...listed, ...(owned.length > 0 ? owned : likeliest).filter(({ lemma }) => lemma !== word)];
+  const parts = [...listed, ...(owned.length > 0 ? owned : likeliest)];
   return parts.length > 0 ? parts : [learn(vocabulary, word, endsPhrase)];
 }
 

@@ -14,7 +14,7 @@ export interface RankedSymbol {
 
 const BONUS = { repeated: 0.8, opening: 0.5, scene: 0.4, phrase: 0.2, acting: 0.25, describing: -0.4 };
 /** What she says of waking life ("ağlayarak uyandım") keeps this share of its score. */
-const AWAKE = 0.45;
+const AWAKE = 0.55;
 
 /** The distinct symbols, the most central first. `awake` holds the clauses that are not part of the dream. */
 export function rankSymbols(
@@ -36,11 +36,12 @@ export function rankSymbols(
   const headOf = (mention: Mention): Word => words[mention.words.at(-1) as number] as Word;
   const prominence = (mention: Mention): number => {
     const parse = headOf(mention).parses[0];
-    const role = parse?.derived
-      ? BONUS.describing
-      : !parse?.case || parse.case === 'accusative'
-        ? BONUS.acting
-        : 0;
+    const role =
+      parse?.derived || parse?.form === 'converb'
+        ? BONUS.describing
+        : !parse?.case || parse.case === 'accusative'
+          ? BONUS.acting
+          : 0;
     const earliness = 1 - (mention.words[0] as number) / words.length;
     return role + BONUS.opening * earliness + (mention.words.length > 1 ? BONUS.phrase : 0);
   };
@@ -69,5 +70,13 @@ export function wakingClauses(matches: PhraseMatch<Meaning>[], words: Word[]): S
     const previous = words[at - 1];
     if (previous?.parses[0]?.form === 'converb') clauses.add(previous.clause);
   }
+  for (const { clause } of preamble(words)) clauses.add(clause);
   return clauses;
+}
+
+/** The sentences in which she introduces herself, before the one that opens with "rüyamda". */
+function preamble(words: Word[]): Word[] {
+  const at = words.findIndex(({ parses: [parse] }) => parse?.lemma === 'rüya' && parse.case === 'locative');
+  const opening = words.findIndex(({ sentence }) => sentence === words[at]?.sentence);
+  return at >= 0 && at - opening <= 2 && at < words.length / 2 ? words.slice(0, opening) : [];
 }

@@ -1,7 +1,7 @@
 import type { Homonym } from '../lexicon/grammar';
 import { withoutMarks } from '../words/letters';
 import type { Vocabulary } from '../words/vocabulary';
-import type { Word } from '../words/word-reader';
+import { isBareNoun, type Word } from '../words/word-reader';
 import { compilePhrase } from './phrase';
 
 const WEIGHTS = { form: 4, adjacent: 2.5, close: 1.5, near: 1 };
@@ -11,6 +11,7 @@ const DISTANCES = { close: 3, near: 10 };
 const CLASSES: Record<string, (word: Word) => boolean> = {
   sayı: ({ spelling }) => /^\d/.test(spelling),
   tamlayan: ({ parses }) => parses[0]?.case === 'genitive',
+  yalın: ({ parses }) => isBareNoun(parses[0]) && !parses[0]?.plural,
   mastar: ({ parses, spelling }) => parses[0]?.form === 'infinitive' || /m[ae]y[ae]$/.test(spelling),
 };
 

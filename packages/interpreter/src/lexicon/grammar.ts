@@ -36,6 +36,7 @@ const homonymSchema = z.strictObject({
   word: phraseSchema,
   rivals: list.optional(),
   usually: z.enum(['word', 'other']),
+  otherwise: phraseSchema.optional(),
   for: signsSchema,
   against: signsSchema,
 });

@@ -1,5 +1,6 @@
-import { ContentFolder } from '@ruya/content';
+import { ContentFolder, failOn } from '@ruya/content';
 import * as z from 'zod';
+import { entryProblems } from './entry-problems';
 import { loadGrammar, type Grammar } from './grammar';
 import { entrySchema, type DreamSymbol, type SymbolGroup } from './symbol';
 
@@ -16,6 +17,13 @@ export interface Lexicon {
 export function loadLexicon(content = new ContentFolder()): Lexicon {
   const files = content.readAll('symbols', z.array(entrySchema));
   const groupNames = content.read(GROUPS_FILE, z.record(z.string(), z.string().min(1)));
+
+  failOn([
+    ...entryProblems(content, files),
+    ...files
+      .filter(({ name }) => !Object.hasOwn(groupNames, name))
+      .map(({ file }) => content.problem(file, [], `this group has no name in ${GROUPS_FILE}`)),
+  ]);
 
   const symbols = files.flatMap(({ name, data }) => data.map((entry) => ({ ...entry, group: name })));
   return {

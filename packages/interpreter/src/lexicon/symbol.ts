@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { proseSchema } from '../wording';
 
 export const THEMES = [
   'pursuit',
@@ -39,12 +40,11 @@ export const phraseSchema = z
   .string()
   .regex(/^[a-zçğıöşüâîû]+([ '’-][a-zçğıöşüâîû]+)*$/, 'write lower-case words, in dictionary form');
 
-const textSchema = z.string().trim().min(1);
 const themesSchema = z.array(z.enum(THEMES)).min(1).max(2);
 
 const sceneSchema = z.strictObject({
   when: z.array(phraseSchema).min(1),
-  reading: textSchema,
+  reading: proseSchema,
   themes: themesSchema.optional(),
   tone: z.enum(TONES).optional(),
 });
@@ -56,10 +56,10 @@ export const entrySchema = z.strictObject({
   weight: z.literal([1, 2, 3]),
   tone: z.enum(TONES),
   themes: themesSchema,
-  essence: textSchema,
-  tradition: textSchema,
-  inner: textSchema,
-  question: textSchema,
+  essence: proseSchema,
+  tradition: proseSchema,
+  inner: proseSchema,
+  question: proseSchema,
   scenes: z.array(sceneSchema).default([]),
 });
 

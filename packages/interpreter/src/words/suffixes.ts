@@ -153,6 +153,7 @@ const VERB_STATES = {
     ['icAm', 'end', 1.5, { ...finite('future'), person: '1sg' }],
   ],
   negated: [
+    ['', 'end', 0.3, { ...finite('imperative'), person: '2sg' }],
     ['', 'polar', 0],
     ['z', 'tensed', 0.6, finite('aorist')],
     ['m', 'end', 1.2, { ...finite('aorist'), person: '1sg' }],

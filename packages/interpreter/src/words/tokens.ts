@@ -15,6 +15,8 @@ export interface Token {
 
 const WORD_OR_STOP = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['’‘`´]\p{L}[\p{L}\p{M}]*)?|([.!?…\n])|([,;:()"“”])/gu;
 const ALREADY_PLAIN = /^[a-zçğıöşü]+$/;
+/** Profit, not snow. */
+const NEEDS_CIRCUMFLEX = /^kâr/;
 const LOOKALIKES: Record<string, string> = { â: 'a', î: 'i', û: 'u', ș: 'ş', ǧ: 'ğ', é: 'e' };
 
 /** A word as the parser takes it. */
@@ -22,6 +24,7 @@ export function spellingOf(word: string, dotsCapitals = true): string {
   if (ALREADY_PLAIN.test(word)) return word;
   const composed = word.normalize('NFC');
   const lower = dotsCapitals ? lowerCase(composed) : composed.split('I').map(lowerCase).join(EITHER_I);
+  if (NEEDS_CIRCUMFLEX.test(lower)) return lower;
   return lower.replace(
     /[^a-zçğıöşüI]/gu,
     (letter) => LOOKALIKES[letter] ?? (/[\p{L}\p{N}]/u.test(letter) ? letter : ''),

@@ -1,3 +1,4 @@
+import { negateNeitherNor } from './neither';
 import type { Parse } from './parse';
 import { tokenize, type Token } from './tokens';
 import { likelyParses, typingHabit } from './typing-habit';
@@ -18,7 +19,7 @@ const LOOKS_LIKE_A_VERB =
 export function readWords(vocabulary: Vocabulary, text: string): Word[] {
   const tokens = tokenize(text);
   const habit = typingHabit(tokens);
-  return tokens.map(({ text, spelling, start, end, sentence, afterPause }) => {
+  const words = tokens.map(({ text, spelling, start, end, sentence, afterPause }) => {
     const parses = likelyParses(parseForgivingly(vocabulary.parser, spelling), habit);
     return {
       text,
@@ -32,6 +33,8 @@ export function readWords(vocabulary: Vocabulary, text: string): Word[] {
       parses,
     };
   });
+  negateNeitherNor(words);
+  return words;
 }
 
 export function isAnyOf(word: Word | undefined, lemmas: ReadonlySet<string>): boolean {

@@ -1,0 +1,205 @@
+import { upperCase } from '@ruya/core';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { loadLexicon } from '../lexicon/load-lexicon';
+import { withoutMarks } from '../words/letters';
+import { spellingOf } from '../words/tokens';
+import { createFinder } from './finder';
+
+const lexicon = loadLexicon();
+const finder = createFinder(lexicon);
+
+const found = (text) => finder.read(text).found.map(({ symbol }) => symbol);
+const marked = (text) =>
+  finder.read(text).found.map(({ symbol, start, end }) => [symbol, text.slice(start, end)]);
+const sceneOf = (name, text) =>
+  finder.read(text).symbols.find(({ symbol }) => symbol.name === name)!.scene?.when ?? [];
+
+function cases(title, rows: [text: string, has: string[], hasNot?: string[]][]) {
+  describe(title, () => {
+    test.each(rows.map(([text, has, hasNot = []]) => ({ text, has, hasNot })))(
+      '$text',
+      ({ text, has, hasNot }) => {
+        expect(found(text)).toEqual(expect.arrayContaining(has));
+        expect(found(text).filter((name) => hasNot.includes(name))).toEqual([]);
+      },
+    );
+  });
+}
+
+cases('a suffix or an everyday word is not read as a symbol', [
+  ['Bebeğim uyuyordu', ['bebek'], ['asker']],
+  ['Şu adam topu attı', ['adam'], ['su', 'at', 'ada']],
+  ['Masanın altında', ['masa'], ['altın']],
+  ['Onun yüzünden karar veremedim, sonra dedi ki bu bile yeter', [], ['yüz', 'kar', 'dede']],
+  ['Film bitti, o da etti', [], ['fil', 'bit', 'et']],
+]);
+
+cases('inflections and careless typing', [
+  ['Dişlerim dökülüyodu', ['diş dökülmesi'], ['diş']],
+  ['kopegimizi ariyodum', ['köpek']],
+  ['RÜYAMDA YILANLAR VARDI', ['yılan']],
+  ['RUYAMDA KEDI VE ISIK VARDI', ['kedi', 'ışık']],
+  ['ko\u0308pek ve g\u0306 ag\u0306ac\u0327', ['köpek', 'ağaç']],
+  ["yılaaaan vardı, köpekkk de, Kâbe'nin önünde", ['yılan', 'köpek', 'kâbe']],
+  ['örümcke merdvienden indi', ['örümcek', 'merdiven']],
+  ['annanemle hastaneye gidicem', ['nine', 'hastane']],
+]);
+
+cases('her way of typing decides what a bare letter may be', [
+  ['çok hasta oldum, gözüm şişti', [], ['ölmek']],
+  ['sonra mutlu oldum', [], ['ölmek']],
+  ['ruyamda annem oldu cenazesinde agliyodum', ['ölmek']],
+  ['şu kapiyi açtim, yilan çikti', ['kapı', 'yılan'], ['su']],
+  ['su adam bana bakti', [], ['su']],
+  ['bi bardak su ictim', ['su içmek']],
+]);
+
+cases('phrases beat their parts', [
+  ['Eski sevgilimle deve kuşuna bindik', ['eski sevgili', 'deve kuşu'], ['sevgili', 'deve', 'kuş']],
+  ['dişlerim tek tek döküldü', ['diş dökülmesi'], ['diş']],
+  ['dişlerimin hepsi sallanıp döküldü', ['diş dökülmesi']],
+  ['dökülen dişlerimi topladım', ['diş dökülmesi']],
+  ['dişim ağrıyordu, ben de yere düştüm', ['diş', 'düşmek'], ['diş dökülmesi']],
+  ['otobüsten kaçtım', ['otobüs', 'kaçmak'], ['geç kalmak']],
+  ['evin anahtarını bulamadım', ['anahtar'], ['kaybolmak']],
+  ['denize girdim', ['deniz', 'yüzmek']],
+]);
+
+cases('context settles homonyms', [
+  ['Beyaz bir at beni yere attı', ['at']],
+  ['onu çöpe at dedi', [], ['at']],
+  ['Yüz lira verdim', [], ['yüz']],
+  ['Yüzüm yara içindeydi', ['yüz'], ['yüzmek']],
+  ['Bana bakıp güldü', ['gülmek'], ['gül']],
+  ['Karım karda yürüyordu', ['eş', 'kar']],
+  ['İki ay önce taşındık', ['taşınmak'], ['ay', 'taş']],
+  ['Gökyüzündeki ayı gösterdi', ['ay'], ['ayı']],
+  ['Ormanda bir ayı vardı', ['ayı'], ['ay']],
+  ['Altından yapılmış bir taç', ['altın']],
+  ['Buraya koyun dedi', [], ['koyun', 'köy']],
+  ['Toprağı kazdım', [], ['kaz']],
+  ['Nehir taştı', ['nehir'], ['taş']],
+  ['Hâlâ aklımda', [], ['hala']],
+  ['Sınıfta hoca bana kızdı', ['öğretmen'], ['kız']],
+]);
+
+cases('names, idioms, similes, denials and the frame of the telling', [
+  ["Arkadaşım Deniz ile Gül'e gittik", [], ['deniz', 'gül']],
+  ['yağmur teyze geldi', ['teyze'], ['yağmur']],
+  ['Deniz çok sakindi', ['deniz']],
+  ['Benimle dalga geçti, ben de göz attım', [], ['dalga', 'göz']],
+  ['Kuş gibi uçuyordum', ['uçmak'], ['kuş']],
+  ['Mağara gibi bir yerdeydim', ['mağara']],
+  ['Hiç korkmadım, ağlamıyordum', [], ['korku', 'ağlamak']],
+  ['Yılan değil ipmiş', ['ip'], ['yılan']],
+  ['Ne kedi ne köpek vardı', [], ['kedi', 'köpek']],
+  ['Çantam yoktu', ['çanta']],
+  ['Sesim çıkmıyordu', ['bağıramamak']],
+  ['Dün gece rüyamda kedi gördüm, sabah uyandım', ['kedi'], ['gece', 'sabah']],
+]);
+
+describe('spans', () => {
+  test('count UTF-16 units of the given text', () => {
+    expect(marked('🌙 İki KÖPEĞİMİZ, eski sevgilim')).toEqual([
+      ['köpek', 'KÖPEĞİMİZ'],
+      ['eski sevgili', 'eski sevgilim'],
+    ]);
+  });
+
+  test('make room for a symbol inside a phrase', () => {
+    expect(marked('dişlerim yatağa döküldü')).toEqual([
+      ['diş dökülmesi', 'dişlerim'],
+      ['yatak', 'yatağa'],
+    ]);
+  });
+});
+
+describe('ranking and scenes', () => {
+  test('what the dream is about comes before its background, and before waking life', () => {
+    const { symbols } = finder.read(
+      'Odada masanın yanında bir yılan vardı, yılan tısladı. Ağlayarak uyandım.',
+    );
+    expect(symbols[0]).toMatchObject({ symbol: { name: 'yılan' }, mentions: [{}, {}] });
+    expect(symbols.findIndex(({ symbol }) => symbol.name === 'ağlamak')).toBeGreaterThan(1);
+  });
+
+  test('a scene is one that is told of the symbol', () => {
+    expect(sceneOf('yılan', 'Bir yılan gördüm. Elimi ısırdı.')).toContain('ısırmak');
+    expect(sceneOf('yılan', 'Yılan beni ısırmadı')).not.toContain('ısırmak');
+    expect(sceneOf('yılan', 'Yılan beni ısırmak üzereydi')).not.toContain('ısırmak');
+    expect(sceneOf('yılan', 'Yılan uyuyordu, köpek beni ısırdı')).not.toContain('ısırmak');
+    expect(sceneOf('köpek', 'Köpeği kovaladım')).not.toContain('kovalamak');
+  });
+});
+
+describe('further phrases', () => {
+  test('are matched through their inflections, with their denial, and change no reading', () => {
+    const text = 'Çok afalladım ama içim burkulmadı, sonra pofurdadım';
+    const before = finder.read(text);
+    const cues = finder.cues({ surprise: ['afallamak'], sorrow: ['içi burkulmak'], anger: ['pofurdamak'] });
+    expect(cues.match(before.words).map(({ key, negated }) => [key, negated])).toEqual([
+      ['surprise', false],
+      ['sorrow', true],
+      ['anger', false],
+    ]);
+    expect(finder.read(text)).toEqual(before);
+  });
+
+  test('a lone word has its lemmas', () => {
+    expect(finder.lemmas('KÖPEĞİMİZE')).toEqual(['köpek']);
+    expect(finder.lemmas('xqzt')).toEqual([]);
+  });
+});
+
+describe('whatever she types', () => {
+  const headword = fc.constantFrom(...lexicon.symbols.flatMap(({ name, words }) => [name, ...words]));
+  const dream = fc
+    .array(
+      fc.oneof(headword, fc.string({ unit: 'grapheme' }), fc.constantFrom('.', ',', 'ne', 'gibi', 'değil')),
+    )
+    .map((parts) => parts.join(' '));
+
+  test('spans are ordered, apart and inside the text, and agree with the ranked symbols', () => {
+    fc.assert(
+      fc.property(dream, (text) => {
+        const reading = finder.read(text);
+        const edges = reading.found.flatMap(({ start, end }) => [start, end]);
+        expect(edges.every((edge, at) => edge > (edges[at - 1] ?? -1) && edge <= text.length)).toBe(true);
+        expect(new Set(reading.found.map(({ id }) => id))).toEqual(
+          new Set(reading.symbols.map(({ symbol }) => symbol.id)),
+        );
+      }),
+    );
+  });
+
+  test('decomposed accents change nothing', () => {
+    fc.assert(
+      fc.property(fc.array(headword), (words) => {
+        const text = words.join(', ');
+        expect(found(text.normalize('NFD'))).toEqual(found(text));
+      }),
+    );
+  });
+
+  test('a long headword is found in capitals and without its marks', () => {
+    const long = lexicon.symbols.filter(({ name }) => /^[a-zçğıöşü]{8,}$/.test(name));
+    fc.assert(
+      fc.property(fc.constantFrom(...long), ({ name }) => {
+        expect(found(upperCase(name))).toEqual([name]);
+        expect(found(withoutMarks(name))).toEqual([name]);
+      }),
+    );
+  });
+});
+
+test('every word of the lexicon leads to its own symbol, unless a rule waits for context', () => {
+  const { homonyms, everyday } = lexicon.grammar;
+  const ambiguous = new Set([...homonyms.map(({ word }) => word), ...everyday.rare]);
+  const lost = lexicon.symbols.flatMap(({ name, words }) =>
+    [name, ...words].filter(
+      (word) => !ambiguous.has(spellingOf(word)) && !found(`${word}. çğıöşü`).includes(name),
+    ),
+  );
+  expect(lost).toEqual([]);
+});
