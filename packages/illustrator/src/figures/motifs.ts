@@ -93,9 +93,10 @@ function twoFish(): Art {
 }
 
 const mane = (): Art => [
+  gold(circle([-4, -12], 72), { line: 2.5 }),
   gold(
-    series(22, (t, index) =>
-      leaf(toward([-4, -10], 128 + t * 210, 44), 128 + t * 210, index % 2 ? 46 : 68, 13, 12),
+    series(21, (t, index) =>
+      leaf(toward([-4, -12], 96 + t * 216, 76), 96 + t * 216, index % 2 ? 18 : 34, 6.5, 10),
     ),
   ),
 ];

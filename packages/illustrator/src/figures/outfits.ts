@@ -1,6 +1,6 @@
 import type { Random } from '@ruya/core';
 import { mix } from '../paint/color';
-import { flat, form, gold, type Art, type Color } from '../shapes/art';
+import { flat, form, gold, type Art, type Color, type Part } from '../shapes/art';
 import { between, curveThrough, plus, points, series, toward, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { blob, circle, leaf, ribbon, sparkle, type Shape } from '../shapes/paths';
@@ -66,6 +66,15 @@ function flutterSleeve({ root, bones: [heading] }: Limb, color: Color): Art {
   ];
 }
 
+const cuff = ({ end, bones }: Limb, radius: number): Part =>
+  gold(
+    ribbon(
+      [90, -90].map((turn) => toward(toward(end, bones[1], 3), bones[1] + turn, radius - 4)),
+      [5, 5],
+      4,
+    ),
+  );
+
 export const gown: Tailor = (skeleton, color, random) => {
   const { onTorso, frontLeg, backLeg } = skeleton;
   const skirt = skirtCloth(skeleton, 26, random);
@@ -109,7 +118,7 @@ export const gown: Tailor = (skeleton, color, random) => {
 
 export const cloakAndBoots: Tailor = (skeleton, color, random) => {
   const { onTorso, frontLeg, backLeg, pose } = skeleton;
-  const trousers = mix(color, INK.black, 0.7);
+  const trousers = mix(color, INK.black, 0.74);
   const tip = plus(onTorso([-60, 130]), gusts(skeleton, 1.12, 90));
   const collar = onTorso([-40, -232]);
   const hung = hang(
@@ -147,16 +156,18 @@ export const cloakAndBoots: Tailor = (skeleton, color, random) => {
       form(cut(skeleton, '-40,-84 38,-84 44,-20 30,30 -44,24'), trousers),
       ...leg(frontLeg, 0),
       form(shirt, INK.white),
-      form(vest, shadeOf(color)),
+      flat(
+        series(4, (t) => circle(onTorso([24 + Math.sin(t * 2) * 14, -196 + t * 96]), 2.4)),
+        INK.slate,
+      ),
+      form(vest, mix(color, INK.black, 0.2)),
+      form(cut(skeleton, '-22,-262 -22,-262 -2,-246 14,-214 14,-214 -6,-222 -28,-240 -28,-240'), INK.white),
       gold([
         band(skeleton, '-24,-243 4,-205 30,-130 30,-60 20,24', 1.8),
         band(skeleton, '-41,-78 0,-74 39,-77', 5.5),
       ]),
     ],
-    sleeve: (arm) => [
-      form(limbShape(arm, GIRTH.sleeve), INK.white),
-      gold(ribbon([between(arm.joint, arm.end, 0.95), arm.end], [11.5, 10.5], 4)),
-    ],
+    sleeve: (arm) => [form(limbShape(arm, GIRTH.sleeve), INK.white), cuff(arm, 12)],
   };
 };
 
@@ -191,6 +202,6 @@ export const tunicAndScarf: Tailor = (skeleton, color, random) => {
       gold([band(skeleton, '-35,-101 0,-98 35,-100', 5), band(skeleton, '4,-228 24,-170 24,-104', 1.6)]),
       form(band(skeleton, '-20,-248 0,-238 19,-240', 13), INK.cream),
     ],
-    sleeve: (arm) => [form(limbShape(arm, GIRTH.sleeve, 0.9), mix(color, INK.white, 0.2))],
+    sleeve: (arm) => [form(limbShape(arm, GIRTH.sleeve, 0.9), mix(color, INK.white, 0.2)), cuff(arm, 11)],
   };
 };

@@ -1,6 +1,7 @@
 import type { Random, Sign } from '@ruya/core';
 import { POSES, type PoseName } from '../figures/poses';
 import { skeletonOf } from '../figures/skeleton';
+import { SETTINGS } from '../settings';
 import type { Box } from '../shapes/art';
 import { between, distance, nth, plus, points, series, turned, within, type Point } from '../shapes/geometry';
 import { boxAround } from './boxes';
@@ -23,6 +24,8 @@ interface View {
 }
 
 const HALO = points('400,820 330,900 640,700');
+
+const IN_OPENING = points('600,780 420,800 700,860');
 
 const VIEWS: Record<Viewpoint, View> = {
   wide: {
@@ -56,7 +59,7 @@ const VIEWS: Record<Viewpoint, View> = {
     horizon: 1270,
     shore: 1520,
     scale: 1.5,
-    foot: [310, 2070],
+    foot: [340, 2070],
     flight: [500, 1060],
     orbs: { high: HALO.slice(1), low: HALO.slice(1) },
     radius: 215,
@@ -80,7 +83,7 @@ const UPRIGHT: PoseName[] = ['standing', 'walking', 'reaching'];
 
 /** `order` is fixed for a dream, so that its variants take different viewpoints. */
 export function compose(
-  { pose, time }: Pick<Mood, 'pose' | 'time'>,
+  { pose, time, setting }: Mood,
   variant: number,
   order: number,
   random: Random,
@@ -88,14 +91,16 @@ export function compose(
   const chosen = nth(nth(ORDERS, order % ORDERS.length), variant % 3);
   const standIn = order % ORDERS.length === 1 ? 'wide' : 'close';
   const viewpoint = chosen === 'portrait' && !UPRIGHT.includes(pose) ? standIn : chosen;
-  const { horizon, shore, foot, flight, orbs, radius, ...view } = VIEWS[viewpoint];
+  const { horizon, shore, foot, flight, orbs, ...view } = VIEWS[viewpoint];
   const { airborne } = POSES[pose];
   const scale = airborne ? view.scale * 0.88 : view.scale;
   const x = foot[0] + (STEP_IN[pose] ?? 0) * scale;
   const { floor, palm } = skeletonOf(POSES[pose]);
   const at: Point = airborne ? flight : [x, foot[1] - floor * scale];
   const motif = plus(at, plus(palm, MOTIF), scale);
-  const places = time === 'dawn' || time === 'dusk' ? orbs.low : orbs.high;
+  const { enclosed } = SETTINGS[setting];
+  const places = enclosed ? IN_OPENING : time === 'dawn' || time === 'dusk' ? orbs.low : orbs.high;
+  const radius = enclosed ? 120 : view.radius;
   // A golden motif would vanish against the sun or moon.
   const orb = places.find((place) => distance(place, motif) > radius + 70 * scale) ?? nth(places, 0);
   return {

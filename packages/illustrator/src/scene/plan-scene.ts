@@ -65,10 +65,11 @@ function cast(pictures: SymbolPicture[], layout: Layout): Cast {
 export function planScene(content: PictureContent, brief: DreamBrief): Scene {
   const { sign, gender, tone, variant } = brief;
   const pictures = brief.symbols.flatMap((id) => content.symbols.get(id) ?? []);
-  const { setting, pose, time, weather, dress } = moodOf(pictures, brief, seededRandom(brief.seed));
+  const mood = moodOf(pictures, brief, seededRandom(brief.seed));
+  const { setting, pose, time, weather, dress } = mood;
   const seed = `${hashOf(brief.seed)}/${variant}`;
   const random = seededRandom(seed);
-  const { at, scale, ...view } = compose({ pose, time }, variant, hashOf(`order/${brief.seed}`), random);
+  const { at, scale, ...view } = compose(mood, variant, hashOf(`order/${brief.seed}`), random);
   const figure: SceneFigure = {
     gender,
     sign,

@@ -3,7 +3,7 @@ import { draped, hang } from '../figures/cloth';
 import { mix } from '../paint/color';
 import { fractal } from '../paint/noise';
 import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
-import { flat, form, gold, light, moved, placed, type Art } from '../shapes/art';
+import { flat, form, gold, holeOf, light, placed, type Art } from '../shapes/art';
 import { dome, spire } from '../shapes/buildings';
 import { lerp, series, toward, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
@@ -28,9 +28,8 @@ import {
 const SPAN = OPENING.right - OPENING.left;
 const SILL_DROP = 90;
 
-/** A mirrored shape winds the other way, and so cuts a hole. */
 const wallAround = (opening: Shape, floor: number): Shape =>
-  join(rect(-40, -40, WIDTH + 80, floor + 40), moved(opening, { at: [WIDTH, 0], flip: true }));
+  join(rect(-40, -40, WIDTH + 80, floor + 40), holeOf(opening, WIDTH / 2));
 
 function view(scene: Scene, random: Random): Layer[] {
   const { horizon } = scene;
@@ -130,7 +129,7 @@ export const room: Setting = {
         layer(
           'scenery',
           0.14,
-          form(wall, mix(INK.violet, INK.slate, 0.5)),
+          form(wall, mix(INK.coral, INK.violet, 0.42)),
           flat(starTiles(), INK.sand, { inside: wall, alpha: 0.35 }),
           flat(opening, INK.cream, { line: 18 }),
           gold(opening, { line: 3 }),
@@ -163,7 +162,7 @@ export const hall: Setting = {
       const inside = wallAround(bay(grow, foot), foot);
       const surround = join(
         arch([WIDTH / 2, foot], SPAN + grow * 2 + 76, foot - 488 + grow * 0.6),
-        moved(bay(grow, foot), { at: [WIDTH, 0], flip: true }),
+        holeOf(bay(grow, foot), WIDTH / 2),
       );
       const columns = [-1, 1].map((side) => WIDTH / 2 + side * (SPAN / 2 + grow + 30));
       const stripes = series(15, (t) =>

@@ -112,7 +112,8 @@ export function turf(scene: Scene, color: Color, random: Random, flowers = 0): L
   return layer(
     'ground',
     0.1,
-    form([below(edge), grass(edge, 0, WIDTH, 16, random)], green),
+    form(below(edge), green),
+    flat(grass(edge, 0, WIDTH, 18, random), green),
     flat(tufts, mix(green, INK.pine, 0.55)),
     ...blooms.flat(),
   );

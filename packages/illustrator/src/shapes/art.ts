@@ -53,6 +53,9 @@ export function moved(shape: Shape, { at = [0, 0], scale = 1, turn = 0, flip = f
   return new Path2D(shape).transform({ a: cos * side, b: sin, c: -sin * side, d: cos, e: at[0], f: at[1] });
 }
 
+/** Joined to another shape, this cuts a hole in it: mirrored about `axis`, a shape winds the other way. */
+export const holeOf = (shape: Shape, axis: number): Shape => moved(shape, { at: [axis * 2, 0], flip: true });
+
 export function placed(art: Art, placement: Placement): Art {
   return art.map((part) => ({
     ...part,

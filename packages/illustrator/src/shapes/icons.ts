@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import type { Sign } from '@ruya/core';
 import { boundsOf, moved } from './art';
 import type { Point } from './geometry';
+import { OWN_ICONS } from './own-icons';
 import { join, svg, type Shape } from './paths';
 
 interface IconSet {
@@ -10,19 +11,20 @@ interface IconSet {
 
 const readPackage = createRequire(import.meta.url);
 
-/** A name is one of game-icons.net, or of Material Design Icons after `mdi:`. */
-function bodyOf(name: string): string | undefined {
+/** A name is one of game-icons.net, of Material Design Icons after `mdi:`, or of ours after `own:`. */
+function shapeOf(name: string): Shape | undefined {
+  if (name.startsWith('own:')) return OWN_ICONS[name.replace('own:', '')]?.();
   const set = name.startsWith('mdi:') ? 'mdi' : 'game-icons';
-  return (readPackage(`@iconify-json/${set}/icons.json`) as IconSet).icons[name.replace('mdi:', '')]?.body;
+  const found = (readPackage(`@iconify-json/${set}/icons.json`) as IconSet).icons[name.replace('mdi:', '')];
+  return found && join([...found.body.matchAll(/ d="([^"]+)"/g)].map(([, data = '']) => svg(data)));
 }
 
-export const hasIcon = (name: string): boolean => bodyOf(name) !== undefined;
+export const hasIcon = (name: string): boolean => shapeOf(name) !== undefined;
 
 /** The icon's shape, centred on `centre`, its longer side `size` long. */
 export function icon(name: string, centre: Point, size: number): Shape {
-  const body = bodyOf(name);
-  if (!body) throw new RangeError(`No icon is named ${name}`);
-  const shape = join([...body.matchAll(/ d="([^"]+)"/g)].map(([, data = '']) => svg(data)));
+  const shape = shapeOf(name);
+  if (!shape) throw new RangeError(`No icon is named ${name}`);
   const { x, y, width, height } = boundsOf(shape);
   const scale = size / Math.max(width, height);
   return moved(shape, {

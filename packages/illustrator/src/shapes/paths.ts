@@ -1,6 +1,17 @@
 import { Path2D } from '@napi-rs/canvas';
 import type { Curve, Point } from './geometry';
-import { curveThrough, ease, headingAt, nth, points, radians, series, toward, TURN } from './geometry';
+import {
+  curveThrough,
+  distance,
+  ease,
+  headingAt,
+  nth,
+  points,
+  radians,
+  series,
+  toward,
+  TURN,
+} from './geometry';
 
 /** Every closed shape here winds clockwise, so that joined shapes fill as one. */
 export type Shape = Path2D;
@@ -30,7 +41,13 @@ export function polygon(corners: readonly Point[]): Shape {
 export function blob(knots: readonly Point[]): Shape {
   const count = knots.length;
   const loop = curveThrough([...knots.slice(-1), ...knots, ...knots.slice(0, 2)]);
-  return polygon(series(count * 7, (t) => loop((1 + t * count) / (count + 2))));
+  const isCorner = (index: number): boolean =>
+    distance(nth(knots, index), nth(knots, (index + 1) % count)) === 0;
+  return polygon(
+    knots.flatMap((knot, index) =>
+      isCorner(index) ? [knot] : series(7, (_, step) => loop((1 + index + step / 7) / (count + 2))),
+    ),
+  );
 }
 
 export function ellipse([x, y]: Point, radiusX: number, radiusY: number, degrees = 0): Shape {

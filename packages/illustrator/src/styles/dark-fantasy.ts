@@ -36,13 +36,13 @@ const PALETTES: Record<Time, Palette> = {
 
 function redness(color: Color): number {
   const [red, green, blue] = rgbOf(color);
-  return smoothstep(0.24, 0.32, (red - green - Math.abs(green - blue)) / (red + 1));
+  return smoothstep(0.24, 0.32, (red - green - Math.abs(green - blue)) / Math.max(red, 150));
 }
 
 /** By day the sun is in eclipse; otherwise the moon is red. */
 function darkOrb(sheet: Sheet): void {
   const { context, scene, palette } = sheet;
-  const radius = Math.max(175, scene.orb.radius);
+  const radius = scene.orb.radius + 16;
   halo(sheet, palette.light, radius * 3.2, 0.6);
   if (scene.time !== 'day') return moon(sheet, palette.light, '#6e0c14', radius);
   glowing(context, { shape: circle(scene.orb.at, radius) }, INK.white, palette.light, 60);

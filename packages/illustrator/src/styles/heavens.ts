@@ -1,8 +1,8 @@
 import { cover, downward, fill, glowing, pool, radial, using } from '../paint/brush';
 import { faded, lightness, mix, ramp } from '../paint/color';
 import { fractal, veil } from '../paint/noise';
-import { boxAround } from '../scene/boxes';
-import { PAGE, WIDTH, type Scene, type Weather } from '../scene/scene';
+import { boxAround, overlaps } from '../scene/boxes';
+import { CAPTION_AREA, PAGE, WIDTH, type Scene, type Weather } from '../scene/scene';
 import type { Box, Color } from '../shapes/art';
 import { series, smoothstep, within, type Point } from '../shapes/geometry';
 import { circle, join, sparkle } from '../shapes/paths';
@@ -32,6 +32,8 @@ export function skyGradient({ context, scene, palette }: Sheet): void {
   cover(context, PAGE, downward(context, { ...PAGE, height: scene.horizon }, palette.sky));
 }
 
+const clearOfCaption = (at: Point): boolean => !overlaps(boxAround(at, 14), CAPTION_AREA);
+
 /** Stars that thin out towards the horizon. */
 export function stars({ context, scene, random }: Sheet, count: number, color: Color, strength = 1): void {
   const spot = (): Point => [random() * WIDTH, random() ** 1.6 * scene.horizon * 0.85];
@@ -42,12 +44,24 @@ export function stars({ context, scene, random }: Sheet, count: number, color: C
   );
   fill(
     context,
-    { shape: join(series(count >> 3, () => circle(spot(), within(random, 1.3, 2.2)))) },
+    {
+      shape: join(
+        series(count >> 3, spot)
+          .filter(clearOfCaption)
+          .map((at) => circle(at, within(random, 1.3, 2.2))),
+      ),
+    },
     faded(color, 0.9 * strength),
   );
   fill(
     context,
-    { shape: join(series(count >> 6, () => sparkle(spot(), within(random, 6, 13)))) },
+    {
+      shape: join(
+        series(count >> 6, spot)
+          .filter(clearOfCaption)
+          .map((at) => sparkle(at, within(random, 6, 13))),
+      ),
+    },
     faded(color, strength),
   );
 }

@@ -105,7 +105,8 @@ export const mystical: Style = {
         1.5,
       );
     } else if (layer.role === 'figure') {
-      outline(context, part, GOLD[3], 1.3);
+      outline(context, part, GOLD[3], 1.7);
+      outline(context, part, '#5a2a6e', 0.8);
       rimmed(
         context,
         part,

@@ -20,7 +20,7 @@ function pageOf(value: (x: number, y: number) => number): () => Int8Array {
 
 const speck = seededRandom('paper');
 const tooth = pageOf((x, y) => noise(x / 5.5, y / 4.5) * 0.65 + (speck() - 0.5) * 0.6);
-const wobble = pageOf((x, y) => noise(x / 19, y / 19));
+const wobble = pageOf((x, y) => noise(x / 34, y / 34));
 const chalkStrokes = pageOf(
   (x, y) => noise((x + y * 0.75) / 7, (y - x * 0.75) / 130) * 0.7 + noise(x / 2.6, y / 2.6) * 0.45,
 );

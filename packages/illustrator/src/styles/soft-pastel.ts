@@ -4,7 +4,7 @@ import { WIDTH, type Time } from '../scene/scene';
 import { below } from '../settings/terrain';
 import { boundsOf, form } from '../shapes/art';
 import { puff } from '../shapes/clouds';
-import { series, toward, within, type Point } from '../shapes/geometry';
+import { lerp, series, toward, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { circle, crescent, join, sparkle } from '../shapes/paths';
 import { CLOUD_COVER, skyGradient, stars } from './heavens';
@@ -69,9 +69,9 @@ function rainbowHalo({ context, scene }: Sheet): void {
 
 function clouds({ context, scene, palette, random }: Sheet): void {
   series(4 + Math.round(CLOUD_COVER[scene.weather] * 4), (t, index) => {
-    const x = index % 2 ? within(random, -40, 150) : WIDTH - within(random, -40, 150);
+    const x = index % 2 ? within(random, -80, 60) : WIDTH - within(random, -80, 60);
     const shape = puff(
-      [x, index ? 520 + t * (scene.horizon - 520) : 190],
+      [x, index < 2 ? 150 + index * 70 : lerp(640, scene.horizon + 10, t)],
       within(random, 300, 440) + t * 160,
       random,
     );
@@ -86,13 +86,13 @@ export const softPastel: Style = {
     const { at, radius } = scene.orb;
     skyGradient(sheet);
     stars(sheet, 520, MILK);
+    clouds(sheet);
     rainbowHalo(sheet);
     const orb = {
       shape: scene.time === 'night' && scene.orb.radius < 200 ? crescent(at, radius) : circle(at, radius),
     };
     glowing(context, orb, MILK, MILK, 40);
     rimmed(context, orb, '#ffcf96', mix(palette.light, MILK, 0.35), [-8, -10], 16);
-    clouds(sheet);
   },
   tone({ palette }, color, layer) {
     const chalk = ramp(CHALKS, lightness(color) * 1.15);

@@ -1,0 +1,17 @@
+beyaz: { en: white tones, wears: white }
+siyah: { en: black tones, wears: black }
+kirmizi: { en: red tones, wears: red }
+mavi: { en: blue tones, wears: blue }
+yesil: { en: green tones, wears: green }
+sari: { en: yellow tones, wears: yellow }
+mor: { en: purple tones, wears: violet }
+pembe: { en: pink tones, wears: pink }
+turuncu: { en: orange tones, wears: orange }
+gri: { en: grey tones, wears: slate }
+kahverengi: { en: brown tones, wears: brown }
+altin-rengi: { en: golden tones, wears: yellow }
+gumus-rengi: { en: silver tones, wears: ice }
+lacivert: { en: navy tones, wears: navy }
+turkuaz: { en: turquoise tones, wears: teal }
+rengarenk: { en: a rainbow, element: rainbow }
+sarmal: { en: a spiral, emblem: 'mdi:weather-hurricane' }
