@@ -1,6 +1,6 @@
 - id: ucmak
   name: uçmak
-  words: [havalanmak, havada süzülmek, kanatlanmak, uçabilmek, havada yükselmek, uçamamak]
+  words: [havalanmak, havada süzülmek, kanatlanmak, uçabilmek, havada yükselmek, uçamamak, gökyüzünde süzülmek, yerden yükselmek]
   weight: 3
   tone: bright
   themes: [freedom]
@@ -25,7 +25,7 @@
       themes: [freedom, joy]
 - id: dusmek
   name: düşmek
-  words: [yere yuvarlanmak, aşağı yuvarlanmak, yere çakılmak, yere kapaklanmak]
+  words: [yere yuvarlanmak, aşağı yuvarlanmak, yere çakılmak, yere kapaklanmak, uçurumdan yuvarlanmak, merdivenden yuvarlanmak]
   weight: 3
   tone: dark
   themes: [control]
@@ -211,7 +211,7 @@
       tone: bright
 - id: olmek
   name: ölmek
-  words: [can vermek, vefat etmek, hayatını kaybetmek, son nefesini vermek]
+  words: [can vermek, vefat etmek, hayatını kaybetmek, son nefesini vermek, ruhunu teslim etmek]
   weight: 3
   tone: dark
   themes: [change, loss]

@@ -275,7 +275,7 @@
 
 - id: ari
   name: arı
-  words: [bal arısı, eşek arısı, yaban arısı, arı kovanı]
+  words: [bal arısı, eşek arısı, yaban arısı, arı kovanı, kovan]
   weight: 2
   tone: neutral
   themes: [abundance, belonging]

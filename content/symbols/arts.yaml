@@ -360,7 +360,7 @@
 
 - id: oyun
   name: oyun
-  words: [oyun oynamak, körebe, seksek, ip atlamak]
+  words: [oyun oynamak, körebe, seksek, ip atlamak, top]
   weight: 1
   tone: bright
   themes: [joy, trial]

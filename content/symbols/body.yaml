@@ -1,6 +1,6 @@
 - id: dis
   name: diş
-  words: [azı dişi, ön diş, diş eti]
+  words: [diş eti]
   weight: 3
   tone: neutral
   themes: [control, belonging]
@@ -28,7 +28,7 @@
 
 - id: dis-dokulmesi
   name: diş dökülmesi
-  words: [diş dökülmek, diş düşmek, diş düşmesi, dişsiz]
+  words: [diş dökülmek, diş düşmek, diş düşmesi, dişsiz, diş dökmek, diş elime gelmek, diş elimde kalmak, diş ufalanmak, diş kopmak, diş yerinden çıkmak]
   weight: 3
   tone: dark
   themes: [control, loss]
@@ -258,7 +258,7 @@
 
 - id: sac-dokulmesi
   name: saç dökülmesi
-  words: [saç dökülmek, saç kopmak, kel, kellik, dazlak]
+  words: [saç dökülmek, saç kopmak, kel, kellik, dazlak, saç elime gelmek, saç elimde kalmak]
   weight: 3
   tone: dark
   themes: [worth, loss]
@@ -330,7 +330,7 @@
 
 - id: ciplaklik
   name: çıplaklık
-  words: [çıplak, çırılçıplak, üryan]
+  words: [çıplak, çırılçıplak, üryan, anadan doğma, yarı çıplak]
   weight: 3
   tone: dark
   themes: [exposure, freedom]
@@ -883,7 +883,7 @@
 
 - id: idrar
   name: idrar
-  words: [çiş, işemek, sidik, çiş yapmak, altına kaçırmak]
+  words: [çiş, işemek, sidik, çiş yapmak, altına kaçırmak, altına yapmak, altına işemek]
   weight: 2
   tone: neutral
   themes: [cleansing, control]
@@ -981,7 +981,7 @@
 
 - id: ceset
   name: ceset
-  words: [naaş, kadavra, cansız beden]
+  words: [naaş, kadavra, cansız beden, morg]
   weight: 3
   tone: dark
   themes: [loss, secret]

@@ -339,7 +339,7 @@
 
 - id: olu
   name: ölü
-  words: [rahmetli, merhum, merhume, mevta, ölmüş biri, ölmüş kişi, ölmüş yakın, ölen biri, ölmüş insan]
+  words: [rahmetli, merhum, merhume, mevta, ölmüş biri, ölmüş kişi, ölmüş yakın, ölen biri, ölmüş insan, ölmüş, ölen, öleli, vefat edeli, vefat eden, yıl önce ölmek, sene önce ölmek, yıl önce vefat etmek, sene önce vefat etmek, yıl önce kaybettiğim, sene önce kaybettiğim]
   weight: 3
   tone: neutral
   themes: [longing, loss]

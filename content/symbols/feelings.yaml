@@ -10,7 +10,7 @@
   question: Korkun konuşabilse senden ne isterdi?
 - id: utanc
   name: utanç
-  words: [utanmak, mahcup olmak, mahcubiyet, yerin dibine girmek, yüzü kızarmak]
+  words: [utanmak, mahcup olmak, mahcubiyet, yerin dibine girmek, yüzü kızarmak, yerin dibine geçmek]
   weight: 1
   tone: dark
   themes: [exposure]

@@ -28,7 +28,7 @@
 
 - id: dogum
   name: doğum
-  words: [doğurmak, doğum yapmak, sezaryen, doğum sancısı]
+  words: [doğurmak, doğum yapmak, sezaryen, doğum sancısı, bebeğim olmak, çocuğum olmak, bebek doğmak, dünyaya getirmek]
   weight: 3
   tone: bright
   themes: [beginning, change]

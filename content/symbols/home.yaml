@@ -863,7 +863,7 @@
 
 - id: mobilya
   name: mobilya
-  words: [ev eşyası, eşya]
+  words: [ev eşyası]
   weight: 1
   tone: neutral
   themes: [belonging, change]

@@ -278,7 +278,7 @@
 
 - id: sel
   name: sel
-  words: [su baskını, tufan, taşkın]
+  words: [su baskını, tufan, taşkın, su basmak, su altında kalmak, sular yükselmek, nehir taşmak, dere taşmak]
   weight: 3
   tone: dark
   themes: [control, burden]
@@ -321,7 +321,7 @@
 
 - id: yangin
   name: yangın
-  words: [orman yangını]
+  words: [orman yangını, ev yanmak, bina yanmak, orman yanmak, her yer yanmak, mutfak yanmak, alev almak, alevler içinde, cayır cayır, alevler sarmak]
   weight: 3
   tone: dark
   themes: [threat, control]

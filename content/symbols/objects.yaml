@@ -1101,7 +1101,6 @@
 
 - id: cark
   name: çark
-  words: [dişli]
   weight: 1
   tone: neutral
   themes: [control, change]

@@ -1,6 +1,6 @@
 - id: arkadas
   name: arkadaş
-  words: [dost, kanka, ahbap, yakın arkadaş]
+  words: [dost, kanka, ahbap, yakın arkadaş, ev arkadaşı, oda arkadaşı]
   weight: 2
   tone: bright
   themes: [belonging, trust]
@@ -220,7 +220,7 @@
 
 - id: yabanci
   name: yabancı
-  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan]
+  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek]
   weight: 2
   tone: neutral
   themes: [secret, search]

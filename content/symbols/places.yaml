@@ -71,7 +71,7 @@
 
 - id: hastane
   name: hastane
-  words: [hastahane, acil servis, klinik, sağlık ocağı, yoğun bakım, poliklinik]
+  words: [hastahane, acil servis, klinik, sağlık ocağı, yoğun bakım, poliklinik, acile kaldırmak]
   weight: 2
   tone: neutral
   themes: [care, cleansing]

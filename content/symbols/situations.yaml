@@ -287,7 +287,7 @@
       tone: neutral
 - id: kosamamak
   name: koşamamak
-  words: [yürüyememek, adım atamamak, ilerleyememek, yerinde saymak, bacakları tutmamak, bacaklarım tutmamak, ayaklarım gitmemek, ağır çekim]
+  words: [yürüyememek, adım atamamak, ilerleyememek, yerinde saymak, bacakları tutmamak, bacaklarım tutmamak, ayaklarım gitmemek, ağır çekim, bacaklarım gitmemek, bacaklarım ilerlememek, ayaklarım tutmamak]
   weight: 3
   tone: dark
   themes: [confinement, control]

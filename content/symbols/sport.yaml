@@ -192,7 +192,7 @@
   question: Tek bir hedef seçsen hangisi olurdu?
 - id: cirit
   name: cirit
-  words: [cirit oynamak, cirit atmak]
+  words: [cirit oynamak]
   weight: 2
   tone: neutral
   themes: [conflict, worth]

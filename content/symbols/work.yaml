@@ -1,6 +1,6 @@
 - id: sinav
   name: sınav
-  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss]
+  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales]
   weight: 3
   tone: dark
   themes: [trial, worth]
