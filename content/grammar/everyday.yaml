@@ -114,4 +114,6 @@ rare: >-
   ur, kuzin, turunç, sala, nalın, talebe, kışla, oya, tipi, yunmak, kor, ağu, aba, çağla, ermiş, yemiş, yatır, inşa, org, aş, ut, ney,
   basın, nisan, kasım, ayin, atım, terim, tayin, tasa, dürüm, pişi, öç, kapan, kalkan, kaşe, yamak, üçüz, çalışma, düşünce, anlaşma,
   dilim,
-  aday, dişli
+  aday,
+  şut, kasık, diplomasi, insani, askeri, adamak, dilimlemek, servi, kıyım, selim, alevi, çini, kul, ün, file, doku,
+  düş

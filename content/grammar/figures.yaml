@@ -49,7 +49,8 @@ framing: >-
   dün gece, bu gece, geçen gece, önceki gece, evvelki gece, her gece, o gece, dün akşam, bu akşam, geçen akşam, bu sabah, dün sabah, sabaha karşı,
   gece rüyamda, sabah rüyamda, gece gördüğüm, gecedir, sabah uyanmak, sabah kalkmak, iyi geceler, iyi akşamlar, hayırlı geceler,
   rüya, rüya görmek, rüya tabiri, hayırlara vesile, allah hayırlara çıkarsın, allah hayra çıkarsın, merhaba hocam, hocam rüyamda, selam hocam,
-  anlamına gelmek, anlama gelmek, teşekkür etmek, merak etmek, yardımcı olmak, cevap yazmak, yorum yazmak, uyanmak, uykudan uyanmak, uykumda
+  anlamına gelmek, anlama gelmek, teşekkür etmek, merak etmek, yardımcı olmak, cevap yazmak, yorum yazmak, uyanmak, uykudan uyanmak, uykumda,
+  sevinirim, yorumlamak, yorumunu beklemek, cevabını beklemek
 
 # A clause with one of these is about waking life, so its symbols rank low.
 waking: >-
@@ -57,7 +58,7 @@ waking: >-
 
 # Nouns that stay themselves inside another symbol's phrase: "denize girmek" is swimming, and the sea.
 literal: >-
-  deniz, havuz, göl, su, otobüs, uçak, tren, vapur, araba, gemi, telefon, çanta, cüzdan, para, altın, ev, sevgili, okul, sınav, merdiven,
+  deniz, havuz, göl, su, otobüs, uçak, tren, vapur, araba, gemi, güneş, orman, nehir, dere, uçurum, mutfak, bina, gökyüzü, telefon, çanta, cüzdan, para, altın, ev, sevgili, okul, sınav, merdiven,
   asansör, bebek, çocuk, yılan, köpek, kedi, at, balık, ekmek, kapı, cam, pencere, dağ, ağaç, mezar, kitap, mektup, yüzük, gelinlik, ayakkabı,
   bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü, saç, diş
 

@@ -100,7 +100,7 @@
   rivals: taşmak, taşımak, taşınmak, tas
   usually: word
   against:
-    forms: taştı, taşmış, taşmıştı, taşır, taşırken, taşındı, taşındım, taşındık, taşınmış, taşınmışız, taşınmışım, taşınmıştık, taşındılar
+    forms: taşıma, taşımaya, taştı, taşmış, taşmıştı, taşır, taşırken, taşındı, taşındım, taşındık, taşınmış, taşınmışız, taşınmışım, taşınmıştık, taşındılar
     after: çorba, su, yoğurt, süt
   for:
     before: bir, büyük, kocaman
@@ -235,9 +235,6 @@
   usually: word
   against:
     after: tutmak, ev, ilan
-- word: düş
-  rivals: duş
-  usually: other
 - word: düşmek
   rivals: duş, düş
   usually: word
@@ -341,9 +338,9 @@
     near: yemek, ısırmak, ağaç, çürük, kırmızı
 - word: boyun
   rivals: boy
-  usually: other
-  for:
-    near: ağrı, kırılmak, tutulmak, fıtık
+  usually: word
+  against:
+    forms: boyunda, boyuna, boyunu, boyundan, boyundaydı, boyundaki
 - word: örmek
   rivals: ordu
   usually: word
@@ -412,6 +409,11 @@
   usually: word
   against:
     before: kol, sağ, sol
+- word: şurup
+  rivals: sürmek
+  usually: other
+  for:
+    near: içmek, öksürük, ilaç, kaşık
 
 # The same lemma, another sense
 
@@ -526,7 +528,7 @@
   usually: word
   against:
     after: top
-    before: nur
+    before: nur, top
 - word: satır
   usually: other
   for:
@@ -610,11 +612,6 @@
   against:
     after: rüyamda, önce
     before: tekrar, geri, gece
-- word: hoca
-  usually: word
-  otherwise: öğretmen
-  against:
-    near: ders, sınıf, sınav, okul, üniversite, ödev, tahta, tez
 - word: kuyruk
   usually: word
   against:
@@ -671,3 +668,8 @@
   otherwise: hastalık
   against:
     forms: ateşim, ateşimi, ateşimin
+- word: yazılı
+  usually: other
+  for:
+    forms: yazılısı, yazılıya, yazılıda, yazılıdan, yazılısına, yazılısında, yazılısından,  yazılıdaydım
+    before: matematik, fizik, kimya, tarih, edebiyat, ingilizce

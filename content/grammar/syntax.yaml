@@ -21,3 +21,7 @@ likeness: gibi, kadar, misali
 vagueNouns: şey, bişey, birşey, bişi, yer, biri, birisi, yaratık, varlık, hayvan, mekan, ortam, bina, alan, yapı, cisim
 denial: değil
 absence: yok
+# What is absent after one of these was looked for, and so belongs to the dream.
+noticing: bakmak, aramak, dönmek, açmak
+# They tell much when she does them, and little when a bird or a leaf does.
+motions: uçmak, yüzmek, kaçmak, kaçışmak, düşmek, koşmak, atlamak, sıçramak, gezmek

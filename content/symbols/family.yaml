@@ -729,7 +729,7 @@
 
 - id: hoslanilan-kisi
   name: hoşlanılan kişi
-  words: [hoşlandığım kişi, hoşlandığım çocuk, hoşlandığım kız, hoşlandığım adam, sevdiğim kişi, sevdiğim adam, platonik]
+  words: [hoşlandığım kişi, hoşlandığım çocuk, hoşlandığım kız, hoşlandığım adam, sevdiğim kişi, sevdiğim adam, platonik, sevdiğim çocuk, sevdiğim kız]
   weight: 3
   tone: bright
   themes: [love, secret]

@@ -54,7 +54,7 @@
 
 - id: ates
   name: ateş
-  words: [alev, köz, kıvılcım]
+  words: [alev, köz, kıvılcım, ateş topu]
   weight: 3
   tone: neutral
   themes: [love, conflict]

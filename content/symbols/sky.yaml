@@ -94,7 +94,7 @@
 
 - id: kar
   name: kar
-  words: [kar tanesi, kar yağışı, karlı]
+  words: [kar tanesi, kar yağışı, karlı, kar topu, kartopu]
   weight: 2
   tone: neutral
   themes: [peace, cleansing]
@@ -391,7 +391,7 @@
 
 - id: gun-batimi
   name: gün batımı
-  words: [günbatımı, alacakaranlık, akşam kızıllığı]
+  words: [günbatımı, alacakaranlık, akşam kızıllığı, gün batmak, güneş batmak]
   weight: 2
   tone: neutral
   themes: [change, longing]

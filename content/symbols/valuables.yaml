@@ -1,6 +1,6 @@
 - id: altin
   name: altın
-  words: [çeyrek altın, gram altın, külçe, cumhuriyet altını]
+  words: [çeyrek altın, gram altın, külçe, cumhuriyet altını, çeyrek takmak]
   weight: 3
   tone: bright
   themes: [worth, abundance]

@@ -1,6 +1,6 @@
 - id: sinav
   name: sınav
-  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales]
+  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales, yazılı]
   weight: 3
   tone: dark
   themes: [trial, worth]

@@ -81,7 +81,7 @@ cases('context settles homonyms', [
   ['Toprağı kazdım', [], ['kaz']],
   ['Nehir taştı', ['nehir'], ['taş']],
   ['Hâlâ aklımda', [], ['hala']],
-  ['Sınıfta hoca bana kızdı', ['öğretmen'], ['kız']],
+  ['Çayın kenarında bana kızdı', ['dere'], ['çay', 'kız']],
 ]);
 
 cases('names, idioms, similes, denials and the frame of the telling', [
@@ -94,7 +94,8 @@ cases('names, idioms, similes, denials and the frame of the telling', [
   ['Hiç korkmadım, ağlamıyordum', [], ['korku', 'ağlamak']],
   ['Yılan değil ipmiş', ['ip'], ['yılan']],
   ['Ne kedi ne köpek vardı', [], ['kedi', 'köpek']],
-  ['Çantam yoktu', ['çanta']],
+  ['Çantam yoktu, bir baktım yüzük de yok', ['çanta', 'yüzük']],
+  ['Ortada yılan yoktu', [], ['yılan']],
   ['Sesim çıkmıyordu', ['bağıramamak']],
   ['Dün gece rüyamda kedi gördüm, sabah uyandım', ['kedi'], ['gece', 'sabah']],
 ]);
@@ -122,6 +123,11 @@ describe('ranking and scenes', () => {
     );
     expect(symbols[0]).toMatchObject({ symbol: { name: 'yılan' }, mentions: [{}, {}] });
     expect(symbols.findIndex(({ symbol }) => symbol.name === 'ağlamak')).toBeGreaterThan(1);
+  });
+
+  test('her own flight tells more than that of a bird', () => {
+    expect(finder.read('Güvercin uçtu').symbols[0]!.symbol.name).toBe('güvercin');
+    expect(finder.read('Güvercinle uçtum').symbols[0]!.symbol.name).toBe('uçmak');
   });
 
   test('a scene is one that is told of the symbol', () => {

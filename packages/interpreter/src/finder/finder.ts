@@ -8,9 +8,10 @@ import { affirmedMentions, spansOf, type Meaning } from './mentions';
 import { Names } from './names';
 import { compilePhrase } from './phrase';
 import { PhraseIndex } from './phrase-index';
-import { rankSymbols, wakingClauses, type RankedSymbol } from './ranking';
+import { rankSymbols, type RankedSymbol } from './ranking';
 import { Scenes } from './scenes';
 import { syntaxOf } from './syntax';
+import { wakingClauses } from './waking';
 
 export interface DreamReading {
   /** Every affirmed mention, in text order. The spans never overlap. */

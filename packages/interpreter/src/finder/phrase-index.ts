@@ -1,5 +1,6 @@
 import type { Parse } from '../words/parse';
-import { isAnyOf, type Word } from '../words/word-reader';
+import type { Word } from '../words/word-reader';
+import { isDenied } from './denial';
 import type { Phrase } from './phrase';
 import { fits, LONGEST_GAP, LONGEST_MODIFIER, matchPhrase } from './phrase-match';
 import type { Syntax } from './syntax';
@@ -84,19 +85,9 @@ export class PhraseIndex<Key> {
         words: indexes,
         parse,
         phrase,
-        negated: this.#isNegated(words, head, parse) !== part.negated,
+        negated: isDenied(words, head, parse, this.syntax) !== part.negated,
       });
     }
-  }
-
-  #isNegated(words: Word[], head: number, parse: Parse): boolean {
-    const after = isAnyOf(words[head + 1], this.syntax.particles) ? head + 2 : head + 1;
-    const next = words[after];
-    if (!next || next.afterPause || (parse.form === 'finite' && parse.tense === 'past')) return parse.negated;
-    // What is hers and missing is still part of the dream: "çantam yoktu".
-    const absent =
-      isAnyOf(next, this.syntax.absence) && parse.kind === 'noun' && !parse.case && !parse.possessive;
-    return parse.negated !== (absent || isAnyOf(next, this.syntax.denial));
   }
 }
 

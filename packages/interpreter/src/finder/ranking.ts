@@ -1,8 +1,8 @@
 import type { DreamSymbol, Scene } from '../lexicon/symbol';
-import type { Word } from '../words/word-reader';
-import type { Meaning, Mention } from './mentions';
-import type { PhraseMatch } from './phrase-index';
+import { isAnyOf, type Word } from '../words/word-reader';
+import type { Mention } from './mentions';
 import type { Scenes } from './scenes';
+import type { Syntax } from './syntax';
 
 export interface RankedSymbol {
   symbol: DreamSymbol;
@@ -12,9 +12,18 @@ export interface RankedSymbol {
   scene?: Scene;
 }
 
-const BONUS = { repeated: 0.8, opening: 0.5, scene: 0.4, phrase: 0.2, acting: 0.25, describing: -0.4 };
+const BONUS = {
+  repeated: 0.8,
+  opening: 0.5,
+  scene: 0.4,
+  phrase: 0.2,
+  acting: 0.25,
+  describing: -0.4,
+  notHers: -1.2,
+};
 /** What she says of waking life ("ağlayarak uyandım") keeps this share of its score. */
 const AWAKE = 0.55;
+const PASSIVE_NAME = /(?:[ıiuü]l|[ae]n)m[ae]k$/;
 
 /** The distinct symbols, the most central first. `awake` holds the clauses that are not part of the dream. */
 export function rankSymbols(
@@ -25,58 +34,48 @@ export function rankSymbols(
   scenes: Scenes,
 ): RankedSymbol[] {
   const bySymbol = new Map<DreamSymbol, Mention[]>();
-  const mentionAt = new Array<Mention | undefined>(words.length);
+  const telling = { words, unmeant, mentionAt: new Array<Mention | undefined>(words.length) };
   for (const mention of mentions) {
     const own = bySymbol.get(mention.symbol) ?? [];
     own.push(mention);
     bySymbol.set(mention.symbol, own);
-    for (const index of mention.words) mentionAt[index] = mention;
+    for (const index of mention.words) telling.mentionAt[index] = mention;
   }
 
-  const headOf = (mention: Mention): Word => words[mention.words.at(-1) as number] as Word;
-  const prominence = (mention: Mention): number => {
-    const parse = headOf(mention).parses[0];
-    const role =
-      parse?.derived || parse?.form === 'converb'
-        ? BONUS.describing
-        : !parse?.case || parse.case === 'accusative'
-          ? BONUS.acting
-          : 0;
-    const earliness = 1 - (mention.words[0] as number) / words.length;
-    return role + BONUS.opening * earliness + (mention.words.length > 1 ? BONUS.phrase : 0);
-  };
-
-  return [...bySymbol]
-    .map(([symbol, own]) => {
-      const dreamt = own.filter((mention) => !awake.has(headOf(mention).clause));
-      const scene = scenes.of(symbol, own, { words, mentionAt, unmeant });
-      const score =
-        symbol.weight +
-        Math.max(...own.map(prominence)) +
-        BONUS.repeated * Math.log2(Math.min(own.length, 4)) +
-        (scene ? BONUS.scene : 0);
-      return { symbol, score: dreamt.length > 0 ? score : score * AWAKE, mentions: own, scene };
-    })
-    .sort((a, b) => b.score - a.score);
+  return Array.from(bySymbol, ([symbol, own]) => {
+    const scene = scenes.of(symbol, own, telling);
+    const score =
+      symbol.weight +
+      Math.max(...own.map((mention) => prominence(mention, words, scenes.syntax))) +
+      BONUS.repeated * Math.log2(Math.min(own.length, 4)) +
+      (scene ? BONUS.scene : 0);
+    const isDreamt = own.some((mention) => !awake.has(headOf(mention, words).clause));
+    return { symbol, score: isDreamt ? score : score * AWAKE, mentions: own, scene };
+  }).sort((a, b) => b.score - a.score);
 }
 
-/** The clauses that tell of waking life, with a converb that leads into one: "ağlayarak uyandım". */
-export function wakingClauses(matches: PhraseMatch<Meaning>[], words: Word[]): Set<number> {
-  const clauses = new Set<number>();
-  for (const { key, negated, words: indexes } of matches) {
-    if (key !== 'waking' || negated) continue;
-    const at = indexes[0] as number;
-    clauses.add((words[at] as Word).clause);
-    const previous = words[at - 1];
-    if (previous?.parses[0]?.form === 'converb') clauses.add(previous.clause);
+const headOf = (mention: Mention, words: Word[]): Word => words[mention.words.at(-1) as number] as Word;
+
+function prominence(mention: Mention, words: Word[], syntax: Syntax): number {
+  const earliness = 1 - (mention.words[0] as number) / words.length;
+  return (
+    role(mention, headOf(mention, words), syntax) +
+    BONUS.opening * earliness +
+    (mention.words.length > 1 ? BONUS.phrase : 0)
+  );
+}
+
+function role({ symbol, isVerb, words }: Mention, head: Word, syntax: Syntax): number {
+  const [parse] = head.parses;
+  if (isVerb && parse?.person && words.length === 1) {
+    const byHer = parse.person.startsWith('1');
+    // The symbol is being bitten, and "elmayı ısırdım" is not that.
+    const isReversed =
+      PASSIVE_NAME.test(symbol.name) &&
+      symbol.name !== parse.lemma &&
+      symbol.name.startsWith(parse.lemma.slice(0, -3));
+    if (byHer ? isReversed : isAnyOf(head, syntax.motions)) return BONUS.notHers;
   }
-  for (const { clause } of preamble(words)) clauses.add(clause);
-  return clauses;
-}
-
-/** The sentences in which she introduces herself, before the one that opens with "rüyamda". */
-function preamble(words: Word[]): Word[] {
-  const at = words.findIndex(({ parses: [parse] }) => parse?.lemma === 'rüya' && parse.case === 'locative');
-  const opening = words.findIndex(({ sentence }) => sentence === words[at]?.sentence);
-  return at >= 0 && at - opening <= 2 && at < words.length / 2 ? words.slice(0, opening) : [];
+  if (parse?.derived || parse?.form === 'converb') return BONUS.describing;
+  return !parse?.case || parse.case === 'accusative' ? BONUS.acting : 0;
 }

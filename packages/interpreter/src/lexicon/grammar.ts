@@ -65,6 +65,8 @@ const syntaxSchema = z.strictObject({
   vagueNouns: list,
   denial: list,
   absence: list,
+  noticing: list,
+  motions: list,
 });
 
 export type StemFacts = z.infer<typeof stemsSchema>;

@@ -1,0 +1,19 @@
+import type { Parse } from '../words/parse';
+import { isAnyOf, isBareNoun, type Word } from '../words/word-reader';
+import type { Syntax } from './syntax';
+
+/** Whether the word at `at` is denied, by its own suffix or by a "değil" or "yok" after it. */
+export function isDenied(words: Word[], at: number, parse: Parse, syntax: Syntax): boolean {
+  const next = words[isAnyOf(words[at + 1], syntax.particles) ? at + 2 : at + 1];
+  if (!next || next.afterPause || parse.tense === 'past') return parse.negated;
+  const isAbsent = isAnyOf(next, syntax.absence) && isBareNoun(parse) && !isMissed(words, at, syntax);
+  return parse.negated !== (isAbsent || isAnyOf(next, syntax.denial));
+}
+
+/** What should be there and is gone is part of the dream: "parmağımdaki yüzük yok", "bir baktım bebek yok". */
+function isMissed(words: Word[], at: number, syntax: Syntax): boolean {
+  const earlier = words.slice(Math.max(0, at - 3), at);
+  return (
+    earlier.at(-1)?.parses[0]?.derived === 'which' || earlier.some((word) => isAnyOf(word, syntax.noticing))
+  );
+}
