@@ -11,6 +11,25 @@ export const STAND_IN_READING = {
   affirmation: 'İçimdeki sese güveniyor, ona yer açıyorum.',
 };
 
+/** What it writes in a section that is not one of a dream's. */
+export const STAND_IN_PASSAGES = [
+  'Bugün acele etmeden, içinden gelen sese kulak vermek sana iyi gelebilir.',
+  'Kendime karşı nazik olmayı seçiyorum.',
+  'Aklında dönüp duran soruyu bir kâğıda yazmayı deneyebilirsin.',
+  'Küçük bir mola da bazen yolun bir parçasıdır.',
+];
+
+function healthyAnswer({ response_format }: Request): Answer {
+  const names = Object.keys(response_format.json_schema.schema.properties);
+  const passages = Object.fromEntries(names.map((name, at) => [name, STAND_IN_PASSAGES[at]]));
+  const isDream = names.every((name) => name in STAND_IN_READING) && names.includes('psychMessage');
+  return { content: JSON.stringify(isDream ? STAND_IN_READING : passages) };
+}
+
+interface Request {
+  response_format: { json_schema: { schema: { properties: object } } };
+}
+
 /** An HTTP status, no answer at all, or the content of a reply. */
 export type Answer = number | 'stall' | { content: string; finishReason?: string };
 
@@ -43,8 +62,9 @@ export async function startModelStandIn(): Promise<ModelStandIn> {
   const planned: Answer[] = [];
   const server = createServer(async (request, response) => {
     if (request.url !== '/v1/chat/completions') return respond(response, 404);
-    requests.push(await json(request));
-    respond(response, planned.shift() ?? { content: JSON.stringify(STAND_IN_READING) });
+    const body = (await json(request)) as Request;
+    requests.push(body);
+    respond(response, planned.shift() ?? healthyAnswer(body));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

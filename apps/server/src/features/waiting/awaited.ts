@@ -17,6 +17,14 @@ type AwaitedTable = PgTable & Record<keyof SharedRow, PgColumn>;
 type Row<Table extends AwaitedTable> = InferSelectModel<Table> & SharedRow;
 type Fields<Table extends AwaitedTable> = Partial<InferInsertModel<Table>>;
 
+/** A running attempt, as `produce` sees it. */
+export interface Attempt<Shown> {
+  /** Shows her part of the result while the record is still pending. */
+  show(fields: Shown): void;
+  /** Aborted when the result is no longer wanted. Hand it to the model. */
+  signal: AbortSignal;
+}
+
 interface Kind<Table extends AwaitedTable> {
   name: string;
   table: Table;
@@ -25,8 +33,8 @@ interface Kind<Table extends AwaitedTable> {
   failureCode: string;
   missingMessage: string;
   /** Makes the result. The record becomes ready, unless the fields hold an `errorCode`. */
-  produce(row: Row<Table>, lane: Lane): Promise<Fields<Table>>;
-  /** Cleans up after a result that came too late: its record was deleted or begun again meanwhile. */
+  produce(row: Row<Table>, lane: Lane, attempt: Attempt<Fields<Table>>): Promise<Fields<Table>>;
+  /** Cleans up after a result that came too late: its record was deleted or given up meanwhile. */
   discard?(row: Row<Table>): Promise<void>;
 }
 
@@ -92,11 +100,15 @@ export class Awaited<Table extends AwaitedTable> {
     const { db, log } = this.room.deps;
     const row = await this.#find(db, this.#stillWanted(ticket));
     if (!row) return;
-    const fields = await this.kind.produce(row, ticket.lane).catch((err: unknown) => {
+    const attempt = { show: () => undefined, signal: new AbortController().signal };
+    const fields = await this.kind.produce(row, ticket.lane, attempt).catch((err: unknown) => {
       log.warn({ err, kind: ticket.kind }, 'A result could not be made');
       return { errorCode: this.kind.failureCode };
     });
-    if (!(await this.#settle(ticket, fields))) await this.kind.discard?.(row);
+    if (await this.#settle(ticket, fields)) return;
+    // A record that is ready or begun again owns what its attempts leave behind: this may be a duplicate run.
+    const now = await this.#find(db, eq(this.#table.id, ticket.id));
+    if (!now || now.status === 'failed') await this.kind.discard?.(row);
   }
 
   /** Returns false, and writes nothing, if the attempt is no longer wanted. */

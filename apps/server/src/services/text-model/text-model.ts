@@ -1,23 +1,47 @@
 import type { Writer } from '@ruya/core';
-import type * as z from 'zod';
 
-/** One text to write, described both for the lexicon and for a language model. */
-export interface TextTask<Result, Reply = unknown> {
+/** One passage of plain prose. Tokens are dear on a CPU: 25 seconds buy about 100 words in all. */
+export interface Section {
+  /** In Turkish: what the model should say here, and in how many sentences. */
+  about: string;
+  /** The length to ask for. A passage of up to twice that is accepted. */
+  words: number;
+}
+
+/**
+ * One text to write, described both for the lexicon and for a language model. The rules that hold for every
+ * text (Turkish, "sen", JSON, no foretelling, no advice) are asked for and checked for all tasks alike.
+ */
+export interface TextTask<Result, Name extends string = string> {
   /** The lexicon's version. */
   compose(): Result;
-  /** The same for every task of one kind, so that a model can cache it. */
-  system: string;
-  /** The facts of this one. Her words go here only as a JSON string. */
-  prompt: string;
-  reply: z.ZodType<Reply>;
-  /** Joins a valid reply to what the lexicon knows. */
-  accept(reply: Reply): Result;
+  /** In Turkish. With `sections`, the same for every task of one kind, so that a model can cache it. */
+  instructions: string;
+  /** What the model writes, in this order. */
+  sections: Record<Name, Section>;
+  /** What is known of this one, under Turkish keys. It is sent as JSON, so her words stay data. */
+  facts: Record<string, unknown>;
+  /** A check of this kind's own. Returns a code that may be logged, or null for a good passage. */
+  fault?(name: Name, passage: string): string | null;
+  /** Joins the checked passages to what the lexicon knows. */
+  accept(passages: Record<Name, string>): Result;
+}
+
+export interface WriteOptions<Name extends string = string> {
+  /** Nobody is waiting for it: it gives way to those who are, and so may take long. */
+  background?: boolean;
+  /** Called with all that is whole and checked so far, each time that grows. A retry keeps these. */
+  onPassages?(passages: Partial<Record<Name, string>>): void;
+  signal?: AbortSignal;
 }
 
 export interface TextModel {
   writer: Writer;
-  /** Rejects with a `ModelFailure` when no valid text could be had. */
-  write<Result, Reply>(task: TextTask<Result, Reply>): Promise<Result>;
+  /** Tries twice, for 25 seconds each, and then rejects with a `ModelFailure`. */
+  write<Result, Name extends string>(
+    task: TextTask<Result, Name>,
+    options?: WriteOptions<Name>,
+  ): Promise<Result>;
 }
 
 /** `code` says why, and holds nothing that anyone wrote, so it may be logged. */
