@@ -6,7 +6,7 @@ kurt: { en: a wolf, near: forest, element: wolf, emblem: wolf-howl, title: Kurt 
 deve: { en: a camel, near: desert, element: camel, emblem: camel, title: Deve }
 kaplumbaga: { en: a turtle, emblem: sea-turtle, color: green, title: Kaplumbağa }
 karinca: { en: ants, emblem: ant, color: brown, title: Karınca }
-kelebek: { en: butterflies, near: garden, element: butterflies, emblem: butterfly-flower, title: Kelebekler }
+kelebek: { en: butterflies, near: garden, element: butterflies, emblem: 'mdi:butterfly', title: Kelebekler }
 kurbaga: { en: a frog, near: lake, element: frog, emblem: frog, title: Kurbağa }
 tilki: { en: a fox, near: forest, element: fox, emblem: fox, title: Tilki }
 akrep: { en: a scorpion, emblem: scorpion, color: tile, title: Akrep }
@@ -38,7 +38,7 @@ yunus: { en: a dolphin, near: sea, element: dolphin, emblem: dolphin, title: Yun
 zurafa: { en: a giraffe }
 hamam-bocegi: { en: a beetle, emblem: long-antennae-bug, color: brown }
 kertenkele: { en: a lizard, emblem: gecko, color: green, title: Kertenkele }
-kirpi: { en: a hedgehog, element: hedgehog, emblem: hedgehog, title: Kirpi }
+kirpi: { en: a hedgehog, emblem: hedgehog, color: brown, title: Kirpi }
 koc: { en: a ram, element: ram, emblem: ram-profile, title: Koç }
 kopekbaligi: { en: a shark's fin, near: sea, emblem: shark-fin, color: slate }
 salyangoz: { en: a snail, emblem: snail, color: brown, title: Salyangoz }

@@ -1,6 +1,6 @@
 cin: { en: a dark shadow, time: night, element: shadow }
 karabasan: { en: a dark shadow, near: room, time: night, element: shadow, title: Gölge }
-hayalet: { en: a pale ghost, weather: fog, element: someone, emblem: ghost, color: white }
+hayalet: { en: a pale ghost, weather: fog, element: someone, color: white }
 canavar: { en: a dark shadow, element: shadow, emblem: beast-eye }
 dev: { en: a giant, emblem: giant, color: slate }
 ejderha: { en: a dragon, near: mountains, emblem: sea-dragon, color: red, title: Ejderha }
@@ -24,5 +24,5 @@ sihirli-lamba: { en: a magic lamp, emblem: magic-lamp, color: yellow, title: Sih
 ucan-hali: { en: a flying carpet, pose: flying, emblem: 'mdi:rug', color: wine }
 abihayat: { en: a fountain, element: fountain }
 zaman-yolculugu: { en: a pocket watch, emblem: pocket-watch, color: yellow }
-firavun: { en: pyramids, near: desert, emblem: great-pyramid, color: sand }
+firavun: { en: pyramids, near: desert, emblem: 'mdi:pyramid', color: sand }
 korsan: { en: a galleon, near: sea, emblem: galleon, color: brown }

@@ -74,7 +74,7 @@ ogrenci-yurdu: { setting: room }
 siginak: { setting: cave }
 cit: { en: a fence, emblem: wooden-fence, color: brown }
 heykel: { en: a statue, emblem: stone-bust, color: sand }
-piramit: { en: pyramids, setting: desert, emblem: great-pyramid, color: sand }
+piramit: { en: pyramids, setting: desert, emblem: 'mdi:pyramid', color: sand }
 laboratuvar: { en: flasks, near: hall, emblem: round-bottom-flask, color: teal }
 cardak: { setting: garden }
 sera: { setting: garden }

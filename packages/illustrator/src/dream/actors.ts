@@ -80,7 +80,8 @@ function footing(scene: Scene, { name, box }: SceneElement, random: Random): Lay
 
 /** The symbols behind the near ground, or those on it; each turned towards the dreamer. */
 export function elementLayers(scene: Scene, plane: 'beyond' | 'near', random: Random): Layer[] {
-  const isBeyond = ({ name }: SceneElement): boolean => ['far', 'sky'].includes(ELEMENTS[name].habitat);
+  const beyond = SETTINGS[scene.setting].middle === 'air' ? [] : ['far', 'sky'];
+  const isBeyond = ({ name }: SceneElement): boolean => beyond.includes(ELEMENTS[name].habitat);
   return scene.elements
     .filter((element) => isBeyond(element) === (plane === 'beyond'))
     .sort((a, b) => footOf(a.box)[1] - footOf(b.box)[1])

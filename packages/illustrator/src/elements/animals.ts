@@ -1,6 +1,6 @@
 import { mix } from '../paint/color';
 import { flat, form, moved, type Art, type Color } from '../shapes/art';
-import { bear, bull, cat, deer, dog, goat, horse, lion, ram, wolf } from '../shapes/beasts';
+import { bear, bull, cat, cow, deer, dog, goat, horse, lion, ram, wolf } from '../shapes/beasts';
 import { butterfly, crab, flyingBird, snake, whale } from '../shapes/creatures';
 import { koi } from '../shapes/fish';
 import { nth, points } from '../shapes/geometry';
@@ -24,7 +24,7 @@ export const cutOut =
   (name: string, facing: 'left' | 'right' = 'right') =>
   (coat: Color): Art => {
     const shape = moved(icon(name, [0, 0], 400), { flip: facing === 'left' });
-    return [flat(shape, mix(coat, INK.black, 0.4), { line: 5 }), form(shape, coat)];
+    return [flat(shape, mix(coat, INK.black, 0.4), { line: 11 }), form(shape, coat)];
   };
 
 const FLOCK = points('0,0 -150,70 130,-90 -90,-110 110,90');
@@ -66,20 +66,20 @@ export const ANIMALS = {
   deer: coated('ground', 330, 480, deer, INK.brown),
   camel: coated('ground', 540, 540, cutOut('camel'), INK.sand),
   elephant: coated('ground', 640, 560, cutOut('elephant'), INK.stone),
-  cow: coated('ground', 500, 370, cutOut('cow'), INK.brown),
+  cow: coated('ground', 500, 370, cow, INK.cream),
   sheep: coated('ground', 250, 200, cutOut('sheep'), INK.white),
   bear: coated('ground', 480, 310, bear, INK.brown),
   fox: coated('ground', 170, 220, cutOut('fox'), INK.orange),
   rabbit: coated('ground', 150, 160, cutOut('rabbit'), INK.white),
   squirrel: coated('ground', 140, 140, cutOut('squirrel'), INK.tile),
   mouse: coated('ground', 120, 140, cutOut('rat'), INK.stone),
-  hedgehog: coated('ground', 150, 100, cutOut('hedgehog'), INK.brown),
+
   frog: coated('ground', 140, 130, cutOut('frog'), INK.green),
   rooster: coated('ground', 180, 200, cutOut('rooster'), INK.tile),
   stork: coated('ground', 220, 320, cutOut('heron'), INK.white),
   swan: coated('afloat', 200, 170, cutOut('swan'), INK.white),
   dolphin: coated('swims', 290, 280, cutOut('dolphin'), INK.blue),
-  whale: coated('swims', 520, 270, whale, INK.blue),
+  whale: coated('swims', 680, 340, whale, INK.blue),
   fish: element('swims', 330, 250, shoal),
   birds: coated('sky', 400, 320, flock, INK.white),
   eagle: coated('sky', 280, 280, (coat) => [form(flyingBird([0, 0], 300, 0), coat)], INK.brown),

@@ -1,5 +1,5 @@
 import type { Sign } from '@ruya/core';
-import { fitted, form, gold, light, moved, type Art, type Color, type Part } from '../shapes/art';
+import { fitted, form, gold, light, moved, placed, type Art, type Color, type Part } from '../shapes/art';
 import { bull, goat, lion, ram } from '../shapes/beasts';
 import { crab } from '../shapes/creatures';
 import { koi } from '../shapes/fish';
@@ -50,6 +50,7 @@ function scales(): Art {
   ];
 }
 
+/** Drawn level, and held aimed at the stars, never at whoever stands opposite. */
 function bow(): Art {
   return [
     gold(svg('M-40-140L-40 140'), { line: 1.2 }),
@@ -144,7 +145,7 @@ export const MOTIFS: Record<Sign, Motif> = {
   },
   libra: { worn: circlet, held: scales },
   scorpio: { worn: circlet, held: familiar((coat) => [form(icon('scorpion', [0, 0], 100), coat)]) },
-  sagittarius: { worn: laurel, held: bow },
+  sagittarius: { worn: laurel, held: () => placed(bow(), { turn: -32, scale: 0.86 }) },
   capricorn: { worn: laurel, held: familiar(goat) },
   aquarius: { worn: circlet, held: urn },
   pisces: { worn: circlet, held: twoFish },

@@ -34,7 +34,7 @@ const VIEWS: Record<Viewpoint, View> = {
     scale: 0.92,
     foot: [330, 1645],
     flight: [450, 1000],
-    orbs: { high: points('620,700 400,700 800,700'), low: points('760,1040 620,760 400,740') },
+    orbs: { high: points('620,700 400,700 800,700'), low: points('780,990 620,760 400,740') },
     radius: 135,
   },
   vista: {
@@ -98,8 +98,10 @@ export function compose(
   const { floor, palm } = skeletonOf(POSES[pose]);
   const at: Point = airborne ? flight : [x, foot[1] - floor * scale];
   const motif = plus(at, plus(palm, MOTIF), scale);
-  const { enclosed } = SETTINGS[setting];
-  const places = enclosed ? IN_OPENING : time === 'dawn' || time === 'dusk' ? orbs.low : orbs.high;
+  const { enclosed, middle } = SETTINGS[setting];
+  // Hills and trees would hide a low sun.
+  const low = middle !== 'land' && (time === 'dawn' || time === 'dusk');
+  const places = enclosed ? IN_OPENING : low ? orbs.low : orbs.high;
   const radius = enclosed ? 120 : view.radius;
   // A golden motif would vanish against the sun or moon.
   const orb = places.find((place) => distance(place, motif) > radius + 70 * scale) ?? nth(places, 0);

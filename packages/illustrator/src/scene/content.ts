@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { ELEMENT_NAMES } from '../elements';
 import { POSE_NAMES } from '../figures/poses';
 import { SETTING_NAMES } from '../settings';
+import { hasIcon } from '../shapes/icons';
 import { INK_NAMES } from '../shapes/inks';
 import { TIMES, WEATHERS } from './scene';
 
@@ -19,7 +20,7 @@ const symbolSchema = z.strictObject({
   time: z.enum(TIMES).optional(),
   weather: z.enum(WEATHERS).optional(),
   element: z.enum(ELEMENT_NAMES).optional(),
-  emblem: words.optional(),
+  emblem: z.string().refine(hasIcon, 'no icon has this name').optional(),
   color: ink.optional(),
   wears: ink.optional(),
   /** What a caption may call it. */

@@ -58,6 +58,9 @@ export class Layout {
       least: 0.8,
     };
     if (habitat === 'sky') return this.#place(aloft);
+
+    if (habitat === 'far' && middle === 'air')
+      return this.#place({ size, feet: [horizon, FLOOR - 60], ideal: [810, horizon + 60] });
     if (habitat === 'far')
       return this.#place({
         size,
@@ -69,8 +72,8 @@ export class Layout {
     if (habitat === 'ground') return this.#place(standing);
     if (middle === 'water')
       return this.#place({ size, feet: [horizon + 70, shore - 60], ideal: [800, horizon + 60], least: 0.45 });
-    if (middle === 'deep' || middle === 'air')
-      return this.#place({ size, feet: [CEILING, shore], ideal: [780, horizon + 60] });
+    if (middle !== 'land')
+      return this.#place({ size, feet: [CEILING, FLOOR - 30], ideal: [700, horizon + 230] });
     return this.#place(habitat === 'swims' ? { ...aloft, outside: false } : standing);
   }
 
@@ -78,7 +81,7 @@ export class Layout {
     const side = rank === 0 ? 320 : 230;
     return this.#place({
       size: [side, side],
-      feet: [CEILING, this.view.shore - 40],
+      feet: [CEILING, ['air', 'deep'].includes(this.setting.middle) ? FLOOR - 30 : this.view.shore - 40],
       ideal: rank === 0 ? [840, 1010] : [860, 720],
       airy: true,
       least: 0.6,

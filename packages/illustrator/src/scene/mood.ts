@@ -47,7 +47,7 @@ const MOMENTS: Record<PoseName, PoseName[]> = {
 const DRESSES: Record<Element, InkName[]> = {
   fire: ['red', 'orange', 'wine'],
   earth: ['coral', 'wine', 'teal'],
-  air: ['lilac', 'blue', 'pink'],
+  air: ['blue', 'pink', 'violet'],
   water: ['violet', 'teal', 'coral'],
 };
 

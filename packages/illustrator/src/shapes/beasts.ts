@@ -232,8 +232,8 @@ export const goat = (coat: Color): Art => [
   ),
 ];
 
-export const bull = (coat: Color): Art => [
-  ...beast(
+const cattle = (coat: Color): Art =>
+  beast(
     {
       farLegs: [
         '66,-120,28 100,-92,16 124,-78,11 116,-48,9 104,-34,10',
@@ -251,7 +251,19 @@ export const bull = (coat: Color): Art => [
       eye: [158, -172],
     },
     coat,
+  );
+
+export const cow = (coat: Color): Art => [
+  ...cattle(coat),
+  flat(
+    [ellipse([-80, -158], 36, 24, 20), ellipse([-6, -128], 28, 22), ellipse([56, -176], 30, 22, -20)],
+    INK.bark,
   ),
+  form(limb('136,-204,5 140,-222,4 152,-232,0.5'), INK.sand),
+];
+
+export const bull = (coat: Color): Art => [
+  ...cattle(coat),
   form(
     [
       limb('138,-200,8 166,-214,7 190,-232,4.5 194,-260,0.5'),

@@ -20,7 +20,7 @@ const BLOOD = [PITCH, '#5c0a18', '#b3182c', '#e2483f', '#ffb08a'];
 const BONE = '#e9dfc8';
 
 const gloom = (haze: Color, light: Color): Palette => ({
-  sky: ['#060e14', '#0e212a', '#1a3840', mix('#1a3840', haze, 0.6), haze],
+  sky: ['#08131a', '#0e212a', '#1a3840', mix('#1a3840', haze, 0.6), haze],
   haze,
   light,
   shade: PITCH,

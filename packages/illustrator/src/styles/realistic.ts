@@ -99,7 +99,10 @@ export const realistic: Style = {
     );
   },
   tone({ scene, palette }, color, layer) {
-    const ambient = scene.setting === 'underwater' ? '#6fb0cc' : AMBIENT[scene.time];
+    const ambient =
+      scene.setting === 'underwater'
+        ? '#8cc4d8'
+        : mix(AMBIENT[scene.time], '#c4d2f4', scene.weather === 'snow' ? 0.55 : 0);
     if (layer.role === 'cloud')
       return mix(litBy(color, mix(ambient, INK.white, 0.5)), palette.haze, 0.2 + layer.depth * 0.5);
     if (isActor(layer))
@@ -134,6 +137,6 @@ export const realistic: Style = {
     vignette(sheet.context, sheet.palette.shade, 0.42);
     grain(sheet.context, 3.5);
   },
-  glare: (sheet) => showsSun(sheet.scene) && sunbeams(sheet),
+  glare: (sheet) => showsSun(sheet.scene) && sheet.scene.setting !== 'underwater' && sunbeams(sheet),
   caption: { face: 'script', onDark: () => INK.white, onLight: INK.navy },
 };

@@ -96,7 +96,7 @@ export const softPastel: Style = {
   },
   tone({ palette }, color, layer) {
     const chalk = ramp(CHALKS, lightness(color) * 1.15);
-    if (isActor(layer)) return mix(mix(color, MILK, 0.2), chalk, 0.28);
+    if (isActor(layer)) return mix(mix(color, brightest(color), lightness(color) * 0.7), chalk, 0.3);
     const tint = mix(mix(brightest(color), MILK, 0.3), chalk, 0.5);
     return mix(
       mix(tint, ramp(MINTS, lightness(color) * 1.3), greenness(color)),

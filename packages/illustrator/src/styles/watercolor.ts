@@ -1,5 +1,5 @@
 import { downward, fill, outline, pool, rimmed, using } from '../paint/brush';
-import { brightest, faded, litBy, mix } from '../paint/color';
+import { brightest, faded, litBy, mix, ramp } from '../paint/color';
 import { fractal, veil } from '../paint/noise';
 import { HEIGHT, WIDTH, type Time } from '../scene/scene';
 import { boundsOf, moved, type Color } from '../shapes/art';
@@ -66,7 +66,7 @@ function wetClouds({ context, scene, palette, drift }: Sheet): void {
     return [0.5 + stain * 3, Math.abs(stain) * 0.7];
   });
   const cloud = (x: number, y: number): number =>
-    fractal(x / 520 + drift, y / 200 + drift, 5) - smoothstep(620, 380, y) * 0.45;
+    fractal(x / 520 + drift, y / 200 + drift, 5) - smoothstep(620, 440, y) * 0.7;
   veil(context, skyBox(scene), 2.5, [mix(palette.haze, palette.shade, clouded * 0.6), WHITE], (x, y) => {
     const body = cloud(x, y) - 0.22 + clouded * 0.2;
     if (body < 0) return [1, 0];
@@ -109,6 +109,8 @@ export const watercolor: Style = {
   },
   tone({ scene, palette }, color, layer) {
     if (isActor(layer)) return mix(color, WHITE, 0.1);
+    if (layer.role === 'cloud' && scene.setting === 'sky')
+      return mix(ramp(palette.sky, 0.12 + layer.depth * 0.6), WHITE, 0.38);
     const dusky =
       scene.time === 'night'
         ? litBy(mix(color, palette.water, 0.25), '#b4c4ff')
