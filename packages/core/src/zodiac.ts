@@ -48,3 +48,19 @@ export function signOf(birthDate: PlainDate): Sign {
   const monthDay = birthDate.slice(5);
   return LATEST_FIRST.find((sign) => ZODIAC[sign].from <= monthDay) ?? 'capricorn';
 }
+
+/** "Ay bugün …" */
+export const SIGN_LOCATIVES: Record<Sign, string> = {
+  aries: 'Koç’ta',
+  taurus: 'Boğa’da',
+  gemini: 'İkizler’de',
+  cancer: 'Yengeç’te',
+  leo: 'Aslan’da',
+  virgo: 'Başak’ta',
+  libra: 'Terazi’de',
+  scorpio: 'Akrep’te',
+  sagittarius: 'Yay’da',
+  capricorn: 'Oğlak’ta',
+  aquarius: 'Kova’da',
+  pisces: 'Balık’ta',
+};

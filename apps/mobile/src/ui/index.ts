@@ -1,4 +1,5 @@
 export * from './art/canvas';
+export * from './art/moon';
 export * from './art/night-sky';
 export * from './art/ornament';
 export * from './art/scenery';

@@ -1,0 +1,1 @@
+export { HoroscopeScreen as default } from '@/features/horoscope/horoscope-screen';

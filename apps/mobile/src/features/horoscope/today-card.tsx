@@ -1,0 +1,48 @@
+import { formatDay, type Horoscope, moonOn, ZODIAC } from '@ruya/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { failureOf, useProfile } from '@/api';
+import { Card, Column, Icon, Label, Moon, Row, Text, useToday } from '@/ui';
+import { isOutdated, useHoroscope } from './queries';
+import { moonLabel } from './wording';
+
+/** What a card says of her day: the horoscope, or why there is none yet. */
+export function useTodayTeaser(): { label: string; title: string; text: string; horoscope?: Horoscope } {
+  const { sign } = useProfile();
+  const today = useToday();
+  const { data: horoscope, error } = useHoroscope(sign, 'daily');
+  const day = horoscope && isOutdated(horoscope, today) ? formatDay(horoscope.periodStart) : 'Bugün';
+  return {
+    horoscope,
+    label: `${ZODIAC[sign].name} · ${day}`,
+    title: horoscope?.parts.title ?? 'Günün burç yorumu',
+    text: horoscope?.parts.general ?? (error ? failureOf(error).message : 'Gökyüzüne bakıyoruz…'),
+  };
+}
+
+/** On Home. */
+export function TodayCard(): ReactNode {
+  const { label, title, text, horoscope } = useTodayTeaser();
+  const today = useToday();
+  const moon = horoscope?.sky.moon ?? moonOn(today);
+  return (
+    <Card testID="today-horoscope" onPress={() => router.push('/horoscope')}>
+      <Row gap="lg">
+        <Moon angle={moon.angle} size={60} />
+        <Column gap="xs" grow>
+          <Label>{label}</Label>
+          <Text variant="subheading">{title}</Text>
+        </Column>
+      </Row>
+      <Text tone="muted" numberOfLines={3}>
+        {text}
+      </Text>
+      <Row>
+        <Text variant="caption" tone="gold" style={{ flex: 1 }}>
+          {moonLabel(moon)}
+        </Text>
+        <Icon name="forward" size={16} />
+      </Row>
+    </Card>
+  );
+}

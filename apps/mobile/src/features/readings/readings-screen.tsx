@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { HoroscopeSection } from '@/features/horoscope/horoscope-section';
+import { Screen } from '@/ui';
+
+/** One section for each feature: horoscope, cards, compatibility. */
+export function ReadingsScreen(): ReactNode {
+  return (
+    <Screen title="Burç ve Kart">
+      <HoroscopeSection />
+    </Screen>
+  );
+}
