@@ -56,6 +56,10 @@ settings:
     en: at the mouth of a crystal cave
     within: Mağaradaki
     titles: { dawn: Işığa Doğru, day: Karanlığın Bittiği Yer, dusk: Taşın Kalbinde, night: Derinden Gelen Ses }
+weathers:
+  rain: Yağmur Yağarken
+  storm: Fırtınanın İçinde
+  snow: Kar Yağarken
 poses:
   standing: standing with one hand held out
   reaching: reaching for the sky

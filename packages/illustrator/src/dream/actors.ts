@@ -52,10 +52,11 @@ const islet = ([x, y]: Point, width: number): Layer =>
 
 /** What a thing stands on, where the setting itself offers nothing. */
 function footing(scene: Scene, { name, box }: SceneElement, random: Random): Layer[] {
-  const { habitat } = ELEMENTS[name];
+  const { habitat, spans } = ELEMENTS[name];
   const { middle } = SETTINGS[scene.setting];
   const foot = footOf(box);
   const wet = habitat === 'afloat' || habitat === 'swims';
+  if (spans && middle !== 'air') return middle === 'water' ? [ripples(foot, box.width)] : [];
   if (habitat === 'sky' || (habitat === 'swims' && middle !== 'water') || (wet && middle === 'deep'))
     return [];
   if (middle === 'air')
@@ -80,7 +81,7 @@ function footing(scene: Scene, { name, box }: SceneElement, random: Random): Lay
 
 /** The symbols behind the near ground, or those on it; each turned towards the dreamer. */
 export function elementLayers(scene: Scene, plane: 'beyond' | 'near', random: Random): Layer[] {
-  const beyond = SETTINGS[scene.setting].middle === 'air' ? [] : ['far', 'sky'];
+  const beyond = SETTINGS[scene.setting].enclosed ? ['far', 'sky'] : ['sky'];
   const isBeyond = ({ name }: SceneElement): boolean => beyond.includes(ELEMENTS[name].habitat);
   return scene.elements
     .filter((element) => isBeyond(element) === (plane === 'beyond'))

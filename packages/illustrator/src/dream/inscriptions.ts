@@ -1,5 +1,5 @@
 import { upperCase } from '@ruya/core';
-import { fill, glowing, pool, using, type Context } from '../paint/brush';
+import { fill, glowing, pool, type Context } from '../paint/brush';
 import { faded } from '../paint/color';
 import { letter } from '../paint/lettering';
 import { centreOf, mirroredBox } from '../scene/boxes';
@@ -63,26 +63,24 @@ export function paintCaption(sheet: Sheet, style: Style): void {
   const { y, width: maxWidth } = CAPTION_AREA;
   const middle = WIDTH / 2;
   pool(context, centreOf(CAPTION_AREA), 760, light ? INK.white : sheet.palette.shade, 0.62, 0.3);
-  using(context, {}, () => {
-    fill(
-      context,
-      {
-        shape: join(
-          signGlyph(scene.figure.sign, [middle, y + 16], 30),
-          rect(middle - 110, y + 16, 76, 1.4),
-          rect(middle + 34, y + 16, 76, 1.4),
-        ),
-      },
-      paint,
-    );
-    const title = face === 'script' ? scene.caption.title : upperCase(scene.caption.title);
-    letter(context, title, [middle, y + 108], { face, size: face === 'script' ? 86 : 62, maxWidth }, paint);
-    letter(
-      context,
-      scene.caption.subtitle,
-      [middle, y + 163],
-      { face: 'capitals', size: 27, spacing: 6, maxWidth },
-      paint,
-    );
-  });
+  fill(
+    context,
+    {
+      shape: join(
+        signGlyph(scene.figure.sign, [middle, y + 16], 30),
+        rect(middle - 110, y + 16, 76, 1.4),
+        rect(middle + 34, y + 16, 76, 1.4),
+      ),
+    },
+    paint,
+  );
+  const title = face === 'script' ? scene.caption.title : upperCase(scene.caption.title);
+  letter(context, title, [middle, y + 108], { face, size: face === 'script' ? 86 : 62, maxWidth }, paint);
+  letter(
+    context,
+    scene.caption.subtitle,
+    [middle, y + 163],
+    { face: 'capitals', size: 27, spacing: 6, maxWidth },
+    paint,
+  );
 }

@@ -31,18 +31,19 @@ const institute = (_: Random, wall: Color = INK.yellow): Art => [
   flat(svg('M0-210V-194L11-187'), INK.black, { line: 3 }),
 ];
 
+const BLOCKS = [
+  [-130, 250, INK.coral],
+  [40, 300, INK.ice],
+  [-50, 390, INK.cream],
+] as const;
+
 const apartments = (random: Random): Art =>
-  [
-    [-130, 250, INK.coral],
-    [40, 300, INK.ice],
-    [-50, 390, INK.cream],
-  ].flatMap(([left, tall, wall]) => {
-    const [x, height] = [Number(left), Number(tall)];
+  BLOCKS.flatMap(([x, height, wall]) => {
     const windows = series(Math.floor(height / 38) * 3 - 3, (_, index) =>
       rect(x + 14 + (index % 3) * 30, -height + 20 + Math.floor(index / 3) * 38, 16, 22),
     );
     return [
-      form([rect(x, -height, 104, height), rect(x - 5, -height - 6, 114, 8)], String(wall)),
+      form([rect(x, -height, 104, height), rect(x - 5, -height - 6, 114, 8)], wall),
       flat(windows, INK.navy),
       light(
         windows.filter(() => random() < 0.55),
@@ -134,7 +135,7 @@ export const LANDMARKS = {
   tower: element('far', 150, 500, () => tower()),
   castle: element('far', 380, 480, castle),
   lighthouse: element('far', 120, 440, lighthouse),
-  bridge: element('far', 480, 200, bridge),
+  bridge: { ...element('far', 520, 220, bridge), spans: true },
   graves: element('far', 330, 330, graves),
   tree: element('ground', 700, 820, (random, color = INK.green) => leafyTree([0, 0], 500, color, random)),
   tent: element('ground', 560, 450, tent),

@@ -236,6 +236,6 @@ export const THINGS = {
     floweringBush([0, 0], 300, color, random),
   ),
   tulips: element('ground', 270, 290, tulips),
-  rainbow: element('far', 500, 260, rainbow),
+  rainbow: { ...element('far', 560, 290, rainbow), spans: true },
   wave: element('afloat', 480, 300, wave),
 } satisfies Record<string, Element>;

@@ -32,6 +32,7 @@ const wordingSchema = z.strictObject({
     z.enum(SETTING_NAMES),
     z.strictObject({ en: words, within: words, titles: z.record(z.enum(TIMES), words) }),
   ),
+  weathers: z.partialRecord(z.enum(WEATHERS), words),
   poses: z.record(z.enum(POSE_NAMES), words),
   motifs: z.record(z.enum(SIGNS), words),
 });

@@ -49,13 +49,13 @@ export class Layout {
       outside: true,
       airy: true,
     };
-    const nearest = middle === 'land' ? horizon + (enclosed ? 190 : 130) : shore + 40;
+    const farthest = middle === 'water' ? shore + 30 : horizon + (enclosed ? 180 : 110);
     const standing: Wish = {
       size,
-      feet: [nearest, FLOOR - 16],
+      feet: [farthest, FLOOR - 16],
       ideal: [800, FLOOR - 60 - size[1] / 2],
       grounded: true,
-      least: 0.8,
+      least: middle === 'water' ? 0.5 : 0.68,
     };
     if (habitat === 'sky') return this.#place(aloft);
 
@@ -64,16 +64,16 @@ export class Layout {
     if (habitat === 'far')
       return this.#place({
         size,
-        feet: [horizon + 24, horizon + 64],
-        ideal: [810, horizon - 100],
+        feet: [horizon + 24, horizon + (enclosed ? 64 : 130)],
+        ideal: [810, horizon - 130],
         outside: true,
-        least: 0.45,
+        least: 0.42,
       });
     if (habitat === 'ground') return this.#place(standing);
     if (middle === 'water')
       return this.#place({ size, feet: [horizon + 70, shore - 60], ideal: [800, horizon + 60], least: 0.45 });
     if (middle !== 'land')
-      return this.#place({ size, feet: [CEILING, FLOOR - 30], ideal: [700, horizon + 230] });
+      return this.#place({ size, feet: [CEILING, FLOOR - 30], ideal: [700, horizon + 150] });
     return this.#place(habitat === 'swims' ? { ...aloft, outside: false } : standing);
   }
 
@@ -105,7 +105,10 @@ export class Layout {
     const spots = shrinks.flatMap((shrink) =>
       this.#spots(wish, shrink).map((box) => ({
         box,
-        cost: distance(centreOf(box), wish.ideal) + (1 - shrink) * 1100 + this.random() * 40,
+        cost:
+          distance(centreOf(box), wish.ideal) +
+          (1 - shrink) * (wish.grounded ? 1700 : 1100) +
+          this.random() * 40,
       })),
     );
     const best = spots.sort((a, b) => a.cost - b.cost).find(({ box }) => this.#isFree(box, wish))?.box;

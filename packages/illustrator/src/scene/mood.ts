@@ -45,7 +45,7 @@ const MOMENTS: Record<PoseName, PoseName[]> = {
 };
 
 const DRESSES: Record<Element, InkName[]> = {
-  fire: ['red', 'orange', 'wine'],
+  fire: ['red', 'wine', 'violet'],
   earth: ['coral', 'wine', 'teal'],
   air: ['blue', 'pink', 'violet'],
   water: ['violet', 'teal', 'coral'],

@@ -96,7 +96,10 @@ export function planScene(content: PictureContent, brief: DreamBrief): Scene {
     emblems,
     constellation,
     caption: {
-      title: title && variant % 2 === 0 ? `${place.within} ${title}` : place.titles[time],
+      title:
+        title && variant % 2 === 0
+          ? `${place.within} ${title}`
+          : (content.weathers[weather] ?? place.titles[time]),
       subtitle: upperCase(`${ZODIAC[sign].name} · ${formatDay(brief.date)}`),
     },
     english: {

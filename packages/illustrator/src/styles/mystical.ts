@@ -47,11 +47,11 @@ function nebula({ context, scene, palette, drift }: Sheet): void {
   );
 }
 
+/** A large orb stands behind the head, and is kept plain. */
 function goldenOrb(sheet: Sheet): void {
   const { context, scene } = sheet;
   const { at, radius } = scene.orb;
-  if (scene.time === 'night' || scene.viewpoint === 'portrait' || scene.viewpoint === 'close')
-    return moon(sheet, '#fdecb8', '#d2a060');
+  if (scene.time === 'night' || radius > 200) return moon(sheet, '#fdecb8', '#d2a060');
   const flames = series(32, (_, index) =>
     leaf(
       toward(at, index * 11.25, radius * 0.74),

@@ -124,7 +124,7 @@ export const realistic: Style = {
       const at = toward(centre, random() * 360, radius * within(random, 0.72, 1));
       return index % 8 ? circle(at, within(random, 0.8, 2.4)) : sparkle(at, within(random, 7, 13));
     });
-    pool(context, centre, radius * 1.8, palette.shade, 0.7);
+    pool(context, centre, radius * 1.8, palette.shade, 0.62);
     pool(context, centre, radius * 1.3, INK.orange, 0.4);
     glowing(context, { shape }, INK.lamp, INK.orange, 44);
     rimmed(context, { shape }, INK.starlight, foilFor(context, { shape }), [2, 3], 1.5);

@@ -5,7 +5,7 @@ import { HEIGHT, WIDTH, type Time } from '../scene/scene';
 import { boundsOf, moved, type Color } from '../shapes/art';
 import { series, smoothstep, toward, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
-import { blob, circle, join } from '../shapes/paths';
+import { blob, circle, join, type Shape } from '../shapes/paths';
 import { blossom, sprig } from '../shapes/plants';
 import { CLOUD_COVER, showsSun, skyBox, skyGradient, stars, weathered } from './heavens';
 import { dryOnPaper, waver } from './paper';
@@ -167,7 +167,7 @@ export const watercolor: Style = {
     });
   },
   emblem({ context, random }, { shape, color, centre, radius }) {
-    const blot = (size: number) => ({
+    const blot = (size: number): { shape: Shape } => ({
       shape: blob(
         series(11, (_, index) =>
           toward(centre, index * (360 / 11), radius * size * within(random, 0.94, 1.05)),
