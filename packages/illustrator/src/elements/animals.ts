@@ -1,11 +1,13 @@
 import { mix } from '../paint/color';
 import { flat, form, moved, type Art, type Color } from '../shapes/art';
-import { bear, bull, cat, cow, deer, dog, goat, horse, lion, ram, wolf } from '../shapes/beasts';
 import { butterfly, crab, flyingBird, snake, whale } from '../shapes/creatures';
 import { koi } from '../shapes/fish';
 import { nth, points } from '../shapes/geometry';
+import { bull, cow, goat, ram } from '../shapes/herd-beasts';
+import { deer, horse } from '../shapes/hoofed-beasts';
 import { icon } from '../shapes/icons';
 import { INK } from '../shapes/inks';
+import { bear, cat, dog, lion, wolf } from '../shapes/pawed-beasts';
 import { element, type Element, type Habitat } from './element';
 
 const coated = (
@@ -28,6 +30,7 @@ export const cutOut =
   };
 
 const FLOCK = points('0,0 -150,70 130,-90 -90,-110 110,90');
+
 const flock = (coat: Color): Art =>
   FLOCK.map((at, index) =>
     form(flyingBird(at, index ? 92 - index * 9 : 150, (index * 0.37 + 0.8) % 1), coat),

@@ -3,13 +3,15 @@ import { flat, form, moved, placed, type Art, type Color } from '../shapes/art';
 import { plus, points, turned } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { blob, ribbon } from '../shapes/paths';
+import { cloakAndBoots } from './cloak';
+import { gown } from './gown';
 import { hairArt, type Hairstyle } from './hair';
 import { ear, face, headShape, type Profile } from './head';
 import { GIRTH, handShape, limbShape } from './limbs';
 import { MOTIFS } from './motifs';
-import { cloakAndBoots, gown, tunicAndScarf } from './outfits';
 import type { Pose } from './poses';
 import { skeletonOf } from './skeleton';
+import { tunicAndScarf } from './tunic';
 import { wing } from './wings';
 
 export interface Figure {

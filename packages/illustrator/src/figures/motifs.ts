@@ -1,13 +1,15 @@
 import type { Sign } from '@ruya/core';
 import { fitted, form, gold, light, moved, placed, type Art, type Color, type Part } from '../shapes/art';
-import { bull, goat, lion, ram } from '../shapes/beasts';
 import { crab } from '../shapes/creatures';
 import { koi } from '../shapes/fish';
 import { curveThrough, lerp, points, series, toward, type Curve } from '../shapes/geometry';
+import { bull, goat, ram } from '../shapes/herd-beasts';
 import { icon } from '../shapes/icons';
 import { INK } from '../shapes/inks';
 import { circle, crescent, leaf, limb, ribbon, sparkle, svg } from '../shapes/paths';
-import { blossom, sprig, stalk, wheatEar } from '../shapes/plants';
+import { lion } from '../shapes/pawed-beasts';
+import { stalk, wheatEar } from '../shapes/plants';
+import { blossoms, circlet, flames, laurel, mane, wheatWreath } from './headdresses';
 
 /** `halo` and `worn` are drawn around the ear, behind and before the head; `held` around the leading palm. */
 export interface Motif {
@@ -17,10 +19,6 @@ export interface Motif {
   /** A double made of starlight follows the figure. */
   twin?: boolean;
 }
-
-const BROW = curveThrough(points('33,-43 8,-44 -22,-34 -48,-14'));
-
-const circlet = (): Art => [gold([ribbon(BROW, [1.6, 2, 1.6]), ...series(8, (t) => circle(BROW(t), 3.2))])];
 
 /** The sign's animal, hovering over the hand in a ring of stars. */
 const familiar = (animal: (coat: Color) => Art) => (): Art => [
@@ -92,32 +90,6 @@ function twoFish(): Art {
     light(sparkle([20, -104], 15), INK.starlight),
   ];
 }
-
-const mane = (): Art => [
-  gold(circle([-4, -12], 72), { line: 2.5 }),
-  gold(
-    series(21, (t, index) =>
-      leaf(toward([-4, -12], 96 + t * 216, 76), 96 + t * 216, index % 2 ? 18 : 34, 6.5, 10),
-    ),
-  ),
-];
-
-const wheatWreath = (): Art => [
-  gold(series(5, (t) => wheatEar(stalk(BROW(0.25 + t * 0.7), 50, 34 - t * 84), 10))),
-  ...circlet(),
-];
-
-const flames = (): Art => [
-  gold(series(6, (t) => leaf(BROW(0.05 + t * 0.8), 186 + t * 44, 44 - t * 20, 11, -16))),
-  ...circlet(),
-];
-
-const blossoms = (): Art =>
-  series(6, (t, index) =>
-    blossom(BROW(0.08 + t * 0.92), 12, index % 2 ? INK.white : INK.pink, index * 20),
-  ).flat();
-
-const laurel = (): Art => [gold(sprig((t) => BROW(1 - t), 6, 26, 0.36))];
 
 /** No sign wears horns: on a head, in Türkiye, they are an insult. The horned signs keep their animal instead. */
 export const MOTIFS: Record<Sign, Motif> = {

@@ -1,10 +1,9 @@
-import type { Random, Sign } from '@ruya/core';
+import type { Random } from '@ruya/core';
 import { POSES, type PoseName } from '../figures/poses';
 import { skeletonOf } from '../figures/skeleton';
 import { SETTINGS } from '../settings';
-import type { Box } from '../shapes/art';
-import { between, distance, nth, plus, points, series, turned, within, type Point } from '../shapes/geometry';
-import { boxAround } from './boxes';
+import { distance, nth, plus, points, within, type Point } from '../shapes/geometry';
+import { MOTIF } from './figure-room';
 import type { Mood } from './mood';
 import type { Scene, SceneFigure, Viewpoint } from './scene';
 
@@ -66,9 +65,6 @@ const VIEWS: Record<Viewpoint, View> = {
   },
 };
 
-/** Where the sign's motif hovers, from the palm. */
-const MOTIF: Point = [22, -90];
-
 const ORDERS: Viewpoint[][] = [
   ['wide', 'portrait', 'vista'],
   ['close', 'vista', 'portrait'],
@@ -78,7 +74,6 @@ const ORDERS: Viewpoint[][] = [
 /** Wide poses move along, to keep their trailing foot in the picture. */
 const STEP_IN: Partial<Record<PoseName, number>> = { sitting: -50, running: 90, dancing: 60 };
 
-const HANGING_MOTIFS: Sign[] = ['libra', 'sagittarius', 'aquarius'];
 const UPRIGHT: PoseName[] = ['standing', 'walking', 'reaching'];
 
 /** `order` is fixed for a dream, so that its variants take different viewpoints. */
@@ -113,35 +108,4 @@ export function compose(
     at,
     orb: { at: [orb[0] + within(random, -12, 12), orb[1] + within(random, -10, 30)], radius },
   };
-}
-
-/** The room that the figure takes, as small boxes along its body, hair, cloth, wings and motif. */
-export function figureBoxes({ pose: name, at, scale, winged, sign }: SceneFigure): Box[] {
-  const pose = POSES[name];
-  const { head, palm, onTorso, farArm, nearArm, frontLeg, backLeg } = skeletonOf(pose);
-  const along = (from: Point, to: Point, radius: number): [Point, number][] =>
-    series(5, (t) => [between(from, to, t), radius]);
-  const wingTips = [-30, 4].map((turn) =>
-    plus(onTorso([-34, -185]), turned([-220, -370], pose.lean[1] + turn)),
-  );
-  const spots: [Point, number][] = [
-    [head, 92],
-    [plus(palm, MOTIF), 96],
-    ...(HANGING_MOTIFS.includes(sign) ? along(plus(palm, [24, 20]), plus(palm, [24, 100]), 78) : []),
-    ...along(head, [0, 0], 62),
-    ...along(head, plus(head, pose.breeze, 1.25), 66),
-    ...along(onTorso([-30, -150]), plus(onTorso([-60, 60]), pose.breeze, 1.1), 90),
-    ...[farArm, nearArm].flatMap(({ root, joint, end }) => [
-      ...along(root, joint, 28),
-      ...along(joint, between(joint, end, 1.6), 30),
-    ]),
-    ...[frontLeg, backLeg].flatMap(({ root, joint, end }) => [
-      ...along(root, joint, 56),
-      ...along(joint, end, 62),
-    ]),
-    ...pose.train.flatMap((point) => along(point, backLeg.joint, 62)),
-    ...along(nth(pose.train, 2), frontLeg.end, 56),
-    ...(winged ? wingTips.flatMap((tip) => along(onTorso([-70, -200]), tip, 100)) : []),
-  ];
-  return spots.map(([point, radius]) => boxAround(plus(at, point, scale), radius * scale));
 }

@@ -10,8 +10,9 @@ import {
 } from '@ruya/core';
 import { ELEMENTS } from '../elements';
 import { SETTINGS } from '../settings';
-import { compose, figureBoxes } from './composition';
+import { compose } from './composition';
 import type { PictureContent, SymbolPicture } from './content';
+import { figureBoxes } from './figure-room';
 import { Layout } from './layout';
 import { moodOf } from './mood';
 import type { Scene, SceneElement, SceneEmblem, SceneFigure, Tone } from './scene';

@@ -1,7 +1,14 @@
-import { city, garden, meadow, road } from './country';
-import { cave, hall, room } from './interiors';
-import { lake, sea, underwater } from './waters';
-import { desert, forest, mountains, sky } from './wilds';
+import { cave } from './cave';
+import { city } from './city';
+import { meadow, road } from './country';
+import { desert } from './desert';
+import { garden } from './garden';
+import { hall } from './hall';
+import { room } from './room';
+import { sky } from './sky';
+import { underwater } from './underwater';
+import { lake, sea } from './waters';
+import { forest, mountains } from './wilds';
 
 export const SETTINGS = {
   sea,

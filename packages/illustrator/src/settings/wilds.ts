@@ -1,30 +1,15 @@
 import type { Random } from '@ruya/core';
 import { mix } from '../paint/color';
-import { noise } from '../paint/noise';
 import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
-import { flat, form } from '../shapes/art';
-import { puff } from '../shapes/clouds';
-import { lerp, series, within, type Point } from '../shapes/geometry';
+import { form } from '../shapes/art';
+import { series, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
-import { polygon, polyline, ribbon } from '../shapes/paths';
-import { boughs, foliage, palm, pine } from '../shapes/trees';
+import { ribbon } from '../shapes/paths';
+import { boughs, foliage, pine } from '../shapes/trees';
 import type { Layer } from '../styles/style';
+import { flowersInCorners, frondsInCorners, shrubs, turf } from './greenery';
 import type { Setting } from './setting';
-import {
-  below,
-  boulder,
-  flowersInCorners,
-  frondsInCorners,
-  hill,
-  layer,
-  peaks,
-  range,
-  rolling,
-  seasonal,
-  shrubs,
-  turf,
-  valleyed,
-} from './terrain';
+import { boulder, hill, layer, peaks, range, rolling, seasonal, valleyed } from './terrain';
 
 /** A row of pines that stand taller towards the sides, leaving a clearing. */
 function pines(level: number, height: number, count: number, depth: number, random: Random): Layer {
@@ -122,88 +107,4 @@ export const mountains: Setting = {
       ],
     };
   },
-};
-
-function dune(level: number, rise: number, depth: number, random: Random): Layer {
-  const summit = within(random, 150, WIDTH - 150);
-  const crest = (x: number): number =>
-    level - rise * Math.exp(-Math.hypot(x - summit, 30) / 300) + Math.sin(x / 190 + summit) * 10;
-  const inside = below(crest);
-  const spine = series(24, (t): Point => [
-    summit + Math.sin(t * 5) * 90 * t ** 0.6 - t * 120,
-    crest(summit) + t * (rise + 130),
-  ]);
-  const lee = polygon([[summit, 0], ...spine, [-30, level + 150], [-30, 0]]);
-  return layer(
-    'ground',
-    depth,
-    form(inside, mix(INK.sand, INK.orange, 0.35)),
-    flat(lee, INK.tile, { inside, alpha: 0.4 }),
-  );
-}
-
-export const desert: Setting = {
-  middle: 'land',
-  wild: true,
-  stage(scene, random) {
-    const { horizon, shore } = scene;
-    const ripples = series(13, (rank) =>
-      polyline(
-        series(50, (t) => [t * WIDTH, lerp(shore + 40, HEIGHT, rank ** 1.3) + noise(t * 3, rank * 2) * 26]),
-      ),
-    );
-    return {
-      distance: [
-        dune(horizon - 10, 170, 0.8, random),
-        dune(horizon + 14, 120, 0.55, random),
-        layer(
-          'scenery',
-          0.45,
-          ...palm([70, horizon + 60], 250, 0.14),
-          ...palm([130, horizon + 64], 180, 0.24),
-        ),
-        dune(horizon + 110, 80, 0.32, random),
-      ],
-      near: [
-        layer(
-          'ground',
-          0.1,
-          form(below(rolling(shore, 60, random)), INK.sand),
-          flat(ripples, INK.tile, { line: 2.4, alpha: 0.3 }),
-        ),
-      ],
-      foreground: [frondsInCorners(INK.brown, 0.1, random)],
-    };
-  },
-};
-
-/** A bank of heaped cloud across the whole picture. */
-function cloudBank(level: number, size: number, depth: number, random: Random): Layer {
-  const heaps = series(Math.ceil((WIDTH / size) * 1.7) + 1, (t) =>
-    form(
-      puff([t * WIDTH + within(random, -40, 40), level + within(random, -0.08, 0.08) * size], size, random),
-      INK.white,
-    ),
-  );
-  return layer(
-    'cloud',
-    depth,
-    form(
-      below(() => level - size * 0.06),
-      INK.white,
-    ),
-    ...heaps,
-  );
-}
-
-export const sky: Setting = {
-  middle: 'air',
-  stage: ({ horizon, shore }, random) => ({
-    distance: [
-      cloudBank(horizon + 20, 300, 0.9, random),
-      cloudBank(lerp(horizon, shore, 0.55), 460, 0.55, random),
-    ],
-    near: [cloudBank(shore + 130, 640, 0.25, random)],
-    foreground: [cloudBank(HEIGHT + 30, 760, 0, random)],
-  }),
 };

@@ -19,7 +19,7 @@ export const hipRoof = ([x, y]: Point, width: number, height: number): Shape =>
 export const arcade = ([x, y]: Point, count: number, pitch: number, height: number): Shape[] =>
   series(count, (_, index) => arch([x + (index - (count - 1) / 2) * pitch, y], pitch * 0.52, height));
 
-export const minaret = (x: number, height: number): Shape =>
+const minaret = (x: number, height: number): Shape =>
   join(
     rect(x - 7, -height, 14, height),
     rect(x - 13, -height * 0.82, 26, 8),

@@ -6,7 +6,7 @@ import { HEIGHT, WIDTH } from '../scene/scene';
 import { clamp, smoothstep } from '../shapes/geometry';
 import type { Sheet } from './style';
 
-export const PAPER = '#fdf9f0';
+const PAPER = '#fdf9f0';
 
 /** A value from -127 to 127 for each pixel of the page, worked out once. */
 function pageOf(value: (x: number, y: number) => number): () => Int8Array {
