@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import { ContentFolder, gather } from '@ruya/content';
-import { loadInterpreter } from '@ruya/interpreter';
+import { checkLexiconWording, loadInterpreter } from '@ruya/interpreter';
 import { OperatorError } from '../operator-error';
 
 /** Everything that reads the seed files. Each throws a `ContentError` for what is wrong. */
-const READERS: ((content: ContentFolder) => unknown)[] = [loadInterpreter];
+const READERS: ((content: ContentFolder) => unknown)[] = [
+  (content) => checkLexiconWording(content, loadInterpreter(content).lexicon),
+];
 
 export function checkContent(folder: string | undefined): void {
   const content = new ContentFolder(folder);

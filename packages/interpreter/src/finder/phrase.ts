@@ -9,6 +9,7 @@ const INFLECTED_INFINITIVE = /(?:mamak|memek|[ae]bilmek)$/;
 
 /** A word known only from a phrase gives way where a listed word fits as well. */
 const PHRASE_ONLY = 0.3;
+const LAST_BREAK = /[ -][^ -]*$/;
 const TIE = 0.55;
 const KINDS = ['noun', 'verb', 'other'] as const;
 
@@ -24,6 +25,11 @@ export function learnHeadword(vocabulary: Vocabulary, text: string): void {
   if (!/[ -]/.test(text) && vocabulary.kindOf(text) === 'noun') vocabulary.add(spellingOf(text), 'noun');
 }
 
+/** Teaches the vocabulary what it lacks of a phrase that is compiled only when a dream needs it. */
+export function learnWords(vocabulary: Vocabulary, text: string): void {
+  if (!vocabulary.has(text, 'noun') && !vocabulary.has(text, 'verb')) compilePhrase(vocabulary, text);
+}
+
 /**
  * The ways to read a phrase, the likeliest first; its unknown words join the vocabulary.
  * "yüzü kızarmak" has two, since "yüzü" may be an object or someone's face, and so has "bal yemek".
@@ -31,7 +37,7 @@ export function learnHeadword(vocabulary: Vocabulary, text: string): void {
 export function compilePhrase(vocabulary: Vocabulary, text: string): Phrase[] {
   let phrases = vocabulary.compiled.get(text);
   if (phrases) return phrases;
-  const cut = Math.max(text.lastIndexOf(' '), text.lastIndexOf('-'));
+  const cut = text.search(LAST_BREAK);
   const heads = cut < 0 ? [[]] : compileHead(vocabulary, text.slice(0, cut));
   phrases = extend(heads, partsOf(vocabulary, spellingOf(text.slice(cut + 1)), cut >= 0));
   vocabulary.compiled.set(text, phrases);
@@ -50,13 +56,14 @@ function compileHead(vocabulary: Vocabulary, text: string): Phrase[] {
 
 function extend(heads: Phrase[], parts: Parse[]): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const head of heads) for (const part of parts) phrases.push(head.concat(part));
+  for (const head of heads) for (const part of parts) phrases.push([...head, part]);
   return phrases;
 }
 
 function partsOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse[] {
   const kind = vocabulary.kindOf(word);
-  const listed = KINDS.filter((each) => vocabulary.has(word, each)).map((each) => bareParse(word, each));
+  const listed: Parse[] = [];
+  for (const each of KINDS) if (vocabulary.has(word, each)) listed.push(bareParse(word, each));
   // A listed word may be another's inflection too: "ata" in "ata binmek", "dişi" in "süt dişi".
   const mayBeInflected = vocabulary.isRare(word) || (endsPhrase && /[ıiuü]$/.test(word));
   if (listed.length > 0 && !mayBeInflected) return listed;

@@ -4,7 +4,7 @@ import type { Word } from '../words/word-reader';
 import { CUE_LEEWAY } from './cues';
 import type { Mention } from './mentions';
 import { isLikely } from './overlaps';
-import { compilePhrase } from './phrase';
+import { compilePhrase, learnWords } from './phrase';
 import { PhraseIndex } from './phrase-index';
 import { isSaidOf, type Telling } from './said-of';
 import type { Syntax } from './syntax';
@@ -24,7 +24,7 @@ export class Scenes {
   ) {
     // Their words join the vocabulary now, so that no reading depends on the dreams read before it.
     for (const { scenes } of symbols)
-      for (const { when } of scenes) for (const text of when) compilePhrase(vocabulary, text);
+      for (const { when } of scenes) for (const text of when) learnWords(vocabulary, text);
   }
 
   of(symbol: DreamSymbol, mentions: Mention[], telling: Telling): Scene | undefined {

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ContentFolder, projectPath } from '@ruya/content';
 import { expect, onTestFinished, test } from 'vitest';
+import { checkLexiconWording } from './check-wording';
 import { loadLexicon } from './load-lexicon';
 
 const entry = (id, changes = {}) =>
@@ -22,6 +23,12 @@ const entry = (id, changes = {}) =>
     .map(([field, value], at) => `${at === 0 ? '-' : ' '} ${field}: ${value}\n`)
     .join('');
 
+function loadAndCheck(content) {
+  const lexicon = loadLexicon(content);
+  checkLexiconWording(content, lexicon);
+  return lexicon;
+}
+
 function load(entries: string[], group = 'animals') {
   const dir = mkdtempSync(join(tmpdir(), 'lexicon-'));
   onTestFinished(() => rmSync(dir, { recursive: true }));
@@ -29,7 +36,7 @@ function load(entries: string[], group = 'animals') {
   mkdirSync(join(dir, 'symbols'));
   writeFileSync(join(dir, 'symbol-groups.yaml'), 'animals: Hayvanlar\nbirds: Kuşlar\n');
   writeFileSync(join(dir, `symbols/${group}.yaml`), entries.join(''));
-  return loadLexicon(new ContentFolder(dir));
+  return loadAndCheck(new ContentFolder(dir));
 }
 
 test('gives each symbol its group, and lists the groups in use', () => {
@@ -54,8 +61,8 @@ test('refuses a group without a name', () => {
   expect(() => load([entry('kedi')], 'pets')).toThrow('pets.yaml:1: this group has no name');
 });
 
-test('the shipped lexicon has at least 1,500 symbols, 300 of them with scenes', () => {
-  const { symbols } = loadLexicon();
+test('the shipped lexicon predicts nothing, and has at least 1,500 symbols, 300 of them with scenes', () => {
+  const { symbols } = loadAndCheck(new ContentFolder());
   expect(symbols.length).toBeGreaterThanOrEqual(1500);
   expect(symbols.filter(({ scenes }) => scenes.length > 0).length).toBeGreaterThanOrEqual(300);
 });

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { proseSchema } from '../wording';
 
 export const THEMES = [
   'pursuit',
@@ -40,11 +39,12 @@ export const phraseSchema = z
   .string()
   .regex(/^[a-zçğıöşüâîû]+([ '’-][a-zçğıöşüâîû]+)*$/, 'write lower-case words, in dictionary form');
 
+const textSchema = z.string().trim().min(1, 'is empty');
 const themesSchema = z.array(z.enum(THEMES)).min(1).max(2);
 
 const sceneSchema = z.strictObject({
   when: z.array(phraseSchema).min(1),
-  reading: proseSchema,
+  reading: textSchema,
   themes: themesSchema.optional(),
   tone: z.enum(TONES).optional(),
 });
@@ -56,10 +56,10 @@ export const entrySchema = z.strictObject({
   weight: z.literal([1, 2, 3]),
   tone: z.enum(TONES),
   themes: themesSchema,
-  essence: proseSchema,
-  tradition: proseSchema,
-  inner: proseSchema,
-  question: proseSchema,
+  essence: textSchema,
+  tradition: textSchema,
+  inner: textSchema,
+  question: textSchema,
   scenes: z.array(sceneSchema).default([]),
 });
 

@@ -20,6 +20,7 @@ export function plainAt(word: string, index: number): number {
 }
 
 export function withoutMarks(word: string): string {
+  if (/^[a-z]*$/.test(word)) return word;
   let plain = '';
   for (let index = 0; index < word.length; index++) plain += String.fromCharCode(plainAt(word, index));
   return plain;
