@@ -65,27 +65,25 @@ const VIEWS: Record<Viewpoint, View> = {
   },
 };
 
-const ORDERS: Viewpoint[][] = [
-  ['wide', 'portrait', 'vista'],
-  ['close', 'vista', 'portrait'],
-  ['wide', 'portrait', 'vista'],
-];
-
 /** Wide poses move along, to keep their trailing foot in the picture. */
 const STEP_IN: Partial<Record<PoseName, number>> = { sitting: -50, running: 90, dancing: 60 };
 
 const UPRIGHT: PoseName[] = ['standing', 'walking', 'reaching'];
 
-/** `order` is fixed for a dream, so that its variants take different viewpoints. */
-export function compose(
-  { pose, time, setting }: Mood,
-  variant: number,
-  order: number,
-  random: Random,
-): Composition {
-  const chosen = nth(nth(ORDERS, order % ORDERS.length), variant % 3);
-  const standIn = order % ORDERS.length === 1 ? 'wide' : 'close';
-  const viewpoint = chosen === 'portrait' && !UPRIGHT.includes(pose) ? standIn : chosen;
+/**
+ * The viewpoints to try for a variant, the best first. No two of a dream's first three variants share one.
+ * A portrait needs an upright pose, and leaves little room, so it has a stand-in.
+ */
+export function viewpointsFor(pose: PoseName, variant: number, opensClose: boolean): Viewpoint[] {
+  const standIn = opensClose ? 'wide' : 'close';
+  const portrait: Viewpoint[] = UPRIGHT.includes(pose) ? ['portrait', standIn] : [standIn];
+  const turns: Viewpoint[][] = opensClose
+    ? [['close'], ['vista'], portrait]
+    : [['wide'], portrait, ['vista']];
+  return nth(turns, variant % turns.length);
+}
+
+export function compose({ pose, time, setting }: Mood, viewpoint: Viewpoint, random: Random): Composition {
   const { horizon, shore, foot, flight, orbs, ...view } = VIEWS[viewpoint];
   const { airborne } = POSES[pose];
   const scale = airborne ? view.scale * 0.88 : view.scale;

@@ -12,18 +12,18 @@ interface IconSet {
 const readPackage = createRequire(import.meta.url);
 
 /** A name is one of game-icons.net, of Material Design Icons after `mdi:`, or of ours after `own:`. */
-function shapeOf(name: string): Shape | undefined {
-  if (name.startsWith('own:')) return OWN_ICONS[name.replace('own:', '')]?.();
+function drawerOf(name: string): (() => Shape) | undefined {
+  if (name.startsWith('own:')) return OWN_ICONS[name.replace('own:', '')];
   const set = name.startsWith('mdi:') ? 'mdi' : 'game-icons';
   const found = (readPackage(`@iconify-json/${set}/icons.json`) as IconSet).icons[name.replace('mdi:', '')];
-  return found && join([...found.body.matchAll(/ d="([^"]+)"/g)].map(([, data = '']) => svg(data)));
+  return found && (() => join([...found.body.matchAll(/ d="([^"]+)"/g)].map(([, data = '']) => svg(data))));
 }
 
-export const hasIcon = (name: string): boolean => shapeOf(name) !== undefined;
+export const hasIcon = (name: string): boolean => drawerOf(name) !== undefined;
 
 /** The icon's shape, centred on `centre`, its longer side `size` long. */
 export function icon(name: string, centre: Point, size: number): Shape {
-  const shape = shapeOf(name);
+  const shape = drawerOf(name)?.();
   if (!shape) throw new RangeError(`No icon is named ${name}`);
   const { x, y, width, height } = boundsOf(shape);
   const scale = size / Math.max(width, height);
