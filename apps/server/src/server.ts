@@ -9,14 +9,17 @@ import type { Database, Db } from './db/database';
 import { Queue } from './db/queue';
 import { createAuth } from './features/auth';
 import { createDreams } from './features/dreams';
+import { sampleTasks } from './features/dreams/sample-dreams';
 import { profileRoutes } from './features/profile/routes';
+import { createReadings } from './features/readings';
+import { loadCardContent } from './features/readings/card-content';
 import { symbolRoutes } from './features/symbols/routes';
 import { WaitingRoom } from './features/waiting/waiting-room';
 import { createHttpServer } from './http/http-server';
 import type { Log } from './log';
 import { createSecret, keptKey } from './secret';
 import { createMailer } from './services/mailer/mailer';
-import { createTextModels } from './services/text-model';
+import { createTextModels, modelSlots } from './services/text-model';
 import type { Settings } from './settings';
 
 export interface ServerOptions {
@@ -51,13 +54,14 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const secret = createSecret(settings.SECRET ?? keptKey(settings.DATA_DIR));
   const mailer = createMailer(settings);
   const interpreter = loadInterpreter(content);
+  const cards = loadCardContent(content);
 
   const database = await openDatabase(settings, log);
   const { db } = database;
   const queue = new Queue(database, log, options.queueClock);
   const changes = new Changes();
-  const room = new WaitingRoom({ db, clock, queue, changes, log });
-  const models = createTextModels(settings);
+  const room = new WaitingRoom({ db, clock, queue, changes, log }, { model: modelSlots(settings) });
+  const models = createTextModels(settings, { log, clock, role, samples: () => sampleTasks(interpreter) });
   queue.define('vacuum', { schedule: '0 4 * * *' }, () => database.vacuum());
 
   let url = '';
@@ -71,6 +75,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       profileRoutes({ db, clock }),
       createDreams({ db, clock, room, interpreter, models }),
       symbolRoutes(interpreter.lexicon),
+      ...createReadings({ db, clock, room, models, content, cards }),
     ],
   });
 

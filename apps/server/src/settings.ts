@@ -7,6 +7,7 @@ import { OperatorError } from './operator-error';
 const folders = envPaths('ruya-defteri', { suffix: '' });
 const webUrl = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
 const folder = z.string().overwrite((path) => resolve(path));
+const gguf = folder.regex(/\.gguf$/i);
 
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -18,7 +19,20 @@ const settingsSchema = z.object({
   WEB_DIR: folder.default(projectPath('apps/mobile/dist')),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   SECRET: z.string().min(32).optional(),
-  TEXT_MODEL: z.union([z.enum(['auto', 'lexicon']), webUrl]).default('auto'),
+  TEXT_MODEL: z
+    .union(
+      [z.enum(['auto', 'lexicon']), webUrl, z.string().startsWith('hf:'), gguf],
+      'Expected auto, lexicon, a .gguf file, an hf: URI or a model server’s URL',
+    )
+    .default('auto'),
+  /** For a model server: the model that Ollama and vLLM must be told, its key, and how many texts it writes at once. */
+  TEXT_MODEL_NAME: z.string().optional(),
+  TEXT_MODEL_API_KEY: z.string().optional(),
+  TEXT_MODEL_SLOTS: z.coerce.number().int().min(1).max(32).default(1),
+  /** For the embedded model: its threads, where it is kept, and the hub that it comes from. */
+  TEXT_MODEL_THREADS: z.coerce.number().int().min(1).optional(),
+  MODEL_DIR: folder.default(resolve(folders.cache, 'models')),
+  HF_ENDPOINT: webUrl.default('https://huggingface.co'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -13,7 +13,10 @@ import {
 } from '@ruya/core';
 import { loadInterpreter, type Interpreter } from '@ruya/interpreter';
 import * as z from 'zod';
+import { systemClock } from '../clock';
 import { interpretDream } from '../features/dreams/interpret-dream';
+import { sampleTasks } from '../features/dreams/sample-dreams';
+import { createLog } from '../log';
 import { OperatorError } from '../operator-error';
 import { createTextModels, type TextModel } from '../services/text-model';
 import { readSettings } from '../settings';
@@ -94,7 +97,13 @@ export async function interpret(
   if ((text === undefined) !== Boolean(options.jsonl))
     throw new OperatorError('Give either a dream or --jsonl.');
   const interpreter = loadInterpreter();
-  const models = createTextModels(readSettings());
+  const settings = readSettings();
+  const models = createTextModels(settings, {
+    role: 'command',
+    log: createLog(settings.LOG_LEVEL),
+    clock: systemClock,
+    samples: () => sampleTasks(interpreter),
+  });
 
   const interpretOne: Interpret = (input) => {
     const { data, error } = inputSchema.safeParse(input);
@@ -108,6 +117,7 @@ export async function interpret(
   };
 
   try {
+    await models.settled;
     if (options.jsonl) return await interpretLines(interpretOne);
     const result = await interpretOne({ text });
     if (result.status === 'failed') throw new OperatorError(asText(result));

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
+import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
@@ -19,57 +19,86 @@ export const STAND_IN_PASSAGES = [
   'Küçük bir mola da bazen yolun bir parçasıdır.',
 ];
 
-function healthyAnswer({ response_format }: Request): Answer {
-  const names = Object.keys(response_format.json_schema.schema.properties);
-  const passages = Object.fromEntries(names.map((name, at) => [name, STAND_IN_PASSAGES[at]]));
-  const isDream = names.every((name) => name in STAND_IN_READING) && names.includes('psychMessage');
-  return { content: JSON.stringify(isDream ? STAND_IN_READING : passages) };
+interface Reply {
+  /** A healthy answer by default. */
+  content?: string;
+  finishReason?: string;
+  refusal?: string;
+  /** In one piece, as from a server that ignores `stream`. */
+  whole?: boolean;
+  /** The stream waits before this text until the promise resolves. */
+  pause?: { before: string; until: Promise<unknown> };
 }
 
-interface Request {
+/** An HTTP status, an error with its message, no answer at all, or a reply. */
+export type Answer = number | { status: number; message: string } | 'stall' | Reply;
+
+export interface ModelRequest {
+  messages: { role: string; content: string }[];
   response_format: { json_schema: { schema: { properties: object } } };
+  [field: string]: unknown;
 }
-
-/** An HTTP status, no answer at all, or the content of a reply. */
-export type Answer = number | 'stall' | { content: string; finishReason?: string };
 
 export interface ModelStandIn {
   /** For `TEXT_MODEL`. */
   url: string;
   /** The bodies received. */
-  requests: unknown[];
+  requests: ModelRequest[];
+  headers: IncomingHttpHeaders[];
   /** Answers the next requests so, and after them is healthy again. */
   answerNext(...answers: Answer[]): void;
   close(): Promise<void>;
 }
 
-function respond(response: ServerResponse, answer: Answer): void {
-  if (answer === 'stall') return;
-  response.writeHead(typeof answer === 'number' ? answer : 200, { 'content-type': 'application/json' });
-  if (typeof answer === 'number')
-    response.end(JSON.stringify({ error: { code: answer, message: 'Loading model' } }));
-  else {
-    const message = { role: 'assistant', content: answer.content };
-    response.end(
-      JSON.stringify({ choices: [{ index: 0, message, finish_reason: answer.finishReason ?? 'stop' }] }),
-    );
-  }
+function healthyContent({ response_format }: ModelRequest): string {
+  const names = Object.keys(response_format.json_schema.schema.properties);
+  const passages = Object.fromEntries(names.map((name, at) => [name, STAND_IN_PASSAGES[at]]));
+  return JSON.stringify(names.includes('psychMessage') ? STAND_IN_READING : passages);
+}
+
+function sendJson(response: ServerResponse, status: number, body: object): void {
+  response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+}
+
+async function reply(response: ServerResponse, content: string, answer: Reply): Promise<void> {
+  const { finishReason: finish_reason = 'stop', refusal, whole, pause } = answer;
+  if (whole) return sendJson(response, 200, { choices: [{ message: { content, refusal }, finish_reason }] });
+  const send = (choice: object): boolean =>
+    response.write(`data: ${JSON.stringify({ choices: [choice] })}\n\n`);
+  const stream = (text: string): void =>
+    text.match(/.{1,7}/gsu)?.forEach((piece) => send({ delta: { content: piece }, finish_reason: null }));
+  response.writeHead(200, { 'content-type': 'text/event-stream' });
+  send({ delta: { role: 'assistant', content: null, refusal }, finish_reason: null });
+  const pauseAt = pause ? content.indexOf(pause.before) : 0;
+  stream(content.slice(0, pauseAt));
+  await pause?.until;
+  stream(content.slice(pauseAt));
+  send({ delta: {}, finish_reason });
+  response.end('data: [DONE]\n\n');
 }
 
 /** An OpenAI-compatible model server on loopback. */
 export async function startModelStandIn(): Promise<ModelStandIn> {
-  const requests: unknown[] = [];
+  const requests: ModelRequest[] = [];
+  const headers: IncomingHttpHeaders[] = [];
   const planned: Answer[] = [];
   const server = createServer(async (request, response) => {
-    if (request.url !== '/v1/chat/completions') return respond(response, 404);
-    const body = (await json(request)) as Request;
+    if (request.url !== '/v1/chat/completions') return sendJson(response, 404, {});
+    const body = (await json(request)) as ModelRequest;
     requests.push(body);
-    respond(response, planned.shift() ?? healthyAnswer(body));
+    headers.push(request.headers);
+    const answer = planned.shift() ?? {};
+    if (answer === 'stall') return;
+    if (typeof answer === 'number')
+      return sendJson(response, answer, { error: { message: 'Loading model' } });
+    if ('status' in answer) return sendJson(response, answer.status, { error: { message: answer.message } });
+    return reply(response, answer.content ?? healthyContent(body), answer);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
     requests,
+    headers,
     answerNext: (...answers) => void planned.push(...answers),
     async close() {
       server.close().closeAllConnections();

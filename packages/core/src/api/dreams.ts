@@ -3,6 +3,7 @@ import {
   idSchema,
   instantSchema,
   monthSchema,
+  placeInLineSchema,
   plainDateSchema,
   signSchema,
   writerSchema,
@@ -55,6 +56,8 @@ export const dreamSchema = z.object({
   signAtTime: signSchema,
   errorCode: z.enum(Object.keys(DREAM_ERRORS) as DreamError[]).nullable(),
   createdAt: instantSchema,
+  /** Only while it waits for the language model, and not in lists. */
+  line: placeInLineSchema.optional(),
 });
 
 export const pageQuerySchema = z.object({

@@ -41,5 +41,9 @@ export const WRITER_LABELS: Record<Writer, string> = { model: 'Yapay zekâ yorum
 /** `writer: 'lexicon'` is "Sözlüğe göre yorumla". */
 export const retrySchema = z.object({ writer: z.literal('lexicon').optional() }).nullish();
 
+/** How many texts the model writes before hers, and the seconds until hers is expected to be whole. */
+export const placeInLineSchema = z.object({ ahead: z.int(), seconds: z.int() });
+export type PlaceInLine = z.infer<typeof placeInLineSchema>;
+
 /** `?wait=true` holds the reply for a pending record until it changes, for up to 20 s. */
 export const waitQuerySchema = z.object({ wait: z.stringbool().optional() });

@@ -18,6 +18,8 @@ interface Deps {
   models: TextModels;
 }
 
+const UNWRITTEN = { summary: null, psychMessage: null, guidance: null, affirmation: null };
+
 /** What she was told lately, so that the composer doesn't say it again. */
 async function recentReadings(
   db: Db,
@@ -41,9 +43,22 @@ export function awaitedDreams({ db, room, interpreter, models }: Deps): AwaitedD
     limit: { kind: 'interpretation', perDay: 10 },
     failureCode: 'model_failed',
     missingMessage: 'Bu rüya bulunamadı.',
-    async produce({ userId, text, signAtTime }, lane) {
+    atOnce({ text, signAtTime }, lane) {
+      // The lexicon is done before she could see a preview.
+      const composed = lane === 'model' ? interpreter.interpret({ text, sign: signAtTime }) : undefined;
+      return {
+        ...UNWRITTEN,
+        ...(composed?.status === 'ready' && { symbols: composed.interpretation.symbols }),
+      };
+    },
+    async produce({ userId, text, signAtTime }, lane, attempt) {
       const recent = await recentReadings(db, userId);
-      return interpretDream(interpreter, modelOfLane(models, lane), { text, sign: signAtTime, recent });
+      return interpretDream(
+        interpreter,
+        modelOfLane(models, lane),
+        { text, sign: signAtTime, recent },
+        attempt,
+      );
     },
   });
 }

@@ -38,13 +38,18 @@ export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
     return { items: items.map(toDream), nextCursor };
   }
 
+  const withPlace = async (row: DreamRow): Promise<Dream> => ({
+    ...toDream(row),
+    line: await awaited.placeOf(row),
+  });
+
   return (api) => {
     api.post(
       '/dreams',
       { schema: { body: newDreamSchema, response: { 200: dreamSchema, 201: dreamSchema } } },
       async ({ caller, body }, reply) => {
         const { dream, isNew } = await journal.write(caller.userId, body);
-        return reply.status(isNew ? 201 : 200).send(toDream(dream));
+        return reply.status(isNew ? 201 : 200).send(await withPlace(dream));
       },
     );
 
@@ -68,7 +73,7 @@ export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
     api.get(
       '/dreams/:id',
       { schema: { params: idParamsSchema, querystring: waitQuerySchema, response: { 200: dreamSchema } } },
-      async ({ caller, params, query }) => toDream(await awaited.get(caller.userId, params.id, query.wait)),
+      async ({ caller, params, query }) => withPlace(await awaited.get(caller.userId, params.id, query.wait)),
     );
 
     api.post(
@@ -77,7 +82,7 @@ export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
       async ({ caller, params, body }) => {
         await awaited.get(caller.userId, params.id);
         requireConsent(await profileOf(db, caller.userId));
-        return toDream(
+        return withPlace(
           await awaited.retry(caller.userId, params.id, textLane(models, body?.writer), !!body?.writer),
         );
       },

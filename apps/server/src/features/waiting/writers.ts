@@ -3,7 +3,7 @@ import type { Lane } from './waiting-room';
 
 /** The lane for a text: the lexicon's where she asks for it, or where no language model is in use. */
 export function textLane(models: TextModels, asked?: 'lexicon'): Lane {
-  return asked ?? models.current().writer;
+  return asked ?? (models.inWorker ? 'model' : models.current().writer);
 }
 
 export function modelOfLane(models: TextModels, lane: Lane): TextModel {

@@ -1,11 +1,20 @@
+/** A string of the answer's JSON object. */
+export interface Field {
+  name: string;
+  sentences: number;
+}
+
 /** One question to a model. It is plain data, so that it can be sent to another process. */
 export interface Question {
   system: string;
   prompt: string;
-  /** The JSON schema that decoding is constrained to. */
-  schema: { type: 'object'; properties: Record<string, object>; [keyword: string]: unknown };
+  /** What decoding is constrained to. Without them the model writes freely. */
+  fields?: Field[];
   maxTokens: number;
 }
+
+/** Varied enough that a retry differs, and sober enough for a small model's grammar. */
+export const SAMPLING = { temperature: 0.6, topP: 0.9 };
 
 /** What runs a language model: a server, or a process of our own. */
 export interface Engine {

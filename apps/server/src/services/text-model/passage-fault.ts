@@ -2,32 +2,46 @@ import { lowerCase } from '@ruya/core';
 import { languageOf, sentencesOf, wordingFault } from '@ruya/interpreter';
 
 const FEWEST_WORDS = 3;
+/** So many words said twice in one passage are a loop. */
 const LOOP_WORDS = 4;
-
-export const wordsOf = (text: string): string[] => lowerCase(text).match(/[\p{L}\p{N}'’]+/gu) ?? [];
 
 const CLOSED = /[.!?…]["”’»)]?$/;
 /** Another script, markup, a link or a control character. */
-const NOT_PROSE = /[^\p{Script=Latin}\p{N}\s.,;:!?…'"“”‘’«»()%/–—-]|:\/\/|www\./u;
-const REFUSAL = /yapay zek[aâ]|dil modeli|(?:yardımcı ola|yorumlaya|yorum yapa|yanıt vere|cevap vere)m[aeıi]/;
+const NOT_PROSE = /[^\p{Script=Latin}\p{N} \n.,;:!?…'"“”‘’«»()%/–—-]|:\/\/|www\./u;
+const REFUSAL =
+  /yapay zek[aâ] (?:olarak|model|asistan)|dil modeli|(?:yardımcı ola|yorumlaya|yorum yapa|yanıt vere|cevap vere|yerine getire)m(?:[ae]m|[ıi]yorum)/;
 
-function loops(words: string[]): boolean {
-  const runs = words.slice(LOOP_WORDS - 1).map((_, at) => words.slice(at, at + LOOP_WORDS).join(' '));
-  return new Set(runs).size < runs.length || new Set(words).size < words.length / 2;
+export const wordsOf = (text: string): string[] => lowerCase(text).match(/[\p{L}\p{N}'’]+/gu) ?? [];
+
+/** What is wrong with a passage however it goes on, so that the model can be stopped at once. */
+export function runawayFault(passage: string, mostWords: number): string | null {
+  const words = wordsOf(passage);
+  // The last word may still be growing.
+  const runs = words.slice(LOOP_WORDS).map((_, at) => words.slice(at, at + LOOP_WORDS).join(' '));
+  if (new Set(runs).size < runs.length || /(\p{L}{1,8})\1{4}/u.test(passage)) return 'looping';
+  return words.length > mostWords ? 'too_long' : null;
 }
 
-/** Why no task may show this passage, or null. `earlier` are the passages before it. */
+function repeats(passage: string, earlier: string[]): boolean {
+  const said = new Set(earlier.flatMap(sentencesOf));
+  return sentencesOf(passage).some((sentence) => said.size === said.add(sentence).size);
+}
+
+/** One English sentence among Turkish ones is enough. Very short ones say too little of their language. */
+function isTurkish(passage: string): boolean {
+  const sentences = sentencesOf(passage).filter((sentence) => wordsOf(sentence).length > FEWEST_WORDS);
+  return !NOT_PROSE.test(passage) && [passage, ...sentences].every((text) => languageOf(text) === 'turkish');
+}
+
+/** Why no task may show this passage, as a code, or null. `earlier` are the passages before it. */
 export function passageFault(passage: string, mostWords: number, earlier: string[] = []): string | null {
-  const words = wordsOf(passage);
-  if (words.length < FEWEST_WORDS) return 'too_short';
-  if (
-    loops(words) ||
-    sentencesOf(passage).some((sentence) => earlier.some((said) => said.includes(sentence)))
-  )
-    return 'looping';
-  if (words.length > mostWords) return 'too_long';
+  if (wordsOf(passage).length < FEWEST_WORDS) return 'too_short';
+  const runaway = runawayFault(passage, mostWords);
+  if (runaway) return runaway;
+  if (repeats(passage, earlier)) return 'looping';
+  if (!isTurkish(passage)) return 'not_turkish';
   if (!CLOSED.test(passage)) return 'cut_off';
-  if (NOT_PROSE.test(passage) || languageOf(passage) !== 'turkish') return 'not_turkish';
   if (REFUSAL.test(lowerCase(passage))) return 'refusal';
-  return wordingFault(passage)?.replace(/\W+/g, '_') ?? null;
+  const [wording] = sentencesOf(passage).flatMap((sentence) => wordingFault(sentence) ?? []);
+  return wording?.match(/\w+/g)?.join('_') ?? null;
 }

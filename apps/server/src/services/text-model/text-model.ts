@@ -6,6 +6,8 @@ export interface Section {
   about: string;
   /** The length to ask for. A passage of up to twice that is accepted. */
   words: number;
+  /** Decoding stops after so many sentences. By default, one for every eight words. */
+  sentences?: number;
 }
 
 /**
@@ -51,10 +53,17 @@ export class ModelFailure extends Error {
   }
 }
 
+/** The server is stopping. The text has not failed: whoever runs next writes it. */
+export class Interrupted extends Error {}
+
 export const lexiconModel: TextModel = { writer: 'lexicon', write: async (task) => task.compose() };
 
 /** Who writes at present. */
 export interface TextModels {
   current(): TextModel;
+  /** Set in a process that only serves the API, where a worker may have a model although `current` has none. */
+  inWorker?: boolean;
+  /** Resolves once an embedded model has taken over, or is known not to. */
+  settled?: Promise<void>;
   stop(): Promise<void>;
 }
