@@ -10,6 +10,9 @@ import { Queue } from './db/queue';
 import { createAuth } from './features/auth';
 import { createDreams } from './features/dreams';
 import { sampleTasks } from './features/dreams/sample-dreams';
+import { createHoroscopes, horoscopeRoutes } from './features/horoscopes';
+import { scheduleMorningPush } from './features/notifications/morning-push';
+import { notificationRoutes } from './features/notifications/routes';
 import { profileRoutes } from './features/profile/routes';
 import { createReadings } from './features/readings';
 import { loadCardContent } from './features/readings/card-content';
@@ -19,6 +22,7 @@ import { createHttpServer } from './http/http-server';
 import type { Log } from './log';
 import { createSecret, keptKey } from './secret';
 import { createMailer } from './services/mailer/mailer';
+import { createPushSender, type PushSender } from './services/push-sender';
 import { createTextModels, modelSlots } from './services/text-model';
 import type { Settings } from './settings';
 
@@ -30,6 +34,7 @@ export interface ServerOptions {
   clock?: Clock;
   queueClock?: QueueClock;
   content?: ContentFolder;
+  push?: PushSender;
 }
 
 export interface Server {
@@ -63,6 +68,9 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const room = new WaitingRoom({ db, clock, queue, changes, log }, { model: modelSlots(settings) });
   const models = createTextModels(settings, { log, clock, role, samples: () => sampleTasks(interpreter) });
   queue.define('vacuum', { schedule: '0 4 * * *' }, () => database.vacuum());
+  const horoscopes = createHoroscopes({ db, clock, queue, models, content });
+  const push = options.push ?? (await createPushSender(settings, log));
+  scheduleMorningPush({ db, clock, queue, push, horoscopes });
 
   let url = '';
   const publicUrl = (): string => settings.PUBLIC_URL ?? url;
@@ -74,6 +82,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       ...auth.routes,
       profileRoutes({ db, clock }),
       createDreams({ db, clock, room, interpreter, models }),
+      horoscopeRoutes(horoscopes),
+      notificationRoutes({ db }),
       symbolRoutes(interpreter.lexicon),
       ...createReadings({ db, clock, room, models, content, cards }),
     ],

@@ -11,3 +11,4 @@ export type { Word } from './words/word-reader';
 export * from './interpreter';
 export type { DreamFeeling } from './composer/feeling';
 export type { EarlierReading } from './composer/pen';
+export { fill, slotsOf } from './composer/slots';

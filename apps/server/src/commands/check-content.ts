@@ -1,11 +1,15 @@
 import { existsSync } from 'node:fs';
 import { ContentFolder, gather } from '@ruya/content';
 import { checkLexiconWording, loadInterpreter } from '@ruya/interpreter';
+import { loadCardContent } from '../features/readings/card-content';
+import { loadAlmanac } from '../features/horoscopes/composer/almanac';
 import { OperatorError } from '../operator-error';
 
 /** Everything that reads the seed files. Each throws a `ContentError` for what is wrong. */
 const READERS: ((content: ContentFolder) => unknown)[] = [
   (content) => checkLexiconWording(content, loadInterpreter(content).lexicon),
+  loadCardContent,
+  loadAlmanac,
 ];
 
 export function checkContent(folder: string | undefined): void {

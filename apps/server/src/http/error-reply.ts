@@ -19,9 +19,14 @@ const FIELD_NAMES: Record<string, string> = {
   displayName: 'Ad',
   birthDate: 'Doğum tarihi',
   gender: 'Cinsiyet',
+  period: 'Dönem',
+  token: 'Anahtar',
+  sign: 'Burç',
   signOverride: 'Burç',
   notifyDaily: 'Bildirim tercihi',
   dataConsent: 'Açık rıza',
+  spread: 'Açılım',
+  face: 'Kart',
 };
 
 const FRAMEWORK_ERRORS: Record<number, [code: string, message: string]> = {

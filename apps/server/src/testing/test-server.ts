@@ -9,6 +9,8 @@ export interface TestServer {
   /** The running server; another after `restart`. */
   server: Server;
   dataDir: string;
+  /** Set where the tests run on PostgreSQL. */
+  databaseUrl?: string;
   /** Not signed in. `await guest.signUp()` gives a user with a profile. */
   guest: Client;
   /** All that was logged. */
@@ -39,6 +41,7 @@ export async function startTestServer(
   const test: TestServer = {
     server: await start(),
     dataDir: scratch.env.DATA_DIR,
+    databaseUrl: scratch.env.DATABASE_URL,
     guest: new Client(() => test.server.url),
     logged,
     setTime: (date, time) => void (offset = turkeyInstant(date, time).getTime() - Date.now()),

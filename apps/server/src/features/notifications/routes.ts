@@ -1,0 +1,26 @@
+import { pushTokenSchema } from '@ruya/core';
+import { eq, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { NO_CONTENT, type Routes } from '../../http/routes';
+import { pushTokens } from './tables';
+
+export function notificationRoutes({ db }: { db: Db }): Routes {
+  return (api) => {
+    api.put(
+      '/me/push-token',
+      { schema: { body: pushTokenSchema, response: NO_CONTENT } },
+      async ({ caller: { userId, sessionId }, body: { token } }, reply) => {
+        await db.transaction(async (tx) => {
+          // Two accounts that register one phone at the same moment take turns.
+          await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${token}))`);
+          await tx.delete(pushTokens).where(eq(pushTokens.token, token));
+          await tx
+            .insert(pushTokens)
+            .values({ userId, sessionId, token })
+            .onConflictDoUpdate({ target: pushTokens.userId, set: { sessionId, token } });
+        });
+        reply.status(204);
+      },
+    );
+  };
+}

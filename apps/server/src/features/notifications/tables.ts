@@ -1,0 +1,25 @@
+import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { owner, sessions } from '../auth/tables';
+
+/** One phone for each account, and one account for each phone. It ends with the session that registered it. */
+export const pushTokens = pgTable(
+  'push_tokens',
+  {
+    userId: owner().primaryKey(),
+    token: text().notNull().unique(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index().on(table.sessionId)],
+);
+
+/** Her latest morning push. It outlives her token, so signing in again brings no second one. */
+export const morningPushes = pgTable('morning_pushes', {
+  userId: owner().primaryKey(),
+  day: date().notNull(),
+  token: text().notNull(),
+  /** `due` from the first try until it is known to have gone; the second try makes it `done` beforehand. */
+  status: text({ enum: ['due', 'done'] }).notNull(),
+  receiptId: text(),
+});
