@@ -5,6 +5,7 @@ export * from './api/horoscopes';
 export * from './api/images';
 export * from './api/notifications';
 export * from './api/profile';
+export * from './api/readings';
 export * from './api/symbols';
 export * from './calendar';
 export * from './crisis';
