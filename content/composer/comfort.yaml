@@ -1,0 +1,59 @@
+nightmare:
+  - Ne kadar gerçek gelmiş olursa olsun, bu bir rüyaydı ve bitti.
+  - Kötü bir rüya, kötü bir şeyin habercisi değildir.
+  - Şimdi uyanıksın ve o sahnenin dışındasın.
+  - Böyle rüyaları pek çok insan görür; sende bir tuhaflık yok.
+  - Etkisi bir süre üstünde kalırsa kendine yüklenme, beden biraz geç sakinleşir.
+  - Onu yazıya dökmekle ağırlığının bir kısmını deftere bıraktın.
+  - Rüyanın şiddeti, hayatındaki meselenin büyüklüğünü ölçmez.
+  - Zor rüyalar, zihnin yükünü boşaltma yollarından biridir.
+  - Gece büyüyen gölgeler gün ışığında kendi boyuna iner.
+  - Gördüklerin senin suçun da dileğin de değil.
+  - Eskiler böyle rüyayı akan suya anlatıp geçermiş; sen de buraya bırakabilirsin.
+  - O sahne geride kaldı, sen ise buradasın.
+  - Bugün kendine her zamankinden biraz daha yumuşak davranmayı hak ediyorsun.
+  - Her ayrıntıyı çözmek zorunda değilsin; bazı rüyaların geçip gitmesi yeter.
+  - Bu bir uyarı ya da işaret değil, yorgun bir zihnin hikâyesi.
+  - Rüyada olanların hiçbiri uyanık hayatına hükmedemez.
+  - Sarsıldıysan bu zayıflık değil, insanlık hâli.
+  - Kâbuslar abartarak konuşur; söylediklerini kelimesi kelimesine almak gerekmez.
+  - Gece zor geçmiş olabilir, ama günün geri kalanı ona ait değil.
+  - Artık hikâyeyi anlatan sensin, içinde sürüklenen değil.
+  - Görüntüler aklına geri gelirse onlara “rüyaydı” demen yeterli.
+  - Böyle bir geceden sonra ağırdan almak en doğal hakkın.
+  - Zihnin sana düşman değil; yalnızca derdini biraz gürültülü anlatmış.
+  - Bunu tek başına taşıman gerekmiyor; anlatılan rüya hafifler.
+  - En karanlık rüyanın bile bir uyanışı var ve sen oradasın.
+  - Rüya geleceği göstermez, olsa olsa bugünün yorgunluğunu gösterir.
+  - İçinde kalan çarpıntı, geçmiş bir fırtınanın son dalgası sayılır.
+  - Uykuda yaşananlar için kimseye, kendine bile hesap vermen gerekmez.
+  - Bu rüyayı görmüş olman, başına bir şey geleceği anlamına gelmez.
+  - Derin bir nefes al; o gece sona erdi.
+  - Çoğu kötü rüya gibi bunun da rengi saatler geçtikçe solar.
+  - Şu an bulunduğun yer, rüyadaki yer değil.
+  - Zor bir sahneyi sonuna kadar taşıdın; şimdi onu yere koyabilirsin.
+  - Hayal gücünün kuvveti bu kez seni yormuş, hepsi bu.
+  - Geçmiş olsun; böyle bir uykunun ardından biraz şefkat iyi gelir.
+  - Rüyadaki hâline kızma, o koşullarda elinden geleni yapıyordu.
+mourning:
+  - Aramızdan ayrılmış birini rüyada görmek, insanın içini hem ısıtır hem sızlatır.
+  - Yitirdiğin birinin rüyana gelmesi, aranızdaki bağın sende yaşadığını gösteriyor.
+  - Böyle bir rüyadan uyanmak, küçük bir vedayı yeniden yaşamak gibidir.
+  - Artık yanında olmayan birini görmek kolay değil; ne hissettiysen hepsine yer var.
+  - Göçüp gidenler, en çok rüyalarda eski yerlerine oturur.
+  - Onu rüyanda görmen kötü bir işaret değil, hatırasının sende sürdüğünün ifadesi.
+  - Bu rüyayı çözmeye çalışmadan önce, bir karşılaşma olarak saklayabilirsin.
+  - Aradan ne kadar zaman geçerse geçsin, bazı insanların yeri kapanmaz.
+  - Kaybettiğin birini yeniden görmek, bütün gün insanın üstünde kalabilir.
+  - Hayattan ayrılan biri, hatırlayanın içinde yaşamayı sürdürür.
+  - Gece, gündüzün veremediği bir karşılaşmaya yer açmış.
+  - Yokluğuna alıştığını sandığın biri rüyana girince kalbin şaşırması çok doğal.
+farewell:
+  - Sevdiğin birinin ölümünü rüyada görmek, ona bir şey olacağı anlamına gelmez.
+  - Önce içini rahat tut; böyle rüyalar haber vermez, bağın derinliğini anlatır.
+  - Bir yakınını rüyada yitirmek, görülebilecek en ağır sahnelerdendir ve yalnızca bir rüyadır.
+  - Bu rüya bir işaret değil; insan en çok sevdiğini yitirmeyi düşünde yaşar.
+  - Eskiler böyle rüyayı hayra yorar, göreni teselli ederdi.
+  - Gördüğün şey bir dilek de kehanet de değil.
+  - Böyle bir sahnenin etkisinden hemen çıkamamak çok doğal.
+  - Rüyadaki ölüm, çoğu zaman hayattaki bir değişimin abartılı resmidir.

@@ -1,0 +1,101 @@
+# Guidance that the three signs of an element share. <gift> is one of the sign's own gifts.
+fire:
+  - <sign>'+(n)In ateşi yakmak kadar ısıtmayı da bilir; <aim> için bugün kısık alev yeter.
+  - Bir ateş burcu olarak hareket ettikçe açılırsın; <aim> için düşünmeyi bekleme, küçük bir yerden başla.
+  - <aim> istediğinde <gift> sana kıvılcım olabilir.
+  - Ateş burçları çabuk parlar, çabuk yorulur; <aim> için gücünü güne yay.
+  - <sign>'+DA cesaret hazır bekler; bu kez onu <aim> için kullan.
+  - İçindeki ocak sönmüş değil; <aim> için <gift> iyi bir çıra.
+  - Ateşin gölgeyi dağıtması gibi, <gift> +dA <aim> için önünü aydınlatabilir.
+  - <sign> yanın hemen sonuç ister, oysa <aim> közde pişen işlerdendir.
+  - Senin elementin ateş ve ateş hava ister; <aim> için kendine biraz boşluk bırak.
+  - Coşkun başkalarını ısıtırken seni unutmasın; bugünün önceliği <aim> olsun.
+  - <aim> sana büyük bir hamle gibi gelebilir, ama <sign> için tek kibrit çoğu zaman yeter.
+  - Ateş burcunun pusulası hevestir; <aim> için içini ısıtan yolu seç.
+  - <sign>'+(y)I ayakta tutan iç sıcaklık, <aim> için de yanında.
+  - Alevin yönü hep yukarıdır; <aim> için <gift> gibi doğal bir gücün var.
+  - Öfkeyle heves aynı ateşten çıkar; o ateşi bugün <aim> için harca.
+  - Bir ateş burcuna beklemek zor gelir; <aim> için bedenini de işin içine kat.
+  - <sign>'+(y)A dolambaç yakışmaz; niyetin <aim> ise bunu kendine açıkça söyle.
+  - Her gün meşale olman gerekmiyor; <aim> için bir mum ışığı kadar gayret de sayılır.
+  - Ateşini dağıtmadan tek yere topladığında <aim> kolaylaşır.
+  - <gift> senin ateşinin en güzel hâli; <aim> için ona yaslan.
+  - Küllerin altında kor saklamayı bilen bir elementtensin; <aim> için o koru hafifçe üfle.
+  - İçinden gelen ilk sıcak “evet”, <aim> için <sign>'+(y)A yol gösterebilir.
+  - Ateş çevresine taş dizilince ocak olur; <aim> için sen de kendine küçük bir çerçeve çiz.
+  - Gün ışığı ateş burçlarına iyi gelir; <aim> için günün en aydınlık saatini seç.
+earth:
+  - <sign>'+(n)In toprağı acele sevmez; <aim> için kendine bir mevsim kadar sabır tanı.
+  - Bir toprak burcu olarak elle tutulana güvenirsin; <aim> için somut bir şeyden başla.
+  - <aim> istediğinde <gift> sana sağlam bir zemin olabilir.
+  - Toprak burçları çok taşır, az söyler; <aim> için önce ne taşıdığını fark et.
+  - <sign>'+DA sağduyu hiç eksik olmaz; bu kez onu <aim> için çalıştır.
+  - Tohum karanlıkta da iş görür; <aim> için gösterdiğin çaba hemen görünmese de boşa değil.
+  - Köklerin derinde; <aim> için <gift> o köklerden biri.
+  - <sign> yanın garanti ister, oysa <aim> biraz da denemekle öğrenilir.
+  - Senin elementin toprak ve toprak nadasla güçlenir; <aim> için ara vermekten çekinme.
+  - Bedenin sana çoğu şeyi aklından önce söyler; <aim> için onun işaretlerini izle.
+  - <aim> gözünde büyürse <sign>'+(n)In bildiği usule dön, taşı taş üstüne koy.
+  - Toprak burcunun duası emektir; <aim> için her gün bir avuç yeter.
+  - <sign>'+(y)I güvenilir kılan sebat, <aim> için de işine yarar.
+  - Sert toprak su tutmaz; <aim> için önce kendine biraz yumuşa.
+  - Rüyanın dili sana fazla uçucu gelebilir; sen onu <aim> gibi sade bir niyete çevir.
+  - Bir toprak burcu düzeniyle iyileşir; <aim> için gününde sabit bir yer ayır.
+  - <sign>'+(y)A gösteriş gerekmez; <aim> sessizce de yapılabilir.
+  - Dağ rüzgârla tartışmaz; <aim> için sen de yerinde sakin durmayı dene.
+  - Bahçıvan her şeyi aynı gün ekmez; bugünün tek fidesi <aim> olsun.
+  - <gift> senin toprağının bereketi; <aim> için ondan pay al.
+  - Ayağını bastığın yeri bilen bir elementtensin; <aim> için bulunduğun noktadan başla.
+  - Olanı olduğu gibi görmek, <aim> için <sign>'+(y)A yeterli bir başlangıç.
+  - Çömlek yavaş döndükçe biçim alır; <aim> için elini işin üstünde tut, ama bastırma.
+  - Ağaca, taşa, toprağa yakın olmak sana iyi gelir; <aim> için doğadan yardım al.
+air:
+  - <sign>'+(n)In havası kelimelerle açılır; <aim> için önce olanın adını koy.
+  - Bir hava burcu olarak anlayınca rahatlarsın; yine de <aim> için her şeyi çözmen şart değil.
+  - <aim> istediğinde <gift> yelkenine rüzgâr olabilir.
+  - Hava burçları duyguyu düşünceye çevirmekte ustadır; <aim> için bu kez biraz da hissetmeyi dene.
+  - <sign>'+DA fikir tükenmez; içlerinden birini <aim> için ayır.
+  - Zihnin kalabalıklaşınca bir pencere aç; <aim> için <gift> o pencere olabilir.
+  - Bulutlar geçer, gök kalır; <aim> için düşüncelerini biraz uzaktan izle.
+  - <sign> yanın açıklama ister, oysa <aim> bazen yalnızca bir nefes meselesidir.
+  - Senin elementin hava ve hava kapalı yerde ağırlaşır; <aim> için içindekini dolaşıma çıkar.
+  - Başka açıdan bakmak senin doğal yeteneğin; <aim> için sandalyeni biraz çevir.
+  - <aim> karmaşık görünüyorsa <sign>'+(n)In yaptığını yap, meseleyi tek cümleye indir.
+  - Hava burcunun anahtarı iyi bir sorudur; <aim> için “neden” yerine “nasıl” diye sor.
+  - <sign>'+(y)I hafif tutan esneklik, <aim> için de elinin altında.
+  - Uçurtma ipi sayesinde yükselir; <aim> için fikirlerini küçük bir eyleme bağla.
+  - Aklın senden birkaç adım önde yürüyor olabilir; <aim> için onu şimdiye çağır.
+  - Bir hava burcu anlatırken anlar; <aim> için defterini sohbet arkadaşı say.
+  - <sign>'+(y)A ağırlık yakışmaz; <aim> için en hafif yolu seçmende sakınca yok.
+  - Esinti de yön değiştirir, fırtına şart değil; <aim> için ufak bir değişiklik dene.
+  - Dışarıdaki sesleri biraz kıstığında <aim> sana daha kolay gelebilir.
+  - <gift> senin göğünün açık yanı; <aim> için oraya bak.
+  - Görünmeden iş gören bir elementtensin; <aim> için bakışındaki küçük bir kayma yetebilir.
+  - Merakı yargının önüne koymak, <aim> için <sign>'+(y)A iyi bir yol açar.
+  - Düşünceler de misafirdir, hepsini yatıya bırakma; <aim> için zihninde yer aç.
+  - Açık hava senin burcuna iyi gelir; <aim> için yürürken düşünmeyi dene.
+water:
+  - <sign>'+(n)In suyu zorlamadan yol bulur; <aim> için sen de en yumuşak geçidi ara.
+  - Bir su burcu olarak rüyaları derinden yaşarsın; <aim> için duygunun durulmasını bekle.
+  - <aim> istediğinde <gift> seni taşıyan akıntı olabilir.
+  - Su burçları çevresindekilerin duygusunu da içine çeker; <aim> için hangisinin sana ait olduğunu ayır.
+  - <sign>'+DA sezgi akıldan önce uyanır; <aim> için ilk hissine kulak ver.
+  - Bulanık su karıştırılmayınca berraklaşır; <aim> için biraz sessizlik yeterli olabilir.
+  - Derinliğin yük değil, kaynak; <aim> için <gift> o kaynaktan geliyor.
+  - <sign> yanın içine çekilmek ister; <aim> için çekil, ama kapıyı aralık bırak.
+  - Senin elementin su ve su aktıkça temiz kalır; <aim> için hissettiklerine bir çıkış ver.
+  - Duyguların da gelgiti var; <aim> için suların çekildiği sakin saati kolla.
+  - <aim> zor görünüyorsa <sign>'+(n)In bildiğini hatırla, damla taşı sabırla deler.
+  - Su burcunun pusulası kalbidir; <aim> için içini yumuşatan seçeneğe yönel.
+  - <sign>'+(y)I bu kadar duyarlı yapan şey, <aim> için de en büyük yardımcın.
+  - Irmağı ırmak yapan kıyılarıdır; <aim> için kendi sınırını nazikçe belirle.
+  - Başkalarına gösterdiğin anlayışın bir tasını kendine ayır; <aim> böyle başlar.
+  - Bir su burcu her şeyi söze dökmek zorunda değil; <aim> için müzik ya da sessizlik de olur.
+  - <sign>'+(y)A sertlik iyi gelmez; <aim> için kendini itme, davet et.
+  - Dalga yüzeyde olur, dip sakindir; <aim> için içindeki o sakin yere in.
+  - Hissettiğinle savaşmayı bıraktığında <aim> kendiliğinden kolaylaşır.
+  - <gift> senin suyunun en duru yeri; <aim> için oradan iç.
+  - Girdiği kabın biçimini alan bir elementtensin; <aim> için sana iyi gelen ortamı seç.
+  - Duyduğunu ciddiye almak, <aim> için <sign>'+(y)A yeterli bir ilk adım.
+  - Yağmurdan sonra hava nasıl açılırsa insan da içini dökünce açılır; <aim> için kendini tutma.
+  - Su sesi senin burcuna iyi gelir; <aim> için bir kıyıyı, hiç değilse hayalini yanına al.

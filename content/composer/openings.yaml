@@ -1,0 +1,100 @@
+# For a dream in which she names no feeling. They speak of the scene, and claim nothing about her.
+unstated:
+  dark:
+    - Anlattığın sahne hafif bir sahne değil.
+    - Bu rüyanın havası gergin.
+    - Gece önüne zorlu bir hikâye koymuş.
+    - Rüya, derdini sert görüntülerle anlatmayı seçmiş.
+    - Böyle bir sahne insanın aklında kolay kolay solmaz.
+    - Bu rüyada işler pek yolunda gitmiyor.
+    - Uykun biraz çalkantılı sulardan geçmiş.
+    - Anlattıklarının altında bir gerilim akıyor.
+    - Rüyanın renkleri koyu, ama söyledikleri dinlemeye değer.
+    - Bu, sabah insanı bir an düşündüren rüyalardan.
+    - Zihnin bu gece kolay olmayan bir konuyu ele almış.
+    - Sahnenin sertliği, konunun senin için önemli olduğunu düşündürüyor.
+    - Rüya dikkatini çekmek için sesini yükseltmiş.
+    - Gördüklerinde insanın rahatını kaçırabilecek bir şey var.
+    - Bu rüya pürüzlü bir yere parmak basıyor.
+    - Gece vardiyasında zihnine ağır bir dosya düşmüş.
+    - Anlattığın olaylar, içeride bir şeyin zorlandığını sezdiriyor.
+    - Rüyanın göğü biraz kapalı.
+    - Böyle görüntüler çoğu zaman yoğun günlerin ardından gelir.
+    - Bu sahnenin içinde bir düğüm var.
+    - Uyku bu kez seni dinlendirmekten çok uğraştırmış gibi.
+    - Rüya, lafı dolandırmadan zor yerden başlamış.
+    - İlk bakışta tatsız görünen bu rüyanın da bir diyeceği var.
+    - Yazdıkların, sarsıcı olabilecek bir anı kayda geçiriyor.
+    - Gecenin hikâyesi bu kez yokuşlu bir yoldan gitmiş.
+    - Bu rüyada bir şeyler yerinden oynamış.
+  neutral:
+    - Bu rüya duygusunu açık etmiyor, sözü görüntülere bırakıyor.
+    - Anlattığın sahne, ayrıntılarıyla konuşan türden.
+    - Rüyan büyük laflar etmeden bir şey göstermeye çalışıyor.
+    - Zihnin bu gece tanıdık parçalardan yeni bir hikâye kurmuş.
+    - Bu rüyaya bir bilmeceye bakar gibi merakla bakılabilir.
+    - Aklında kalan ayrıntılar, rüyanın ipuçlarını taşıyor.
+    - Rüya hüküm vermiyor, yalnızca önüne bir sahne koyuyor.
+    - Gündüzden kalan izler gece başka bir sırayla dizilmiş.
+    - Bu sahnenin tonunu en iyi sen bilirsin; görüntüler ise birkaç ipucu veriyor.
+    - Uyku, aklının bir köşesinde duranları sahneye çıkarmış.
+    - Anlattıkların ne tam aydınlık ne tam gölgeli.
+    - Rüyanın anlamı, olayların arasındaki bağda saklı olabilir.
+    - Sabaha kadar seninle gelen bir sahnenin elbet bir diyeceği vardır.
+    - Bu gece zihnin bir şeyleri evirip çevirmiş.
+    - Rüyan, üstünde biraz durunca açılan cinsten.
+    - Gördüklerin, içeride süren bir düşüncenin resmi gibi.
+    - Rüya sana doğrudan değil, dolaylı bir yoldan sesleniyor.
+    - Bu hikâyenin birden fazla kapısı var.
+    - Yazdıklarında gündelik olanla simgesel olan iç içe geçmiş.
+    - Rüyanın seçtiği görüntüler rastgele görünse de birbirine değiyor.
+    - Gece sana, yorumu açık bırakılmış bir sahne göstermiş.
+    - Bu rüyayı bir iç konuşmanın parçası gibi okuyabilirsin.
+    - Zihnin, kelimeye dökmediğin bir şeyi resimle anlatmış olabilir.
+    - Anlattığın sahneye biraz geriden bakınca bir desen beliriyor.
+    - Rüyalar meramını benzetmeyle anlatır; bu da öyle yapıyor.
+    - Bu gece içindeki hikâyeci boş durmamış.
+  bright:
+    - Bu rüyanın görüntüleri aydınlık.
+    - Anlattığın sahnede insanın içini açan bir şey var.
+    - Gece sana yumuşak bir dille seslenmiş.
+    - Rüyan, eskilerin hayra yorduğu imgelerle kurulmuş.
+    - Bu sahnenin havası ılık ve davetkâr.
+    - Zihnin bu gece güzel malzemelerle çalışmış.
+    - Rüya, sana iyi gelen şeylerin çevresinde dolaşıyor gibi.
+    - Gördüklerinde umutlu bir taraf var.
+    - Bu, gün içinde dönüp hatırlamaya değer bir rüya.
+    - Yazdıklarının arasından ışık sızıyor.
+    - Rüyanın seçtiği imgeler canlı ve cömert.
+    - Uyku bu kez sana güzel bir pencere açmış.
+    - Bu rüya eksiklerden çok imkânlardan söz ediyor.
+    - Anlattıkların, içindeki diri bir yanı gösteriyor.
+    - Gecenin hikâyesi bu kez güneşli taraftan yürümüş.
+    - Bu sahnede besleyici bir şey var.
+eased:
+  - Rüyanda önce <from> var, sonra yerini <to> alıyor; bu dönüş başlı başına kıymetli.
+  - <from> ile açılan sahne <to> ile kapanıyor.
+  - Başta <from> ağır bassa da son sözü <to> söylemiş.
+  - Bu rüyada <from> kalıcı olmamış, ardından <to> gelmiş.
+  - İçindeki <from> çözülmüş ve altından <to> çıkmış.
+  - Aynı gecede hem <from> hem <to> yaşamışsın; sıranın böyle olması umut veriyor.
+  - Rüya seni <from>+DAn alıp <to> duyduğun bir yere bırakmış.
+  - <from> +dA bu hikâyenin parçası, ama vardığın yer <to> olmuş.
+darkened:
+  - Rüyan <from> ile başlıyor, sonra araya <to> giriyor.
+  - Başta <from> varken havanın dönmesi ve <to> duyman dikkat çekiyor.
+  - Bu rüyada <from> ile <to> arasında ince bir çizgi var.
+  - <from> yerini <to> duygusuna bırakmış; güzel olanı koruma isteği bazen böyle görünür.
+  - Aynı sahneye hem <from> hem <to> sığmış.
+  - Rüyanın kırılma noktası, <from> giderken <to> geldiği an.
+  - Önce <from>, ardından <to>; rüya sana iki ucu birden göstermiş.
+  - Sonunda <to> ağır bassa da baştaki <from> +dA bu rüyaya ait.
+denied:
+  - Bu sahnede <feeling> duymaman, rüyanın en dikkat çekici yanı.
+  - Başkası olsa <feeling> duyabilirdi; sen duymamışsın.
+  - Rüyada <feeling> olmadığını özellikle belirtmişsin ve bu, yorumu değiştiriyor.
+  - Olanlar karşısında <feeling> hissetmemen, içindeki sağlam bir yeri gösteriyor olabilir.
+  - Burada <feeling> beklenirdi, ama sende karşılık bulmamış.
+  - Gördüklerin sende <feeling> uyandırmamış; demek ki onlara başka bir gözle bakabiliyorsun.
+  - Rüyanın ipucu, hissetmediğin şeyde saklı olabilir; içinde <feeling> yok.
+  - <feeling> bu rüyanın kapısından içeri girememiş.

@@ -1,0 +1,3 @@
+gifts: [iç sesin]
+guidance:
+  - <aim> için kendine zaman tanı.

@@ -1,0 +1,26 @@
+aims: [kalbinin ne istediğini duymak, yakınlığa kendin kalarak yer açmak, sevgiyi önce kendine göstermek]
+meanings:
+  - Rüya, yakınlık ve seçilme isteğinin çevresinde dolaşıyor.
+  - Rüyadaki kişi çoğu zaman kendisinden çok, sende uyandırdığı duyguyu temsil eder.
+  - Kalbin, bir bağdan ne beklediğini kendi diliyle tarif ediyor olabilir.
+  - Birine yaklaşmakla kendini korumak arasındaki mesafeyi ayarlıyor olabilirsin.
+  - Bağlanmak yalnız insanlara olmaz; bir işe, bir karara da gönül verilir.
+  - Gündelik hayatta sırası gelmeyen şefkat ihtiyacı, gece sahneye çıkmış olabilir.
+  - Başkasında seni çeken özellik, kendinde büyütmek istediğin bir yan olabilir.
+  - Bu sahne, sevginin sana hangi biçimde ulaştığını yokluyor gibi.
+  - İlgi görmek ve ilgi göstermek arasındaki denge aklını meşgul ediyor olabilir.
+  - Gönül işlerinde söylenmeyenler, rüyada kendine bir hikâye bulur.
+questions: [Sevildiğini en çok hangi küçük davranıştan anlarsın?, Bir bağda vazgeçemeyeceğin şey ne?, Kalbin şu sıralar yaklaşmak mı istiyor dinlenmek mi?, Başkasından beklediğin ilgiyi kendine ne kadar gösteriyorsun?, Rüyadaki duyguyu uyanıkken en son ne zaman yaşadın?, Severken hangi yanın ortaya çıkıyor?, Gönlünden geçen ama diline gelmeyen ne var?]
+steps:
+  - Bir ilişkide sana iyi gelen üç şeyi defterine yaz.
+  - Bugün kendine, sevdiğin birine alacağın türden küçük bir şey al.
+  - Duymak istediğin sevgi cümlesini yaz ve kendi sesinle oku.
+  - Rüyadaki duyguya uyan bir şarkı bul ve gözlerin kapalı dinle.
+  - Kendinle yarım saatlik bir buluşma ayarla ve ona geç kalma.
+  - Seni çeken üç özelliği sırala, sonra hangisinin sende de olduğunu işaretle.
+  - Masana bir çiçek ya da yeşil bir dal koy.
+  - Bugün gördüğün küçük sevgi işaretlerini akşam tek tek hatırla.
+  - Kalbinden geçenleri, kimseye göndermeyeceğin bir mektuba dök.
+  - Sevdiğin kokuyu özel bir gün beklemeden sür.
+  - Elini bir dakika kalbinin üstünde tut ve ona ne istediğini sor.
+affirmations: [Sevmeye ve sevilmeye değerim., Kalbimi kendi hızımda açıyorum., Severken kendimi unutmuyorum., İsteklerimi duymaktan çekinmiyorum., Özenli bir sevgiyi hak ediyorum., Tek başıma da bir bütünüm., Yakınlığa içimde yer var., Kalbimin inceliği benim gücüm., Sevgiyi küçük şeylerde de tanıyorum., Gönlüme dürüst davranıyorum., Kendime sevdiğim birine bakar gibi bakıyorum.]

@@ -1,0 +1,69 @@
+import type { CueMatch } from '../finder/cues';
+import type { RankedSymbol } from '../finder/ranking';
+import type { Tone } from '../lexicon/symbol';
+import type { FeelingName, Phrasebook } from './phrasebook';
+
+export interface DreamFeeling {
+  /** The feeling that she names most, and latest; null where she names none. */
+  name: FeelingName | null;
+  /** From her own words, or else from the symbols. */
+  tone: Tone;
+  /** What she felt first, where it gave way to a feeling of the opposite tone. */
+  before: FeelingName | null;
+  /** What she says that she did not feel. */
+  denied: FeelingName[];
+}
+
+const LEAN: Record<Tone, number> = { dark: -1, neutral: 0, bright: 1 };
+/** A nightmare among pleasant things is still a nightmare, so dark symbols count for more. */
+const DARK_WEIGHT = 2;
+const CLEAR_LEAN = { dark: -0.35, bright: 0.45 };
+
+export function toneOf({ symbol, scene }: RankedSymbol): Tone {
+  return scene?.tone ?? symbol.tone;
+}
+
+export function feelingOf(
+  cues: CueMatch<FeelingName>[],
+  symbols: RankedSymbol[],
+  feelings: Phrasebook['feelings'],
+): DreamFeeling {
+  const felt = cues.filter(({ negated }) => !negated).map(({ key }) => key);
+  const denied = [...new Set(cues.map(({ key }) => key))].filter((name) => !felt.includes(name));
+  const leanOf = (name: FeelingName): number => LEAN[feelings[name].tone];
+
+  const leaning = felt.filter((name) => leanOf(name) !== 0);
+  const [first, last] = [leaning[0], leaning.at(-1)];
+  if (first && last && leanOf(first) !== leanOf(last))
+    return { name: last, tone: feelings[last].tone, before: first, denied };
+
+  const name = commonest(felt.filter((each) => each !== 'surprise')) ?? felt[0] ?? null;
+  if (name && leanOf(name) !== 0) return { name, tone: feelings[name].tone, before: null, denied };
+  const tone = toneOfSymbols(symbols);
+  const isContradicted = denied.some((each) => feelings[each].tone === tone);
+  return { name, tone: isContradicted ? 'neutral' : tone, before: null, denied };
+}
+
+function commonest(names: FeelingName[]): FeelingName | undefined {
+  const counts = new Map<FeelingName, number>();
+  let best: FeelingName | undefined;
+  for (const name of names) {
+    const count = (counts.get(name) ?? 0) + 1;
+    counts.set(name, count);
+    if (!best || count >= (counts.get(best) ?? 0)) best = name;
+  }
+  return best;
+}
+
+function toneOfSymbols(symbols: RankedSymbol[]): Tone {
+  let [lean, total] = [0, 0];
+  for (const ranked of symbols) {
+    const tone = toneOf(ranked);
+    const weight = ranked.score ** 2;
+    lean += weight * LEAN[tone] * (tone === 'dark' ? DARK_WEIGHT : 1);
+    total += weight;
+  }
+  if (lean < total * CLEAR_LEAN.dark) return 'dark';
+  const isUnclouded = symbols.every((ranked) => toneOf(ranked) !== 'dark');
+  return isUnclouded && lean > total * CLEAR_LEAN.bright ? 'bright' : 'neutral';
+}

@@ -1,0 +1,116 @@
+import { gather, type ContentFolder } from '@ruya/content';
+import { SIGNS, type Sign } from '@ruya/core';
+import * as z from 'zod';
+import { phraseSchema, THEMES, TONES } from '../lexicon/symbol';
+import { proseSchema } from '../wording';
+import { slotsOf } from './slots';
+
+export const FEELINGS = [
+  'fear',
+  'anxiety',
+  'helplessness',
+  'sadness',
+  'anger',
+  'shame',
+  'guilt',
+  'jealousy',
+  'loneliness',
+  'disgust',
+  'surprise',
+  'longing',
+  'joy',
+  'calm',
+  'affection',
+] as const;
+export type FeelingName = (typeof FEELINGS)[number];
+
+/** The lexicon's themes, and three that only a whole dream can have. */
+export const SUBJECTS = [...THEMES, 'mourning', 'farewell', 'unnamed'] as const;
+export type Subject = (typeof SUBJECTS)[number];
+
+/** Sentences that may hold the given slots and no others. */
+const pool = (...slots: string[]): z.ZodArray<z.ZodString> =>
+  z
+    .array(
+      proseSchema.refine(
+        (sentence) => slotsOf(sentence).every((slot) => slots.includes(slot)),
+        `has an unknown slot; it may have: ${slots.join(', ') || 'none'}`,
+      ),
+    )
+    .min(1);
+const phrases = z.array(phraseSchema).min(1);
+
+const themeSchema = z.strictObject({
+  aims: pool(),
+  meanings: pool(),
+  questions: pool(),
+  steps: pool(),
+  affirmations: pool(),
+});
+const signSchema = z.strictObject({ gifts: pool(), guidance: pool('aim') });
+
+const feelingSchema = z.strictObject({
+  noun: proseSchema,
+  tone: z.enum(TONES),
+  themes: z.array(z.enum(THEMES)),
+  words: phrases,
+  /** Beginnings of words by which a sentence of ours would claim this feeling. */
+  claims: phrases,
+  openings: pool(),
+});
+
+const SCHEMAS = {
+  feelings: z.record(z.enum(FEELINGS), feelingSchema),
+  openings: z.strictObject({
+    unstated: z.record(z.enum(TONES), pool()),
+    eased: pool('from', 'to'),
+    darkened: pool('from', 'to'),
+    denied: pool('feeling'),
+  }),
+  ties: z.strictObject({ pair: pool('a', 'b', 'essenceA', 'essenceB'), single: pool('a', 'essenceA') }),
+  comfort: z.strictObject({ nightmare: pool(), mourning: pool(), farewell: pool() }),
+  groundings: z.record(z.enum(TONES), pool()),
+  elements: z.record(z.enum(['fire', 'earth', 'air', 'water']), pool('aim', 'sign', 'gift')),
+  situations: z.strictObject({ loved: phrases, departed: phrases, dying: phrases, nightmare: phrases }),
+  retelling: z.strictObject({
+    quoting: pool('words'),
+    then: proseSchema,
+    pronouns: z.record(z.string(), z.string()),
+    fillers: phrases,
+    joiners: phrases,
+    asides: phrases,
+    frames: phrases,
+    speech: phrases,
+    tails: phrases,
+    plain: phrases,
+  }),
+};
+
+type Parts = { [Part in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Part]> };
+
+/** All the Turkish that the composer writes with. */
+export interface Phrasebook extends Parts {
+  themes: Record<Subject, z.infer<typeof themeSchema>>;
+  signs: Record<Sign, z.infer<typeof signSchema>>;
+}
+
+export function loadPhrasebook(content: ContentFolder): Phrasebook {
+  const readEach = (folder: string, schemas: [string, z.ZodType][]): object =>
+    Object.fromEntries(
+      gather(schemas.map(([name, schema]) => () => [name, content.read(`${folder}/${name}.yaml`, schema)])),
+    );
+  const [parts, themes, signs] = gather([
+    () => readEach('composer', Object.entries(SCHEMAS)),
+    () =>
+      readEach(
+        'composer/themes',
+        SUBJECTS.map((subject) => [subject, themeSchema]),
+      ),
+    () =>
+      readEach(
+        'composer/signs',
+        SIGNS.map((sign) => [sign, signSchema]),
+      ),
+  ]);
+  return { ...parts, themes, signs } as Phrasebook;
+}

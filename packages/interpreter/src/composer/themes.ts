@@ -1,0 +1,39 @@
+import type { RankedSymbol } from '../finder/ranking';
+import type { Theme, Tone } from '../lexicon/symbol';
+import { toneOf } from './feeling';
+
+const SECOND_THEME = 0.45;
+const FROM_FEELING = 6;
+/** A symbol that feels like the dream says more about it than one that goes against it. */
+const IN_TUNE = 1.4;
+const OUT_OF_TUNE = 0.4;
+/** People are in most dreams, and would make every one of them about family. */
+const CAST = { groups: ['family', 'people'], share: 0.55 };
+
+/** Their sentences would ring false in a dream of the opposite tone. */
+const UNFIT: Record<Tone, Theme[]> = {
+  dark: ['joy', 'peace', 'abundance', 'freedom'],
+  bright: ['threat', 'pursuit', 'confinement', 'conflict', 'burden', 'loss'],
+  neutral: [],
+};
+
+/** What the dream is about, the strongest theme first. `felt` holds the themes of the feeling that she names. */
+export function themesOf(symbols: RankedSymbol[], tone: Tone, felt: readonly Theme[]): Theme[] {
+  const scores = new Map<Theme, number>();
+  const add = (themes: readonly Theme[], weight: number): void =>
+    themes.forEach((theme, at) =>
+      scores.set(theme, (scores.get(theme) ?? 0) + weight * (at === 0 ? 1 : SECOND_THEME)),
+    );
+  for (const ranked of symbols) {
+    const { symbol, scene, score } = ranked;
+    const own = toneOf(ranked);
+    const tune = own === 'neutral' || tone === 'neutral' ? 1 : own === tone ? IN_TUNE : OUT_OF_TUNE;
+    const role = !scene?.themes && CAST.groups.includes(symbol.group) ? CAST.share : 1;
+    add(scene?.themes ?? symbol.themes, score ** 2 * tune * role);
+  }
+  add(felt, FROM_FEELING);
+  return [...scores]
+    .filter(([theme]) => !UNFIT[tone].includes(theme))
+    .sort((a, b) => b[1] - a[1])
+    .map(([theme]) => theme);
+}
