@@ -1,13 +1,13 @@
 # Given names and surnames that are also symbols.
 names: >-
-  deniz, gül, yağmur, güneş, bulut, ırmak, nehir, toprak, ateş, yıldız, lale, menekşe, papatya, nergis, yasemin, manolya,
+  deniz, gül, yağmur, bulut, ırmak, nehir, toprak, ateş, yıldız, lale, menekşe, papatya, nergis, yasemin, manolya,
   çiçek, yaprak, defne, çınar, selvi, başak, filiz, fidan, gonca, kaya, demir, çelik, aslan, kartal, şahin, doğan, ceylan,
   kumru, suna, turna, inci, mercan, zümrüt, yakut, elmas, ipek, melek, peri, sultan, barış, savaş, zafer, umut, sevgi,
-  sevinç, özlem, bahar, şafak, seher, hilal, dolunay, rüzgar, poyraz, meltem, tufan, volkan, şimşek, yıldırım, pınar,
-  çağlayan, derya, ada, damla, duman, alev, ışık, nur, bayram, ramazan, kadir, yunus, kiraz, nar, petek, arı, sümbül,
-  leylak, orkide, kardelen, yonca, buket, demet, türkü, ezgi, beste, masal, rüya, hayal, dilek, armağan, hediye, cennet,
-  kevser, kuzey, güney, ufuk, kılıç, kurt, koç, bora, ayla, su, yosun, kumsal, sahil, lavanta, mine, şebnem, tuna, zeytin,
-  pamuk, boncuk, tarçın, fındık, limon, paşa, gece, gölge, şeker, bal, karamel, kömür
+  sevinç, özlem, bahar, şafak, seher, hilal, rüzgar, poyraz, meltem, tufan, volkan, şimşek, yıldırım, pınar,
+  çağlayan, derya, ada, damla, duman, alev, ışık, nur, kadir, yunus, kiraz, nar, petek, sümbül,
+  leylak, orkide, kardelen, yonca, buket, demet, türkü, ezgi, beste, masal, hayal, dilek, armağan, hediye,
+  kevser, kuzey, güney, ufuk, kılıç, bora, ayla, lavanta, mine, şebnem, tuna, zeytin,
+  pamuk, boncuk, tarçın, fındık, limon, paşa, karamel
 
 # Who is introduced by name: "arkadaşım deniz ile".
 before: arkadaş, kız, oğul, kardeş, kuzen, yeğen, abla, abi, sevgili, eş, komşu, torun, nişanlı, görümce, elti, kedi, köpek

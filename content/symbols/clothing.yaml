@@ -1,6 +1,6 @@
 - id: ayakkabi
   name: ayakkabı
-  words: [pabuç, kundura, spor ayakkabı, topuklu ayakkabı, potin]
+  words: [pabuç, kundura, spor ayakkabı, topuklu ayakkabı, potin, ayak kabı]
   weight: 2
   tone: neutral
   themes: [journey, worth]

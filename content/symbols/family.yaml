@@ -184,7 +184,7 @@
 
 - id: eski-sevgili
   name: eski sevgili
-  words: [eski erkek arkadaş, eski kız arkadaş, eski nişanlı, eski flört, ilk aşk, eski aşk]
+  words: [eski erkek arkadaş, eski kız arkadaş, eski nişanlı, eski flört, ilk aşk, eski aşk, eskisevgili, ex sevgili, ayrıldığım sevgili, ayrıldığım kişi]
   weight: 3
   tone: neutral
   themes: [longing, love]
@@ -212,7 +212,7 @@
 
 - id: eski-es
   name: eski eş
-  words: [eski koca, eski karım, eski karısı]
+  words: [eski koca, eski karım, eski karısı, boşandığım eş, boşandığım koca]
   weight: 3
   tone: neutral
   themes: [longing, change]

@@ -1,5 +1,5 @@
 import type { Grammar } from '../lexicon/grammar';
-import { isAnyOf, type Word } from '../words/word-reader';
+import { isAnyOf, isBareNoun, type Word } from '../words/word-reader';
 
 const CAPITALISED = /^\p{Lu}\p{M}*\p{Ll}/u;
 
@@ -39,20 +39,17 @@ export class Names {
     return isAnyOf(word, this.#names) && !word.parses[0]?.plural && !word.parses[0]?.derived;
   }
 
-  /** "arkadaşım Deniz", "gül teyze", "Yağmur diye biri". */
+  /** "arkadaşım deniz ile" and "gül teyze", but not "yağmur abimi ıslattı". */
   #isIntroduced(words: Word[], index: number): boolean {
     const [previous, word, next] = [words[index - 1], words[index] as Word, words[index + 1]];
-    const parse = word.parses[0];
-    if (parse?.cost === 0 && !next?.afterPause && isAnyOf(next, this.#after) && !next?.parses[0]?.plural)
-      return true;
-    const introducer = previous?.parses[0];
-    const introduced =
-      isAnyOf(previous, this.#before) &&
-      introducer?.possessive === '1sg' &&
-      !introducer.case &&
-      !word.afterPause;
+    const [parse, title, introducer] = [word.parses[0], next?.parses[0], previous?.parses[0]];
+    const hasTitle = isBareNoun(parse) && !next?.afterPause && isAnyOf(next, this.#after) && !title?.plural;
+    if (hasTitle && (title?.possessive !== '1sg' || CAPITALISED.test(word.text))) return true;
+    const isIntroduced =
+      isAnyOf(previous, this.#before) && introducer?.possessive === '1sg' && !introducer.case;
     return (
-      introduced &&
+      isIntroduced &&
+      !word.afterPause &&
       (parse?.case === 'instrumental' || /^(ile|ve|bana|beni|d[ae])$/.test(next?.spelling ?? ''))
     );
   }
@@ -60,6 +57,13 @@ export class Names {
 
 /** With a capital inside a sentence, or a capital and an apostrophe. */
 function isWrittenAsName(words: Word[], index: number): boolean {
-  const { text, sentence } = words[index] as Word;
-  return CAPITALISED.test(text) && (words[index - 1]?.sentence === sentence || /['’]/.test(text));
+  const [previous, word, next] = [words[index - 1], words[index] as Word, words[index + 1]];
+  if (!CAPITALISED.test(word.text)) return false;
+  // "Ege Denizi" is a sea, and a person who is seen takes the accusative, which "Deniz gördüm" lacks.
+  const isPlace =
+    word.parses.some(({ possessive }) => possessive === '3sg') &&
+    CAPITALISED.test(previous?.text ?? '') &&
+    !/['’][ıiuü]/.test(word.text);
+  const isSeen = isBareNoun(word.parses[0]) && next?.parses[0]?.lemma === 'görmek';
+  return !isPlace && !isSeen && (previous?.sentence === word.sentence || /['’]/.test(word.text));
 }
