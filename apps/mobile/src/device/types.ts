@@ -25,3 +25,15 @@ export interface LottieProps {
   still: ReactNode;
   loop?: boolean;
 }
+
+export interface DevicePush {
+  /** False on the web, and in Expo Go on Android. The rest is then never called. */
+  isAvailable(): boolean;
+  isPermitted(): Promise<boolean>;
+  /** Shows the system's question, if it may still be shown. */
+  askPermission(): Promise<boolean>;
+  /** Rejects offline, and in a build with no push credentials. */
+  token(): Promise<string>;
+  /** Calls back with a tapped notification's `data`, also for the tap that started the app. Returns what stops that. */
+  onTap(open: (data: Record<string, unknown>) => void): () => void;
+}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { TodayCard } from '@/features/horoscope/today-card';
 import { Screen } from '@/ui';
 import { Greeting } from './greeting';
 import { DictionaryCard, RecentDreams, WriteCard } from './journal-cards';
@@ -8,6 +9,7 @@ export function HomeScreen(): ReactNode {
     <Screen>
       <Greeting />
       <WriteCard />
+      <TodayCard />
       <RecentDreams />
       <DictionaryCard />
     </Screen>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/api';
 import { useAccount } from '@/features/auth/requests';
+import { PushHint } from '@/features/notifications/push-hint';
 import { Card, Column, Label, MenuRow, Notice, Screen, Section, Sheet, space, Text, ZodiacWheel } from '@/ui';
 import { DeleteAccountSheet, DeleteArchiveSheet, SignOutSheet } from './leaving-sheets';
 import { NotifyToggle } from './notify-toggle';
@@ -39,6 +40,7 @@ export function ProfileScreen(): ReactNode {
 
       <Card>
         <NotifyToggle />
+        <PushHint />
       </Card>
 
       <Section title="Gizlilik">

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { profileAtom, sessionAtom } from '@/api';
+import { MorningPush } from '@/features/notifications/morning-push';
 import { useProfileSync } from '@/features/profile/queries';
 import { ErrorState, LoadingState, Screen } from '@/ui';
 
@@ -16,7 +17,13 @@ function Journal(): ReactNode {
   const profile = useAtomValue(profileAtom);
   const { error, refetch } = useProfileSync();
   if (profile === 'missing') return <Redirect href="/setup" />;
-  if (profile) return <Stack screenOptions={NO_HEADER} />;
+  if (profile)
+    return (
+      <>
+        <Stack screenOptions={NO_HEADER} />
+        <MorningPush />
+      </>
+    );
   return (
     <Screen>
       {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState label="Defterin açılıyor" />}

@@ -24,7 +24,7 @@ export function dailyDraft(view: Viewpoint, { start, moon, events }: PeriodSky):
   // New, full and the quarters have no pool here: they are among the events.
   const phases: Partial<Record<MoonPhase, string[]>> = view.almanac.sky.phases;
   const phasePool = phases[moon.phase];
-  const phase = phasePool ? [view.pick(phasePool, phaseTurn(start, moon.angle))] : [];
+  const phase = phasePool ? [view.say(view.pick(phasePool, phaseTurn(start, moon.angle)), moon)] : [];
   const [title, body] = due(daily.general, 0);
   return {
     title,
