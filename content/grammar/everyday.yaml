@@ -72,7 +72,8 @@ nouns: >-
   tulum, ün, yaman, diplomasi, psikiyatri, mimari, askeri, insani, servis, ıssızlık, can, tanıdık, kıyım, selim, alevi, yunan,
   üzere,
   kovan,
-  bağlam
+  bağlam,
+  suç
 
 verbs: >-
   olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, uyanmak, uyandırmak,

@@ -60,7 +60,9 @@ waking: >-
 literal: >-
   deniz, havuz, göl, su, otobüs, uçak, tren, vapur, araba, gemi, güneş, orman, nehir, dere, uçurum, mutfak, bina, gökyüzü, telefon, çanta, cüzdan, para, altın, ev, sevgili, okul, sınav, merdiven,
   asansör, bebek, çocuk, yılan, köpek, kedi, at, balık, ekmek, kapı, cam, pencere, dağ, ağaç, mezar, kitap, mektup, yüzük, gelinlik, ayakkabı,
-  bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü, saç, diş
+  bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü,
+  hamur, fren, toprak, iğne, zil, sofra, kürek, çamaşır, bulaşık, fotoğraf, hediye, meyve, süt, inek, kuyu, çukur, fidan, tohum, zeytin,
+  tuvalet, durak, trafik, elektrik, ışık, sahne, sınıf, bavul, duvar, halı, kına, zehir, bomba, zincir, lastik, direksiyon
 
 # The last words of noun phrases in which those nouns stay themselves too: "deniz kenarı", "araba kazası".
 literalHeads: kenar, kıyı, dip, kaza, baskın

@@ -69,7 +69,7 @@
   rivals: koymak, koy, koyu, köy
   usually: word
   against:
-    before: yere, buraya, oraya, şuraya, masaya, onu, bunu, kenara, bizim, küçük
+    before: yere, ortaya, üstüne, içine, yerine, önüne, arabaya, cebinize, dolaba, buraya, oraya, şuraya, masaya, onu, bunu, kenara, bizim, küçük
     after: dedi, diye, diyordu, içinde, ortasında, meydanında, girişinde, çıkışında, dışında, yolunda, camisi, muhtarı, çeşmesi, başında, mezarlığı, imamı, kahvesi
     forms: koyu, koyunca, koyunde, koyune, koyunden
   for:
@@ -79,7 +79,7 @@
   usually: word
   against:
     forms: koydu, koydum, koyduk, koymuş, koydular
-    before: buraya, oraya, yere, masaya, onu
+    before: buraya, oraya, şuraya, ortaya, üstüne, yerine, kenara, yere, masaya, onu, bunu
     after: dedi, diye
     near: deniz, tekne, yüzmek
 - word: kaz
@@ -228,7 +228,7 @@
   rivals: kırmak, kir, kira
   usually: other
   for:
-    forms: kırlar, kırda, kırlarda, kırlara
+    forms: kırlar, kırda, kırlarda, kırlara, kırdaydım, kırdaydık
     after: çiçek, ev, düğün
 - word: yaş
   rivals: yas, yasa
@@ -424,16 +424,19 @@
     after: lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
-  usually: other
+  usually: word
   for:
-    forms: ay, aya, ayı, ayın
-    near: gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, tutulmak, bulut, ışık, doğmak, kocaman, yuvarlak
+    after: vardı, var, doğmak, parlamak, gökyüzünde
+    near: gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, bulut, ışık, kocaman, yuvarlak
   against:
+    forms: ayda, aydır, aylar, aylardır, aylarda, ayında, aydan, aylardan, ayımda, ayındaydım, ayımdaydım, aylarında
     before: >-
-      bir, bi, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, sayı, birkaç, kaç, geçen, bu, her, son, gelecek, önümüzdeki, buçuk, ilk, o, ocak, şubat, mart, nisan,
-      mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, geçtiğimiz, aynı
-    after: önce, sonra, evvel, boyunca, oldu, olmuş, geçti, geçmiş, kadar, içinde, sonu, sonunda, kaldı, çok, ne, ben, pardon, dedim, ay, inanmıyorum, sürmek
-    near: hafta, yıl, sene, gün, maaş, kira, hamile, önce
+      bir, bi, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, sayı, birkaç, kaç, geçen, bu, her, son, gelecek, önümüzdeki, buçuk, ilk, o,
+      ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, geçtiğimiz, aynı
+    after: >-
+      önce, sonra, evvel, boyunca, oldu, olmuş, geçti, geçmiş, kadar, içinde, son, kaldı, ne, ben, pardon, dedim, ay, inanmıyorum, sürmek,
+      nasıl, valla, kızlar, allah, anlatamam, bir, bi, yok
+    near: hafta, yıl, sene, maaş, kira, hamile
 - word: dolu
   usually: other
   for:
@@ -445,6 +448,7 @@
   against:
     before: sayı
     after: ay, sayı, şubat
+    near: zam, kira, yılbaşı, şubat, aralık, yıl, sene
 - word: mısır
   usually: word
   against:

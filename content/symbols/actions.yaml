@@ -1196,7 +1196,7 @@
   question: Başkalarınınkini dikerken kendi hangi söküğün bekliyor?
 - id: orgu-ormek
   name: örgü örmek
-  words: [nakış işlemek, dokumak, dokuma, tığ işi, oya yapmak, kazak örmek, atkı örmek, patik örmek]
+  words: [nakış işlemek, dokumak, dokuma, tığ işi, oya yapmak, kazak örmek, atkı örmek, patik örmek, örgü]
   weight: 2
   tone: bright
   themes: [peace, care]
@@ -1226,7 +1226,7 @@
   question: Gönlündeki sofrada kimlere yer var?
 - id: su-icmek
   name: su içmek
-  words: [kana kana içmek, susuzluğunu gidermek]
+  words: [kana kana içmek, susuzluğunu gidermek, susamak]
   weight: 2
   tone: bright
   themes: [cleansing, abundance]
@@ -1276,7 +1276,7 @@
   question: Hazır olduğu hâlde almadığın ne var?
 - id: toprak-kazmak
   name: toprak kazmak
-  words: [çukur kazmak, eşelemek, kazı yapmak, yer kazmak, kuyu kazmak]
+  words: [çukur kazmak, eşelemek, kazı yapmak, yer kazmak, kuyu kazmak, kazmak]
   weight: 2
   tone: neutral
   themes: [secret, search]

@@ -80,7 +80,7 @@
 
 - id: balik
   name: balık
-  words: [hamsi, levrek, lüfer, çipura, alabalık, sazan, uskumru, istavrit, somon]
+  words: [hamsi, levrek, lüfer, çipura, alabalık, sazan, uskumru, istavrit, somon, akvaryum]
   weight: 3
   tone: bright
   themes: [abundance, secret]

@@ -108,7 +108,7 @@
 
 - id: ayak
   name: ayak
-  words: [topuk, ayak bileği]
+  words: [topuk, ayak bileği, yalınayak, yalın ayak, çıplak ayak, ayaklarım çıplak]
   weight: 1
   tone: neutral
   themes: [journey, protection]

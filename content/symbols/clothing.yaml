@@ -464,7 +464,7 @@
 
 - id: cizme
   name: çizme
-  words: [postal, yağmur çizmesi, çarık]
+  words: [postal, yağmur çizmesi, çarık, bot]
   weight: 1
   tone: neutral
   themes: [protection, journey]

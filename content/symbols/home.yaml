@@ -1026,7 +1026,7 @@
 
 - id: tabak
   name: tabak
-  words: [kase, kâse, çanak, porselen]
+  words: [kase, kâse, çanak, porselen, tas]
   weight: 1
   tone: neutral
   themes: [abundance, care]

@@ -628,7 +628,7 @@
 
 - id: cayir
   name: çayır
-  words: [mera, otlak, kırlık]
+  words: [mera, otlak, kırlık, kır]
   weight: 1
   tone: bright
   themes: [peace, freedom]

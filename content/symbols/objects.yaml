@@ -1037,6 +1037,7 @@
 
 - id: kelepce
   name: kelepçe
+  words: [kelepçelemek]
   weight: 2
   tone: dark
   themes: [confinement]

@@ -52,7 +52,7 @@
 
 - id: ogretmen
   name: öğretmen
-  words: [öğretmenlik, muallim, profesör]
+  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci]
   weight: 2
   tone: neutral
   themes: [trial, worth]
@@ -220,7 +220,7 @@
 
 - id: yabanci
   name: yabancı
-  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek]
+  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek, yabancı adam, yabancı biri]
   weight: 2
   tone: neutral
   themes: [secret, search]

@@ -49,7 +49,7 @@
 
 - id: bahce
   name: bahçe
-  words: [bostan]
+  words: [bostan, bağ]
   weight: 2
   tone: bright
   themes: [care, peace]
@@ -328,7 +328,7 @@
 
 - id: koy
   name: köy
-  words: [kasaba, köy evi]
+  words: [kasaba]
   weight: 2
   tone: bright
   themes: [belonging, longing]
@@ -1049,7 +1049,6 @@
 
 - id: hayvanat-bahcesi
   name: hayvanat bahçesi
-  words: [akvaryum]
   weight: 2
   tone: neutral
   themes: [confinement, control]

@@ -50,7 +50,7 @@
 
 - id: gul
   name: gül
-  words: [gül bahçesi, gül goncası]
+  words: [gül goncası]
   weight: 2
   tone: bright
   themes: [love, faith]
@@ -97,7 +97,7 @@
 
 - id: bugday
   name: buğday
-  words: [başak, buğday tarlası]
+  words: [başak]
   weight: 2
   tone: bright
   themes: [abundance, faith]
@@ -521,7 +521,6 @@
 
 - id: pamuk
   name: pamuk
-  words: [pamuk tarlası]
   weight: 1
   tone: bright
   themes: [care, peace]

@@ -445,7 +445,7 @@
 
 - id: yaz-mevsimi
   name: yaz mevsimi
-  words: [yaz günü, yaz sıcağı, yaz akşamı]
+  words: [yaz günü, yaz sıcağı, yaz akşamı, yaz]
   weight: 1
   tone: bright
   themes: [joy, abundance]

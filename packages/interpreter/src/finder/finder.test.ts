@@ -64,6 +64,7 @@ cases('phrases beat their parts', [
   ['otobüsten kaçtım', ['otobüs', 'kaçmak'], ['geç kalmak']],
   ['evin anahtarını bulamadım', ['anahtar'], ['kaybolmak']],
   ['denize girdim', ['deniz', 'yüzmek']],
+  ['Ev çok sıcaktı, soba yanıyordu', ['ev', 'soba'], ['yangın']],
 ]);
 
 cases('context settles homonyms', [
@@ -79,6 +80,7 @@ cases('context settles homonyms', [
   ['Altından yapılmış bir taç', ['altın']],
   ['Buraya koyun dedi', [], ['koyun', 'köy']],
   ['Toprağı kazdım', [], ['kaz']],
+  ['Bu ay çok yoruldum, suçumu bilmiyorum', [], ['ay', 'su']],
   ['Nehir taştı', ['nehir'], ['taş']],
   ['Hâlâ aklımda', [], ['hala']],
   ['Çayın kenarında bana kızdı', ['dere'], ['çay', 'kız']],

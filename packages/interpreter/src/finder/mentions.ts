@@ -14,6 +14,8 @@ export interface Mention {
   /** The indexes of its words, ascending. */
   words: number[];
   isVerb: boolean;
+  /** Whether the symbol beside it already names it: the "araba" of "araba kullanmak". */
+  isEcho: boolean;
 }
 
 export interface MentionRules {
@@ -43,7 +45,11 @@ export function affirmedMentions(
   });
 
   const mentions: Mention[] = [];
-  const mention = ({ key, negated, parse }: PhraseMatch<Meaning>, indexes: number[]): void => {
+  const mention = (
+    { key, negated, parse }: PhraseMatch<Meaning>,
+    indexes: number[],
+    isEcho = false,
+  ): void => {
     const isVerb = parse.kind === 'verb';
     if (typeof key === 'string' || negated || (!isVerb && isSimile(words, indexes.at(-1) as number, syntax)))
       return;
@@ -51,6 +57,7 @@ export function affirmedMentions(
       symbol: key,
       words: indexes.length > 1 ? indexes.toSorted((a, b) => a - b) : indexes,
       isVerb,
+      isEcho,
     });
   };
   const literalAt = new Map<number | undefined, PhraseMatch<Meaning>>();
@@ -68,14 +75,8 @@ export function affirmedMentions(
       ? match.words
       : match.words.filter((index) => {
           const noun = literalAt.get(index);
-          if (
-            !noun ||
-            noun.key === key ||
-            index === match.words.at(-1) ||
-            key.name.includes(noun.parse.lemma)
-          )
-            return true;
-          mention(noun, [index]);
+          if (!noun || noun.key === key || index === match.words.at(-1)) return true;
+          mention(noun, [index], key.name.startsWith(noun.parse.lemma));
           return false;
         });
     mention(match, own);

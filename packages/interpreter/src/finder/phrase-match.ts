@@ -108,7 +108,8 @@ function argumentBefore(part: Parse, from: number, site: Site): number | undefin
       if (parse.case && !isCounted) return word.clause === clause ? index : undefined;
       // Apart from its verb a noun without a case is the subject, and may be that of the next verb too.
       const isSubject = !rivalSubject && !site.parse.person?.startsWith('1');
-      return isSubject && (word.clause === clause || parse.possessive || word.clause === clause - 1)
+      return isSubject &&
+        (word.clause === clause || parse.possessive || words[from - 1]?.parses[0]?.form === 'converb')
         ? index
         : undefined;
     }

@@ -20,6 +20,7 @@ const BONUS = {
   acting: 0.25,
   describing: -0.4,
   notHers: -1.2,
+  echo: -1.2,
 };
 /** What she says of waking life ("ağlayarak uyandım") keeps this share of its score. */
 const AWAKE = 0.55;
@@ -65,7 +66,8 @@ function prominence(mention: Mention, words: Word[], syntax: Syntax): number {
   );
 }
 
-function role({ symbol, isVerb, words }: Mention, head: Word, syntax: Syntax): number {
+function role({ symbol, isVerb, isEcho, words }: Mention, head: Word, syntax: Syntax): number {
+  if (isEcho) return BONUS.echo;
   const [parse] = head.parses;
   if (isVerb && parse?.person && words.length === 1) {
     const byHer = parse.person.startsWith('1');

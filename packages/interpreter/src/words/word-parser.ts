@@ -1,5 +1,5 @@
 import { junctionOf, type Before, type Junction } from './automaton';
-import { EITHER_I, markAt, plainAt } from './letters';
+import { EITHER_I, isVowel, markAt, plainAt } from './letters';
 import { addFeatures, bareParse, byCost, type Features, type Parse } from './parse';
 import { StemTrie } from './stem-trie';
 import type { Stem } from './stems';
@@ -101,7 +101,7 @@ function compare(word: string, at: number, spelling: string, inStem: boolean): n
     if (typed === EITHER_I) continue;
     const mark = markAt(spelling, index);
     if (mark) marks |= mark;
-    else if (!inStem) marks |= STRAY_IN_SUFFIX;
+    else if (!inStem && isVowel(typed)) marks |= STRAY_IN_SUFFIX;
     else if (typed === 'ı') marks |= STRAY_IN_STEM;
     else return MISMATCH;
   }
