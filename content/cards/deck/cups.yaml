@@ -29,7 +29,7 @@ cards:
     keywords: [durgunluk, isteksizlik, fark etmek]
     essence: hiçbir şeye heves edememe hâli
     heavy: true
-    upright: Ağacın altında oturan, önündeki üç kupaya dalmış; uzatılan dördüncüyü görmüyor. Canının bir şey istememesi de sana bir şey söyler. Kendini zorlama, yalnızca arada başını kaldır.
+    upright: Yerdeki üç kupaya dalan göz, bulutun uzattığı dördüncüyü kaçırır. Canının bir şey istememesi de sana bir şey söyler. Kendini zorlama, yalnızca arada başını kaldır.
     love: Alışkanlık, yakındaki güzelliği görünmez kılabilir. Eksik olanı düşünürken sessizce sunulan ilgiyi de gözden kaçırma.
     energy: Rüzgârsız bir öğle sonrası gibi ağır. Büyük bir heves beklemeden yerini, yolunu ya da müziğini değiştirmeyi dene.
     question: Gözünün önünde durduğu için görmediğin ne olabilir?
@@ -46,7 +46,7 @@ cards:
     name: Kupa Altılısı
     keywords: [anılar, masumiyet, özlem]
     essence: çocukluktan kalma bir sıcaklık
-    upright: Kupaların içi çiçek dolu, avlu eski bir yaz gününden kalma. Güzel anılar kim olduğunu hatırlatır. Oraya dönemesen de o günlerden bir tadı bugüne taşıyabilirsin.
+    upright: Kupaların içi çiçek dolu, ışık eski bir yaz gününden kalma. Güzel anılar kim olduğunu hatırlatır. Oraya dönemesen de o günlerden bir tadı bugüne taşıyabilirsin.
     love: Karşılık beklemeden uzatılan bir çiçek kadar yalın bir sevgi. Geçmişte özlediğin şey bir kişiden çok, o zamanki hâlin olabilir.
     energy: Tanıdık şeylerle yatışan, yumuşak bir hâl. Eski bir şarkı ya da çok sevdiğin bir yemek seni toparlayabilir.
     question: Küçükken sevdiğin neyi bugüne çağırmak isterdin?
@@ -104,7 +104,7 @@ cards:
     name: Kupa Kraliçesi
     keywords: [şefkat, anlayış, derinlik]
     essence: söylenmeyeni de duyan bir şefkat
-    upright: Kraliçe denizin kıyısında durur; dalgayı duyar ama ona kapılmaz. Derinden hissetmek bir yetenektir. Başkasının derdini dinlerken kendi kıyında kalabilirsin.
+    upright: Kraliçe denizin kıyısında oturur; dalgayı duyar ama ona kapılmaz. Derinden hissetmek bir yetenektir. Başkasının derdini dinlerken kendi kıyında kalabilirsin.
     love: Anlamak, sevmenin en sessiz biçimi. Herkesin hâlini soran sensen, kendi hâlinin sorulmasına da izin ver.
     energy: Sünger gibi, çevresindeki duyguyu emen bir hâl. Gün biterken hangisinin sana ait olduğunu ayırmak ferahlatır.
     question: Bugün kendi hâlini hatırını sordun mu?

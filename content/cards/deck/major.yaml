@@ -12,7 +12,7 @@ cards:
     name: Büyücü
     keywords: [niyet, beceri, odak]
     essence: niyeti işe dönüştürme gücü
-    upright: Büyücü’nün masasında dört araç durur ve dördü de zaten onundur. Eksik sandığın şeylerin çoğu elinin altında olabilir. Bütün marifet, onları tek bir niyetin çevresinde toplamakta.
+    upright: Büyücü’nün önünde dört araç durur ve dördü de zaten onundur. Eksik sandığın şeylerin çoğu elinin altında olabilir. Bütün marifet, onları tek bir niyetin çevresinde toplamakta.
     love: Sözün sevgide sandığından daha etkili. Anlaşılmayı beklediğin şeyi açıkça söylemek, en ince imadan daha çok kapı açar.
     energy: Dağılınca ılık, bir noktada toplanınca yakıcı olan gün ışığını düşün. Gücünü on işe bölmek yerine birine vermeyi dene.
     question: Elinde olduğu hâlde kullanmadığın hangi becerin var?

@@ -54,7 +54,7 @@ cards:
     name: Tılsım Yedilisi
     keywords: [sabır, olgunlaşma, gözden geçirmek]
     essence: meyvenin olgunlaşmasını bekleme sabrı
-    upright: Bahçıvan çapasını bırakmış, dallara bakıyor. Büyümenin çoğu gözle görülmez. Durup hangi dalın emeğine karşılık verdiğine bakmak da bahçe işidir.
+    upright: Yedi meyve dalında, ağır ağır güneş topluyor. Büyümenin çoğu gözle görülmez. Durup hangi dalın emeğine karşılık verdiğine bakmak da bahçe işidir.
     love: Yakınlık kendi hızında olgunlaşır. Her gün kökünü yoklamak yerine, bir mevsimde nereden nereye geldiğine bak.
     energy: Mayalanan hamur gibi ağır ve derinden. Sonuç görmediğin günleri boşa geçmiş sayma.
     question: Sen fark etmeden büyüyen ne var?

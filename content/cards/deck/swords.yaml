@@ -13,7 +13,7 @@ cards:
     keywords: [ikilem, erteleme, iç ses]
     essence: iki seçenek arasında bekleyiş
     heavy: true
-    upright: İki kılıç çapraz tutulmuş, gözler kapalı. Karar vermemek bir süre korur, sonra kolları yorar. Belki eksik olan bilgi değildir; bildiğine bakmak zor geliyordur.
+    upright: İki kılıç çapraz tutulmuş, ikisi de kıpırdamıyor. Karar vermemek bir süre korur, sonra kolları yorar. Belki eksik olan bilgi değildir; bildiğine bakmak zor geliyordur.
     love: Tatsızlık çıkmasın diye susmak, huzura benzese de mesafe yaratır. Konuşulmayan konunun en kolay ucundan başlayabilirsin.
     energy: Kıpırdamadan durmak da güç harcatır. Askıda kalmış küçük bir kararı vermek soluğunu açabilir.
     question: Yazı tura atsan, para havadayken hangisini dilerdin?
@@ -56,7 +56,7 @@ cards:
     keywords: [taktik, kaçınma, açıklık]
     essence: kestirmeden gitme isteği
     heavy: true
-    upright: Biri kılıçları kucaklamış, parmak ucunda uzaklaşıyor; ikisi geride kalmış. Her planını herkese anlatman gerekmez. Yalnız, kendinden sakladığın bir şey var mı, ona bak.
+    upright: Tilki beş kılıcı sessizce toplamış, ikisi geride kalmış. Her planını herkese anlatman gerekmez. Yalnız, kendinden sakladığın bir şey var mı, ona bak.
     love: İyiyim deyip geçtiğin anlar birikir. Şüpheyle iz sürmek yerine açık bir soru sormak kalbi daha az yorar.
     energy: Durumu idare etmek, görünenden fazla güç ister. Etrafından dolandığın işi aradan çıkarmak seni rahatlatabilir.
     question: Hangi konunun etrafından dolanıyorsun?

@@ -12,7 +12,7 @@ cards:
     name: Değnek İkilisi
     keywords: [plan, ufuk, karar]
     essence: eşikte durup ufku tartma hâli
-    upright: Kalenin burcundan dünyaya bakan biri; içerisi güvenli, dışarısı geniş. Elindekiler güzel olsa da fazlasını merak edebilirsin. Haritayı açmak henüz gitmek demek değil, rahatça hayal kur.
+    upright: İki değnek bir kapı olmuş, arasından dünya görünüyor; berisi güvenli, ötesi geniş. Elindekiler güzel olsa da fazlasını merak edebilirsin. Haritayı açmak henüz gitmek demek değil, rahatça hayal kur.
     love: Sevgiden beklediğin hayat neye benziyor? Hayallerini konuşmak, aynı ufka bakıp bakmadığını anlamanın en nazik yolu.
     energy: Gerilmiş ama bırakılmamış bir yay gibi. Seçeneklerini kâğıda dökmek bu bekleyen güce yön verebilir.
     question: Alıştığın yerin bir adım ötesinde ne var?
@@ -20,7 +20,7 @@ cards:
     name: Değnek Üçlüsü
     keywords: [genişleme, bekleyiş, güven]
     essence: yola çıkmış emeğe duyulan güven
-    upright: Gemiler limandan ayrılmış, sahibi kıyıdan izliyor. Üstüne düşeni yaptıktan sonra gerisini rüzgâra bırakmak da işin parçasıdır. Beklerken bakışını geniş tut.
+    upright: Gemiler limandan ayrılmış, kıyıdan yelkenleri seçiliyor. Üstüne düşeni yaptıktan sonra gerisini rüzgâra bırakmak da işin parçasıdır. Beklerken bakışını geniş tut.
     love: Sevgi, büyüyecek yer bulunca güzelleşir. Yeni bir yer, yeni bir çevre ya da ortak bir merak kalbine hava aldırabilir.
     energy: Yokuşun başına varınca açılan nefes gibi. Uzağı görebildiğin bir yere çıkmak içindeki darlığı dağıtabilir.
     question: Hangi konuda üstüne düşeni çoktan yaptın?
@@ -54,7 +54,7 @@ cards:
     keywords: [duruş, direnç, savunma]
     essence: yerini koruma direnci
     heavy: true
-    upright: Tepede tek başına duran biri, aşağıdan uzanan değneklere karşı yerini koruyor. İnandığın şeyi savunmak yorabilir. Herkesi ikna etmen gerekmiyor; nerede durduğunu bilmen yeter.
+    upright: Tepedeki tek değnek, aşağıdan uzanan altısına karşı yerini koruyor. İnandığın şeyi savunmak yorabilir. Herkesi ikna etmen gerekmiyor; nerede durduğunu bilmen yeter.
     love: Kalbinin işine karışan çok olabilir. Kendi ölçünü koru, ama sana yaklaşan her sözü de saldırı sanma.
     energy: Tetikte bekleyen bir güç. Çenenin ve omuzlarının sıkıldığını fark ettiğinde nöbete kısa bir ara ver.
     question: Neyi açıklama yapmadan da savunabilirsin?
@@ -71,7 +71,7 @@ cards:
     keywords: [dayanıklılık, temkin, sebat]
     essence: yorgun ama ayakta bir sebat
     heavy: true
-    upright: Çok şey atlatmış bir nöbetçi değneğine yaslanıyor. Yorgunluğun, ne kadar uzun dayandığını gösterir. Devam etmek için bazen gereken tek şey, nöbeti biraz başkasına bırakmaktır.
+    upright: Çit örülmüş, nöbet feneri bütün gece yanmış. Yorgunluğun, ne kadar uzun dayandığını gösterir. Devam etmek için bazen gereken tek şey, nöbeti biraz başkasına bırakmaktır.
     love: Bir kez incinen kalp kapıyı zincirle açar. Temkinine saygı göster; güveni azar azar vermek de mümkün.
     energy: Uzun yolun son yokuşundaki bacaklar gibi. Kalan gücünü idareli kullan, molayı yolun parçası say.
     question: Artık geçmiş olan hangi şey için hâlâ nöbet tutuyorsun?
