@@ -37,3 +37,11 @@ export interface DevicePush {
   /** Calls back with a tapped notification's `data`, also for the tap that started the app. Returns what stops that. */
   onTap(open: (data: Record<string, unknown>) => void): () => void;
 }
+
+/** An entry in the menu of the app's icon. */
+export interface Shortcut {
+  title: string;
+  href: string;
+  /** An SF Symbol, for iOS. */
+  symbol: string;
+}

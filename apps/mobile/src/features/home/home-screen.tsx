@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DailyCardTile } from '@/features/cards/daily-card-tile';
 import { TodayCard } from '@/features/horoscope/today-card';
 import { Screen } from '@/ui';
 import { Greeting } from './greeting';
@@ -10,6 +11,7 @@ export function HomeScreen(): ReactNode {
       <Greeting />
       <WriteCard />
       <TodayCard />
+      <DailyCardTile />
       <RecentDreams />
       <DictionaryCard />
     </Screen>

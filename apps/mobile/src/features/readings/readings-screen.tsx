@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CardsSection } from '@/features/cards/spread-choice';
 import { HoroscopeSection } from '@/features/horoscope/horoscope-section';
 import { Screen } from '@/ui';
 
@@ -7,6 +8,7 @@ export function ReadingsScreen(): ReactNode {
   return (
     <Screen title="Burç ve Kart">
       <HoroscopeSection />
+      <CardsSection />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShortcuts } from '@/device/shortcuts';
 import { colors, COLUMN, fonts, Icon, type IconName, radius, space, Text, Touchable } from '@/ui';
+import { SHORTCUTS } from './shortcuts';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: 'Ana Sayfa', icon: 'moon' },
@@ -41,6 +43,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
+  useShortcuts(SHORTCUTS);
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name }) => (

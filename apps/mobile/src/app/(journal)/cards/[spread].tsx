@@ -1,0 +1,1 @@
+export { SpreadScreen as default } from '@/features/cards/spread-screen';

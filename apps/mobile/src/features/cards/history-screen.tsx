@@ -1,0 +1,69 @@
+import { formatDate, type Reading, SPREAD_NAMES } from '@ruya/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Label,
+  List,
+  Loaded,
+  LoadingState,
+  Row,
+  Screen,
+  space,
+  Text,
+} from '@/ui';
+import { CardFan } from './card-picture';
+import { useHistory } from './queries';
+
+function ReadingRow({ reading: { id, spread, cards, readingDate } }: { reading: Reading }): ReactNode {
+  return (
+    <Card testID="reading-row" style={styles.row} onPress={() => router.push(`/reading/${id}`)}>
+      <Row>
+        <Column center style={styles.cards}>
+          <CardFan cardIds={cards.map(({ cardId }) => cardId)} width={46} />
+        </Column>
+        <Column grow gap="xs">
+          <Label>{formatDate(readingDate)}</Label>
+          <Text variant="subheading">{SPREAD_NAMES[spread]}</Text>
+          <Text variant="caption" tone="muted">
+            {cards.map(({ name }) => name).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const history = useHistory();
+  return (
+    <Screen back title="Açılımların" scroll={false}>
+      <List
+        data={history.data ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ReadingRow reading={item} />}
+        onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={1}
+        ListFooterComponent={history.isFetchingNextPage ? <LoadingState /> : null}
+        ListEmptyComponent={
+          <Loaded query={history}>
+            {() => (
+              <EmptyState icon="cards" title="Henüz açılım yok" message="Çektiğin her kart burada saklanır.">
+                <Button label="Günün kartını çek" onPress={() => router.push('/cards/daily')} />
+              </EmptyState>
+            )}
+          </Loaded>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: space.md, padding: space.md },
+  cards: { width: 86 },
+});
