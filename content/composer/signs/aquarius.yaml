@@ -1,3 +1,42 @@
-gifts: [iç sesin]
+gifts: [özgün bakışın, bağımsız aklın, dost canlısı yanın]
 guidance:
-  - <aim> için kendine zaman tanı.
+  - Kova kalıpların dışında düşünür; <aim> için kimsenin önermediği yolu dene.
+  - Yöneticin Uranüs ani uyanışları sever; <aim> için aklına düşen ilk tuhaf fikri ciddiye al.
+  - Duygularına uzaktan bakmayı bilirsin; <aim> için bu kez bir adım yaklaş.
+  - Kova herkese su taşır; <aim> için testiden kendin de iç.
+  - Farklı olman bir arıza değil; <aim> için kendi kullanım kılavuzunu yaz.
+  - Aklın çoğu zaman yarındadır; <aim> için bugüne kısa bir ziyaret yap.
+  - Kova deney yapmayı sever; <aim> bu haftanın deneyi olabilir.
+  - Mesafe sana nefes aldırır; <aim> için alan iste, ama köprüyü yıkma.
+  - Dünyanın derdini dert edersin; <aim> için ölçeği bir kişiye, kendine indir.
+  - Kova dostlukta cömerttir; <aim> için kendine en yakın dostun gibi davran.
+  - Her hissin mantıklı olması gerekmez; <aim> için açıklayamadığına da yer ver.
+  - Eski yöneticin Satürn fikre iskelet verir; <aim> için düşünceni bir alışkanlığa bağla.
+  - Kova “böyle gelmiş” sözüne inanmaz; <aim> için kendi ezberini de sorgula.
+  - Kışın ortasında baharı düşünen burçsun; <aim> için o ileri görüşüne güven.
+  - Emir almayı sevmezsin; <aim> için kendine de buyurma, öner.
+  - Kova örüntüleri hemen görür; <aim> için bu duygunun ne zamanlar geldiğine bak.
+  - Bağımsızlık kimseye ihtiyaç duymamak değildir; <aim> için bunu hatırla.
+  - Uranüs yan yatarak döner; <aim> için senin yolunun da kimseninkine benzemesi gerekmiyor.
+  - Sabit bir burçsun, fikrinden zor dönersin; <aim> için bir ihtimale daha kapı aç.
+  - Kova'nın zihni yüksek gerilim hattı gibidir; <aim> için arada fişi çek.
+  - Kalabalıkta bile ayrı durduğun olur; <aim> için seni anlayan küçük çevreyi düşün.
+  - İnsanları oldukları gibi kabul edersin; <aim> için kendi tuhaflıklarını da kucakla.
+  - Kova sistemi değiştirmek ister; <aim> için gününün tek bir ayarıyla başla.
+  - Bedenin yalnızca başını taşımıyor; <aim> için boynundan aşağısına da kulak ver.
+  - Kuşbakışı görmek Kova'nın hüneri; <aim> için haritada kendi yerini işaretle.
+  - İlkelerin sana yön verir; <aim> için hangisinin bugün geçerli olduğunu seç.
+  - Kova'nın testisi döküldükçe tazelenir; <aim> için içindekini tutma.
+  - Serin görünmen hissetmediğin anlamına gelmez; <aim> için bunu önce kendin kabul et.
+  - Bir şey icat eder gibi yaklaş; <aim> için ilk denemenin tutması şart değil.
+  - Kova itiraz etmeyi bilir; <aim> için içindeki haksız eleştiriye de itiraz et.
+  - Şimşek gibi gelen kavrayışların var; <aim> için onları kaçmadan not et.
+  - Ait olmak özgürlüğünü eksiltmek zorunda değil; <aim> için ikisini birlikte düşün.
+  - Kova büyük hayaller kurar; <aim> o hayalin bugüne düşen payı olsun.
+  - Anlaşılmamaya alışmış olabilirsin; <aim> için yine de bir kez daha anlat.
+  - Uranüs rutini sarsar; <aim> için bir işi tersinden yapmayı dene.
+  - Kova tarafsız bir gözlemcidir; <aim> için kendini yargılamadan izle.
+  - Ekranlar zihnini besler, ama doyurmaz; <aim> için biraz çevrim dışı kal.
+  - Eşitliğe inanırsın; <aim> için kendi ihtiyacını da başkalarınınkiyle eşit say.
+  - Kova yıldızlara bakarak yön bulur; <aim> için uzak hedefini hatırla, yakın adımını at.
+  - Umudun akıllı bir umuttur; <aim> için ona küçük bir kanıt topla.

@@ -1,3 +1,42 @@
-gifts: [iç sesin]
+gifts: [hayal gücün, merhametin, ince sezişin]
 guidance:
-  - <aim> için kendine zaman tanı.
+  - Balık rüyaların yerlisidir; <aim> için bu gecenin dilini en iyi sen çözersin.
+  - Yöneticin Neptün sınırları eritir; <aim> için nerede bittiğini, başkasının nerede başladığını hatırla.
+  - Sünger gibi her duyguyu çekersin; <aim> için senin olmayanı usulca sık.
+  - Balık'ın iki balığı ayrı yönlere yüzer; <aim> için bugün birini izle.
+  - Hayal gücün sahneyi büyütebildiği gibi onarabilir de; onu <aim> için çalıştır.
+  - Herkese merhametin var; <aim> için sıraya kendini de koy.
+  - Balık akıntıyla kavga etmez; <aim> için seni zaten taşıyan şeyi bul.
+  - Söze sığmayanı müzik anlar; <aim> için bir ezgiden yardım al.
+  - Zodyağın son burcu olarak bırakmayı bilirsin; <aim> için o bilgeliğe dön.
+  - Balık zorlanınca hayale dalar; <aim> için dal, ama kıyıya bir inciyle çık.
+  - Neptün'ün sisi dağılınca yol görünür; <aim> için acele karar verme.
+  - Sezgin çoğu zaman senden önce varır; <aim> için ona küçük, somut bir adım ekle.
+  - Balık kurtarmak ister; <aim> için can simidini bu kez kendine at.
+  - Hassasiyetin kusur değil, algı; <aim> için ona sessiz bir ortam sağla.
+  - Kışın bahara çözüldüğü günlerin burcusun; <aim> için içindeki buzun erimesine izin ver.
+  - Balık'a tenhalık şifa gibi gelir; <aim> için kalabalıktan biraz uzaklaş.
+  - Hayır demek seni katı biri yapmaz; <aim> için kıyını belli et.
+  - Eski yöneticin Jüpiter sana güvenmeyi öğretir; <aim> için gönlünü geniş tut.
+  - Balık imgelerle düşünür; <aim> için gözünde bir resim canlandır.
+  - Uyanınca rüyadan hemen çıkamazsın; <aim> için önce ayaklarını yerde hisset.
+  - İnsanların en iyi hâlini görürsün; <aim> için kendine de o gözle bak.
+  - Balık ağdan sıyrılmayı bilir; <aim> için zorlamak yerine süzül.
+  - Duygun okyanus kadar geniş olabilir; <aim> için bugün bir bardağıyla ilgilen.
+  - Neptün ilham verir; <aim> için hissettiğini bir dizeye ya da çizgiye dök.
+  - Balık saate sığmaz; <aim> için kendine ucu açık bir vakit bırak.
+  - Fedakârlık sende kendiliğinden olur; <aim> için neyi kendine saklayacağını seç.
+  - Olmasını dilediğinle olanı yan yana koymak, <aim> için Balık'a berraklık verir.
+  - Yumuşaksın, ama su gibi aşındırırsın; <aim> için nazik ısrarına güven.
+  - Balık küçük işaretleri okur; <aim> için iyiye yorulacak olanları da topla.
+  - Kolay bağışlarsın; <aim> için aynı kapıyı kendine de aç.
+  - Değişken su burcusun, her ortama uyarsın; <aim> için kendi rengini hatırla.
+  - Balık'ın çapası basit alışkanlıklardır; <aim> için birine tutun.
+  - İçinden geleni kanıtlaman gerekmiyor; <aim> için hissetmiş olman yeterli bir sebep.
+  - Başkasının hüznü sana misafir gelir; <aim> için onu kapıya kadar geçir.
+  - Balık derinde de yolunu bulur; <aim> için iç akıntına güven.
+  - Dağıldığını hissettiğinde tek bir işe dön; <aim> için bu kadarı yeter.
+  - Neptün'ün çocuğu uykuyla yenilenir; <aim> için gecene özen göster.
+  - Şefkatin sınırla birleşince <aim> Balık için çok daha kolay olur.
+  - Masal anlatır gibi düşün; kahramanın bugünkü görevi <aim> olsun.
+  - Balık damlada denizi görür; <aim> için küçücük bir iyiliği hafife alma.

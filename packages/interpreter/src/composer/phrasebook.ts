@@ -74,14 +74,16 @@ const SCHEMAS = {
   situations: z.strictObject({ loved: phrases, departed: phrases, dying: phrases, nightmare: phrases }),
   retelling: z.strictObject({
     quoting: pool('words'),
-    then: proseSchema,
+    untold: proseSchema,
     pronouns: z.record(z.string(), z.string()),
     fillers: phrases,
     joiners: phrases,
     asides: phrases,
     frames: phrases,
     speech: phrases,
-    tails: phrases,
+    links: phrases,
+    pointers: phrases,
+    states: phrases,
     plain: phrases,
   }),
 };

@@ -1,0 +1,92 @@
+import { capitalize } from '@ruya/core';
+import { isIn, type Rules, type Term } from './rules';
+import { inSecondPerson, parseOf } from './second-person';
+import type { Statement } from './statements';
+
+/** A statement of hers, said back to her. */
+export interface Clause {
+  text: string;
+  /** "ama" or "ve", where she opened it with one. */
+  joiner: string | undefined;
+  /** Whether it makes sense only after the statement before it. */
+  leans: boolean;
+  /** Whether it makes sense only before the next: "bir bakıyorsun". */
+  leadsOn: boolean;
+}
+
+export interface Typing {
+  text: string;
+  typesMarks: boolean;
+  /** Whether a capital inside a sentence marks a name. */
+  marksNames: boolean;
+}
+
+const LONGEST = 16;
+const KEPT_JOINERS = new Set(['ama', 've', 'fakat', 'ancak']);
+
+export function clauseOf(
+  { terms, isNarration }: Statement,
+  rules: Rules,
+  typing: Typing,
+): Clause | undefined {
+  const told = withoutFraming(terms, rules);
+  const last = told.at(-1);
+  if (!isNarration || !last || told.length > LONGEST) return undefined;
+
+  let text = '';
+  for (const [at, term] of told.entries()) {
+    const word = retold(term, rules, typing);
+    // "bir ben" is a mole.
+    if (term.lemma === 'ben' && /^bir?$/.test(told[at - 1]?.plain ?? '')) return undefined;
+    if (!word || mayBePredicate(term, told[at + 1], rules)) return undefined;
+    const comma = term.afterPause && typing.text[(told[at - 1] as Term | undefined)?.end ?? -1] === ',';
+    text += at === 0 ? word : `${comma ? ',' : ''} ${word}`;
+  }
+  const opening = terms[0]?.plain ?? '';
+  const isHers = told.some((term) => parseOf(term, rules)?.person?.startsWith('1'));
+  const hasSubject = told.some(
+    ({ parses: [parse] }) =>
+      !parse || (parse.kind === 'noun' && !parse.case && (!parse.form || !!parse.person)),
+  );
+  const leans = rules.pointers.has(told[0]?.plain ?? '') || (!isHers && !hasSubject);
+  const leadsOn = told.length <= 2 && last.lemma === 'bakmak' && !told[0]?.parses[0]?.case;
+  return { text, joiner: KEPT_JOINERS.has(opening) ? opening : undefined, leans, leadsOn };
+}
+
+/** Drops "dün gece rüyamda", fillers, and the conjunctions that open a statement. */
+function withoutFraming(terms: Term[], rules: Rules): Term[] {
+  const dream = terms.findIndex(({ lemma }) => lemma === 'ruya');
+  const told = terms.filter(
+    (term, at) =>
+      (term.lemma !== 'ruya' &&
+        !rules.fillers.has(term.plain) &&
+        !(at < dream && isIn(rules.frames, term))) ||
+      (term.plain === 'ya' && terms[at + 1]?.plain === 'da'),
+  );
+  return told.slice(
+    Math.max(
+      0,
+      told.findIndex((term) => !rules.joiners.has(term.plain)),
+    ),
+  );
+}
+
+function retold(term: Term, rules: Rules, { text, typesMarks, marksNames }: Typing): string | undefined {
+  if (/\d/.test(term.text)) return /^[.:,]/.test(text.slice(term.end)) ? undefined : term.text;
+  const isInside = /[\p{L},] $/u.test(text.slice(Math.max(0, term.start - 2), term.start));
+  const isName = /['’]/.test(term.text) || (marksNames && isInside && /^\p{Lu}\p{Ll}/u.test(term.text));
+  if (isName)
+    return marksNames && !/['’].*m/.test(term.text) && !term.parses[0]?.possessive?.startsWith('1')
+      ? capitalize(term.text)
+      : undefined;
+  return inSecondPerson(term, rules, typesMarks);
+}
+
+/** "öğretmenim," is "my teacher" or "I am a teacher". */
+function mayBePredicate(term: Term, next: Term | undefined, rules: Rules): boolean {
+  const parse = parseOf(term, rules);
+  const isBare = parse?.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;
+  return (
+    isBare && next !== undefined && (next.plain === 'ama' || (next.afterPause && !next.parses[0]?.possessive))
+  );
+}
