@@ -220,7 +220,7 @@
 
 - id: yabanci
   name: yabancı
-  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek, yabancı adam, yabancı biri]
+  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek, yabancı adam, yabancı biri, tanımadığım birileri]
   weight: 2
   tone: neutral
   themes: [secret, search]

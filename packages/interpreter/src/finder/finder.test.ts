@@ -130,6 +130,11 @@ describe('ranking and scenes', () => {
     expect(symbols.findIndex(({ symbol }) => symbol.name === 'ağlamak')).toBeGreaterThan(1);
   });
 
+  test('what she did after waking comes last', () => {
+    const { symbols } = finder.read('Uzun bir köprüden ağır ağır geçiyordum. Uyandım, annemi aradım.');
+    expect(symbols[0]!.symbol.name).toBe('köprü');
+  });
+
   test('her own flight tells more than that of a bird', () => {
     expect(finder.read('Güvercin uçtu').symbols[0]!.symbol.name).toBe('güvercin');
     expect(finder.read('Güvercinle uçtum').symbols[0]!.symbol.name).toBe('uçmak');
