@@ -31,15 +31,15 @@ earth:
   - Toprak burçları çok taşır, az söyler; <aim> için önce ne taşıdığını fark et.
   - <sign>'+DA sağduyu hiç eksik olmaz; bu kez onu <aim> için çalıştır.
   - Tohum karanlıkta da iş görür; <aim> için gösterdiğin çaba hemen görünmese de boşa değil.
-  - Köklerin derinde; <aim> için <gift> o köklerden biri.
+  - Köklerin derinde ve <gift> onlardan biri; <aim> için ona tutun.
   - <sign> yanın garanti ister, oysa <aim> biraz da denemekle öğrenilir.
   - Senin elementin toprak ve toprak nadasla güçlenir; <aim> için ara vermekten çekinme.
   - Bedenin sana çoğu şeyi aklından önce söyler; <aim> için onun işaretlerini izle.
   - <aim> gözünde büyürse <sign>'+(n)In bildiği usule dön, taşı taş üstüne koy.
   - Toprak burcunun duası emektir; <aim> için her gün bir avuç yeter.
   - <sign>'+(y)I güvenilir kılan sebat, <aim> için de işine yarar.
-  - Sert toprak su tutmaz; <aim> için önce kendine biraz yumuşa.
-  - Rüyanın dili sana fazla uçucu gelebilir; sen onu <aim> gibi sade bir niyete çevir.
+  - Sert toprak su tutmaz; <aim> için önce kendine karşı biraz yumuşa.
+  - Rüyanın dili bir toprak burcuna fazla uçucu gelebilir; ondan çıkaracağın sade niyet <aim> olsun.
   - Bir toprak burcu düzeniyle iyileşir; <aim> için gününde sabit bir yer ayır.
   - <sign>'+(y)A gösteriş gerekmez; <aim> sessizce de yapılabilir.
   - Dağ rüzgârla tartışmaz; <aim> için sen de yerinde sakin durmayı dene.
@@ -81,7 +81,7 @@ water:
   - Su burçları çevresindekilerin duygusunu da içine çeker; <aim> için hangisinin sana ait olduğunu ayır.
   - <sign>'+DA sezgi akıldan önce uyanır; <aim> için ilk hissine kulak ver.
   - Bulanık su karıştırılmayınca berraklaşır; <aim> için biraz sessizlik yeterli olabilir.
-  - Derinliğin yük değil, kaynak; <aim> için <gift> o kaynaktan geliyor.
+  - Derinliğin bir yük değil, kaynak; <aim> için <gift> sana yardım edebilir.
   - <sign> yanın içine çekilmek ister; <aim> için çekil, ama kapıyı aralık bırak.
   - Senin elementin su ve su aktıkça temiz kalır; <aim> için hissettiklerine bir çıkış ver.
   - Duyguların da gelgiti var; <aim> için suların çekildiği sakin saati kolla.

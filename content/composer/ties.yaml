@@ -1,89 +1,89 @@
 # <a> and <b> are the two most central symbols; their essences take no suffix.
 pair:
-  - 'Rüyanda <a> ile <b> yan yana gelmiş: bir yanda <essenceA>, öbür yanda <essenceB>.'
-  - <a> burada <essenceA> demek olabilir; <b> ise buna <essenceB> ekliyor.
-  - Sahnenin merkezinde <a>, yani <essenceA> var; hemen yanında da <b>, yani <essenceB>.
+  - 'Rüyanda <a> ile <b> yan yana gelmiş: bir yanda “<essenceA>”, öbür yanda “<essenceB>”.'
+  - <a> burada “<essenceA>” demek olabilir; <b> ise buna “<essenceB>” ekliyor.
+  - Sahnenin merkezinde <a>, yani “<essenceA>” var; hemen yanında da <b>, yani “<essenceB>”.
   - 'İki imge öne çıkıyor: <a> (<essenceA>) ve <b> (<essenceB>).'
-  - <a> deyince akla <essenceA> geliyor, <b> deyince <essenceB>; rüyan ikisini aynı hikâyeye koymuş.
-  - Rüyanın bir ucunda <essenceA>, öbür ucunda <essenceB> duruyor; bunları <a> ile <b> temsil ediyor.
-  - <a> imgesinin ardında <essenceA>, <b> imgesinin ardında <essenceB> seziliyor.
-  - Rüya dilinde <a> için <essenceA>, <b> için <essenceB> denebilir.
-  - '<a> ile <b> birlikte okununca iki konu beliriyor: önce <essenceA>, sonra <essenceB>.'
-  - Hikâyeyi <a> taşıyor ve altında <essenceA> yatıyor; <b> +dA işin içine <essenceB> katıyor.
-  - Zihnin <essenceA> için <a> imgesini, <essenceB> için de <b> imgesini seçmiş olabilir.
-  - Ön planda <a> ile gelen <essenceA>, arka planda <b> ile gelen <essenceB> var.
-  - <a> bir kapıysa ardında <essenceA> duruyor; <b> kapısının ardında ise <essenceB>.
-  - Bu gece <essenceA> <a> kılığında, <essenceB> ise <b> kılığında karşına çıkmış gibi.
-  - İlk ipucu <a>, konusu <essenceA>; ikincisi <b>, konusu <essenceB>.
-  - <a> sana <essenceA> üzerine, <b> ise <essenceB> üzerine bir şey söylüyor olabilir.
+  - <a> deyince akla “<essenceA>” geliyor, <b> deyince “<essenceB>”; rüyan ikisini aynı hikâyeye koymuş.
+  - Rüyanın bir ucunda “<essenceA>”, öbür ucunda “<essenceB>” duruyor; bunları <a> ile <b> temsil ediyor.
+  - <a> imgesinin ardında “<essenceA>”, <b> imgesinin ardında “<essenceB>” seziliyor.
+  - Rüya dilinde <a> için “<essenceA>”, <b> için “<essenceB>” denebilir.
+  - '<a> ile <b> birlikte okununca iki konu beliriyor: önce “<essenceA>”, sonra “<essenceB>”.'
+  - Hikâyeyi <a> taşıyor ve altında “<essenceA>” yatıyor; <b> +dA işin içine “<essenceB>” katıyor.
+  - Zihnin “<essenceA>” için <a> imgesini, “<essenceB>” için de <b> imgesini seçmiş olabilir.
+  - Ön planda <a> ile gelen “<essenceA>”, arka planda <b> ile gelen “<essenceB>” var.
+  - <a> sana “<essenceA>” konusunu hatırlatıyor olabilir, <b> ise “<essenceB>” konusunu.
+  - Bu gece “<essenceA>” karşına <a> olarak, “<essenceB>” ise <b> olarak çıkmış gibi.
+  - İlk ipucu <a>, konusu “<essenceA>”; ikincisi <b>, konusu “<essenceB>”.
+  - <a> sana “<essenceA>” üzerine, <b> ise “<essenceB>” üzerine bir şey söylüyor olabilir.
   - Terazinin bir kefesinde <a> (<essenceA>), ötekinde <b> (<essenceB>) duruyor.
-  - <a> ile <b> aynı rüyaya girdiğine göre, <essenceA> sende <essenceB> ile bir yerde kesişiyor olabilir.
-  - Gördüklerini sadeleştirirsek <a> yerine <essenceA>, <b> yerine <essenceB> koyabiliriz.
-  - Rüyanın ana ipliği <a>, yani <essenceA>; ona dolanan ikinci iplik <b>, yani <essenceB>.
-  - <a> üzerinden <essenceA>, <b> üzerinden de <essenceB> gündeme geliyor.
-  - Bu hikâyede <a> tek başına olsa konu yalnızca <essenceA> olurdu; <b> eklenince <essenceB> +dA söze karışıyor.
-  - <a> ayrıntısında <essenceA>, <b> ayrıntısında <essenceB> saklı olabilir.
+  - <a> ile <b> aynı rüyaya girdiğine göre, “<essenceA>” sende “<essenceB>” ile bir yerde kesişiyor olabilir.
+  - Gördüklerini sadeleştirirsek <a> yerine “<essenceA>”, <b> yerine “<essenceB>” koyabiliriz.
+  - Rüyanın ana ipliği <a>, yani “<essenceA>”; ona dolanan ikinci iplik <b>, yani “<essenceB>”.
+  - <a> üzerinden “<essenceA>”, <b> üzerinden de “<essenceB>” gündeme geliyor.
+  - Bu hikâyede <a> tek başına olsa konu yalnızca “<essenceA>” olurdu; <b> eklenince “<essenceB>” +dA söze karışıyor.
+  - <a> ayrıntısında “<essenceA>”, <b> ayrıntısında “<essenceB>” saklı olabilir.
   - 'Rüyan iki sesle konuşuyor: <a> “<essenceA>” diyor, <b> ise “<essenceB>”.'
-  - Yakından bakınca <a> içinde <essenceA>, <b> içinde <essenceB> görünüyor.
-  - Başrolde <a> var ve rolü <essenceA>; ona eşlik eden <b> ise sahneye <essenceB> getiriyor.
-  - <a> ve <b> ayrı şeyler gibi dursa da ilkindeki <essenceA>, ikincisindeki <essenceB> ile akraba olabilir.
-  - Gecenin sözlüğünde <a> maddesinin karşısında <essenceA>, <b> maddesinin karşısında <essenceB> yazıyor.
-  - Bir katmanda <a> ve onunla gelen <essenceA> var; biraz altında <b> ve <essenceB>.
-  - <a> rüyaya <essenceA> taşımış, <b> +dA <essenceB>.
-  - Aklında kalanlardan <a>, <essenceA> ile ilgili olabilir; <b> ise <essenceB> ile.
-  - Rüyanın düğümü <a> ile <b> arasında, başka bir deyişle <essenceA> ile <essenceB> arasında atılmış.
-  - <a> imgesini izlersen yolun sonunda <essenceA> var; <b> imgesini izlersen <essenceB>.
+  - Yakından bakınca <a> imgesinde “<essenceA>”, <b> imgesinde “<essenceB>” okunuyor.
+  - Başrolde <a> var ve rolü “<essenceA>”; ona eşlik eden <b> ise sahneye “<essenceB>” getiriyor.
+  - <a> ve <b> ayrı şeyler gibi dursa da ilkindeki “<essenceA>”, ikincisindeki “<essenceB>” ile akraba olabilir.
+  - Gecenin sözlüğünde <a> maddesinin karşısında “<essenceA>”, <b> maddesinin karşısında “<essenceB>” yazıyor.
+  - Bir katmanda <a> ve onunla gelen “<essenceA>” var; biraz altında <b> ve “<essenceB>”.
+  - <a> rüyaya “<essenceA>” taşımış, <b> +dA “<essenceB>”.
+  - Aklında kalanlardan <a>, “<essenceA>” ile ilgili olabilir; <b> ise “<essenceB>” ile.
+  - Rüyanın düğümü <a> ile <b> arasında, başka bir deyişle “<essenceA>” ile “<essenceB>” arasında atılmış.
+  - <a> imgesini izlersen yolun sonunda “<essenceA>” var; <b> imgesini izlersen “<essenceB>”.
   - Tabloya ana rengini <a> veriyor (<essenceA>), ikinci rengi <b> (<essenceB>).
-  - Burada <a> sanki <essenceA> adına, <b> +dA <essenceB> adına konuşuyor.
-  - Uykun <a> ile <b> arasında bir köprü kurmuş; bir yakada <essenceA>, karşı yakada <essenceB> var.
-  - <a> çoğu zaman <essenceA> ile anılır; senin rüyanda yanına <b>, yani <essenceB> gelmiş.
+  - Burada <a> sanki “<essenceA>” adına, <b> +dA “<essenceB>” adına konuşuyor.
+  - Uykun <a> ile <b> arasında bir köprü kurmuş; bir yakada “<essenceA>”, karşı yakada “<essenceB>” var.
+  - <a> çoğu zaman “<essenceA>” ile anılır; senin rüyanda yanına <b>, yani “<essenceB>” gelmiş.
   - Bu rüyaya iki başlık atılabilirdi; <a> için “<essenceA>”, <b> için “<essenceB>”.
-  - <a> ile açılan konu <essenceA>; <b> bu konuyu <essenceB> yönüne çekiyor.
-  - Görünürde <a> ve <b> var; derinde ise biri <essenceA>, öteki <essenceB> olabilir.
-  - <a> aynasında <essenceA>, <b> aynasında <essenceB> yansıyor.
-  - Rüyanın en belirgin izi <a> ve işaret ettiği <essenceA>; <b> +dA <essenceB> ile resmi tamamlıyor.
-  - İçinde <essenceA> ile ilgili ne varsa <a> olmuş, <essenceB> ile ilgili ne varsa <b>.
-  - Parçaları birleştirince <a> tarafında <essenceA>, <b> tarafında <essenceB> toplanıyor.
-  - <a> bu rüyada <essenceA> gibi okunabilir, <b> +dA <essenceB> gibi.
-  - Aynı geceye hem <a> hem <b> sığmış; demek ki gündeminde hem <essenceA> hem <essenceB> olabilir.
-  - Önce <a> göze çarpıyor, özünde <essenceA> var; ardından <b>, özünde <essenceB>.
-  - <a> için anahtar söz <essenceA>, <b> için <essenceB>; rüyan bu ikisinin buluştuğu yerde geçiyor.
-  - Sahneyi kuranlardan <a>, <essenceA> çağrıştırıyor; <b> ise <essenceB>.
-  - Bu rüyanın harcında <a> ile <b>, dolayısıyla biraz <essenceA>, biraz da <essenceB> var.
-  - <a> hangi konuya dokunuyor dersen cevap <essenceA> olabilir; <b> için de <essenceB>.
-  - Rüya <essenceA> konusunu <a> ile, <essenceB> konusunu <b> ile açıyor.
-  - Yüzeydeki <a> biraz kazınınca <essenceA>, <b> kazınınca <essenceB> çıkıyor.
-  - Gece sana iki not bırakmış; <a> notunda <essenceA>, <b> notunda <essenceB> yazılı.
-  - <a> ile <b> birbirini aydınlatıyor; ilki <essenceA>, ikincisi <essenceB> hakkında.
-  - Rüyandaki <a> bir benzetmeyse anlattığı <essenceA> olabilir; <b> +dA <essenceB> için seçilmiş gibi.
-  - En çok yer tutan imge <a>, onun payına <essenceA> düşüyor; <b> imgesinin payına ise <essenceB>.
-  - Bu sahnede <essenceA> ile <essenceB> iç içe; birini <a>, ötekini <b> görünür kılıyor.
-  - <a> çevresinde <essenceA>, <b> çevresinde <essenceB> dolaşıyor.
-  - Rüyayı <a> tarafından okursan konu <essenceA>, <b> tarafından okursan <essenceB>.
-  - Hikâyenin ağırlık merkezi <a>, yani <essenceA>; ama <b> ile gelen <essenceB> +dA gözden kaçmamalı.
-  - <a> ve <b> aynı cümlenin iki yarısı gibi; ilk yarıda <essenceA>, ikincide <essenceB> geçiyor.
-  - Uykunda <a> olarak beliren şey uyanıkken <essenceA>, <b> olarak beliren ise <essenceB> olabilir.
-  - İki iz sürülebilir; <a> izinde <essenceA>, <b> izinde <essenceB> var.
+  - <a> ile açılan konu “<essenceA>”; <b> bu konuyu “<essenceB>” yönüne çekiyor.
+  - Görünürde <a> ve <b> var; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
+  - <a> bu rüyada “<essenceA>” anlamını, <b> ise “<essenceB>” anlamını üstlenmiş gibi.
+  - Rüyanın en belirgin izi <a> ve işaret ettiği “<essenceA>”; <b> +dA “<essenceB>” ile resmi tamamlıyor.
+  - İçinde “<essenceA>” ile ilgili ne varsa <a> olmuş, “<essenceB>” ile ilgili ne varsa <b>.
+  - Parçaları birleştirince <a> tarafında “<essenceA>”, <b> tarafında “<essenceB>” toplanıyor.
+  - <a> bu rüyada “<essenceA>” gibi okunabilir, <b> +dA “<essenceB>” gibi.
+  - Aynı geceye hem <a> hem <b> sığmış; demek ki gündeminde hem “<essenceA>” hem “<essenceB>” olabilir.
+  - Önce <a> göze çarpıyor, özünde “<essenceA>” var; ardından <b>, özünde “<essenceB>”.
+  - <a> için anahtar söz “<essenceA>”, <b> için “<essenceB>”; rüyan bu ikisinin buluştuğu yerde geçiyor.
+  - Sahneyi kuran imgelerden <a> daha çok “<essenceA>” ile, <b> ise “<essenceB>” ile ilgili.
+  - Bu rüyanın harcında <a> ile <b>, dolayısıyla biraz “<essenceA>”, biraz da “<essenceB>” var.
+  - <a> hangi konuya dokunuyor dersen cevap “<essenceA>” olabilir; <b> için de “<essenceB>”.
+  - Rüya “<essenceA>” konusunu <a> ile, “<essenceB>” konusunu <b> ile açıyor.
+  - Rüyan <a> diyerek “<essenceA>” konusuna, <b> diyerek “<essenceB>” konusuna değiniyor olabilir.
+  - Gece sana iki not bırakmış; birincisi <a>, yani “<essenceA>”, ikincisi <b>, yani “<essenceB>”.
+  - <a> ile <b> birbirini aydınlatıyor; ilki “<essenceA>”, ikincisi “<essenceB>” hakkında.
+  - Rüyandaki <a> bir benzetmeyse anlattığı “<essenceA>” olabilir; <b> +dA “<essenceB>” için seçilmiş gibi.
+  - En çok yer tutan imge <a>, onun payına “<essenceA>” düşüyor; <b> imgesinin payına ise “<essenceB>”.
+  - Bu sahnede “<essenceA>” ile “<essenceB>” iç içe; birini <a>, ötekini <b> görünür kılıyor.
+  - <a> ile <b> tesadüfen bir araya gelmemiş olabilir; biri “<essenceA>”, öbürü “<essenceB>” demek.
+  - Rüyayı <a> tarafından okursan konu “<essenceA>”, <b> tarafından okursan “<essenceB>”.
+  - Hikâyenin ağırlık merkezi <a>, yani “<essenceA>”; ama <b> ile gelen “<essenceB>” +dA gözden kaçmamalı.
+  - <a> ve <b> aynı cümlenin iki yarısı gibi; ilk yarıda “<essenceA>”, ikincide “<essenceB>” geçiyor.
+  - Uykunda <a> olarak beliren şey uyanıkken “<essenceA>”, <b> olarak beliren ise “<essenceB>” olabilir.
+  - Sürülecek iki iz var; biri <a>, yani “<essenceA>”, öteki <b>, yani “<essenceB>”.
   - <a> rüyanın “<essenceA>” deme yolu olabilir, <b> +dA “<essenceB>” deme yolu.
-  - Burada buluşanlar yalnız <a> ile <b> değil; <essenceA> +dA <essenceB> ile karşılaşıyor.
-  - <a> sayfanın ortasına <essenceA> yazmış, <b> +dA kenarına <essenceB> notunu düşmüş.
-  - Anlattıklarında <a> ağır basıyor ve akla <essenceA> geliyor; <b> ile birlikte <essenceB> +dA beliriyor.
-  - Rüyanın çekirdeğinde <a> ile simgelenen <essenceA>, kabuğunda <b> ile simgelenen <essenceB> var.
-  - <a> bir soruysa konusu <essenceA>; cevabın bir parçası da <b>, yani <essenceB> olabilir.
+  - Burada <a> ile <b> buluşurken “<essenceA>” ile “<essenceB>” +dA buluşmuş oluyor.
+  - Rüyanın ana fikrini <a> veriyor, o da “<essenceA>”; <b> ise buna “<essenceB>” notunu düşüyor.
+  - Anlattıklarında <a> ağır basıyor ve akla “<essenceA>” geliyor; <b> ile birlikte “<essenceB>” +dA beliriyor.
+  - Rüyanın çekirdeğinde <a> ile simgelenen “<essenceA>”, kabuğunda <b> ile simgelenen “<essenceB>” var.
+  - <a> bir soruysa konusu “<essenceA>”; cevabın bir parçası da <b>, yani “<essenceB>” olabilir.
 single:
-  - Rüyanın merkezinde <a> var; akla ilk gelen anlamı <essenceA>.
-  - Bütün sahne <a> çevresinde kurulmuş, yani konu <essenceA> olabilir.
-  - 'Tek bir imge öne çıkıyor: <a>, yani <essenceA>.'
-  - <a> burada <essenceA> üzerine bir şey söylüyor gibi.
-  - Zihnin <essenceA> konusunu <a> ile anlatmış olabilir.
-  - <a> imgesinin altında <essenceA> seziliyor.
-  - Elimizdeki en güçlü ipucu <a> ve ardındaki <essenceA>.
-  - Rüya sözü dağıtmamış; <a> diyor, <essenceA> kastediyor olabilir.
-  - Bu gece <essenceA>, karşına <a> olarak çıkmış gibi.
-  - <a> rüya dilinde çoğu kez <essenceA> ile birlikte anılır.
-  - Hikâyeyi tek başına <a> taşıyor; özünde <essenceA> var.
-  - Gördüğünü gündüz diline çevirirsek <a> yerine <essenceA> diyebiliriz.
-  - Işık <a> üzerine düşüyor ve orada <essenceA> beliriyor.
-  - Bu rüyanın başlığı <a> ise alt başlığı <essenceA> olabilir.
-  - Aklında <a> kaldığına göre, <essenceA> bugünlerde sana yakın bir konu olabilir.
-  - <a> üzerinde biraz durunca ortaya <essenceA> çıkıyor.
+  - Rüyanın merkezinde <a> var; akla ilk gelen anlamı “<essenceA>”.
+  - Bütün sahne <a> çevresinde kurulmuş, yani konu “<essenceA>” olabilir.
+  - 'Tek bir imge öne çıkıyor: <a>, yani “<essenceA>”.'
+  - <a> burada “<essenceA>” üzerine bir şey söylüyor gibi.
+  - Zihnin “<essenceA>” konusunu <a> ile anlatmış olabilir.
+  - <a> imgesinin altında “<essenceA>” seziliyor.
+  - Elimizdeki en güçlü ipucu <a> ve ardındaki “<essenceA>”.
+  - Rüya sözü dağıtmamış; <a> derken kastettiği “<essenceA>” olabilir.
+  - Bu gece “<essenceA>”, karşına <a> olarak çıkmış gibi.
+  - <a> rüya dilinde çoğu kez “<essenceA>” ile birlikte anılır.
+  - Hikâyeyi tek başına <a> taşıyor; özünde “<essenceA>” var.
+  - Gördüğünü gündüz diline çevirirsek <a> yerine “<essenceA>” diyebiliriz.
+  - Işık <a> üzerine düşüyor ve orada “<essenceA>” beliriyor.
+  - Bu rüyanın başlığı <a> ise alt başlığı “<essenceA>” olabilir.
+  - Aklında <a> kaldığına göre, “<essenceA>” bugünlerde sana yakın bir konu olabilir.
+  - <a> üzerinde biraz durunca ortaya “<essenceA>” çıkıyor.

@@ -34,7 +34,7 @@ guidance:
   - Kendi işinin yöneticisisin; <aim> için iyi bir yöneticinin çalışanına davrandığı gibi davran.
   - Satürn özü bırakır, fazlayı alır; <aim> için gerçekten gerekeni seç.
   - Yalnız tırmanmaya alışkınsın; <aim> için ipin öbür ucunu birine verebilirsin.
-  - Oğlak için rüya verimsiz bir iş gibi durabilir; sen ondan <aim> niyetini çıkar.
+  - Oğlak için rüya verimsiz bir iş gibi durabilir; oysa <aim> gibi somut bir iş çıkarıyor.
   - Sabrını hep hedeflerine harcarsın; <aim> için birazını kalbine ayır.
   - Saygı görmek senin için önemli; <aim> için önce kendi yorgunluğuna saygı göster.
   - Oğlak uzun vadeyi düşünür; <aim> için bugün attığın adım da o hesaba yazılır.

@@ -25,7 +25,7 @@ guidance:
   - Güneş gölgeyi de görünür kılar; <aim> için az sevdiğin yanına da sıcak bak.
   - Aslan'a özen yakışır; <aim> için kendini bugün şeref konuğu gibi ağırla.
   - Cesaret sende gösterişli sanılır, oysa <aim> sessiz bir cesaret istiyor.
-  - Başkalarını yüreklendirirken söylediğin sözleri <aim> için kendine tekrarla.
+  - Başkalarını yüreklendirmeyi iyi bilirsin; <aim> için aynı sözleri kendine söyle.
   - Aslan küçük hesaplarla uğraşmaz; <aim> için gönlünün genişliğini kullan.
   - Her rolü kusursuz oynaman gerekmiyor; <aim> için provaya da hakkın var.
   - İçindeki çocuk alkıştan çok ilgi ister; <aim> için önce ona eğil.

@@ -1,4 +1,4 @@
-aims: [dengeni yeniden bulmak, elinde olanla olmayanı ayırmak, ipleri biraz gevşetmek, kendi yönünü eline almak]
+aims: [dengeni yeniden bulmak, elinde olanla olmayanı ayırmak, ipleri biraz gevşetmek, dümeni yeniden eline almak]
 meanings:
   - Rüya, işlerin ne kadarının senin elinde olduğu sorusunun çevresinde dönüyor.
   - Her şeyi ayakta tutmaya çalışan insanın uykusunda zemin kolay oynar.

@@ -1,4 +1,4 @@
-aims: [başkalarının bakışını hafife almak, olduğun gibi görünmek, mahremiyetine sahip çıkmak]
+aims: [başkalarının bakışını daha az dert etmek, olduğun gibi görünmek, mahremiyetine sahip çıkmak]
 meanings:
   - Rüya, başkalarının gözünde nasıl göründüğün sorusuna dokunuyor.
   - Herkesin bize baktığını sandığımız anlarda en dikkatli seyirci çoğu zaman kendimizizdir.

@@ -1,4 +1,4 @@
-aims: [özlemini incitmeden taşımak, hatırasına içinde yer açmak, yasına kendi zamanını tanımak]
+aims: [özlemini incitmeden taşımak, onun hatırasına içinde yer açmak, yasını kendi hızında yaşamak]
 meanings:
   - Yas düz bir yol değildir; bazen yıllar sonra bir gece yeniden uğrar.
   - Ondan öğrendiklerin, bugün verdiğin kararlarda seninle konuşuyor olabilir.

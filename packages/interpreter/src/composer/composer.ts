@@ -1,8 +1,10 @@
-import { pickOne, ZODIAC, type Interpretation, type Sign } from '@ruya/core';
+import type { Interpretation, Sign } from '@ruya/core';
+import type { CueMatch } from '../finder/cues';
 import type { DreamReading, Finder } from '../finder/finder';
 import type { Theme } from '../lexicon/symbol';
 import { centralSymbols, meaningOf } from './central-symbols';
-import { feelingOf, type DreamFeeling } from './feeling';
+import { feelingOf, isHerOwn, type DreamFeeling } from './feeling';
+import { writeGuidance } from './guidance';
 import { writeMessage, type Understanding } from './message';
 import { Pen, type EarlierReading } from './pen';
 import { FEELINGS, type FeelingName, type Phrasebook } from './phrasebook';
@@ -28,26 +30,31 @@ const FEELINGS_GROUP = 'feelings';
 const FRIGHTENING = { feelings: ['fear', 'helplessness'], themes: ['threat', 'pursuit', 'confinement'] };
 
 export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDream) => Composition {
-  const feelingCues = finder.cues<FeelingName>(
-    Object.fromEntries(FEELINGS.map((name) => [name, book.feelings[name].words])),
-  );
-  const situationCues = finder.cues<SituationCue>(book.situations);
+  // One list, so that her words are parsed once more and not twice.
+  const cues = finder.cues<FeelingName | SituationCue>({
+    ...Object.fromEntries(FEELINGS.map((name) => [name, book.feelings[name].words])),
+    ...book.situations,
+  });
+  const isFeeling = (cue: CueMatch<string>): cue is CueMatch<FeelingName> => cue.key in book.feelings;
   const retell = createReteller(book.retelling);
 
   return ({ text, reading, sign, recent }) => {
     const central = centralSymbols(reading.symbols);
     const images = central.filter(({ symbol }) => symbol.group !== FEELINGS_GROUP);
-    const feeling = feelingOf(feelingCues.match(reading.words), images, book.feelings);
+    const matches = cues.match(reading.words);
+    const felt = matches.filter(isFeeling).filter((cue) => isHerOwn(cue, reading.words));
+    const feeling = feelingOf(felt, images, book.feelings);
     const themes = themesOf(images, feeling.tone, feeling.name ? book.feelings[feeling.name].themes : []);
-    const told = situationOf(situationCues.match(reading.words), reading.words);
+    const told = situationOf(matches, reading.words);
     const situation = told ?? (isNightmare(feeling, themes) ? 'nightmare' : undefined);
     const subject = told && told !== 'nightmare' ? told : (central.length > 0 && themes[0]) || 'unnamed';
     const dream: Understanding = { images, feeling, subject, situation };
 
+    const denials = feeling.denied.flatMap((name) => book.feelings[name].claims);
     const pen = new Pen(
       sign + text,
       recent,
-      feeling.denied.flatMap((name) => book.feelings[name].claims),
+      subject === told ? [...denials, ...book.address.levity] : denials,
     );
     const interpretation = {
       summary: retell(text, reading),
@@ -60,19 +67,12 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
   };
 }
 
-function isNightmare({ name, tone }: DreamFeeling, [theme]: Theme[]): boolean {
+function isNightmare({ name, tone }: DreamFeeling, themes: Theme[]): boolean {
   return (
-    tone === 'dark' && (FRIGHTENING.feelings.includes(name ?? '') || FRIGHTENING.themes.includes(theme ?? ''))
+    tone === 'dark' &&
+    (FRIGHTENING.feelings.includes(name ?? '') ||
+      themes.slice(0, 2).some((theme) => FRIGHTENING.themes.includes(theme)))
   );
-}
-
-/** How her sign might go about what the theme asks for, then one small thing to do. */
-function writeGuidance({ subject }: Understanding, sign: Sign, book: Phrasebook, pen: Pen): string {
-  const { aims, steps } = book.themes[subject];
-  const { gifts, guidance } = book.signs[sign];
-  const { name, element } = ZODIAC[sign];
-  const words = { sign: name, aim: pickOne(aims, pen.random), gift: pickOne(gifts, pen.random) };
-  return `${pen.write('guidance', [...guidance, ...book.elements[element]], words)} ${pen.write('guidance', steps)}`;
 }
 
 function writeAffirmation(

@@ -1,6 +1,7 @@
 import type { CueMatch } from '../finder/cues';
 import type { RankedSymbol } from '../finder/ranking';
 import type { Tone } from '../lexicon/symbol';
+import type { Word } from '../words/word-reader';
 import type { FeelingName, Phrasebook } from './phrasebook';
 
 export interface DreamFeeling {
@@ -21,6 +22,17 @@ const CLEAR_LEAN = { dark: -0.35, bright: 0.45 };
 
 export function toneOf({ symbol, scene }: RankedSymbol): Tone {
   return scene?.tone ?? symbol.tone;
+}
+
+/** "annem korktu" and "herkes eğleniyordu" tell of someone else; "ödüm koptu" and "korkuttu" of her. */
+export function isHerOwn({ words: [first, ...rest] }: CueMatch<FeelingName>, words: Word[]): boolean {
+  const parse = words[first ?? -1]?.parses[0];
+  return (
+    rest.length > 0 ||
+    parse?.kind !== 'verb' ||
+    !parse.person?.startsWith('3') ||
+    parse.lemma.endsWith('tmak')
+  );
 }
 
 export function feelingOf(
@@ -56,6 +68,8 @@ function commonest(names: FeelingName[]): FeelingName | undefined {
 }
 
 function toneOfSymbols(symbols: RankedSymbol[]): Tone {
+  const isGrave = (ranked: RankedSymbol): boolean => ranked.symbol.weight === 3 && toneOf(ranked) === 'dark';
+  if (symbols.slice(0, 2).some(isGrave)) return 'dark';
   let [lean, total] = [0, 0];
   for (const ranked of symbols) {
     const tone = toneOf(ranked);

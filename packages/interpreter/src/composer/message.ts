@@ -1,4 +1,6 @@
+import { capitalize } from '@ruya/core';
 import type { RankedSymbol } from '../finder/ranking';
+import type { DreamSymbol } from '../lexicon/symbol';
 import type { DreamFeeling } from './feeling';
 import type { Pen } from './pen';
 import type { Phrasebook, Subject } from './phrasebook';
@@ -20,19 +22,22 @@ export function writeMessage(dream: Understanding, book: Phrasebook, pen: Pen): 
     pen.write('psychMessage', pool, words);
   const theme = book.themes[subject];
 
-  // Grief is met first, and is not explained by symbols.
+  // Grief is met first, and neither the person nor the death is explained as a symbol.
   if (situation === 'mourning' || situation === 'farewell') {
+    const around = images.filter(({ symbol }) => symbol.group !== 'family' && symbol.tone !== 'dark');
+    const tie = around.length > 0 && write(...tieOf(around, book));
     const named = dream.feeling.name && write(...openingOf(dream.feeling, book));
-    return [write(book.comfort[situation]), write(theme.meanings), named, write(theme.questions)]
+    return [write(book.comfort[situation]), named, write(theme.meanings), tie, write(theme.questions)]
       .filter(Boolean)
       .join(' ');
   }
-  const questions = images
-    .slice(0, 3)
-    .flatMap(({ symbol, scene }) => (scene?.themes ? [] : [symbol.question]));
+  const fitting = images.filter(({ symbol, scene }) =>
+    (scene?.themes ?? symbol.themes).some((each) => each === subject),
+  );
+  const questions = fitting.filter(({ scene }) => !scene?.themes).map(({ symbol }) => symbol.question);
   return [
     write(...openingOf(dream.feeling, book)),
-    images.length > 0 && write(...tieOf(images, book)),
+    images.length > 0 && write(...tieOf([...new Set([...fitting.slice(0, 1), ...images])], book)),
     write(theme.meanings),
     situation && write(book.comfort[situation]),
     write([...questions, ...theme.questions]),
@@ -60,7 +65,14 @@ function openingOf(
 
 function tieOf(images: RankedSymbol[], { ties }: Phrasebook): Choice {
   const [a, ...others] = images.map(({ symbol }) => symbol);
-  const b = others[0];
-  const words = { a: a?.name ?? '', essenceA: a?.essence ?? '' };
-  return b ? [ties.pair, { ...words, b: b.name, essenceB: b.essence }] : [ties.single, words];
+  const b = others.find(({ name }) => !a?.name.split(' ').includes(name));
+  const words = { a: a ? nameOf(a) : '', essenceA: a?.essence ?? '' };
+  return b ? [ties.pair, { ...words, b: nameOf(b), essenceB: b.essence }] : [ties.single, words];
+}
+
+/** Headwords are in lower case; an entry's own text shows whether it is a proper name, as "Kâbe" is. */
+function nameOf({ name, tradition, inner }: DreamSymbol): string {
+  const proper = capitalize(name);
+  const at = `${tradition} ${inner}`.indexOf(` ${proper}`);
+  return at > 0 && !'.?!'.includes(`${tradition} ${inner}`.charAt(at - 1)) ? proper : name;
 }

@@ -7,7 +7,7 @@ export type EarlierReading = Pick<Interpretation, 'psychMessage' | 'guidance' | 
 export class Pen {
   readonly random: Random;
 
-  /** `unsayable` holds word beginnings that would claim a feeling which she denied. */
+  /** `unsayable` holds word beginnings that would claim a feeling which she denied, or jar with her grief. */
   constructor(
     seed: string,
     private readonly recent: readonly EarlierReading[],
@@ -22,13 +22,13 @@ export class Pen {
     let best = { sentence: '', age: -Infinity };
     for (let step = 0; step < pool.length && best.age < Infinity; step++) {
       const sentence = pool[(start + step) % pool.length] as string;
-      const age = this.#claimsDenied(sentence) ? -1 : this.#ageOf(section, sentence);
+      const age = this.#isUnsayable(sentence) ? -1 : this.#ageOf(section, sentence);
       if (age > best.age) best = { sentence, age };
     }
     return fill(best.sentence, words);
   }
 
-  #claimsDenied(sentence: string): boolean {
+  #isUnsayable(sentence: string): boolean {
     if (this.unsayable.length === 0) return false;
     const spaced = ` ${lowerCase(sentence)}`;
     return this.unsayable.some((beginning) => spaced.includes(` ${beginning}`));
@@ -36,7 +36,8 @@ export class Pen {
 
   #ageOf(section: keyof EarlierReading, sentence: string): number {
     if (this.recent.length === 0) return Infinity;
-    const parts = fixedPartsOf(sentence);
+    // An address before the sentence lowers its first letter.
+    const parts = fixedPartsOf(sentence).map((part) => part.slice(1));
     const age = this.recent.findIndex((earlier) => parts.every((part) => earlier[section].includes(part)));
     return age < 0 ? Infinity : age;
   }

@@ -71,7 +71,14 @@ const SCHEMAS = {
   comfort: z.strictObject({ nightmare: pool(), mourning: pool(), farewell: pool() }),
   groundings: z.record(z.enum(TONES), pool()),
   elements: z.record(z.enum(['fire', 'earth', 'air', 'water']), pool('aim', 'sign', 'gift')),
-  situations: z.strictObject({ loved: phrases, departed: phrases, dying: phrases, nightmare: phrases }),
+  address: z.strictObject({ opening: proseSchema, rulers: z.array(z.string()), levity: phrases }),
+  situations: z.strictObject({
+    loved: phrases,
+    departed: phrases,
+    ago: phrases,
+    dying: phrases,
+    nightmare: phrases,
+  }),
   retelling: z.strictObject({
     quoting: pool('words'),
     untold: proseSchema,

@@ -11,7 +11,7 @@ export type Situation = 'mourning' | 'farewell' | 'nightmare';
 const REACH = 5;
 
 /** What in a dream calls for comfort, whatever its symbols are. */
-export function situationOf(cues: CueMatch<SituationCue>[], words: Word[]): Situation | undefined {
+export function situationOf(cues: CueMatch<string>[], words: Word[]): Situation | undefined {
   const places = (key: SituationCue): number[] =>
     cues.filter((cue) => cue.key === key && !cue.negated).map((cue) => cue.words.at(-1) as number);
   if (places('departed').length > 0) return 'mourning';
@@ -26,6 +26,8 @@ export function situationOf(cues: CueMatch<SituationCue>[], words: Word[]): Situ
     return undefined;
   };
   let situation: Situation | undefined = places('nightmare').length > 0 ? 'nightmare' : undefined;
+  const ago = new Set(places('ago'));
+  const dreamStart = words.findIndex(({ parses }) => parses[0]?.lemma === 'rüya');
   for (const at of places('dying')) {
     const parse = words[at]?.parses[0];
     if (parse?.person?.startsWith('1')) continue;
@@ -36,6 +38,8 @@ export function situationOf(cues: CueMatch<SituationCue>[], words: Word[]): Situ
     const dies =
       subject && (parse?.form !== 'finite' || [undefined, 'genitive'].includes(subject.parses[0]?.case));
     if (describes && lovedNear(at, 1, 2) && !(dies && parse?.form === 'finite')) return 'mourning';
+    const isPast = at < dreamStart && words[dreamStart]?.parses[0]?.case === 'locative';
+    if (dies && (isPast || [1, 2, 3].some((back) => ago.has(at - back)))) return 'mourning';
     if (dies) situation = 'farewell';
   }
   return situation;

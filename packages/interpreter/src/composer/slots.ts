@@ -3,7 +3,7 @@ import { spell } from '../words/automaton';
 import { soundOf } from '../words/letters';
 
 /** `<sign>`, or with a suffix in the parser's notation: `<sign>'+(n)In`, `<a> +dA`. */
-const SLOT = /<(\w+)>(?:(['\s]?)\+([()\p{L}]+))?/gu;
+const SLOT = /<(\w+)>(?:('|”? ?)\+([()\p{L}]+))?/gu;
 
 export function slotsOf(sentence: string): string[] {
   return sentence.includes('<') ? [...sentence.matchAll(SLOT)].map((match) => match[1] ?? '') : [];

@@ -3,12 +3,16 @@ import type { Theme, Tone } from '../lexicon/symbol';
 import { toneOf } from './feeling';
 
 const SECOND_THEME = 0.45;
+/** A scene's themes come before its symbol's own, which still count. */
+const BEHIND_SCENE = 0.4;
 const FROM_FEELING = 6;
 /** A symbol that feels like the dream says more about it than one that goes against it. */
 const IN_TUNE = 1.4;
 const OUT_OF_TUNE = 0.4;
 /** People are in most dreams, and would make every one of them about family. */
-const CAST = { groups: ['family', 'people'], share: 0.55 };
+const CAST = { groups: ['family', 'people'], themes: ['belonging', 'care', 'protection'], share: 0.5 };
+/** The dream is about its first symbol more than the scores alone say. */
+const LEAD = 1.7;
 
 /** Their sentences would ring false in a dream of the opposite tone. */
 const UNFIT: Record<Tone, Theme[]> = {
@@ -28,8 +32,11 @@ export function themesOf(symbols: RankedSymbol[], tone: Tone, felt: readonly The
     const { symbol, scene, score } = ranked;
     const own = toneOf(ranked);
     const tune = own === 'neutral' || tone === 'neutral' ? 1 : own === tone ? IN_TUNE : OUT_OF_TUNE;
-    const role = !scene?.themes && CAST.groups.includes(symbol.group) ? CAST.share : 1;
-    add(scene?.themes ?? symbol.themes, score ** 2 * tune * role);
+    const themes = scene?.themes ?? symbol.themes;
+    const isCast = CAST.groups.includes(symbol.group) && CAST.themes.includes(themes[0] ?? '');
+    const role = isCast ? CAST.share : ranked === symbols[0] ? LEAD : 1;
+    add(themes, score ** 2 * tune * role);
+    if (scene?.themes) add(symbol.themes, score ** 2 * tune * role * BEHIND_SCENE);
   }
   add(felt, FROM_FEELING);
   return [...scores]

@@ -23,7 +23,7 @@ export interface Rules extends Record<(typeof LISTS)[number], ReadonlySet<string
 export function rulesOf(retelling: Phrasebook['retelling']): Rules {
   const lists = Object.fromEntries(LISTS.map((name) => [name, new Set(retelling[name].map(fold))]));
   const pronouns = new Map(Object.entries(retelling.pronouns).map(([hers, ours]) => [fold(hers), ours]));
-  return { ...lists, pronouns } as Rules;
+  return { ...(lists as Record<(typeof LISTS)[number], Set<string>>), pronouns };
 }
 
 /** A word of hers with its spelling and its lemma as the lists hold them. */

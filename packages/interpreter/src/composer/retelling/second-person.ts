@@ -40,9 +40,10 @@ export function inSecondPerson(term: Term, rules: Rules, typesMarks: boolean): s
   }
   const word = parse && shifted(term.spelling, parse);
   if (!word || rules.plain.has(term.lemma) || parse !== term.parses[0]) return word;
+  const mayBeRespelt = parse.unmarked || (parse.kind === 'verb' && parse.lemma !== 'olmak');
   const isDoubted = term.parses.some((rival) => {
-    // "adımı" is "my name" or "the step". A word left as she typed it can't be respelt wrongly.
-    const margin = isHers(rival) !== isHers(parse) ? RIVAL.inPerson : parse.unmarked ? RIVAL.inSpelling : 0;
+    // "adımı" is "my name" or "the step", and "donuyorum" may be "dönüyorum".
+    const margin = isHers(rival) !== isHers(parse) ? RIVAL.inPerson : mayBeRespelt ? RIVAL.inSpelling : 0;
     return (
       rival !== parse && rival.cost < parse.cost + margin && (shifted(term.spelling, rival) ?? word) !== word
     );

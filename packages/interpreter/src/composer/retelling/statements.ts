@@ -18,7 +18,7 @@ export function statementsOf(text: string, terms: Term[], rules: Rules): Stateme
   terms.forEach((term, at) => {
     const next = terms[at + 1];
     run.push(term);
-    const hasVerb = endsStatement(term, next, rules);
+    const hasVerb = endsStatement(terms, at, rules);
     // "gördüm onu, sonra…": words that trail a verb belong to no later one.
     const trails = next?.afterPause && statements.length > 0 && !run[0]?.afterPause;
     if (!hasVerb && !trails && next?.sentence === term.sentence) return;
@@ -33,7 +33,8 @@ export function statementsOf(text: string, terms: Term[], rules: Rules): Stateme
   return statements;
 }
 
-function endsStatement(term: Term, next: Term | undefined, rules: Rules): boolean {
+function endsStatement(terms: Term[], at: number, rules: Rules): boolean {
+  const [previous, term, next] = [terms[at - 1]?.parses[0], terms[at] as Term, terms[at + 1]];
   const parse = parseOf(term, rules);
   const isLast = !next || next.afterPause;
   if (parse?.form !== 'finite')
@@ -51,7 +52,9 @@ function endsStatement(term: Term, next: Term | undefined, rules: Rules): boolea
     (parse.tense === 'aorist' ||
       parse.tense === 'future' ||
       (parse.tense === 'reported' && term.plain.endsWith('s')));
-  return !mayDescribe || isIn(rules.joiners, next);
+  const followsSubject =
+    previous?.possessive === '1sg' && !previous.case && !term.afterPause && parse.tense === 'reported';
+  return !mayDescribe || followsSubject || isIn(rules.joiners, next);
 }
 
 function isAside(run: Term[], rules: Rules): boolean {

@@ -1,0 +1,155 @@
+import { ContentFolder } from '@ruya/content';
+import { SIGNS, ZODIAC, type Interpretation, type Sign } from '@ruya/core';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { loadInterpreter } from '../interpreter';
+import { sentencesOf, wordingFault } from '../wording';
+import { loadPhrasebook } from './phrasebook';
+import { fill } from './slots';
+import { commonestSentence, sampleDreams, textsOf } from './variety';
+
+const interpreter = loadInterpreter();
+const book = loadPhrasebook(new ContentFolder());
+
+function read(text: string, sign: Sign = 'pisces', recent: Interpretation[] = []) {
+  const result = interpreter.interpret({ text, sign, recent });
+  if (result.status !== 'ready') throw new Error(result.errorCode);
+  return { ...result, ...result.interpretation };
+}
+const holdsOneOf = (text: string, pool: string[]) => pool.some((sentence) => text.includes(sentence));
+
+describe('the summary', () => {
+  test.each([
+    ['Dün gece rüyamda annemle denize gidiyorduk.', 'Annenle denize gidiyordunuz.'],
+    ['kopegimizi ariyodum', 'Köpeğinizi arıyordun.'],
+    ['DEPREM OLUYODU DUVARLAR ÇATLADI ÇIKAMADIM', 'Deprem oluyordu, duvarlar çatladı, çıkamadın.'],
+    ['Evimdeydim, bir adam bana anahtar verdi. Sonra uyandım.', 'Evindeydin, bir adam sana anahtar verdi.'],
+    ['Ormanda yalnızım, bir kurt bana bakıyor.', 'Ormanda yalnızsın, bir kurt sana bakıyor.'],
+    ['Babam kapıyı açtı. "Seni bekliyorum" dedi.', 'Baban kapıyı açtı.'],
+    ['yilan agaca tirmaniyodu', 'Yılan ağaca tırmanıyordu.'],
+  ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
+
+  test('quotes her where it cannot retell', () => {
+    expect(read('yılan köpek kedi deniz araba').summary).toContain('“yılan köpek kedi deniz araba.”');
+  });
+
+  test('does not repeat a prophecy from the dream', () => {
+    expect(wordingFault(read('Yaşlı bir kadın yakında öleceksin dedi').summary)).toBeNull();
+  });
+});
+
+describe('the message', () => {
+  test('meets a nightmare with comfort', () => {
+    const { psychMessage } = read('Bir adam bıçakla beni kovalıyordu, çok korktum.');
+    expect(holdsOneOf(psychMessage, book.comfort.nightmare)).toBe(true);
+  });
+
+  test.each([
+    'Rahmetli annem bana sarıldı, çok özlemişim',
+    'Ölmüş dedem bahçede oturuyordu',
+    'babam üç sene önce vefat etti, rüyamda bana simit aldı',
+  ])('comforts her mourning in "%s"', (text) => {
+    const { psychMessage, guidance } = read(text);
+    expect(holdsOneOf(psychMessage, book.comfort.mourning)).toBe(true);
+    expect(holdsOneOf(guidance, book.themes.mourning.steps)).toBe(true);
+  });
+
+  test('reassures her when someone dear dies in the dream', () => {
+    const { psychMessage } = read('Rüyamda annem ölüyordu, çok ağladım');
+    expect(holdsOneOf(psychMessage, book.comfort.farewell)).toBe(true);
+  });
+
+  test("claims no feeling that she denied, nor someone else's", () => {
+    for (const sign of SIGNS) {
+      const { feeling, psychMessage, affirmation } = read('Kocaman bir yılan gördüm ama hiç korkmadım', sign);
+      expect(feeling).toMatchObject({ name: null, denied: ['fear'] });
+      expect([...sentencesOf(psychMessage).slice(2), affirmation].join(' ')).not.toMatch(
+        /kork|ürk|tedirgin/i,
+      );
+    }
+    expect(read('Kardeşim köpekten çok korktu').feeling.name).toBeNull();
+  });
+
+  test('follows a feeling that changes', () => {
+    const { feeling } = read('Denize düştüm, önce çok korktum ama sonra içim huzurla doldu');
+    expect(feeling).toMatchObject({ before: 'fear', name: 'calm', tone: 'bright' });
+  });
+
+  test('invents no symbol', () => {
+    const { symbols, psychMessage } = read('Bir şeyler oluyordu ama ne olduğu belli değildi');
+    expect(symbols).toEqual([]);
+    expect(holdsOneOf(psychMessage, book.themes.unnamed.meanings)).toBe(true);
+  });
+});
+
+describe('variety', () => {
+  const dreams = sampleDreams(interpreter.lexicon.symbols, 500);
+
+  test.each(['aries', 'cancer'] as const)(
+    'no sentence is in more than one of twenty results of %s',
+    (sign) => {
+      const results = dreams.map((text) => read(text, sign).interpretation);
+      expect(commonestSentence(results, book).share).toBeLessThanOrEqual(0.05);
+      for (const { summary, psychMessage, guidance, affirmation } of results) {
+        const text = [summary, psychMessage, guidance, affirmation].join(' ');
+        expect(wordingFault(text)).toBeNull();
+        expect(text).not.toMatch(/[<>+]/);
+      }
+    },
+  );
+
+  test('ten similar dreams repeat no sentence of guidance or affirmation', () => {
+    const recent: Interpretation[] = [];
+    for (let night = 0; night < 10; night++)
+      recent.unshift(read('Köpek beni kovalıyordu', 'leo', recent).interpretation);
+    const sentences = recent.flatMap(({ guidance, affirmation }) =>
+      sentencesOf(`${guidance} ${affirmation}`),
+    );
+    expect(new Set(sentences).size).toBe(40);
+  });
+
+  test('each sign gets its own guidance', () => {
+    const guidances = SIGNS.map((sign) => read('Sınava geç kalmıştım, koşuyordum', sign).guidance);
+    expect(new Set(guidances).size).toBe(12);
+    SIGNS.forEach((sign, at) =>
+      expect(guidances[at]).toMatch(new RegExp([ZODIAC[sign].name, ...book.address.rulers].join('|'))),
+    );
+  });
+
+  test('no sentence is written twice', () => {
+    const sentences = textsOf(book).filter((text) => /[.?]$/.test(text));
+    expect(sentences.filter((sentence, at) => sentences.indexOf(sentence) !== at)).toEqual([]);
+  });
+});
+
+test('a suffix follows the harmony of the inserted word', () => {
+  const filled = ['Koç', 'Yay', 'İkizler', 'Boğa'].map((sign) => fill("<sign>'+DA <sign>'+(n)In", { sign }));
+  expect(filled).toEqual(["Koç'ta Koç'un", "Yay'da Yay'ın", "İkizler'de İkizler'in", "Boğa'da Boğa'nın"]);
+  expect(fill('“<a>” +dA', { a: 'güç' })).toBe('“güç” de');
+});
+
+test('text that is not Turkish, or not words, is refused with its cause', () => {
+  const causeOf = (text: string) => interpreter.interpret({ text, sign: 'leo' });
+  expect(causeOf('I was flying over the sea')).toEqual({ status: 'failed', errorCode: 'not_turkish' });
+  expect(causeOf('asdfgh jklsdf qwerty')).toEqual({ status: 'failed', errorCode: 'not_words' });
+});
+
+test('any jumble of words gets whole sections, and the same ones again', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      ...'rüyamda annem öldü dedi ki ama yılan gördüm evdeyiz " , . ? korkmadım uyandım diye de'.split(' '),
+    ),
+    fc.string(),
+  );
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 40 }), (words) => {
+      const dream = { text: `Bir deniz vardı ${words.join(' ')}`, sign: 'virgo' } as const;
+      const result = interpreter.interpret(dream);
+      expect(interpreter.interpret(dream)).toEqual(result);
+      if (result.status !== 'ready') return;
+      const { symbols, ...sections } = result.interpretation;
+      expect(symbols.length).toBeLessThanOrEqual(7);
+      for (const section of Object.values(sections)) expect(section).toMatch(/^\S.*[.?”]$/);
+    }),
+  );
+});
