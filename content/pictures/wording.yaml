@@ -1,4 +1,5 @@
-# `within` opens a caption that names a symbol ("Kıyıdaki Yılan"); `titles` stand alone. English is for diffusion prompts.
+# `within` opens a caption that names a symbol ("Kıyıdaki Yılan"), or else `anywhere` does; `titles` stand alone.
+# English is for diffusion prompts.
 settings:
   sea:
     en: on a quiet seashore
@@ -50,12 +51,12 @@ settings:
     titles: { dawn: Pencerede İlk Işık, day: Odaya Dolan Gün, dusk: Pencerede Akşam, night: Odada Ay Işığı }
   hall:
     en: in a long hall of arches
-    within: Avludaki
     titles: { dawn: Eşikte Sabah, day: Kemerlerin Altında, dusk: Uzayan Gölgeler, night: Sessiz Koridorlar }
   cave:
     en: at the mouth of a crystal cave
     within: Mağaradaki
     titles: { dawn: Işığa Doğru, day: Karanlığın Bittiği Yer, dusk: Taşın Kalbinde, night: Derinden Gelen Ses }
+anywhere: Rüyamdaki
 weathers:
   rain: Yağmur Yağarken
   storm: Fırtınanın İçinde

@@ -11,7 +11,6 @@ olmek: { en: an hourglass, emblem: hourglass }
 bogulmak: { en: rising bubbles, setting: underwater, pose: floating }
 saklanmak: { pose: sitting }
 kosmak: { pose: running }
-gulmek: { pose: dancing }
 tirmanmak: { near: mountains, pose: reaching }
 dans-etmek: { pose: dancing }
 temizlik-yapmak: { en: a broom, near: room, emblem: broom, color: brown }
@@ -67,6 +66,5 @@ kapi-calmak: { en: a door, element: door }
 secmek: { en: a signpost, emblem: direction-signs, color: brown }
 yol-sormak: { en: a signpost, near: road, emblem: direction-signs, color: brown }
 dilek-tutmak: { en: a shooting star, pose: reaching, emblem: falling-star, color: yellow }
-islanmak: { weather: rain }
 kurek-cekmek: { en: a boat, near: lake, element: sailboat }
 ates-yakmak: { en: a campfire, element: fire }

@@ -1,17 +1,15 @@
-dis: { en: a pearl-white tooth, emblem: 'mdi:tooth', color: ice }
-dis-dokulmesi: { en: a pearl-white tooth, emblem: 'mdi:tooth', color: ice }
+dis: { en: a pearl-white tooth, emblem: 'mdi:tooth', color: lilac }
+dis-dokulmesi: { en: a pearl-white tooth, emblem: 'mdi:tooth', color: lilac }
 takma-dis: { emblem: 'mdi:tooth', color: ice }
 dis-cikarmak: { emblem: 'mdi:tooth', color: ice }
-el: { en: an open hand, emblem: magic-palm, color: coral }
-ayak: { en: footprints, emblem: footprint, color: sand }
+el: { en: an open hand }
+ayak: { en: footprints }
 goz: { en: an eye, emblem: semi-closed-eye, color: teal }
-kulak: { emblem: human-ear, color: coral }
 sac: { en: flowing hair, emblem: comb, color: brown }
 sac-dokulmesi: { en: a comb, emblem: comb, color: brown }
 sac-kesmek: { en: scissors, emblem: scissors, color: slate }
-kan: { en: red petals, emblem: drop, color: red }
+kan: { en: red petals }
 kalp: { en: a heart, emblem: hearts, color: red, title: Kalp }
-beyin: { emblem: brain, color: pink }
 dudak: { emblem: lips, color: red }
 kirpik: { emblem: eyelashes, color: navy }
 nefes: { en: a breath of wind, emblem: 'mdi:weather-windy', color: ice }

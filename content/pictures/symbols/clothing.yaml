@@ -1,6 +1,6 @@
 ayakkabi: { en: shoes, emblem: high-heel, color: red, title: Ayakkabı }
 elbise: { en: a dress, emblem: ample-dress, color: pink }
-gelinlik: { en: a wedding dress, emblem: large-dress, color: lilac, wears: white }
+gelinlik: { en: a wedding dress, wears: white }
 canta: { en: a handbag, emblem: hand-bag, color: tile, title: Çanta }
 ceket: { en: a jacket, emblem: moncler-jacket, color: navy }
 gomlek: { en: a shirt, emblem: shirt, color: blue }

@@ -5,7 +5,6 @@ hastalik: { en: healing herbs, emblem: herbs-bundle, color: green }
 yara: { emblem: sticking-plaster, color: sand }
 ameliyat: { near: hall, emblem: stethoscope, color: teal }
 ilac: { en: a medicine bottle, emblem: medicines, color: teal }
-igne-olmak: { emblem: syringe, color: teal }
 merhem: { en: a mortar of herbs, emblem: pestle-mortar, color: green }
 kanser: { emblem: herbs-bundle, color: green }
 kalp-krizi: { emblem: heart-beats, color: red }

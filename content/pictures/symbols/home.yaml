@@ -2,11 +2,11 @@ ev: { en: a house, element: house, emblem: family-house, title: Ev }
 eski-ev: { en: an old house, element: house, emblem: family-house, color: sand, title: Eski Ev }
 yeni-ev: { en: a house, element: house, emblem: house-keys, color: white, title: Ev }
 kapi: { en: a door ajar, element: door, emblem: arabic-door, title: Kapı }
-merdiven: { en: a stairway, element: stairs, emblem: 3d-stairs, title: Merdiven }
+merdiven: { en: a stairway, near: hall, element: stairs, emblem: 3d-stairs, title: Merdiven }
 yatak: { en: a bed, near: room, element: bed }
 pencere: { setting: room }
 sandalye: { en: a chair, near: room, emblem: wooden-chair, color: brown }
-asansor: { en: a lift, near: hall, emblem: elevator, color: slate }
+asansor: { en: a lift, near: hall }
 balkon: { setting: hall }
 bodrum: { setting: cave }
 cati: { en: rooftops, setting: city }

@@ -10,7 +10,7 @@ camur: { near: road }
 gol: { setting: lake }
 kum: { near: desert }
 magara: { setting: cave }
-sel: { en: a great wave, near: lake, weather: rain, element: wave }
+sel: { en: a great wave, setting: lake, weather: rain, element: wave }
 tas: { en: stones, emblem: stone-pile, color: slate }
 yangin: { en: flames, element: fire, emblem: fire, color: orange, title: Alevler }
 deprem: { en: cracked earth, near: city, emblem: earth-crack, color: tile }

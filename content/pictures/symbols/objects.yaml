@@ -2,7 +2,6 @@ anahtar: { en: a key, emblem: 'own:key', color: yellow, title: Anahtar }
 kalem: { en: a pen, emblem: fountain-pen, color: navy, title: Kalem }
 kitap: { en: a book, emblem: open-book, color: wine, title: Kitap }
 saat: { en: a pocket watch, emblem: pocket-watch, color: yellow, title: Saat }
-bicak: { emblem: bowie-knife, color: slate }
 kilit: { en: a padlock, emblem: padlock, color: yellow, title: Kilit }
 mektup: { en: a letter, emblem: love-letter, color: coral, title: Mektup }
 fotograf: { en: a photograph, emblem: photo-camera, color: slate, title: Fotoğraf }

@@ -1,6 +1,5 @@
 gec-kalmak: { en: a clock, pose: running, emblem: alarm-clock, color: coral, title: Saat }
 kaybolmak: { en: a compass, pose: walking, weather: fog, emblem: compass, color: yellow }
-bagiramamak: { emblem: 'mdi:microphone-off', color: slate }
 kipirdayamamak: { en: chains, pose: standing, emblem: breaking-chain, color: slate }
 aldatilmak: { en: a broken heart, emblem: broken-heart, color: wine }
 terk-edilmek: { en: a broken heart, pose: sitting, emblem: broken-heart, color: wine }

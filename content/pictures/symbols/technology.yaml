@@ -1,6 +1,6 @@
-telefon: { en: a telephone, emblem: rotary-phone, color: coral, title: Telefon }
+telefon: { en: a telephone, emblem: rotary-phone, color: coral }
 bilgisayar: { en: a computer, emblem: laptop, color: slate }
-mesaj: { en: a message, emblem: chat-bubble, color: teal }
+mesaj: { en: a message, emblem: love-letter, color: teal }
 sosyal-medya: { en: a phone, emblem: smartphone, color: slate }
 televizyon: { en: a television, near: room, emblem: tv, color: slate }
 buzdolabi: { en: a fridge, near: room, emblem: fridge, color: ice }

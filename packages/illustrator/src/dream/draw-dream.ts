@@ -21,7 +21,7 @@ function paintScene(sheet: Sheet, style: Style): void {
   const { scene, random } = sheet;
   const { middle, enclosed, stage } = SETTINGS[scene.setting];
   const { distance, near, foreground } = stage(scene, random);
-  const fog = scene.weather === 'fog' ? 0.45 : 0;
+  const fog = scene.weather === 'fog' ? (style.luminous ? 0.42 : 0.16) : 0;
   if (middle === 'deep') {
     skyGradient(sheet);
     sunkenLight(sheet);

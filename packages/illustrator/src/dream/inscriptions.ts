@@ -59,7 +59,7 @@ export function paintCaption(sheet: Sheet, style: Style): void {
   const { context, scene } = sheet;
   const { face, onDark, onLight } = style.caption;
   const light = isLight(context, CAPTION_AREA);
-  const paint = light ? onLight : onDark(sheet, CAPTION_AREA);
+  const paint = light ? onLight : onDark;
   const { y, width: maxWidth } = CAPTION_AREA;
   const middle = WIDTH / 2;
   pool(context, centreOf(CAPTION_AREA), 760, light ? INK.white : sheet.palette.shade, 0.62, 0.3);

@@ -10,7 +10,7 @@ import { band, cuff, cut, embroidery, gusts, type Tailor } from './tailoring';
 
 export const cloakAndBoots: Tailor = (skeleton, color, random) => {
   const { onTorso, frontLeg, backLeg, pose } = skeleton;
-  const trousers = mix(color, INK.black, 0.74);
+  const trousers = mix(mix(color, INK.slate, 0.6), INK.black, 0.45);
   const tip = plus(onTorso([-60, 130]), gusts(skeleton, 1.12, 90));
   const collar = onTorso([-40, -232]);
   const hung = hang(

@@ -117,7 +117,7 @@ export const MOTIFS: Record<Sign, Motif> = {
   },
   libra: { worn: circlet, held: scales },
   scorpio: { worn: circlet, held: familiar((coat) => [form(icon('scorpion', [0, 0], 100), coat)]) },
-  sagittarius: { worn: laurel, held: () => placed(bow(), { turn: -32, scale: 0.86 }) },
+  sagittarius: { worn: laurel, held: () => placed(bow(), { turn: -50, scale: 0.86 }) },
   capricorn: { worn: laurel, held: familiar(goat) },
   aquarius: { worn: circlet, held: urn },
   pisces: { worn: circlet, held: twoFish },

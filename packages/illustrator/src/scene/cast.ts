@@ -3,34 +3,47 @@ import type { SymbolPicture } from './content';
 import type { Layout } from './layout';
 import type { SceneElement, SceneEmblem } from './scene';
 
-const MOST_ELEMENTS = 3;
-const MOST_EMBLEMS = 2;
-const MOST_SYMBOLS = 4;
+/** How many may be shown, and how far down the dream's symbols one may stand and still be. */
+const LIMITS = { elements: 3, emblems: 2, shown: 4, elementRank: 5, emblemRank: 3, titleRank: 2 };
 
 export interface Cast {
   elements: SceneElement[];
   emblems: SceneEmblem[];
-  /** The caption's name for the most central symbol that found a place and has one. */
-  title?: string;
+  /** The central symbol that was shown and that a caption may name. */
+  lead?: SymbolPicture;
 }
 
-/** Places the symbols in order: as a part of the scene where there is room, or else as an emblem. */
+/** Shows each central symbol as a part of the scene where there is room, or else as an emblem. */
 export function cast(pictures: SymbolPicture[], layout: Layout): Cast {
   const { elements, emblems }: Cast = { elements: [], emblems: [] };
-  const titles: string[] = [];
+  const drawable = pictures.filter(({ element, emblem }) => element ?? emblem);
   const coat = pictures.map(({ wears }) => wears).find((ink) => ink === 'white' || ink === 'black');
-  for (const { element: name, emblem: icon, color, title } of pictures) {
-    if (elements.length + emblems.length === MOST_SYMBOLS) break;
-    if (elements.some((other) => other.name === name) || emblems.some((other) => other.icon === icon))
-      continue;
-    const place = name && elements.length < MOST_ELEMENTS && layout.element(ELEMENTS[name]);
-    const medallion =
-      !place && icon && emblems.length < MOST_EMBLEMS && layout.emblem(elements.length + emblems.length);
-    if (name && place) {
-      const own = (ELEMENTS[name].coated && elements.length === 0 && coat) || color;
-      elements.push({ name, box: place, ...(own && { color: own }) });
-    } else if (icon && medallion) emblems.push({ icon, box: medallion, color: color ?? 'violet' });
-    if (title && (place || medallion)) titles.push(title);
-  }
-  return { elements, emblems, title: titles[0] };
+  const isShown = ({ element, emblem }: SymbolPicture): boolean =>
+    elements.some(({ name }) => name === element) || emblems.some(({ icon }) => icon === emblem);
+
+  const addElement = ({ element: name, color: usual }: SymbolPicture): void => {
+    const box = name && elements.length < LIMITS.elements && layout.element(ELEMENTS[name]);
+    if (!name || !box) return;
+    const color = (ELEMENTS[name].coated && elements.length === 0 && coat) || usual;
+    elements.push({ name, box, ...(color && { color }) });
+  };
+  const addEmblem = ({ emblem: icon, color = 'violet' }: SymbolPicture): void => {
+    const shown = elements.length + emblems.length;
+    const box = icon && emblems.length < LIMITS.emblems && shown < LIMITS.shown && layout.emblem(shown);
+    if (icon && box) emblems.push({ icon, box, color });
+  };
+  const offer = (count: number, add: (picture: SymbolPicture) => void): void => {
+    for (const picture of drawable.slice(0, count)) if (!isShown(picture)) add(picture);
+  };
+
+  // The most central symbol chooses first. Then come the things that need ground, since an emblem fits anywhere.
+  offer(1, addElement);
+  offer(1, addEmblem);
+  offer(LIMITS.elementRank, addElement);
+  offer(LIMITS.emblemRank, addEmblem);
+  return {
+    elements,
+    emblems,
+    lead: drawable.slice(0, LIMITS.titleRank).find((picture) => picture.title && isShown(picture)),
+  };
 }

@@ -24,7 +24,7 @@ interface View {
 
 const HALO = points('400,820 330,900 640,700');
 
-const IN_OPENING = points('600,780 420,800 700,860');
+const IN_OPENING = points('440,790 620,780 700,860');
 
 const VIEWS: Record<Viewpoint, View> = {
   wide: {
@@ -66,7 +66,10 @@ const VIEWS: Record<Viewpoint, View> = {
 };
 
 /** Wide poses move along, to keep their trailing foot in the picture. */
-const STEP_IN: Partial<Record<PoseName, number>> = { sitting: -50, running: 90, dancing: 60 };
+const STEP_IN: Partial<Record<PoseName, number>> = { sitting: -50, dancing: 60 };
+
+/** A runner is past the middle already, so that whatever follows her is behind her. */
+const RUNNER = { x: 610, scale: 0.9 };
 
 const UPRIGHT: PoseName[] = ['standing', 'walking', 'reaching'];
 
@@ -86,8 +89,9 @@ export function viewpointsFor(pose: PoseName, variant: number, opensClose: boole
 export function compose({ pose, time, setting }: Mood, viewpoint: Viewpoint, random: Random): Composition {
   const { horizon, shore, foot, flight, orbs, ...view } = VIEWS[viewpoint];
   const { airborne } = POSES[pose];
-  const scale = airborne ? view.scale * 0.88 : view.scale;
-  const x = foot[0] + (STEP_IN[pose] ?? 0) * scale;
+  const running = pose === 'running';
+  const scale = view.scale * (airborne ? 0.88 : running ? RUNNER.scale : 1);
+  const x = running ? RUNNER.x : foot[0] + (STEP_IN[pose] ?? 0) * scale;
   const { floor, palm } = skeletonOf(POSES[pose]);
   const at: Point = airborne ? flight : [x, foot[1] - floor * scale];
   const motif = plus(at, plus(palm, MOTIF), scale);

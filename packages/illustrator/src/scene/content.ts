@@ -30,8 +30,9 @@ const symbolSchema = z.strictObject({
 const wordingSchema = z.strictObject({
   settings: z.record(
     z.enum(SETTING_NAMES),
-    z.strictObject({ en: words, within: words, titles: z.record(z.enum(TIMES), words) }),
+    z.strictObject({ en: words, within: words.optional(), titles: z.record(z.enum(TIMES), words) }),
   ),
+  anywhere: words,
   weathers: z.partialRecord(z.enum(WEATHERS), words),
   poses: z.record(z.enum(POSE_NAMES), words),
   motifs: z.record(z.enum(SIGNS), words),

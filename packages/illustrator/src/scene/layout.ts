@@ -4,7 +4,8 @@ import { OPENING, type Setting } from '../settings/setting';
 import type { Box } from '../shapes/art';
 import { distance, lerp, series, type Point } from '../shapes/geometry';
 import { centreOf, contains, overlaps } from './boxes';
-import { CAPTION_AREA, SAFE_AREA, type Scene } from './scene';
+import type { Composition } from './composition';
+import { CAPTION_AREA, SAFE_AREA, WIDTH } from './scene';
 
 interface Wish {
   size: readonly [width: number, height: number];
@@ -20,6 +21,8 @@ interface Wish {
   airy?: boolean;
   /** The least share of its size at which it is still worth drawing. */
   least?: number;
+  /** How many pixels it would stray from its ideal to keep its whole size. */
+  shrinkCost?: number;
 }
 
 const GAP = 12;
@@ -31,7 +34,7 @@ export class Layout {
   readonly #taken: Box[];
 
   constructor(
-    private readonly view: Pick<Scene, 'horizon' | 'shore' | 'orb'> & { scale: number },
+    private readonly view: Composition,
     private readonly setting: Setting,
     figure: Box[],
     private readonly random: Random,
@@ -49,12 +52,13 @@ export class Layout {
       outside: true,
       airy: true,
     };
-    const farthest = middle === 'water' ? shore + 30 : horizon + (enclosed ? 180 : 110);
+    const farthest = middle === 'water' ? shore + 30 : horizon + (enclosed ? 220 : 130);
     const standing: Wish = {
       size,
       feet: [farthest, FLOOR - 16],
-      ideal: [800, FLOOR - 60 - size[1] / 2],
+      ideal: [this.view.at[0] > WIDTH / 2 ? 200 : 830, FLOOR - 60 - size[1] / 2],
       grounded: true,
+      shrinkCost: 1700,
       least: middle === 'water' ? 0.5 : 0.68,
     };
     if (habitat === 'sky') return this.#place(aloft);
@@ -67,7 +71,7 @@ export class Layout {
         feet: [horizon + 24, horizon + (enclosed ? 64 : 130)],
         ideal: [810, horizon - 130],
         outside: true,
-        least: 0.42,
+        least: 0.5,
       });
     if (habitat === 'ground') return this.#place(standing);
     if (middle === 'water')
@@ -78,14 +82,19 @@ export class Layout {
   }
 
   emblem(rank: number): Box | undefined {
-    const side = rank === 0 ? 320 : 230;
-    return this.#place({
+    const side = rank === 0 ? 310 : 220;
+    const lowest = ['air', 'deep'].includes(this.setting.middle) ? FLOOR - 30 : this.view.horizon + 40;
+    const wish: Wish = {
       size: [side, side],
-      feet: [CEILING, ['air', 'deep'].includes(this.setting.middle) ? FLOOR - 30 : this.view.shore - 40],
-      ideal: rank === 0 ? [840, 1010] : [860, 720],
+      feet: [CEILING, lowest],
+      ideal: [850, 760],
       airy: true,
       least: 0.6,
-    });
+    };
+    return (
+      this.#place({ ...wish, outside: true }) ??
+      this.#place(rank === 0 ? { ...wish, feet: [CEILING, FLOOR - 30] } : wish)
+    );
   }
 
   constellation(): Box {
@@ -95,6 +104,7 @@ export class Layout {
       ideal: [170, 540],
       airy: true,
       least: 0.4,
+      shrinkCost: 1900,
     });
     if (!box) throw new RangeError('The figure leaves no sky for the constellation');
     return box;
@@ -106,9 +116,7 @@ export class Layout {
       this.#spots(wish, shrink).map((box) => ({
         box,
         cost:
-          distance(centreOf(box), wish.ideal) +
-          (1 - shrink) * (wish.grounded ? 1700 : 1100) +
-          this.random() * 40,
+          distance(centreOf(box), wish.ideal) + (1 - shrink) * (wish.shrinkCost ?? 1100) + this.random() * 40,
       })),
     );
     const best = spots.sort((a, b) => a.cost - b.cost).find(({ box }) => this.#isFree(box, wish))?.box;

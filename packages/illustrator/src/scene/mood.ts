@@ -8,6 +8,8 @@ import type { Time, Tone, Weather } from './scene';
 
 export interface Mood {
   setting: SettingName;
+  /** The dream itself named the place. */
+  placeNamed: boolean;
   pose: PoseName;
   time: Time;
   weather: Weather;
@@ -70,6 +72,7 @@ export function moodOf(
   const underwater = setting === 'underwater';
   return {
     setting,
+    placeNamed: said('setting') === setting || underwater,
     pose: inTurn(MOMENTS[underwater && !POSES[action].airborne ? 'swimming' : action], variant),
     time: said('time') ?? inTurn(HOURS[tone], variant),
     weather: underwater ? 'clear' : (said('weather') ?? inTurn(SKIES[tone], variant)),

@@ -157,6 +157,18 @@ describe('planScene', () => {
     });
   });
 
+  it('captions a symbol with a place only where the dream put it there', () => {
+    expect(plan(['kedi', 'sokak']).caption.title).toBe('Sokaktaki Kedi');
+    expect(plan(['kedi']).caption.title).toBe('Rüyamdaki Kedi');
+    expect(plan(['ev', 'oda']).caption.title).toBe('Rüyamdaki Ev');
+    expect(plan(['eski-sevgili', 'deniz', 'gece']).caption.title).toBe('Ay Işığında Deniz');
+  });
+
+  it('puts a pursuer behind a runner', () => {
+    const { figure, elements } = plan(['kopek', 'kacmak', 'orman']);
+    expect(elements[0]!.box.x + elements[0]!.box.width).toBeLessThan(figure.at[0]);
+  });
+
   it('prefers a place that is named to one that a symbol suggests', () => {
     expect(plan(['deve']).setting).toBe('desert');
     expect(plan(['deve', 'sokak']).setting).toBe('city');

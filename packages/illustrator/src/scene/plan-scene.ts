@@ -1,16 +1,8 @@
 import type { Random } from '@ruya/core';
-import {
-  formatDay,
-  hashOf,
-  seededRandom,
-  upperCase,
-  ZODIAC,
-  type Gender,
-  type PlainDate,
-  type Sign,
-} from '@ruya/core';
+import { hashOf, seededRandom, type Gender, type PlainDate, type Sign } from '@ruya/core';
 import { SETTINGS } from '../settings';
 import { nth } from '../shapes/geometry';
+import { subtitleOf, titleOf } from './caption';
 import { cast, type Cast } from './cast';
 import { compose, viewpointsFor } from './composition';
 import type { PictureContent, SymbolPicture } from './content';
@@ -48,7 +40,7 @@ function arrange(
   const { at, scale, ...view } = compose(mood, viewpoint, random);
   const winged = pose === 'flying' && setting !== 'underwater';
   const figure: SceneFigure = { gender, sign, pose, at, scale, color: dress, winged };
-  const layout = new Layout({ ...view, scale }, SETTINGS[setting], figureBoxes(figure), random);
+  const layout = new Layout({ ...view, at, scale }, SETTINGS[setting], figureBoxes(figure), random);
   return { ...view, figure, constellation: layout.constellation(), ...cast(pictures, layout) };
 }
 
@@ -61,9 +53,9 @@ export function planScene(content: PictureContent, brief: DreamBrief): Scene {
   const viewpoints = viewpointsFor(pose, variant, hashOf(`view/${brief.seed}`) % 3 === 0);
   const tries = viewpoints.map((viewpoint) => arrange(pictures, mood, brief, viewpoint, seededRandom(seed)));
   const central = pictures.find(({ element }) => element)?.element;
-  const { title, ...arrangement } =
+  const { lead, ...arrangement } =
     tries.find(({ elements }) => elements[0]?.name === central) ?? nth(tries, 0);
-  const place = content.settings[setting];
+
   return {
     ...arrangement,
     seed,
@@ -73,14 +65,11 @@ export function planScene(content: PictureContent, brief: DreamBrief): Scene {
     tone,
     mirrored: (hashOf(brief.seed) + variant) % 2 === 1,
     caption: {
-      title:
-        title && variant % 2 === 0
-          ? `${place.within} ${title}`
-          : (content.weathers[weather] ?? place.titles[time]),
-      subtitle: upperCase(`${ZODIAC[sign].name} · ${formatDay(brief.date)}`),
+      title: titleOf(content, mood, variant % 2 === 0 ? lead : undefined),
+      subtitle: subtitleOf(sign, brief.date),
     },
     english: {
-      setting: place.en,
+      setting: content.settings[setting].en,
       pose: content.poses[pose],
       motif: content.motifs[sign],
       symbols: [...new Set(pictures.flatMap(({ en }) => en ?? []))].slice(0, MOST_ENGLISH_NAMES),

@@ -93,7 +93,7 @@ export const city: Setting = {
           ),
         ),
       ],
-      foreground: [flowersInCorners(INK.pink, random)],
+      foreground: [flowersInCorners(scene, INK.pink, random)],
     };
   },
 };

@@ -54,7 +54,7 @@ export const meadow: Setting = {
     return {
       distance: farmland(scene, random),
       near: [turf(scene, INK.green, random, 60)],
-      foreground: [layer('plant', 0, form(wheat, INK.yellow)), flowersInCorners(INK.red, random)],
+      foreground: [layer('plant', 0, form(wheat, INK.yellow)), flowersInCorners(scene, INK.red, random)],
     };
   },
 };
@@ -78,7 +78,7 @@ export const road: Setting = {
         turf(scene, INK.green, random, 24),
         layer('ground', 0.25, form(way, INK.cream), flat(ruts, INK.brown, { alpha: 0.3 })),
       ],
-      foreground: [flowersInCorners(INK.yellow, random)],
+      foreground: [flowersInCorners(scene, INK.yellow, random)],
     };
   },
 };

@@ -58,7 +58,7 @@ export const garden: Setting = {
           ...foliage(tips, 42, bloom, random),
         ),
       ],
-      foreground: [flowersInCorners(INK.red, random), flowersInCorners(INK.pink, random)],
+      foreground: [flowersInCorners(scene, INK.red, random), flowersInCorners(scene, INK.pink, random)],
     };
   },
 };

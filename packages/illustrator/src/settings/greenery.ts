@@ -51,7 +51,8 @@ const CORNERS = [
   [WIDTH - 50, 320],
 ] as const;
 
-export function flowersInCorners(petal: Color, random: Random): Layer {
+export function flowersInCorners(scene: Scene, color: Color, random: Random): Layer {
+  const petal = seasonal(scene, color);
   return layer(
     'plant',
     0,

@@ -1,3 +1,4 @@
+import { pickOne } from '@ruya/core';
 import { mix } from '../paint/color';
 import { WIDTH } from '../scene/scene';
 import { flat, form, holeOf } from '../shapes/art';
@@ -11,6 +12,14 @@ import { lantern, SILL_DROP, SPAN, starTiles, view, wallAround } from './masonry
 import type { Setting } from './setting';
 import { below, layer } from './terrain';
 
+/** The wall's tiles, and the dark stones of its arches. */
+const DECORS = [
+  [mix(INK.teal, INK.navy, 0.35), INK.tile],
+  [INK.tile, INK.slate],
+  [INK.violet, INK.teal],
+  [INK.blue, INK.navy],
+] as const;
+
 /** An arcade of striped arches: a school, a hospital, a palace. */
 
 export const hall: Setting = {
@@ -18,6 +27,7 @@ export const hall: Setting = {
   enclosed: true,
   stage(scene, random) {
     const floor = scene.horizon + SILL_DROP;
+    const [tiles, stone] = pickOne(DECORS, random);
     const bay = (grow: number, foot: number): Shape =>
       arch([WIDTH / 2, foot], SPAN + grow * 2, foot - 530 + grow * 0.6);
     const wall = (grow: number, foot: number, depth: number): Layer => {
@@ -38,10 +48,10 @@ export const hall: Setting = {
       return layer(
         'scenery',
         depth,
-        form(inside, mix(INK.teal, INK.navy, 0.55)),
+        form(inside, tiles),
         flat(starTiles(), INK.cream, { inside, alpha: 0.3 }),
         flat(surround, INK.cream),
-        flat(stripes, INK.tile, { inside: surround }),
+        flat(stripes, stone, { inside: surround }),
         form(
           columns.flatMap((x) => [
             rect(x - 28, 990, 56, foot - 990),
@@ -73,7 +83,7 @@ export const hall: Setting = {
         wall(86, floor + 110, 0.14),
         layer('scenery', 0.1, ...lantern([210, 150]), ...lantern([540, 120]), ...lantern([870, 150])),
       ],
-      foreground: [flowersInCorners(INK.white, random)],
+      foreground: [flowersInCorners(scene, INK.white, random)],
     };
   },
 };

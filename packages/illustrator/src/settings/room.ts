@@ -1,7 +1,8 @@
+import { pickOne } from '@ruya/core';
 import { draped, hang } from '../figures/cloth';
 import { mix } from '../paint/color';
 import { WIDTH } from '../scene/scene';
-import { flat, form, gold, placed, type Art } from '../shapes/art';
+import { flat, form, gold, placed, type Art, type Color } from '../shapes/art';
 import { points, series, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { arch, join, leaf, polygon, rect, type Shape } from '../shapes/paths';
@@ -10,7 +11,15 @@ import { lantern, SILL_DROP, SPAN, starTiles, view, wallAround } from './masonry
 import { OPENING, type Setting } from './setting';
 import { below, layer } from './terrain';
 
-function carpet(top: number): Art {
+/** Wall, curtain and the carpet's field. */
+const DECORS = [
+  [mix(INK.coral, INK.violet, 0.42), INK.wine, INK.navy],
+  [mix(INK.teal, INK.ice, 0.25), INK.cream, INK.tile],
+  [mix(INK.blue, INK.lilac, 0.5), INK.navy, INK.teal],
+  [INK.sand, INK.teal, INK.red],
+] as const;
+
+function carpet(top: number, field: Color): Art {
   const rug = (inset: number): Shape =>
     polygon([
       [170 + inset, top + inset * 0.5],
@@ -30,11 +39,11 @@ function carpet(top: number): Art {
   });
   return [
     form(rug(0), INK.wine),
-    flat(rug(22), INK.sand, { line: 5 }),
-    flat(rug(62), INK.navy),
+    gold(rug(22), { line: 4, alpha: 0.7 }),
+    flat(rug(62), field),
     flat(rug(62), INK.sand, { line: 2 }),
     flat(medallion, INK.wine),
-    flat(medallion, INK.sand, { line: 1.5, alpha: 0.6 }),
+    gold(medallion, { line: 1.4, alpha: 0.55 }),
   ];
 }
 
@@ -44,11 +53,12 @@ export const room: Setting = {
   stage(scene, random) {
     const sill = scene.horizon + SILL_DROP;
     const floor = sill + 50;
+    const [paint, cloth, field] = pickOne(DECORS, random);
     const opening = arch([WIDTH / 2, sill], SPAN, sill - 450);
     const wall = wallAround(opening, floor);
 
     const edges = [`-30,-20 -30,700 -30,${floor + 30}`, `190,-20 130,520 62,1000 110,${floor + 30}`] as const;
-    const curtain = draped(hang(points(edges[0]), points(edges[1]), [0, 10], random), INK.wine, random);
+    const curtain = draped(hang(points(edges[0]), points(edges[1]), [0, 10], random), cloth, random);
     return {
       distance: view(scene, random),
       near: [
@@ -64,7 +74,7 @@ export const room: Setting = {
         layer(
           'scenery',
           0.14,
-          form(wall, mix(INK.coral, INK.violet, 0.42)),
+          form(wall, paint),
           flat(starTiles(), INK.sand, { inside: wall, alpha: 0.35 }),
           flat(opening, INK.cream, { line: 18 }),
           gold(opening, { line: 3 }),
@@ -73,7 +83,7 @@ export const room: Setting = {
         layer(
           'scenery',
           0.1,
-          ...carpet(floor + 70),
+          ...carpet(floor + 70, field),
           ...curtain,
           ...placed(curtain, { at: [WIDTH, 0], flip: true }),
           ...lantern([330, 150]),

@@ -1,6 +1,8 @@
+import type { Random } from '@ruya/core';
 import { HEIGHT, WIDTH } from '../scene/scene';
-import { form, light } from '../shapes/art';
-import { series, within, type Point } from '../shapes/geometry';
+import { form, light, type Art } from '../shapes/art';
+import { dome } from '../shapes/buildings';
+import { lerp, nth, series, within, type Point } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
 import { circle, leaf, ribbon, type Shape } from '../shapes/paths';
 import { boughs } from '../shapes/trees';
@@ -13,6 +15,28 @@ function kelp(x: number, foot: number, height: number, girth: number, phase: num
     [0.4, 1, 0.6, 1, 0.5, 0.8, 0].map((share) => share * girth),
     50,
   );
+}
+
+function jellyfish([x, y]: Point, size: number): Art {
+  const tentacles = series(5, (t) =>
+    ribbon(
+      (s) => [x + (t - 0.5) * size * 1.3 + Math.sin(s * 8 + t * 5) * size * 0.16, y + s * size * 2.8],
+      [1.8, 1.4, 0],
+    ),
+  );
+  return [light([dome([x, y], size), ...tentacles], INK.pink, { alpha: 0.55 })];
+}
+
+/** Clumps of sea fans and anemones along the sea bed. */
+function reef(level: number, random: Random): Art {
+  return series(9, (t, index) => {
+    const foot: Point = [t * WIDTH + within(random, -30, 30), level + within(random, -10, 30)];
+    const size = within(random, 50, 80) + Math.abs(t - 0.5) * 150;
+    return form(
+      series(9, (s) => leaf(foot, lerp(124, 236, s), size * within(random, 0.75, 1), size * 0.13, 10)),
+      nth([INK.coral, INK.lilac, INK.yellow], index % 3),
+    );
+  });
 }
 
 export const underwater: Setting = {
@@ -49,6 +73,13 @@ export const underwater: Setting = {
         hill(rolling(horizon + 40, 50, random), 0.6, INK.teal),
       ],
       near: [
+        layer(
+          'scenery',
+          0.4,
+          ...reef(shore - 24, random),
+          ...jellyfish([130, 250], 34),
+          ...jellyfish([WIDTH - 90, 150], 26),
+        ),
         hill(rolling(shore, 50, random), 0.2, INK.sand),
         layer(
           'scenery',

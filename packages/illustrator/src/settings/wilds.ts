@@ -103,7 +103,7 @@ export const mountains: Setting = {
             INK.slate,
           ),
         ),
-        flowersInCorners(INK.lilac, random),
+        flowersInCorners(scene, INK.lilac, random),
       ],
     };
   },

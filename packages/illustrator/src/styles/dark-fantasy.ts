@@ -71,7 +71,10 @@ export const darkFantasy: Style = {
   tone({ palette }, color, layer) {
     const value = lightness(color);
     const exposure = isActor(layer) ? 1.12 : layer.role === 'cloud' ? 0.58 : 0.46;
-    const ashen = ramp(ASHES, value * exposure + (layer.role === 'subject' ? 0.2 : 0));
+    const ashen = ramp(
+      ASHES,
+      value * exposure + (layer.role === 'subject' ? 0.2 : layer.role === 'figure' ? 0.06 : 0),
+    );
     const toned = mix(ashen, ramp(BLOOD, value * (isActor(layer) ? 1.05 : 0.75)), redness(color));
     return isActor(layer) ? mix(toned, color, 0.22) : mix(toned, palette.haze, layer.depth ** 1.6 * 0.66);
   },
@@ -121,5 +124,5 @@ export const darkFantasy: Style = {
     vignette(sheet.context, PITCH, 0.55);
     grain(sheet.context, 4);
   },
-  caption: { face: 'capitals', onDark: () => BONE, onLight: PITCH },
+  caption: { face: 'capitals', onDark: BONE, onLight: PITCH },
 };

@@ -86,10 +86,14 @@ export const mystical: Style = {
   },
   tone({ palette }, color, { role, depth }) {
     const value = lightness(color);
-    if (role === 'subject') return ramp(GOLD, 0.2 + value * 0.85);
+    if (role === 'subject') return ramp(GOLD, 0.26 + value * 0.5);
     if (role === 'plant') return ramp(GOLD, 0.08 + value * 0.85);
     if (role === 'figure') return mix(color, ramp(VIOLETS, value * 1.25), 0.36);
-    return mix(ramp(VIOLETS, value * (role === 'cloud' ? 0.72 : 0.52)), palette.haze, depth ** 1.6 * 0.62);
+    return mix(
+      ramp(VIOLETS, 0.05 + value * (role === 'cloud' ? 0.68 : 0.58)),
+      palette.haze,
+      depth ** 1.6 * 0.62,
+    );
   },
   form({ context, palette }, part, layer) {
     const box = boundsOf(part.shape);
@@ -100,7 +104,7 @@ export const mystical: Style = {
         context,
         part,
         mix(part.color, GOLD[4], 0.7),
-        downward(context, box, [mix(part.color, GOLD[4], 0.35), part.color, mix(part.color, GOLD[1], 0.6)]),
+        downward(context, box, [mix(part.color, GOLD[4], 0.28), part.color, mix(part.color, GOLD[1], 0.6)]),
         [2, 3],
         1.5,
       );
@@ -157,7 +161,7 @@ export const mystical: Style = {
   },
   caption: {
     face: 'script',
-    onDark: ({ context }, area) => downward(context, area, [GOLD[4], GOLD[3], GOLD[3]]),
+    onDark: GOLD[3],
     onLight: MIDNIGHT,
   },
 };

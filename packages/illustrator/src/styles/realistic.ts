@@ -1,5 +1,5 @@
-import { glowing, pool, rimmed, using } from '../paint/brush';
-import { litBy, mix } from '../paint/color';
+import { fill, glowing, outline, pool, radial, rimmed, using } from '../paint/brush';
+import { faded, litBy, mix } from '../paint/color';
 import { emboss, foilFor } from '../paint/foil';
 import { bloom, grain, vignette } from '../paint/lens';
 import { noise, veil } from '../paint/noise';
@@ -14,7 +14,7 @@ import { glitter, reflection, waterWash, withinShape } from './water';
 
 const PALETTES: Record<Time, Palette> = {
   dawn: {
-    sky: ['#27447c', '#5a78ad', '#b9a5c0', '#f7c3a6', '#ffe6b3'],
+    sky: ['#1d3670', '#44629e', '#9886b4', '#ec9f92', '#ffd396'],
     haze: '#e6bfb4',
     light: '#ffe2b0',
     shade: '#1d1d33',
@@ -74,7 +74,7 @@ export const realistic: Style = {
     skyGradient(sheet);
     if (scene.time !== 'day')
       stars(sheet, showsSun(scene) ? 130 : 900, INK.white, showsSun(scene) ? 0.5 : 1 - clouded * 0.7);
-    halo(sheet, palette.light, 760, showsSun(scene) ? 0.62 - clouded * 0.3 : 0.45);
+    halo(sheet, palette.light, 760, showsSun(scene) ? 0.5 - clouded * 0.24 : 0.45);
     if (showsSun(scene)) {
       halo(sheet, palette.light, scene.orb.radius * 2.2, 1);
       using(context, { filter: 'blur(5px)' }, () =>
@@ -107,7 +107,7 @@ export const realistic: Style = {
       return mix(litBy(color, mix(ambient, INK.white, 0.5)), palette.haze, 0.2 + layer.depth * 0.5);
     if (isActor(layer))
       return mix(litBy(color, mix(ambient, palette.light, 0.3)), palette.haze, layer.depth * 0.2);
-    const shaded = mix(litBy(color, ambient), palette.shade, layer.role === 'plant' ? 0.3 : 0.12);
+    const shaded = mix(litBy(color, ambient), palette.shade, layer.role === 'plant' ? 0.16 : 0.08);
     return mix(shaded, mix(palette.sky[2] ?? palette.haze, palette.haze, 0.5), layer.depth ** 1.7 * 0.78);
   },
   form: (sheet, part, layer) => backlit(sheet, part, layer, sheet.palette.light),
@@ -124,9 +124,13 @@ export const realistic: Style = {
       const at = toward(centre, random() * 360, radius * within(random, 0.72, 1));
       return index % 8 ? circle(at, within(random, 0.8, 2.4)) : sparkle(at, within(random, 7, 13));
     });
-    pool(context, centre, radius * 1.8, palette.shade, 0.62);
-    pool(context, centre, radius * 1.3, INK.orange, 0.4);
-    glowing(context, { shape }, INK.lamp, INK.orange, 44);
+    const dusk = [0.62, 0.58, 0.42, 0.16, 0.04, 0].map((alpha) =>
+      faded(palette.sky[0] ?? palette.shade, alpha),
+    );
+    fill(context, { shape: circle(centre, radius * 1.6) }, radial(context, centre, radius * 1.6, dusk));
+    pool(context, centre, radius * 1.3, INK.orange, 0.22);
+    glowing(context, { shape }, INK.lamp, faded(INK.orange, 0.7), 30);
+    outline(context, { shape }, INK.bark, 1.2);
     rimmed(context, { shape }, INK.starlight, foilFor(context, { shape }), [2, 3], 1.5);
     glowing(context, { shape: join(motes) }, INK.starlight, INK.lamp, 8);
   },
@@ -138,5 +142,5 @@ export const realistic: Style = {
     grain(sheet.context, 3.5);
   },
   glare: (sheet) => showsSun(sheet.scene) && sheet.scene.setting !== 'underwater' && sunbeams(sheet),
-  caption: { face: 'script', onDark: () => INK.white, onLight: INK.navy },
+  caption: { face: 'script', onDark: INK.white, onLight: INK.navy },
 };

@@ -1,6 +1,7 @@
 import { downward, fill, glowing, outline, radial, rimmed } from '../paint/brush';
 import { brightest, faded, greenness, lightness, mix, ramp } from '../paint/color';
 import { WIDTH } from '../scene/scene';
+import { SETTINGS } from '../settings';
 import { below } from '../settings/terrain';
 import { boundsOf, form } from '../shapes/art';
 import { puff } from '../shapes/clouds';
@@ -32,9 +33,9 @@ export const softPastel: Style = {
     rimmed(context, orb, '#ffcf96', mix(palette.light, MILK, 0.35), [-8, -10], 16);
   },
   tone({ palette }, color, layer) {
-    const chalk = ramp(CHALKS, lightness(color) * 1.15);
+    const chalk = ramp(CHALKS, lightness(color) * (layer.role === 'scenery' ? 0.9 : 1.15));
     if (isActor(layer)) return mix(mix(color, brightest(color), lightness(color) * 0.7), chalk, 0.3);
-    const tint = mix(mix(brightest(color), MILK, 0.3), chalk, 0.5);
+    const tint = mix(mix(brightest(color), MILK, 0.15), chalk, layer.role === 'scenery' ? 0.62 : 0.5);
     return mix(
       mix(tint, ramp(MINTS, lightness(color) * 1.3), greenness(color)),
       palette.haze,
@@ -107,21 +108,24 @@ export const softPastel: Style = {
   },
   mist: 0.2,
   luminous: false,
-  foreground: ({ random }) => [
-    {
-      role: 'cloud',
-      depth: 0,
-      art: [
-        form(
-          below(() => 1850),
-          MILK,
-        ),
-        form(puff([60, 1880], 700, random), MILK),
-        form(puff([WIDTH - 40, 1900], 760, random), MILK),
-        form(puff([500, 1990], 760, random), MILK),
-      ],
-    },
-  ],
+  foreground: ({ scene, random }) =>
+    SETTINGS[scene.setting].enclosed
+      ? []
+      : [
+          {
+            role: 'cloud',
+            depth: 0,
+            art: [
+              form(
+                below(() => 1850),
+                MILK,
+              ),
+              form(puff([60, 1880], 700, random), MILK),
+              form(puff([WIDTH - 40, 1900], 760, random), MILK),
+              form(puff([500, 1990], 760, random), MILK),
+            ],
+          },
+        ],
   finish(sheet) {
     const { context, random } = sheet;
     const twinkles = series(16, (_, index) =>
@@ -133,5 +137,5 @@ export const softPastel: Style = {
     fill(context, { shape: join(twinkles) }, MILK);
     rubChalk(sheet);
   },
-  caption: { face: 'script', onDark: () => MILK, onLight: '#5a3d8e' },
+  caption: { face: 'script', onDark: MILK, onLight: '#5a3d8e' },
 };

@@ -1,7 +1,7 @@
 import type { Random } from '@ruya/core';
-import type { Context, Paint } from '../paint/brush';
+import type { Context } from '../paint/brush';
 import type { Scene } from '../scene/scene';
-import type { Art, Box, Color, Part } from '../shapes/art';
+import type { Art, Color, Part } from '../shapes/art';
 import type { Point } from '../shapes/geometry';
 import type { Shape } from '../shapes/paths';
 
@@ -62,7 +62,7 @@ export interface Style {
   glare?: (sheet: Sheet) => void;
   /** The medium itself: lens, paper, chalk or frame. */
   finish: (sheet: Sheet) => void;
-  caption: { face: 'script' | 'capitals'; onDark: (sheet: Sheet, area: Box) => Paint; onLight: Color };
+  caption: { face: 'script' | 'capitals'; onDark: Color; onLight: Color };
 }
 
 export const isLand = ({ role }: Layer): boolean => role === 'rock' || role === 'ground' || role === 'cloud';

@@ -125,5 +125,5 @@ export const watercolor: Style = {
     dryOnPaper(sheet);
     spatter(sheet);
   },
-  caption: { face: 'script', onDark: () => INK.white, onLight: '#33295e' },
+  caption: { face: 'script', onDark: INK.white, onLight: '#33295e' },
 };
