@@ -14,3 +14,13 @@ export const DREAM_SECTIONS = {
   },
   affirmation: { about: '"Ben" diliyle, bu rüyaya özgü tek olumlama cümlesi.', words: 10, sentences: 1 },
 };
+
+/** Where the lexicon has little to say, the model says more. */
+export const LONGER_SECTIONS = {
+  ...DREAM_SECTIONS,
+  psychMessage: {
+    about: 'Bu rüya ve bıraktığı duygu ne anlatıyor olabilir? Dört cümle; sonuncusu ona bir soru olsun.',
+    words: 60,
+    sentences: 4,
+  },
+};

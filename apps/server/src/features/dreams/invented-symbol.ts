@@ -1,12 +1,24 @@
 import { fold } from '@ruya/core';
-import type { DreamSymbol, Finder } from '@ruya/interpreter';
+import type { DreamSymbol, Finder, RankedSymbol } from '@ruya/interpreter';
 
-/** Nobody names these as a figure of speech. A door, a road or a storm may well be one. */
-const NEVER_FIGURES = new Set(['animals', 'birds', 'family', 'myth', 'vehicles', 'food']);
-/** A retelling may put what she did or felt in other words. */
-const PARAPHRASED = new Set(['actions', 'situations', 'feelings', 'occasions']);
 /** Lighter symbols are background: a room, a morning, a hand. */
 const LEAST_WEIGHT = 2;
+/** The groups in which a symbol of this weight is no figure of speech. A door, a road or a storm may well be one. */
+const LITERAL_FROM: Record<string, number> = {
+  animals: 2,
+  birds: 2,
+  family: 2,
+  myth: 3,
+  people: 3,
+  objects: 3,
+  health: 3,
+  faith: 3,
+};
+const FIGURES = new Set(['aile', 'çocuk', 'çocukluk', 'kanat', 'büyü', 'doğum', 'nur', 'düşman']);
+/** A retelling may put what she did or felt in other words. */
+const PARAPHRASED = new Set(['actions', 'situations', 'feelings', 'occasions']);
+/** "rüyandaki eski anahtar", "anahtar sembolü" */
+const CLAIM = { before: /\b(?:ruyan?daki|gordugun)(?: [a-z]+)? $/, after: /^ (?:sembol|imge)/ };
 
 /**
  * A symbol that `passage` names and `given` (her dream, and what the model was told) does not.
@@ -18,19 +30,24 @@ export function inventedSymbol(
   given: string,
   isRetelling: boolean,
 ): DreamSymbol | undefined {
-  const known = new Set(finder.read(given).found.map(({ id }) => id));
-  const givenText = fold(given);
-  // The finder rightly skips "yılan değildi" and "kuş gibi", yet the model may speak of them.
-  const isWritten = ({ name, words }: DreamSymbol): boolean =>
-    [name, ...words].some((word) =>
-      new RegExp(`\\b${fold(word).replace(/(?<=...)[kpt]$/, '')}`).test(givenText),
+  const { symbols, found } = finder.read(passage);
+  const isClaimed = ({ id }: DreamSymbol): boolean =>
+    found.some(
+      (span) =>
+        span.id === id &&
+        (CLAIM.before.test(fold(passage.slice(0, span.start))) ||
+          CLAIM.after.test(fold(passage.slice(span.end)))),
     );
-  return finder
-    .read(passage)
-    .symbols.map(({ symbol }) => symbol)
-    .filter(
-      ({ weight, group }) =>
-        weight >= LEAST_WEIGHT && (isRetelling ? !PARAPHRASED.has(group) : NEVER_FIGURES.has(group)),
-    )
-    .find((symbol) => !known.has(symbol.id) && !isWritten(symbol));
+  const isMeantLiterally = ({ symbol }: RankedSymbol): boolean =>
+    isRetelling || isClaimed(symbol)
+      ? symbol.weight >= LEAST_WEIGHT && !PARAPHRASED.has(symbol.group)
+      : symbol.weight >= (LITERAL_FROM[symbol.group] ?? Infinity) && !FIGURES.has(symbol.name);
+
+  const known = new Set(finder.read(given).found.map(({ id }) => id));
+  // The finder rightly skips "yılan değildi" and "kuş gibi", yet the model may speak of them.
+  const lemmas = new Set(given.match(/\p{L}+/gu)?.flatMap((word) => finder.lemmas(word)));
+  const isGiven = ({ id, name, words }: DreamSymbol): boolean =>
+    known.has(id) || [name, ...words].some((phrase) => phrase.split(' ').every((word) => lemmas.has(word)));
+
+  return symbols.filter(isMeantLiterally).find(({ symbol }) => !isGiven(symbol))?.symbol;
 }

@@ -6,6 +6,8 @@ export interface Field {
 
 /** One question to a model. It is plain data, so that it can be sent to another process. */
 export interface Question {
+  /** Questions of one kind begin alike, and share a cache. */
+  kind: string;
   system: string;
   prompt: string;
   /** What decoding is constrained to. Without them the model writes freely. */

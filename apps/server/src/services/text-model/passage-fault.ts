@@ -4,6 +4,8 @@ import { languageOf, sentencesOf, wordingFault } from '@ruya/interpreter';
 const FEWEST_WORDS = 3;
 /** So many words said twice in one passage are a loop. */
 const LOOP_WORDS = 4;
+const ROOT_LETTERS = 5;
+const MOST_OF_ONE_ROOT = 3;
 
 const CLOSED = /[.!?…]["”’»)]?$/;
 /** Another script, markup, a link or a control character. */
@@ -13,12 +15,22 @@ const REFUSAL =
 
 export const wordsOf = (text: string): string[] => lowerCase(text).match(/[\p{L}\p{N}'’]+/gu) ?? [];
 
+/** A model that circles round one word changes its endings: "karşı karşıya karşıladığını". */
+function harps(words: string[]): boolean {
+  const roots = words.flatMap((word) =>
+    word.length >= ROOT_LETTERS && !word.startsWith('kendi') ? word.slice(0, ROOT_LETTERS) : [],
+  );
+  const most = Math.max(MOST_OF_ONE_ROOT, words.length / 10);
+  return roots.some((root) => roots.filter((other) => other === root).length > most);
+}
+
 /** What is wrong with a passage however it goes on, so that the model can be stopped at once. */
 export function runawayFault(passage: string, mostWords: number): string | null {
   const words = wordsOf(passage);
   // The last word may still be growing.
   const runs = words.slice(LOOP_WORDS).map((_, at) => words.slice(at, at + LOOP_WORDS).join(' '));
-  if (new Set(runs).size < runs.length || /(\p{L}{1,8})\1{4}/u.test(passage)) return 'looping';
+  if (new Set(runs).size < runs.length || harps(words) || /(\p{L}{1,8})\1{4}/u.test(passage))
+    return 'looping';
   return words.length > mostWords ? 'too_long' : null;
 }
 
@@ -29,8 +41,10 @@ function repeats(passage: string, earlier: string[]): boolean {
 
 /** One English sentence among Turkish ones is enough. Very short ones say too little of their language. */
 function isTurkish(passage: string): boolean {
-  const sentences = sentencesOf(passage).filter((sentence) => wordsOf(sentence).length > FEWEST_WORDS);
-  return !NOT_PROSE.test(passage) && [passage, ...sentences].every((text) => languageOf(text) === 'turkish');
+  const doubtful = sentencesOf(passage).filter(
+    (sentence) => wordsOf(sentence).length > FEWEST_WORDS && !/[çğıöşü]/.test(sentence),
+  );
+  return !NOT_PROSE.test(passage) && [passage, ...doubtful].every((text) => languageOf(text) === 'turkish');
 }
 
 /** Why no task may show this passage, as a code, or null. `earlier` are the passages before it. */

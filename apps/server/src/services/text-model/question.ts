@@ -16,6 +16,7 @@ export function questionOf<Name extends string>(
   wanted = Object.keys(sections) as Name[],
 ): Question {
   return {
+    kind: instructions,
     system: houseRules(instructions, sections),
     prompt: JSON.stringify(facts).replace(TEMPLATE_MARK, (mark) => `\\u00${mark.charCodeAt(0).toString(16)}`),
     fields: wanted.map((name) => {

@@ -29,7 +29,7 @@ const NO_THINKING = {
 interface Loaded {
   model: LlamaModel;
   template: ChatWrapper;
-  sequenceFor(system: string): LlamaContextSequence;
+  sequenceFor(kind: string): LlamaContextSequence;
 }
 
 async function load(llama: Llama, { path, threads }: Loading): Promise<Loaded> {
@@ -43,12 +43,12 @@ async function load(llama: Llama, { path, threads }: Loading): Promise<Loaded> {
     swaFullCache: true,
   });
   const [own, shared] = [context.getSequence(), context.getSequence()];
-  let firstSystem: string | undefined;
+  let firstKind: string | undefined;
   return {
     model,
     template: resolveChatWrapper(model, { customWrapperSettings: NO_THINKING, warningLogs: false }),
     // The first kind of text that is asked for, the dream, keeps a cache that no other kind overwrites.
-    sequenceFor: (system) => (system === (firstSystem ??= system) ? own : shared),
+    sequenceFor: (kind) => (kind === (firstKind ??= kind) ? own : shared),
   };
 }
 
@@ -64,7 +64,7 @@ async function read(sequence: LlamaContextSequence, prompt: Token[], signal: Abo
 
 async function* answer(loaded: Loaded, question: Question, signal: AbortSignal): AsyncGenerator<string> {
   const { model, template } = loaded;
-  const { system, prompt, fields, maxTokens } = question;
+  const { kind, system, prompt, fields, maxTokens } = question;
   const { contextText } = template.generateContextState({
     chatHistory: [
       { type: 'system', text: system },
@@ -74,7 +74,7 @@ async function* answer(loaded: Loaded, question: Question, signal: AbortSignal):
   });
   const tokens = contextText.tokenize(model.tokenizer);
   if (tokens.length + maxTokens > CONTEXT_TOKENS) throw new ModelFailure('prompt_too_long');
-  const sequence = loaded.sequenceFor(system);
+  const sequence = loaded.sequenceFor(kind);
   await read(sequence, tokens, signal);
 
   const grammar = fields && (await model.llama.createGrammar({ grammar: grammarOf(fields) }));

@@ -15,5 +15,5 @@ export function reasonOf(code: string, folder: string): string {
     crashed: 'its process keeps dying, perhaps for lack of memory',
     trial_timeout: 'it was too slow in its trial on this hardware',
   };
-  return reasons[code] ?? `it failed (${code})`;
+  return reasons[code] ?? `it failed${code.startsWith('trial_') ? ' in its trial' : ''} (${code})`;
 }
