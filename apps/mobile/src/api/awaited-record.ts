@@ -4,7 +4,9 @@ import { KEEP_OFFLINE } from './cache';
 import { api } from './client';
 
 const FIRST_POLL_MS = 30;
-const SLOWEST_POLL_MS = 1000;
+/** A section that is finished between two requests waits for the next, so the pause stays short. */
+const SLOWEST_POLL_MS = 240;
+const AFTER_ERROR_MS = 1000;
 
 /**
  * The query of a record that the server is still writing: a dream, a picture, a reading.
@@ -24,7 +26,7 @@ export function awaitedRecord<T extends { status: string }>(
     refetchInterval: ({ state }) => {
       if (state.data?.status !== 'pending') return false;
       return state.error
-        ? SLOWEST_POLL_MS
+        ? AFTER_ERROR_MS
         : Math.min(FIRST_POLL_MS * 2 ** state.dataUpdateCount, SLOWEST_POLL_MS);
     },
   };

@@ -38,9 +38,11 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
       </Column>
       {dream.status === 'blocked' && <CrisisHelp />}
       <DreamText dream={dream} />
+      {/* The wait stands where the next section will appear. */}
+      {dream.status === 'pending' && !dream.summary && <Interpreting dream={dream} />}
       {(dream.status === 'pending' || dream.status === 'ready') && <Interpretation dream={dream} />}
       {match(dream.status)
-        .with('pending', () => <Interpreting />)
+        .with('pending', () => dream.summary && <Interpreting dream={dream} />)
         .with('failed', () => <FailedDream dream={dream} />)
         .with('blocked', () => null)
         .with('ready', () => <Disclaimer writer={dream.writer} />)

@@ -1,17 +1,11 @@
-import { type Dream, DREAM_ERRORS, dreamSchema } from '@ruya/core';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type Dream, DREAM_ERRORS } from '@ruya/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { api } from '@/api';
 import { Button, EmptyState, FailureNotice } from '@/ui';
-import { showDream } from './queries';
+import { useRetry } from './use-retry';
 
 export function FailedDream({ dream }: { dream: Dream }): ReactNode {
-  const client = useQueryClient();
-  const retry = useMutation({
-    mutationFn: (body: { writer?: 'lexicon' }) => api.post(`/dreams/${dream.id}/retry`, dreamSchema, body),
-    onSuccess: (retried) => showDream(client, retried),
-  });
+  const retry = useRetry(dream);
   const cause = dream.errorCode ?? 'model_failed';
   const asking = retry.isPending ? (retry.variables.writer ?? 'model') : null;
 

@@ -1,14 +1,16 @@
+import type { Dream } from '@ruya/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useOnline } from '@/api';
 import { Lottie } from '@/device/lottie';
 import { Column, Icon, Medallion, Text, useReducedMotion } from '@/ui';
 import { INTERPRETING } from './interpreting-animation';
+import { PlaceInLine } from './place-in-line';
 
 const SIZE = 168;
 /** The lexicon answers sooner than this, and then the web player is never fetched. */
 const ANIMATE_AFTER_MS = 600;
 
-export function Interpreting(): ReactNode {
+export function Interpreting({ dream }: { dream: Dream }): ReactNode {
   const online = useOnline();
   const reducedMotion = useReducedMotion();
   const [waiting, setWaiting] = useState(false);
@@ -26,8 +28,9 @@ export function Interpreting(): ReactNode {
     <Column center gap="sm" role="status">
       {waiting && !reducedMotion ? <Lottie source={INTERPRETING} size={SIZE} still={still} /> : still}
       <Text variant="quote" tone="goldLight" center>
-        Rüyan yorumlanıyor
+        {dream.line?.ahead ? 'Rüyan sırasını bekliyor' : 'Rüyan yorumlanıyor'}
       </Text>
+      {online && <PlaceInLine dream={dream} />}
       <Text tone="muted" center>
         {online
           ? 'Beklemen gerekmez; hazır olunca defterinde bulursun.'
