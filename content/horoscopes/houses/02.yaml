@@ -31,7 +31,7 @@ daily:
 weekly:
   general:
     Kök salma haftası: Başlangıçların heyecanı yerini bakıma bırakıyor. Yeni ektiğin ne varsa ona düzenli su ver; büyüme çoğu zaman toprağın altında, gösterişsiz ilerler.
-    Neye kıymet veriyorsun: Günlerinin nasıl geçtiği, neyi önemsediğini sözlerinden iyi anlatır. Aradaki farkı yargılamadan gör ve küçük bir ayar yap.
+    Neye kıymet veriyorsun?: Günlerinin nasıl geçtiği, neyi önemsediğini sözlerinden iyi anlatır. Aradaki farkı yargılamadan gör ve küçük bir ayar yap.
     Kendi ambarın: Sabır, beceri, dost, deneyim; biriktirdiklerin sandığından çok. Kendini eksik hissettiğin anlarda bu sayımı yeniden yap.
     Sade ve yeterli: Hayatında yer kaplayan her şey seni beslemiyor olabilir. Kullandığını, sevdiğini ve yalnızca alıştığını birbirinden ayırmak için güzel günler.
     Emeğine sahip çık: Görünmeyen işlerin de bir ağırlığı var. Onları önce sen say ki başkalarına anlatırken sesin titremesin.

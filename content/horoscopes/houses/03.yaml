@@ -34,7 +34,7 @@ weekly:
     Yeniden öğrenci ol: Acemiliğin kendine has bir neşesi var. Sırf merak ettiğin için bir şey öğren; işe yaraması şart değil.
     Yakındakilere bak: Hayat büyük ölçüde her gün selamlaştığın insanlarla örülüyor. Mahallene, komşuna, yol arkadaşlarına biraz daha dikkatle bak.
     Hikâyeni tazele: Kendin hakkında yıllardır tekrarladığın bir cümle olabilir. Hâlâ doğru mu diye yokla; değilse yenisini kurma hakkı senin.
-    Zihnine ne giriyor: Okuduğun, dinlediğin, maruz kaldığın her şey içinde bir iz bırakıyor. Sofranı seçer gibi seç; seni doyuranı çoğalt, şişireni azalt.
+    Zihnine ne giriyor?: Okuduğun, dinlediğin, maruz kaldığın her şey içinde bir iz bırakıyor. Sofranı seçer gibi seç; seni doyuranı çoğalt, şişireni azalt.
   love:
     - Tatlı dil bu günlerde sana yakışıyor. Beğendiğin şeyi ayrıntısıyla söyle; genel övgü unutulur, özel olanı kalır.
     - Büyük buluşmalar yerine kısa yürüyüşleri dene. Yan yana giderken konuşmak daha kolaydır.

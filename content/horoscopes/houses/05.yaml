@@ -5,7 +5,7 @@ daily:
     Rengini göster: İçinde sahneye çıkmak isteyen bir yan var. Onu “ayıp olur” diye susturmadan önce, ne söylemek istediğini bir dinle.
     Neşeyi erteleme: Keyfi bütün işler bittikten sonraya bırakırsan sıra ona hiç gelmez. Tatlıyı bu kez yemeğin başına al.
     Acemi ve mutlu: Güzel olmasına uğraşmadan çiz, söyle, pişir. Yaratmanın sevinci sonuçta değil, ellerin meşgulken geçen o dalgın saatte.
-    Kalbin neye çarpıyor: Gün içinde gözlerinin parladığı anları yakala. Heves, insana yolunu gösteren en dürüst pusulalardan biri.
+    Kalbin neye çarpıyor?: Gün içinde gözlerinin parladığı anları yakala. Heves, insana yolunu gösteren en dürüst pusulalardan biri.
     Sokaktaki çocuk: Akşam olup da eve çağrılana kadar oynadığın günleri hatırla. O çocuk bugün senden ne isterdi?
   love:
     - Biraz cilve, biraz oyun havayı değiştirir. Ciddi konular bir akşam bekleyebilir.
@@ -38,7 +38,7 @@ weekly:
   love:
     - Gönül işlerinde hava ılık. Bir yere varmaya çalışmadan, hoşlanmanın kendisinden keyif al.
     - Sevgini cömertçe, biraz da gösterişle anlatmak isteyebilirsin. İçinden geliyorsa kısma.
-    - İlk günlerin merakı, eski bağlarda da uyanabilir. Birlikte ikinizin de acemisi olduğu bir şey deneyin ya da tek başına dene.
+    - İlk günlerin merakı, eski bağlarda da uyanabilir. Sevdiğin birini, ikinizin de acemisi olduğunuz bir şeye davet et.
     - Kelebekler güzel, huzur da öyle. Heyecanın seni büyütüyor mu, tedirgin mi ediyor; farkına bak.
     - Bir konser, bir sergi, bir film kalbini yumuşatabilir. Güzelliğe yakın durmak aşkın provasıdır.
   work:

@@ -3,7 +3,7 @@ daily:
   general:
     Karşındaki ayna: Başkasında seni en çok çeken ya da kızdıran şey, sana dair bir haber taşıyor olabilir. Bugünkü karşılaşmalara biraz da bu gözle bak.
     İki kişilik masa: Her şeyi tek başına düşünmek zorunda değilsin. Aklındakini güvendiğin birine aç; ikinci bir çift göz odayı genişletir.
-    Orta yol nerede: Uzlaşmak, hep aynı kişinin yürümesi demek değil. Attığın adımları da, sana doğru atılanları da dürüstçe say.
+    Orta yol nerede?: Uzlaşmak, hep aynı kişinin yürümesi demek değil. Attığın adımları da, sana doğru atılanları da dürüstçe say.
     Nazik bir hayır: Huzur kaçmasın diye verilen her evet, içeride küçük bir huzursuzluk bırakır. Sınırını sıcak bir sesle de çizebilirsin.
     Onun penceresinden: Haklı olduğun bir konuda bile karşı taraftan görünen manzara farklıdır. Taşınman gerekmiyor; bir uğrayıp bakman yeter.
     Yan yana: Bazı insanlar hayatımızda o kadar sağlam durur ki onları görmez oluruz. Bugün gözünü yanındakine yeniden alıştır.

@@ -26,7 +26,7 @@ daily:
     - Hiç dinlemediğin bir dilde şarkı aç. Anlamadan sevmek dinlendirici bir şey.
     - Varış yeri olmayan bir yürüyüş yap. Köşelerde kararı ayakların versin.
     - Sana güç veren bir dizeyi ya da sözü yanında taşı. Daraldığında cebinden çıkarırsın.
-    - Tanımadığın bir tadı dene. Küçük maceralar da cesaret kasını çalıştırır.
+    - Tanımadığın bir tadı dene. Cesaret, küçük maceralarla büyür.
     - Hava kararınca başını kaldırıp bir yıldız ara. Küçük olduğunu hatırlamak bazen büyük rahatlık.
 weekly:
   general:

@@ -1,7 +1,7 @@
 area: hedefler ve görünürlük
 daily:
   general:
-    Kimin zirvesi: Tırmanmaya devam etmeden önce dağın senin olup olmadığına bak. Başarı kelimesini bugün kendi sözlüğünden oku.
+    Kimin zirvesi?: Tırmanmaya devam etmeden önce dağın senin olup olmadığına bak. Başarı kelimesini bugün kendi sözlüğünden oku.
     Görünür ol: Emeğinin kendiliğinden fark edilmesini beklemek uzun sürebilir. Yaptığını sade bir dille söylemek de işin bir parçası.
     Dümen sende: Birinin çıkıp “artık hazırsın” demesini bekliyor olabilirsin. O izni verecek kişi epeydir sensin.
     Geldiğin yol: Gözün hep bir sonraki basamakta olunca çıktıklarını unutuyorsun. Birkaç yıl önceki hâlin bugününü görse neye şaşırırdı?

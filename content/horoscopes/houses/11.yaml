@@ -51,7 +51,7 @@ weekly:
     - Birlikte hareket etmek hevesini artırır. Bir yürüyüş grubu ya da halay, ikisi de olur.
     - Herkesin organizatörü olmak yorabilir. Bu kez planı başkası yapsın, sen yalnızca katıl.
     - Haksızlığa duyduğun öfkeyi tek bir somut katkıya çevir. Ekran başında yanmak kimseyi ısıtmıyor.
-    - Sosyal gücünün de bir dibi var. Dolu günlerin arasına boş bir akşam yerleştir.
+    - Kalabalığa dayanmanın da bir sınırı var. Dolu günlerin arasına boş bir akşam yerleştir.
     - Arkadaş arasında gerilim çıkarsa taraf tutmak için acele etme. Kendi huzurun da masada.
 newMoon:
   - Yeni Ay dileklerin evinde; en çekindiğin umudu bile bu gece yazabilirsin.

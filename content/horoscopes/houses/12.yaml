@@ -51,7 +51,7 @@ weekly:
     - Gücün dalga dalga gelebilir. Çekildiğinde kürek çekme, kıyıda bekle.
     - Yumuşak hareketler sana daha iyi gelebilir. Esne, yüz, ağır ağır yürü.
     - Söylenmemiş kızgınlık geceleri dolaşmayı sever. Yatmadan önce onu bir sayfaya bırak.
-    - Kendi ayağına çelme taktığın anları merakla izle. O yanın seni neden korumaya çalışıyor?
+    - Kendi ayağına çelme taktığın anları merakla izle. O yanın seni hangi şeyden korumaya çalışıyor?
     - Dinlenmeyi haftanın artığına bırakma. Önce onu yerleştir, işleri çevresine diz.
 newMoon:
   - Yeni Ay haritanın en sessiz köşesinde; bu kez niyetin yalnızca dinlenmek olabilir.

@@ -29,8 +29,9 @@ export class HandClock {
   async advance({ db }: Server, date: string, time: string): Promise<void> {
     const start = turkeyInstant(date, time).getTime();
     const isBusy = async (): Promise<boolean> => {
+      const now = new Date(this.#clock.now()).toISOString();
       const { rows } = await db.execute(
-        sql`select 1 from pgboss.job where state <= 'active' and start_after <= pgboss.job_now() limit 1`,
+        sql`select 1 from pgboss.job where state <= 'active' and start_after <= ${now} limit 1`,
       );
       return rows.length > 0;
     };

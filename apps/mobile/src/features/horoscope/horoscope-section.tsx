@@ -24,7 +24,7 @@ export function HoroscopeSection(): ReactNode {
           <Text variant="subheading" center>
             {title}
           </Text>
-          <Text tone="muted" center numberOfLines={2}>
+          <Text tone="muted" center numberOfLines={3}>
             {text}
           </Text>
           <Text variant="strong" tone="gold">

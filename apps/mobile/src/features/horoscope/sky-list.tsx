@@ -15,7 +15,7 @@ function Line({ mark, title, note }: { mark: ReactNode; title: string; note?: st
   return (
     <Row>
       {mark}
-      <Column gap="xs" grow style={{ gap: 0 }}>
+      <Column grow style={{ gap: 0 }}>
         <Text variant="strong">{title}</Text>
         {note && (
           <Text variant="caption" tone="muted">

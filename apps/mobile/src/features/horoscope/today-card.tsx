@@ -2,9 +2,12 @@ import { formatDay, type Horoscope, moonOn, ZODIAC } from '@ruya/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { failureOf, useProfile } from '@/api';
-import { Card, Column, Icon, Label, Moon, Row, Text, useToday } from '@/ui';
+import { Card, Column, Icon, Label, Medallion, Moon, Row, Text, useToday } from '@/ui';
 import { isOutdated, useHoroscope } from './queries';
 import { moonLabel } from './wording';
+
+/** The first sentence only says where the Moon is, which a card draws. */
+const withoutOpening = (general: string): string => general.replace(/^.*?\. /, '');
 
 /** What a card says of her day: the horoscope, or why there is none yet. */
 export function useTodayTeaser(): { label: string; title: string; text: string; horoscope?: Horoscope } {
@@ -12,11 +15,12 @@ export function useTodayTeaser(): { label: string; title: string; text: string; 
   const today = useToday();
   const { data: horoscope, error } = useHoroscope(sign, 'daily');
   const day = horoscope && isOutdated(horoscope, today) ? formatDay(horoscope.periodStart) : 'Bugün';
+  const waiting = error ? failureOf(error).message : 'Gökyüzüne bakıyoruz…';
   return {
     horoscope,
     label: `${ZODIAC[sign].name} · ${day}`,
     title: horoscope?.parts.title ?? 'Günün burç yorumu',
-    text: horoscope?.parts.general ?? (error ? failureOf(error).message : 'Gökyüzüne bakıyoruz…'),
+    text: horoscope ? withoutOpening(horoscope.parts.general) : waiting,
   };
 }
 
@@ -27,8 +31,10 @@ export function TodayCard(): ReactNode {
   const moon = horoscope?.sky.moon ?? moonOn(today);
   return (
     <Card testID="today-horoscope" onPress={() => router.push('/horoscope')}>
-      <Row gap="lg">
-        <Moon angle={moon.angle} size={60} />
+      <Row>
+        <Medallion size={88}>
+          <Moon angle={moon.angle} size={48} />
+        </Medallion>
         <Column gap="xs" grow>
           <Label>{label}</Label>
           <Text variant="subheading">{title}</Text>

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { NotifyToggle } from '@/features/profile/notify-toggle';
 import { PROFILE, renderSignedIn, serve, signInAs } from '@/testing/app';
 import { MorningPush } from './morning-push';
 import { PushHint } from './push-hint';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -43,12 +45,13 @@ async function open({ notifyDaily = false, answer = 'granted' } = {}) {
       <PushHint />
     </>,
   );
-  await act(async () => undefined);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
   return { tokens: () => sent.filter(({ route }) => route.endsWith('push-token')), saved: () => profile };
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.mocked(isRunningInExpoGo).mockReturnValue(false);
   phone.getExpoPushTokenAsync.mockResolvedValue({ type: 'expo', data: TOKEN });
   phone.getLastNotificationResponse.mockReturnValue(null);
   phone.addNotificationResponseReceivedListener.mockReturnValue({ remove: jest.fn() });
@@ -77,6 +80,14 @@ test('a phone that gets no token says so, and her wish is kept', async () => {
   const { saved } = await open({ notifyDaily: true });
   await screen.findByText(/şu an kaydedemedik/, undefined, { timeout: 10_000 });
   expect(saved().notifyDaily).toBe(true);
+});
+
+test('Expo Go has push only on iOS; on Android the library is left alone', async () => {
+  jest.mocked(isRunningInExpoGo).mockReturnValue(true);
+  await open({ notifyDaily: true });
+  const onAndroid = Platform.OS === 'android';
+  expect(screen.queryByText(/yalnızca telefon uygulamasına/) !== null).toBe(onAndroid);
+  expect(phone.getPermissionsAsync.mock.calls.length === 0).toBe(onAndroid);
 });
 
 test('a tap opens the horoscope, from a cold start and while the app runs', async () => {

@@ -1,13 +1,23 @@
 import type { ReactNode } from 'react';
-import { Circle, ClipPath, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { colors } from '../tokens';
 import { Canvas } from './canvas';
 import { circle } from './shapes';
 
 const CENTRE = { cx: 50, cy: 50, r: 48 };
-const SEAS =
-  'M22 33c5-11 16-17 24-13 5 3 1 9 5 11 3-7 13-7 15 0 1 5 7 6 8 12s6 9 3 14-9 1-11-4-9-4-12-9-8 0-10 5 6 8 4 15-9 8-14 4-2-9-8-12-8-14-4-23Z';
-const CRATERS = circle(81, 37, 5) + circle(47, 83, 3) + circle(65, 74, 2) + circle(73, 68, 1.3);
+/** The seas, roughly where they lie, as soft round stains. */
+const SEAS: [cx: number, cy: number, r: number][] = [
+  [36, 27, 17],
+  [20, 45, 18],
+  [26, 60, 13],
+  [40, 67, 13],
+  [45, 45, 9],
+  [58, 29, 13],
+  [68, 44, 14],
+  [84, 36, 9],
+  [78, 59, 11],
+];
+const CRATERS = circle(45, 85, 3.2) + circle(64, 74, 2.2) + circle(34, 45, 2.4) + circle(57, 60, 1.5);
 /** Below this size the seas would only muddy the shape. */
 const DETAIL_FROM = 40;
 
@@ -22,28 +32,37 @@ function litPath(angle: number): string {
 
 /** The Moon in its true phase. `angle` comes from `moonOn(date)`. */
 export function Moon({ angle, size }: { angle: number; size: number }): ReactNode {
-  const lit = litPath(angle);
   const detailed = size >= DETAIL_FROM;
   return (
     <Canvas box={[100, 100]} width={size}>
       {({ id }) => (
         <>
           <Defs>
+            <RadialGradient id={`${id}shade`} cx="0.4" cy="0.35" r="0.7">
+              <Stop offset="0" stopColor={colors.edge} stopOpacity={detailed ? 0.6 : 0} />
+              <Stop offset="1" stopColor={colors.edge} stopOpacity={0} />
+            </RadialGradient>
             <RadialGradient id={`${id}light`} {...CENTRE} gradientUnits="userSpaceOnUse">
               <Stop offset="0.3" stopColor={colors.text} />
               <Stop offset="0.75" stopColor={colors.goldLight} />
               <Stop offset="1" stopColor={colors.gold} />
             </RadialGradient>
-            <ClipPath id={`${id}lit`}>
-              <Path d={lit} />
-            </ClipPath>
+            <RadialGradient id={`${id}sea`}>
+              <Stop offset="0.45" stopColor={colors.dusk} stopOpacity={0.22} />
+              <Stop offset="1" stopColor={colors.dusk} stopOpacity={0} />
+            </RadialGradient>
           </Defs>
           <Circle {...CENTRE} fill={colors.raised} />
-          {detailed && <Path d={SEAS + CRATERS} fill={colors.night} opacity={0.22} />}
-          <Circle {...CENTRE} fill="none" stroke={colors.gold} strokeWidth={80 / size} opacity={0.55} />
-          <Path d={lit} fill={`url(#${id}light)`} />
+          <Circle {...CENTRE} fill={`url(#${id}shade)`} />
+          <Circle {...CENTRE} fill="none" stroke={colors.gold} strokeWidth={80 / size} opacity={0.7} />
+          <Path d={litPath(angle)} fill={`url(#${id}light)`} />
           {detailed && (
-            <Path d={SEAS + CRATERS} fill={colors.goldDeep} opacity={0.3} clipPath={`url(#${id}lit)`} />
+            <>
+              {SEAS.map(([cx, cy, r]) => (
+                <Circle key={cx} cx={cx} cy={cy} r={r} fill={`url(#${id}sea)`} />
+              ))}
+              <Path d={CRATERS} fill="none" stroke={colors.goldDeep} strokeWidth={0.7} opacity={0.5} />
+            </>
           )}
         </>
       )}

@@ -82,7 +82,7 @@ export async function forgetTokens(db: Db, tokens: string[]): Promise<void> {
 
 export async function recordResults(db: Db, sent: Recipient[], results: PushResult[]): Promise<void> {
   const settled = sent
-    .map(({ userId, token }, index) => ({ id: userId, token, ...results[index] }))
+    .map(({ userId, token }, index) => ({ id: userId, token, status: 'failed', ...results[index] }))
     .filter(({ status }) => status !== 'failed');
   await db.execute(sql`
     update ${morningPushes} set status = 'done', token = result.token, receipt_id = result."receiptId"

@@ -11,7 +11,7 @@ export function morningMessage(
 ): Omit<PushMessage, 'to'> {
   return {
     title: `${ZODIAC[sign].name} için günün burcu`,
-    body: periodStart === day ? `${parts.title}. ${sentencesOf(parts.general)[0]}` : WITHOUT_TEXT,
+    body: periodStart === day ? `${parts.title}\n${sentencesOf(parts.general)[0]}` : WITHOUT_TEXT,
     data: HOROSCOPE_PUSH_DATA,
   };
 }

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import type { Log } from '../../log';
+import { createPace } from './pace';
 import type { PushMessage, PushResult, PushSender } from './push-sender';
 
-/** Expo permits 600. The rest is room for requests that the network delays unevenly. */
-const MESSAGES_A_SECOND = 590;
+const MESSAGES_A_SECOND = 600;
 /** The SDK sets no limit of its own. */
 const TIMEOUT_MS = 20_000;
 
@@ -24,7 +24,7 @@ function inTime<T>(request: Promise<T>): Promise<T> {
 
 export function expoSender(accessToken: string | undefined, log: Log): PushSender {
   const expo = new Expo({ accessToken });
-  let freeAt = 0;
+  const pace = createPace(MESSAGES_A_SECOND);
 
   /** Wrong credentials show only here. Expo's messages quote tokens, so only its codes are logged. */
   function logFaults(answers: ({ status: 'ok' } | ExpoPushErrorReceipt)[]): void {
@@ -47,17 +47,7 @@ export function expoSender(accessToken: string | undefined, log: Log): PushSende
   }
 
   return {
-    /** A batch returns only when its share of the second is over, so the rate holds when another worker goes on. */
-    async send(messages) {
-      const now = performance.now();
-      const startAt = Math.max(now, freeAt);
-      freeAt = startAt + (messages.length / MESSAGES_A_SECOND) * 1000;
-      const [results] = await Promise.all([
-        sleep(startAt - now).then(() => post(messages)),
-        sleep(freeAt - now),
-      ]);
-      return results;
-    },
+    send: (messages) => pace(messages.length, () => post(messages)),
 
     async invalidReceipts(receiptIds) {
       const receipts = await inTime(expo.getPushNotificationReceiptsAsync(receiptIds));

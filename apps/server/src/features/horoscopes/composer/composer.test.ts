@@ -49,7 +49,7 @@ test('no sign meets a sentence twice in 30 days, daily and weekly together', () 
 
 test('every sentence is whole, and none foretells', () => {
   const all = new Set(issues.flatMap(({ texts }) => texts.flatMap(sentences)));
-  expect([...all].filter((text) => wordingFault(text) || /[<>+']|  |^\p{Ll}/u.test(text))).toEqual([]);
+  expect([...all].filter((text) => wordingFault(text) || /[<>+']| {2}|^\p{Ll}/u.test(text))).toEqual([]);
 });
 
 test('a day opens with the Moon’s sign, and a week names two or three of its days', () => {

@@ -1,0 +1,33 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import { PUSH_BATCH } from './push-sender';
+
+/** A second, and room for requests that the network delays unevenly. */
+const WINDOW_MS = 1030;
+
+/** Runs the request of `count` messages in its turn. */
+export type Pace = <T>(count: number, request: () => Promise<T>) => Promise<T>;
+
+/**
+ * Spreads requests evenly, at most `perSecond` messages in any second. Each returns only when its share of the
+ * second is over, so the rate also holds when another worker sends the next ones.
+ */
+export function createPace(perSecond: number): Pace {
+  const inOrder = pLimit(1);
+  /** When the latest requests really started: one that was late must not crowd those after it. */
+  const starts = Array<number>(perSecond / PUSH_BATCH).fill(-Infinity);
+  let freeAt = 0;
+  const until = (time: number): Promise<void> => sleep(Math.max(0, time - performance.now()));
+
+  return async (count, request) => {
+    const askedAt = performance.now();
+    const endAt = await inOrder(async () => {
+      const startAt = Math.max(askedAt, freeAt, (starts.shift() ?? 0) + WINDOW_MS);
+      await until(startAt);
+      starts.push(performance.now());
+      return (freeAt = startAt + (count / perSecond) * 1000);
+    });
+    const [result] = await Promise.all([request(), until(endAt)]);
+    return result;
+  };
+}
