@@ -11,6 +11,8 @@ setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 // An ordinary exit would wait for llama.cpp's threads.
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+// node-llama-cpp prints some warnings past its logger. The server says what went wrong.
+console.warn = console.info = () => undefined;
 
 const calls: Calls = { fetch: fetchModel, ...llamaRunner() };
 const running = new Map<number, AbortController>();

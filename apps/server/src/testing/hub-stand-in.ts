@@ -9,6 +9,8 @@ export interface HubStandIn {
   file: Buffer;
   /** The size that it announces, where that differs. */
   claimedBytes?: number;
+  /** The status with which it refuses every request. */
+  refusal?: number;
   /** It falls silent at this offset. */
   stallAt?: number;
   /** In ranges. The downloader also opens the whole file, but only for its headers. */
@@ -19,6 +21,7 @@ export interface HubStandIn {
 /** A model hub on loopback, which serves ranges of one file under any name. */
 export async function startHubStandIn(file: Buffer): Promise<HubStandIn> {
   const server = createServer((request, response) => {
+    if (hub.refusal) return void response.writeHead(hub.refusal).end();
     const size = hub.claimedBytes ?? hub.file.length;
     const [, from = 0, to = size - 1] = request.headers.range?.match(/(\d+)-(\d+)?/) ?? [];
     const [start, end] = [Number(from), Math.min(Number(to) + 1, size)];

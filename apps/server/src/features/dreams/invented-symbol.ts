@@ -38,10 +38,13 @@ export function inventedSymbol(
         (CLAIM.before.test(fold(passage.slice(0, span.start))) ||
           CLAIM.after.test(fold(passage.slice(span.end)))),
     );
-  const isMeantLiterally = ({ symbol }: RankedSymbol): boolean =>
+  const isMeantLiterally = ({ symbol, mentions }: RankedSymbol): boolean =>
     isRetelling || isClaimed(symbol)
       ? symbol.weight >= LEAST_WEIGHT && !PARAPHRASED.has(symbol.group)
-      : symbol.weight >= (LITERAL_FROM[symbol.group] ?? Infinity) && !FIGURES.has(symbol.name);
+      : symbol.weight >= (LITERAL_FROM[symbol.group] ?? Infinity) &&
+        !FIGURES.has(symbol.name) &&
+        // Phrases match figures of speech too: “rüyanın kalbi gibi duruyor” is no heart attack.
+        mentions.some(({ words }) => words.length === 1);
 
   const known = new Set(finder.read(given).found.map(({ id }) => id));
   // The finder rightly skips "yılan değildi" and "kuş gibi", yet the model may speak of them.

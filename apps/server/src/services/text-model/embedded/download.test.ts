@@ -69,6 +69,7 @@ it('neither keeps nor repeats a download that arrives damaged', async () => {
 const freeBytes = ({ bavail, bsize } = statfsSync(folder)) => bavail * bsize;
 it.each([
   ['can’t be reached', () => hub.close()],
+  ['did not hand out', () => void (hub.refusal = 403)],
   ['too full', () => void (hub.claimedBytes = freeBytes() + 5e9)],
   [
     'file is damaged',
