@@ -6,7 +6,7 @@ daily:
       lines:
         - Bugün sana <card> eşlik ediyor; günün ana fikri <essence>.
         - 'Deste bugün senin için <card> kartını ayırdı. Gün boyu aklının bir köşesinde dursun: <essence>.'
-        - Günün penceresini <card> açıyor. Oradan bakınca ilk göze çarpan şey, <essence>.
+        - Günün penceresini <card> açıyor; üzerinde durmaya değer konu <essence>.
         - '<card> bugün tek bir şeye dikkatini çekiyor: <essence>.'
         - Bugünün sayfasında <card> var, başlığında da <essence>.
 three:
@@ -36,17 +36,17 @@ love:
       lines:
         - Kalbinin aynasında <card> görünüyor; içinde <essence> olabilir.
         - 'Gönlünün bugünkü hâlini <card> anlatıyor: <essence>.'
-        - Kalbinin kapısını <card> açıyor, eşikte <essence> var.
+        - Kalbinin kapısını <card> açıyor; içeride <essence> var.
     - name: Bağların
       note: Yakınlık kurarken araya giren ya da aranızı ısıtan şey.
       lines:
         - Yakınlık kurduğun yerde <card> ile birlikte <essence> beliriyor.
         - 'Sevdiklerinle arandaki köprüde ise <card> duruyor: <essence>.'
-        - Bağlarına gelince, <card> orada <essence> olabileceğini söylüyor.
+        - 'Bağlarına gelince, sözü <card> alıyor: <essence>.'
     - name: Pusulan
       note: Sevgide üzerine düşünmeye değer konu.
       lines:
-        - 'İkisinin arasında <card> sana bakılacak bir yön gösteriyor: <essence>.'
+        - '<card> ise sevgide üzerine eğilmeye değer bir konu açıyor: <essence>.'
         - Pusulan <card>; sevgide kulak vermeye değer konu <essence>.
         - 'Son sözü <card> söylüyor ve kalbine bir konu emanet ediyor: <essence>.'
 energy:

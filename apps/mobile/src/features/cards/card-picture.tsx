@@ -34,38 +34,6 @@ export function CardPicture({ cardId, width }: CardPictureProps): ReactNode {
   );
 }
 
-const FAN_TURN = 11;
-
-/** Cards held in a fan. */
-export function CardFan({ cardIds, width }: { cardIds: (number | undefined)[]; width: number }): ReactNode {
-  const middle = (cardIds.length - 1) / 2;
-  return (
-    <View
-      style={[
-        styles.fan,
-        { width: width * (1 + middle * 0.85), height: width * (CARD_RATIO + middle * 0.14) },
-      ]}
-    >
-      {cardIds.map((cardId, at) => {
-        const pivot = width * 1.4;
-        const transform = [
-          { translateY: pivot },
-          { rotate: `${(at - middle) * FAN_TURN}deg` },
-          { translateY: -pivot },
-        ];
-        return (
-          <View
-            key={at}
-            style={[styles.fanned, { transform, zIndex: Math.round(9 - Math.abs(at - middle)) }]}
-          >
-            <CardPicture cardId={cardId} width={width} />
-          </View>
-        );
-      })}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
@@ -74,6 +42,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: `0 4px 14px ${colors.scrim}`,
   },
-  fan: { alignItems: 'center' },
-  fanned: { position: 'absolute' },
 });

@@ -1,12 +1,12 @@
 import { type Reading, readingSchema, type Spread } from '@ruya/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { api } from '@/api';
 import { nudge } from '@/device/haptics';
 import { Lottie } from '@/device/lottie';
-import { Button, Column, FailureNotice, Label, Text, Touchable, useReducedMotion } from '@/ui';
-import { CardFan } from './card-picture';
+import { Button, Column, FailureNotice, Label, Text, Touchable, useProgress, useReducedMotion } from '@/ui';
+import { CardFan } from './card-fan';
 import { showReading } from './queries';
 import { SHUFFLE, SHUFFLE_SECONDS } from './shuffle-animation';
 import { lookOf } from './spreads';
@@ -14,6 +14,19 @@ import { lookOf } from './spreads';
 const FACE_DOWN = Array.from({ length: 5 }, () => undefined);
 const pause = (seconds: number): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, seconds * 1000));
+
+function Fan({ size, shuffle }: { size: number; shuffle?: Animated.Value }): ReactNode {
+  return (
+    <View style={[styles.middle, { width: size, height: size }]}>
+      <CardFan cardIds={FACE_DOWN} width={size * 0.38} shuffle={shuffle} />
+    </View>
+  );
+}
+
+/** The web's Lottie player may take longer to load than a shuffle lasts. */
+function RifflingFan({ size }: { size: number }): ReactNode {
+  return <Fan size={size} shuffle={useProgress(SHUFFLE_SECONDS * 1000, { loop: true })} />;
+}
 
 /** Before the draw: the deck, which is shuffled while the server draws. */
 export function Deck({
@@ -26,7 +39,9 @@ export function Deck({
   const client = useQueryClient();
   const reducedMotion = useReducedMotion();
   const { width, height } = useWindowDimensions();
+  const mutationKey = ['draw', spread];
   const draw = useMutation({
+    mutationKey,
     async mutationFn() {
       const drawn = api.post('/readings', readingSchema, { spread });
       return (await Promise.all([drawn, reducedMotion || pause(SHUFFLE_SECONDS)]))[0];
@@ -38,23 +53,23 @@ export function Deck({
     },
   });
   const shuffle = (): void => {
-    if (draw.isPending) return;
+    // `draw.isPending` turns a moment later than a second tap can come.
+    if (client.isMutating({ mutationKey })) return;
     nudge();
     draw.mutate();
   };
 
   const size = Math.min(width - 40, height * 0.42, 380);
-  const fan = (
-    <View style={[styles.middle, { width: size, height: size }]}>
-      <CardFan cardIds={FACE_DOWN} width={size * 0.38} />
-    </View>
-  );
   const { hint, invitation } = lookOf(spread);
   return (
     <Column gap="lg" style={styles.deck}>
       <Column center>
         <Touchable aria-label="Deste" onPress={shuffle}>
-          {draw.isPending && !reducedMotion ? <Lottie source={SHUFFLE} size={size} still={fan} /> : fan}
+          {draw.isPending && !reducedMotion ? (
+            <Lottie source={SHUFFLE} size={size} still={<RifflingFan size={size} />} />
+          ) : (
+            <Fan size={size} />
+          )}
         </Touchable>
         <Label center>{hint}</Label>
         <Text variant="quote" tone="goldLight" center>

@@ -16,7 +16,7 @@ import {
   space,
   Text,
 } from '@/ui';
-import { CardFan } from './card-picture';
+import { CardFan } from './card-fan';
 import { useHistory } from './queries';
 
 function ReadingRow({ reading: { id, spread, cards, readingDate } }: { reading: Reading }): ReactNode {

@@ -18,7 +18,7 @@ const cards = Array.from({ length: CARDS }, (_, at) => {
   const cut = (way: number): number[] => [way * side * (46 + at * 3), -at * 2];
   const [home, inFan] = [
     [0, 0],
-    [fanned * 24, fanned ** 2 * 2.4],
+    [fanned * 21, fanned ** 2 * 2.4],
   ];
   return group(back, {
     position: through([home, cut(1), home, cut(-1), home, inFan, home], SHUFFLE_SECONDS),
