@@ -35,6 +35,18 @@ nightmare:
   - Hayal gücünün kuvveti bu kez seni yormuş, hepsi bu.
   - Geçmiş olsun; böyle bir uykunun ardından biraz şefkat iyi gelir.
   - Rüyadaki hâline kızma, o koşullarda elinden geleni yapıyordu.
+  - Ne gördüysen gördün; şimdi gün senin tarafında.
+  - Böyle bir rüya karakterin hakkında da yarının hakkında da hüküm vermez.
+  - Sabah olmuş olması bile o hikâyenin bittiğini gösteriyor.
+  - Zihin bazen en kötüsünü, başına gelmesin diye değil, sırf yorulduğu için kurar.
+  - Üstünde bir ağırlık kaldıysa onu hemen atmak zorunda değilsin.
+  - Rüyanın içinde seçeneğin azdı; burada çok daha fazlası var.
+  - Kötü rüya da hava gibidir, gelir ve geçer.
+  - O görüntüler sana ait bir kader değil, bir gecelik misafir.
+  - Bugün aklın oraya kayarsa kendini nazikçe şimdiye çağırabilirsin.
+  - Bunu hatırlayıp anlatabiliyorsan, en zor kısmı geride kalmış demektir.
+  - Uykuda yaşanan sarsıntı uyanık hayatında hiçbir şeyi kırmadı.
+  - İçin rahat olsun, rüyalar kapıyı çalar ama içeri taşınmaz.
 mourning:
   - Aramızdan ayrılmış birini rüyada görmek, insanın içini hem ısıtır hem sızlatır.
   - Yitirdiğin birinin rüyana gelmesi, aranızdaki bağın sende yaşadığını gösteriyor.

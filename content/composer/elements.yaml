@@ -24,6 +24,14 @@ fire:
   - İçinden gelen ilk sıcak “evet”, <aim> için <sign>'+(y)A yol gösterebilir.
   - Ateş çevresine taş dizilince ocak olur; <aim> için sen de kendine küçük bir çerçeve çiz.
   - Gün ışığı ateş burçlarına iyi gelir; <aim> için günün en aydınlık saatini seç.
+  - <sign> karanlıkta beklemektense ışık yakar; <aim> için elindeki en küçük feneri kullan.
+  - Ateşin dili dosdoğrudur; <aim> için kendine lafı dolandırmadan seslen.
+  - Harlı ateş yemeği yakar; <aim> için <sign>'+(n)In gayretini biraz kıs.
+  - Soğuyan hevesini suçlama; <aim> için ona yeni bir odun at.
+  - Demir tavında dövülür; <aim> için içinden geldiği anı kaçırma.
+  - <sign>'+(n)In sıcaklığı en çok paylaşınca artar; <aim> için içine kapanma.
+  - Her ocak bir kıvılcımla tutuşur; <aim> için ufak isteğini ciddiye al.
+  - Bir ateş burcu yorulduğunu geç fark eder; <aim> için önce soluklan.
 earth:
   - <sign>'+(n)In toprağı acele sevmez; <aim> için kendine bir mevsim kadar sabır tanı.
   - Bir toprak burcu olarak elle tutulana güvenirsin; <aim> için somut bir şeyden başla.
@@ -49,6 +57,14 @@ earth:
   - Olanı olduğu gibi görmek, <aim> için <sign>'+(y)A yeterli bir başlangıç.
   - Çömlek yavaş döndükçe biçim alır; <aim> için elini işin üstünde tut, ama bastırma.
   - Ağaca, taşa, toprağa yakın olmak sana iyi gelir; <aim> için doğadan yardım al.
+  - <sign> yolu ayağıyla yoklayarak yürür; <aim> için emin olduğun yerden ilerle.
+  - Toprak ne ekersen onu saklar; <aim> için kendine iyi bir söz ek.
+  - Kuyu bir günde kazılmaz; <aim> için <sign>'+(n)In sabrı yeter de artar.
+  - Elinin değdiği iş seni sakinleştirir; <aim> için düşünceni bir uğraşa bağla.
+  - Yağmuru emen toprak gibi ol; <aim> için olanın içine işlemesine vakit ver.
+  - <sign>'+(n)In gücü süreklilikte; <aim> için az da olsa her gün bir şey yap.
+  - Patika, üstünden geçildikçe belirir; <aim> için aynı iyi adımı yinele.
+  - Bir toprak burcu yükünü belli etmez; <aim> için hiç değilse kendine belli et.
 air:
   - <sign>'+(n)In havası kelimelerle açılır; <aim> için önce olanın adını koy.
   - Bir hava burcu olarak anlayınca rahatlarsın; yine de <aim> için her şeyi çözmen şart değil.
@@ -74,6 +90,14 @@ air:
   - Merakı yargının önüne koymak, <aim> için <sign>'+(y)A iyi bir yol açar.
   - Düşünceler de misafirdir, hepsini yatıya bırakma; <aim> için zihninde yer aç.
   - Açık hava senin burcuna iyi gelir; <aim> için yürürken düşünmeyi dene.
+  - <sign> olaylara tepeden bakabilir; <aim> için önce bütünü gör.
+  - Rüzgârı değiştiremezsin, yelkeni değiştirebilirsin; <aim> için elindekine odaklan.
+  - Sis, hava kımıldayınca dağılır; <aim> için <sign>'+(n)In ufak bir hareketi yeter.
+  - Düşünceyle gerçek arasında bir boşluk var; <aim> için orada biraz dur.
+  - Nefes senin en yakın elementin; <aim> için ona dönmen yeterli bir başlangıç.
+  - <sign>'+(n)In aklı tartışmayı sever; <aim> için bu kez kendi avukatın ol.
+  - Kuş her dala yuva yapmaz; <aim> için hangi fikirde kalacağını seç.
+  - Bir hava burcu sözle hafifler; <aim> için içindekine bir cümle bul.
 water:
   - <sign>'+(n)In suyu zorlamadan yol bulur; <aim> için sen de en yumuşak geçidi ara.
   - Bir su burcu olarak rüyaları derinden yaşarsın; <aim> için duygunun durulmasını bekle.
@@ -99,3 +123,11 @@ water:
   - Duyduğunu ciddiye almak, <aim> için <sign>'+(y)A yeterli bir ilk adım.
   - Yağmurdan sonra hava nasıl açılırsa insan da içini dökünce açılır; <aim> için kendini tutma.
   - Su sesi senin burcuna iyi gelir; <aim> için bir kıyıyı, hiç değilse hayalini yanına al.
+  - <sign> söylenmeyeni de duyar; <aim> için kendi sessizliğini dinle.
+  - Dere taşın çevresinden dolanır; <aim> için her engeli yerinden oynatman gerekmiyor.
+  - İnci sabırla olur; <aim> için <sign>'+(n)In içindeki zamana güven.
+  - Duygu da su gibi seviyesini bulur; <aim> için ona karışmadan biraz bekle.
+  - Kaynak, gözü açılınca akar; <aim> için içini tıkayan küçük taşı bul.
+  - <sign>'+(n)In kalbi geniş bir liman; <aim> için kendi teknene de yer ayır.
+  - Göl durulunca göğü gösterir; <aim> için kendine sakin bir an yarat.
+  - Bir su burcu hissederek karar verir; <aim> için bu usulünden utanma.

@@ -71,7 +71,7 @@ sadness:
   noun: hüzün
   tone: dark
   themes: [loss]
-  words: [üzülmek, üzgün, üzüntü, hüzün, hüzünlenmek, keder, mutsuz, ağlıyordum, ağladım, ağlıyorum, ağlamışım, ağlayarak uyanmak, içim acımak, içim burkulmak, kalbim kırılmak, kahrolmak, içim yanmak, hayal kırıklığı]
+  words: [üzülmek, üzgün, üzüntü, hüzün, hüzünlenmek, keder, mutsuz, içim acımak, içim burkulmak, kalbim kırılmak, kahrolmak, içim yanmak, hayal kırıklığı]
   claims: [üzül, üzün, üzgün, hüz, keder]
   openings:
     - Bu rüya içinde hassas bir yere dokunmuş.

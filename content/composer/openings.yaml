@@ -27,6 +27,22 @@ unstated:
     - Yazdıkların, sarsıcı olabilecek bir anı kayda geçiriyor.
     - Gecenin hikâyesi bu kez yokuşlu bir yoldan gitmiş.
     - Bu rüyada bir şeyler yerinden oynamış.
+    - Bu rüya kolay yutulur cinsten değil.
+    - Anlattığın yerde rüzgâr ters esiyor.
+    - Gece, üstünden atlayıp geçtiğin bir taşı önüne koymuş olabilir.
+    - Sahnenin ağırlığı birkaç satırdan bile anlaşılıyor.
+    - Rüyan güzel haberlerden değil, zorlanan yerlerden söz açmış.
+    - Bu hikâyede insanın içini sıkabilecek bir taraf var.
+    - Uykunun perdesi bu kez çetin bir oyuna açılmış.
+    - Gördüklerin, yatıştırılmak isteyen bir şeyin sesi olabilir.
+    - Rüyanın dili sert, niyeti ise çoğu zaman anlaşılmaktır.
+    - Bu sahnede taşlar yerli yerinde durmuyor.
+    - Zihnin gece boyunca dikenli bir konuyu elinde çevirmiş.
+    - Yazdığın rüya, insanın uyanınca derin bir nefes aldığı türden.
+    - Bu gece yolun gölgeli bir sokaktan geçmiş.
+    - Rüya seni rahat bir koltuğa oturtmamış.
+    - Anlattıklarında, dikkat isteyen bir çatlak görünüyor.
+    - Gecenin sana gösterdiği resim epey keskin çizgili.
   neutral:
     - Bu rüya duygusunu açık etmiyor, sözü görüntülere bırakıyor.
     - Anlattığın sahne, ayrıntılarıyla konuşan türden.

@@ -3,5 +3,7 @@ loved: [anne, baba, annecik, babacık, kardeş, abla, abi, ağabey, dede, nine, 
 departed: [rahmetli, merhum, merhume, rahmet eylemek, mekanı cennet, nur içinde, önce kaybettiğim, önce kaybettiğimiz, yıl kaybettiğim, sene kaybettiğim, yıl kaybettiğimiz, sene kaybettiğimiz, önce kaybettik, sene kaybettik, yıl kaybettik, vefat edeli, öleli, kaybedeli, vefatından, ölüm yıldönümü, ölmemiş, hayattaymış, öldüğünü bilmek, aramızdan ayrılmak]
 # A death told with one of these happened in waking life.
 ago: [önce, evvel, geçen, yıl, sene, yıllar, pandemi, gerçekte, gerçek hayatta, küçükken, çocukken]
-dying: [ölmek, vefat etmek, can vermek, cenaze, tabut, ölüm haberi]
+dying: [ölmek, ölmüş, vefat etmek, can vermek, cenaze, tabut, ölüm haberi]
 nightmare: [kabus, karabasan, ter içinde,  sıçrayarak uyanmak, bağırarak uyanmak, çığlıkla uyanmak]
+# They count as sadness only where she names no feeling, since she may cry for joy.
+tears: [ağlıyordum, ağladım, ağlıyorum, ağlamışım, ağlayarak uyanmak]

@@ -51,7 +51,7 @@ pair:
   - Sahneyi kuran imgelerden <a> daha çok “<essenceA>” ile, <b> ise “<essenceB>” ile ilgili.
   - Bu rüyanın harcında <a> ile <b>, dolayısıyla biraz “<essenceA>”, biraz da “<essenceB>” var.
   - <a> hangi konuya dokunuyor dersen cevap “<essenceA>” olabilir; <b> için de “<essenceB>”.
-  - Rüya “<essenceA>” konusunu <a> ile, “<essenceB>” konusunu <b> ile açıyor.
+  - Rüya iki konu açıyor; <a> ile “<essenceA>”, <b> ile “<essenceB>”.
   - Rüyan <a> diyerek “<essenceA>” konusuna, <b> diyerek “<essenceB>” konusuna değiniyor olabilir.
   - Gece sana iki not bırakmış; birincisi <a>, yani “<essenceA>”, ikincisi <b>, yani “<essenceB>”.
   - <a> ile <b> birbirini aydınlatıyor; ilki “<essenceA>”, ikincisi “<essenceB>” hakkında.

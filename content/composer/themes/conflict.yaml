@@ -1,4 +1,4 @@
-aims: [sınırını kırmadan çizmek, öfkenin ne dediğini duymak, içindeki çekişmeyi yatıştırmak]
+aims: [sınırını kırmadan çizmek, içindeki itirazı duymak, içindeki çekişmeyi yatıştırmak]
 meanings:
   - Gündüz yutulan sözler, gece kendine bir meydan bulur.
   - Rüyadaki gerilim, içinde ayrı şeyler isteyen iki yanın çekişmesi olabilir.

@@ -1,4 +1,4 @@
-aims: [eksilenin bıraktığı boşluğa alışmak, elinde kalanların kıymetini görmek, bırakman gerekeni incitmeden bırakmak, içindeki sızıya yer açmak]
+aims: [eksilenin bıraktığı boşluğa alışmak, elinde kalanların kıymetini görmek, gidene gönül rahatlığıyla veda etmek, içindeki sızıya yer açmak]
 meanings:
   - Rüyada bir şeyin eksilmesi, çoğu zaman ona ne kadar bağlı olduğunu anlatır.
   - Kapanan bir dönemin vedası gündüz aceleye geldiyse, gece kaldığı yerden sürer.

@@ -10,7 +10,7 @@ meanings:
   - Sözle davranışın birbirini tutmadığı bir an, aklına takılmış olabilir.
   - İçini açmakla tedbirli kalmak arasında bir ölçü arıyor olabilirsin.
   - Bu sahnenin altında, önemsendiğini açıkça duyma isteği yatıyor olabilir.
-questions: [Güvende hissetmek için neyi duymaya ihtiyacın var?, Bu şüphe bugüne mi ait yoksa eski bir hikâyeye mi?, Birine güvendiğini nereden anlarsın?, Kendine verdiğin hangi sözü tutmak istiyorsun?, Sormak yerine tahmin ettiğin ne var?, Seni bugüne kadar hiç yarı yolda bırakmayan ne oldu?, Sadakat senin için hangi davranışta görünür?]
+questions: [Güvende hissetmek için neyi duymaya ihtiyacın var?, Güven konusundaki hassasiyetin hangi hikâyeden geliyor?, Birine güvendiğini nereden anlarsın?, Kendine verdiğin hangi sözü tutmak istiyorsun?, Sormak yerine tahmin ettiğin ne var?, Seni bugüne kadar hiç yarı yolda bırakmayan ne oldu?, Sadakat senin için hangi davranışta görünür?]
 steps:
   - Aklındaki konuda gördüklerini ve yorumladıklarını iki ayrı sütuna yaz.
   - Kendine bugün küçük bir söz ver ve akşam olmadan tut.

@@ -26,12 +26,18 @@ describe('the summary', () => {
     ['Evimdeydim, bir adam bana anahtar verdi. Sonra uyandım.', 'Evindeydin, bir adam sana anahtar verdi.'],
     ['Ormanda yalnızım, bir kurt bana bakıyor.', 'Ormanda yalnızsın, bir kurt sana bakıyor.'],
     ['Babam kapıyı açtı. "Seni bekliyorum" dedi.', 'Baban kapıyı açtı.'],
+    ['kizimi kaybettim', 'Kızını kaybettin.'],
     ['yilan agaca tirmaniyodu', 'Yılan ağaca tırmanıyordu.'],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
 
   test('quotes her where it cannot retell', () => {
     expect(read('yılan köpek kedi deniz araba').summary).toContain('“yılan köpek kedi deniz araba.”');
   });
+
+  test.each(['ben öğretmenim sınıfta kimse beni dinlemiyor', 'Yanağımda kocaman bir ben çıkmış'])(
+    'does not guess at "%s"',
+    (text) => expect(read(text).summary).toContain(`“${text}.”`),
+  );
 
   test('does not repeat a prophecy from the dream', () => {
     expect(wordingFault(read('Yaşlı bir kadın yakında öleceksin dedi').summary)).toBeNull();

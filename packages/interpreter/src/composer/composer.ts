@@ -1,9 +1,8 @@
 import type { Interpretation, Sign } from '@ruya/core';
-import type { CueMatch } from '../finder/cues';
 import type { DreamReading, Finder } from '../finder/finder';
 import type { Theme } from '../lexicon/symbol';
 import { centralSymbols, meaningOf } from './central-symbols';
-import { feelingOf, isHerOwn, type DreamFeeling } from './feeling';
+import { feelingOf, type DreamFeeling } from './feeling';
 import { writeGuidance } from './guidance';
 import { writeMessage, type Understanding } from './message';
 import { Pen, type EarlierReading } from './pen';
@@ -35,15 +34,13 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
     ...Object.fromEntries(FEELINGS.map((name) => [name, book.feelings[name].words])),
     ...book.situations,
   });
-  const isFeeling = (cue: CueMatch<string>): cue is CueMatch<FeelingName> => cue.key in book.feelings;
   const retell = createReteller(book.retelling);
 
   return ({ text, reading, sign, recent }) => {
     const central = centralSymbols(reading.symbols);
     const images = central.filter(({ symbol }) => symbol.group !== FEELINGS_GROUP);
     const matches = cues.match(reading.words);
-    const felt = matches.filter(isFeeling).filter((cue) => isHerOwn(cue, reading.words));
-    const feeling = feelingOf(felt, images, book.feelings);
+    const feeling = feelingOf(matches, reading.words, images, book.feelings);
     const themes = themesOf(images, feeling.tone, feeling.name ? book.feelings[feeling.name].themes : []);
     const told = situationOf(matches, reading.words);
     const situation = told ?? (isNightmare(feeling, themes) ? 'nightmare' : undefined);

@@ -25,7 +25,7 @@ export function toneOf({ symbol, scene }: RankedSymbol): Tone {
 }
 
 /** "annem korktu" and "herkes eğleniyordu" tell of someone else; "ödüm koptu" and "korkuttu" of her. */
-export function isHerOwn({ words: [first, ...rest] }: CueMatch<FeelingName>, words: Word[]): boolean {
+function isHerOwn({ words: [first, ...rest] }: CueMatch<string>, words: Word[]): boolean {
   const parse = words[first ?? -1]?.parses[0];
   return (
     rest.length > 0 ||
@@ -36,11 +36,18 @@ export function isHerOwn({ words: [first, ...rest] }: CueMatch<FeelingName>, wor
 }
 
 export function feelingOf(
-  cues: CueMatch<FeelingName>[],
+  matches: CueMatch<string>[],
+  words: Word[],
   symbols: RankedSymbol[],
   feelings: Phrasebook['feelings'],
 ): DreamFeeling {
+  const cues = matches.filter(
+    (cue): cue is CueMatch<FeelingName> => cue.key in feelings && isHerOwn(cue, words),
+  );
   const felt = cues.filter(({ negated }) => !negated).map(({ key }) => key);
+  const cried = matches.some(({ key, negated }) => key === 'tears' && !negated);
+  if (cried && !felt.some((name) => name !== 'surprise') && !cues.some(({ key }) => key === 'sadness'))
+    felt.push('sadness');
   const denied = [...new Set(cues.map(({ key }) => key))].filter((name) => !felt.includes(name));
   const leanOf = (name: FeelingName): number => LEAN[feelings[name].tone];
 
@@ -53,7 +60,15 @@ export function feelingOf(
   if (name && leanOf(name) !== 0) return { name, tone: feelings[name].tone, before: null, denied };
   const tone = toneOfSymbols(symbols);
   const isContradicted = denied.some((each) => feelings[each].tone === tone);
-  return { name, tone: isContradicted ? 'neutral' : tone, before: null, denied };
+  const isThwarted =
+    tone === 'bright' && words.some(({ parses: [parse] }) => parse?.ability && parse.negated);
+  return {
+    // Surprise is too small a word for a dark dream.
+    name: name === 'surprise' && tone === 'dark' ? null : name,
+    tone: isContradicted || isThwarted ? 'neutral' : tone,
+    before: null,
+    denied,
+  };
 }
 
 function commonest(names: FeelingName[]): FeelingName | undefined {

@@ -77,6 +77,7 @@ const SCHEMAS = {
     departed: phrases,
     ago: phrases,
     dying: phrases,
+    tears: phrases,
     nightmare: phrases,
   }),
   retelling: z.strictObject({
@@ -91,6 +92,7 @@ const SCHEMAS = {
     links: phrases,
     pointers: phrases,
     states: phrases,
+    owned: phrases,
     plain: phrases,
   }),
 };

@@ -37,7 +37,8 @@ export function situationOf(cues: CueMatch<string>[], words: Word[]): Situation 
     const subject = lovedNear(at, -1, REACH);
     const dies =
       subject && (parse?.form !== 'finite' || [undefined, 'genitive'].includes(subject.parses[0]?.case));
-    if (describes && lovedNear(at, 1, 2) && !(dies && parse?.form === 'finite')) return 'mourning';
+    if (describes && lovedNear(at, 1, 2) && !(dies && (parse?.form === 'finite' || loved.has(at - 1))))
+      return 'mourning';
     const isPast = at < dreamStart && words[dreamStart]?.parses[0]?.case === 'locative';
     if (dies && (isPast || [1, 2, 3].some((back) => ago.has(at - back)))) return 'mourning';
     if (dies) situation = 'farewell';

@@ -5,7 +5,7 @@ import { toneOf } from './feeling';
 const SECOND_THEME = 0.45;
 /** A scene's themes come before its symbol's own, which still count. */
 const BEHIND_SCENE = 0.4;
-const FROM_FEELING = 6;
+const FROM_FEELING = 14;
 /** A symbol that feels like the dream says more about it than one that goes against it. */
 const IN_TUNE = 1.4;
 const OUT_OF_TUNE = 0.4;
@@ -17,7 +17,7 @@ const LEAD = 1.7;
 /** Their sentences would ring false in a dream of the opposite tone. */
 const UNFIT: Record<Tone, Theme[]> = {
   dark: ['joy', 'peace', 'abundance', 'freedom'],
-  bright: ['threat', 'pursuit', 'confinement', 'conflict', 'burden', 'loss'],
+  bright: ['threat', 'pursuit', 'confinement', 'conflict', 'burden', 'loss', 'trust', 'exposure'],
   neutral: [],
 };
 

@@ -37,7 +37,7 @@ const RULES: [WordingFault, RegExp][] = [
   [
     'gives medical advice',
     anyOf(
-      `(?:ila[çc]|hap(?=[ ıl])|antidepresan|antibiyotik|vitamin|takviye|doz(?=[ ul])|tedavi)${REST} (?:al|iç|kullan|bırak|kes|art[ıt]+r|azalt|başla)${URGED}`,
+      `(?:ila[çc]|hap(?=[ ıl])|antidepresan|antibiyotik|vitamin|takviye|doz(?=[ ul])|tedavi)${REST} (?:al|iç(?!in)|kullan|bırak|kes|art[ıt]+r|azalt|başla)${URGED}`,
       `(?:doktora|hekime|psikiyatriste|psikoloğa|terapiste|terapiye) (?:git|gid|görün|başvur|danış|başla)${URGED}`,
       `(?:tahlil|test|check-up|kontrol)${REST} yaptır${URGED}`,
       `(?:depresyon|anksiyete|bipolar|kanser|şizofreni)${REST} (?:belirtisi${REST}|olabilirsin|var)`,

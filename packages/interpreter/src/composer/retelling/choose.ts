@@ -4,11 +4,13 @@ import type { Statement } from './statements';
 
 const MOST_WORDS = 34;
 const MOST_PASSAGES = 3;
-const BONUS = { opening: 5, adjoining: 1.5 };
+/** A longer statement paints more, and a few of them read better than many scraps. */
+const BONUS = { opening: 5, adjoining: 1.5, perWord: 0.15 };
 
 /** For each statement, the symbols that it names. */
 export function symbolsIn(statements: Statement[], symbols: RankedSymbol[]): RankedSymbol[][] {
-  const statementOfWord = statements.flatMap(({ terms }, at) => terms.map(() => at));
+  const statementOfWord: number[] = [];
+  statements.forEach(({ terms }, at) => terms.forEach(() => statementOfWord.push(at)));
   const named = statements.map((): RankedSymbol[] => []);
   for (const ranked of symbols) {
     for (const { words } of ranked.mentions) {
@@ -30,7 +32,8 @@ export function mostTelling(
   const opening = statements.findIndex(({ isNarration }) => isNarration);
   const open = new Set(statements.flatMap(({ isNarration }, at) => (isNarration ? [at] : [])));
   const worthOf = (at: number): number =>
-    (named[at] ?? []).reduce((sum, ranked) => sum + (told.has(ranked) ? 0.2 : ranked.score ** 2), 0) +
+    (named[at] ?? []).reduce((sum, ranked) => sum + (told.has(ranked) ? 0.2 : ranked.score ** 2), 0) *
+      (1 + BONUS.perWord * Math.min(statements[at]?.terms.length ?? 0, 8)) +
     (at === opening ? BONUS.opening : 0) +
     (chosen.has(at - 1) ? BONUS.adjoining : 0);
 

@@ -38,7 +38,7 @@ export function clauseOf(
     const word = retold(term, rules, typing);
     // "bir ben" is a mole.
     if (term.lemma === 'ben' && /^bir?$/.test(told[at - 1]?.plain ?? '')) return undefined;
-    if (!word || mayBePredicate(term, told[at + 1], rules)) return undefined;
+    if (!word || mayBePredicate(told, at, rules)) return undefined;
     const comma = term.afterPause && typing.text[(told[at - 1] as Term | undefined)?.end ?? -1] === ',';
     text += at === 0 ? word : `${comma ? ',' : ''} ${word}`;
   }
@@ -48,7 +48,11 @@ export function clauseOf(
     ({ parses: [parse] }) =>
       !parse || (parse.kind === 'noun' && !parse.case && (!parse.form || !!parse.person)),
   );
-  const leans = rules.pointers.has(told[0]?.plain ?? '') || (!isHers && !hasSubject);
+  // "Bana su uzattı" and "bastonuyla dağı gösterdi" have their subject further back.
+  const first = told[0]?.parses[0];
+  const pointsBack =
+    /^(bana|beni)$/.test(told[0]?.plain ?? '') || (first?.possessive === '3sg' && !!first.case);
+  const leans = rules.pointers.has(told[0]?.plain ?? '') || (!isHers && (!hasSubject || pointsBack));
   const leadsOn = told.length <= 2 && last.lemma === 'bakmak' && !told[0]?.parses[0]?.case;
   return { text, joiner: KEPT_JOINERS.has(opening) ? opening : undefined, leans, leadsOn };
 }
@@ -74,7 +78,7 @@ function withoutFraming(terms: Term[], rules: Rules): Term[] {
 function retold(term: Term, rules: Rules, { text, typesMarks, marksNames }: Typing): string | undefined {
   if (/\d/.test(term.text)) return /^[.:,]/.test(text.slice(term.end)) ? undefined : term.text;
   const isInside = /[\p{L},] $/u.test(text.slice(Math.max(0, term.start - 2), term.start));
-  const isName = /['’]/.test(term.text) || (marksNames && isInside && /^\p{Lu}\p{Ll}/u.test(term.text));
+  const isName = /['’]/.test(term.text) || (marksNames && /^\p{Lu}\p{Ll}/u.test(term.text) && isInside);
   if (isName)
     return marksNames && !/['’].*m/.test(term.text) && !term.parses[0]?.possessive?.startsWith('1')
       ? capitalize(term.text)
@@ -82,11 +86,19 @@ function retold(term: Term, rules: Rules, { text, typesMarks, marksNames }: Typi
   return inSecondPerson(term, rules, typesMarks);
 }
 
-/** "öğretmenim," is "my teacher" or "I am a teacher". */
-function mayBePredicate(term: Term, next: Term | undefined, rules: Rules): boolean {
-  const parse = parseOf(term, rules);
-  const isBare = parse?.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;
-  return (
-    isBare && next !== undefined && (next.plain === 'ama' || (next.afterPause && !next.parses[0]?.possessive))
-  );
+/** "öğretmenim" is "my teacher" or "I am a teacher". It is surely hers only as a subject or in a list. */
+function mayBePredicate(told: Term[], at: number, rules: Rules): boolean {
+  const isBareOwned = (term: Term | undefined): boolean => {
+    const parse = term && parseOf(term, rules);
+    return parse?.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;
+  };
+  const next = told[at + 1];
+  if (!next || !isBareOwned(told[at])) return false;
+  if (next.afterPause) return !isBareOwned(next);
+  if (next.plain === 'ama' || told[at - 1]?.plain === 'ben') return true;
+  const verb = told
+    .slice(at + 1)
+    .map((term) => parseOf(term, rules))
+    .find((parse) => parse?.form);
+  return verb?.person === '1sg' && !/^(ile|icin|gibi|kadar|ve)$/.test(next.plain);
 }

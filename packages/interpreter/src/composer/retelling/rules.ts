@@ -12,6 +12,7 @@ const LISTS = [
   'links',
   'pointers',
   'states',
+  'owned',
   'plain',
 ] as const;
 

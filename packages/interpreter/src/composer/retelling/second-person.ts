@@ -9,6 +9,7 @@ const SURE_VERB =
   /..[ıiuü]yor?(?:(?:du|muşu?)?m|um|(?<plural>duk|uz|z)|(?<third>(?:lar)?(?:d[ıu]|m[ıu]ş)?))$|....(?:[dt][ıiuü]|m[ıiuü]ş[ıiuü])m$/;
 const MAY_BE_HERS =
   /..[aeıiuü]m(?![ae]k|[ıiuü]ş(?:t[ıiuü]|l[ae]r)?$)|[dt][ıiuü]k$|[ıiuüy][ıiuü]z$|ş[ıiuü]z$|[ıiu]yo|c[ae][mz]$/;
+const OWNED_PREDICATE = /[aeıiuü]m(?:(?:[ae]|d[ae]|l[ae])y|[ıiuü]z|[dm][ıiuü])/;
 const MAY_LACK_MARKS = /[cgiIosu]/;
 
 /** The reading to retell a word by. An unknown verb shows its person by its ending. */
@@ -21,6 +22,10 @@ export function parseOf(term: Term, rules: Rules): Parse | undefined {
     const tense = term.spelling.includes('yo') ? 'present' : 'past';
     return { ...bareParse(`${term.spelling}mak`, 'verb'), form: 'finite', tense, person };
   }
+  // "ölmüş" is listed as an adjective, but ends a sentence as well.
+  const verb = /m[iu]s$/.test(term.plain) && term.parses.find(({ form }) => form === 'finite');
+  if (verb) return verb;
+  if (rules.owned.has(term.lemma)) return term.parses.find(isHers);
   const isState =
     rules.states.has(term.lemma) && parse.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;
   return isState
@@ -36,11 +41,12 @@ export function inSecondPerson(term: Term, rules: Rules, typesMarks: boolean): s
   if (term.parses.length === 0) {
     if (/(.)\1\1/.test(term.spelling) || (!typesMarks && MAY_LACK_MARKS.test(term.spelling)))
       return undefined;
+    if (OWNED_PREDICATE.test(term.spelling)) return undefined;
     if (!parse) return MAY_BE_HERS.test(term.spelling) ? undefined : term.spelling.replaceAll('I', 'ı');
   }
   const word = parse && shifted(term.spelling, parse);
   if (!word || rules.plain.has(term.lemma) || parse !== term.parses[0]) return word;
-  const mayBeRespelt = parse.unmarked || (parse.kind === 'verb' && parse.lemma !== 'olmak');
+  const mayBeRespelt = parse.unmarked || parse.kind === 'verb';
   const isDoubted = term.parses.some((rival) => {
     // "adımı" is "my name" or "the step", and "donuyorum" may be "dönüyorum".
     const margin = isHers(rival) !== isHers(parse) ? RIVAL.inPerson : mayBeRespelt ? RIVAL.inSpelling : 0;

@@ -24,7 +24,8 @@ export function statementsOf(text: string, terms: Term[], rules: Rules): Stateme
     if (!hasVerb && !trails && next?.sentence === term.sentence) return;
     const previous = !hasVerb && !run[0]?.afterPause ? statements.at(-1) : undefined;
     if (previous && isAside(run, rules)) previous.isNarration = false;
-    if (previous && run.length <= 2 && term.parses[0]?.case) previous.terms.push(...run);
+    if (previous && run.length <= 2 && (term.parses[0]?.case || rules.pronouns.has(term.plain)))
+      previous.terms.push(...run);
     else statements.push({ terms: run, isNarration: hasVerb && !isAside(run, rules) });
     run = [];
   });
