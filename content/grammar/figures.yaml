@@ -42,7 +42,8 @@ idioms: >-
   ışık tutmak, gölge düşürmek, ilaç gibi, masal gibi, film gibi, film şeridi, rüya gibi, kabus gibi, cennet gibi, allah allah, allah aşkına, allah korusun, allaha şükür,
   allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola,
   taş kalpli, ay yüzlü, güle güle, eşi benzeri, koç burcu, boğa burcu, ikizler burcu, yengeç burcu, aslan burcu, başak burcu,
-  terazi burcu, akrep burcu, oğlak burcu, kova burcu, balık burcu, şeker hastası, karnı burnunda, avuç avuç, bir avuç, cirit atmak
+  terazi burcu, akrep burcu, oğlak burcu, kova burcu, balık burcu, şeker hastası, karnı burnunda, avuç avuç, bir avuç, cirit atmak,
+  kır saçlı, kır sakallı, direksiyonu kırmak, dümeni kırmak
 
 # How people begin and end the telling of a dream.
 framing: >-
@@ -62,7 +63,8 @@ literal: >-
   asansör, bebek, çocuk, yılan, köpek, kedi, at, balık, ekmek, kapı, cam, pencere, dağ, ağaç, mezar, kitap, mektup, yüzük, gelinlik, ayakkabı,
   bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü,
   hamur, fren, toprak, iğne, zil, sofra, kürek, çamaşır, bulaşık, fotoğraf, hediye, meyve, süt, inek, kuyu, çukur, fidan, tohum, zeytin,
-  tuvalet, durak, trafik, elektrik, ışık, sahne, sınıf, bavul, duvar, halı, kına, zehir, bomba, zincir, lastik, direksiyon
+  tuvalet, durak, trafik, elektrik, ışık, sahne, sınıf, bavul, duvar, halı, kına, zehir, bomba, zincir, lastik, direksiyon,
+  köy, soba, ocak, yokuş, ütü, gelin, dükkan, kep, kafes, şarkı, odun, mangal, tabak, masa, dolap, yatak
 
 # The last words of noun phrases in which those nouns stay themselves too: "deniz kenarı", "araba kazası".
-literalHeads: kenar, kıyı, dip, kaza, baskın
+literalHeads: kenar, kıyı, dip, kaza, baskın, meydan, bahçe

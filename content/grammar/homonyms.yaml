@@ -13,8 +13,9 @@
     before: bir, bi, beyaz, siyah, kahverengi, kır, doru, yağız, kanatlı, vahşi, güzel, büyük, bembeyaz, simsiyah
     near: binmek, dörtnala, yele, kişnemek, ahır, eyer, nal, şahlanmak
   against:
+    near: kendini
     before: topu, çöpe, yere, dışarı, onu, bunu, şunu, bana, mesaj, adım, taş, kendini, aşağı, suya, denize, hemen, elinden, çöpü
-    after: dedi, diyor, diyordu, diye, gitsin, artık, demiş
+    after: dedi, diyor, diyordu, diye, abla, abi, gitsin, artık, demiş
 - word: gül
   rivals: gülmek
   usually: word
@@ -108,7 +109,7 @@
   rivals: taşımak
   usually: other
   for:
-    near: nehir, dere, ırmak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
+    near: nehir, dere, ırmak, bardak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
   against:
     near: kova, sırt, kucak, omuz
 - word: yıkmak
@@ -187,6 +188,7 @@
     forms: dışında, dışına, dışından, dışı, dışta, dışındaki, dışındaydım, dıştan, dışarda
     after: kapı, dünya, cephe, duvar, görünüş, ses, taraf, hatlar
   for:
+    before: tane, iki, ön, altın, takma
     near: ağız, dökülmek, çürük, sallanmak, dişçi, çekmek, kırılmak, dolgu, ağrımak
 - word: diş
   rivals: dişi
@@ -218,6 +220,7 @@
   usually: word
   against:
     forms: saçtı, saçtım, saçmış, saçtılar
+    near: yufka, gözleme, bazlama, pişirmek, lavaş
 - word: cam
   rivals: çam
   usually: word
@@ -330,7 +333,7 @@
   usually: word
   against:
     before: kırmızı, yerde, yerdeki, uçan, büyük, bir, yeni
-    after: yıkamak, sermek, silkelemek, dokumak, süpürmek, üstünde, üzerinde, saha
+    after: alt, üst, yıkamak, sermek, silkelemek, dokumak, süpürmek, üstünde, üzerinde, saha
 - word: elmas
   rivals: elma
   usually: word
@@ -391,6 +394,7 @@
   rivals: yazmak
   usually: other
   for:
+    forms: yazmam, yazmamı, yazmamın
     near: oyalı, baş, örtmek, bağlamak, beyaz
   against:
     forms: yazmaya, yazmayı, yazmadan
@@ -414,6 +418,12 @@
   usually: other
   for:
     near: içmek, öksürük, ilaç, kaşık
+- word: dilim
+  rivals: dil
+  usually: other
+  for:
+    before: bir, bi, iki, üç, birkaç, ince
+    after: pasta, ekmek, karpuz, peynir, kek, limon, börek, dilim
 
 # The same lemma, another sense
 
@@ -426,7 +436,7 @@
 - word: ay
   usually: word
   for:
-    after: vardı, var, doğmak, parlamak, gökyüzünde
+    after: vardı, doğmak, parlamak, gökyüzünde
     near: gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, bulut, ışık, kocaman, yuvarlak
   against:
     forms: ayda, aydır, aylar, aylardır, aylarda, ayında, aydan, aylardan, ayımda, ayındaydım, ayımdaydım, aylarında
@@ -515,6 +525,7 @@
 - word: bağ
   usually: other
   for:
+    forms: bağda, bağdayız, bağdaydık, bağdaydım, bağdan
     near: üzüm, bahçe, asma, köy, salkım
 - word: çay
   usually: word
@@ -554,7 +565,7 @@
 - word: dünya
   usually: other
   for:
-    near: uzay, gezegen, dönmek, yukarıdan, küre, ay, yıldız
+    near: uzay, uzaylı, gezegen, dönmek, yukarıdan, yukardan, küre, ay, yıldız
 - word: cephe
   usually: word
   against:

@@ -32,7 +32,8 @@ frontHarmony: >-
   helal, iptal, ihmal, işgal, ideal, metal, kristal, festival, terminal, final, sinyal, general, amiral, normal, moral,
   sembol, protokol, ampul, kabul, usul, meşgul, mahsul, meçhul, resul, şarampol, golf, vals, santral, katedral, dijital,
   orijinal, istiklal, ihtilal, idrak, emlak, helak, kefal, sosyal, lokal, mineral, spiral, jurnal, gusül, tuval,
-  vebal, hol
+  vebal, hol,
+  avm
 
 # Nouns that end in a possessive suffix: "gökkuşağına", "gökkuşakları".
 compounds: >-

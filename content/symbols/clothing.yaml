@@ -262,7 +262,7 @@
 
 - id: kemer
   name: kemer
-  words: [kemer tokası]
+  words: [kemer tokası, kuşak]
   weight: 1
   tone: neutral
   themes: [control, burden]

@@ -1,6 +1,6 @@
 - id: anne
   name: anne
-  words: [annecik, anacık, valide]
+  words: [annecik, anacık, valide, anam]
   weight: 3
   tone: bright
   themes: [care, belonging]
@@ -605,7 +605,7 @@
 
 - id: kuzen
   name: kuzen
-  words: [kuzin, amca oğlu, amca kızı, teyze kızı, teyze oğlu, dayı oğlu, dayı kızı, hala kızı, hala oğlu]
+  words: [kuzin, amca oğlu, amca kızı, teyze kızı, teyze oğlu, dayı oğlu, dayı kızı, hala kızı, hala oğlu, amcaoğlu, teyzeoğlu, halaoğlu, dayıoğlu, amcakızı, teyzekızı]
   weight: 2
   tone: neutral
   themes: [belonging, worth]

@@ -1158,7 +1158,7 @@
 
 - id: testi
   name: testi
-  words: [çömlek, ibrik, sürahi]
+  words: [çömlek, ibrik, sürahi, küp]
   weight: 1
   tone: neutral
   themes: [abundance, care]

@@ -895,7 +895,7 @@
 
 - id: tarak
   name: tarak
-  words: [saç fırçası]
+  words: [saç fırçası, saç taramak]
   weight: 1
   tone: bright
   themes: [cleansing, peace]

@@ -228,7 +228,7 @@
   question: Kimlerle aynı adımı atmak sana güç veriyor?
 - id: kutlama
   name: kutlama
-  words: [parti, eğlence, eğlenmek, kutlamak, şenlik, cümbüş, balo]
+  words: [parti, eğlence, eğlenmek, kutlamak, şenlik, cümbüş, balo, havai fişek]
   weight: 2
   tone: bright
   themes: [joy, belonging]
@@ -349,7 +349,7 @@
   question: Kendinle en son ne zaman baş başa kaldın?
 - id: mezuniyet
   name: mezuniyet
-  words: [mezun olmak, kep atmak, mezuniyet töreni]
+  words: [mezun olmak, kep atmak, mezuniyet töreni, kep]
   weight: 2
   tone: bright
   themes: [change, worth]

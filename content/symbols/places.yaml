@@ -1081,7 +1081,7 @@
 
 - id: ogrenci-yurdu
   name: öğrenci yurdu
-  words: [yatakhane, yurt odası]
+  words: [yatakhane, yurt odası, yurt]
   weight: 1
   tone: neutral
   themes: [belonging, change]

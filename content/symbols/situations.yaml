@@ -220,7 +220,7 @@
       themes: [conflict, secret]
 - id: hirsizlik
   name: hırsızlık
-  words: [soyulmak, soygun, ev soyulmak, para çalınmak, çanta çalınmak, araba çalınmak, telefon çalınmak, cüzdan çalınmak, para çalmak, çanta çalmak, cüzdan çalmak, kapkaç, gasp]
+  words: [soyulmak, soygun, ev soyulmak, para çalınmak, çanta çalınmak, araba çalınmak, telefon çalınmak, cüzdan çalınmak, para çalmak, çanta çalmak, cüzdan çalmak, kapkaç, gasp, çaldırmak]
   weight: 3
   tone: dark
   themes: [loss, trust]
@@ -370,7 +370,7 @@
       themes: [control]
 - id: vurulmak
   name: vurulmak
-  words: [kurşunlanmak, kurşun yemek, ateş etmek, ateş açmak, silahla vurmak, silahlı saldırı]
+  words: [kurşunlanmak, kurşun yemek, ateş etmek, ateş açmak, silahla vurmak, silahlı saldırı, sırtımdan vurmak, başımdan vurmak, göğsümden vurmak, kalbimden vurmak]
   weight: 3
   tone: dark
   themes: [threat, conflict]

@@ -384,7 +384,7 @@
   question: Hangi duygunun sende henüz kelimesi yok?
 - id: imza
   name: imza
-  words: [imzalamak, imza atmak]
+  words: [imzalamak, imza atmak, imzalatmak]
   weight: 2
   tone: neutral
   themes: [trust, control]
