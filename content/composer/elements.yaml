@@ -9,7 +9,7 @@ fire:
   - Ateşin gölgeyi dağıtması gibi, <gift> +dA <aim> için önünü aydınlatabilir.
   - <sign> yanın hemen sonuç ister, oysa <aim> közde pişen işlerdendir.
   - Senin elementin ateş ve ateş hava ister; <aim> için kendine biraz boşluk bırak.
-  - Coşkun başkalarını ısıtırken seni unutmasın; bugünün önceliği <aim> olsun.
+  - Hevesin başkalarını ısıtırken seni unutmasın; bugünün önceliği <aim> olsun.
   - <aim> sana büyük bir hamle gibi gelebilir, ama <sign> için tek kibrit çoğu zaman yeter.
   - Ateş burcunun pusulası hevestir; <aim> için içini ısıtan yolu seç.
   - <sign>'+(y)I ayakta tutan iç sıcaklık, <aim> için de yanında.

@@ -29,7 +29,7 @@ pair:
   - <a> ve <b> ayrı şeyler gibi dursa da ilkindeki “<essenceA>”, ikincisindeki “<essenceB>” ile akraba olabilir.
   - Gecenin sözlüğünde <a> maddesinin karşısında “<essenceA>”, <b> maddesinin karşısında “<essenceB>” yazıyor.
   - Bir katmanda <a> ve onunla gelen “<essenceA>” var; biraz altında <b> ve “<essenceB>”.
-  - <a> rüyaya “<essenceA>” taşımış, <b> +dA “<essenceB>”.
+  - <a> rüyaya “<essenceA>” konusunu taşımış, <b> +dA “<essenceB>” konusunu.
   - Aklında kalanlardan <a>, “<essenceA>” ile ilgili olabilir; <b> ise “<essenceB>” ile.
   - Rüyanın düğümü <a> ile <b> arasında, başka bir deyişle “<essenceA>” ile “<essenceB>” arasında atılmış.
   - <a> imgesini izlersen yolun sonunda “<essenceA>” var; <b> imgesini izlersen “<essenceB>”.
@@ -42,7 +42,7 @@ pair:
   - Görünürde <a> ve <b> var; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
   - <a> bu rüyada “<essenceA>” anlamını, <b> ise “<essenceB>” anlamını üstlenmiş gibi.
   - Rüyanın en belirgin izi <a> ve işaret ettiği “<essenceA>”; <b> +dA “<essenceB>” ile resmi tamamlıyor.
-  - İçinde “<essenceA>” ile ilgili ne varsa <a> olmuş, “<essenceB>” ile ilgili ne varsa <b>.
+  - İçinde “<essenceA>” ile ilgili bir şey <a> imgesine, “<essenceB>” ile ilgili bir şey de <b> imgesine dönüşmüş olabilir.
   - Parçaları birleştirince <a> tarafında “<essenceA>”, <b> tarafında “<essenceB>” toplanıyor.
   - <a> bu rüyada “<essenceA>” gibi okunabilir, <b> +dA “<essenceB>” gibi.
   - Aynı geceye hem <a> hem <b> sığmış; demek ki gündeminde hem “<essenceA>” hem “<essenceB>” olabilir.

@@ -17,7 +17,7 @@ questions:
   - Haklı çıkmak mı istiyorsun, anlaşılmak mı?
   - Hangi sınırını artık açıkça söylemek istiyorsun?
   - İçindeki iki ses hangi konuda anlaşamıyor?
-  - Bu çekişmenin ne kadarı gerçekten senin?
+  - Çevrendeki gerginliklerin ne kadarı gerçekten senin?
   - Barışmak senin için neye benzerdi?
 steps:
   - Söyleyemediklerini sansürsüz bir kâğıda yaz, sonra kâğıdı yırt.

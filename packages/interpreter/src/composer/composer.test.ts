@@ -26,6 +26,8 @@ describe('the summary', () => {
     ['Evimdeydim, bir adam bana anahtar verdi. Sonra uyandım.', 'Evindeydin, bir adam sana anahtar verdi.'],
     ['Ormanda yalnızım, bir kurt bana bakıyor.', 'Ormanda yalnızsın, bir kurt sana bakıyor.'],
     ['Babam kapıyı açtı. "Seni bekliyorum" dedi.', 'Baban kapıyı açtı.'],
+    ['Lunaparkta dönme dolap en tepede durdu.', 'Lunaparkta dönme dolap en tepede durdu.'],
+    ['Dün çok çalıştım, gece de bunu gördüm. Köprüden geçiyorum.', 'Köprüden geçiyorsun.'],
     ['kizimi kaybettim', 'Kızını kaybettin.'],
     ['yilan agaca tirmaniyodu', 'Yılan ağaca tırmanıyordu.'],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));

@@ -45,7 +45,7 @@ export function feelingOf(
     (cue): cue is CueMatch<FeelingName> => cue.key in feelings && isHerOwn(cue, words),
   );
   const felt = cues.filter(({ negated }) => !negated).map(({ key }) => key);
-  const cried = matches.some(({ key, negated }) => key === 'tears' && !negated);
+  const cried = matches.some((cue) => cue.key === 'tears' && !cue.negated && isHerOwn(cue, words));
   if (cried && !felt.some((name) => name !== 'surprise') && !cues.some(({ key }) => key === 'sadness'))
     felt.push('sadness');
   const denied = [...new Set(cues.map(({ key }) => key))].filter((name) => !felt.includes(name));
@@ -60,8 +60,9 @@ export function feelingOf(
   if (name && leanOf(name) !== 0) return { name, tone: feelings[name].tone, before: null, denied };
   const tone = toneOfSymbols(symbols);
   const isContradicted = denied.some((each) => feelings[each].tone === tone);
+  // Pleasant symbols make no pleasant dream where something fails to happen.
   const isThwarted =
-    tone === 'bright' && words.some(({ parses: [parse] }) => parse?.ability && parse.negated);
+    tone === 'bright' && words.some(({ parses: [parse] }) => parse?.kind === 'verb' && parse.negated);
   return {
     // Surprise is too small a word for a dark dream.
     name: name === 'surprise' && tone === 'dark' ? null : name,

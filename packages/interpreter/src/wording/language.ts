@@ -13,8 +13,8 @@ const TURKISH_FORM =
 /** Everyday words of English, German, French, Spanish, Italian, Dutch, Indonesian and Kurdish that are not Turkish too. */
 const FOREIGN_WORDS = wordSet(`i the and was were my of to in that with had saw you she we they there from but
   dream dreamt dreamed about this have not for night last then could very out into what when am are hello
-  ich und der die das ein eine einen einem mich mir war habe nicht mit von im traum meine mein auf zu ist
-  je les un une dans avec que qui etait suis mon ma reve des pas pour sur
+  ich und die das ein eine einen einem mich mir war habe nicht mit von im traum meine mein auf zu ist
+  je les une avec que qui etait suis mon ma reve des pour
   y los las una con por estaba sone sueno yo muy del era ho che di sognato sono eu uma com sonhei
   ik een het mijn droomde saya aku yang mimpi ez min xewna lorem ipsum dolor amet`);
 
@@ -29,7 +29,10 @@ const LONGEST_WORD = 30;
  * typos and a few foreign words never count against it.
  */
 export function languageOf(text: string): Language {
-  const written = fold(text).match(/[\p{L}\p{M}]+/gu) ?? [];
+  const written =
+    fold(text)
+      .replace(/['’](?=\p{L})/gu, '')
+      .match(/[\p{L}\p{M}]+/gu) ?? [];
   const words = [...new Set(written.map((word) => word.slice(0, LONGEST_WORD).replace(/(.)\1{2,}/g, '$1')))];
   const share = (fits: (word: string) => boolean): number => words.filter(fits).length / words.length;
   if (!words.some((word) => word.length > 1)) return 'not_words';

@@ -44,6 +44,8 @@ describe('languageOf', () => {
     'ex ile starbucks ta meeting yapiyoduk',
     'çoooook korktummmm yaaa sjsjsjsj',
     'tren kaza kan hastane siren',
+    "Ahmet'in geri dönmesini kararlaştırdık.",
+    'sahnede dans etmek',
   ])('reads "%s" as Turkish', (text) => expect(languageOf(text)).toBe('turkish'));
 
   test.each([

@@ -59,13 +59,14 @@ export function clauseOf(
 
 /** Drops "dün gece rüyamda", fillers, and the conjunctions that open a statement. */
 function withoutFraming(terms: Term[], rules: Rules): Term[] {
+  const isEitherOr = terms.filter(({ plain }) => plain === 'ya').length > 1;
   const dream = terms.findIndex(({ lemma }) => lemma === 'ruya');
   const told = terms.filter(
     (term, at) =>
       (term.lemma !== 'ruya' &&
         !rules.fillers.has(term.plain) &&
         !(at < dream && isIn(rules.frames, term))) ||
-      (term.plain === 'ya' && terms[at + 1]?.plain === 'da'),
+      (term.plain === 'ya' && (isEitherOr || terms[at + 1]?.plain === 'da')),
   );
   return told.slice(
     Math.max(
@@ -95,7 +96,7 @@ function mayBePredicate(told: Term[], at: number, rules: Rules): boolean {
   const next = told[at + 1];
   if (!next || !isBareOwned(told[at])) return false;
   if (next.afterPause) return !isBareOwned(next);
-  if (next.plain === 'ama' || told[at - 1]?.plain === 'ben') return true;
+  if (next.plain === 'ama' || next.plain === 'ben' || told[at - 1]?.plain === 'ben') return true;
   const verb = told
     .slice(at + 1)
     .map((term) => parseOf(term, rules))

@@ -10,7 +10,8 @@ import { statementsOf, type Statement } from './statements';
 
 const MOST_SENTENCES = 3;
 const LONGEST_QUOTE = 18;
-const SHORTEST_RETELLING = 2;
+/** A retelling that misses both leading symbols must be longer to be worth more than a quotation. */
+const FEWEST_WORDS = { telling: 2, otherwise: 8 };
 
 /** The summary: her most telling statements in the second person, or else a quotation, which is always grammatical. */
 export function createReteller(
@@ -39,7 +40,7 @@ export function createReteller(
     const isTelling =
       leading.length === 0 || chosen.some((at) => named[at]?.some((each) => leading.includes(each)));
     const summary = joined(chosen, statements, clauseAt);
-    if (isTelling && summary.split(' ').length >= SHORTEST_RETELLING) return summary;
+    if (summary.split(' ').length >= FEWEST_WORDS[isTelling ? 'telling' : 'otherwise']) return summary;
 
     const central = named.findIndex((each) => symbols[0] && each.includes(symbols[0]));
     const quotation = [central, 0]

@@ -8,7 +8,7 @@ const RIVAL = { inSpelling: 0.35, inPerson: 1 };
 const SURE_VERB =
   /..[ıiuü]yor?(?:(?:du|muşu?)?m|um|(?<plural>duk|uz|z)|(?<third>(?:lar)?(?:d[ıu]|m[ıu]ş)?))$|....(?:[dt][ıiuü]|m[ıiuü]ş[ıiuü])m$/;
 const MAY_BE_HERS =
-  /..[aeıiuü]m(?![ae]k|[ıiuü]ş(?:t[ıiuü]|l[ae]r)?$)|[dt][ıiuü]k$|[ıiuüy][ıiuü]z$|ş[ıiuü]z$|[ıiu]yo|c[ae][mz]$/;
+  /..m(?![ae]k|[ıiuü]ş(?:t[ıiuü]|l[ae]r)?$)|[dt][ıiuü]k$|[ıiuüy][ıiuü]z$|ş[ıiuü]z$|[ıiu]yo|c[ae][mz]$/;
 const OWNED_PREDICATE = /[aeıiuü]m(?:(?:[ae]|d[ae]|l[ae])y|[ıiuü]z|[dm][ıiuü])/;
 const MAY_LACK_MARKS = /[cgiIosu]/;
 
@@ -25,6 +25,9 @@ export function parseOf(term: Term, rules: Rules): Parse | undefined {
   // "ölmüş" is listed as an adjective, but ends a sentence as well.
   const verb = /m[iu]s$/.test(term.plain) && term.parses.find(({ form }) => form === 'finite');
   if (verb) return verb;
+  // "dönme dolap" and "asma köprü" hold no command.
+  if (parse.tense === 'imperative' && parse.negated)
+    return term.parses.find(({ form }) => form !== 'finite') ?? parse;
   if (rules.owned.has(term.lemma)) return term.parses.find(isHers);
   const isState =
     rules.states.has(term.lemma) && parse.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;

@@ -8,6 +8,7 @@ export interface Statement {
   isNarration: boolean;
 }
 
+const DREAM_BEGINS = /ruyamda|^bu gece|bunu gordum$/;
 const EXISTENCE = new Set(['var', 'yok']);
 /** Speech without quotation marks reaches back no further than this many statements. */
 const SPEECH_REACH = 2;
@@ -23,7 +24,8 @@ export function statementsOf(text: string, terms: Term[], rules: Rules): Stateme
     const trails = next?.afterPause && statements.length > 0 && !run[0]?.afterPause;
     if (!hasVerb && !trails && next?.sentence === term.sentence) return;
     const previous = !hasVerb && !run[0]?.afterPause ? statements.at(-1) : undefined;
-    if (previous && isAside(run, rules)) previous.isNarration = false;
+    // "ne ileri gidebiliyorum ne geri" can't be told by half.
+    if (previous && (isAside(run, rules) || run[0]?.plain === 'ne')) previous.isNarration = false;
     if (previous && run.length <= 2 && (term.parses[0]?.case || rules.pronouns.has(term.plain)))
       previous.terms.push(...run);
     else statements.push({ terms: run, isNarration: hasVerb && !isAside(run, rules) });
@@ -83,7 +85,10 @@ function dropSpeech(text: string, statements: Statement[], rules: Rules): void {
     );
     if (verb < 0) return;
     statement.isNarration = false;
-    const followsSpeech = verb <= 1 || terms[verb - 1]?.parses[0]?.form === 'finite';
+    const followsSpeech =
+      verb <= 1 ||
+      terms.slice(0, verb).every(({ parses }) => parses[0]?.kind === 'other') ||
+      terms[verb - 1]?.parses[0]?.form === 'finite';
     for (let back = at - 1; followsSpeech && !first.afterPause && back >= at - SPEECH_REACH; back--) {
       const spoken = statements[back];
       if (spoken?.terms[0]?.sentence !== first.sentence) break;
@@ -98,7 +103,9 @@ function dropSpeech(text: string, statements: Statement[], rules: Rules): void {
 /** What comes before a late "rüyamda", and after she wakes, is about her day. */
 function dropWakingLife(statements: Statement[]): void {
   const has = (statement: Statement, test: (term: Term) => boolean): boolean => statement.terms.some(test);
-  const opening = statements.findIndex((each) => has(each, ({ plain }) => plain === 'ruyamda'));
+  const opening = statements.findIndex(({ terms }) =>
+    DREAM_BEGINS.test(terms.map(({ plain }) => plain).join(' ')),
+  );
   const from = opening < statements.length / 2 ? opening : 0;
   const waking = statements.findIndex(
     (each, at) =>
