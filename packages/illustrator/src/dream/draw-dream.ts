@@ -17,6 +17,9 @@ import { downpour, lightning, mist, sunkenLight } from './weather';
 const MAX_BYTES = 490_000;
 const QUALITIES = [88, 80, 70, 55];
 
+// No picture is encoded twice, so libvips' cache would only hold on to old pixels.
+sharp.cache(false);
+
 function paintScene(sheet: Sheet, style: Style): void {
   const { scene, random } = sheet;
   const { middle, enclosed, stage } = SETTINGS[scene.setting];
@@ -74,5 +77,8 @@ export async function drawDream(scene: Scene, styleName: ImageStyle): Promise<Bu
   paintConstellation(sheet, style);
   style.finish(sheet);
   paintCaption(sheet, style);
-  return toJpeg(canvas.data());
+  const pixels = Buffer.from(canvas.data());
+  // The collector cannot see a canvas's memory, and would let several pile up.
+  canvas.width = canvas.height = 1;
+  return toJpeg(pixels);
 }

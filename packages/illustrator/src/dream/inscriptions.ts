@@ -36,7 +36,7 @@ export function paintEmblems(sheet: Sheet, style: Style): void {
 
 export function paintConstellation({ context, scene }: Sheet, style: Style): void {
   const box = onPage(scene, scene.constellation);
-  const ink = isLight(context, box) ? style.caption.onLight : INK.starlight;
+  const ink = !style.luminous && isLight(context, box) ? style.caption.onLight : INK.starlight;
   const lines = constellationLines(scene.figure.sign, {
     x: box.x + 12,
     y: box.y + 12,

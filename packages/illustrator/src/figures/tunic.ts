@@ -8,7 +8,7 @@ import { band, cuff, cut, embroidery, gusts, skirtCloth, type Tailor } from './t
 export const tunicAndScarf: Tailor = (skeleton, color, random) => {
   const { onTorso, frontLeg, backLeg } = skeleton;
   const long = skirtCloth(skeleton, 33, random);
-  const tails: Cloth = (across, down) => long(across, down * (0.56 + 0.32 * across));
+  const tails: Cloth = (across, down) => long(across, down * (0.34 + 0.3 * across ** 2));
   const trousers = mix(color, INK.black, 0.62);
   const scarf = [0, 2.2].map((phase) =>
     streamer(
@@ -32,7 +32,7 @@ export const tunicAndScarf: Tailor = (skeleton, color, random) => {
         color,
       ),
       ...draped(tails, color, random),
-      ...embroidery(tails, 12, random),
+      ...embroidery(tails, 7, random),
       gold([band(skeleton, '-35,-101 0,-98 35,-100', 5), band(skeleton, '4,-228 24,-170 24,-104', 1.6)]),
       form(band(skeleton, '-20,-248 0,-238 19,-240', 13), INK.cream),
     ],

@@ -12,10 +12,8 @@ export function titleOf(
 ): string {
   const place = content.settings[setting];
   if (!lead?.title) return content.weathers[weather] ?? place.titles[time];
-  const isThere =
-    lead.element &&
-    ELEMENTS[lead.element].habitat !== 'sky' &&
-    !(SETTINGS[setting].enclosed && ELEMENTS[lead.element].habitat === 'far');
+  const habitat = lead.element && ELEMENTS[lead.element].habitat;
+  const isThere = habitat === 'sky' ? setting === 'sky' : !(habitat === 'far' && SETTINGS[setting].enclosed);
   const fits = lead.near === setting || (placeNamed && isThere);
   return `${(fits && place.within) || content.anywhere} ${lead.title}`;
 }

@@ -47,7 +47,7 @@ export class Layout {
     const { middle, enclosed } = this.setting;
     const aloft: Wish = {
       size,
-      feet: [CEILING, horizon - 40],
+      feet: [CEILING, middle === 'air' ? shore : horizon - 40],
       ideal: [820, horizon - 330],
       outside: true,
       airy: true,

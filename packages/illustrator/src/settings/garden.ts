@@ -1,10 +1,11 @@
 import { mix } from '../paint/color';
 import { WIDTH } from '../scene/scene';
 import { form } from '../shapes/art';
-import { series, within } from '../shapes/geometry';
+import { curveThrough, points, series, toward, within } from '../shapes/geometry';
 import { INK } from '../shapes/inks';
-import { arch, rect } from '../shapes/paths';
-import { boughs, cypress, foliage, leafyTree } from '../shapes/trees';
+import { arch, rect, ribbon } from '../shapes/paths';
+import { blossom, sprig } from '../shapes/plants';
+import { cypress, leafyTree } from '../shapes/trees';
 import { flowersInCorners, shrubs, turf } from './greenery';
 import type { Setting } from './setting';
 import { hill, layer, rolling, seasonal } from './terrain';
@@ -19,11 +20,28 @@ export const garden: Setting = {
       rect(0, horizon - 6, WIDTH, 12),
       ...series(46, (t) => arch([t * WIDTH, horizon], 9, 62)),
     ];
-    const overhead = [
-      boughs([-30, 150], 106, 150, 4, 12, random),
-      boughs([WIDTH + 30, 130], 254, 140, 4, 12, random),
-    ];
-    const tips = overhead.flatMap((bough) => bough.tips);
+    const overhead = [0, WIDTH].flatMap((edge) =>
+      ['-20,70 130,110 290,96 450,140', '-20,130 90,190 200,214 290,206', '60,-20 170,40 300,30 380,60'].map(
+        (knots) =>
+          curveThrough(
+            points(knots).map(([x, y]) => [
+              edge + x * (edge ? -1 : 1) * within(random, 0.85, 1.05),
+              y + within(random, -14, 14),
+            ]),
+          ),
+      ),
+    );
+    const leaves = overhead.map((bough) => sprig(bough, 6, 44));
+    const blossoms = overhead.flatMap((bough) =>
+      series(13, (t, index) =>
+        blossom(
+          toward(bough(0.12 + t * 0.88), random() * 360, random() * 26),
+          within(random, 11, 19),
+          index % 3 ? bloom : INK.white,
+          index * 20,
+        ),
+      ).flat(),
+    );
     return {
       distance: [
         hill(rolling(horizon - 40, 110, random), 0.9, seasonal(scene, INK.green)),
@@ -51,11 +69,12 @@ export const garden: Setting = {
         layer(
           'scenery',
           0.1,
+          form(leaves, INK.green),
           form(
-            overhead.map((bough) => bough.wood),
+            overhead.map((bough) => ribbon(bough, [9, 5, 1.5])),
             INK.bark,
           ),
-          ...foliage(tips, 42, bloom, random),
+          ...blossoms,
         ),
       ],
       foreground: [flowersInCorners(scene, INK.red, random), flowersInCorners(scene, INK.pink, random)],

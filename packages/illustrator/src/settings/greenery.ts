@@ -56,7 +56,7 @@ export function flowersInCorners(scene: Scene, color: Color, random: Random): La
   return layer(
     'plant',
     0,
-    ...CORNERS.flatMap(([x, height]) => floweringBush([x, HEIGHT - 20], height, petal, random)),
+    ...CORNERS.flatMap(([x, height]) => floweringBush([x, HEIGHT + 6], height + 20, petal, random)),
   );
 }
 

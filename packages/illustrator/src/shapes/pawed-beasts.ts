@@ -3,7 +3,7 @@ import { beast, darker, locks } from './anatomy';
 import { flat, form, type Art, type Color } from './art';
 import { series } from './geometry';
 import { INK } from './inks';
-import { circle, ellipse, leaf, limb } from './paths';
+import { circle, ellipse, leaf, limb, svg } from './paths';
 
 const CANINE_LEGS = {
   far: [
@@ -73,8 +73,19 @@ export const cat = (coat: Color): Art => [
     },
     coat,
   ),
-  flat([leaf([18, -199], 82, 17, 8), leaf([60, -199], -82, 17, 8)], INK.lime),
-  flat(circle([40, -186], 3), INK.pink),
+  flat([leaf([15, -201], 80, 20, 10), leaf([59, -201], -80, 20, 10)], INK.starlight),
+  flat([ellipse([25, -199], 2.8, 4.6), ellipse([49, -199], 2.8, 4.6)], INK.black),
+  flat(
+    svg('M37-184q-4 8-10 3M37-184q4 8 10 3M16-186l-26-3M16-182l-25 5M58-186l26-3M58-182l25 5'),
+    INK.black,
+    { line: 1.1, alpha: 0.7 },
+  ),
+  flat(
+    [leaf([17, -216], 198, 30, 10), leaf([51, -216], 164, 30, 10), leaf([40, -164], -8, 76, 22)],
+    INK.white,
+    { alpha: 0.55 },
+  ),
+  flat(circle([37, -186], 3.2), INK.pink),
 ];
 
 export const lion = (coat: Color): Art => [
