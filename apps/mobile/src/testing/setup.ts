@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
+import { cleanup } from '@testing-library/react-native';
 import { endSession } from '@/api';
 import { resetDevice } from './device';
 
@@ -13,4 +14,7 @@ jest.mock('@/device/storage', () => ({ storage: require('./device').storage }));
 jest.mock('@/device/token-vault', () => ({ tokenVault: require('./device').tokenVault }));
 
 beforeEach(resetDevice);
-afterEach(() => endSession({ keepDrafts: false }));
+afterEach(() => {
+  cleanup();
+  endSession({ keepDrafts: false });
+});

@@ -1,15 +1,26 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER, space } from './tokens';
+
+/** In a browser FlashList 2.0 measures a row after its removal, and throws. So a list that shrinks starts anew. */
+function useListKey(length: number): number {
+  const [seen, setSeen] = useState({ length, key: 0 });
+  if (length === seen.length) return seen.key;
+  const key = seen.key + (length < seen.length && Platform.OS === 'web' ? 1 : 0);
+  setSeen({ length, key });
+  return key;
+}
 
 /** A FlashList in the app's column, for a `Screen` with `scroll={false}`. */
 export function List<T>(props: FlashListProps<T>): ReactNode {
   const insets = useSafeAreaInsets();
+  const key = useListKey(props.data?.length ?? 0);
   return (
     <View style={styles.column}>
       <FlashList
+        key={key}
         keyboardShouldPersistTaps="handled"
 
         // Otherwise a row added at the top would land out of sight.

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/api/online';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/device/keyboard';
@@ -52,6 +52,8 @@ export function Screen({ footer, scroll = true, children, ...bar }: ScreenProps)
       {(bar.title || bar.back) && <TopBar {...bar} />}
       {scroll ? (
         <KeyboardAwareScrollView
+          // In a browser, a page of plain text can then be scrolled by keyboard.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           bottomOffset={footerHeight + space.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.filled}

@@ -45,7 +45,7 @@ export const DreamRow = memo(function DreamRow({ dream }: { dream: Dream }): Rea
       <Row gap="lg">
         <DateNiche date={dream.dreamDate} />
         <Column grow gap="xs">
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={2}>
             {titleOf(dream)}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={2}>

@@ -27,6 +27,7 @@ import { deleteDream, useDream } from './queries';
 function DreamPage({ dream }: { dream: Dream }): ReactNode {
   return (
     <>
+      {dream.status === 'blocked' && <CrisisHelp />}
       <Column center gap="sm">
         <Label
           center
@@ -36,7 +37,6 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
         </Text>
         <Ornament />
       </Column>
-      {dream.status === 'blocked' && <CrisisHelp />}
       <DreamText dream={dream} />
       {/* The wait stands where the next section will appear. */}
       {dream.status === 'pending' && !dream.summary && <Interpreting dream={dream} />}

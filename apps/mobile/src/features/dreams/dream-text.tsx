@@ -25,7 +25,7 @@ export function DreamText({ dream }: { dream: Dream }): ReactNode {
             <Text
               key={symbol.start}
               variant="reading"
-              tone="goldLight"
+              tone="gold"
               role="link"
               style={styles.symbol}
               onPress={() => router.push(`/symbols/${symbol.id}`)}
@@ -49,8 +49,6 @@ const styles = StyleSheet.create({
   folded: { gap: 0, paddingBottom: space.xs },
   symbol: {
     fontFamily: fonts.bold,
-    backgroundColor: colors.goldWash,
-    borderRadius: 4,
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',
     textDecorationColor: colors.gold,

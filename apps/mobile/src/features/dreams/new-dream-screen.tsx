@@ -13,6 +13,8 @@ import { sendDream } from './send-dream';
 import { SendFailure } from './send-failure';
 import { ShortTextNudge, TextStatus } from './writing-hints';
 
+const SENDING = { mutationKey: ['send-dream'] };
+
 export function NewDreamScreen(): ReactNode {
   const userId = useProfile().id;
   const today = useToday();
@@ -22,6 +24,7 @@ export function NewDreamScreen(): ReactNode {
   const [helping, setHelping] = useState(false);
 
   const sending = useMutation({
+    ...SENDING,
     mutationFn: (draft: Draft) => sendDream(draft, (id): void => form.setFieldValue('id', id)),
     onSuccess: (dream) => {
       if (openDraft(userId, today).text === form.getFieldValue('text')) discardDraft(userId);
@@ -32,6 +35,8 @@ export function NewDreamScreen(): ReactNode {
     defaultValues: opened,
     listeners: { onChange: ({ formApi }) => setSaved(saveDraft(userId, formApi.state.values)) },
     onSubmit: ({ value }): void => {
+      // Taps can come faster than the button turns busy.
+      if (client.isMutating(SENDING)) return;
       setHelping(hasCrisisWording(value.text, value.title));
       sending.mutate(value, { onSuccess: ({ id }) => router.replace(`/dream/${id}`) });
     },

@@ -10,9 +10,9 @@ interface BirthDateFieldProps {
 }
 
 const PARTS = [
-  { name: 'day', label: 'Gün', digits: 2, autoComplete: 'birthdate-day' },
-  { name: 'month', label: 'Ay', digits: 2, autoComplete: 'birthdate-month' },
-  { name: 'year', label: 'Yıl', digits: 4, autoComplete: 'birthdate-year' },
+  { name: 'day', label: 'Gün', digits: 2 },
+  { name: 'month', label: 'Ay', digits: 2 },
+  { name: 'year', label: 'Yıl', digits: 4 },
 ] as const;
 
 /** Typed, since no calendar reaches 1985 as quickly; and never a `Date`, so no time zone can shift it. */
@@ -26,7 +26,7 @@ export function BirthDateField({ value, onChange, error }: BirthDateFieldProps):
   return (
     <Field label="Doğum tarihin" error={error}>
       <Row gap="sm">
-        {PARTS.map(({ name, label, digits, autoComplete }, i) => (
+        {PARTS.map(({ name, label, digits }, i) => (
           <Column key={name} style={{ flex: digits + 2 }}>
             <TextField
               ref={(input) => void (inputs.current[i] = input)}
@@ -34,7 +34,6 @@ export function BirthDateField({ value, onChange, error }: BirthDateFieldProps):
               label={label}
               placeholder={label}
               inputMode="numeric"
-              autoComplete={autoComplete}
               maxLength={digits}
               style={styles.part}
               value={parts[name]}

@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import { DREAM, PROFILE, refusal, renderSignedIn, serve } from '@/testing/app';
+import { storage } from '@/testing/device';
+import { hasUnsentWriting, openDraft } from './draft';
+import { DreamScreen } from './dream-screen';
+import { NewDreamScreen } from './new-dream-screen';
+
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn(), replace: jest.fn() },
+  useLocalSearchParams: () => ({ id: 'one' }),
+}));
+
+const type = (text: string) => fireEvent.changeText(screen.getByLabelText('Rüyan'), text);
+const send = () => fireEvent.press(screen.getByRole('button', { name: 'Yorumla' }));
+
+describe('a new dream', () => {
+  test('is on disk at every keystroke, and gone from it once the server has it', async () => {
+    serve({ 'POST /dreams': () => DREAM });
+    await renderSignedIn(<NewDreamScreen />);
+    type(DREAM.text);
+    expect(openDraft(PROFILE.id, '2027-01-05').text).toBe(DREAM.text);
+    send();
+    await waitFor(() => expect(router.replace).toHaveBeenCalledWith(`/dream/${DREAM.id}`));
+    expect(hasUnsentWriting(PROFILE.id)).toBe(false);
+  });
+
+  test('says so when the phone has no room for the draft', async () => {
+    await renderSignedIn(<NewDreamScreen />);
+    storage.write.mockImplementation(() => {
+      throw new Error('disk full');
+    });
+    type(DREAM.text);
+    expect(await screen.findByText(/taslak kaydedilemedi/)).toBeOnTheScreen();
+  });
+
+  test('takes a new id when its own is spent, and keeps that one for the next try', async () => {
+    const replies = [refusal(409, 'id_taken'), refusal(503, 'busy', 'Çok yoğunuz')];
+    const sent = serve({ 'POST /dreams': () => replies.shift() });
+    await renderSignedIn(<NewDreamScreen />);
+    type(DREAM.text);
+    send();
+    await screen.findByText('Çok yoğunuz');
+    const [first, second] = sent.map(({ body }) => body.id);
+    expect(second).not.toBe(first);
+    expect(openDraft(PROFILE.id, '2027-01-05')).toMatchObject({ id: second, text: DREAM.text });
+  });
+
+  test('offers help for crisis wording that is too short to send', async () => {
+    await renderSignedIn(<NewDreamScreen />);
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
+    type('ölmek istiyorum');
+    fireEvent.press(await screen.findByRole('link', { name: /^112/ }, { timeout: 10_000 }));
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+  });
+});
+
+test('a pending dream has its symbols lit, and is followed until it is ready', async () => {
+  let finish = (_: unknown) => _;
+  const pending = {
+    ...DREAM,
+    status: 'pending',
+    summary: null,
+    symbols: [],
+    psychMessage: null,
+    guidance: null,
+    affirmation: null,
+  };
+  const held = new Promise((resolve) => (finish = resolve));
+  serve({ 'GET /dreams/one': () => pending, 'GET /dreams/one?wait=true': () => held });
+  await renderSignedIn(<DreamScreen />);
+  await screen.findByText('Rüyan yorumlanıyor');
+  fireEvent.press(screen.getByRole('link', { name: 'yılan' }));
+  expect(router.push).toHaveBeenCalledWith('/symbols/yilan');
+
+  finish(DREAM);
+  expect(await screen.findByText(DREAM.affirmation)).toBeOnTheScreen();
+  expect(screen.getByText('Sözlük yorumu')).toBeOnTheScreen();
+});
