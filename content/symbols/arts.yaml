@@ -247,7 +247,7 @@
   essence: zarafetin ardındaki emek
   tradition: Eski tabirlerde geçmez; bugünün gözünde parmak ucunda taşınan disiplinin ve inceliğin simgesidir.
   inner: Zor olanı kolaymış gibi göstermeye alışmış olabilirsin. Tabanını yere tam basmaya da hakkın var.
-  question: Kusursuz görünmek için nereni zorluyorsun?
+  question: Kusursuz görünmek için kendini nerede zorluyorsun?
 
 - id: siir
   name: şiir

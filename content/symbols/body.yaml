@@ -115,7 +115,7 @@
   essence: duruşun ve seni taşıyan güç
   tradition: Tabirlerde ayak, insanın dayanağı ve gidişatıdır; uğurlu kişiye de ayağı uğurlu denir.
   inner: Kendi ayakların üzerinde durmakla ilgili bir şeyi yokluyorsun. Seni taşıyan şeyler çoğu zaman en az fark ettiklerindir.
-  question: Ayakların seni kendi hâline bıraksan nereye götürürdü?
+  question: Ayaklarını kendi hâline bıraksan seni nereye götürürdü?
   scenes:
     - when: [çıplak, yalın, yalınayak, ayakkabısız]
       reading: Yalın ayak olmak, hayata arada hiçbir koruma olmadan bastığını anlatır. Hem hassassın hem de zemini iyi hissediyorsun.
@@ -403,7 +403,7 @@
   themes: [voice]
   essence: sözün tatlısı ve acısı
   tradition: Dilin kemiği yok denir; tatlısı yılanı deliğinden çıkarır, tabirde de insanın tercümanıdır.
-  inner: Söylediğin ya da söyleyemediğin bir şey hâlâ içinde dönüyor. Doğru sözü kadar doğru tonu da arıyorsun.
+  inner: Söylediğin ya da söyleyemediğin bir şey hâlâ içinde dönüyor. Doğru söz kadar doğru tonu da arıyorsun.
   question: Aynı şeyi daha yumuşak nasıl söylerdin?
 
 - id: kemik
@@ -541,7 +541,7 @@
   themes: [protection, care]
   essence: uzanma ve sarma gücü
   tradition: Tabirde kol, kardeş ve yardımcıdır; korumaya kol kanat germek denmesi bundandır.
-  inner: Neye yetişebildiğini, kimi sarabildiğini yokluyorsun. Kollarının bir uzunluğu olması eksiklik değil.
+  inner: Neye yetişebildiğini, kimi sarabildiğini yokluyorsun. Kollarının her yere yetişmemesi eksiklik değil.
   question: Yetişemediğin için kendini suçladığın ne var?
 
 - id: bilek
@@ -604,7 +604,7 @@
   tone: neutral
   themes: [belonging, freedom]
   essence: besleyen ve bağlayan ilk bağ
-  tradition: Düşen göbek bağı, çocuk okusun diye okul bahçesine, evine bağlı olsun diye eve saklanır.
+  tradition: Düşen göbek bağı, çocuk okusun diye okul bahçesine gömülür, evine bağlı olsun diye evde saklanır.
   inner: Seni besleyen bir bağın hâlâ gerekli olup olmadığını yokluyorsun. Ayrı bir insan olmak, sevmeyi bırakmak değildir.
   question: Hangi konuda artık kendi nefesinle yaşayabilirsin?
 
@@ -1060,7 +1060,7 @@
   weight: 1
   tone: neutral
   themes: [cleansing, voice]
-  essence: kendiliğinden gelen boşalma
+  essence: kendiliğinden gelen rahatlama
   tradition: Hapşırana çok yaşa denir; hıçkırık tutanı da birinin andığı söylenir.
   inner: Denetleyemediğin küçük bir tepki, içeride tuttuğunu ele veriyor. Her şeyin planlı çıkması gerekmez.
   question: İçinden geldiği gibi davransan ne yapardın?

@@ -30,7 +30,7 @@
   weight: 2
   tone: neutral
   themes: [worth, exposure]
-  essence: dünyaya gösterdiğin hâlin
+  essence: kendine yakıştırdığın görünüş
   tradition: Tabirde elbise insanın hâli ve örtüsüdür; Nasreddin Hoca ise itibarın kılığa gösterilmesine güler.
   inner: Nasıl görünmek istediğinle içeride nasıl hissettiğin arasındaki uyumu yokluyorsun sanki. Elbise, seçtiğin kimliğin kumaşıdır.
   question: Kimse yorum yapmayacak olsa nasıl görünmek isterdin?
@@ -171,7 +171,7 @@
   tone: neutral
   themes: [worth, protection]
   essence: başının üstünde taşıdığın rol
-  tradition: Başlık eskiden kişinin işini ve mevkisini gösterirdi; muhasebe yapan da şapkasını önüne koyup düşünür.
+  tradition: Başlık eskiden kişinin işini ve mevkisini gösterirdi; kendini sorgulayan da şapkasını önüne koyup düşünür.
   inner: İnsan gün içinde şapka değiştirir gibi rol değiştirir. Hangisinin altında kendin gibi düşündüğünü yokluyorsun.
   question: Şapkanı önüne koysan kendine ilk neyi sorardın?
   scenes:
@@ -545,7 +545,7 @@
   essence: idare ederek sürdürülen şey
   tradition: Eskiler yamalı giymeyi değil, kirli giymeyi ayıp sayardı; derviş hırkası yamasıyla övülür.
   inner: Bir şeyi atmak yerine onararak yaşatıyorsun. Emeğin kıymetli; yine de kumaşın hâlâ tutup tutmadığına bakabilirsin.
-  question: Neyi onarmaya değer, neyi yenilemeye?
+  question: Neyi onarmak, neyi yenilemek istersin?
 
 - id: leke
   name: leke

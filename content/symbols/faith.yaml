@@ -4,7 +4,7 @@
   weight: 3
   tone: dark
   themes: [change, loss]
-  essence: bir dönemin kapanışı
+  essence: yerini yeniye bırakan bir hâl
   tradition: Rüyada ölüm görene ömrü uzamış derler; Mevlânâ da ölümü son değil, kavuşma gecesi diye anar.
   inner: Rüya dilinde ölüm, bir hâlin bitip yerini başkasına bırakmasıdır. Kimse için haber taşımaz; sendeki değişimi anlatır.
   question: Hayatında hangi dönem sessizce kapanıyor?

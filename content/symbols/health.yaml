@@ -371,7 +371,7 @@
   essence: azar azar içine işleyen şey
   tradition: Acı söze zehir zemberek denir; eski hekimler ise zehirle ilacı ayıranın ölçü olduğunu bilirdi.
   inner: Sana iyi gelmediğini sezdiğin bir ortam, söz ya da düşünce var. Fark etmek panzehrin ilk damlasıdır.
-  question: Neyin ardından hep kötü hissediyorsun?
+  question: Neyin ardından kendini hep kötü hissediyorsun?
 
 - id: dusuk-yapmak
   name: düşük yapmak

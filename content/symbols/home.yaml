@@ -619,7 +619,7 @@
   essence: ağır ağır yanan muhabbet
   tradition: Eskiden kahve mangalın külünde pişerdi; cesur ve cömert olana da mangal yürekli denir.
   inner: Alevi geçmiş ama sıcaklığı süren bir şey var hayatında. Dostlarla acelesiz geçen saatleri özlemiş olabilirsin.
-  question: Hangi dostluğun biraz yellenmek istiyor?
+  question: Hangi dostluğunun közünü canlandırmak istersin?
 
 - id: cam
   name: cam
@@ -1056,7 +1056,7 @@
   weight: 1
   tone: bright
   themes: [belonging, voice]
-  essence: hatır ve baş başa sohbet
+  essence: küçük bir ikramın büyük hatırı
   tradition: Bir fincan kahvenin kırk yıl hatırı vardır; en ince fincan da en kıymetli misafire çıkarılır.
   inner: Küçük bir inceliğin sende büyük yeri olabilir. Fincan, iki kişilik ve acelesiz bir dertleşme isteğini taşır.
   question: Kimin sende kırk yıllık hatırı var?
@@ -1110,7 +1110,7 @@
   tone: neutral
   themes: [trial, change]
   essence: çabuk karar isteyen hararet
-  tradition: Tabirde ateş üstündeki kaplar evin geçimiyle anılır; hep aynı kalanlara aynı tavanın balığı denir.
+  tradition: Tabirde ateş üstündeki kaplar evin geçimiyle anılır; birbirinden farksız olanlara aynı tavanın balığı denir.
   inner: Başından ayrılamadığın, sürekli dikkat isteyen bir iş olabilir. Bazı meseleler vaktinde öbür yüzü çevrilince kurtulur.
   question: Hangi konunun öbür yüzüne bakma vakti geldi?
 
@@ -1339,5 +1339,5 @@
   themes: [cleansing]
   essence: baştan aşağı tazelenme
   tradition: Hamam tasının yerini almıştır; baştan dökülen temiz su tabirde tasadan arınmaya yorulur.
-  inner: Duş, günle aranda çektiğin kısa bir çizgidir. Uzun bir tatil bulamasan da birkaç dakikalık yalnızlık seni toparlayabilir.
+  inner: Duş, günle arana çektiğin kısa bir çizgidir. Uzun bir tatil bulamasan da birkaç dakikalık yalnızlık seni toparlayabilir.
   question: Gün içinde kendini nasıl sıfırlıyorsun?

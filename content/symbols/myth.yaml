@@ -162,7 +162,7 @@
   essence: gücünü emen yakınlık
   tradition: Karadeniz ve Rumeli anlatılarında obur ya da upir diye geçer; doymak bilmeyen gece varlığıdır.
   inner: Çekici gelse de ardından seni bitkin bırakan bir ilişki ya da alışkanlık olabilir. Kapıyı açıp açmamak sende.
-  question: Neyin ardından içi boşalmış gibi kalıyorsun?
+  question: Neyin ardından için boşalmış gibi oluyor?
 
 - id: cadi
   name: cadı

@@ -794,7 +794,7 @@
   essence: parçaları bir arada tutma çabası
   tradition: Eski ustalar kırık çiniyi atmaz, kenetleyip kullanırdı; onarmak, kıymet bilmenin işareti sayılırdı.
   inner: Çevrendekileri bir arada tutan kişi sen olabilirsin. Bir şeyin tutması için iki yüzün de yanaşması gerekir.
-  question: Neyi yalnız sen tuttuğun için dağılmıyor?
+  question: Yalnız sen tuttuğun için dağılmayan ne var?
 
 - id: firca
   name: fırça
@@ -805,7 +805,7 @@
   essence: hayata kendi rengini verme
   tradition: Nakkaşlar en ince çizgiyi birkaç kıllık fırçayla çekerdi; boya tabirde hâlin değişmesine yorulur.
   inner: Olanı olduğu gibi bırakmak yerine ona kendinden bir şey katmak istiyorsun. İlk sürüşün kusursuz olması gerekmez.
-  question: Günlerine hangi renk eksik?
+  question: Günlerinde hangi renk eksik?
 
 - id: miknatis
   name: mıknatıs
@@ -1065,7 +1065,7 @@
   essence: uyandıran bir ses
   tradition: Kervanın kalktığı çan sesinden anlaşılırdı; şairler bu sesi gafletten uyanma çağrısı sayar.
   inner: İçinde bir şey dikkatini toplamanı istiyor. Bir başlangıcı ya da bitişi artık fark etmeye hazır olabilirsin.
-  question: Neyin vakti geldiğini içten içe biliyorsun?
+  question: Neyin vaktinin geldiğini içten içe biliyorsun?
 
 - id: duduk
   name: düdük

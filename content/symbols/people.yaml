@@ -177,7 +177,7 @@
   tone: neutral
   themes: [exposure, belonging]
   essence: başkalarının arasında kendi yerin
-  tradition: Nerede çokluk, orada bolluk diyen de vardır, el âlem ne der diye çekinen de; kalabalık ikisini de taşır.
+  tradition: Nerede birlik, orada dirlik diyen de vardır, el âlem ne der diye çekinen de; kalabalık ikisini de taşır.
   inner: Çok sesin arasında kendi sesini seçmeye çalışıyorsun. Hem bir bütüne katılmak hem de içinde erimemek istiyorsun.
   question: Herkes sussa sen ne isterdin?
   scenes:
@@ -1091,7 +1091,7 @@
   tone: neutral
   themes: [exposure, joy]
   essence: gülüşün ardında saklanan duygu
-  tradition: Orta oyununun İbiş'i, Kavuklu'su gibi palyaço da güldürürken kimsenin söyleyemediğini söyleyen kişidir.
+  tradition: Tuluatın İbiş'i, orta oyununun Kavuklu'su gibi palyaço da güldürürken kimsenin söyleyemediğini söyleyen kişidir.
   inner: Yüzdeki ifadeyle içteki duygunun tutmadığı bir durum seni tedirgin ediyor olabilir. Hep neşeli görünmek de bir yüktür.
   question: Şakaya vurduğun hangi şey aslında ciddi?
 

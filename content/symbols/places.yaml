@@ -30,7 +30,7 @@
   weight: 2
   tone: neutral
   themes: [change, journey]
-  essence: iki yaka arasındaki geçiş
+  essence: ayrı kıyıları birleştiren bağ
   tradition: Köprü tabirde darlıktan selamete geçiştir; yaptırmak da eskiden en makbul hayırlardan sayılırdı.
   inner: Köprü, ayrı duranı birleştirme çabasıdır; iki dönemi, iki insanı ya da kendi içindeki iki isteği.
   question: Karşı yakada seni çeken ne var?
@@ -76,7 +76,7 @@
   tone: neutral
   themes: [care, cleansing]
   essence: bakılma ve toparlanma ihtiyacı
-  tradition: Eskiler ona darüşşifa, yani şifa kapısı derdi; tabirde de derdin değil dermanın yeri sayılır.
+  tradition: Eskiler ona darüşşifa, yani şifa evi derdi; tabirde de derdin değil dermanın yeri sayılır.
   inner: Bu rüya sağlığın hakkında bir haber değildir. Daha çok, yükünü bir süre ehil ellere bırakma isteğini anlatır.
   question: İyiyim demeden önce bir an dursan ne cevap verirdin?
   scenes:
@@ -368,7 +368,7 @@
       reading: Kasadaki bekleyiş, seçtiklerinin bedelini tarttığın andır. Bazı şeyleri sepetten çıkarmakta utanılacak bir yan yok.
       themes: [trial, worth]
     - when: [doldurmak, sepet, almak]
-      reading: Dolan sepet, hazırlıklı olma ve sevdiklerini eksiksiz bırakma isteğini anlatıyor.
+      reading: Dolan sepet, hazırlıklı olma ve sevdiklerinin eksiğini giderme isteğini anlatıyor.
       themes: [abundance, care]
       tone: bright
 
@@ -771,7 +771,7 @@
   themes: [longing, secret]
   essence: camın ardına konmuş geçmiş
   tradition: Eski tabirlerde geçmez; yadigârların saklandığı hazine odası gibi, hatıra ve ibretle birlikte düşünülür.
-  inner: Bazı anılar içimizde el değmeden, hep aynı ışıkta durur. Onlara artık acımadan bakabilmek de bir yol almaktır.
+  inner: Bazı anılar içimizde el değmeden, hep aynı ışıkta durur. Onlara artık canın yanmadan bakabilmek de yol almaktır.
   question: Hayatının müzesinde baş köşeye neyi koyardın?
 
 - id: sinema
@@ -1054,7 +1054,7 @@
   themes: [confinement, control]
   essence: denetim altında tutulan içgüdüler
   tradition: Osmanlı sarayının aslanhanesi gibi, yaban gücün insan eliyle zapt edilmesini akla getirir.
-  inner: Öfkeni, oyunculuğunu, iştahını ayrı bölmelerde uslu tutuyor olabilirsin. Hepsi senin ve hepsinin biraz alana ihtiyacı var.
+  inner: Öfkeni, muzipliğini, iştahını ayrı bölmelerde uslu tutuyor olabilirsin. Hepsi senin ve hepsinin biraz alana ihtiyacı var.
   question: Hangi yanını fazla evcilleştirdin?
 
 - id: sirk

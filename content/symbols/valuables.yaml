@@ -14,7 +14,7 @@
       themes: [loss, worth]
       tone: dark
     - when: [sahte, kararmak]
-      reading: Sahte çıkan altın, parlak görünen bir şeyin içinden emin olamadığını düşündürüyor. Kendi mihenk taşına güvenebilirsin.
+      reading: Sahte çıkan altın, parlak görünen bir şeyin aslından emin olamadığını düşündürüyor. Kendi mihenk taşına güvenebilirsin.
       themes: [trust]
       tone: dark
     - when: [bulmak, toplamak, kazmak]
@@ -372,7 +372,7 @@
   weight: 2
   tone: bright
   themes: [worth]
-  essence: el üstünde tutulma isteği
+  essence: takdir edilmenin gururu ve ağırlığı
   tradition: Çok sevilen baş tacı edilir; atasözü de taç giyen başın akıllandığını söyler.
   inner: Emek, açıkça takdir edilmek ister. Taç, başını dik tutmayı da ağırlığını taşımayı da öğretir.
   question: Kendinle hangi konuda gurur duyuyorsun?
@@ -416,7 +416,7 @@
   tone: bright
   themes: [peace, beginning]
   essence: solmayan bir tazelik
-  tradition: Eski inanışta zümrüde bakmak gözü dinlendirir; Kaf Dağı'nın da zümrütten olduğu anlatılır.
+  tradition: Eski inanışta zümrüde bakmak gözü dinlendirir; Kafdağı'nın da zümrütten olduğu anlatılır.
   inner: Mevsim ne olursa olsun içinde yeşil kalan bir yer var. Yorulduğunda gözünü oraya çevirmek istiyorsun.
   question: Neye bakmak içini dinlendiriyor?
 
@@ -448,7 +448,7 @@
   weight: 1
   tone: neutral
   themes: [belonging, cleansing]
-  essence: bakım istedikçe yaşayan değer
+  essence: bakım gördükçe yaşayan değer
   tradition: Bakır kap çeyizin demirbaşıydı; kalaylandıkça yenilenir, nineden toruna geçerdi.
   inner: Gösterişli olmayan ama her gün işini gören bağların var. Arada bir elden geçirilmek onlara yeter.
   question: Hangi eski bağın kalay vakti geldi?

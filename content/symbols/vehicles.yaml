@@ -45,7 +45,7 @@
       reading: Sensiz giden gemi, geride kalma duygusunu taşır. Kıyıda durmak, gerçekten nereye gitmek istediğini düşünme fırsatı da verir.
       themes: [longing, loss]
     - when: [binmek, açılmak, yolculuk]
-      reading: Gemiye binmek, bildiğin kıyıdan ayrılmayı göze aldığını düşündürüyor. Her şeyi kendin yüzmeden de yol alabilirsin.
+      reading: Gemiye binmek, bildiğin kıyıdan ayrılmayı göze aldığını düşündürüyor. Hep kendin kulaç atmadan da yol alabilirsin.
       themes: [journey, beginning]
       tone: bright
 
@@ -162,7 +162,7 @@
       reading: Uzayan bekleyiş, sen hazır olduğun hâlde sırası gelmeyen bir adımı andırır. Bu ara da hayatına dâhil.
       themes: [confinement]
     - when: [uğurlamak, karşılamak, vedalaşmak, sarılmak]
-      reading: Havaalanında birine el uzatmak, mesafelerin bağlarını nasıl sınadığını ve kimin senin için kıymetli olduğunu gösterir.
+      reading: Havaalanında birine el sallamak, mesafelerin bağlarını nasıl sınadığını ve kimin senin için kıymetli olduğunu gösterir.
       themes: [longing, love]
 
 - id: istasyon
