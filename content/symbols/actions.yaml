@@ -10,7 +10,7 @@
   question: Bir günlüğüne hangi ağırlığı yerde bırakmak isterdin?
   scenes:
     - when: [uçamamak, yükselememek, havalanamamak, zorlanmak, alçalmak, alçak]
-      reading: Bir türlü yükselememek, hevesinle gücünün şu sıra aynı hızda gitmediğini düşündürüyor. Belki eksik olan çaba değil, yükün fazladır.
+      reading: Bir türlü yükselememek, hevesinle gücünün şu sıra aynı hızda gitmediğini düşündürüyor. Belki çaban eksik değil, yükün fazladır.
       themes: [confinement, freedom]
       tone: neutral
     - when: [düşmek, çakılmak, korkmak]

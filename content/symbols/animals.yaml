@@ -738,7 +738,7 @@
   tone: bright
   themes: [faith, search]
   essence: peşinden gidilen kutlu çağrı
-  tradition: Kaygusuz Abdal'ı dergâha vurduğu geyik götürür; Anadolu'da geyik erenlerin dostu sayılır, avı hoş görülmez.
+  tradition: Kaygusuz Abdal'ı, vurduğu geyik dergâha götürür; Anadolu'da geyik erenlerin dostu sayılır, avı hoş görülmez.
   inner: Seni alıştığın yoldan usulca çeken bir merak olabilir. Geyik zorlamaz; bir görünür, sonra dönüp sana bakar.
   question: İçinden gelen hangi sessiz çağrıyı erteliyorsun?
 
@@ -1290,7 +1290,7 @@
   essence: yumuşak huylu, telaşsız güç
   tradition: Eski tabirlerde yeri olmayan panda, yurdu Çin'de dostluğun ve barışın simgesi sayılır.
   inner: Bir süre kimseye bir şey kanıtlamadan yiyip içip dinlenmek istiyor olabilirsin. Sevilmek için çabalaman şart değil.
-  question: Kendine suçluluk duymadan hangi tembelliği bağışlarsın?
+  question: Suçluluk duymadan kendine hangi tembelliği bağışlarsın?
 
 - id: koala
   name: koala

@@ -75,7 +75,7 @@
   tone: bright
   themes: [love, care]
   essence: yumuşaklık ve tatlı bir hayal
-  tradition: Mutlu yuva hayaline pembe panjurlu ev denir; iyimserin dünyası da dilimizde toz pembedir.
+  tradition: Mutlu yuva hayaline pembe panjurlu ev denir; iyimserin dünyası da dilimizde tozpembedir.
   inner: Sertleşmek zorunda kalmadığın bir yakınlığı özlüyor olabilirsin. Nazik şeylerden hoşlanan yanın kendini gösteriyor.
   question: Bugün kendine hangi küçük inceliği yapabilirsin?
 - id: turuncu

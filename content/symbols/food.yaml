@@ -93,7 +93,7 @@
   tone: bright
   themes: [beginning, care]
   essence: kabuğunda bekleyen ihtimal
-  tradition: Bebeği ilk kez misafirliğe gelene yumurta vermek âdettir; tabirlerde yumurta saklı bir nasip sayılır.
+  tradition: İlk kez misafirliğe gelen bebeğe yumurta vermek âdettir; tabirlerde yumurta saklı bir nasip sayılır.
   inner: Henüz kimseye açmadığın, narin bir fikrin olabilir. Yumurta, bazı şeylerin ancak sıcak ve sessiz bir yerde geliştiğini hatırlatır.
   question: Hangi niyetin biraz daha korunmak istiyor?
   scenes:
@@ -846,7 +846,7 @@
   tone: bright
   themes: [abundance, peace]
   essence: güneşte saklanan tat
-  tradition: Daha iyisi olmayan şey için "bundan iyisi Şam'da kayısı" denir; Malatya'da yazın kışa kurutulur.
+  tradition: Daha iyisi olmayan şey için "bundan iyisi Şam'da kayısı" denir; Malatya'da yazın kış için kurutulur.
   inner: İyi bir anın içinde olup daha iyisini arıyor olabilirsin. Bugünün tadını fark etmek, onu kışa saklamaktır.
   question: Bu günlerden neyi hatırlamak istersin?
 
@@ -1230,7 +1230,7 @@
   tone: bright
   themes: [peace, longing]
   essence: soğukta avuç ısıtan teselli
-  tradition: Kış gecesi sokaktan geçen bozacının sesi, vapurda içilen tarçınlı salep eski şehrin tesellisidir.
+  tradition: Kış gecesi sokaktan geçen bozacının sesi ve vapurda içilen tarçınlı salep eski şehrin tesellisidir.
   inner: Soğuk bir dönemde küçük, tanıdık bir sıcaklık arıyor olabilirsin. Bazı tatlar yalnız kışın güzeldir.
   question: Zor günlerinin kendine özgü güzelliği ne?
 

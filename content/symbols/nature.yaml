@@ -848,7 +848,7 @@
   tone: bright
   themes: [peace, freedom]
   essence: sadeliğe ve kendine dönüş
-  tradition: Eskiler kâinatı okunacak bir kitap sayar; rüyadaki yeşilliği gönül ferahlığına yorardı.
+  tradition: Eskiler kâinatı okunacak bir kitap sayar, rüyadaki yeşilliği gönül ferahlığına yorardı.
   inner: Ekranlardan ve takvimden uzak bir ritmi özlemiş olabilirsin. Doğada hiçbir şey acele etmez, yine de hepsi yetişir.
   question: Bugün açık havada on dakikan nerede geçebilir?
 
@@ -892,7 +892,7 @@
   tone: neutral
   themes: [search, longing]
   essence: geçenden kalan işaret
-  tradition: Anadolu'da kayalardaki kimi oyuklar ermişlerin, atlarının ayak izi bilinir; örnek alınanın da izinden gidilir.
+  tradition: Anadolu'da kayalardaki kimi oyuklar ermişlerin ya da atlarının ayak izi bilinir; örnek alınanın da izinden gidilir.
   inner: Kimin ardından yürüdüğünü ya da ardında ne bıraktığını düşünüyor olabilirsin. İz yol gösterir, ama adım senindir.
   question: Kimin izinden gidiyor, nerede ondan ayrılıyorsun?
 

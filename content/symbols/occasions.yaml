@@ -6,7 +6,7 @@
   themes: [change, belonging]
   essence: herkesin önünde kutlanan bir eşik
   tradition: Masallar kırk gün kırk gece düğünle biter; tabirciler ise sessiz düğünü çalgılısından hayırlı sayar.
-  inner: Hayatında iki ayrı şeyin bir araya gelişini anlatıyor olabilir. Düğün sevinci de, el âlemin bakışını da birlikte getirir.
+  inner: Hayatında iki ayrı şeyin bir araya gelişini anlatıyor olabilir. Düğün, sevinci de el âlemin bakışını da birlikte getirir.
   question: Hayatında kutlanmayı hak eden ne var?
   scenes:
     - when: [hazır olmamak, yetişmemek, eksik, unutmak, bulamamak, telaş]
@@ -18,7 +18,7 @@
       themes: [trust, loss]
       tone: dark
     - when: [eski sevgili, eski eş]
-      reading: Düğünde geçmişten bir yüz, kapanan bir hikâyenin içinde son yerini aradığını düşündürüyor. Sızlaması, geri dönmek istediğini göstermez.
+      reading: Düğünde geçmişten bir yüz, kapanan bir hikâyenin sende son yerini aradığını düşündürüyor. Sızlaması, geri dönmek istediğini göstermez.
       themes: [longing, change]
       tone: neutral
     - when: [oynamak, halay, eğlenmek, dans, mutlu]
@@ -396,7 +396,7 @@
   essence: sırayla dönen dayanışma
   tradition: Altın gününde her ev sırayla kapısını açar; birikim de dert de kısırın yanında paylaşılır.
   inner: Verdiğinin bir gün sana döndüğü ilişkileri düşündürüyor. Böyle halkalarda destek de bulunur, kıyas da.
-  question: Hangi çevreden içi ferahlamış olarak dönüyorsun?
+  question: Hangi çevreden için ferahlamış olarak dönüyorsun?
 - id: surpriz
   name: sürpriz
   words: [sürpriz yapmak, sürpriz parti]

@@ -169,7 +169,7 @@
   essence: vaktini bekleyen emek
   tradition: Yunus genç yaşta gideni gök ekine benzetir; tabirlerde vaktinde biçilen ekin, emeğin karşılığıdır.
   inner: Üstüne düşeni yapıp gerisini zamana bırakman gereken bir iş olabilir. Ekin, çekiştirmekle uzamaz.
-  question: Hangi işte artık sıra beklemekte?
+  question: Hangi işte sana artık yalnızca beklemek düşüyor?
 
 - id: gelincik
   name: gelincik
@@ -226,7 +226,7 @@
   weight: 1
   tone: bright
   themes: [worth, love]
-  essence: gölgede açan alçakgönüllülük
+  essence: gölgede açan alçak gönüllülük
   tradition: Şiirde menekşe boynu bükük durur; evlerde ise konuşuldukça açtığı söylenir, yaprağı komşuya verilir.
   inner: Öne çıkmadan fark edilmeyi bekleyen bir yanın olabilir. Sessiz olman, söyleyecek şeyin olmadığını göstermez.
   question: Hangi güzel yanını pek az kişi biliyor?
@@ -450,7 +450,7 @@
   tone: neutral
   themes: [burden, cleansing]
   essence: kendiliğinden bitip yayılan şeyler
-  tradition: İstenmeyen otun burnunun dibinde bittiği söylenir; Ege'de ise aynı otlar sofranın baş tacıdır.
+  tradition: İstenmeyen otun, insanın burnunun dibinde bittiği söylenir; Ege'de ise aynı otlar sofranın baş tacıdır.
   inner: Sen seçmeden günlerine yerleşmiş alışkanlıklar olabilir. Hepsi zararlı değil; sökmeden önce tanımak gerekir.
   question: Gününde kendiliğinden yer kaplayan ne var?
 

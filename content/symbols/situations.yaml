@@ -16,7 +16,7 @@
       reading: Kalkış saatine yetişememek, bir fırsatın sensiz gitmesinden çekindiğini anlatıyor. Çoğu yere birden fazla sefer vardır.
       themes: [journey, trial]
     - when: [iş, toplantı, görüşme, randevu]
-      reading: İşe ya da sözleşilen yere gecikmek, kimseyi mahcup etmeme çabanın seni yorduğunu sezdiriyor. Gününde boşluk payı az olabilir.
+      reading: İşe ya da sözleşilen yere gecikmek, kimseye mahcup olmama çabanın seni yorduğunu sezdiriyor. Gününde boşluk payı az olabilir.
       themes: [burden, trial]
     - when: [düğün, nikah, cenaze]
       reading: Önemli bir güne yetişememek, sevdiklerinin yanında yeterince olamama kaygısını taşıyor. Bir bağ tek bir anla ölçülmez.
@@ -192,7 +192,7 @@
       reading: Kargaşada sevdiklerini düşünmek, dünyanın sertliğine karşı siper olmaya çalıştığını anlatıyor. Siper olanın da desteğe ihtiyacı var.
       themes: [care, threat]
     - when: [kazanmak, bitmek, zafer, barış]
-      reading: Savaşın sonuna varmak, uzun bir mücadeleyi geride bırakma isteğini taşıyor. Zırhı çıkarmak da alışmak ister.
+      reading: Savaşın sonuna varmak, uzun bir mücadeleyi geride bırakma isteğini taşıyor. Zırhsız yaşamaya alışmak da zaman ister.
       themes: [peace]
       tone: neutral
 - id: kavga

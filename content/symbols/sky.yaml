@@ -417,7 +417,7 @@
   tone: neutral
   themes: [peace, belonging]
   essence: toparlanma ve eve dönüş
-  tradition: "\"Evli evine, köylü köyüne\" diye oyun akşam biter; sofra da ev halkını o vakit toplar."
+  tradition: "\"Evli evine, köylü köyüne\" denince oyun biter; sofra da ev halkını akşam toplar."
   inner: Günün hesabını kapatıp dinlenmeye geçmek istiyor olabilirsin. Yetişmeyenler, yaptıklarının değerini azaltmaz.
   question: Bugün için bu kadarı yeter diyebilir misin?
 

@@ -248,7 +248,7 @@
   themes: [belonging, voice]
   essence: arkanda duyulan ortak ses
   tradition: Tribün yeni bir meydandır; eski güreşlerde pehlivanı coşturan davulun işini bugün o görür.
-  inner: Birlikte sevinip birlikte üzülmenin gücünü hatırlatıyor. Sen de arada adının yüreklendirilerek söylenmesini istiyor olabilirsin.
+  inner: Birlikte sevinip birlikte üzülmenin gücünü hatırlatıyor. Sen de arada adının coşkuyla söylenmesini istiyor olabilirsin.
   question: Senin tribününde kimler oturuyor?
 - id: kamp-yapmak
   name: kamp yapmak

@@ -520,7 +520,7 @@
   themes: [worth, trust]
   essence: değerini savunarak orta yol arama
   tradition: Kurban pazarında eller, anlaşma olana dek sallanır; pazarlık iki tarafın rızasıyla biter.
-  inner: Neyden vazgeçip neyde direneceğini tartıyor olabilirsin. Uzlaşmak, hep senin indirmen demek değildir.
+  inner: Neyden vazgeçip neyde direneceğini tartıyor olabilirsin. Uzlaşmak, hep senin geri adım atman demek değildir.
   question: Senin için pazarlığa açık olmayan ne?
 - id: okuldan-kacmak
   name: okuldan kaçmak
