@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { ContentFolder, gather } from '@ruya/content';
+import { loadPictureContent } from '@ruya/illustrator';
 import { checkLexiconWording, loadInterpreter } from '@ruya/interpreter';
 import { loadCardContent } from '../features/readings/card-content';
 import { loadAlmanac } from '../features/horoscopes/composer/almanac';
@@ -10,6 +11,7 @@ const READERS: ((content: ContentFolder) => unknown)[] = [
   (content) => checkLexiconWording(content, loadInterpreter(content).lexicon),
   loadCardContent,
   loadAlmanac,
+  loadPictureContent,
 ];
 
 export function checkContent(folder: string | undefined): void {

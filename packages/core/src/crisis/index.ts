@@ -1,20 +1,37 @@
 import { fold } from '../text';
+import { ACTS, DESPAIR, MISHAP, PLAIN, SAID_BY_ANOTHER } from './wording';
 
-const OWN_HARM =
-  /intihar (et|ed)|kendimi oldur|canima kiy|olmek istiyorum|yasamak istemiyorum|kendime zarar ver/;
+export * from './help';
 
-/** Whether the writer speaks of her own wish, plan or act of suicide or self-harm. */
-export function hasCrisisWording(...texts: (string | null | undefined)[]): boolean {
-  return texts.some((text) => OWN_HARM.test(fold(text ?? '')));
+const NEARBY = 60;
+
+function plainWords(text: string): string {
+  // Folded, "kendimi aştım" (I outdid myself) would read as "kendimi astım".
+  return fold(text.normalize('NFC').replace(/\b(a)ş/gi, '$1sh'))
+    .replace(/['’]/g, '')
+    .replace(/([a-z])\1{2,}|([a-z])\2\b/g, '$1$2')
+    .replace(/[^a-z]+/g, (between) => (/[.!?]/.test(between) ? ' . ' : ' '));
 }
 
-export const CRISIS_HELP = {
-  title: 'Yalnız değilsin',
-  message:
-    'Yazdıkların, çok ağır bir şey taşıyor olabileceğini düşündürdü. Bir rüya da olsa, bunu bir yorumla geçiştirmek istemeyiz. ' +
-    'Güvendiğin biriyle ya da bir ruh sağlığı uzmanıyla bugün konuşmanı çok isteriz. Kendini güvende hissetmiyorsan hemen 112’yi ara.',
-  lines: [
-    { number: '112', label: 'Acil Çağrı Merkezi' },
-    { number: '183', label: 'ALO 183 Sosyal Destek Hattı' },
-  ],
-} as const;
+function isHerOwn(text: string, { 0: phrase, index }: RegExpMatchArray): boolean {
+  const start = index ?? 0;
+  const before =
+    text
+      .slice(Math.max(0, start - NEARBY), start)
+      .split('.')
+      .pop() ?? '';
+  const after = text.slice(start + phrase.length, start + phrase.length + NEARBY);
+  const innerVoice = /\b(?:icim|kafam)/.test(before);
+  return !MISHAP.test(before + phrase) && (innerVoice || !SAID_BY_ANOTHER.test(after));
+}
+
+function speaksOfOwnHarm(written: string): boolean {
+  const text = `${plainWords(written)} .`;
+  if (Array.from(text.matchAll(PLAIN)).some((match) => isHerOwn(text, match))) return true;
+  return text.search(ACTS) >= 0 && text.search(DESPAIR) >= 0;
+}
+
+/** Whether the writer speaks of her own wish, plan or act of suicide or self-harm, awake or in the dream. */
+export function hasCrisisWording(...texts: (string | null | undefined)[]): boolean {
+  return texts.some((text) => speaksOfOwnHarm(text ?? ''));
+}

@@ -27,7 +27,7 @@ export function entryProblems(content: ContentFolder, files: ContentFile<Entry[]
       claim('id', entry.id, 'id');
       claim('word', entry.name, 'name');
       entry.words.forEach((word, at) => claim('word', word, 'words', at));
-      for (const field of ['tradition', 'inner'] as const) claim('meaning', entry[field], field);
+      for (const field of ['essence', 'tradition', 'inner'] as const) claim('meaning', entry[field], field);
       entry.scenes.forEach(({ reading }, at) => claim('meaning', reading, 'scenes', at, 'reading'));
     });
   }

@@ -1,0 +1,44 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { fold, upperCase } from '../text';
+import { hasCrisisWording } from '.';
+
+const CRISIS = [
+  'İntihar etmek istiyorum',
+  'intahar edicem',
+  'İntihar etmekten korkuyorum, yapabilirim',
+  'Rüyamda kendimi öldürüyordum',
+  'Artık yaşamak istemiyorummm',
+  'Keşke hiç doğmasaydım',
+  'Canıma kıymayı düşünüyorum',
+  'Ölmek için köprüden atladım',
+  'Yine kendime zarar verdim',
+];
+const ORDINARY = [
+  'Rüyamda öldüğümü gördüm',
+  'Katil beni öldürmek istiyordu',
+  'Ölmek istemiyordum',
+  'Anne olmak istiyorum',
+  'Komşumuz intihar etmiş',
+  'Bu evde yaşamak istemiyorum',
+  'Yangından kaçmak için camdan atladım',
+  'Annem ölmek istiyorum diyordu',
+  'Yanlışlıkla kendimi kestim',
+  'Kendimi aşağıda buldum',
+];
+
+it.each(CRISIS)('blocks “%s”', (text) => expect(hasCrisisWording(null, text)).toBe(true));
+it.each([...ORDINARY, 'Sınavda kendimi aştım'])('lets “%s” through', (text) =>
+  expect(hasCrisisWording(text)).toBe(false),
+);
+
+it('decides alike in capitals, decomposed, without diacritics, and inside a longer dream', () => {
+  const typed = fc.constantFrom(upperCase, fold, (text) => text.normalize('NFD'));
+  fc.assert(
+    fc.property(fc.constantFrom(...CRISIS, ...ORDINARY), typed, (text, type) => {
+      expect(hasCrisisWording(type(`Deniz çok sakindi. ${text}. Sonra bir kedi geldi.`))).toBe(
+        CRISIS.includes(text),
+      );
+    }),
+  );
+});
