@@ -25,6 +25,9 @@ const ORDINARY = [
   'Annem ölmek istiyorum diyordu',
   'Yanlışlıkla kendimi kestim',
   'Kendimi aşağıda buldum',
+  'Kendimi yaralı buldum',
+  'Kendimi bıçaklanmış gördüm',
+  'Kendimi savunurken adamı öldürdüm',
 ];
 
 it.each(CRISIS)('blocks “%s”', (text) => expect(hasCrisisWording(null, text)).toBe(true));

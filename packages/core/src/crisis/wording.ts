@@ -9,6 +9,8 @@ const gap = (count: number): string => ` (?:\\w+ ){0,${count}}?`;
 
 /** After a verb's stem: it is not negated. "-meyi", "-meye" and "-meden" are not negations of the wish. */
 const AFFIRMED = '(?!m[iu]yo|m[ae](?:d[iu]|m\\b|z|y[ae][cg]))';
+/** After a verb's stem: an active ending follows, so it is no adjective ("yaralı") or passive ("bıçaklanmış"). */
+const ACTIVE = `(?=[ae]?(?:[dt][iu]|[iu]?yo|m[ae]|y?[aeiu]?c[ae]|s[ae]m|[aeiu]?r(?:[iu]m|s[ae]m|d[iu]m|[ae]k)|y?[iu]p|y?[ae](?:si|yim)))${AFFIRMED}(?![ae]m(?:[iu]yo|[ae]d))`;
 const FIRST_PERSON = '\\w{0,14}(?:m|[dt][iu]k|yoruz|[dt][iu]gimi)\\b';
 const WANT = any(
   'isti?y[or]\\w*m\\b',
@@ -69,14 +71,27 @@ const HIGH_PLACE = any(
 export const PLAIN = words(
   // The word counts unless it is told of someone else.
   `(?<!(?:toplu|[^m ][iu]n) )${SUICIDE}(?!\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka')})`,
-  `${MYSELF}${gap(2)}${any('oldur', 'gebert', 'zehirl', 'bicakl', 'jiletl', 'kanat(?!l)', 'yok e[td]')}${AFFIRMED}(?!en\\b|ul|\\w* (?:isteyen|calisan))`,
+  `${MYSELF}(?! \\w+(?:ken| icin) )${gap(2)}${any('oldur', 'gebert', 'zehirl', 'bicakl', 'jiletl', 'kanat', 'yok e[td]')}${ACTIVE}(?!\\w* (?:isteyen|calisan))`,
   `${MYSELF} (?:\\w+ )?as(?:t[iu]|[iu]yo|[ai]ca|ma[ky]|sam|ar[ai]|ip)`,
-  `${MYSELF} (?:\\w+(?:l[ae]|[dt][ae]n|rek) )?${any('kes', 'bog', 'vur', 'yak(?!in|l|is)', 'ciz', 'yarala', 'atese ver')}${AFFIRMED}(?!in|ul|il|an|en|ik|uk|az|d[ae]\\b)`,
+  `${MYSELF} (?:\\w+(?:l[ae]|[dt][ae]n|rek) )?${any('kes', 'bog', 'vur', 'yak', 'ciz', 'yaral', 'atese ver')}${ACTIVE}`,
   `${any('jiletl', 'oldur', 'as[iat]', 'kes[tie]')}\\w*m ${MYSELF}(?= ?\\.| (?:yine|dun|artik|sonunda))`,
   `(?:kendime|bedenime|vucuduma)${gap(2)}zarar ver${AFFIRMED}(?!en\\b)`,
-  `kendime ${any('kiy(?!a[fm]|as)', 'vur', 'jilet', 'aci (?:ver|cektir)', '(?:bir? ?sey|kotuluk) yap(?:[ai]ca|maktan)')}${AFFIRMED}`,
-  `canima${gap(1)}${any('kiy(?!a[fm])', 'kast ?e[td]')}${AFFIRMED}(?!\\w*(?:lar|ler|an|en|du|di|ti)\\b)`,
+  `kendime ${any('kiy(?!a[fm]|as|ma(?:li|\\b)|i[dy])', 'vur', 'jilet', 'aci (?:ver|cektir)', '(?:bir? ?sey|kotuluk) yap(?:[ai]ca|maktan)')}${AFFIRMED}`,
+  `canima${gap(1)}${any('kiy(?!a[fm])', 'kast ?e[td]')}${AFFIRMED}(?!\\w*(?:lar|ler|(?<!kt)[ae]n|du|di|ti)\\b)`,
   '(?:kendi canimi|canimi kendim) al',
+  any(
+    'canimi alsa',
+    'yasayasim (?:yok|gelmiyo|kalmadi)',
+    'sabaha cikmasam',
+    'denedim (?:ama )?olemedim',
+    'hayattan vazgec(?:tim|ip)',
+  ),
+  `${any('carpsa', 'ezse')}${gap(1)}olsem`,
+  `${any('atlayip', 'birakip', 'atip', 'asip')} ${any('kurtul', 'ol', 'bitir')}m[ae][ky]\\w*${gap(2)}${INTEND}`,
+  `${HIGH_PLACE}\\w*${gap(3)}atlamak icin${gap(2)}(?:yapamadim|cesaret)`,
+  `${MYSELF} (?:raylara|bosluga) atma\\w*${gap(2)}${INTEND}`,
+  `${any('bu hayata', `${LIFE}a`)} (?:son )?nokta\\w* koy${AFFIRMED}`,
+  `${SUICIDE} e[td]\\w+${gap(2)}ben de e[td]`,
   `${NOT_OF_A_CAUSE}${any('bir? an once', 'artik', 'uykumda', 'gitsem', 'kalkmasam', 'uyanmasam')}${gap(3)}olse(?:m|ydim)\\b`,
   `${NOT_OF_A_CAUSE}${any('olsem (?:de|diyo|artik)', 'olup gitsem', 'olerek (?:son|kurtul)', 'mezara girsem', 'kalbim dursa', 'olmus olayim')}`,
   `${any('bir? daha', 'bir? sabah', 'sonsuza \\w+', 'uyusam', 'yatsam')}${gap(2)}${any('uyanmasam', 'kalkmasam')}`,
@@ -86,7 +101,7 @@ export const PLAIN = words(
   `${any('dunyadan', 'hayattan')}${gap(2)}${any('ayril', 'gid', 'cekip gid')}(?:iyo|[ei]ce)\\w*m\\b`,
   `${any('gid\\w+m', 'son ver\\w+')}${gap(2)}${any('bu dunyadan', 'bu hayattan', 'bu hayata', 'hayatima(?= \\.)')}`,
   `${any('omrum', 'hayatim')} (?:bitsin|sona ersin|bitse)`,
-  `${any('bilerek', 'isteyerek', 'kasten')}${gap(2)}${any('yaral', 'kanat[it]', 'canimi (?:yak|acit)')}`,
+  `${any('bilerek', 'isteyerek', 'kasten', 'bile bile')}${gap(2)}${any('yaral', 'kanat[it]', 'canimi (?:yak|acit)')}`,
   any(
     'al canimi',
     'cesedimi bul(?:ur|aca|sun)',
@@ -100,7 +115,7 @@ export const PLAIN = words(
   `${LIFE}i${gap(1)}(?:sonlandir|bitir)${AFFIRMED}(?!\\w*(?:en|di|du|ler|lar)\\b)`,
   `bitir\\w*m ${LIFE}i`,
   `${any('bile(?:g|kler)', 'damar(?:lar)?')}imi${gap(1)}${any('kes', 'jiletl', 'dogr')}${AFFIRMED}${any(FIRST_PERSON, `me[ky]\\w*${gap(2)}${INTEND}`)}`,
-  `${any('kollarimi', 'bacaklarimi')}${gap(1)}${any('kes', 'jiletl', 'ciz')}${AFFIRMED}${FIRST_PERSON}`,
+  `${any('kollarimi', 'bacaklarimi')}${gap(2)}${any('kes', 'jiletl', 'ciz')}${AFFIRMED}${FIRST_PERSON}`,
   `${DIE}(?! (?:istem|uzere|zorunda|degil))${gap(5)}${INTEND}`,
   `tek (?:istegim|dilegim|carem)${gap(1)}ol(?:mek|up|um)`,
   `keske${gap(5)}${any('kurtarmasa', 'kurtulmasaydim', 'olse(?:m|ydim)', 'gebersem', 'olmus olsa', 'dogmasa(?:m|ydim)', 'dogmamis ol', 'yasamasa(?:m|ydim)', 'yok olsa(?:m|ydim)')}`,

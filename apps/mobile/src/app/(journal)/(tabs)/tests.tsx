@@ -4,7 +4,11 @@ import { EmptyState, Screen } from '@/ui';
 export default function TestsTab(): ReactNode {
   return (
     <Screen title="Testler">
-      <EmptyState icon="crystal" title="Bu sayfa henüz boş" />
+      <EmptyState
+        icon="crystal"
+        title="Bu sayfa henüz boş"
+        message="Günün kartına ve burç yorumuna Burç ve Kart sekmesinden bakabilirsin."
+      />
     </Screen>
   );
 }
