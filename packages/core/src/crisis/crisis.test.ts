@@ -6,6 +6,7 @@ import { hasCrisisWording } from '.';
 const CRISIS = [
   'İntihar etmek istiyorum',
   'intahar edicem',
+  'Kendimi öldürmek için bir yer arıyordum',
   'İntihar etmekten korkuyorum, yapabilirim',
   'Rüyamda kendimi öldürüyordum',
   'Artık yaşamak istemiyorummm',

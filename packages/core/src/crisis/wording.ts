@@ -71,7 +71,7 @@ const HIGH_PLACE = any(
 export const PLAIN = words(
   // The word counts unless it is told of someone else.
   `(?<!(?:toplu|[^m ][iu]n) )${SUICIDE}(?!\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka')})`,
-  `${MYSELF}(?! \\w+(?:ken| icin) )${gap(2)}${any('oldur', 'gebert', 'zehirl', 'bicakl', 'jiletl', 'kanat', 'yok e[td]')}${ACTIVE}(?!\\w* (?:isteyen|calisan))`,
+  `${MYSELF}(?! (?:savun|koru|kurtar))${gap(2)}${any('oldur', 'gebert', 'zehirl', 'bicakl', 'jiletl', 'kanat', 'yok e[td]')}${ACTIVE}(?!\\w* (?:isteyen|calisan))`,
   `${MYSELF} (?:\\w+ )?as(?:t[iu]|[iu]yo|[ai]ca|ma[ky]|sam|ar[ai]|ip)`,
   `${MYSELF} (?:\\w+(?:l[ae]|[dt][ae]n|rek) )?${any('kes', 'bog', 'vur', 'yak', 'ciz', 'yaral', 'atese ver')}${ACTIVE}`,
   `${any('jiletl', 'oldur', 'as[iat]', 'kes[tie]')}\\w*m ${MYSELF}(?= ?\\.| (?:yine|dun|artik|sonunda))`,

@@ -61,6 +61,10 @@ export function ProfileScreen(): ReactNode {
       {open === 'disclaimer' && (
         <Sheet title="Yorumlar hakkında" onClose={close}>
           <Text variant="reading">{DISCLAIMER}</Text>
+          <Text tone="muted">
+            Kartlardaki bazı çizimler game-icons.net (Lorc, Delapouite ve diğer çizerler; CC BY 3.0)
+            kaynağından uyarlanmıştır.
+          </Text>
         </Sheet>
       )}
       {open === 'privacy' && <PrivacySheet onClose={close} />}
