@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { AnimationObject } from 'lottie-react-native';
+import type { View } from 'react-native';
 
 /** Synchronous, so that what she typed is on disk before the next keystroke. */
 export interface DeviceStorage {
@@ -44,4 +45,17 @@ export interface Shortcut {
   href: string;
   /** An SF Symbol, for iOS. */
   symbol: string;
+}
+
+/**
+ * `offered`: the share sheet opened, whether or not she then shared. `downloaded`: the browser has no share
+ * sheet for files. `needs-tap`: the browser wants a fresh tap; the picture is now at hand for it.
+ */
+export type ShareOutcome = 'offered' | 'downloaded' | 'needs-tap';
+
+export interface DeviceShare {
+  /** Opens the share sheet with the JPEG at `uri`: a server's address, or what `capture` gave. */
+  picture(uri: string): Promise<ShareOutcome>;
+  /** A JPEG of `view`, which must not be collapsable, at this size in pixels. */
+  capture(view: View, size: { width: number; height: number }): Promise<string>;
 }

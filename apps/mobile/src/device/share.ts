@@ -1,0 +1,31 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- in a build that lacks a module, its import throws */
+import type * as FileSystem from 'expo-file-system';
+import type * as Sharing from 'expo-sharing';
+import type * as ViewShot from 'react-native-view-shot';
+import { PixelRatio, Platform } from 'react-native';
+import type { DeviceShare } from './types';
+
+/** The share sheet takes only local files. One name, so that the cache holds only the last picture. */
+async function download(url: string): Promise<string> {
+  const { File, Paths }: typeof FileSystem = require('expo-file-system');
+  const file = new File(Paths.cache, 'ruya-defteri.jpg');
+  return (await File.downloadFileAsync(url, file, { idempotent: true })).uri;
+}
+
+export const share: DeviceShare = {
+  async picture(uri) {
+    const { shareAsync }: typeof Sharing = require('expo-sharing');
+    const file = uri.startsWith('file:') ? uri : await download(uri);
+    await shareAsync(file, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
+    return 'offered';
+  },
+
+  async capture(view, { width, height }) {
+    const { captureRef }: typeof ViewShot = require('react-native-view-shot');
+    // view-shot takes points on iOS and pixels on Android, and on iOS answers with a bare path.
+    const unit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    const size = { width: width / unit, height: height / unit };
+    const file = await captureRef(view, { ...size, format: 'jpg', quality: 0.92 });
+    return file.startsWith('file:') ? file : `file://${file}`;
+  },
+};

@@ -1,0 +1,3 @@
+export { ShareButton } from './share-button';
+export { ShareStory } from './share-story';
+export { StoryText } from './story-frame';
