@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { templateDatabase } from './template';
 
 export interface Scratch {
   env: { DATA_DIR: string; DATABASE_URL?: string; PORT: string; TEXT_MODEL: string };
@@ -19,7 +20,10 @@ async function administer(url: string, statement: string): Promise<void> {
 export async function createScratch(adminUrl = process.env.TEST_DATABASE_URL): Promise<Scratch> {
   const env = { DATA_DIR: mkdtempSync(join(tmpdir(), 'ruya-')), PORT: '0', TEXT_MODEL: 'lexicon' };
   const removeFolder = async (): Promise<void> => rmSync(env.DATA_DIR, { recursive: true, force: true });
-  if (!adminUrl) return { env, remove: removeFolder };
+  if (!adminUrl) {
+    cpSync(await templateDatabase(), join(env.DATA_DIR, 'database'), { recursive: true });
+    return { env, remove: removeFolder };
+  }
 
   const name = `ruya_${randomUUID().replaceAll('-', '')}`;
   await administer(adminUrl, `CREATE DATABASE ${name}`);

@@ -3,7 +3,12 @@ import { once } from 'node:events';
 import { projectPath } from '@ruya/content';
 
 /** Node's arguments that run `ruya` from source, and from the bundle. */
-export const RUYA_SOURCE = ['--import', 'tsx', projectPath('apps/server/src/entries/ruya.ts')];
+export const RUYA_SOURCE = [
+  '--liftoff-only',
+  '--import',
+  'tsx',
+  projectPath('apps/server/src/entries/ruya.ts'),
+];
 export const RUYA_BUNDLE = [projectPath('apps/server/dist/ruya.js')];
 
 export interface ServerProcess {
