@@ -1,5 +1,5 @@
 import { GENDERS, SIGNS } from '@ruya/core';
-import { boolean, date, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/database';
 import { owner } from '../auth/tables';
 
@@ -14,6 +14,8 @@ export const profiles = pgTable('profiles', {
   notifyDaily: boolean().notNull(),
   /** When she consented to the processing of her dreams; null if she has not, or has withdrawn it. */
   consentedAt: instant(),
+  /** The wording that she agreed to at that time. */
+  consentVersion: integer().notNull().default(1),
   createdAt: instant().notNull(),
 });
 
