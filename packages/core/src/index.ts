@@ -1,4 +1,5 @@
 export * from './api/auth';
+export * from './api/compatibility';
 export * from './api/dreams';
 export * from './api/fields';
 export * from './api/horoscopes';

@@ -40,5 +40,6 @@ export const ICON_PATHS = {
   share: 'M12 15V3.5M8 7l4-4 4 4M8 10.5H5.5V20h13v-9.5H16',
   sparkle: sparkle(12, 12, 9.5),
   sun: circle(12, 12, 4) + rays(12, 12, 7, [3, 1.8], 12),
+  swap: 'M4 8.5h15M15.5 5 19 8.5 15.5 12M20 15.5H5M8.5 12 5 15.5 8.5 19',
   trash: 'M4.5 7h15M9.5 7V4h5v3M6.5 7l1 13h9l1-13M10.3 11v5.5M13.7 11v5.5',
 };

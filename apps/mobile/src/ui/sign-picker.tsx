@@ -34,14 +34,27 @@ export function SignGrid({ label, value, onChange }: SignPickerProps): ReactNode
   );
 }
 
+/** The twelve in a sheet, which closes when she has chosen. */
+export function SignSheet({
+  onChange,
+  onClose,
+  ...grid
+}: SignPickerProps & { onClose: () => void }): ReactNode {
+  const choose = (sign: Sign): void => {
+    onClose();
+    onChange(sign);
+  };
+  return (
+    <Sheet title={grid.label} onClose={onClose}>
+      <SignGrid {...grid} onChange={choose} />
+    </Sheet>
+  );
+}
+
 /** A field that shows the sign, and opens the twelve in a sheet. */
 export function SignPicker({ label, value, onChange, hint }: SignPickerProps): ReactNode {
   const [open, setOpen] = useState(false);
   const name = value ? ZODIAC[value].name : 'Burç seç';
-  const choose = (sign: Sign): void => {
-    setOpen(false);
-    onChange(sign);
-  };
   return (
     <Field label={label} hint={hint}>
       <Touchable aria-label={`${label}: ${name}`} onPress={() => setOpen(true)} style={fieldStyles.well}>
@@ -51,11 +64,7 @@ export function SignPicker({ label, value, onChange, hint }: SignPickerProps): R
         </Text>
         <Icon name="down" size={18} tone="muted" />
       </Touchable>
-      {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <SignGrid label={label} value={value} onChange={choose} />
-        </Sheet>
-      )}
+      {open && <SignSheet label={label} value={value} onChange={onChange} onClose={() => setOpen(false)} />}
     </Field>
   );
 }

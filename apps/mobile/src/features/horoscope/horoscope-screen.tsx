@@ -2,19 +2,7 @@ import { horoscopeParamsSchema, type Sign, ZODIAC } from '@ruya/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/api';
-import {
-  Icon,
-  Loaded,
-  Row,
-  Screen,
-  Segmented,
-  Sheet,
-  SignGlyph,
-  SignGrid,
-  space,
-  Text,
-  Touchable,
-} from '@/ui';
+import { Icon, Loaded, Row, Screen, Segmented, SignGlyph, SignSheet, space, Text, Touchable } from '@/ui';
 import { useHoroscope } from './queries';
 import { Reading } from './reading';
 
@@ -25,10 +13,6 @@ const PERIOD_OPTIONS = [
 
 function SignSelector({ sign, onChange }: { sign: Sign; onChange: (sign: Sign) => void }): ReactNode {
   const [open, setOpen] = useState(false);
-  const choose = (chosen: Sign): void => {
-    setOpen(false);
-    onChange(chosen);
-  };
   return (
     <>
       <Touchable
@@ -44,11 +28,7 @@ function SignSelector({ sign, onChange }: { sign: Sign; onChange: (sign: Sign) =
           <Icon name="down" size={16} tone="muted" />
         </Row>
       </Touchable>
-      {open && (
-        <Sheet title="Burç seç" onClose={() => setOpen(false)}>
-          <SignGrid label="Burç" value={sign} onChange={choose} />
-        </Sheet>
-      )}
+      {open && <SignSheet label="Burç seç" value={sign} onChange={onChange} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CardsSection } from '@/features/cards/spread-choice';
+import { CompatibilitySection } from '@/features/compatibility/compatibility-section';
 import { HoroscopeSection } from '@/features/horoscope/horoscope-section';
 import { Screen } from '@/ui';
 
@@ -9,6 +10,7 @@ export function ReadingsScreen(): ReactNode {
     <Screen title="Burç ve Kart">
       <HoroscopeSection />
       <CardsSection />
+      <CompatibilitySection />
     </Screen>
   );
 }

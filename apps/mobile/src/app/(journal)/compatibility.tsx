@@ -1,0 +1,1 @@
+export { CompatibilityScreen as default } from '@/features/compatibility/compatibility-screen';
