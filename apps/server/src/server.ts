@@ -5,7 +5,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Clock as QueueClock } from 'pg-boss';
 import { systemClock, type Clock } from './clock';
 import { Changes } from './db/changes';
-import type { Database, Db } from './db/database';
+import type { Db } from './db/database';
+import { openDatabase } from './db/open';
 import { Queue } from './db/queue';
 import { createAuth } from './features/auth';
 import { createDreams } from './features/dreams';
@@ -17,6 +18,8 @@ import { profileRoutes } from './features/profile/routes';
 import { createReadings } from './features/readings';
 import { loadCardContent } from './features/readings/card-content';
 import { symbolRoutes } from './features/symbols/routes';
+import { loadCatalogue } from './features/tests/catalogue';
+import { testRoutes } from './features/tests/routes';
 import { WaitingRoom } from './features/waiting/waiting-room';
 import { createHttpServer } from './http/http-server';
 import type { Log } from './log';
@@ -46,12 +49,6 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-/** Only the driver that is used is loaded. */
-async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Database> {
-  if (DATABASE_URL) return (await import('./db/postgres')).openPostgres(DATABASE_URL, log);
-  return (await import('./db/embedded')).openEmbedded(DATA_DIR);
-}
-
 /** Wires the server together: every feature is handed what it needs here, and nowhere else. */
 export async function startServer(options: ServerOptions): Promise<Server> {
   const { settings, log, role, clock = systemClock, content = new ContentFolder() } = options;
@@ -60,8 +57,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const mailer = createMailer(settings);
   const interpreter = loadInterpreter(content);
   const cards = loadCardContent(content);
+  const catalogue = loadCatalogue(content);
 
   const database = await openDatabase(settings, log);
+  await database.migrate();
   const { db } = database;
   const queue = new Queue(database, log, options.queueClock);
   const changes = new Changes();
@@ -84,6 +83,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       createDreams({ db, clock, room, interpreter, models }),
       horoscopeRoutes(horoscopes),
       notificationRoutes({ db }),
+      testRoutes({ db, clock, catalogue }),
       symbolRoutes(interpreter.lexicon),
       ...createReadings({ db, clock, room, models, content, cards }),
     ],

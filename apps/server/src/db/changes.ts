@@ -1,10 +1,13 @@
 import { EventEmitter } from 'node:events';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import type { Queue } from './queue';
 
 const CHANNEL = 'record_changed';
 const ANY_RECORD = Symbol('any record');
+
+/** As part of a statement, `announce` with no round trip of its own. */
+export const announcement = (id: string): SQL => sql`pg_notify(${CHANNEL}, ${id})`;
 
 /** Tells every API process, through LISTEN and NOTIFY, that a record has changed. */
 export class Changes {
@@ -21,7 +24,7 @@ export class Changes {
 
   /** Heard when `tx` commits. */
   async announce(tx: Db, id: string): Promise<void> {
-    await tx.execute(sql`select pg_notify(${CHANNEL}, ${id})`);
+    await tx.execute(sql`select ${announcement(id)}`);
   }
 
   /** Calls `wake` when the record may have changed. Returns what stops that. */

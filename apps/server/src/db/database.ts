@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { projectPath } from '@ruya/content';
 import { timestamp, type PgDatabase, type PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { ConstructorOptions } from 'pg-boss';
@@ -14,10 +15,13 @@ export interface Database {
   db: Db;
   /** How pg-boss reaches the same database. */
   queueOptions: ConstructorOptions;
+  migrate(): Promise<void>;
   /** Gives back the space of deleted rows, where the database does not do so by itself. */
   vacuum(): Promise<void>;
   close(): Promise<void>;
 }
+
+export const clusterFolder = (dataDir: string): string => join(dataDir, 'database');
 
 export const MIGRATIONS = { migrationsFolder: projectPath('apps/server/migrations') };
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;

@@ -9,9 +9,7 @@ const MIGRATION_LOCK = 0x52757961;
 
 /** Processes that start together take turns. The lock ends with the connection. */
 async function migrateAlone(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`DATABASE_URL: can't connect (${error.message || error.code})`);
-  });
+  const client = await pool.connect();
   try {
     await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle({ client }), MIGRATIONS);
@@ -26,10 +24,13 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
   // Without a listener, a connection that breaks ends the process.
   const logLoss = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   pool.on('error', logLoss).on('connect', (client) => client.on('error', logLoss));
-  await migrateAlone(pool);
+  await pool.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL: can't connect (${error.message || error.code})`);
+  });
   return {
     db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
     queueOptions: { ...connection, max: 5 },
+    migrate: () => migrateAlone(pool),
     vacuum: () => Promise.resolve(),
     close: () => pool.end(),
   };

@@ -12,8 +12,10 @@ async function make(template: string): Promise<void> {
   const [{ openEmbedded }, { Queue }] = await Promise.all([import('../db/embedded'), import('../db/queue')]);
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${template}-`);
-  const database = await openEmbedded(draft);
-  const queue = new Queue(database, createLog('silent'));
+  const log = createLog('silent');
+  const database = await openEmbedded(draft, log);
+  await database.migrate();
+  const queue = new Queue(database, log);
   await queue.start({ work: false });
   await queue.stop();
   await database.close();
