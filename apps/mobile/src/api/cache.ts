@@ -1,16 +1,14 @@
-import { dehydrate, type DehydratedState, hydrate, QueryClient } from '@tanstack/react-query';
+import { hydrate, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import * as z from 'zod';
 import { keptFor } from '@/device/kept';
 import { failureOf } from './failure';
+import { queriesToSave, type SavedQuery } from './saved-queries';
 
 /** A query's `meta`, if its reply should stay readable offline and after a restart. */
 export const KEEP_OFFLINE = { keepOffline: true };
 
 const SAVE_DELAY_MS = 500;
-/** Browsers give an origin about 2.5 million characters, and drafts must always find room. */
-const MAX_CHARACTERS = 2_000_000;
-
-type SavedQueries = DehydratedState['queries'];
 
 export interface AccountCache {
   client: QueryClient;
@@ -34,51 +32,30 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function queriesToSave(client: QueryClient): SavedQueries {
-  const { queries } = dehydrate(client, {
-    shouldDehydrateQuery: ({ meta, state }) => meta?.keepOffline === true && state.data !== undefined,
-  });
-  let room = MAX_CHARACTERS;
-  return queries
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    })
-    .map((query) => ({
-      ...query,
-      // Shown at once after a restart, and fetched again behind the scenes.
-      state: {
-        ...query.state,
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-        isInvalidated: true,
-      },
-    }));
-}
-
 /** One account's cache. It is restored synchronously, so the first frame already has her journal. */
 export function openCache(userId: string): AccountCache {
   const client = createQueryClient();
-  const saved = keptFor(userId, 'cache', z.array(z.custom<SavedQueries[number]>()));
+  const saved = keptFor(userId, 'cache', z.array(z.custom<SavedQuery>()));
   hydrate(client, { queries: saved.read() ?? [] });
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   const save = (): void => {
+    clearTimeout(timer);
     timer = undefined;
-    saved.write(queriesToSave(client));
+    // The older copy may hold what she has since deleted.
+    if (!saved.write(queriesToSave(client))) saved.remove();
   };
   const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
     if (type === 'updated' || type === 'removed') timer ??= setTimeout(save, SAVE_DELAY_MS);
   });
+  // An app in the background may be ended before the timer fires.
+  const leaving = AppState.addEventListener('change', (state) => state !== 'active' && timer && save());
 
   return {
     client,
     close() {
       unsubscribe();
+      leaving.remove();
       clearTimeout(timer);
       client.clear();
       saved.remove();

@@ -5,3 +5,4 @@ export * from './failure';
 export * from './online';
 export * from './send';
 export * from './session';
+export * from './sign-out';

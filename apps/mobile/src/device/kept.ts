@@ -31,11 +31,24 @@ export function kept<T>(key: string, schema: z.ZodType<T>): Kept<T> {
   };
 }
 
+const keyOf = (userId: string, name: string): string => `${userId}/${name}`;
+
 /** Like `kept`, for what belongs to one account. Signing out wipes it. */
 export function keptFor<T>(userId: string, name: string, schema: z.ZodType<T>): Kept<T> {
-  return kept(`${userId}/${name}`, schema);
+  return kept(keyOf(userId, name), schema);
+}
+
+/** The rest of each of her names that begins with `folder`. */
+export function namesKeptFor(userId: string, folder: string): string[] {
+  const prefix = keyOf(userId, folder);
+  return storage.keys().flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
+}
+
+/** Calls back when another tab changes one of her names that begins so. Returns what stops that. */
+export function watchKeptFor(userId: string, prefix: string, onChange: () => void): () => void {
+  return storage.watch(keyOf(userId, prefix), onChange);
 }
 
 export function wipeAccount(userId: string): void {
-  for (const key of storage.keys()) if (key.startsWith(`${userId}/`)) storage.remove(key);
+  for (const name of namesKeptFor(userId, '')) storage.remove(keyOf(userId, name));
 }

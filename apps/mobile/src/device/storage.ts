@@ -6,5 +6,5 @@ export const storage: DeviceStorage = {
   write: (key, value) => Store.setItemSync(key, value),
   remove: (key) => void Store.removeItemSync(key),
   keys: () => Store.getAllKeysSync(),
-  watch: () => undefined,
+  watch: () => () => undefined,
 };

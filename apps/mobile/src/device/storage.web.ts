@@ -5,5 +5,9 @@ export const storage: DeviceStorage = {
   write: (key, value) => localStorage.setItem(key, value),
   remove: (key) => localStorage.removeItem(key),
   keys: () => Object.keys(localStorage),
-  watch: (key, onChange) => addEventListener('storage', (event) => event.key === key && onChange()),
+  watch(prefix, onChange) {
+    const follow = ({ key }: StorageEvent): unknown => key?.startsWith(prefix) && onChange();
+    addEventListener('storage', follow);
+    return () => removeEventListener('storage', follow);
+  },
 };

@@ -6,3 +6,5 @@ export const tokenVault: TokenVault = {
   write: async () => undefined,
   clear: async () => undefined,
 };
+
+export const leftTokens = tokenVault;

@@ -9,8 +9,8 @@ export interface DeviceStorage {
   write(key: string, value: string): void;
   remove(key: string): void;
   keys(): string[];
-  /** Calls back when another tab of the browser changes the key. */
-  watch(key: string, onChange: () => void): void;
+  /** Calls back when another tab of the browser changes a key that begins so. Returns what stops that. */
+  watch(prefix: string, onChange: () => void): () => void;
 }
 
 export interface TokenVault {

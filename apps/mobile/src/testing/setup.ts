@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
+import { onlineManager } from '@tanstack/react-query';
 import { cleanup } from '@testing-library/react-native';
 import { endSession } from '@/api';
 import { resetDevice } from './device';
@@ -11,9 +12,12 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('@/device/storage', () => ({ storage: require('./device').storage }));
-jest.mock('@/device/token-vault', () => ({ tokenVault: require('./device').tokenVault }));
+jest.mock('@/device/token-vault', () => require('./device'));
 
-beforeEach(resetDevice);
+beforeEach(() => {
+  resetDevice();
+  onlineManager.setOnline(true);
+});
 afterEach(() => {
   cleanup();
   endSession({ keepDrafts: false });

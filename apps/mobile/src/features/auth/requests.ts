@@ -9,7 +9,17 @@ import {
 } from '@ruya/core';
 import { useQuery } from '@tanstack/react-query';
 import { match } from 'ts-pattern';
-import { api, endSession, failureOf, KEEP_OFFLINE, keptDeviceKey, noReply, send, startSession } from '@/api';
+import type * as z from 'zod';
+import {
+  api,
+  failureOf,
+  finishSignOut,
+  KEEP_OFFLINE,
+  keptDeviceKey,
+  noReply,
+  send,
+  startSession,
+} from '@/api';
 
 interface Credentials {
   email: string;
@@ -25,14 +35,20 @@ export interface Attempt extends Credentials {
 
 const signUpReply = tokensSchema.or(mailSentSchema);
 
+/** A new session replaces the browser's cookie, which is the only way to end one that was left offline. */
+async function enter<T>(path: string, reply: z.ZodType<T>, body: unknown): Promise<T> {
+  await finishSignOut();
+  return send({ method: 'POST', path, reply, body });
+}
+
 async function signIn(credentials: Credentials): Promise<void> {
   const body = { ...credentials, deviceKey: keptDeviceKey.read() ?? undefined };
-  await startSession(await send({ method: 'POST', path: '/auth/sign-in', reply: tokensSchema, body }));
+  await startSession(await enter('/auth/sign-in', tokensSchema, body));
 }
 
 /** Opens the account at once, unless the address must first be proven by mail. */
 async function signUp(body: Credentials): Promise<{ mailSent: boolean }> {
-  const reply = await send({ method: 'POST', path: '/auth/sign-up', reply: signUpReply, body });
+  const reply = await enter('/auth/sign-up', signUpReply, body);
   if ('mailSent' in reply) return reply;
   await startSession(reply);
   return { mailSent: false };
@@ -57,13 +73,7 @@ export function attempt({ intent, ...credentials }: Attempt): Promise<boolean> {
 }
 
 export async function redeem(body: Redemption): Promise<void> {
-  await startSession(await send({ method: 'POST', path: '/auth/redeem', reply: tokensSchema, body }));
-}
-
-/** The phone's copy is wiped even when the server can't be told. */
-export async function signOut(): Promise<void> {
-  await api.post('/auth/sign-out', noReply).catch(() => null);
-  endSession({ keepDrafts: false });
+  await startSession(await enter('/auth/redeem', tokensSchema, body));
 }
 
 export function useMailMode(): MailMode | undefined {

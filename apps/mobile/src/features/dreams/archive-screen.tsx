@@ -2,6 +2,8 @@ import { type Dream, formatMonth } from '@ruya/core';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOutbox } from '@/features/outbox/outbox';
+import { UnsentDreams } from '@/features/outbox/unsent-dreams';
 import {
   Button,
   Chip,
@@ -58,7 +60,8 @@ export function ArchiveScreen(): ReactNode {
   const archive = useArchive({ query, month });
   const entries = useMemo(() => entriesOf(archive.data), [archive.data]);
   const filtered = Boolean(typed || query || month || archive.isPlaceholderData);
-  const blank = !filtered && entries.length === 0;
+  const anyUnsent = useOutbox().length > 0;
+  const blank = !filtered && entries.length === 0 && !anyUnsent;
 
   const actions = (
     <>
@@ -108,16 +111,19 @@ export function ArchiveScreen(): ReactNode {
         renderItem={renderEntry}
         onEndReached={() => archive.hasNextPage && archive.fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={1}
+        ListHeaderComponent={filtered ? null : <UnsentDreams style={styles.entry} />}
         ListFooterComponent={archive.isFetchingNextPage ? <LoadingState /> : null}
         ListEmptyComponent={
           <Loaded query={archive}>
-            {() => (
-              <EmptyState
-                icon="search"
-                title="Böyle bir rüya bulamadık"
-                message="Başka bir sözcükle ya da başka bir ayda ara."
-              />
-            )}
+            {() =>
+              filtered && (
+                <EmptyState
+                  icon="search"
+                  title="Böyle bir rüya bulamadık"
+                  message="Başka bir sözcükle ya da başka bir ayda ara."
+                />
+              )
+            }
           </Loaded>
         }
       />

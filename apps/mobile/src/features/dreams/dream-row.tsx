@@ -8,7 +8,7 @@ import { arch, Canvas, Card, colors, Column, fonts, Row, space, sparkle, Text } 
 import { titleOf } from './dream-title';
 
 /** The day of the dream, in a small arch. */
-function DateNiche({ date }: { date: string }): ReactNode {
+export function DateNiche({ date }: { date: string }): ReactNode {
   return (
     <View style={styles.niche}>
       <Canvas box={[56, 76]}>

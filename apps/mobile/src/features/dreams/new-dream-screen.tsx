@@ -6,11 +6,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '@/api';
 import { bound, Button, Column, CrisisHelp, Screen, Sheet, TextField, useToday } from '@/ui';
-import { discardDraft, type Draft, openDraft, saveDraft } from './draft';
+import { type Draft, openDraft, saveDraft } from './draft';
 import { DreamDateField } from './dream-date-field';
-import { showDream } from './queries';
-import { sendDream } from './send-dream';
 import { SendFailure } from './send-failure';
+import { submitDream } from './submit-dream';
 import { ShortTextNudge, TextStatus } from './writing-hints';
 
 const SENDING = { mutationKey: ['send-dream'] };
@@ -25,11 +24,8 @@ export function NewDreamScreen(): ReactNode {
 
   const sending = useMutation({
     ...SENDING,
-    mutationFn: (draft: Draft) => sendDream(draft, (id): void => form.setFieldValue('id', id)),
-    onSuccess: (dream) => {
-      if (openDraft(userId, today).text === form.getFieldValue('text')) discardDraft(userId);
-      showDream(client, dream);
-    },
+    mutationFn: (draft: Draft): Promise<string> =>
+      submitDream(draft, (id): void => form.setFieldValue('id', id)),
   });
   const form = useForm({
     defaultValues: opened,
@@ -38,7 +34,7 @@ export function NewDreamScreen(): ReactNode {
       // Taps can come faster than the button turns busy.
       if (client.isMutating(SENDING)) return;
       setHelping(hasCrisisWording(value.text, value.title));
-      sending.mutate(value, { onSuccess: ({ id }) => router.replace(`/dream/${id}`) });
+      sending.mutate(value, { onSuccess: (page) => router.replace(page) });
     },
   });
   const submit = (): void => void form.handleSubmit();

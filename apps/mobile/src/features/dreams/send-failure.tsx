@@ -29,11 +29,13 @@ function ConsentSheet({ onRetry, onClose }: SendFailureProps): ReactNode {
   );
 }
 
-/** Why the dream was not taken. Her text stays in the field and in the draft. */
+/** Why the dream was neither taken nor put in the outbox. Her text stays in the field and in the draft. */
 export function SendFailure(props: SendFailureProps): ReactNode {
   const { kind, code, message } = failureOf(props.error);
   if (code === 'consent_required') return <ConsentSheet {...props} />;
   if (kind === 'offline')
-    return <Notice icon="offline" message="Rüyan gönderilemedi; taslağın burada. Bağlanınca yeniden dene." />;
+    return (
+      <Notice danger icon="offline" message="Bağlantı yok; cihazda da rüyanı bekletecek yer kalmamış." />
+    );
   return <Notice danger={code !== 'daily_limit'} message={message} />;
 }

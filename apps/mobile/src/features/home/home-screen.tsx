@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { DailyCardTile } from '@/features/cards/daily-card-tile';
 import { TodayCard } from '@/features/horoscope/today-card';
+import { UnsentDreams } from '@/features/outbox/unsent-dreams';
 import { Screen } from '@/ui';
 import { Greeting } from './greeting';
 import { DictionaryCard, RecentDreams, WriteCard } from './journal-cards';
@@ -10,6 +11,7 @@ export function HomeScreen(): ReactNode {
     <Screen>
       <Greeting />
       <WriteCard />
+      <UnsentDreams />
       <TodayCard />
       <DailyCardTile />
       <RecentDreams />

@@ -1,10 +1,9 @@
 import { fold } from '@ruya/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { api, endSession, useProfile } from '@/api';
-import { signOut } from '@/features/auth/requests';
-import { hasUnsentWriting } from '@/features/dreams/draft';
+import { api, endSession, signOut, useProfile } from '@/api';
 import { deleteArchive } from '@/features/dreams/queries';
+import { countUnsent } from '@/features/outbox/outbox';
 import { ConfirmSheet, Notice, TextField } from '@/ui';
 
 interface Closable {
@@ -57,20 +56,20 @@ export function DeleteAccountSheet({ onClose }: Closable): ReactNode {
 }
 
 export function SignOutSheet({ onClose }: Closable): ReactNode {
-  const unsent = hasUnsentWriting(useProfile().id);
-  const leaving = useMutation({ mutationFn: signOut });
+  const unsent = countUnsent(useProfile().id);
+  const leaving = useMutation({ mutationFn: () => signOut() });
   return (
     <ConfirmSheet
       title="Çıkış yapılsın mı?"
       message="Defterinin bu cihazdaki kopyası silinir. Yeniden girdiğinde rüyalarını yerinde bulursun."
-      confirmLabel={unsent ? 'Taslağı sil ve çık' : 'Evet, çık'}
+      confirmLabel={unsent === 0 ? 'Evet, çık' : `${unsent === 1 ? 'Taslağı' : 'Taslakları'} sil ve çık`}
       action={leaving}
       onClose={onClose}
     >
-      {unsent && (
+      {unsent > 0 && (
         <Notice
           danger
-          title="Gönderilmemiş bir rüyan var"
+          title={`Gönderilmemiş ${unsent === 1 ? 'bir' : unsent} rüyan var`}
           message="Yalnızca bu cihazda duruyor; çıkarsan silinir."
         />
       )}

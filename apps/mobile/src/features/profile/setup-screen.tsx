@@ -1,8 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { profileAtom } from '@/api';
-import { signOut } from '@/features/auth/requests';
+import { profileAtom, signOut } from '@/api';
 import { Button, Column, Ornament, Screen, space, Text } from '@/ui';
 import { ProfileForm } from './profile-form';
 
@@ -21,7 +20,7 @@ export function SetupScreen(): ReactNode {
       </Column>
       <Column gap="xs">
         <ProfileForm />
-        <Button variant="quiet" label="Başka bir hesapla gir" onPress={signOut} />
+        <Button variant="quiet" label="Başka bir hesapla gir" onPress={() => signOut()} />
       </Column>
     </Screen>
   );

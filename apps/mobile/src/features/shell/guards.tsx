@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { profileAtom, sessionAtom } from '@/api';
 import { MorningPush } from '@/features/notifications/morning-push';
+import { OutboxSender } from '@/features/outbox/outbox-sender';
 import { useProfileSync } from '@/features/profile/queries';
 import { ErrorState, LoadingState, Screen } from '@/ui';
 
@@ -22,6 +23,7 @@ function Journal(): ReactNode {
       <>
         <Stack screenOptions={NO_HEADER} />
         <MorningPush />
+        <OutboxSender />
       </>
     );
   return (
