@@ -14,6 +14,7 @@ import { sampleTasks } from './features/dreams/sample-dreams';
 import { createHoroscopes, horoscopeRoutes } from './features/horoscopes';
 import { scheduleMorningPush } from './features/notifications/morning-push';
 import { notificationRoutes } from './features/notifications/routes';
+import { patternRoutes } from './features/patterns/routes';
 import { profileRoutes } from './features/profile/routes';
 import { createReadings } from './features/readings';
 import { loadCardContent } from './features/readings/card-content';
@@ -81,6 +82,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       ...auth.routes,
       profileRoutes({ db, clock }),
       createDreams({ db, clock, room, interpreter, models }),
+      patternRoutes({ db, clock, interpreter }),
       horoscopeRoutes(horoscopes),
       notificationRoutes({ db }),
       testRoutes({ db, clock, catalogue }),

@@ -3,7 +3,7 @@ import type { FoundSymbol, Interpretation, Sign } from '@ruya/core';
 import { createComposer, type Composition } from './composer/composer';
 import type { EarlierReading } from './composer/pen';
 import { loadPhrasebook } from './composer/phrasebook';
-import { createFinder, type Finder } from './finder/finder';
+import { createFinder, type DreamReading, type Finder } from './finder/finder';
 import { loadLexicon, type Lexicon } from './lexicon/load-lexicon';
 import { languageOf } from './wording';
 
@@ -12,6 +12,8 @@ export interface DreamToInterpret {
   sign: Sign;
   /** Her latest interpretations, newest first. Their sentences are avoided. */
   recent?: readonly EarlierReading[];
+  /** The finder's reading of `text`, where the caller has it already. */
+  reading?: DreamReading;
 }
 
 export type InterpretedDream =
@@ -32,11 +34,11 @@ export function loadInterpreter(content = new ContentFolder()): Interpreter {
   return {
     lexicon,
     finder,
-    interpret({ text, sign, recent = [] }) {
+    interpret({ text, sign, recent = [], reading: given }) {
       const language = languageOf(text);
       if (language !== 'turkish')
         return { status: 'failed', errorCode: language === 'foreign' ? 'not_turkish' : 'not_words' };
-      const reading = finder.read(text);
+      const reading = given ?? finder.read(text);
       return { status: 'ready', found: reading.found, ...compose({ text, reading, sign, recent }) };
     },
   };

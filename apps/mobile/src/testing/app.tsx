@@ -32,6 +32,8 @@ export const DREAM: Dream = {
   writer: 'lexicon',
   signAtTime: 'pisces',
   errorCode: null,
+  favorite: false,
+  outdated: false,
   createdAt: '2027-01-05T06:00:00.000Z',
 };
 

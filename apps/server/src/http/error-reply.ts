@@ -9,6 +9,13 @@ const FIELD_NAMES: Record<string, string> = {
   dreamDate: 'Rüya tarihi',
   query: 'Arama',
   month: 'Ay',
+  from: 'İlk gün',
+  to: 'Son gün',
+  range: 'Dönem',
+  favorite: 'Favori',
+  symbol: 'Sembol',
+  feeling: 'Duygu',
+  tone: 'Rüyanın havası',
   cursor: 'Sayfa imleci',
   limit: 'Sayfa boyu',
   email: 'E-posta',
@@ -27,6 +34,9 @@ const FIELD_NAMES: Record<string, string> = {
   dataConsent: 'Açık rıza',
   spread: 'Açılım',
   face: 'Kart',
+  testId: 'Test',
+  version: 'Test sürümü',
+  answers: 'Yanıtlar',
 };
 
 const FRAMEWORK_ERRORS: Record<number, [code: string, message: string]> = {

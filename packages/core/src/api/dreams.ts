@@ -2,7 +2,6 @@ import * as z from 'zod';
 import {
   idSchema,
   instantSchema,
-  monthSchema,
   placeInLineSchema,
   plainDateSchema,
   signSchema,
@@ -20,13 +19,17 @@ export const newDreamSchema = z.object({
   title: writtenText(0, DREAM_TITLE_MAX).nullish(),
 });
 
-/** One mention of a symbol. `symbol` is its headword; the span is in UTF-16 offsets into the stored text. */
-export const foundSymbolSchema = z.object({
-  id: z.string(),
-  symbol: z.string(),
-  start: z.int(),
-  end: z.int(),
-});
+/** What is left out stays as it is. An empty or null title removes it. */
+export const dreamChangesSchema = newDreamSchema
+  .omit({ id: true })
+  .extend({ favorite: z.boolean('true ya da false olmalı') })
+  .partial();
+
+/** In UTF-16 offsets into the stored text. */
+const spanSchema = z.object({ start: z.int(), end: z.int() });
+
+/** One mention of a symbol. `symbol` is its headword. */
+export const foundSymbolSchema = z.object({ id: z.string(), symbol: z.string(), ...spanSchema.shape });
 
 export const symbolMeaningSchema = z.object({ id: z.string(), symbol: z.string(), meaning: z.string() });
 
@@ -56,6 +59,11 @@ export const dreamSchema = z.object({
   signAtTime: signSchema,
   errorCode: z.enum(Object.keys(DREAM_ERRORS) as DreamError[]).nullable(),
   createdAt: instantSchema,
+  favorite: z.boolean(),
+  /** She has corrected the text since its reading was written. */
+  outdated: z.boolean(),
+  /** Only in a search for words: where they stand in the text. */
+  matches: z.array(spanSchema).optional(),
   /** Only while it waits for the language model, and not in lists. */
   line: placeInLineSchema.optional(),
 });
@@ -65,22 +73,12 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(20),
 });
 
-export const dreamListQuerySchema = pageQuerySchema.extend({ month: monthSchema.optional() });
-export const dreamSearchSchema = dreamListQuerySchema.extend({ query: writtenText(0, 100).optional() });
-export const dreamPageSchema = z.object({ items: z.array(dreamSchema), nextCursor: z.string().nullable() });
-
-/** The months in which she has dreams, newest first. */
-export const dreamMonthsSchema = z.object({
-  items: z.array(z.object({ month: z.string(), count: z.int() })),
-});
-
 export type NewDream = z.infer<typeof newDreamSchema>;
+export type DreamChanges = z.infer<typeof dreamChangesSchema>;
+export type Span = z.infer<typeof spanSchema>;
 export type FoundSymbol = z.infer<typeof foundSymbolSchema>;
 export type SymbolMeaning = z.infer<typeof symbolMeaningSchema>;
 export type Dream = z.infer<typeof dreamSchema>;
-export type DreamSearch = z.infer<typeof dreamSearchSchema>;
-export type DreamPage = z.infer<typeof dreamPageSchema>;
-export type DreamMonths = z.infer<typeof dreamMonthsSchema>;
 
 /** The five sections. */
 export interface Interpretation {

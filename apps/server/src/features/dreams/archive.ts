@@ -1,47 +1,93 @@
-import { fold, monthBounds, type DreamMonths, type DreamSearch } from '@ruya/core';
-import { and, count, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { monthBounds, type DreamMonths, type DreamPage, type DreamSearch } from '@ruya/core';
+import type { Interpreter } from '@ruya/interpreter';
+import { and, arrayContains, count, desc, eq, gte, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { newestFirst } from '../../http/paging';
-import { dreams, type DreamRow } from './tables';
+import { moods } from '../moods/tables';
+import { matchesIn, soughtBy, type Sought } from './search-terms';
+import { toDream } from './sections';
+import { dreams, dreamTraits, type DreamRow } from './tables';
+import { completeTraits } from './traits';
 
-const pager = newestFirst<DreamRow>([dreams.dreamDate, dreams.createdAt, dreams.id], (row) => [
-  row.dreamDate,
-  row.createdAt,
-  row.id,
-]);
+type Dated = typeof dreams | typeof dreamTraits;
 
-function inMonth(month: string): SQL | undefined {
+const pagerOf = ({ dreamDate, createdAt, id }: Dated): ReturnType<typeof newestFirst<DreamRow>> =>
+  newestFirst<DreamRow>([dreamDate, createdAt, id], (row) => [row.dreamDate, row.createdAt, row.id]);
+
+export function inMonth({ dreamDate }: Dated, month: string): SQL | undefined {
   const { first, next } = monthBounds(month);
-  return and(gte(dreams.dreamDate, first), lt(dreams.dreamDate, next));
+  return and(gte(dreamDate, first), lt(dreamDate, next));
 }
 
-/** Every word must be there. Phones differ in the apostrophe that they type, so it parts words too. */
-function containing(query: string): SQL | undefined {
-  const words = fold(query)
-    .split(/[\s'’,.]+/)
-    .filter(Boolean);
-  return and(...words.map((word) => sql`strpos(${dreams.searchText}, ${word}) > 0`));
+function placed(
+  table: Dated,
+  userId: string,
+  { month, from, to, mood, cursor }: DreamSearch,
+): SQL | undefined {
+  return and(
+    eq(table.userId, userId),
+    month ? inMonth(table, month) : undefined,
+    from ? gte(table.dreamDate, from) : undefined,
+    to ? lte(table.dreamDate, to) : undefined,
+    mood &&
+      sql`${table.dreamDate} in (select ${moods.moodDate} from ${moods} where ${and(eq(moods.userId, userId), eq(moods.mood, mood))})`,
+    pagerOf(table).after(cursor),
+  );
+}
+
+/** Every word must be there. A query with no word in it finds nothing. */
+function containing(sought: Sought): SQL {
+  const holds = (needle: string): SQL => sql`strpos(${dreamTraits.terms}, ${needle}) > 0`;
+  return and(...sought.map((needles) => or(...needles.map(holds)))) ?? sql`false`;
+}
+
+function ofTraits({ symbol, feeling, tone }: DreamSearch, sought?: Sought): SQL | undefined {
+  return and(
+    symbol ? arrayContains(dreamTraits.symbols, [symbol]) : undefined,
+    feeling && eq(dreamTraits.feeling, feeling),
+    tone && eq(dreamTraits.tone, tone),
+    sought && containing(sought),
+  );
 }
 
 export async function searchArchive(
-  db: Db,
+  { db, interpreter }: { db: Db; interpreter: Interpreter },
   userId: string,
-  { query = '', month, cursor, limit }: DreamSearch,
-): Promise<{ items: DreamRow[]; nextCursor: string | null }> {
+  search: DreamSearch,
+): Promise<DreamPage> {
+  const { query, favorite, limit } = search;
+  const sought = query ? soughtBy(interpreter.finder, query) : undefined;
+  const traits = ofTraits(search, sought);
+  const favorites = favorite ? and(eq(dreams.userId, userId), sql`${dreams.favorite}`) : undefined;
+  let chosen = and(placed(dreams, userId, search), favorites);
+  if (traits) {
+    await completeTraits(db, interpreter, userId);
+    const isFavorite =
+      favorites && inArray(dreamTraits.id, db.select({ id: dreams.id }).from(dreams).where(favorites));
+    // The narrow table is searched, and only one page of the wide one is read.
+    const ids = db
+      .select({ id: dreamTraits.id })
+      .from(dreamTraits)
+      .where(and(placed(dreamTraits, userId, search), traits, isFavorite))
+      .orderBy(...pagerOf(dreamTraits).order)
+      .limit(limit + 1);
+    chosen = sql`${dreams.id} = any(array${ids})`;
+  }
+  const pager = pagerOf(dreams);
   const rows = await db
     .select()
     .from(dreams)
-    .where(
-      and(
-        eq(dreams.userId, userId),
-        month ? inMonth(month) : undefined,
-        containing(query),
-        pager.after(cursor),
-      ),
-    )
+    .where(chosen)
     .orderBy(...pager.order)
     .limit(limit + 1);
-  return pager.page(rows, limit);
+  const { items, nextCursor } = pager.page(rows, limit);
+  return {
+    items: items.map((row) => ({
+      ...toDream(row),
+      matches: sought && matchesIn(interpreter.finder, row.text, sought),
+    })),
+    nextCursor,
+  };
 }
 
 export function archiveMonths(db: Db, userId: string): Promise<DreamMonths['items']> {

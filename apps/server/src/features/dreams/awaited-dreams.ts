@@ -6,7 +6,9 @@ import type { TextModels } from '../../services/text-model';
 import { Awaited } from '../waiting/awaited';
 import type { WaitingRoom } from '../waiting/waiting-room';
 import { modelOfLane } from '../waiting/writers';
+import type { Handover } from './handover';
 import { interpretDream } from './interpret-dream';
+import { UNWRITTEN, wholeReadingOf } from './sections';
 import { dreams } from './tables';
 
 export type AwaitedDreams = Awaited<typeof dreams>;
@@ -16,9 +18,8 @@ interface Deps {
   room: WaitingRoom;
   interpreter: Interpreter;
   models: TextModels;
+  handover: Handover;
 }
-
-const UNWRITTEN = { summary: null, psychMessage: null, guidance: null, affirmation: null };
 
 /** What she was told lately, so that the composer doesn't say it again. */
 async function recentReadings(
@@ -36,29 +37,34 @@ async function recentReadings(
   );
 }
 
-export function awaitedDreams({ db, room, interpreter, models }: Deps): AwaitedDreams {
+export function awaitedDreams({ db, room, interpreter, models, handover }: Deps): AwaitedDreams {
   return new Awaited(room, {
     name: 'dream',
     table: dreams,
     limit: { kind: 'interpretation', perDay: 10 },
     failureCode: 'model_failed',
     missingMessage: 'Bu rüya bulunamadı.',
-    atOnce({ text, signAtTime }, lane) {
+    isOutdated: ({ status, outdated }) => status === 'ready' && outdated,
+    atOnce(row, lane) {
+      const { text, signAtTime: sign } = row;
       // The lexicon is done before she could see a preview.
-      const composed = lane === 'model' ? interpreter.interpret({ text, sign: signAtTime }) : undefined;
+      const composed =
+        lane === 'model' ? interpreter.interpret({ text, sign, reading: handover.read(text) }) : undefined;
       return {
         ...UNWRITTEN,
-        ...(composed?.status === 'ready' && { symbols: composed.interpretation.symbols }),
+        symbols: composed?.status === 'ready' ? composed.interpretation.symbols : [],
+        keptReading: wholeReadingOf(row),
       };
     },
     async produce({ userId, text, signAtTime }, lane, attempt) {
       const recent = await recentReadings(db, userId);
-      return interpretDream(
+      const outcome = await interpretDream(
         interpreter,
         modelOfLane(models, lane),
-        { text, sign: signAtTime, recent },
+        { text, sign: signAtTime, recent, reading: handover.take(text) },
         attempt,
       );
+      return 'errorCode' in outcome ? outcome : { ...outcome, outdated: false, keptReading: null };
     },
   });
 }

@@ -5,6 +5,7 @@ import type { Routes } from '../../http/routes';
 import type { TextModels } from '../../services/text-model';
 import type { WaitingRoom } from '../waiting/waiting-room';
 import { awaitedDreams } from './awaited-dreams';
+import { Handover } from './handover';
 import { Journal } from './journal';
 import { dreamRoutes } from './routes';
 
@@ -17,7 +18,8 @@ interface Deps {
 }
 
 export function createDreams(deps: Deps): Routes {
-  const awaited = awaitedDreams(deps);
-  const journal = new Journal({ ...deps, awaited, finder: deps.interpreter.finder });
+  const handover = new Handover(deps.interpreter.finder);
+  const awaited = awaitedDreams({ ...deps, handover });
+  const journal = new Journal({ ...deps, awaited, handover });
   return dreamRoutes({ ...deps, awaited, journal });
 }

@@ -1,60 +1,77 @@
-import { fold, hasCrisisWording, turkeyDay, type NewDream } from '@ruya/core';
-import type { Finder } from '@ruya/interpreter';
+import { hasCrisisWording, turkeyDay, type DreamChanges, type NewDream, type PlainDate } from '@ruya/core';
+import type { Interpreter } from '@ruya/interpreter';
 import { and, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
-import type { Db } from '../../db/database';
-import { ApiError, invalidInput } from '../../http/api-error';
-import type { TextModels } from '../../services/text-model';
+import { only, type Db } from '../../db/database';
+import { invalidInput } from '../../http/api-error';
 import { lockUser, profileOf, requireConsent } from '../profile/profiles';
-import { textLane } from '../waiting/writers';
+import type { Lane } from '../waiting/waiting-room';
 import type { AwaitedDreams } from './awaited-dreams';
+import { correctionOf } from './correction';
+import type { Handover } from './handover';
+import { BLANK_DREAM, insertDream, sentBefore, writerOf } from './new-dream';
 import { deletedDreams, dreams, type DreamRow } from './tables';
+import { replaceTraits, traitsOf } from './traits';
 
 interface Deps {
   db: Db;
   clock: Clock;
-  finder: Finder;
-  models: TextModels;
+  interpreter: Interpreter;
+  handover: Handover;
   awaited: AwaitedDreams;
 }
 
-const idTaken = (): ApiError => new ApiError(409, 'id_taken', 'Bu kimlikle başka bir rüya kaydedilmiş.');
-
-/** Adds dreams to her journal, and removes them. */
+/** Adds dreams to her journal, corrects them and removes them. */
 export class Journal {
   constructor(private readonly deps: Deps) {}
 
-  /** Safe to resend: the same id and text give the dream that is already there. */
-  async write(
-    userId: string,
-    { id, text, title, dreamDate }: NewDream,
-  ): Promise<{ dream: DreamRow; isNew: boolean }> {
-    const { db, clock, finder, models, awaited } = this.deps;
-    if (dreamDate > turkeyDay(clock())) throw invalidInput('Rüya tarihi: Gelecekte olamaz');
-    const blocked = hasCrisisWording(text, title);
-    const found = blocked ? [] : finder.read(text).found;
+  /** Safe to resend: the same id and text give the dream that is already there, with her corrections. */
+  async write(userId: string, sent: NewDream, lane: Lane): Promise<{ dream: DreamRow; isNew: boolean }> {
+    const { db, clock, interpreter, handover, awaited } = this.deps;
+    this.#refuseFuture(sent.dreamDate);
+    const blocked = hasCrisisWording(sent.text, sent.title);
+    const reading = blocked ? handover.take(sent.text) : handover.read(sent.text);
 
     return db.transaction(async (tx) => {
       await lockUser(tx, userId);
-      const earlier = await this.#sentBefore(tx, userId, id, text);
-      if (earlier) return { dream: earlier, isNew: false };
-
-      const profile = await profileOf(tx, userId);
+      const { profile, isSpent } = await writerOf(tx, userId, sent.id);
+      if (isSpent) return { dream: await sentBefore(tx, userId, sent), isNew: false };
       requireConsent(profile);
-      const [dream] = await tx
-        .insert(dreams)
-        .values({
-          ...{ id, userId, text, dreamDate, found },
-          title: title || null,
-          searchText: fold(`${title ?? ''}\n${text}`),
-          status: blocked ? 'blocked' : 'pending',
-          signAtTime: profile.sign,
-          createdAt: clock(),
-        })
-        .onConflictDoNothing()
-        .returning();
-      if (!dream) throw idTaken();
-      return { dream: blocked ? dream : await awaited.begin(tx, dream, textLane(models)), isNew: true };
+      const row: DreamRow = {
+        ...BLANK_DREAM,
+        ...{ ...sent, userId, title: sent.title || null, signAtTime: profile.sign, createdAt: clock() },
+        status: blocked ? 'blocked' : 'pending',
+        found: blocked ? [] : reading.found,
+      };
+      const insert = (fields = {}): Promise<DreamRow> =>
+        insertDream(tx, { ...row, ...fields }, traitsOf(interpreter, row, reading));
+      return { dream: await (blocked ? insert() : awaited.begin(tx, row, lane, insert)), isNew: true };
+    });
+  }
+
+  /** Its reading stays. One that is still being written begins again on the new text, at no further cost. */
+  correct(userId: string, id: string, { favorite, ...changes }: DreamChanges, lane: Lane): Promise<DreamRow> {
+    const { db, interpreter, awaited } = this.deps;
+    if (changes.dreamDate) this.#refuseFuture(changes.dreamDate);
+    return db.transaction(async (tx) => {
+      await lockUser(tx, userId);
+      const before = await awaited.hold(tx, userId, id);
+      const save = (fields: Partial<DreamRow>): Promise<DreamRow> =>
+        tx
+          .update(dreams)
+          .set({ ...fields, favorite: favorite ?? before.favorite })
+          .where(eq(dreams.id, id))
+          .returning()
+          .then(only);
+      if (Object.keys(changes).length === 0) return save({});
+
+      requireConsent(await profileOf(tx, userId));
+      const reading = interpreter.finder.read(changes.text ?? before.text);
+      const after = await save(correctionOf(before, changes, reading));
+      await replaceTraits(tx, [traitsOf(interpreter, after, reading)]);
+      if (before.status !== 'pending') return after;
+      if (after.status === 'blocked') return awaited.withdraw(tx, after);
+      return after.text === before.text ? after : awaited.begin(tx, after, lane);
     });
   }
 
@@ -72,18 +89,7 @@ export class Journal {
     });
   }
 
-  async #sentBefore(tx: Db, userId: string, id: string, text: string): Promise<DreamRow | undefined> {
-    const [dream] = await tx
-      .select()
-      .from(dreams)
-      .where(and(eq(dreams.userId, userId), eq(dreams.id, id)));
-    if (dream?.text === text) return dream;
-    if (dream) throw idTaken();
-    const deleted = await tx.$count(
-      deletedDreams,
-      and(eq(deletedDreams.userId, userId), eq(deletedDreams.id, id)),
-    );
-    if (deleted > 0) throw new ApiError(410, 'deleted', 'Bu rüya silinmiş.');
-    return undefined;
+  #refuseFuture(dreamDate: PlainDate): void {
+    if (dreamDate > turkeyDay(this.deps.clock())) throw invalidInput('Rüya tarihi: Gelecekte olamaz');
   }
 }

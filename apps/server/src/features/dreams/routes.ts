@@ -1,4 +1,5 @@
 import {
+  dreamChangesSchema,
   dreamListQuerySchema,
   dreamMonthsSchema,
   dreamPageSchema,
@@ -9,9 +10,8 @@ import {
   retrySchema,
   waitQuerySchema,
   type Dream,
-  type DreamPage,
-  type DreamSearch,
 } from '@ruya/core';
+import type { Interpreter } from '@ruya/interpreter';
 import type { Db } from '../../db/database';
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import type { TextModels } from '../../services/text-model';
@@ -20,24 +20,19 @@ import { textLane } from '../waiting/writers';
 import { archiveMonths, searchArchive } from './archive';
 import type { AwaitedDreams } from './awaited-dreams';
 import type { Journal } from './journal';
+import { toDream } from './sections';
 import type { DreamRow } from './tables';
 
 interface Deps {
   db: Db;
+  interpreter: Interpreter;
   models: TextModels;
   journal: Journal;
   awaited: AwaitedDreams;
 }
 
-/** The reply's schema drops the columns that are the server's own. */
-const toDream = (row: DreamRow): Dream => ({ ...row, createdAt: row.createdAt.toISOString() });
-
-export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
-  async function page(userId: string, search: DreamSearch): Promise<DreamPage> {
-    const { items, nextCursor } = await searchArchive(db, userId, search);
-    return { items: items.map(toDream), nextCursor };
-  }
-
+export function dreamRoutes(deps: Deps): Routes {
+  const { db, models, journal, awaited } = deps;
   const withPlace = async (row: DreamRow): Promise<Dream> => ({
     ...toDream(row),
     line: await awaited.placeOf(row),
@@ -48,22 +43,25 @@ export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
       '/dreams',
       { schema: { body: newDreamSchema, response: { 200: dreamSchema, 201: dreamSchema } } },
       async ({ caller, body }, reply) => {
-        const { dream, isNew } = await journal.write(caller.userId, body);
-        return reply.status(isNew ? 201 : 200).send(await withPlace(dream));
+        const lane = textLane(models);
+        const { dream, isNew } = await journal.write(caller.userId, body, lane);
+        return reply
+          .status(isNew ? 201 : 200)
+          .send(lane === 'model' ? await withPlace(dream) : toDream(dream));
       },
     );
 
     api.get(
       '/dreams',
       { schema: { querystring: dreamListQuerySchema, response: { 200: dreamPageSchema } } },
-      ({ caller, query }) => page(caller.userId, query),
+      ({ caller, query }) => searchArchive(deps, caller.userId, query),
     );
 
     // A POST, so that what she searches for is in no URL.
     api.post(
       '/dreams/search',
       { schema: { body: dreamSearchSchema, response: { 200: dreamPageSchema } } },
-      ({ caller, body }) => page(caller.userId, body),
+      ({ caller, body }) => searchArchive(deps, caller.userId, body),
     );
 
     api.get('/dreams/months', { schema: { response: { 200: dreamMonthsSchema } } }, async ({ caller }) => ({
@@ -74,6 +72,13 @@ export function dreamRoutes({ db, models, journal, awaited }: Deps): Routes {
       '/dreams/:id',
       { schema: { params: idParamsSchema, querystring: waitQuerySchema, response: { 200: dreamSchema } } },
       async ({ caller, params, query }) => withPlace(await awaited.get(caller.userId, params.id, query.wait)),
+    );
+
+    api.patch(
+      '/dreams/:id',
+      { schema: { params: idParamsSchema, body: dreamChangesSchema, response: { 200: dreamSchema } } },
+      async ({ caller, params, body }) =>
+        withPlace(await journal.correct(caller.userId, params.id, body, textLane(models))),
     );
 
     api.post(

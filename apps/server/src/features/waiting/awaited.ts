@@ -2,7 +2,7 @@ import { turkeyDay, type PlaceInLine } from '@ruya/core';
 import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../db/database';
 import { ApiError, notFound } from '../../http/api-error';
-import { reserve } from '../limits/ledger';
+import { refund, reserve } from '../limits/ledger';
 import { lockUser } from '../profile/profiles';
 import { Clerk } from './clerk';
 import type { AwaitedTable, Kind, Row, SharedTable } from './kind';
@@ -46,35 +46,47 @@ export class Awaited<Table extends AwaitedTable> {
     return status === 'pending' ? this.room.line.placeOf(this.room.deps.db, id) : undefined;
   }
 
-  /** Begins an attempt: counts it against her limit, and enqueues it. The caller holds `lockUser`. */
-  async begin(tx: Db, row: Row<Table>, lane: Lane): Promise<Row<Table>> {
-    const { name, limit, atOnce } = this.kind;
-    const chargedOn = row.chargedOn ?? turkeyDay(this.room.deps.clock());
-    if (limit && !row.chargedOn) await reserve(tx, row.userId, chargedOn, limit);
-    const begun = await tx
-      .update(this.#table)
-      .set({
-        ...atOnce?.(row, lane),
-        status: 'pending',
-        errorCode: null,
-        revision: row.revision + 1,
-        chargedOn,
-      })
-      .where(eq(this.#table.id, row.id))
-      .returning()
-      .then(only);
-    if (row.revision > 0) {
-      // The earlier attempt may still stand in line, or be under way.
-      await this.room.line.leave(tx, row);
-      await this.room.deps.changes.announce(tx, row.id);
-    }
-    if (lane === 'model') await this.room.line.join(tx, begun, row.userId);
-    await this.room.enqueue(tx, { kind: name, id: row.id, revision: begun.revision, lane });
-    return begun as Row<Table>;
+  /** As `read`, and no job writes to it until `tx` ends. */
+  async hold(tx: Db, userId: string, id: string): Promise<Row<Table>> {
+    const { id: idColumn, userId: ownerColumn } = this.#table;
+    await tx
+      .select({ id: idColumn })
+      .from(this.#table)
+      .where(and(eq(idColumn, id), eq(ownerColumn, userId)))
+      .for('no key update');
+    return this.read(tx, userId, id);
   }
 
   /**
-   * Tries a failed record again. `overtake` also moves a pending one to `lane`, at no further cost.
+   * Begins an attempt: counts it against her limit, and enqueues it. The caller holds `lockUser`.
+   * A record that is not stored yet brings its own `save`, and so is written once and not twice.
+   */
+  async begin(
+    tx: Db,
+    row: Row<Table>,
+    lane: Lane,
+    save = (fields: object): Promise<Row<Table>> => this.#update(tx, row, fields),
+  ): Promise<Row<Table>> {
+    const { name, limit, atOnce } = this.kind;
+    const chargedOn = row.chargedOn ?? turkeyDay(this.room.deps.clock());
+    if (limit && !row.chargedOn) await reserve(tx, row.userId, chargedOn, limit);
+    const attempt = { status: 'pending', errorCode: null, revision: row.revision + 1, chargedOn };
+    const begun = await save({ ...atOnce?.(row, lane), ...attempt });
+    if (row.revision > 0) await this.#dismiss(tx, row);
+    if (lane === 'model') await this.room.line.join(tx, begun, row.userId);
+    await this.room.enqueue(tx, { kind: name, id: row.id, revision: begun.revision, lane });
+    return begun;
+  }
+
+  /** Ends the attempt of a record that the caller has taken out of `pending`, and gives back what it cost. */
+  async withdraw(tx: Db, row: Row<Table>): Promise<Row<Table>> {
+    if (this.kind.limit && row.chargedOn) await refund(tx, row.userId, row.chargedOn, this.kind.limit);
+    await this.#dismiss(tx, row);
+    return this.#update(tx, row, { chargedOn: null });
+  }
+
+  /**
+   * Tries a failed or outdated record again. `overtake` also moves a pending one to `lane`, at no further cost.
    * Otherwise a pending or ready record is returned as it is, so that a repeated tap does no harm.
    */
   retry(userId: string, id: string, lane: Lane, overtake = false): Promise<Row<Table>> {
@@ -82,9 +94,21 @@ export class Awaited<Table extends AwaitedTable> {
       await lockUser(tx, userId);
       const row = await this.read(tx, userId, id);
       if (row.status === 'blocked') throw new ApiError(409, 'blocked', 'Bu yazı için yorum yapılmıyor.');
-      return row.status === 'failed' || (overtake && row.status === 'pending')
+      return row.status === 'failed' || this.kind.isOutdated?.(row) || (overtake && row.status === 'pending')
         ? this.begin(tx, row, lane)
         : row;
     });
+  }
+
+  async #update(tx: Db, { id }: Row<Table>, fields: object): Promise<Row<Table>> {
+    return only(
+      await tx.update(this.#table).set(fields).where(eq(this.#table.id, id)).returning(),
+    ) as Row<Table>;
+  }
+
+  /** Its earlier attempt may still stand in line, or be under way. */
+  async #dismiss(tx: Db, row: Row<Table>): Promise<void> {
+    await this.room.line.leave(tx, row);
+    await this.room.deps.changes.announce(tx, row.id);
   }
 }

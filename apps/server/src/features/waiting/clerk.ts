@@ -1,4 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+import { announcement } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { Interrupted } from '../../services/text-model';
 import { refund } from '../limits/ledger';
@@ -54,6 +55,9 @@ export class Clerk<Table extends AwaitedTable> {
   #settle(ticket: Ticket, fields: Fields<Table> | { errorCode: string }): Promise<boolean> {
     const { limit, atOnce } = this.kind;
     const failed = 'errorCode' in fields && Boolean(fields.errorCode);
+    // With no line to leave and nothing to refund, one statement does it.
+    if (!failed && ticket.lane === 'lexicon')
+      return this.#update(this.room.deps.db, ticket, { ...fields, status: 'ready', chargedOn: null });
     return this.room.deps.db.transaction(async (tx) => {
       const row = await this.find(tx, this.#stillWanted(ticket));
       if (row) await lockUser(tx, row.userId);
@@ -73,8 +77,7 @@ export class Clerk<Table extends AwaitedTable> {
       .update(this.#table)
       .set(fields)
       .where(this.#stillWanted(ticket))
-      .returning({ id: this.#table.id });
-    if (updated) await this.room.deps.changes.announce(db, ticket.id);
+      .returning({ announced: announcement(ticket.id) });
     return Boolean(updated);
   }
 

@@ -23,6 +23,8 @@ export interface Kind<Table extends AwaitedTable> {
   /** The `errorCode` of a record whose `produce` threw. */
   failureCode: string;
   missingMessage: string;
+  /** Whether a record that has not failed may be tried again all the same. */
+  isOutdated?(row: Row<Table>): boolean;
   /** What the record shows before an attempt has written anything, and again if the attempt fails. */
   atOnce?(row: Row<Table>, lane: Lane): Fields<Table>;
   /** Makes the result. The record becomes ready, unless the fields hold an `errorCode`. */

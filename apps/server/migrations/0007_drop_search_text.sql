@@ -1,0 +1,1 @@
+ALTER TABLE "dreams" DROP COLUMN "search_text";
