@@ -6,12 +6,15 @@ import type { Clock as QueueClock } from 'pg-boss';
 import { systemClock, type Clock } from './clock';
 import { Changes } from './db/changes';
 import type { Db } from './db/database';
+import { isAnswering } from './db/is-answering';
 import { openDatabase } from './db/open';
 import { Queue } from './db/queue';
 import { createAuth } from './features/auth';
 import { createDreams } from './features/dreams';
 import { sampleTasks } from './features/dreams/sample-dreams';
 import { createHoroscopes, horoscopeRoutes } from './features/horoscopes';
+import { createMoods } from './features/moods';
+import { loadMoodContent } from './features/moods/mood-content';
 import { scheduleMorningPush } from './features/notifications/morning-push';
 import { notificationRoutes } from './features/notifications/routes';
 import { patternRoutes } from './features/patterns/routes';
@@ -22,6 +25,7 @@ import { symbolRoutes } from './features/symbols/routes';
 import { loadCatalogue } from './features/tests/catalogue';
 import { testRoutes } from './features/tests/routes';
 import { WaitingRoom } from './features/waiting/waiting-room';
+import { drain } from './http/drain';
 import { createHttpServer } from './http/http-server';
 import type { Log } from './log';
 import { createSecret, keptKey } from './secret';
@@ -44,6 +48,7 @@ export interface ServerOptions {
 export interface Server {
   /** Where it listens. Empty for a worker. */
   url: string;
+  metricsUrl?: string;
   http: FastifyInstance;
   db: Db;
   queue: Queue;
@@ -58,6 +63,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const mailer = createMailer(settings);
   const interpreter = loadInterpreter(content);
   const cards = loadCardContent(content);
+  const moodContent = loadMoodContent(content);
   const catalogue = loadCatalogue(content);
 
   const database = await openDatabase(settings, log);
@@ -67,7 +73,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const changes = new Changes();
   const room = new WaitingRoom({ db, clock, queue, changes, log }, { model: modelSlots(settings) });
   const models = createTextModels(settings, { log, clock, role, samples: () => sampleTasks(interpreter) });
-  queue.define('vacuum', { schedule: '0 4 * * *' }, () => database.vacuum());
+  queue.define('vacuum', { schedule: '0 4 * * *', retryDelay: 600 }, () => database.vacuum());
   const horoscopes = createHoroscopes({ db, clock, queue, models, content });
   const push = options.push ?? (await createPushSender(settings, log));
   scheduleMorningPush({ db, clock, queue, push, horoscopes });
@@ -76,7 +82,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const publicUrl = (): string => settings.PUBLIC_URL ?? url;
   const afterDeletion = (): Promise<void> => Promise.resolve();
   const auth = createAuth({ db, clock, queue, secret, mailer, log, publicUrl, afterDeletion });
+  let stopping = false;
+  const isReady = async (): Promise<boolean> => !stopping && isAnswering(db);
   const http = await createHttpServer(settings, log, {
+    isReady,
     identify: auth.identify,
     routes: [
       ...auth.routes,
@@ -84,6 +93,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       createDreams({ db, clock, room, interpreter, models }),
       patternRoutes({ db, clock, interpreter }),
       horoscopeRoutes(horoscopes),
+      createMoods({ db, clock, room, models, moodContent }),
       notificationRoutes({ db }),
       testRoutes({ db, clock, catalogue }),
       symbolRoutes(interpreter.lexicon),
@@ -91,15 +101,23 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     ],
   });
 
+  const metrics =
+    settings.METRICS_PORT === undefined
+      ? undefined
+      : (await import('./http/metrics')).createMetricsServer({ db, queue, http, isReady });
+
   await queue.start({ work: role !== 'api' });
   await changes.start(queue);
   if (role !== 'worker') url = await http.listen({ port: settings.PORT, host: settings.HOST });
+  const metricsUrl = await metrics?.listen({ port: settings.METRICS_PORT, host: settings.METRICS_HOST });
 
   async function stop(): Promise<void> {
-    await Promise.all([http.close(), changes.stop()]);
+    stopping = true;
+    await Promise.all([drain(http), changes.stop()]);
     await queue.stop();
     await models.stop();
+    await metrics?.close();
     await database.close();
   }
-  return { url, http, db, queue, stop };
+  return { url, metricsUrl, http, db, queue, stop };
 }

@@ -4,13 +4,17 @@ import { loadPictureContent } from '@ruya/illustrator';
 import { checkLexiconWording, loadInterpreter } from '@ruya/interpreter';
 import { loadCardContent } from '../features/readings/card-content';
 import { loadAlmanac } from '../features/horoscopes/composer/almanac';
+import { loadCatalogue } from '../features/tests/catalogue';
+import { loadMoodContent } from '../features/moods/mood-content';
 import { OperatorError } from '../operator-error';
 
 /** Everything that reads the seed files. Each throws a `ContentError` for what is wrong. */
 const READERS: ((content: ContentFolder) => unknown)[] = [
   (content) => checkLexiconWording(content, loadInterpreter(content).lexicon),
   loadCardContent,
+  loadCatalogue,
   loadAlmanac,
+  loadMoodContent,
   loadPictureContent,
 ];
 

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { ApiError, invalidInput } from './api-error';
+import { outageOf } from '../db/outage';
+import { ApiError, invalidInput, notFound } from './api-error';
 
 const FIELD_NAMES: Record<string, string> = {
   id: 'Kimlik',
@@ -34,6 +35,8 @@ const FIELD_NAMES: Record<string, string> = {
   dataConsent: 'Açık rıza',
   spread: 'Açılım',
   face: 'Kart',
+  mood: 'Ruh hâli',
+  note: 'Not',
   testId: 'Test',
   version: 'Test sürümü',
   answers: 'Yanıtlar',
@@ -45,6 +48,20 @@ const FRAMEWORK_ERRORS: Record<number, [code: string, message: string]> = {
   415: ['not_json', 'İstek JSON olarak gönderilmeli (Content-Type: application/json).'],
 };
 
+const OUTAGE_RETRY_SECONDS = 5;
+const OUTAGES = {
+  unavailable: 'Defterine şu an ulaşamıyoruz. Birazdan yeniden dene.',
+  disk_full: 'Sunucumuzda yer kalmadığı için şu an kaydedemiyoruz. Birazdan yeniden dene.',
+};
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** For a failure that is not the request's fault. */
+function toServerError(error: FastifyError): ApiError {
+  const outage = outageOf(error);
+  if (outage) return new ApiError(503, outage, OUTAGES[outage], OUTAGE_RETRY_SECONDS);
+  return new ApiError(500, 'server_error', 'Bizden kaynaklanan bir sorun oldu. Birazdan yeniden dene.');
+}
+
 function toApiError(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
@@ -54,6 +71,9 @@ function toApiError(error: FastifyError): ApiError | undefined {
   }
   if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY')
     return new ApiError(400, 'bad_json', 'İstek geçerli bir JSON değil.');
+  // Her account, or the record that this one belongs to, was deleted while the request ran.
+  if ((error.cause as FastifyError | undefined)?.code === FOREIGN_KEY_VIOLATION)
+    return notFound('Bu kayıt az önce silinmiş.');
   const status = error.statusCode ?? 500;
   if (status >= 500) return undefined;
   return new ApiError(status, ...(FRAMEWORK_ERRORS[status] ?? ['bad_request', 'İstek okunamadı.']));
@@ -62,8 +82,7 @@ function toApiError(error: FastifyError): ApiError | undefined {
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const known = toApiError(error);
   if (!known) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  const { status, code, message, retryAfterSeconds } =
-    known ?? new ApiError(500, 'server_error', 'Bizden kaynaklanan bir sorun oldu. Birazdan yeniden dene.');
+  const { status, code, message, retryAfterSeconds } = known ?? toServerError(error);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.status(status).send({ code, message });
 }

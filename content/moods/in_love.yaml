@@ -1,0 +1,80 @@
+signs:
+  aries:
+    crystal: garnet
+    interpretation: >-
+      Koç âşık olunca kapıyı çalmaz, içeri dalar. Kalbinin bu kadar hızlı atması sana yaşadığını hissettiriyor olabilir. Yine de aşk varılacak bir bitiş çizgisi değil; adımını biraz yavaşlatırsan yoldaki ayrıntılar da senin olur.
+    affirmation: Cesaretle seviyor, sabra da yer bırakıyorum.
+  taurus:
+    crystal: rose_quartz
+    interpretation: >-
+      Boğa’nın aşkı ağır ateşte pişer; bir kokuda, bir ses tonunda, soyulup uzatılan bir meyvede yaşar. Sevdiğin şeyin hep öyle kalmasını istemen doğal. Avucunu açık tut; kök salan şey sıkılmadan da yerinde durur.
+    affirmation: Güvenle, acele etmeden seviyorum.
+  gemini:
+    crystal: opal
+    interpretation: >-
+      İkizler önce bir cümleye, bir gülüşe, bitmeyen bir sohbete tutulur. Şimdi de her sözü evirip çevirip yeniden okuyor olabilirsin. Satır aralarını biraz rahat bırak; kalbin, aklın çevirmeden de bu dili anlıyor.
+    affirmation: Merakla seviyor, kalbimi de dinliyorum.
+  cancer:
+    crystal: moonstone
+    interpretation: >-
+      Yengeç sevince içinde bir oda hazırlar, perdesine kadar düşünür. Bu özen senin en güzel yanlarından biri. O evde kendi odanı da koru; sevmek kadar, nasıl sevilmek istediğini bilmek de yuvaya dâhil.
+    affirmation: Sevgimde kendime de yer var.
+  leo:
+    crystal: sunstone
+    interpretation: >-
+      Aslan kalbin burcudur; sen sevince bütün şehir duysun istersin. İçinden büyük sözler, büyük jestler geçiyor olabilir. Arada en süssüz hâlini de ortaya koy; yakınlık çoğu zaman ışıklar sönünce başlar.
+    affirmation: En sade hâlimle de sevilmeye değerim.
+  virgo:
+    crystal: peridot
+    interpretation: >-
+      Başak “seni seviyorum”u çoğu zaman “üstüne bir şey al” diye söyler. Aşkın hesaba gelmeyen dağınıklığı seni hem ürkütüp hem sevindiriyor olabilir. Kendinde kusur aramayı bırak; sevilmek için işe yaraman gerekmiyor.
+    affirmation: Sevgiyi kusursuz olmadan da kabul ediyorum.
+  libra:
+    crystal: jade
+    interpretation: >-
+      Venüs’ün burcu Terazi için aşk ana dil gibidir; bugün her şey gözüne daha güzel görünebilir. “Biz” demenin tadını çıkarırken “ben”i de cümlede tut. Uyum iki ayrı sesle kurulur; seninki de duyulsun.
+    affirmation: Severken kendi sesimi koruyorum.
+  scorpio:
+    crystal: rhodonite
+    interpretation: >-
+      Akrep sığ suda yüzmez; sevdi mi bütün derinliğiyle sever. Birinin sende bu kadar yer tutması, içinde sınama isteği uyandırabilir. Zırhını bir anda çıkarman gerekmiyor; tek bir düğmesini açmak da yakınlıktır.
+    affirmation: Kalbimi kendi hızımda, güvenerek açıyorum.
+  sagittarius:
+    crystal: turquoise
+    interpretation: >-
+      Yay için aşk, haritası olmayan yeni bir ülkedir. Heyecanın yanında “ya özgürlüğüm” diyen küçük bir ses de duyabilirsin. İyi bir yol arkadaşlığı yolu daraltmaz; sevginin yanında ne kadar kendin olabildiğine bak.
+    affirmation: Severken de özgürüm.
+  capricorn:
+    crystal: amber
+    interpretation: >-
+      Aşk Oğlak’ın ajandasına sormadan girer. Duygunu belli etmeden önce sağlamlığını ölçmek istiyor olabilirsin. Ama bunun bir plana bağlanması şart değil; durup dururken gülümsediğin o ânı bugünlük yeterli say.
+    affirmation: Kalbimin yumuşamasına izin veriyorum.
+  aquarius:
+    crystal: labradorite
+    interpretation: >-
+      Kova’da aşk çoğu zaman dostluk kılığında gelir, adı sonradan konur. Mantığına sığmayan bu hâl seni şaşırtıyor olabilir. Kimsenin tarifine uyması gerekmiyor; yakınlıkla mesafenin sana iyi gelen ölçüsünü kendin bulabilirsin.
+    affirmation: Kendime benzeyen bir sevgiye yer açıyorum.
+  pisces:
+    crystal: pearl
+    interpretation: >-
+      Balık âşık olunca bütün şarkılar ondan söz eder. Hayalin, sevdiğinin çevresine ışıktan bir hale çiziyor olabilir. O ışığın bir kısmı senden geliyor, unutma; gözlerin açıkken gördüğün insanı da merak et.
+    affirmation: Kendimi kaybetmeden, derinden seviyorum.
+later:
+  - interpretation: >-
+      Aşk insanın gözünü yıkar; her gün geçtiğin sokak bile başka görünür. Bu bakış, kime yönelmiş olursa olsun, senin içinden çıktı. Bugün aynaya da bir kez o gözle bakmayı dene.
+    affirmation: İçimdeki sevgiden ben de payımı alıyorum.
+  - interpretation: >-
+      Birini severken çoğu zaman onun yanında olduğumuz kişiyi de severiz. Bu duygu sende hangi yanı uyandırdı: daha cesur, daha şakacı, daha yumuşak birini mi? O yan sana ait; onu günün başka saatlerine de çağır.
+    affirmation: Sevginin bende uyandırdıklarına sahip çıkıyorum.
+  - interpretation: >-
+      Gonca parmakla açılmaz. Bu duygunun adını, yarınını, nereye vardığını hemen bilmek isteyebilirsin. Oysa bugünkü hâli de başlı başına bir şey; sorularını cebine koyup biraz kokusunu duy.
+    affirmation: Sevgiye kendi vaktini tanıyorum.
+  - interpretation: >-
+      Masallarda aşk için dağlar delinir; gerçek hayatta ise çayın kaç şekerli içildiği akılda tutulur. Seni en çok hangi küçük ayrıntı yumuşatıyor? Onu bir yere yaz; sevginin asıl hikâyesi böyle satırlarda birikir.
+    affirmation: Sevgiyi küçük şeylerde tanıyorum.
+  - interpretation: >-
+      Sevmek biraz da kapıyı kilitlemeden oturmaktır; içinde sevinçle ürperti yan yana durabilir. İkisi de bu duygunun ev halkından. Karşılığı ne olursa olsun, böyle hissedebilen bir kalbin olması kıymetli.
+    affirmation: Kalbimin açıklığı benim gücüm.
+  - interpretation: >-
+      Yan yana büyüyen iki ağacın arasından rüzgâr geçer. Aklın hep aynı kişiye kayarken kendi köklerini de sula: dostlarını, uğraşını, tek başına sevdiğin şeyleri. Sevgi, dolu bir hayatın içinde daha rahat nefes alır.
+    affirmation: Severken kendi hayatımı da yeşertiyorum.
