@@ -18,6 +18,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: chromium },
+    // A worker would fetch the whole app again for each test. install.spec.ts allows it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

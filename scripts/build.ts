@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import manifest from '../package.json';
+import { addServiceWorker } from './service-worker';
 
 interface Target {
   sources: string[];
@@ -51,6 +52,7 @@ async function exportWebApp(output: string): Promise<void> {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'pipe', 2],
   });
+  await addServiceWorker(output);
   const compressible = readdirSync(output, { recursive: true, encoding: 'utf8' }).filter((file) =>
     /\.(js|css|wasm|ttf)$/.test(file),
   );

@@ -9,6 +9,12 @@ export interface Kept<T> {
   remove(): void;
 }
 
+const watchers = new Set<(key: string) => void>();
+
+function tell(key: string): void {
+  for (const watcher of watchers) watcher(key);
+}
+
 /** One JSON value on this device. */
 export function kept<T>(key: string, schema: z.ZodType<T>): Kept<T> {
   return {
@@ -22,12 +28,16 @@ export function kept<T>(key: string, schema: z.ZodType<T>): Kept<T> {
     write(value) {
       try {
         storage.write(key, JSON.stringify(value));
-        return true;
       } catch {
         return false;
       }
+      tell(key);
+      return true;
     },
-    remove: () => storage.remove(key),
+    remove() {
+      storage.remove(key);
+      tell(key);
+    },
   };
 }
 
@@ -44,9 +54,16 @@ export function namesKeptFor(userId: string, folder: string): string[] {
   return storage.keys().flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
 }
 
-/** Calls back when another tab changes one of her names that begins so. Returns what stops that. */
-export function watchKeptFor(userId: string, prefix: string, onChange: () => void): () => void {
-  return storage.watch(keyOf(userId, prefix), onChange);
+/** Calls back when this tab or another changes one of her names that begins so. Returns what stops that. */
+export function watchKeptFor(userId: string, start: string, onChange: () => void): () => void {
+  const prefix = keyOf(userId, start);
+  const watcher = (key: string): unknown => key.startsWith(prefix) && onChange();
+  watchers.add(watcher);
+  const stopElsewhere = storage.watch(prefix, onChange);
+  return () => {
+    watchers.delete(watcher);
+    stopElsewhere();
+  };
 }
 
 export function wipeAccount(userId: string): void {

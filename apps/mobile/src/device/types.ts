@@ -59,3 +59,14 @@ export interface DeviceShare {
   /** A JPEG of `view`, which must not be collapsable, at this size in pixels. */
   capture(view: View, size: { width: number; height: number }): Promise<string>;
 }
+
+export type LockAnswer = 'passed' | 'failed' | 'no-passcode';
+
+/** The device's own biometrics or passcode. A rejection counts as a refusal. */
+export interface DeviceLock {
+  isAvailable(): Promise<boolean>;
+  /** Asks her once. Resolves to what `verify` needs, or to null if she did not pass. */
+  enrol(): Promise<string | null>;
+  verify(key: string): Promise<LockAnswer>;
+  hideFromSwitcher(on: boolean): void;
+}

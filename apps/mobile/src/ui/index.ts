@@ -9,6 +9,7 @@ export * from './art/zodiac-wheel';
 export * from './button';
 export * from './card';
 export * from './choice';
+export * from './covered';
 export * from './crisis-help';
 export * from './field';
 export * from './icon';

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/device/keyboard';
 import { Button, IconButton } from './button';
+import { CoveredModal } from './covered';
 import { Column, Row } from './layout';
 import { Rise } from './motion';
 import { FailureNotice } from './notice';
@@ -19,7 +20,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <CoveredModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -42,7 +43,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </ScrollView>
         </Rise>
       </KeyboardAvoidingView>
-    </Modal>
+    </CoveredModal>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { currentSession, failureOf, type Session, sessionAtom, useOnline } from '@/api';
-import { JOURNAL, showDream } from '@/features/dreams/queries';
+import { dreamKey, JOURNAL } from '@/features/dreams/queries';
 import { isSpentId, postDream } from '@/features/dreams/send-dream';
 import { holdBack, readOutbox, removeUnsent, type Unsent, useOutbox, watchOutbox } from './outbox';
 import { REASONS } from './wording';
@@ -13,7 +13,7 @@ const TRY_AGAIN_MS = 15_000;
 async function deliver(session: Session, { draft }: Unsent): Promise<boolean> {
   try {
     const dream = await postDream(draft);
-    showDream(session.cache.client, dream);
+    session.cache.client.setQueryData(dreamKey(dream.id), dream);
     removeUnsent(session.userId, draft.id);
     return true;
   } catch (error) {
@@ -57,6 +57,7 @@ export function OutboxSender(): null {
 
   useEffect(() => {
     if (!session) return;
+    // The archive gains what the outbox loses, whichever tab sent it.
     return watchOutbox(session.userId, () => session.cache.client.invalidateQueries({ queryKey: JOURNAL }));
   }, [session]);
 

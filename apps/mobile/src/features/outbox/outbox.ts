@@ -1,4 +1,5 @@
-import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import * as z from 'zod';
 import { sessionAtom } from '@/api';
 import { type Kept, keptFor, namesKeptFor, watchKeptFor } from '@/device/kept';
@@ -26,23 +27,18 @@ export function readOutbox(userId: string): Unsent[] {
     .sort((a, b) => a.since - b.since);
 }
 
-const revisionAtom = atom(0);
-const changed = (): void => getDefaultStore().set(revisionAtom, (revision) => revision + 1);
-
-const outboxAtom = atom((get) => {
-  get(revisionAtom);
-  const session = get(sessionAtom);
-  return session ? readOutbox(session.userId) : [];
-});
-
-export const useOutbox = (): Unsent[] => useAtomValue(outboxAtom);
-
-/** Follows what the browser's other tabs do to the outbox. Returns what stops that. */
+/** Follows the outbox, in the browser's other tabs too. Returns what stops that. */
 export function watchOutbox(userId: string, onChange: () => void): () => void {
-  return watchKeptFor(userId, FOLDER, () => {
-    changed();
-    onChange();
-  });
+  return watchKeptFor(userId, FOLDER, onChange);
+}
+
+/** Hers, and none while she is signed out. */
+export function useOutbox(): Unsent[] {
+  const userId = useAtomValue(sessionAtom)?.userId ?? '';
+  const watch = useCallback((onChange: () => void) => watchOutbox(userId, onChange), [userId]);
+  // As text, since React compares each reading with the last.
+  const text = useSyncExternalStore(watch, () => JSON.stringify(readOutbox(userId)));
+  return useMemo(() => JSON.parse(text) as Unsent[], [text]);
 }
 
 /** Moves the draft to the outbox. Returns its id there, or null if the device has no room. */
@@ -52,19 +48,16 @@ export function setAside(userId: string, draft: Draft, reason?: string): string 
   const id = there && there.draft.text !== draft.text ? newId() : draft.id;
   if (!keptUnsent(userId, id).write({ draft: { ...draft, id }, since: Date.now(), reason })) return null;
   discardDraft(userId, draft);
-  changed();
   return id;
 }
 
 export function holdBack(userId: string, id: string, reason: string): void {
   const unsent = keptUnsent(userId, id).read();
   if (unsent) keptUnsent(userId, id).write({ ...unsent, reason });
-  changed();
 }
 
 export function removeUnsent(userId: string, id: string): void {
   keptUnsent(userId, id).remove();
-  changed();
 }
 
 /** Makes it the draft again; a dream that she had begun takes its place. Whether the device had room. */

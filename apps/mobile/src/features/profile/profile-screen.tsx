@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/api';
 import { useAccount } from '@/features/auth/requests';
+import { LockToggle } from '@/features/lock/lock-toggle';
 import { PushHint } from '@/features/notifications/push-hint';
 import { Card, Column, Label, MenuRow, Notice, Screen, Section, Sheet, space, Text, ZodiacWheel } from '@/ui';
 import { DeleteAccountSheet, DeleteArchiveSheet, SignOutSheet } from './leaving-sheets';
@@ -44,6 +45,7 @@ export function ProfileScreen(): ReactNode {
       </Card>
 
       <Section title="Gizlilik">
+        <LockToggle />
         <Card>
           <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
           <MenuRow icon="lock" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { profileAtom, sessionAtom } from '@/api';
+import { LockGate } from '@/features/lock/lock-gate';
 import { MorningPush } from '@/features/notifications/morning-push';
 import { OutboxSender } from '@/features/outbox/outbox-sender';
 import { useProfileSync } from '@/features/profile/queries';
@@ -36,5 +37,10 @@ function Journal(): ReactNode {
 /** Everything else: it needs a session and a profile, and starts afresh for another account. */
 export function JournalLayout(): ReactNode {
   const session = useAtomValue(sessionAtom);
-  return session ? <Journal key={session.userId} /> : <Redirect href="/welcome" />;
+  if (!session) return <Redirect href="/welcome" />;
+  return (
+    <LockGate key={session.userId} userId={session.userId}>
+      <Journal />
+    </LockGate>
+  );
 }

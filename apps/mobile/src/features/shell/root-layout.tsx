@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { createQueryClient, resumeSession, sessionAtom, useReconnection } from '@/api';
+import { keepAppOffline } from '@/device/install';
 import { KeyboardProvider } from '@/device/keyboard';
 import { colors, useAppFonts } from '@/ui';
 
@@ -11,6 +12,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 const guestClient = createQueryClient();
 
 resumeSession();
+keepAppOffline();
 
 export function RootLayout(): ReactNode {
   const session = useAtomValue(sessionAtom);

@@ -1,0 +1,2 @@
+/** A phone app is whole from the store. */
+export function keepAppOffline(): void {}

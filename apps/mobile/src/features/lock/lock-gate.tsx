@@ -1,0 +1,29 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Cover, Covered } from '@/ui';
+import { useLockKey } from './lock-key';
+import { LockScreen } from './lock-screen';
+import { useLock } from './use-lock';
+
+/** Around the whole journal, so whatever a link, a shortcut or a notification opens is behind it. */
+export function LockGate({ userId, children }: { userId: string; children: ReactNode }): ReactNode {
+  const state = useLock(useLockKey(userId));
+  const { locked, away } = state;
+  // Until the first unlock nothing is mounted, so nothing is fetched or asked on her behalf.
+  const [opened, setOpened] = useState(!locked);
+  if (!locked && !opened) setOpened(true);
+
+  useEffect(() => {
+    if (!locked) return;
+    // A focused field would take what is typed, and the keyboard's suggestions would show her words.
+    Keyboard.dismiss();
+    const watcher = Keyboard.addListener('keyboardDidShow', Keyboard.dismiss);
+    return () => watcher.remove();
+  }, [locked]);
+
+  return (
+    <Cover value={(locked || away) && <LockScreen userId={userId} {...state} />}>
+      <Covered>{opened && children}</Covered>
+    </Cover>
+  );
+}
