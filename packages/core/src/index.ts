@@ -10,6 +10,7 @@ export * from './api/notifications';
 export * from './api/patterns';
 export * from './api/profile';
 export * from './api/readings';
+export * from './api/reports';
 export * from './api/symbols';
 export * from './api/tests';
 export * from './calendar';

@@ -1,4 +1,3 @@
-import { DISCLAIMER, type Writer, WRITER_LABELS } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { failureOf } from '@/api/failure';
@@ -38,22 +37,6 @@ export function FailureNotice({ error }: { error: Error | null }): ReactNode {
   return <Notice danger icon={kind === 'offline' ? 'offline' : undefined} message={message} />;
 }
 
-/** Closes every generated result, with who wrote it. */
-export function Disclaimer({ writer }: { writer?: Writer | null }): ReactNode {
-  return (
-    <Column gap="sm" center>
-      {writer && (
-        <Text variant="caption" tone="gold" style={styles.writer}>
-          {WRITER_LABELS[writer]}
-        </Text>
-      )}
-      <Text variant="caption" tone="faint" center>
-        {DISCLAIMER}
-      </Text>
-    </Column>
-  );
-}
-
 export function OfflineBadge(): ReactNode {
   return (
     <Row role="status" gap="sm" center style={styles.offline}>
@@ -69,12 +52,5 @@ const styles = StyleSheet.create({
   notice: { padding: 14, borderRadius: radius.md, backgroundColor: colors.goldWash },
   danger: { backgroundColor: colors.dangerWash },
   top: { alignItems: 'flex-start' },
-  writer: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.line,
-  },
   offline: { paddingVertical: space.xs, backgroundColor: colors.well },
 });
