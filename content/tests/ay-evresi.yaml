@@ -9,22 +9,22 @@ backdrop: sea
 outcomes:
   - key: yeni-ay
     title: Yeni Ay
-    emblem: moon
+    emblem: M8 50a42 42 0 1 1 84 0a42 42 0 1 1 -84 0ZM10 50a40 40 0 1 0 80 0a40 40 0 1 0 -80 0ZM50 35Q50 50 62 50Q50 50 50 65Q50 50 38 50Q50 50 50 35ZM34 31Q34 36 38 36Q34 36 34 41Q34 36 30 36Q34 36 34 31ZM66 60Q66 65 70 65Q66 65 66 70Q66 65 62 65Q66 65 66 60Z
     motto: Görünmediğim gecelerde de buradayım.
     text: Sen en güzel işlerini kimse bakmazken başlatırsın. Suskunluğunu durgunluk sananlar, toprağın altındaki tohumu da uyuyor sanır. Boş bir sayfa seni korkutmaz, iştahını açar. Henüz kimseye söylemediğin o niyet var ya, biraz daha yalnız senin kalabilir.
   - key: hilal
     title: Hilal
-    emblem: moon
+    emblem: M8 50a42 42 0 1 1 84 0a42 42 0 1 1 -84 0ZM9 50a41 41 0 1 0 82 0a41 41 0 1 0 -82 0ZM50 8a42 42 0 0 1 0 84a24 42 0 0 0 0-84ZM40 40Q40 50 48 50Q40 50 40 60Q40 50 32 50Q40 50 40 40Z
     motto: İncecik bir ışıkla da yola çıkılır.
     text: 'Her şeyin hazır olmasını beklemezsin; bir heves, bir de rahat ayakkabı sana yeter. İnsanlar seni görünce nedense dilek tutmak ister, çünkü yanında her şey mümkün görünür. Yarım kalan işlerine kızma: her biri, bir zamanlar cesaret ettiğinin kanıtı.'
   - key: dolunay
     title: Dolunay
-    emblem: moon
+    emblem: M8 50a42 42 0 1 1 84 0a42 42 0 1 1 -84 0ZM28 34a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM29.8 34.8a7 7 0 1 1 14 0a7 7 0 1 1 -14 0ZM53 62a11 11 0 1 0 22 0a11 11 0 1 0 -22 0ZM55.2 63a9.8 9.8 0 1 1 19.6 0a9.8 9.8 0 1 1 -19.6 0ZM58 28a4 4 0 1 0 8 0a4 4 0 1 0 -8 0ZM59.2 28.5a3.3 3.3 0 1 1 6.6 0a3.3 3.3 0 1 1 -6.6 0ZM27 66a5 5 0 1 0 10 0a5 5 0 1 0 -10 0ZM28.4 66.6a4.2 4.2 0 1 1 8.4 0a4.2 4.2 0 1 1 -8.4 0Z
     motto: Yarım sevmeyi hiç öğrenemedim.
     text: Sevincin de kederin de karşı kıyıdan görünür. Girdiğin odada sular kabarır, laf lafı açar, kimse erken kalkamaz. Sana “fazla” diyenler olmuştur; oysa yakamoz seyretmeye de hep onlar gelir. Işığını kısmadan dinlenmenin bir yolunu bul, yeter.
   - key: son-dordun
     title: Son Dördün
-    emblem: moon
+    emblem: M8 50a42 42 0 1 1 84 0a42 42 0 1 1 -84 0ZM9 50a41 41 0 1 0 82 0a41 41 0 1 0 -82 0ZM50 92a42 42 0 0 1 0-84ZM70 41Q70 50 77.2 50Q70 50 70 59Q70 50 62.8 50Q70 50 70 41Z
     motto: Eksildikçe hafifliyorum.
     text: Neyin kalıp neyin gitmesi gerektiğini herkesten önce sezersin. Dolabın da gönlün de düzenli aralıklarla havalanır. Vedalaşmayı kimseyi incitmeden becerdiğin için, kafası karışan soluğu sende alır. Sabaha karşı gökte duran o sakin yarım Ay sensin.
 
