@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { projectPath } from '@ruya/content';
 import envPaths from 'env-paths';
@@ -9,12 +10,24 @@ const webUrl = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\
 const folder = z.string().overwrite((path) => resolve(path));
 const gguf = folder.regex(/\.gguf$/i);
 
+const port = z.coerce.number().int().min(0).max(65535);
+const isRange = (range: string): boolean =>
+  /^(loopback|linklocal|uniquelocal)$/.test(range) || isIP(range.replace(/\/[\d.]+$/, '')) > 0;
+const ranges = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((range) => isRange(range.trim())),
+    'Expected addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+  );
+
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webUrl.optional(),
   /** Addresses or ranges, separated by commas, of the proxies whose X-Forwarded-For is believed. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: ranges.optional(),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   DATA_DIR: folder.default(folders.data),
   WEB_DIR: folder.default(projectPath('apps/mobile/dist')),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),

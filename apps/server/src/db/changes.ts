@@ -12,6 +12,7 @@ export const announcement = (id: string): SQL => sql`pg_notify(${CHANNEL}, ${id}
 /** Tells every API process, through LISTEN and NOTIFY, that a record has changed. */
 export class Changes {
   readonly #events = new EventEmitter().setMaxListeners(0);
+  #stopped = false;
   #listener?: { close(): Promise<void> };
 
   async start(queue: Queue): Promise<void> {
@@ -29,12 +30,15 @@ export class Changes {
 
   /** Calls `wake` when the record may have changed. Returns what stops that. */
   watch(id: string, wake: () => void): () => void {
+    if (this.#stopped) wake();
     this.#events.on(id, wake).on(ANY_RECORD, wake);
     return () => this.#events.off(id, wake).off(ANY_RECORD, wake);
   }
 
   async stop(): Promise<void> {
+    this.#stopped = true;
     this.#events.emit(ANY_RECORD);
-    await this.#listener?.close();
+    // Only the database's being away can fail this, and then there is nothing to close.
+    await this.#listener?.close().catch(() => undefined);
   }
 }

@@ -2,8 +2,8 @@ import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import { errorSchema } from '@ruya/core';
 import { jsonSchemaTransform, type FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 import { notFound } from './api-error';
+import { healthRoutes } from './health';
 import { PUBLIC, type Caller, type Routes } from './routes';
 
 export interface ApiOptions {
@@ -12,7 +12,14 @@ export interface ApiOptions {
   identify(authorization: string | undefined): Promise<Caller>;
 }
 
-export const apiPlugin: FastifyPluginAsyncZod<ApiOptions> = async (api, { routes, identify }) => {
+export interface ApiPluginOptions extends ApiOptions {
+  isReady(): Promise<boolean>;
+}
+
+export const apiPlugin: FastifyPluginAsyncZod<ApiPluginOptions> = async (
+  api,
+  { routes, identify, isReady },
+) => {
   await api.register(cookie);
   await api.register(swagger, {
     openapi: {
@@ -43,13 +50,7 @@ export const apiPlugin: FastifyPluginAsyncZod<ApiOptions> = async (api, { routes
     throw notFound('Böyle bir adres yok.');
   });
 
-  api.get(
-    '/health',
-    { config: PUBLIC, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } },
-    () => ({
-      status: 'ok' as const,
-    }),
-  );
+  healthRoutes(api, isReady);
   api.get('/openapi.json', { config: PUBLIC }, () => api.swagger());
   for (const register of routes) register(api);
 };

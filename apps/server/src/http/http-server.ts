@@ -3,8 +3,9 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Settings } from '../settings';
-import { apiPlugin, type ApiOptions } from './api';
+import { apiPlugin, type ApiPluginOptions } from './api';
 import { replyWithError } from './error-reply';
+import { logRequests, warnOfUntrustedProxy } from './request-log';
 import { webAppPlugin } from './web-app';
 
 /** Holds the longest dream even when it is sent decomposed and escaped. */
@@ -22,7 +23,7 @@ function acceptOnlyJson(app: FastifyInstance): void {
 export async function createHttpServer(
   settings: Settings,
   log: FastifyBaseLogger,
-  api: ApiOptions,
+  api: ApiPluginOptions,
 ): Promise<FastifyInstance> {
   z.config(z.locales.tr());
   const app = Fastify({
@@ -31,12 +32,16 @@ export async function createHttpServer(
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
     trustProxy: settings.TRUST_PROXY ?? false,
+    // A request that arrives while the server drains is answered, and its connection then closed.
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   acceptOnlyJson(app);
+  logRequests(app);
+  warnOfUntrustedProxy(app, settings);
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
