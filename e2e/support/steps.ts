@@ -12,6 +12,7 @@ export const openTab = (page: Page, name: string): Promise<void> => page.getByRo
 /** Screens behind the current one stay in the page, so these two leave out what is hidden. */
 export const shown = (page: Page, text: string | RegExp): Locator => onScreen(page, page.getByText(text));
 export const dreamRows = (page: Page): Locator => onScreen(page, page.getByTestId('dream-row'));
+export const unsentRows = (page: Page): Locator => onScreen(page, page.getByTestId('unsent-row'));
 
 function onScreen(page: Page, locator: Locator): Locator {
   return locator.and(page.locator(':not([aria-hidden=true] *)')).filter({ visible: true });
