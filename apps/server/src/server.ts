@@ -10,6 +10,8 @@ import { isAnswering } from './db/is-answering';
 import { openDatabase } from './db/open';
 import { Queue } from './db/queue';
 import { createAuth } from './features/auth';
+import { compatibilityRoutes } from './features/compatibility/routes';
+import { prepareCompatibility } from './features/compatibility/rows';
 import { createDreams } from './features/dreams';
 import { sampleTasks } from './features/dreams/sample-dreams';
 import { createHoroscopes, horoscopeRoutes } from './features/horoscopes';
@@ -63,6 +65,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const mailer = createMailer(settings);
   const interpreter = loadInterpreter(content);
   const cards = loadCardContent(content);
+  const compatibility = prepareCompatibility(content);
   const moodContent = loadMoodContent(content);
   const catalogue = loadCatalogue(content);
 
@@ -93,6 +96,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       createDreams({ db, clock, room, interpreter, models }),
       patternRoutes({ db, clock, interpreter }),
       horoscopeRoutes(horoscopes),
+      compatibilityRoutes(compatibility),
       createMoods({ db, clock, room, models, moodContent }),
       notificationRoutes({ db }),
       testRoutes({ db, clock, catalogue }),

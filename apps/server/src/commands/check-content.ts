@@ -3,6 +3,7 @@ import { ContentFolder, gather } from '@ruya/content';
 import { loadPictureContent } from '@ruya/illustrator';
 import { checkLexiconWording, loadInterpreter } from '@ruya/interpreter';
 import { loadCardContent } from '../features/readings/card-content';
+import { loadCompatibilityContent } from '../features/compatibility/content';
 import { loadAlmanac } from '../features/horoscopes/composer/almanac';
 import { loadCatalogue } from '../features/tests/catalogue';
 import { loadMoodContent } from '../features/moods/mood-content';
@@ -14,6 +15,7 @@ const READERS: ((content: ContentFolder) => unknown)[] = [
   loadCardContent,
   loadCatalogue,
   loadAlmanac,
+  loadCompatibilityContent,
   loadMoodContent,
   loadPictureContent,
 ];

@@ -31,6 +31,8 @@ const FIELD_NAMES: Record<string, string> = {
   token: 'Anahtar',
   sign: 'Burç',
   signOverride: 'Burç',
+  a: 'Birinci burç',
+  b: 'İkinci burç',
   notifyDaily: 'Bildirim tercihi',
   dataConsent: 'Açık rıza',
   spread: 'Açılım',
