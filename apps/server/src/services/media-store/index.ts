@@ -1,0 +1,2 @@
+export * from './disk-store';
+export type * from './media-store';
