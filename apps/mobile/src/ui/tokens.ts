@@ -4,6 +4,8 @@ export const colors = {
   night: '#0E0724',
   dusk: '#24124D',
   violet: '#4A2A94',
+  /** Violet that stands out from the grounds, for charts. */
+  indigo: '#5B36BF',
   well: '#130A2E',
   surface: '#1E1241',
   raised: '#2D1A5C',
@@ -22,6 +24,27 @@ export const colors = {
   faint: '#A091C9',
   danger: '#FFB0A6',
   dangerWash: 'rgba(255, 140, 128, 0.12)',
+} as const;
+
+/** The light behind each backdrop of a test's artwork. */
+export const skies = {
+  stars: '#5B34B8',
+  clouds: '#7A4CB0',
+  hills: '#7C2F86',
+  sea: '#2F44A6',
+  city: '#8A3568',
+  garden: '#24607F',
+} as const;
+
+export const moodColors = {
+  happy: '#F2C14E',
+  peaceful: '#6FD0B4',
+  anxious: '#B48CF2',
+  sad: '#6FA3F0',
+  tired: '#9AA0C8',
+  angry: '#F2784B',
+  in_love: '#F279A8',
+  undecided: '#B5CC6A',
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 36 } as const;
