@@ -20,6 +20,7 @@ import { loadMoodContent } from './features/moods/mood-content';
 import { scheduleMorningPush } from './features/notifications/morning-push';
 import { notificationRoutes } from './features/notifications/routes';
 import { patternRoutes } from './features/patterns/routes';
+import { privacyRoutes } from './features/privacy/routes';
 import { profileRoutes } from './features/profile/routes';
 import { createReadings } from './features/readings';
 import { loadCardContent } from './features/readings/card-content';
@@ -92,6 +93,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     identify: auth.identify,
     routes: [
       ...auth.routes,
+      privacyRoutes(settings, log),
       profileRoutes({ db, clock }),
       createDreams({ db, clock, room, interpreter, models }),
       patternRoutes({ db, clock, interpreter }),

@@ -50,6 +50,11 @@ const settingsSchema = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),
+  /** The data controller that the privacy notice names, and who hosts its servers where. */
+  CONTROLLER_NAME: z.string().optional(),
+  CONTROLLER_ADDRESS: z.string().optional(),
+  CONTROLLER_EMAIL: z.email().optional(),
+  CONTROLLER_HOSTING: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -8,6 +8,7 @@ export * from './api/images';
 export * from './api/moods';
 export * from './api/notifications';
 export * from './api/patterns';
+export * from './api/privacy';
 export * from './api/profile';
 export * from './api/readings';
 export * from './api/reports';

@@ -1,4 +1,6 @@
+export * from './affirmation';
 export * from './art/canvas';
+export * from './art/mood-emblem';
 export * from './art/moon';
 export * from './art/night-sky';
 export * from './art/ornament';
@@ -29,6 +31,7 @@ export * from './text';
 export * from './toggle';
 export * from './tokens';
 export * from './touchable';
+export * from './unwritten';
 export * from './use-app-fonts';
 export * from './use-today';
 export * from './use-settled';

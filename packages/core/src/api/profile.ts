@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { instantSchema, plainDateSchema, signSchema, writtenText } from './fields';
+import { CONSENT } from './privacy';
 
 export const GENDERS = ['female', 'male', 'unspecified'] as const;
 export type Gender = (typeof GENDERS)[number];
@@ -9,13 +10,22 @@ export const profileInputSchema = z.object({
   birthDate: plainDateSchema,
   gender: z.enum(GENDERS, 'Bir seçenek işaretle'),
   notifyDaily: z.boolean(),
-  /** Her consent to the processing of her dreams. Without it none is accepted. */
+  /** Her consent to the processing of her dreams and mood notes. Without it none is accepted. */
   dataConsent: z.boolean(),
   signOverride: signSchema.nullish(),
 });
 
+/** Once she has a profile, leaving `dataConsent` out leaves her consent as it is. */
+export const profileChangeSchema = profileInputSchema.partial({ dataConsent: true }).extend({
+  /** The wording that she was shown; by default the current one. A higher one renews her consent. */
+  consentVersion: z.int().min(1).max(CONSENT.version).nullish(),
+});
+
 export const profileSchema = z.object({
   ...profileInputSchema.shape,
+  /** Null without consent, and missing in a profile that an earlier release kept on a device. */
+  consentedAt: instantSchema.nullish(),
+  consentVersion: z.int().nullish(),
   id: z.string(),
   signOverride: signSchema.nullable(),
   sign: signSchema,
@@ -23,4 +33,5 @@ export const profileSchema = z.object({
 });
 
 export type ProfileInput = z.infer<typeof profileInputSchema>;
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
 export type Profile = z.infer<typeof profileSchema>;

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
+import { PrivacyLink } from '@/features/privacy/notice';
 import { bound, Button, Column, PasswordField, Segmented, TextField } from '@/ui';
 import { AuthFailure, AuthHeading } from './auth-parts';
 import { attempt, type Attempt, type Intent, useMailMode } from './requests';
@@ -28,7 +29,13 @@ const SCHEMAS = {
   'password-reset': addressOnly,
 };
 
-export function CredentialsStep({ onMailSent }: { onMailSent: (mail: Attempt) => void }): ReactNode {
+interface CredentialsStepProps {
+  /** Only the form for signing in, with no heading and no way to sign up. */
+  bare?: boolean;
+  onMailSent: (mail: Attempt) => void;
+}
+
+export function CredentialsStep({ bare, onMailSent }: CredentialsStepProps): ReactNode {
   const [mode, setMode] = useState<Mode>('sign-in');
   const mailMode = useMailMode();
   const passwordInput = useRef<TextInput>(null);
@@ -57,8 +64,8 @@ export function CredentialsStep({ onMailSent }: { onMailSent: (mail: Attempt) =>
 
   return (
     <Column gap="lg">
-      <AuthHeading icon="moon" title={WORDS[mode].title} message={WORDS[mode].message} />
-      <Segmented label="Giriş ya da kayıt" options={MODES} value={mode} onChange={switchTo} />
+      {!bare && <AuthHeading icon="moon" title={WORDS[mode].title} message={WORDS[mode].message} />}
+      {!bare && <Segmented label="Giriş ya da kayıt" options={MODES} value={mode} onChange={switchTo} />}
       <form.Field name="email">
         {(field) => (
           <TextField
@@ -107,6 +114,7 @@ export function CredentialsStep({ onMailSent }: { onMailSent: (mail: Attempt) =>
           )}
         </Column>
       )}
+      {!bare && <PrivacyLink />}
     </Column>
   );
 }

@@ -63,7 +63,12 @@ export function ReadingView({ known, fresh = false }: { known: Reading; fresh?: 
           !hidden.includes(place) && <CardMeaning key={card.cardId} card={card} alone={cards.length === 1} />,
       )}
       {hidden.length === 0 && <Conclusion reading={reading} />}
-      {hidden.length < cards.length && <Disclaimer writer={hidden.length === 0 ? reading.writer : null} />}
+      {hidden.length < cards.length && (
+        <Disclaimer
+          writer={hidden.length === 0 ? reading.writer : null}
+          subject={{ kind: 'reading', id: reading.id }}
+        />
+      )}
       {heldUp && (
         <Sheet title={heldUp.name} onClose={() => holdUp(undefined)}>
           <Column center>

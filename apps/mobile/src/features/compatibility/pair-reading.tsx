@@ -60,7 +60,7 @@ export function PairReading({ pair }: { pair: Compatibility }): ReactNode {
       <Text tone="muted" center>
         Puan iki burcu anlatır; iki insanın hikâyesi bundan hep daha büyüktür.
       </Text>
-      <Disclaimer />
+      <Disclaimer subject={{ kind: 'compatibility', signA: pair.signA, signB: pair.signB }} />
     </Rise>
   );
 }

@@ -1,9 +1,10 @@
 import { type Dream, formatDate, WEEKDAY_NAMES, weekdayOf } from '@ruya/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { match } from 'ts-pattern';
 import { failureOf } from '@/api';
+import { Echoes, SimilarDreams } from '@/features/memory/memory';
 import {
   Column,
   ConfirmSheet,
@@ -20,9 +21,11 @@ import {
 import { DreamText } from './dream-text';
 import { titleOf } from './dream-title';
 import { FailedDream } from './failed-dream';
+import { FavoriteButton } from './favorite-button';
 import { Interpretation } from './interpretation';
 import { Interpreting } from './interpreting';
 import { deleteDream, useDream } from './queries';
+import { Reinterpret } from './reinterpret';
 
 function DreamPage({ dream }: { dream: Dream }): ReactNode {
   return (
@@ -38,15 +41,20 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
         <Ornament />
       </Column>
       <DreamText dream={dream} />
+      <Echoes dream={dream} />
+      {dream.status === 'ready' && dream.outdated && <Reinterpret dream={dream} />}
+      {dream.status === 'failed' &&
+        (dream.errorCode ? <FailedDream dream={dream} /> : <Reinterpret dream={dream} />)}
       {/* The wait stands where the next section will appear. */}
       {dream.status === 'pending' && !dream.summary && <Interpreting dream={dream} />}
-      {(dream.status === 'pending' || dream.status === 'ready') && <Interpretation dream={dream} />}
+      {(dream.status === 'pending' || dream.summary) && <Interpretation dream={dream} />}
       {match(dream.status)
         .with('pending', () => dream.summary && <Interpreting dream={dream} />)
-        .with('failed', () => <FailedDream dream={dream} />)
+        .with('failed', () => dream.summary && <Disclaimer writer={dream.writer} />)
         .with('blocked', () => null)
-        .with('ready', () => <Disclaimer writer={dream.writer} />)
+        .with('ready', () => <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />)
         .exhaustive()}
+      {dream.status !== 'pending' && <SimilarDreams dream={dream} />}
     </>
   );
 }
@@ -65,7 +73,16 @@ export function DreamScreen(): ReactNode {
       back
       actions={
         dream && (
-          <IconButton icon="trash" label="Rüyayı sil" tone="muted" onPress={() => setConfirming(true)} />
+          <>
+            <FavoriteButton dream={dream} />
+            <IconButton
+              icon="quill"
+              label="Rüyayı düzelt"
+              tone="muted"
+              onPress={() => router.push(`/correct/${id}`)}
+            />
+            <IconButton icon="trash" label="Rüyayı sil" tone="muted" onPress={() => setConfirming(true)} />
+          </>
         )
       }
     >

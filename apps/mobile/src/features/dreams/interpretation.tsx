@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  Card,
+  Affirmation,
   Column,
   Icon,
   type IconName,
   Label,
-  Ornament,
   Rise,
   Row,
   Section,
@@ -87,19 +86,7 @@ export function Interpretation({ dream }: { dream: Dream }): ReactNode {
           <Prose>{guidance}</Prose>
         </Part>
       )}
-      {affirmation && (
-        <Rise>
-          <Card gilded>
-            <Text variant="heading" tone="gold" center>
-              Olumlama
-            </Text>
-            <Ornament />
-            <Text variant="quote" tone="goldLight" center selectable>
-              {affirmation}
-            </Text>
-          </Card>
-        </Rise>
-      )}
+      {affirmation && <Affirmation>{affirmation}</Affirmation>}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { DailyCardTile } from '@/features/cards/daily-card-tile';
 import { TodayCard } from '@/features/horoscope/today-card';
+import { MoodCard } from '@/features/moods/mood-card';
 import { UnsentDreams } from '@/features/outbox/unsent-dreams';
+import { PatternsCard } from '@/features/patterns/patterns-card';
 import { Screen } from '@/ui';
 import { Greeting } from './greeting';
 import { DictionaryCard, RecentDreams, WriteCard } from './journal-cards';
@@ -14,7 +16,9 @@ export function HomeScreen(): ReactNode {
       <UnsentDreams />
       <TodayCard />
       <DailyCardTile />
+      <MoodCard />
       <RecentDreams />
+      <PatternsCard />
       <DictionaryCard />
     </Screen>
   );

@@ -63,7 +63,10 @@ export function Reading({ horoscope }: { horoscope: Horoscope }): ReactNode {
       {parts.turningDays.length > 0 && <TurningDays days={parts.turningDays} />}
       <Ornament />
       <SkyList horoscope={horoscope} />
-      <Disclaimer writer={writer} />
+      <Disclaimer
+        writer={writer}
+        subject={{ kind: 'horoscope', sign, period, periodStart: horoscope.periodStart }}
+      />
     </>
   );
 }

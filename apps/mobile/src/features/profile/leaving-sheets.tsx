@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { api, endSession, signOut, useProfile } from '@/api';
 import { deleteArchive } from '@/features/dreams/queries';
+import { hasUnsentNote } from '@/features/moods/draft';
 import { countUnsent } from '@/features/outbox/outbox';
 import { ConfirmSheet, Notice, TextField } from '@/ui';
 
@@ -39,10 +40,13 @@ export function DeleteArchiveSheet({ onClose, onDeleted }: Closable & { onDelete
   );
 }
 
-export function DeleteAccountSheet({ onClose }: Closable): ReactNode {
+export function DeleteAccountSheet({ onClose, onDeleted }: Closable & { onDeleted?: () => void }): ReactNode {
   const deletion = useMutation({
     mutationFn: () => api.delete('/me'),
-    onSuccess: () => endSession({ keepDrafts: false }),
+    onSuccess: () => {
+      onDeleted?.();
+      endSession({ keepDrafts: false });
+    },
   });
   return (
     <TypedConfirmSheet
@@ -56,7 +60,9 @@ export function DeleteAccountSheet({ onClose }: Closable): ReactNode {
 }
 
 export function SignOutSheet({ onClose }: Closable): ReactNode {
-  const unsent = countUnsent(useProfile().id);
+  const userId = useProfile().id;
+  const dreams = countUnsent(userId);
+  const unsent = dreams + Number(hasUnsentNote(userId));
   const leaving = useMutation({ mutationFn: () => signOut() });
   return (
     <ConfirmSheet
@@ -69,7 +75,7 @@ export function SignOutSheet({ onClose }: Closable): ReactNode {
       {unsent > 0 && (
         <Notice
           danger
-          title={`Gönderilmemiş ${unsent === 1 ? 'bir' : unsent} rüyan var`}
+          title={`Gönderilmemiş ${unsent === 1 ? 'bir' : unsent} ${unsent === dreams ? 'rüyan' : 'yazın'} var`}
           message="Yalnızca bu cihazda duruyor; çıkarsan silinir."
         />
       )}

@@ -1,4 +1,5 @@
 import {
+  CONSENT,
   type Gender,
   plainDateSchema,
   type Profile,
@@ -9,6 +10,7 @@ import {
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
+import { PrivacyLink } from '@/features/privacy/notice';
 import {
   bound,
   Button,
@@ -24,7 +26,6 @@ import {
 } from '@/ui';
 import { BirthDateField } from './birth-date-field';
 import { NOTIFY_WORDS } from './notify-toggle';
-import { CONSENT, PrivacyLink } from './privacy';
 import { useSaveProfile } from './queries';
 import { SignCard } from './sign-card';
 
@@ -105,20 +106,22 @@ export function ProfileForm({ profile, onSaved }: { profile?: Profile; onSaved?:
           {(field) => <Toggle {...NOTIFY_WORDS} value={field.state.value} onChange={field.handleChange} />}
         </form.Field>
       )}
-      <Card style={{ paddingBottom: 4, gap: 4 }}>
-        <form.Field name="dataConsent">
-          {(field) => (
-            <Toggle
-              role="checkbox"
-              label={CONSENT}
-              hint="Rızan olmadan rüya yorumlayamayız."
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
-        </form.Field>
-        <PrivacyLink />
-      </Card>
+      {!profile && (
+        <Card style={{ paddingBottom: 4, gap: 4 }}>
+          <form.Field name="dataConsent">
+            {(field) => (
+              <Toggle
+                role="checkbox"
+                label={CONSENT.text}
+                hint="Rızan olmadan rüya ve not kabul edemeyiz; burçlar, kartlar ve testler yine açık."
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
+            )}
+          </form.Field>
+          <PrivacyLink />
+        </Card>
+      )}
       <FailureNotice error={save.error} />
       <Column gap="sm">
         <Button label="Kaydet" busy={save.isPending} onPress={() => form.handleSubmit()} />

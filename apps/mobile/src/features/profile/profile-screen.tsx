@@ -5,10 +5,11 @@ import { useProfile } from '@/api';
 import { useAccount } from '@/features/auth/requests';
 import { LockToggle } from '@/features/lock/lock-toggle';
 import { PushHint } from '@/features/notifications/push-hint';
+import { ConsentRow } from '@/features/privacy/consent';
+import { PrivacySheet } from '@/features/privacy/notice';
 import { Card, Column, Label, MenuRow, Notice, Screen, Section, Sheet, space, Text, ZodiacWheel } from '@/ui';
 import { DeleteAccountSheet, DeleteArchiveSheet, SignOutSheet } from './leaving-sheets';
 import { NotifyToggle } from './notify-toggle';
-import { PrivacySheet } from './privacy';
 
 type Open = 'disclaimer' | 'privacy' | 'sign-out' | 'delete-archive' | 'archive-deleted' | 'delete-account';
 
@@ -49,6 +50,7 @@ export function ProfileScreen(): ReactNode {
         <Card>
           <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
           <MenuRow icon="lock" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />
+          <ConsentRow />
           <MenuRow
             danger
             icon="journal"

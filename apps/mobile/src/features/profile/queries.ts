@@ -1,7 +1,7 @@
-import { type Profile, type ProfileInput, profileSchema } from '@ruya/core';
+import { CONSENT, type Profile, type ProfileInput, profileSchema } from '@ruya/core';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSetAtom } from 'jotai';
-import { api, failureOf, profileAtom, setProfile } from '@/api';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { api, failureOf, profileAtom, setProfile, useProfile } from '@/api';
 
 /** Keeps `profileAtom` in step with the server. */
 export function useProfileSync(): UseQueryResult<null> {
@@ -20,7 +20,24 @@ export function useProfileSync(): UseQueryResult<null> {
   });
 }
 
-/** Send the whole profile: `save.mutate({ ...profile, notifyDaily })`. */
+/**
+ * Send the whole profile: `save.mutate({ ...profile, notifyDaily })`. Her consent goes only with the first one:
+ * this device's copy may be older than a withdrawal on another.
+ */
 export function useSaveProfile(): UseMutationResult<Profile, Error, ProfileInput> {
-  return useMutation({ mutationFn: (input) => api.put('/me', profileSchema, input), onSuccess: setProfile });
+  const isFirst = useAtomValue(profileAtom) === 'missing';
+  const consent = isFirst ? { consentVersion: CONSENT.version } : { dataConsent: undefined };
+  return useMutation({
+    mutationFn: (input) => api.put('/me', profileSchema, { ...input, ...consent }),
+    onSuccess: setProfile,
+  });
+}
+
+export function useSaveConsent(): UseMutationResult<Profile, Error, boolean> {
+  const profile = useProfile();
+  return useMutation({
+    mutationFn: (dataConsent) =>
+      api.put('/me', profileSchema, { ...profile, dataConsent, consentVersion: CONSENT.version }),
+    onSuccess: setProfile,
+  });
 }

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { profileAtom, signOut } from '@/api';
@@ -21,6 +21,11 @@ export function SetupScreen(): ReactNode {
       <Column gap="xs">
         <ProfileForm />
         <Button variant="quiet" label="Başka bir hesapla gir" onPress={() => signOut()} />
+        <Button
+          variant="quiet"
+          label="Hesabımı silmek istiyorum"
+          onPress={() => router.push('/delete-account')}
+        />
       </Column>
     </Screen>
   );

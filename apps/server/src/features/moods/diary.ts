@@ -14,6 +14,7 @@ import { TURNS, type MoodContent } from './mood-content';
 import { moods, type MoodRow } from './tables';
 
 export const NOTES_PER_ENTRY = 20;
+const FIRST_CONSENT_TO_NOTES = 2;
 
 export interface DiaryDeps {
   db: Db;
@@ -78,7 +79,7 @@ export function logMood(
   return deps.db.transaction(async (tx) => {
     await lockUser(tx, userId);
     const profile = await profileOf(tx, userId);
-    if (note) requireConsent(profile);
+    if (note) requireConsent(profile, FIRST_CONSENT_TO_NOTES);
     const createdAt = deps.clock();
     const moodDate = turkeyDay(createdAt);
     const [last] = await tx

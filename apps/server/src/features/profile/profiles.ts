@@ -15,8 +15,9 @@ export async function lockUser(tx: Db, userId: string): Promise<void> {
   await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, userId)).for('no key update');
 }
 
-export function requireConsent(profile: ProfileRow): void {
-  if (profile.consentedAt) return;
+/** `since` is the first wording of the consent that covers what she is sending. */
+export function requireConsent(profile: ProfileRow, since = 1): void {
+  if (profile.consentedAt && profile.consentVersion >= since) return;
   throw new ApiError(
     403,
     'consent_required',

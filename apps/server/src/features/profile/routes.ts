@@ -1,14 +1,22 @@
-import { profileInputSchema, profileSchema, signOf, turkeyDay, type Profile } from '@ruya/core';
-import { sql } from 'drizzle-orm';
+import { profileChangeSchema, profileSchema, signOf, turkeyDay, type Profile } from '@ruya/core';
+import { eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
 import { invalidInput } from '../../http/api-error';
 import type { Routes } from '../../http/routes';
-import { profileOf } from './profiles';
+import { consentAfter } from './consent';
+import { lockUser, profileOf } from './profiles';
 import { profiles, type ProfileRow } from './tables';
 
-function toProfile({ userId, consentedAt, createdAt, ...row }: ProfileRow): Profile {
-  return { ...row, id: userId, dataConsent: consentedAt !== null, createdAt: createdAt.toISOString() };
+function toProfile({ userId, consentedAt, consentVersion, createdAt, ...row }: ProfileRow): Profile {
+  return {
+    ...row,
+    id: userId,
+    dataConsent: consentedAt !== null,
+    consentedAt: consentedAt?.toISOString() ?? null,
+    consentVersion: consentedAt && consentVersion,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 export function profileRoutes({ db, clock }: { db: Db; clock: Clock }): Routes {
@@ -19,27 +27,27 @@ export function profileRoutes({ db, clock }: { db: Db; clock: Clock }): Routes {
 
     api.put(
       '/me',
-      { schema: { body: profileInputSchema, response: { 200: profileSchema } } },
-      async ({ caller, body }) => {
-        const { dataConsent, signOverride = null, ...given } = body;
+      { schema: { body: profileChangeSchema, response: { 200: profileSchema } } },
+      async ({ caller: { userId }, body }) => {
+        const { dataConsent, consentVersion, signOverride = null, ...given } = body;
         if (given.birthDate > turkeyDay(clock())) throw invalidInput('Doğum tarihi: Gelecekte olamaz');
-        const fields = { ...given, signOverride, sign: signOverride ?? signOf(given.birthDate) };
-        const firstConsent = sql`coalesce(${profiles.consentedAt}, excluded.consented_at)`;
-        return db
-          .insert(profiles)
-          .values({
-            ...fields,
-            userId: caller.userId,
-            consentedAt: dataConsent ? clock() : null,
-            createdAt: clock(),
-          })
-          .onConflictDoUpdate({
-            target: profiles.userId,
-            set: { ...fields, consentedAt: dataConsent ? firstConsent : null },
-          })
-          .returning()
-          .then(only)
-          .then(toProfile);
+        return db.transaction(async (tx) => {
+          await lockUser(tx, userId);
+          const [before] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
+          const set = {
+            ...given,
+            ...consentAfter(before, { dataConsent, consentVersion }, clock()),
+            signOverride,
+            sign: signOverride ?? signOf(given.birthDate),
+          };
+          return tx
+            .insert(profiles)
+            .values({ ...set, userId, createdAt: clock() })
+            .onConflictDoUpdate({ target: profiles.userId, set })
+            .returning()
+            .then(only)
+            .then(toProfile);
+        });
       },
     );
   };

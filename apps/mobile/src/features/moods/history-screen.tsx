@@ -1,0 +1,89 @@
+import { formatDay, MOOD_NAMES, type MoodEntry, type PlainDate } from '@ruya/core';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Label,
+  List,
+  Loaded,
+  LoadingState,
+  MoodEmblem,
+  Row,
+  Screen,
+  space,
+  Text,
+  useToday,
+} from '@/ui';
+import { MoodMonth } from './mood-month';
+import { useMoodHistory } from './queries';
+
+function EntryRow({
+  entry: { id, mood, moodDate, note, affirmation, crystal },
+}: {
+  entry: MoodEntry;
+}): ReactNode {
+  return (
+    <Card testID="mood-row" style={styles.row} onPress={() => router.push(`/mood/${id}`)}>
+      <Row>
+        <MoodEmblem mood={mood} size={56} />
+        <Column grow gap="xs">
+          <Label>{[formatDay(moodDate), crystal].filter(Boolean).join(' · ')}</Label>
+          <Text variant="subheading">{MOOD_NAMES[mood]}</Text>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {note?.replaceAll('\n\n', ' · ') ?? affirmation}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const thisMonth = useToday().slice(0, 7);
+  const [{ month, day }, setShown] = useState({ month: thisMonth, day: null as PlainDate | null });
+  const { data = [], hasNextPage, isFetching, isError, fetchNextPage, ...query } = useMoodHistory(month);
+
+  // The day that she tapped may lie in a page that has not been fetched yet.
+  const seeking = day !== null && hasNextPage && (data.at(-1)?.moodDate ?? day) >= day;
+  useEffect(() => {
+    if (seeking && !isFetching && !isError) void fetchNextPage();
+  }, [seeking, isFetching, isError, fetchNextPage]);
+
+  const ofDay = data.filter(({ moodDate }) => moodDate === day);
+  const entries = ofDay.length > 0 || seeking ? ofDay : data;
+  const isKnown = query.dataUpdatedAt > 0 && !seeking;
+  return (
+    <Screen back title="Ruh hâli geçmişin" scroll={false}>
+      <List
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <EntryRow entry={item} />}
+        onEndReached={() => hasNextPage && !day && fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <MoodMonth month={month} day={day} onChange={(month, day) => setShown({ month, day })} />
+        }
+        ListFooterComponent={query.isFetchingNextPage && !seeking ? <LoadingState /> : null}
+        ListEmptyComponent={
+          <Loaded query={{ ...query, data: isKnown ? data : undefined }}>
+            {() => (
+              <EmptyState
+                art={<MoodEmblem mood="peaceful" size={72} />}
+                title="Bu ayda kayıt yok"
+                message="Seçtiğin her ruh hâli takvimde kendi gününe yerleşir."
+              >
+                <Button label="Bugün nasılsın?" onPress={() => router.navigate('/mood')} />
+              </EmptyState>
+            )}
+          </Loaded>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { marginBottom: space.md, padding: space.md } });

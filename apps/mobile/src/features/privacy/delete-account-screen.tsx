@@ -1,0 +1,87 @@
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useState } from 'react';
+import { sessionAtom } from '@/api';
+import { useAccount } from '@/features/auth/requests';
+import { SignInSteps } from '@/features/auth/sign-in-steps';
+import { LockGate } from '@/features/lock/lock-gate';
+import { DeleteAccountSheet } from '@/features/profile/leaving-sheets';
+import { Button, Column, EmptyState, Icon, Row, Screen, Section, Text } from '@/ui';
+import { Controller, PrivacyLink } from './notice';
+import { AFTER_DELETION } from './notice-text';
+
+const DELETED = [
+  'E-posta adresin, şifren ve profilin',
+  'Rüyaların, yorumları ve görselleri',
+  'Ruh hâli kayıtların ve notların',
+  'Kart açılımların ve test sonuçların',
+  'Bildirdiğin içerikler, oturumların ve bildirim ayarların',
+];
+
+function Confirmation({ onDeleted }: { onDeleted: () => void }): ReactNode {
+  const account = useAccount();
+  const [open, setOpen] = useState(false);
+  return (
+    <Section title="Silinecek hesap">
+      <Text variant="strong">{account?.email}</Text>
+      <Button variant="danger" icon="trash" label="Hesabı sil" onPress={() => setOpen(true)} />
+      {open && <DeleteAccountSheet onDeleted={onDeleted} onClose={() => setOpen(false)} />}
+    </Section>
+  );
+}
+
+/** At `/delete-account`, which store listings name. It needs neither the app nor a profile. */
+export function DeleteAccountScreen(): ReactNode {
+  const session = useAtomValue(sessionAtom);
+  const [deleted, setDeleted] = useState(false);
+  if (deleted)
+    return (
+      <Screen back>
+        <EmptyState
+          icon="check"
+          title="Hesabın silindi"
+          message="Defterini bize emanet ettiğin için teşekkür ederiz."
+        />
+      </Screen>
+    );
+
+  const page = (
+    <Screen back title="Hesabını sil">
+      <Text variant="reading">
+        Rüya Defteri hesabını, uygulamayı kurmadan buradan silebilirsin. Silme hemen gerçekleşir ve geri
+        alınamaz.
+      </Text>
+      <Section title="Neler silinir?">
+        {DELETED.map((line) => (
+          <Row key={line}>
+            <Icon name="sparkle" size={12} filled />
+            <Column grow>
+              <Text>{line}</Text>
+            </Column>
+          </Row>
+        ))}
+        <Text tone="muted">{AFTER_DELETION}</Text>
+      </Section>
+      {session ? (
+        <Confirmation onDeleted={() => setDeleted(true)} />
+      ) : (
+        <Section title="Önce giriş yap">
+          <SignInSteps />
+        </Section>
+      )}
+      <Column>
+        <Text tone="muted">
+          Hesabına giremiyorsan, kayıtlı e-posta adresinden veri sorumlusuna yazabilirsin.
+        </Text>
+        <Controller />
+        <PrivacyLink />
+      </Column>
+    </Screen>
+  );
+  return session ? (
+    <LockGate key={session.userId} userId={session.userId}>
+      {page}
+    </LockGate>
+  ) : (
+    page
+  );
+}
