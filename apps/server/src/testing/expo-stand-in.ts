@@ -19,6 +19,8 @@ export interface ExpoStandIn {
   refusals: Map<string, { in: 'ticket' | 'receipt'; error: string }>;
   /** While set, every request gets this status. */
   outage?: number;
+  /** While set, it does what is asked and then cuts the connection. */
+  losesReplies?: boolean;
   /** How many requests came, and how many of them broke the rate. */
   counts: { requests: number; tooFast: number };
   close(): Promise<void>;
@@ -73,6 +75,7 @@ export async function startExpoStandIn(latencyMs = 0): Promise<ExpoStandIn> {
     const zipped = request.headers['content-encoding'] === 'gzip';
     const [status, body] = answer(request.url, await json(zipped ? request.pipe(createGunzip()) : request));
     await sleep(latencyMs);
+    if (standIn.losesReplies) return response.destroy();
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');

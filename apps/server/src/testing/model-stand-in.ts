@@ -50,8 +50,11 @@ export interface ModelStandIn {
   close(): Promise<void>;
 }
 
-function healthyContent({ response_format }: ModelRequest): string {
-  const names = Object.keys(response_format.json_schema.schema.properties);
+const sectionsOf = ({ response_format }: ModelRequest): string[] =>
+  Object.keys(response_format.json_schema.schema.properties);
+
+function healthyContent(request: ModelRequest): string {
+  const names = sectionsOf(request);
   const passages = Object.fromEntries(names.map((name, at) => [name, STAND_IN_PASSAGES[at]]));
   return JSON.stringify(names.includes('psychMessage') ? STAND_IN_READING : passages);
 }
@@ -77,14 +80,19 @@ async function reply(response: ServerResponse, content: string, answer: Reply): 
   response.end('data: [DONE]\n\n');
 }
 
-/** An OpenAI-compatible model server on loopback. */
-export async function startModelStandIn(): Promise<ModelStandIn> {
+/**
+ * An OpenAI-compatible model server on loopback. A server orders horoscopes by the time of day, whatever is
+ * being tested, so they are answered aside, unrecorded and unplanned, unless `horoscopes` is set.
+ */
+export async function startModelStandIn({ horoscopes = false } = {}): Promise<ModelStandIn> {
   const requests: ModelRequest[] = [];
   const headers: IncomingHttpHeaders[] = [];
   const planned: Answer[] = [];
   const server = createServer(async (request, response) => {
     if (request.url !== '/v1/chat/completions') return sendJson(response, 404, {});
     const body = (await json(request)) as ModelRequest;
+    if (!horoscopes && sectionsOf(body).includes('wellbeing'))
+      return reply(response, healthyContent(body), {});
     requests.push(body);
     headers.push(request.headers);
     const answer = planned.shift() ?? {};

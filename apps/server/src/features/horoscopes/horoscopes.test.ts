@@ -12,7 +12,7 @@ let app: TestServer;
 let user: Client;
 
 beforeAll(async () => {
-  model = await startModelStandIn();
+  model = await startModelStandIn({ horoscopes: true });
   app = await startTestServer({ TEXT_MODEL: model.url }, clock.options);
   user = await app.guest.signUp();
 });

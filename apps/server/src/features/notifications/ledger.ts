@@ -65,7 +65,7 @@ export async function claimFirst(db: Db, recipients: Recipient[], day: PlainDate
   return among(recipients, claimed);
 }
 
-/** Those whose first try failed, or was cut off before its result was known. */
+/** Those whose first try failed, or was cut off before it left. */
 export async function claimSecond(db: Db, recipients: Recipient[], day: PlainDate): Promise<Recipient[]> {
   const { userId, status } = morningPushes;
   const claimed = await db
@@ -74,6 +74,14 @@ export async function claimSecond(db: Db, recipients: Recipient[], day: PlainDat
     .where(and(inArray(userId, idsOf(recipients)), eq(morningPushes.day, day), eq(status, 'due')))
     .returning({ userId });
   return among(recipients, claimed);
+}
+
+export async function mark(db: Db, recipients: Recipient[], status: 'due' | 'done'): Promise<void> {
+  if (recipients.length === 0) return;
+  await db
+    .update(morningPushes)
+    .set({ status })
+    .where(inArray(morningPushes.userId, idsOf(recipients)));
 }
 
 export async function forgetTokens(db: Db, tokens: string[]): Promise<void> {
@@ -85,7 +93,7 @@ export async function recordResults(db: Db, sent: Recipient[], results: PushResu
     .map(({ userId, token }, index) => ({ id: userId, token, status: 'failed', ...results[index] }))
     .filter(({ status }) => status !== 'failed');
   await db.execute(sql`
-    update ${morningPushes} set status = 'done', token = result.token, receipt_id = result."receiptId"
+    update ${morningPushes} set token = result.token, receipt_id = result."receiptId"
     from json_to_recordset(${JSON.stringify(settled)}::text::json) as result(id uuid, token text, "receiptId" text)
     where user_id = result.id and ${inArray(morningPushes.userId, idsOf(sent))}`);
   await forgetTokens(

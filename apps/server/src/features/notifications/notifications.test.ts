@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { createLog } from '../../log';
 import { startServer } from '../../server';
+import { PushRecorder, type PushSender } from '../../services/push-sender';
 import { readSettings } from '../../settings';
 import type { Client } from '../../testing/client';
 import { startExpoStandIn, type ExpoStandIn } from '../../testing/expo-stand-in';
 import { HandClock } from '../../testing/hand-clock';
 import { seedSubscribers } from '../../testing/subscribers';
 import { startTestServer, type TestServer } from '../../testing/test-server';
+import type { Horoscopes } from '../horoscopes/horoscopes';
+import { passWork } from './passes';
 import { pushTokens } from './tables';
 
 const clock = new HandClock('2027-02-01', '08:00');
@@ -133,6 +136,41 @@ test('a failed send is tried once more, after five minutes', async () => {
   expect(app.logged.join()).not.toContain('PushToken[');
 });
 
+test('a push whose reply was lost is not sent again', async () => {
+  const token = await register(await subscriber());
+  expo.losesReplies = true;
+  await advance('12', '09:00');
+  expo.losesReplies = false;
+  await advance('12', '09:06');
+  expect(sentTo(token)).toHaveLength(1);
+});
+
+test.each([
+  ['on its way is not repeated', true, 0],
+  ['still waiting its turn is sent by the second try', false, 1],
+])('after a kill, a batch that was %s', async (_, hadLeft, sentLater) => {
+  const user = await subscriber();
+  const batch = [
+    { userId: user.tokens!.userId, token: await register(user), sign: 'leo' as const, wanted: true },
+  ];
+  const horoscopes = {
+    current: async () => (await user.get('/horoscopes/leo/daily')).body,
+  } as unknown as Horoscopes;
+  const passes = (push: PushSender) => passWork({ db: app.server.db, push, horoscopes }, '2027-02-12');
+  // To the ledger, a killed process is a send that never returns.
+  await new Promise<void>((killed) => {
+    const send: PushSender['send'] = async (_messages, leaving) => {
+      if (hadLeft) await leaving?.();
+      return new Promise(() => killed());
+    };
+    void passes({ send, invalidReceipts: async () => [] }).first_try(batch);
+  });
+  const next = new PushRecorder();
+  await passes(next).first_try(batch);
+  await passes(next).second_try(batch);
+  expect(next.messages).toHaveLength(sentLater);
+});
+
 test('what is no Expo token is refused', async () => {
   const user = await subscriber();
   for (const token of ['', 'abc', 7, 'ExponentPushToken[a\u0000]', `ExponentPushToken[${'a'.repeat(500)}]`])
@@ -148,10 +186,10 @@ test('two runs at once, on two workers where the database allows it, reach every
     DATABASE_URL &&
     (await startServer({ settings, log: createLog('silent'), role: 'worker', ...clock.options }));
   expo.accepted.length = 0;
-  await clock.set('2027-02-12', '09:00');
+  await clock.set('2027-02-13', '09:00');
   await Promise.all([1, 2].map(() => app.server.queue.boss.send('begin-morning-push')));
-  await advance('12', '09:00');
-  await advance('12', '09:10');
+  await advance('13', '09:00');
+  await advance('13', '09:10');
   if (worker) await worker.stop();
   const reached = expo.accepted.map(({ message }) => message.to);
   expect(new Set(reached).size).toBe(reached.length);

@@ -2,7 +2,15 @@ import type { Horoscope, PlainDate, Sign } from '@ruya/core';
 import type { Db } from '../../db/database';
 import type { PushSender } from '../../services/push-sender';
 import type { Horoscopes } from '../horoscopes/horoscopes';
-import { claimFirst, claimSecond, forgetTokens, receiptsOf, recordResults, type Recipient } from './ledger';
+import {
+  claimFirst,
+  claimSecond,
+  forgetTokens,
+  mark,
+  receiptsOf,
+  recordResults,
+  type Recipient,
+} from './ledger';
 import { morningMessage } from './message';
 
 /** A morning is three passes over everyone who has a token. */
@@ -20,25 +28,29 @@ export function passWork(
     return horoscope;
   }
 
-  async function send(batch: Recipient[], claim: typeof claimFirst): Promise<void> {
+  /** Returns those whose push is known not to have gone. */
+  async function send(batch: Recipient[], claim: typeof claimFirst): Promise<Recipient[]> {
     const claimed = await claim(
       db,
       batch.filter(({ wanted }) => wanted),
       day,
     );
-    if (claimed.length === 0) return;
+    if (claimed.length === 0) return [];
     const messages = await Promise.all(
       claimed.map(async ({ token, sign }) => ({
         to: token,
         ...morningMessage(await horoscopeOf(sign), day),
       })),
     );
-    await recordResults(db, claimed, await push.send(messages));
+    // Marked before it leaves: a process that is killed on the way must not bring her a second one.
+    const results = await push.send(messages, () => mark(db, claimed, 'done'));
+    await recordResults(db, claimed, results);
+    return claimed.filter((_, index) => results[index]?.status === 'failed');
   }
 
   return {
-    first_try: (batch) => send(batch, claimFirst),
-    second_try: (batch) => send(batch, claimSecond),
+    first_try: async (batch) => mark(db, await send(batch, claimFirst), 'due'),
+    second_try: async (batch) => void (await send(batch, claimSecond)),
     async receipts(batch) {
       const tokens = await receiptsOf(db, batch, day);
       if (tokens.size === 0) return;

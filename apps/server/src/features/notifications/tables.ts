@@ -19,7 +19,7 @@ export const morningPushes = pgTable('morning_pushes', {
   userId: owner().primaryKey(),
   day: date().notNull(),
   token: text().notNull(),
-  /** `due` from the first try until it is known to have gone; the second try makes it `done` beforehand. */
+  /** `due` only while it is certain that none has gone: it turns `done` before a message leaves. */
   status: text({ enum: ['due', 'done'] }).notNull(),
   receiptId: text(),
 });

@@ -15,6 +15,15 @@ function resultOf(ticket: ExpoPushTicket): PushResult {
   return { status: isDead(ticket) ? 'invalid_token' : 'failed' };
 }
 
+/** How a request fails once it is on its way. Any other fault of the network comes before that. */
+const CUT_OFF = ['ECONNRESET', 'UND_ERR_SOCKET', 'UND_ERR_HEADERS_TIMEOUT', 'UND_ERR_BODY_TIMEOUT'];
+
+/** Whether Expo refused the request or was never reached. A gateway's timeout says neither. */
+function neverWent({ statusCode, cause }: { statusCode?: number; cause?: { code?: string } }): boolean {
+  if (statusCode) return statusCode >= 400 && statusCode !== 504;
+  return cause?.code !== undefined && !CUT_OFF.includes(cause.code);
+}
+
 function inTime<T>(request: Promise<T>): Promise<T> {
   const timeout = sleep(TIMEOUT_MS, undefined, { ref: false }).then(() =>
     Promise.reject(new Error('Timed out')),
@@ -42,12 +51,13 @@ export function expoSender(accessToken: string | undefined, log: Log): PushSende
       return tickets.map(resultOf);
     } catch (err) {
       log.warn({ err, count: messages.length }, 'Pushes could not be sent');
-      return messages.map(() => ({ status: 'failed' }));
+      const status = neverWent(err as object) ? 'failed' : 'unknown';
+      return messages.map(() => ({ status }));
     }
   }
 
   return {
-    send: (messages) => pace(messages.length, () => post(messages)),
+    send: (messages, leaving) => pace(messages.length, () => post(messages), leaving),
 
     async invalidReceipts(receiptIds) {
       const receipts = await inTime(expo.getPushNotificationReceiptsAsync(receiptIds));

@@ -5,8 +5,8 @@ import { PUSH_BATCH } from './push-sender';
 /** A second, and room for requests that the network delays unevenly. */
 const WINDOW_MS = 1030;
 
-/** Runs the request of `count` messages in its turn. */
-export type Pace = <T>(count: number, request: () => Promise<T>) => Promise<T>;
+/** Runs the request of `count` messages in its turn, straight after `before`. */
+export type Pace = <T>(count: number, request: () => Promise<T>, before?: () => Promise<void>) => Promise<T>;
 
 /**
  * Spreads requests evenly, at most `perSecond` messages in any second. Each returns only when its share of the
@@ -19,11 +19,13 @@ export function createPace(perSecond: number): Pace {
   let freeAt = 0;
   const until = (time: number): Promise<void> => sleep(Math.max(0, time - performance.now()));
 
-  return async (count, request) => {
+  return async (count, request, before) => {
     const askedAt = performance.now();
     const endAt = await inOrder(async () => {
-      const startAt = Math.max(askedAt, freeAt, (starts.shift() ?? 0) + WINDOW_MS);
+      const startAt = Math.max(askedAt, freeAt, (starts[0] ?? 0) + WINDOW_MS);
       await until(startAt);
+      await before?.();
+      starts.shift();
       starts.push(performance.now());
       return (freeAt = startAt + (count / perSecond) * 1000);
     });
