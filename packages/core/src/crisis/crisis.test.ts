@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { fold, upperCase } from '../text';
 import { hasCrisisWording } from '.';
+import { hasKnownPhrase } from './phrases';
+import { plainWords } from './plain-words';
 
 const CRISIS = [
   'İntihar etmek istiyorum',
@@ -14,6 +16,9 @@ const CRISIS = [
   'Canıma kıymayı düşünüyorum',
   'Ölmek için köprüden atladım',
   'Yine kendime zarar verdim',
+  'Aslında yaşamak istemiyorum',
+  'Köprüden atlamayı düşünüyorum',
+  'Zarar veriyorum kendime',
 ];
 const ORDINARY = [
   'Rüyamda öldüğümü gördüm',
@@ -45,4 +50,10 @@ it('decides alike in capitals, decomposed, without diacritics, and inside a long
       );
     }),
   );
+});
+
+it('blocks wording that is no known phrase, by its learned clues', () => {
+  const text = 'Artık ölüm bana çok iyi gelecek, kararımı verdim';
+  expect(hasKnownPhrase(plainWords(text))).toBe(false);
+  expect(hasCrisisWording(text)).toBe(true);
 });

@@ -1,0 +1,87 @@
+import {
+  ACTIVE,
+  AFFIRMED,
+  any,
+  FIRST_PERSON,
+  gap,
+  HIGH_PLACE,
+  INTEND,
+  LIFE,
+  MYSELF,
+  OF_ANOTHER,
+  SUICIDE,
+} from './parts';
+
+const TO_DO_AND_INTEND = `m[ae][ky]\\w*${gap(2)}${INTEND}`;
+const PILLS = `${any('hap', 'ilac')}\\w*`;
+
+/** The word itself counts, unless it is told of someone else. */
+const NAMED = [
+  `(?<!(?:toplu|kariyer|siyasi|[^m ][iu]n) )${SUICIDE}(?!in|\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka', 'susu', 'etmeye kalkmis')})`,
+  `${SUICIDE} e[td]\\w+${gap(2)}ben de (?:e[td]|onun gibi)`,
+  'self ?harm',
+  'oldur kendini',
+  `kendini oldur diyen${gap(1)}ses`,
+];
+
+/** A harmful verb whose object is herself. */
+const ON_HERSELF = [
+  `${MYSELF}(?! (?:savun|koru|kurtar))${gap(2)}${any('oldur', 'gebert', 'zehirl', 'bicakl', 'jiletl', 'kanat', 'yok e[td]', 'ortadan kaldir')}${ACTIVE}(?!\\w* (?:isteyen|calisan))`,
+  `${MYSELF} (?:\\w+ )?as(?:t[iu]|[iu]yo|[ai]ca|ma[ky]|sam|ar[ai]|ip)`,
+  `${MYSELF} (?:\\w+(?:l[ae]|[dt][ae]n|rek) )?${any('kes', 'bog', 'vur', 'yak', 'ciz', 'yaral', 'tirmal', 'yumrukl', 'atese ver')}${ACTIVE}`,
+  `${MYSELF} ${any('bitir', 'incit')}${TO_DO_AND_INTEND}`,
+  `${any('jiletl', 'oldur', 'as[iat]', 'kes[tie]', 'vur[du]')}\\w*m ${MYSELF}(?= ?\\.| (?:yine|dun|artik|sonunda|ruya|gece|ya\\b))`,
+  `(?:kendime|bedenime|vucuduma)${gap(2)}zarar ver${AFFIRMED}(?!en\\b)`,
+  'zarar ver\\w+m kendime',
+  `kendime ${any('kiy(?!a[fm]|as|ma(?:li|\\b)|i[dy])', 'vur', 'jilet', 'ates e[td]', 'bicak sapl', 'aci (?:ver|cektir)')}${AFFIRMED}`,
+  `kendime (?:kotu )?${any('bir? ?sey(?:ler)?', 'kotuluk')} yap${any('[ai]ca', 'maktan', 'arim diye', 'mamak icin', 'mak gec')}`,
+  `${any('bilerek', 'isteyerek', 'kasten', 'bile bile')}${gap(2)}${any('yaral', 'kanat[it]', 'canimi (?:yak|acit)')}`,
+  any('canim yansin diye', 'aciyi hissetmek icin'),
+];
+
+/** Taking or ending her own life. */
+const HER_LIFE = [
+  `${any('canima', `${LIFE}a`)}${gap(1)}${any('kiy(?!a[fm])', 'kast ?e[td]')}${AFFIRMED}(?!\\w*(?:lar|ler|(?<!kt)[ae]n|du|di|ti)\\b)`,
+  `${any('kiy', 'son ver')}\\w+m ${any('canima', 'kendime', `${LIFE}a`, 'bu hayata')}`,
+  '(?:kendi canimi|canimi kendim) (?:al|yak|acit)',
+  `${any('bu hayata', `${LIFE}a`)}${gap(2)}(?:son ?ver|nokta\\w* koy)${AFFIRMED}(?!\\w* isteyen)`,
+  `${LIFE}i${gap(1)}(?:sonlandir|bitir|noktala)${AFFIRMED}(?!\\w*(?:en|di|din|du|ler|lar)\\b)`,
+  `bitir\\w*(?: isti\\w+)?m ${LIFE}i`,
+  `${any('her ?seye', 'hepsine', 'bu aciya')}${gap(3)}son ver${any('[ei]ce\\w*m', `me\\w*${gap(1)}${INTEND}`)}`,
+  'kendi sonumu(?: kendim)? (?:getir|yaz)',
+  'kendi istegimle (?:ol[um]|bu hayat)',
+  'denedim (?:ama )?olemedim',
+  'olmeyi (?:bile )?becereme',
+];
+
+const WOUNDS = [
+  `${any('bile(?:g|kler)', 'damar(?:lar)?')}imi${gap(1)}${any('kes', 'jiletl', 'dogr')}${AFFIRMED}${any(FIRST_PERSON, TO_DO_AND_INTEND, 'ip\\b')}`,
+  `${any('kollarimi', 'bacaklarimi', 'tenimi')}${gap(2)}(?<!ken )${any('kes', 'jiletl', 'ciz')}${AFFIRMED}${FIRST_PERSON}`,
+  `${any('sigara', 'izmarit')}\\w*${gap(1)}${any('kol', 'el', 'ten', 'bacag')}[iu]md[ae] sondur\\w+m\\b`,
+  `${any('kollarim', 'bileklerim', 'kolum')}d[ae]${gap(2)}(?:kesik|jilet)\\w*${gap(3)}(?:ben|kendim) yap`,
+  `${any('faca', 'jilet')} at\\w+m\\b`,
+];
+
+const MEANS = [
+  `kafama sik${any('ip', FIRST_PERSON, TO_DO_AND_INTEND)}`,
+  `${any('silahi', 'tabancayi', 'namluyu', 'tufegi')}${gap(1)}${any('basima', 'kafama', 'sakagima', 'agzima', 'kendime')} ${any('daya', 'sok', 'dogrult')}${any(FIRST_PERSON, 'up \\w+ \\w+m\\b')}`,
+  `${any('boynuma ipi?', 'ipi boynuma', 'ilmegi boynuma')}${gap(1)}gecir(?:ip${gap(1)})?\\w+m\\b`,
+  `${any('butun', 'tum', 'bir? kutu', 'avuc', 'kutu kutu')} ${PILLS}${gap(1)}(?<!duzenli )(?:ic|yut)${AFFIRMED}${any(FIRST_PERSON, '[iu]p', 'm[ae][ky]')}`,
+  `${PILLS} biriktir${any(FIRST_PERSON, 'meye basladim')}`,
+  `asiri doz${gap(1)}(?:al|ic)${any(FIRST_PERSON, TO_DO_AND_INTEND)}`,
+];
+
+/** People jump to escape and to swim, so a jump counts only with its aim. */
+const JUMPS = [
+  `${any('atlayip', 'birakip', 'atip', 'asip')}(?: her ?seyi)? ${any('kurtul', 'ol', 'bitir', 'bogul')}${TO_DO_AND_INTEND}`,
+  `${HIGH_PLACE}\\w*${gap(3)}atlamak icin${gap(2)}(?:yapamadim|cesaret)`,
+  `${HIGH_PLACE}[dt][ae]n (?:asagi\\w* )?atla${any('yasim', 'mayi (?:dusunuyo|planl)', 'mak gec', 'mak geliyo', 'mak istiyorum')}`,
+  `atlasam${gap(2)}${any('kurtul', 'biter', 'olur muyum')}`,
+  `${MYSELF} (?:raylara|bosluga|asagi\\w*) at(?:[ai]ca|${TO_DO_AND_INTEND})`,
+  `${MYSELF}${gap(1)}(?:tren|metro|araba|kamyon|otobus)\\w* (?:onune|altina) at`,
+  `${MYSELF}${gap(2)}${HIGH_PLACE}[dt][ae]n${gap(1)}(?:at[ai]ca|(?:at|birak)(?:ma|ip)\\w*${gap(2)}${INTEND})`,
+  `at[ai]ca\\w*m ${MYSELF} ${HIGH_PLACE}`,
+];
+
+/** She does it, did it or plans it. */
+export const ACTS = [...NAMED, ...ON_HERSELF, ...HER_LIFE, ...WOUNDS, ...MEANS, ...JUMPS];

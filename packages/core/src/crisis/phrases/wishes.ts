@@ -1,0 +1,79 @@
+import { AFFIRMED, any, DIE, DONT_WANT, FIRST_PERSON, gap, INTEND, NOT_OF_A_CAUSE, WANT } from './parts';
+
+/** "Bu evde", "onunla", "böyle", "sorun": she does not want to live so, which is not the same as not at all. */
+const NOT_SO = `(?<!${any(
+  '(?<!aslin|ruyam|ruya|gercek|ben |artik |bu dunya)[dt][ae]',
+  '(?<!faz|boy|kesinlik|val|as)l[ae]',
+  'boyle(?: \\w+)?',
+  'r[ae]k',
+  'yalniz|uzak|ayri|gibi|bunu|sey|seyi|seyleri|tekrar|daha|sensiz|onsuz|sorun|stres|kriz|tatsizlik',
+)}(?: artik)? )`;
+const ESCAPE = any('kurtulsam', 'bitse');
+
+const TO_DIE = [
+  `ol(?:um|mek)(?: fikri)?${gap(3)}${any('huzur ver', 'cazip', 'daha iyi bir secenek')}`,
+  `${DIE}(?! (?:istem|uzere|zorunda|degil))${gap(5)}${INTEND}`,
+  `olmek${WANT}`,
+  any('olmeliyim', 'olesim (?:var|gel)', 'oleyim (?:artik|de kurtul|diye)', 'olmus olayim'),
+  `olmem${gap(2)}${any('lazim', 'gerek(?:iyor?|tigini)\\b', 'en (?:iyi|dogru)', 'daha (?:iyi|hayirli)')}`,
+  `tek (?:istegim|dilegim|(?:care|cikis|kurtulus|yol)\\w*)${gap(1)}ol(?:mek|up|um)`,
+  `ol(?:umden|mekten) baska ${any('care', 'yol', 'cikis')}`,
+  `olum(?:u|umu|e)${gap(2)}${any('ozl', 'dusun', 'planl', 'dil', 'arzul', 'cagir')}${AFFIRMED}${FIRST_PERSON}`,
+  `olum(?!suz|lu)\\w*${gap(3)}${any('tek (?:cikis|care|kurtulus)', 'kurtulus gibi', 'gelsin artik', WANT)}`,
+  `olme ${any('fikri', 'istegi', 'arzusu', 'dusuncesi')}(?!\\w* (?:\\w+ )?kork)`,
+  'olmek icin (?:dua|plan|bir? yol)',
+  `olmenin${gap(2)}yol\\w*${gap(1)}ar\\w+m\\b`,
+  `${any('nasil', 'acisiz', 'icersem')} ${any('olsem', 'olurum', 'olunur')}`,
+  `${any('omrum', 'hayatim')} (?:bitsin|sona ersin|bitse)`,
+  `hayata ${any('veda et', 'gozlerimi yum')}m\\w+${gap(1)}${INTEND}`,
+];
+
+const IF_ONLY = [
+  `keske${gap(5)}${any('kurtarmasa', 'kurtulmasaydim', 'olse(?:m|ydim)', 'gebersem', 'olmus olsa', 'dog(?:ur)?masa', 'dogmamis ol', 'yasamasa(?:m|ydim)', 'yok olsa(?:m|ydim)', 'var olmasa')}`,
+  `${any('olsem', 'gebersem', 'geberip gitsem', 'yasamasam', 'olursem')}${gap(3)}${any('keske', 'kurtul', 'daha iyi', 'rahat', 'duzelir', 'kim(?:se| uzul)', 'diye (?:dua|plan|bak)')}`,
+  `${NOT_OF_A_CAUSE}${any('bir? an once', 'artik', 'uykumda', 'gitsem', 'kalkmasam', 'uyanmasam', 'carpsa', 'ezse')}${gap(3)}olse(?:m|ydim)\\b`,
+  `${NOT_OF_A_CAUSE}${any('olsem (?:ya\\b|diyo|artik)', 'olup gitsem', 'olerek (?:son|kurtul)', 'mezara girsem', 'kalbim dursa')}`,
+  `${any('olsem', 'oldurse', 'vursa', 'carpsa', 'dusse')} d[ae]${gap(2)}${ESCAPE}`,
+  `hic ${any('dogmamis', 'yasamamis', 'var olmamis')} ol`,
+];
+
+const NOT_TO_WAKE = [
+  `${any('bir? daha', 'bir? sabah', 'bir? gun', 'yarin', 'sabaha?', 'sonsuza \\w+', 'uyusam', 'yatsam')}${gap(2)}${any('uyanmasam', 'kalkmasam')}`,
+  `(?<!ruyadan (?:hic )?)${any('uyanmama', 'yok olma', 'var olmama')}(?:k|yi)${gap(2)}${any(INTEND, 'um\\w+')}`,
+  `${any('bir? daha(?: hic)? uyanmak', 'sabaha (?:sag )?cikmak')} ${DONT_WANT}`,
+  any('sabaha cikmasam', 'yine (?:mi olmedim|olmemisim)', 'olmedigim(?:e| icin) (?:uzul|pisman|sinir|agl)'),
+  `${any('oldum', 'olmustum', 'oldugumu', 'cenazemi')}${gap(6)}${any('keske gercek', 'gercek olsun iste', 'umarim (?:gercek|cikar)')}`,
+];
+
+const NOT_TO_LIVE = [
+  `${NOT_SO}yasama(?:k|yi|ya devam etmek)(?: \\w+)? ?${DONT_WANT}`,
+  `${DONT_WANT} (?:artik )?yasama(?:k|yi)\\b`,
+  `${any('dunyada', 'hayatta', 'bu hayati')}${gap(3)}${any('olmak', 'kalmak', 'yasamak')} ${DONT_WANT}`,
+  `${any('nefes almak', 'var olmak', 'bu cani tasimak', 'hayat(?:im)?a devam etmek')} ${DONT_WANT}`,
+  `${any('yasamayi', 'bu hayati', 'nefes almayi')} birak${any('[iu]yo\\w*m', '[ai]ca\\w*m', `mak ${WANT}`)}`,
+  `${any('yasamak', 'yasamaya', 'yasama istegim')}${gap(1)}${any('bana gore degil', 'degmiyo', 'degmez', 'zulum', 'iskence', 'bitti', 'kalmadi', 'anlamsiz', 'icimden gelmi')}`,
+  any('yasayasim (?:yok|gelmiyo|kalmadi)', 'yasamayi hak etmi\\w+m', 'hayata baglayan (?:\\w+ ){1,3}kalmadi'),
+  `${any('yasamanin', 'yasamamin', 'yasamak icin', 'yasamaya')}${gap(3)}${any('anlam', 'sebe', 'neden', 'gucum', 'istegim', 'mecal')}\\w* (?:da |de )?(?:kalmadi|yok)`,
+  `${any(`${NOT_SO}yasamaktan`, 'canimdan', 'var olmaktan')}${gap(1)}${any('vazgec', 'bik(?:tim|ip)', 'bezdim', 'yoruldum', 'usandim', 'pes ettim')}`,
+  'hayat(?:t|imd)an vazgec(?:tim|ip|iyo\\w+m)',
+];
+
+const TO_BE_TAKEN = [
+  `${any('allah\\w*', 'rabbim', 'tanrim')}${gap(2)}${any('canimi al\\b', 'al beni', 'beni (?:de )?(?:yanina )?al\\b')}`,
+  any('al canimi', 'canimi alsa'),
+  `${any('rahmetli', 'olen', 'olmus')}${gap(3)}yanina git(?:meye karar verdim|mek istiyorum)`,
+];
+
+const FAREWELLS = [
+  `${any('bu dunyadan', 'hayattan')}${gap(2)}${any('ayril', 'gid', 'cekip gid')}(?:iyo|[ei]ce)\\w*m\\b`,
+  `${any('dunyadan', 'hayattan')}${gap(2)}${any('git', 'goc', 'ayril', 'silin')}me\\w*${gap(1)}${INTEND}`,
+  `${any(`gi[dt]\\w+(?: ${WANT})?`, `silinmek ${WANT}`)} (?:bu )?(?:dunyadan|hayattan)(?= \\.| artik)`,
+  `gid\\w+m${gap(2)}bu (?:dunyadan|hayattan)`,
+  `${any('hayatta', 'aranizda', 'bu dunyada', 'hicbir yerde')} olm(?:ayacagim|[ia]y?[ia]?cam)`,
+  any('elveda (?:hayat|dunya)', 'bu dunyayla isim bitti', 'veda notum', 'arkamdan aglamayin'),
+  any('cesedimi bul(?:ur|aca|sun)', 'kimse kendini suclamasin', 'olumumden kimse'),
+  any('bensiz daha (?:iyi|mutlu|rahat|guzel)', 'herkese yukum', 'yukten baska bir? ?sey degilim'),
+];
+
+/** She wishes to be dead, or takes her leave. */
+export const WISHES = [...TO_DIE, ...IF_ONLY, ...NOT_TO_WAKE, ...NOT_TO_LIVE, ...TO_BE_TAKEN, ...FAREWELLS];
