@@ -16,6 +16,10 @@ fixed: >-
   ayrıca, özellikle, genelde, genellikle, kesinlikle, muhtemelen, tamamen, neredeyse, nerdeyse, sanırım, merhaba,
   inşallah, maşallah, vallahi, valla, beraber, hayırdır, durmadan, giderek, gittikçe, derhal, illa, meğersem, misali,
   mıydı, miydi, muydu, müydü, mısın, misin, musun, müsün, mıyım, miyim, muyum, müyüm, idi, imiş, iken, dair, ait, dek, değin,
+  acayip, aynen, açıkçası, be, direkt, güya, harbiden, herhalde, herhal, komple, nihayet, tıpkı, günaydın, musunuz, misiniz, mısınız, müsünüz, zira, sahiden,
+  usulca, yavaşça, sessizce, hafifçe, hızla, zorla, boşuna, yanlışlıkla, mahsus, bilhassa, mesela, nitekim, çoktan, sonradan, önceden, birazdan, şimdilik, eskiden,
+  kendiliğinden, apar, topar, paldır, küldür, fıldır, ışıl, kımıl, kıpır, mışıl, tıklım, çatır, şırıl, gürül, harıl, tir, küt, lapa, cayır, zangır,
+  toptan, yürekten, gençten, şakacıktan, yalancıktan, tabiatıyla, harbi, sularında,
   zarfında, allahtan, ölümüne, yalandan, nazarında, şudur, budur, odur, nedir, şakadan
 
 # Nouns, adjectives, numbers and the pronouns that take suffixes.
@@ -70,10 +74,21 @@ nouns: >-
   aksiyon, alıcı, belde, boktan, çekici, çile, çiğ, çini, doku, doküman, etken, file, gülle, hafıza, hacim, it, kaçamak, kasık,
   katılım, kazanım, kazık, kese, kopuk, korse, kul, miskin, narin, plaka, pusu, sarışın, seksi, sürat, şiş, şut, tabaka, taksim,
   tulum, ün, yaman, diplomasi, psikiyatri, mimari, askeri, insani, servis, ıssızlık, can, tanıdık, kıyım, selim, alevi, yunan,
-  üzere,
-  kovan,
-  bağlam,
-  suç
+  üzere, bağlam, suç, defne, yele, topuz, sığırcık, bademcik, elmacık, arpacık, coşkun, karavana, cepken, sirtaki, balıkçıl, suluk, hançere, şampiyona, mars, topuklu,
+
+  aidat, alaka, anons, asistan, avaz, aylık, haftalık, yıllık, azıcık, bant, bedava, belgesel, berbat, bereket, birikinti, branda, bucak, cinsiyet, çağrı, çengel, çözük,
+  dokuzuncu, dördüncü, beşinci, altıncı, yedinci, sekizinci, onuncu, dönük, dümdüz, emanet, emir, emlakçı, far, ferahlık, fotokopi, gaga, gariplik, gözetmen, güğüm, hakem,
+  hırıltı, hışırtı, inkar, kapak, kefe, konteyner, kramp, kupkuru, kura, külah, lider, mahsul, mal, mazgal, nasip, nasır, ömür, örtü, örgü, paça, paragraf, pati, sapak,
+  sıcaklık, soğukluk, sıcacık, sıkıntı, sigorta, site, skor, şebeke, şikayet, şimdiki, taklit, talaş, tempo, teneke, tomar, ton, turnike, tutam, usul, video, vites, yalak, yayık,
+  yelkovan, yevmiye, yoklama, yolcu, yönetici, zeki, boya, dava, tekme, uşak, kapüşon, kulp, sap, kabuk, kırıntı, salkım, demet, yığın, küme, katman, çizgi, desen, nakarat,
+  renk, tat, lezzet, ağırlık, hafiflik, genişlik, derinlik, uzunluk, büyüklük, güzellik, iyilik, kötülük, zorluk, bolluk, yokluk, sağlık, rahatlık, sessiz, gürültülü,
+  kısacık, incecik, ufacık, yepyeni, eskimiş, apaçık, sapasağlam, taptaze, tıpatıp, kapkalın, koskocaman, devasa, dimdik, sımsıkı, sımsıcak, yumuşacık, ıpıssız, besbelli,
+  loş, berrak, duru, saydam, şeffaf, solgun, soluk, pürüzsüz, kaygan, yapışkan, ekşi, bayat, olgun, ham, tombul, sevimsiz, şık, lüks, gösterişli, süslü, eğri, yamuk,
+  meraklı, şüpheli, tehlikeli, tehlike, güvenli, önemli, değerli, gereksiz, anlamsız, mantık, saçmalık, mucize, tesadüf, şans, kader, kısmet, umut, hayal, heves, cesaret, sabır, inat, huy,
+  moral, keyif, zevk, dert, bahane, mesele, fırsat, engel, yardımcı, görevli, yetkili, sorumlu, başkası, başkaları, hepiniz, ikimiz, ikisi, üçümüz, birileri, kimisi, öbürü, diğeri,
+  adres, işaret, iz, tarif, kayıp, malzeme, alet, düzenek, tuş, pedal, şerit, kabin, bölme, tezgah, reklam, ilan, afiş, fiş, kart, form, rapor, hesap, fiyat, ücret,
+  tatbikat, teneffüs, not, puan, seçenek, sonuçta, bildirim, paylaşım, mevsim, iklim, asır, saniyelik, anlık, ömürlük,
+  kuzey, güney, doğu, batı, türk, türkçe, almanca, ingilizce, arapça, türkiye, ankara, izmir, antalya, konya, bursa, pist, saha, tribün, kaleci
 
 verbs: >-
   olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, uyanmak, uyandırmak,
@@ -105,7 +120,20 @@ verbs: >-
   yıkamak, yıkmak, yıkılmak, yırtmak, yollamak, yorulmak, yorumlamak, yönelmek, yönetmek, yutmak, yükselmek, yürümek, zannetmek, zorlamak,
   zorlanmak, zıplamak,
   abanmak, arınmak, boğuşmak, bürünmek, caymak, çatmak, erişmek, göçmek, incinmek, kasmak, kesişmek, kısmak, ovmak, sarınmak,
-  sokulmak, susamak, takınmak, tırsmak, tüymek, uyuşmak, yazışmak, kaynatmak, soğutmak, soğumak, güldürmek, ağlatmak, susturmak
+  sokulmak, susamak, takınmak, tırsmak, tüymek, uyuşmak, yazışmak, kaynatmak, soğutmak, soğumak, güldürmek, ağlatmak, susturmak,
+
+  ağırlaşmak, akıtmak, aktarılmak, aldırmak, alçalmak, alıştırmak, anlaştırmak, aralamak, aralanmak, aratmak, artırmak, asılmak, aşınmak, avuçlamak, ayıklamak, aydınlanmak, aydınlatmak,
+  azaltmak, bakınmak, barınmak, başvurmak, batırmak, benimsemek, biçmek, bindirmek, biriktirmek, birleştirmek, bocalamak, bölünmek, buğulanmak, buruşmak, bükmek, bükülmek, büzülmek,
+  çabalamak, çakılmak, çalkalamak, çarpılmak, çatlamak, çırpınmak, çırpmak, çınlamak, çiselemek, çitlemek, çoğaltmak, çömelmek, çürümek, dadanmak, damlamak, daralmak, değdirmek,
+  delmek, delinmek, demlemek, derinleşmek, didişmek, dindirmek, doğrulmak, doğrultmak, dolaştırmak, döşemek, dövünmek, durulmak, duraksamak, duyulmak, duyurmak, dürtmek, eğmek, eksilmek, emmek, ertelemek,
+  esnemek, eskimek, fırlamak, fışkırmak, filizlenmek, gagalamak, garipsemek, gerilmek, germek, gevşemek, gezdirmek, gıcırdamak, giydirmek, gözlemek, gürlemek, güzelleşmek, gençleşmek, hafiflemek,
+  havlamak, hırlamak, hızlanmak, horlamak, ısıtmak, ıslatmak, ısmarlamak, içirmek, iliklemek, ilişmek, inlemek, irkilmek, işaretlemek, kabarmak, kaçınmak, kaptırmak, kastetmek,
+  kemirmek, kıpırdamak, kımıldamak, kırpmak, kırkmak, kısalmak, kıvrılmak, kıvranmak, kızartmak, kiralamak, kişnemek, konuşturmak, kurcalamak, kurulamak, kurutmak, kuşatmak, küçültmek,
+  melemek, miyavlamak, odaklanmak, onaylamak, oturtmak, ovalamak, oyalanmak, oymak, oynatmak, ödeşmek, önemsemek, ötmek, parıldamak, pişmek, püskürmek, sabretmek, saplamak, saplanmak, sapmak, sararmak, sarkıtmak,
+  sarsmak, sarsılmak, savuşturmak, sayıklamak, serinlemek, serpmek, sezmek, sığdırmak, sıkıştırmak, sıralamak, sıralanmak, sırıtmak, sıvamak, sıyırmak, sızmak, sızlamak, silinmek, silkelemek, silkmek,
+  sindirmek, somurtmak, sökülmek, sürtmek, sürtünmek, süzmek, şişirmek, tamamlamak, tanıtmak, taramak, tartmak, taşırmak, tekrarlamak, tıkmak, tıkamak, tıklamak, tıslamak, tutturmak, tükenmek, tütmek,
+  uçurmak, uçuşmak, ufalamak, ulumak, umursamak, umutlanmak, uydurmak, uyutmak, ürkütmek, üstlenmek, yağdırmak, yağlamak, yakınmak, yalamak, yamulmak, yapıştırmak, yaşatmak, yavaşlamak, yeltenmek, yenilemek,
+  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, zıplatmak, yumruklamak
 
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-

@@ -43,6 +43,11 @@ idioms: >-
   allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola,
   taş kalpli, ay yüzlü, güle güle, eşi benzeri, koç burcu, boğa burcu, ikizler burcu, yengeç burcu, aslan burcu, başak burcu,
   terazi burcu, akrep burcu, oğlak burcu, kova burcu, balık burcu, şeker hastası, karnı burnunda, avuç avuç, bir avuç, cirit atmak,
+  elden ele, alev alev, kalbim ağzımda, kuş sütü, ses etmek, ses tonu, sesini kesmek, yüksek sesle, alçak sesle, dikkat etmek, önüme düşmek, önüne düşmek,
+  hayal meyal, günlük güneşlik, boğazı düğümlenmek, içi yıkanmak, dizlerimin bağı, dizimin bağı, içine oturmak, laf sokmak, el etmek, elin evi, elin adamı, elin kızı, insan kaynakları,
+  hava kararmak, kan ter içinde, kalp atmak, kurşun gibi, çarşaf gibi, kuş gibi hafif, baş döndürücü, içim yanmak, yüzüm yanmak, başından aşağı, can havliyle, top gibi,
+  kafasına göre, gözüme batmak, bir kulağından, kulaktan kulağa, ağızdan ağıza, dilden dile, kapı kapı, yol yordam, kılı kırk, kıl payı, kıl olmak,
+  ayak basmak, ayak diremek, ayağına gitmek, eli boş, eli kolu, el üstünde, baş köşe, başı boş, baş belası, başı derde girmek, yüz bulmak, yüzü gülmek, yüzüne vurmak,
   kır saçlı, kır sakallı, direksiyonu kırmak, dümeni kırmak
 
 # How people begin and end the telling of a dream.
@@ -51,11 +56,7 @@ framing: >-
   gece rüyamda, sabah rüyamda, gece gördüğüm, gecedir, sabah uyanmak, sabah kalkmak, iyi geceler, iyi akşamlar, hayırlı geceler,
   rüya, rüya görmek, rüya tabiri, hayırlara vesile, allah hayırlara çıkarsın, allah hayra çıkarsın, merhaba hocam, hocam rüyamda, selam hocam,
   anlamına gelmek, anlama gelmek, teşekkür etmek, merak etmek, yardımcı olmak, cevap yazmak, yorum yazmak, uyanmak, uykudan uyanmak, uykumda,
-  sevinirim, yorumlamak, yorumunu beklemek, cevabını beklemek
-
-# A clause with one of these is about waking life, so its symbols rank low.
-waking: >-
-  uyanmak, gerçek hayatta, gerçekte, normalde, normal hayatta, gerçek hayatımda, yatmadan önce, uyumadan önce, bu arada, şu an, şu anda, yaşındayım
+  sevgili günlük, allah uzun ömür, sevinirim, yorumlamak, yorumunu beklemek, cevabını beklemek
 
 # Nouns that stay themselves inside another symbol's phrase: "denize girmek" is swimming, and the sea.
 literal: >-
@@ -64,7 +65,7 @@ literal: >-
   bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü,
   hamur, fren, toprak, iğne, zil, sofra, kürek, çamaşır, bulaşık, fotoğraf, hediye, meyve, süt, inek, kuyu, çukur, fidan, tohum, zeytin,
   tuvalet, durak, trafik, elektrik, ışık, sahne, sınıf, bavul, duvar, halı, kına, zehir, bomba, zincir, lastik, direksiyon,
-  köy, soba, ocak, yokuş, ütü, gelin, dükkan, kep, kafes, şarkı, odun, mangal, tabak, masa, dolap, yatak
+  ateş, sınır, olta, patik, bacak, kol, yıldız, burun, oğul, kızım, tarla, apartman, oda, top, köy, soba, ocak, yokuş, ütü, gelin, dükkan, kep, kafes, şarkı, odun, mangal, tabak, masa, dolap, yatak
 
 # The last words of noun phrases in which those nouns stay themselves too: "deniz kenarı", "araba kazası".
-literalHeads: kenar, kıyı, dip, kaza, baskın, meydan, bahçe
+literalHeads: kenar, kıyı, dip, kaza, baskın, meydan, bahçe, kapı

@@ -70,8 +70,8 @@
   rivals: koymak, koy, koyu, köy
   usually: word
   against:
-    before: yere, ortaya, üstüne, içine, yerine, önüne, arabaya, cebinize, dolaba, buraya, oraya, şuraya, masaya, onu, bunu, kenara, bizim, küçük
-    after: dedi, diye, diyordu, içinde, ortasında, meydanında, girişinde, çıkışında, dışında, yolunda, camisi, muhtarı, çeşmesi, başında, mezarlığı, imamı, kahvesi
+    before: yere, ortaya, üstüne, içine, yerine, önüne, arabaya, cebinize, dolaba, buraya, oraya, şuraya, masaya, onu, bunu, kenara, bizim, küçük, dizinize, başınıza, önünüze, aklınıza, çantanıza
+    after: dedi, diye, diyordu, diyor, diyorum, dedim, içinde, ortasında, meydanında, girişinde, çıkışında, dışında, yolunda, camisi, muhtarı, çeşmesi, başında, mezarlığı, imamı, kahvesi
     forms: koyu, koyunca, koyunde, koyune, koyunden
   for:
     near: sürü, kuzu, otlamak, çoban, kesmek, kurban, melemek, yün, keçi
@@ -109,7 +109,8 @@
   rivals: taşımak
   usually: other
   for:
-    near: nehir, dere, ırmak, bardak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
+    before: sayfadan, tekneden, tencereden, bardaktan, kovadan, kaptan, ağzından, dolup
+    near: kabarmak, hamur, nehir, dere, ırmak, bardak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
   against:
     near: kova, sırt, kucak, omuz
 - word: yıkmak
@@ -425,12 +426,56 @@
     before: bir, bi, iki, üç, birkaç, ince
     after: pasta, ekmek, karpuz, peynir, kek, limon, börek, dilim
 
+- word: küp
+  rivals: küpe
+  usually: other
+  for:
+    after: çarpmak, koymak, doldurmak
+    near: kazmak, kazma, gömü, define, turşu, pekmez, toprak
+  against:
+    near: kulak, takmak, kolye, kuyumcu
+- word: tas
+  rivals: taş
+  usually: other
+  for:
+    after: çorba, su, süt, yoğurt, ayran, pekmez
+    near: hamam
+- word: dokumak
+  rivals: dökmek
+  usually: other
+  for:
+    near: halı, kilim, tezgah, kumaş, iplik
+- word: kir
+  rivals: kırmak, kır, kira
+  usually: other
+  for:
+    near: yıkamak, temizlemek, silmek, pas, leke, tırnak
+- word: çığ
+  rivals: çiğ
+  usually: other
+  for:
+    after: düşmek, altında, kopmak
+    near: dağ, kar, kayak, yamaç
+- word: kazmak
+  rivals: kazımak
+  usually: word
+  against:
+    near: tırnak, jilet, boya, isim, saç, bıçak
+- word: kafes
+  rivals: kafe
+  usually: word
+  against:
+    near: kahve, garson, oturmak, çay, masa
+  for:
+    forms: kafes, kafeste, kafesi, kafesin, kafese, kafesten
+
 # The same lemma, another sense
 
 - word: yüz
   usually: word
   against:
     before: iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
+    near: bin, sayısı
     after: lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
@@ -486,7 +531,9 @@
 - word: ben
   usually: other
   for:
-    near: leke, cilt
+    forms: benler, benleri, benlerim
+    before: yüzümdeki, yanağımdaki, çenemdeki, boynumdaki, kolumdaki, sırtımdaki, siyah, kahverengi, kocaman
+    after: çıkmış, çıkmıştı, çıkıyor, çıkıyordu
 - word: kat
   usually: word
   against:
@@ -683,8 +730,111 @@
   otherwise: hastalık
   against:
     forms: ateşim, ateşimi, ateşimin
+    after: düşmek, ölçmek
+    before: kızımın, oğlumun, çocuğun, bebeğin, bebeğimin, çocuğumun
 - word: yazılı
   usually: other
   for:
     forms: yazılısı, yazılıya, yazılıda, yazılıdan, yazılısına, yazılısında, yazılısından,  yazılıdaydım
     before: matematik, fizik, kimya, tarih, edebiyat, ingilizce
+- word: hoca
+  usually: word
+  otherwise: öğretmen
+  against:
+    near: sınav, sınıf, okul, ders, üniversite, lise, tahta, ödev, tez, matematik, öğrenci, kağıt, amfi, soru
+- word: kaybolmak
+  usually: word
+  otherwise: kaybetmek
+  against:
+    before: çanta, küpe, yüzük, anahtar, cüzdan, telefon, ayakkabı, para, eşya, teki, kolye, araba, valiz, bavul, bilezik, kimlik, pasaport, bilet
+- word: kasa
+  usually: other
+  for:
+    near: şifre, kilit, çelik, soymak, hırsız, banka, altın
+- word: kepçe
+  usually: word
+  otherwise: ekskavatör
+  against:
+    near: yıkmak, enkaz, inşaat, kazmak, duvar, bina, toprak
+- word: kurt
+  usually: word
+  otherwise: kurtçuk
+  against:
+    near: pilav, elma, meyve, kımıl, kıvıl, pirinç, yemek, tabak, kiraz, peynir, çürük, kaynamak
+- word: deri
+  usually: word
+  against:
+    after: ceket, çanta, mont, koltuk, ayakkabı, diye, kaplı
+    before: ne
+- word: tablet
+  usually: word
+  otherwise: ilaç
+  against:
+    near: ilaç, hap, kutu, yutmak, reçete
+- word: günlük
+  usually: other
+  for:
+    forms: günlüğüm, günlüğümü, günlüğüme, günlüğümde, günlüğü, günlüğünü, günlüğümün, günlükler, günlüklerim, günlüklerimi
+    after: okumak, bulmak
+- word: sokmak
+  usually: other
+  for:
+    near: arı, akrep, yılan, örümcek, böcek, sivrisinek, sinek, kovan, çıyan
+- word: yanmak
+  usually: word
+  against:
+    before: ışık, lamba, mum, soba, ocak, ateş, şömine, floresan, fener, far, sigara, göz, yüz, boğaz, kandil, ampul
+    after: sönmek
+- word: tutuşmak
+  usually: word
+  against:
+    before: ele, kavgaya, bahse, güreşe
+- word: batmak
+  usually: word
+  against:
+    before: iğne, diken, cam, ayak, el, parmak, göz, çivi, kıymık
+- word: çökmek
+  usually: word
+  against:
+    before: diz, yere, dibine, üstüme, göğsüme, karanlık, sis, sessizlik, akşam, ağırlık, hüzün, içime, koltuğa, yanına, yanıma, omuz, yüz, göz
+- word: donmak
+  usually: other
+  for:
+    near: soğuk, buz, kar, ayaz, kış, üşümek
+- word: titremek
+  usually: other
+  for:
+    near: soğuk, buz, kar, ayaz, kış, ıslak
+- word: ses
+  usually: other
+  for:
+    before: bir, bi, garip, tuhaf, korkunç, tanıdık, ince, kalın
+    after: duymak
+- word: servis
+  usually: word
+  against:
+    after: yapmak, etmek, tabak
+    near: hasta, hemşire, doktor, nöbet, garson
+- word: numara
+  usually: word
+  against:
+    after: yapmak, ayakkabı, büyük, küçük
+- word: asma
+  usually: other
+  for:
+    forms: asmalar, asmanın, asmaların, asmaları, asmadan, asmada
+    near: üzüm, bağ, salkım, çardak
+- word: çakmak
+  usually: word
+  against:
+    before: şimşek, çivi
+- word: dağıtmak
+  usually: word
+  against:
+    before: ortalığı, kafa, saç, evi, odayı
+- word: örgü
+  usually: word
+  otherwise: belik
+  against:
+    forms: örgüm, örgümü, örgülerim, örgülü, örgülerimi
+    near: saç

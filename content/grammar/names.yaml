@@ -7,7 +7,7 @@ names: >-
   çağlayan, derya, ada, damla, duman, alev, ışık, nur, kadir, yunus, kiraz, nar, petek, sümbül,
   leylak, orkide, kardelen, yonca, buket, demet, türkü, ezgi, beste, masal, hayal, dilek, armağan, hediye,
   kevser, kuzey, güney, ufuk, kılıç, bora, ayla, lavanta, mine, şebnem, tuna, zeytin,
-  pamuk, boncuk, tarçın, fındık, limon, paşa, karamel
+  ordu, mars, yiğit, efe, hazan, pamuk, boncuk, tarçın, fındık, limon, paşa, karamel
 
 # Who is introduced by name: "arkadaşım deniz ile".
 before: arkadaş, kız, oğul, kardeş, kuzen, yeğen, abla, abi, sevgili, eş, komşu, torun, nişanlı, görümce, elti, kedi, köpek

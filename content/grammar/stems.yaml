@@ -8,7 +8,7 @@ softening: >-
   kağıt, kanat, kilit, yoğurt, armut, ceset, simit, söğüt, geçit, umut, ümit, öğüt, ağıt, yiğit, vücut, şehit, senet,
   kiremit, nohut, zümrüt, mescit, cellat, damat, evlat, avurt, çeşit, şerit, tehdit, inat, murat,
   feryat, icat, mabet, lahit, kayıt, mevlit, şahit, üstat, züğürt, milat, maksat, metot, ahit, vaat, tereddüt, hasat, velet,
-  tokat, bozkurt, tülbent, lacivert, mürşit, ecdat, pomat, haydut, bent, stat, hudut, piramit, gasp, cirit, nakit, vinç, grup, kasıt, ant, adet
+  tokat, bozkurt, tülbent, lacivert, mürşit, ecdat, pomat, haydut, bent, stat, hudut, piramit, gasp, cirit, nakit, vinç, grup, kasıt, ant, adet, taklit, taksit
 
 # Nouns of several syllables whose p, ç or k stays.
 hard: >-
@@ -107,6 +107,11 @@ misspellings:
   motosiklet: motorsiklet
   ameliyat: amaliyat, amelyat
   kuaför: kuoför, kuafer
+  nasıl: nası
+  kapüşon: kapşon
+  dışarı: dışar
+  içeri: içer
+  yukarı: yukar
   değil: diil, deil, deyil
   şey: şiy
   dakika: dakka

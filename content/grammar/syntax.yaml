@@ -25,3 +25,5 @@ absence: yok
 noticing: bakmak, aramak, dönmek, açmak
 # They tell much when she does them, and little when a bird or a leaf does.
 motions: uçmak, yüzmek, kaçmak, kaçışmak, düşmek, koşmak, atlamak, sıçramak, gezmek
+# The clause before one of these is what somebody says.
+speech: demek, diye

@@ -141,7 +141,7 @@
 - id: sarilmak
   name: sarılmak
   words: [kucaklamak, kucaklaşmak, bağrına basmak]
-  weight: 3
+  weight: 2
   tone: bright
   themes: [love, belonging]
   essence: yakınlık ve kabul görme ihtiyacı
@@ -190,7 +190,7 @@
 - id: aramak
   name: aramak
   words: [arayış, aranıp durmak, bulamamak, didik didik etmek]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [search]
   essence: eksikliği duyulanın peşine düşme
@@ -297,7 +297,7 @@
       tone: dark
 - id: isirilmak
   name: ısırılmak
-  words: [ısırmak, ısırık, dişlemek]
+  words: [ısırmak, ısırık, dişlemek, sokmak, arı sokması]
   weight: 2
   tone: dark
   themes: [conflict, threat]
@@ -319,7 +319,7 @@
 - id: kosmak
   name: koşmak
   words: [koşturmak, koşuşturmak, depar atmak]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [journey, trial]
   essence: bir şeye yetişme gayreti
@@ -342,7 +342,7 @@
 - id: gulmek
   name: gülmek
   words: [kahkaha, kahkaha atmak, kahkahayla gülmek, gülüşmek, gülümsemek, tebessüm]
-  weight: 2
+  weight: 1
   tone: bright
   themes: [joy]
   essence: gerginliğin çözüldüğü an
@@ -363,7 +363,7 @@
 - id: bagirmak
   name: bağırmak
   words: [çığlık, çığlık atmak, haykırmak, feryat, feryat etmek, bağrışmak]
-  weight: 2
+  weight: 1
   tone: dark
   themes: [voice, conflict]
   essence: duyulmak için yükselen ses
@@ -383,7 +383,7 @@
 - id: tirmanmak
   name: tırmanmak
   words: [yokuş çıkmak, zirveye çıkmak, tırmanış]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [trial, journey]
   essence: emekle kazanılan yükseklik
@@ -744,7 +744,7 @@
   question: Neyi paylaşınca eksilmediğini fark ettin?
 - id: yardim-etmek
   name: yardım etmek
-  words: [yardım, yardım istemek, el uzatmak, destek olmak]
+  words: [yardım, yardım istemek, destek olmak]
   weight: 1
   tone: bright
   themes: [care, protection]
@@ -784,7 +784,7 @@
   question: Kimin duası sana hâlâ güç veriyor?
 - id: tokalasmak
   name: tokalaşmak
-  words: [el sıkışmak, selamlaşmak, selam vermek, selam, tanışmak]
+  words: [el sıkışmak, selamlaşmak, selam vermek]
   weight: 1
   tone: bright
   themes: [trust, beginning]
@@ -794,7 +794,7 @@
   question: Neye bir şans vermeye hazırsın?
 - id: oksamak
   name: okşamak
-  words: [başını okşamak, saçımı okşamak, saçını okşamak, sıvazlamak, teselli etmek]
+  words: [başını okşamak, sıvazlamak]
   weight: 1
   tone: bright
   themes: [care, love]
@@ -805,7 +805,7 @@
 - id: kucagina-almak
   name: kucağına almak
   words: [kucağıma almak, kucakta taşımak, kucağımda tutmak]
-  weight: 2
+  weight: 1
   tone: bright
   themes: [care]
   essence: narin olanı üstlenme
@@ -814,7 +814,7 @@
   question: Şu sıra en çok neye özen gösteriyorsun?
 - id: beslemek
   name: beslemek
-  words: [yedirmek, doyurmak, yem vermek, mama vermek]
+  words: [yedirmek, doyurmak, yem vermek, mama vermek, mama]
   weight: 1
   tone: bright
   themes: [care, abundance]
@@ -875,7 +875,7 @@
 - id: alkislamak
   name: alkışlamak
   words: [alkış, alkışlanmak, tebrik etmek, övmek, övülmek]
-  weight: 2
+  weight: 1
   tone: bright
   themes: [worth, joy]
   essence: açıkça gösterilen takdir
@@ -894,7 +894,7 @@
   question: Hangi söz seni bir an durdurdu?
 - id: vurmak
   name: vurmak
-  words: [tekme, tekme atmak, yumruk atmak, vuramamak]
+  words: [tekme atmak, yumruk atmak, vuramamak]
   weight: 1
   tone: dark
   themes: [conflict]
@@ -945,7 +945,7 @@
 - id: atlamak
   name: atlamak
   words: [zıplamak, sıçramak, hoplamak]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [change, freedom]
   essence: ara basamaksız bir geçiş
@@ -974,7 +974,6 @@
   question: Tutunduğun şey de seni tutuyor mu?
 - id: emeklemek
   name: emeklemek
-  words: [sürünmek, sürünerek ilerlemek]
   weight: 2
   tone: neutral
   themes: [beginning, burden]
@@ -1004,7 +1003,7 @@
   question: Karşı yakada seni ne çekiyor?
 - id: geri-donmek
   name: geri dönmek
-  words: [geri gelmek, geri gitmek, yarı yoldan dönmek]
+  words: [yarı yoldan dönmek]
   weight: 1
   tone: neutral
   themes: [longing, change]
@@ -1035,7 +1034,7 @@
 - id: suruklenmek
   name: sürüklenmek
   words: [savrulmak, akıntıya kapılmak, sürüklemek]
-  weight: 2
+  weight: 1
   tone: dark
   themes: [control]
   essence: kendi seçmediği yöne gitme
@@ -1044,8 +1043,8 @@
   question: Bugün yalnız senin seçtiğin ne olabilir?
 - id: yuk-tasimak
   name: yük taşımak
-  words: [taşımak, sırtında taşımak, sırtımda taşımak, sırtlamak, yük]
-  weight: 2
+  words: [taşımak, sırtında taşımak, sırtımda taşımak, sırtlamak, yük, yüklemek]
+  weight: 1
   tone: neutral
   themes: [burden, care]
   essence: üstlenilen sorumluluk
@@ -1196,7 +1195,7 @@
   question: Başkalarınınkini dikerken kendi hangi söküğün bekliyor?
 - id: orgu-ormek
   name: örgü örmek
-  words: [nakış işlemek, dokumak, dokuma, tığ işi, oya yapmak, kazak örmek, atkı örmek, patik örmek, örgü]
+  words: [nakış işlemek, dokumak, tığ işi, oya yapmak, kazak örmek, atkı örmek, patik örmek, örgü]
   weight: 2
   tone: bright
   themes: [peace, care]
@@ -1226,7 +1225,7 @@
   question: Gönlündeki sofrada kimlere yer var?
 - id: su-icmek
   name: su içmek
-  words: [kana kana içmek, susuzluğunu gidermek, susamak]
+  words: [kana kana içmek, susuzluğunu gidermek]
   weight: 2
   tone: bright
   themes: [cleansing, abundance]
@@ -1256,7 +1255,7 @@
   question: Yıllar sonraki hâlin için bugün ne ekebilirsin?
 - id: hasat
   name: hasat
-  words: [hasat etmek, ekin biçmek, biçmek, harman, bağ bozumu]
+  words: [hasat etmek, ekin biçmek, harman, bağ bozumu]
   weight: 2
   tone: bright
   themes: [abundance]
@@ -1286,7 +1285,7 @@
   question: Hangi sorunun peşini bırakamıyorsun?
 - id: gommek
   name: gömmek
-  words: [toprağa gömmek, üstünü örtmek, gömülmek]
+  words: [toprağa gömmek, üstünü örtmek, gömülmek, diri diri gömülmek]
   weight: 2
   tone: neutral
   themes: [secret, loss]
@@ -1397,7 +1396,7 @@
   question: Hayatından neyi biraz kısaltmak isterdin?
 - id: yirtmak
   name: yırtmak
-  words: [yırtılmak, yırtıp atmak, sökülmek]
+  words: [yırtılmak, yırtıp atmak]
   weight: 1
   tone: neutral
   themes: [change, conflict]
@@ -1478,7 +1477,7 @@
 - id: kapi-calmak
   name: kapı çalmak
   words: [kapı çalınmak, kapıyı tıklatmak, zil çalmak, kapıya vurmak]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [beginning, voice]
   essence: içeri girmek için istenen izin
@@ -1487,7 +1486,7 @@
   question: Şu sıra dikkatini isteyen ne?
 - id: saymak
   name: saymak
-  words: [tek tek saymak, geri sayım, tartmak, ölçmek]
+  words: [tek tek saymak, geri sayım]
   weight: 1
   tone: neutral
   themes: [control]
@@ -1547,7 +1546,7 @@
   question: Tahmin etmek yerine neyi açıkça sorabilirsin?
 - id: koklamak
   name: koklamak
-  words: [koku, koku almak, mis gibi kokmak, kokmak]
+  words: [koku, koku almak, kokmak]
   weight: 1
   tone: neutral
   themes: [longing, faith]
@@ -1587,7 +1586,7 @@
   question: Seni sandığından çok etkileyen ne oldu?
 - id: isinmak
   name: ısınmak
-  words: [güneşlenmek, ellerini ısıtmak, sıcacık]
+  words: [güneşlenmek, ellerini ısıtmak]
   weight: 1
   tone: bright
   themes: [peace, belonging]
@@ -1675,3 +1674,102 @@
   tradition: Ocağın tütsün duası, evin ve soyun sürmesini diler; komşudan ateş almak eski bir yakınlıktır.
   inner: Bir hevesi ya da bir yakınlığı canlandırmak için emek veriliyor. İlk kıvılcım, büyük odundan önce ince çıra ister.
   question: Hangi küçük kıvılcımı korumak istersin?
+- id: susamak
+  name: susamak
+  words: [susuzluk, susuz kalmak]
+  weight: 2
+  tone: neutral
+  themes: [longing, search]
+  essence: karşılanmamış yalın bir ihtiyaç
+  tradition: Su gibi aziz ol denir; susuzluk tabirde gönlün bir şeye hasret kalmasıdır.
+  inner: İlgiye, dinlenmeye ya da anlama olan ihtiyacını uzun süre ertelemiş olabilirsin.
+  question: En çok neye susadın?
+- id: acikmak
+  name: acıkmak
+  words: [açlık, aç kalmak]
+  weight: 1
+  tone: neutral
+  themes: [longing, care]
+  essence: doyurulmayı bekleyen istek
+  tradition: Aç tavuk kendini buğday ambarında sanır derler; açlık rüyaya en kolay giren misafirdir.
+  inner: Başkalarına yetişirken kendi payını unutmuş olabilirsin.
+  question: Bugünlerde gönlün neye aç?
+- id: usumek
+  name: üşümek
+  words: [donmak, titremek]
+  weight: 1
+  tone: dark
+  themes: [longing, protection]
+  essence: eksikliği duyulan sıcaklık
+  tradition: Halk arasında soğuk, gönüller arasındaki mesafenin de adıdır.
+  inner: Bir ortamda ya da ilişkide yeterince sarılıp sarmalanmadığını hissediyor olabilirsin.
+  question: Kimin yanında için ısınıyor?
+- id: yanmak
+  name: yanmak
+  words: [tutuşmak]
+  weight: 2
+  tone: dark
+  themes: [conflict, change]
+  essence: içten içe süren yoğun duygu
+  tradition: Hamdım, piştim, yandım sözü, yanmayı olgunlaşmanın son durağı sayar.
+  inner: Öfke, özlem ya da heves, hangisiyse, seni tüketecek kadar harlanmış olabilir.
+  question: İçindeki ateşi ne besliyor?
+- id: yikilmak
+  name: yıkılmak
+  words: [yıkmak, çökmek, göçük]
+  weight: 2
+  tone: dark
+  themes: [loss, change]
+  essence: ayakta tutulamayan eski düzen
+  tradition: Yıkılan yerin taşı yenisine temel olur derler.
+  inner: Uzun süredir dayanak bildiğin bir şeyin değiştiğini seziyor olabilirsin.
+  question: Eskisinden hangi taşı yenisine taşırdın?
+- id: batmak
+  name: batmak
+  weight: 2
+  tone: dark
+  themes: [burden, control]
+  essence: yavaş yavaş içine çekilmek
+  tradition: Battı balık yan gider sözü, çabalamayı bırakmanın da bir yol olduğunu şakayla söyler.
+  inner: Uğraştıkça ağırlaşan bir işin içinde olabilirsin.
+  question: Çırpınmayı bıraksan ne olurdu?
+- id: surunmek
+  name: sürünmek
+  words: [sürünerek ilerlemek]
+  weight: 1
+  tone: dark
+  themes: [burden, journey]
+  essence: güçlükle de olsa ilerlemek
+  tradition: Karınca kararınca denir; yol, yürüyemeyene de kendini azar azar verir.
+  inner: Az bir yol için çok çaba harcadığını hissediyor olabilirsin.
+  question: Bu yolu sana ne kolaylaştırır?
+- id: kuculmek
+  name: küçülmek
+  words: [ufalmak]
+  weight: 1
+  tone: neutral
+  themes: [worth, change]
+  essence: gözden düşme ya da hafifleme
+  tradition: Masallarda küçülen kahraman, büyüklerin sığamadığı kapıdan geçer.
+  inner: Bir şeyin, belki de kendi sesinin, eskisi kadar yer tutmadığını fark ediyor olabilirsin.
+  question: Nerede daha çok yer kaplamak isterdin?
+- id: su-dokmek
+  name: su dökmek
+  words: [su serpmek]
+  weight: 1
+  tone: bright
+  themes: [journey, cleansing]
+  essence: iyi dilekle uğurlamak
+  tradition: Gidenin ardından su dökülür; su gibi gitsin, su gibi dönsün diye.
+  inner: Tutamayacağın bir şeyi iyi dilekle bırakmayı deniyor olabilirsin.
+  question: Neyin yolunun açık olmasını diliyorsun?
+- id: dagitmak
+  name: dağıtmak
+  words: [üleştirmek]
+  weight: 1
+  tone: bright
+  themes: [abundance, care]
+  essence: verdikçe çoğalan pay
+  tradition: Lokma, aşure, helva dağıtmak bizde sevinci de acıyı da paylaşmanın yoludur.
+  inner: Elindekini başkalarına ulaştırmak sana anlam veriyor olabilir. Kendi payını ayırmayı da hatırla.
+  question: Verirken kendine ne ayırıyorsun?

@@ -80,7 +80,7 @@
 
 - id: balik
   name: balık
-  words: [hamsi, levrek, lüfer, çipura, alabalık, sazan, uskumru, istavrit, somon, akvaryum]
+  words: [hamsi, levrek, lüfer, çipura, alabalık, sazan, uskumru, istavrit, somon]
   weight: 3
   tone: bright
   themes: [abundance, secret]
@@ -275,7 +275,7 @@
 
 - id: ari
   name: arı
-  words: [bal arısı, eşek arısı, yaban arısı, arı kovanı, kovan]
+  words: [bal arısı, eşek arısı, yaban arısı]
   weight: 2
   tone: neutral
   themes: [abundance, belonging]
@@ -1103,7 +1103,7 @@
 
 - id: kurtcuk
   name: kurtçuk
-  words: [larva, kurtlanmak]
+  words: [larva, kurtlanmak, kurtlu]
   weight: 2
   tone: dark
   themes: [secret, loss]
@@ -1428,3 +1428,44 @@
   tradition: İnsanı bırakmayan dert için "pençesine düştü" denir; tabirlerde pençe, elin erdiği kudrettir.
   inner: Seni sıkıca kavramış bir düşünce olabilir; ya da sen bir şeyi kaybetmemek için fazla sıkıyorsun.
   question: Neyin biraz gevşemesi sana nefes aldırır?
+
+- id: kovan
+  name: kovan
+  weight: 2
+  tone: neutral
+  themes: [abundance, belonging]
+  essence: herkesin çalıştığı uğultulu yuva
+  tradition: Kovan, tabirlerde düzenli haneye ve ortak emeğe benzetilir; çomak sokulmaması öğütlenir.
+  inner: Kalabalık bir düzenin içinde kendi payını ve sınırını arıyor olabilirsin.
+  question: Ortak emekte senin balın hangisi?
+
+- id: akvaryum
+  name: akvaryum
+  weight: 2
+  tone: neutral
+  themes: [confinement, care]
+  essence: camın ardında tutulan duygular
+  tradition: Kaptaki su tabirde ölçülü nasiptir; içindeki can, bakanın eline emanettir.
+  inner: Duygularını güvenli bir uzaklıktan izliyor olabilirsin. Onlar da ara sıra yem ve temiz su ister.
+  question: İlgilenmeyi unuttuğun bir duygun var mı?
+
+- id: tirmalamak
+  name: tırmalamak
+  words: [tırmık izi, pençelemek]
+  weight: 2
+  tone: dark
+  themes: [conflict, trust]
+  essence: yakından gelen küçük ama yakan söz
+  tradition: Kediyi sıkıştırırsan yüzünü tırmalar derler; tırmık, köşeye sıkışanın savunmasıdır.
+  inner: Önemsiz deyip geçtiğin bir davranış sandığından çok canını yakmış olabilir.
+  question: Hangi küçük kırgınlığın hâlâ sızlıyor?
+
+- id: les
+  name: leş
+  weight: 2
+  tone: dark
+  themes: [loss, cleansing]
+  essence: vakti geçmiş, kaldırılmamış bir şey
+  tradition: Eski tabirler leşi, insanın içine sinmeyen ve uzak durmak istediği işe benzetir.
+  inner: Çoktan bitmiş bir meselenin ortada durması seni rahatsız ediyor olabilir.
+  question: Neyi artık toprağa vermek istersin?

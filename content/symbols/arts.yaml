@@ -338,7 +338,7 @@
 
 - id: salincak
   name: salıncak
-  words: [tahterevalli, kaydırak]
+  words: [tahterevalli]
   weight: 2
   tone: bright
   themes: [joy, search]
@@ -360,8 +360,8 @@
 
 - id: oyun
   name: oyun
-  words: [oyun oynamak, körebe, seksek, ip atlamak, top]
-  weight: 1
+  words: [oyun oynamak, körebe, seksek, ip atlamak]
+  weight: 2
   tone: bright
   themes: [joy, trial]
   essence: kuralları olan bir serbestlik
@@ -402,7 +402,7 @@
 
 - id: iskambil
   name: iskambil
-  words: [okey, oyun kâğıdı, iskambil kâğıdı, poker, tombala]
+  words: [oyun kâğıdı, iskambil kâğıdı, poker, tombala]
   weight: 2
   tone: neutral
   themes: [secret, trust]
@@ -476,3 +476,24 @@
   tradition: Her yaz kıyıda yeniden kurulur; çocuklar dalganın geldiğini bile bile kulesini süsler.
   inner: Emek verdiğin bir şeyin ne kadar dayanıklı olduğunu düşünüyorsun. Yapmanın keyfi, sonuç değişse de sende kalır.
   question: Kalıcı olmasa da yapmaya değer bulduğun ne var?
+
+- id: okey
+  name: okey
+  words: [okey taşı]
+  weight: 1
+  tone: bright
+  themes: [belonging, search]
+  essence: eksik taşı beklemek
+  tradition: Okey masası dördüncüsü gelmeden kurulmaz; bizde sohbetin bahanesidir.
+  inner: Elindekileri dizmiş, tek bir parçanın gelmesini bekliyor olabilirsin.
+  question: Beklediğin taş gelmezse elini nasıl kurarsın?
+
+- id: kaydirak
+  name: kaydırak
+  weight: 1
+  tone: bright
+  themes: [joy, control]
+  essence: kendini akışa bırakmanın keyfi
+  tradition: Her yokuşun bir inişi vardır derler; çocuklar o inişi oyuna çevirir.
+  inner: Çabalamadan ilerlemenin nasıl bir şey olduğunu özlüyor olabilirsin.
+  question: Nerede kendini biraz bırakabilirsin?

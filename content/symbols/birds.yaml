@@ -1,7 +1,7 @@
 - id: kus
   name: kuş
   words: [kuşcağız, kuş sürüsü]
-  weight: 3
+  weight: 2
   tone: bright
   themes: [freedom, voice]
   essence: haber ve kanatlanma isteği
@@ -330,7 +330,6 @@
 
 - id: muhabbet-kusu
   name: muhabbet kuşu
-  words: [kanarya, saka kuşu]
   weight: 2
   tone: bright
   themes: [belonging, voice]
@@ -443,3 +442,14 @@
   tradition: Masalda Anka, darda kalınca yakılsın diye kahramana bir tüyünü bırakır.
   inner: Bir şeyi daha hafif tutmanın yolu olabilir. Tüy, geçip gitmiş bir güzelliğin sende kalan küçük hatırasıdır.
   question: Neyi bu kadar ciddiye almasan da olur?
+
+- id: kanarya
+  name: kanarya
+  words: [saka kuşu]
+  weight: 2
+  tone: bright
+  themes: [voice, confinement]
+  essence: küçük bir yerde süren şarkı
+  tradition: Kanarya, eski evlerde pencere önünün neşesiydi; ötüşü iç açıcı söze yorulur.
+  inner: Dar bir alanda bile sesini korumuş bir yanın var. O yanın biraz daha gökyüzü istiyor olabilir.
+  question: Sesin en rahat nerede çıkıyor?

@@ -108,7 +108,7 @@
 
 - id: ayak
   name: ayak
-  words: [topuk, ayak bileği, yalınayak, yalın ayak, çıplak ayak, ayaklarım çıplak]
+  words: [ayak bileği, yalınayak, yalın ayak, çıplak ayak, ayaklarım çıplak, topuk]
   weight: 1
   tone: neutral
   themes: [journey, protection]
@@ -258,7 +258,7 @@
 
 - id: sac-dokulmesi
   name: saç dökülmesi
-  words: [saç dökülmek, saç kopmak, kel, kellik, dazlak, saç elime gelmek, saç elimde kalmak]
+  words: [saç dökülmek, saç kopmak, kel, kellik, dazlak, saç elime gelmek, saç elimde kalmak, saç tutam gelmek]
   weight: 3
   tone: dark
   themes: [worth, loss]
@@ -355,7 +355,7 @@
 - id: kalp
   name: kalp
   words: [yürek]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [love, faith]
   essence: duyguların ve vicdanın merkezi
@@ -419,7 +419,7 @@
 
 - id: parmak
   name: parmak
-  words: [başparmak, serçe parmak, işaret parmağı, yüzük parmağı]
+  words: [başparmak, serçe parmak, işaret parmağı]
   weight: 1
   tone: neutral
   themes: [belonging, control]
@@ -556,7 +556,7 @@
 
 - id: gogus
   name: göğüs
-  words: [meme, sine]
+  words: [meme]
   weight: 2
   tone: neutral
   themes: [care, love]
@@ -751,7 +751,7 @@
 
 - id: dogum-lekesi
   name: doğum lekesi
-  words: [et beni, çil]
+  words: [çil]
   weight: 1
   tone: neutral
   themes: [worth]
@@ -773,7 +773,7 @@
 
 - id: kirisiklik
   name: kırışıklık
-  words: [kırışık, yaşlanmak, ihtiyarlamak]
+  words: [kırışık]
   weight: 2
   tone: neutral
   themes: [change, worth]
@@ -1074,3 +1074,58 @@
   tradition: Tabirciler serin akan gözyaşını sevince, sıcak akanı tasaya yorar; halk onu rahmet diye de anar.
   inner: Gündüz sırası gelmeyen bir duygu gece kendine yol bulmuş. Yumuşamak, dağılmak demek değil.
   question: En son neye gözlerin doldu?
+
+- id: burun-kanamasi
+  name: burun kanaması
+  words: [burun kanamak, burundan kan gelmek]
+  weight: 3
+  tone: dark
+  themes: [burden, exposure]
+  essence: saklanamayan bir zorlanma
+  tradition: Burnu bile kanamadan sözü, bizde bir işten eksilmeden çıkmanın ölçüsüdür.
+  inner: Belli etmemeye çalıştığın bir yorgunluk kendini gösteriyor olabilir.
+  question: Nerede gücünün üstünde çabalıyorsun?
+
+- id: sac-ormek
+  name: saç örmek
+  words: [saç örgüsü, belik]
+  weight: 2
+  tone: bright
+  themes: [care, belonging]
+  essence: dağınığı sevgiyle toparlamak
+  tradition: Anadolu'da kızların saçını büyükleri örer, her beliğe bir dilek katardı.
+  inner: Dağılan düşüncelerini bir araya getirecek sakin bir ele ihtiyaç duyuyor olabilirsin.
+  question: Hayatının hangi tellerini birleştirmek istiyorsun?
+
+- id: sac-boyamak
+  name: saç boyamak
+  words: [saç boyatmak, saç boyası]
+  weight: 2
+  tone: neutral
+  themes: [change, worth]
+  essence: başka türlü görünme isteği
+  tradition: Saça kına yakmak eskiden bayramın ve yeni bir dönemin hazırlığıydı.
+  inner: İçindeki değişimin dışarıdan da fark edilmesini istiyor olabilirsin.
+  question: Sende neyin değiştiğini görsünler isterdin?
+
+- id: ben-leke
+  name: ben
+  words: [et beni]
+  weight: 2
+  tone: neutral
+  themes: [worth, exposure]
+  essence: seni sen yapan küçük iz
+  tradition: Divan şairleri yanaktaki beni güzelliğin mührü saymıştır.
+  inner: Kendinde küçük bir ayrıntıyı gözünde büyütüyor olabilirsin.
+  question: Kusur sandığın hangi yanın aslında imzan?
+
+- id: yaslanmak
+  name: yaşlanmak
+  words: [ihtiyarlamak, saç ağarmak, saç beyazlamak, ak saç]
+  weight: 2
+  tone: neutral
+  themes: [change, loss]
+  essence: zamanın geçtiğini fark etmek
+  tradition: Saçtaki ak, tabirlerde vakara ve olgunluğa yorulur.
+  inner: Zamanını neye verdiğini tartıyor olabilirsin. Bu sahne ömrü değil, öncelikleri anlatır.
+  question: Ertelemek istemediğin şey ne?

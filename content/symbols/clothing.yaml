@@ -1,6 +1,6 @@
 - id: ayakkabi
   name: ayakkabı
-  words: [pabuç, kundura, spor ayakkabı, topuklu ayakkabı, potin, ayak kabı]
+  words: [pabuç, kundura, spor ayakkabı, topuklu ayakkabı, potin, ayak kabı, topuklu, krampon]
   weight: 2
   tone: neutral
   themes: [journey, worth]
@@ -53,7 +53,6 @@
 
 - id: gelinlik
   name: gelinlik
-  words: [duvak]
   weight: 3
   tone: bright
   themes: [change, love]
@@ -144,7 +143,7 @@
 
 - id: basortusu
   name: başörtüsü
-  words: [eşarp, türban, tülbent, baş örtüsü]
+  words: [eşarp, türban, tülbent, baş örtüsü, yazma, yemeni]
   weight: 2
   tone: neutral
   themes: [protection, worth]
@@ -188,7 +187,7 @@
 
 - id: corap
   name: çorap
-  words: [patik, külotlu çorap]
+  words: [külotlu çorap]
   weight: 1
   tone: neutral
   themes: [care, protection]
@@ -230,7 +229,7 @@
 
 - id: palto
   name: palto
-  words: [mont, manto, kaban, pardösü, yağmurluk]
+  words: [manto, pardösü]
   weight: 1
   tone: neutral
   themes: [protection]
@@ -464,7 +463,7 @@
 
 - id: cizme
   name: çizme
-  words: [postal, yağmur çizmesi, çarık, bot]
+  words: [yağmur çizmesi, çarık]
   weight: 1
   tone: neutral
   themes: [protection, journey]
@@ -688,3 +687,68 @@
   tradition: Nişanlığı çoğu yörede oğlan evi alır; o elbise, verilen sözün herkese duyurulmasıdır.
   inner: İçinde verilmiş ama henüz tamamına ermemiş bir kararın heyecanı var. Aradaki bu dönem, emin olmak için tanınmış vakittir.
   question: Hangi niyetini artık başkalarına da söylemeye hazırsın?
+
+- id: duvak
+  name: duvak
+  weight: 2
+  tone: bright
+  themes: [change, secret]
+  essence: eşikte örtülen yüz
+  tradition: Duvak açma, eski düğünlerde yeni bir hayata kabul edilmenin töreniydi.
+  inner: Bir değişimin eşiğinde, kendini ne kadar göstereceğine karar veriyor olabilirsin.
+  question: Hangi yanını göstermek için doğru anı bekliyorsun?
+
+- id: mont
+  name: mont
+  words: [kaban, yağmurluk]
+  weight: 1
+  tone: neutral
+  themes: [protection]
+  essence: sert havaya karşı gündelik korunak
+  tradition: Kışlık giysi tabirde, zor günde insanı saran tedbir diye okunur.
+  inner: Dışarıya çıkarken üstüne bir kat daha mesafe alıyor olabilirsin.
+  question: Kimin yanında önünü iliklemene gerek kalmıyor?
+
+- id: patik
+  name: patik
+  words: [bebek patiği]
+  weight: 2
+  tone: bright
+  themes: [care, beginning]
+  essence: ilmek ilmek hazırlanan karşılama
+  tradition: Patik, gelmesi beklenen için örülür; çeyizde ve beşik başında iyi dileğin yerini tutar.
+  inner: Henüz ortada olmayan bir şeye şimdiden sevgi biriktiriyor olabilirsin.
+  question: Neyi sabırla hazırlıyorsun?
+
+- id: bot
+  name: bot
+  words: [postal]
+  weight: 1
+  tone: neutral
+  themes: [journey, protection]
+  essence: zor zeminde sağlam basmak
+  tradition: Ayağını sıcak tut derler; kalın ayakkabı tabirde çetin yola hazırlıktır.
+  inner: Yolun kolay olmadığını biliyor, kendini ona göre donatıyor olabilirsin.
+  question: Bu yolda sana ne dayanıklılık veriyor?
+
+- id: tesettur
+  name: tesettür
+  words: [başını kapatmak, başımı kapatmak, başım kapalı, başını örtmek, başımı örtmek]
+  weight: 2
+  tone: neutral
+  themes: [protection, faith]
+  essence: mahremini kendi ölçünle korumak
+  tradition: Örtünmek tabirlerde korunmaya, sırrın saklı kalmasına yorulur.
+  inner: Neyi kendine saklayıp neyi göstereceğini yeniden düşünüyor olabilirsin. Rüya bir buyruk vermez, yalnızca soruyu önüne koyar.
+  question: Yalnız sana ait kalmasını istediğin ne var?
+
+- id: sarik
+  name: sarık
+  words: [takke, kavuk]
+  weight: 2
+  tone: neutral
+  themes: [worth, faith]
+  essence: başta taşınan ağırbaşlılık
+  tradition: Sarık eski tabirlerde ilme ve itibara işaret sayılır; Nasreddin Hoca ise marifetin kavukta olmadığını söyler.
+  inner: Kimin sözüne, neden saygı duyduğunu tartıyor olabilirsin.
+  question: Senin gözünde bir insanı saygın kılan ne?

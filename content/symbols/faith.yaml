@@ -263,7 +263,7 @@
 
 - id: dua
   name: dua
-  words: [dua etmek, dua okumak, niyaz, amin]
+  words: [dua etmek, dua okumak, niyaz, amin, dua edememek]
   weight: 2
   tone: bright
   themes: [faith, voice]
@@ -333,7 +333,7 @@
 
 - id: hac
   name: hac
-  words: [hacca gitmek, umre, umreye gitmek, hacı, ihram, arafat, medine]
+  words: [hacca gitmek, umre, umreye gitmek, hacı, ihram, arafat]
   weight: 3
   tone: bright
   themes: [journey, faith]
@@ -399,6 +399,7 @@
 
 - id: kefen
   name: kefen
+  words: [kefenlemek]
   weight: 3
   tone: dark
   themes: [change, cleansing]
@@ -431,7 +432,7 @@
 
 - id: zekat
   name: zekât
-  words: [zekat, sadaka, fitre, sadaka vermek, hayır yapmak]
+  words: [zekat, fitre]
   weight: 2
   tone: bright
   themes: [abundance, care]
@@ -552,7 +553,7 @@
 
 - id: minare
   name: minare
-  words: [şerefe, kubbe]
+  words: [şerefe]
   weight: 2
   tone: bright
   themes: [faith, voice]
@@ -639,7 +640,7 @@
 
 - id: ramazan
   name: ramazan
-  words: [iftar, sahur, mahya]
+  words: [sahur, mahya]
   weight: 2
   tone: bright
   themes: [belonging, peace]
@@ -845,3 +846,68 @@
   tradition: Cem, dargınlar barışıp herkes birbirinden razı olmadan başlamaz; lokma da eşit bölünür.
   inner: Kimsenin üstte ya da altta olmadığı bir beraberlik arıyorsun. Gönlün, içindeki küslükleri yatıştırmak istiyor.
   question: Kendinden razı mısın?
+
+- id: medine
+  name: medine
+  words: [ravza, mescid-i nebevi]
+  weight: 3
+  tone: bright
+  themes: [faith, peace]
+  essence: kabul görülen ve dinlenilen menzil
+  tradition: Medine hicret edeni bağrına basan şehirdir; tabirlerde emniyete ve gönül ferahlığına yorulur.
+  inner: Yorulduğun bir yolun sonunda hoş karşılanmayı diliyor olabilirsin.
+  question: Kalbin en çok nerede yatışıyor?
+
+- id: kubbe
+  name: kubbe
+  weight: 2
+  tone: bright
+  themes: [protection, faith]
+  essence: üstünü örten geniş bir huzur
+  tradition: Gök kubbe altında hoş bir seda bırakmak, eskilerin ömürden beklediği şeydi.
+  inner: Dağınık parçalarını tek bir çatı altında toplamak istiyor olabilirsin.
+  question: Sana hem geniş hem korunaklı gelen yer neresi?
+
+- id: sadaka
+  name: sadaka
+  words: [sadaka vermek, hayır yapmak]
+  weight: 2
+  tone: bright
+  themes: [care, faith]
+  essence: gösterişsiz verilen iyilik
+  tradition: Az sadaka çok belayı savar denir; verenin eli tabirde hep hayırla anılır.
+  inner: İçindeki ağırlığı bir iyiliğe çevirerek hafifletmek istiyor olabilirsin.
+  question: Kimse bilmeden yapabileceğin küçük bir iyilik ne?
+
+- id: iftar
+  name: iftar
+  words: [oruç açmak]
+  weight: 2
+  tone: bright
+  themes: [abundance, faith]
+  essence: sabrın sonundaki ilk lokma
+  tradition: Oruçlunun iki sevincinden biri iftardır denir; o sofra kavuşmaya ve şükre yorulur.
+  inner: Uzun süre kendini tuttuğun bir konuda artık nefes almak istiyor olabilirsin.
+  question: Beklediğine değen ne oldu hayatında?
+
+- id: gasilhane
+  name: gasilhane
+  words: [ölü yıkamak, cenaze yıkamak, teneşir]
+  weight: 3
+  tone: dark
+  themes: [cleansing, loss]
+  essence: biteni özenle uğurlamak
+  tradition: Gideni yıkamak bizde son hizmettir; incitmeden ve gördüğünü saklayarak yapılır.
+  inner: Bu sahne bir haber taşımaz. Kapanmış bir dönemi temiz bir gönülle bırakmaya çalışıyor olabilirsin.
+  question: Neye hakkını vererek veda etmek istersin?
+
+- id: dirilmek
+  name: dirilmek
+  words: [mezardan kalkmak, hayata dönmek, canlanmak]
+  weight: 3
+  tone: neutral
+  themes: [beginning, longing]
+  essence: bitti sanılanın geri gelişi
+  tradition: Tabirnameler dirilmeyi, umut kesilmiş bir işin yeniden hatırlanmasıyla açıklar.
+  inner: Kapandığını düşündüğün bir duygu hâlâ canlı olabilir. Özlem de uykuda en çok bu yolu seçer.
+  question: İçinde yeniden kıpırdayan ne var?

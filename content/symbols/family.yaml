@@ -1,7 +1,7 @@
 - id: anne
   name: anne
   words: [annecik, anacık, valide, anam]
-  weight: 3
+  weight: 2
   tone: bright
   themes: [care, belonging]
   essence: şefkat ve koşulsuz kabul ihtiyacı
@@ -29,7 +29,7 @@
 - id: baba
   name: baba
   words: [babacık, peder]
-  weight: 3
+  weight: 2
   tone: neutral
   themes: [protection, worth]
   essence: dayanak ve onaylanma isteği
@@ -56,7 +56,7 @@
 
 - id: kardes
   name: kardeş
-  words: [kız kardeş, erkek kardeş, birader, bacı]
+  words: [kız kardeş, erkek kardeş, birader, bacı, gardaş]
   weight: 2
   tone: neutral
   themes: [belonging, care]
@@ -128,7 +128,7 @@
 
 - id: es
   name: eş
-  words: [koca, karım, karısı, zevce, hayat arkadaşı]
+  words: [koca, karım, karısı, zevce, hayat arkadaşı, beyim, hanımım, kocacık]
   weight: 2
   tone: neutral
   themes: [love, trust]
@@ -184,7 +184,7 @@
 
 - id: eski-sevgili
   name: eski sevgili
-  words: [eski erkek arkadaş, eski kız arkadaş, eski nişanlı, eski flört, ilk aşk, eski aşk, eskisevgili, ex sevgili, ayrıldığım sevgili, ayrıldığım kişi]
+  words: [eski erkek arkadaş, eski kız arkadaş, eski nişanlı, eski flört, ilk aşk, eski aşk, eskisevgili, ex sevgili, ayrıldığım sevgili, ayrıldığım kişi, ex, çocukluk aşkı, lise aşkı]
   weight: 3
   tone: neutral
   themes: [longing, love]
@@ -391,7 +391,7 @@
 
 - id: nine
   name: nine
-  words: [anneanne, babaanne, büyükanne, büyük anne, nene, anane, babanne, annane]
+  words: [büyükanne, büyük anne, nene]
   weight: 2
   tone: bright
   themes: [care, longing]
@@ -682,7 +682,7 @@
 
 - id: kayinbirader
   name: kayınbirader
-  words: [kayınço, kayın birader]
+  words: [kayınço, kayın birader, kaynım]
   weight: 1
   tone: neutral
   themes: [belonging, burden]
@@ -729,7 +729,7 @@
 
 - id: hoslanilan-kisi
   name: hoşlanılan kişi
-  words: [hoşlandığım kişi, hoşlandığım çocuk, hoşlandığım kız, hoşlandığım adam, sevdiğim kişi, sevdiğim adam, platonik, sevdiğim çocuk, sevdiğim kız]
+  words: [hoşlandığım kişi, hoşlandığım çocuk, hoşlandığım kız, hoşlandığım adam, sevdiğim kişi, sevdiğim adam, platonik, sevdiğim çocuk, sevdiğim kız, crush, hoşlandığı kişi, hoşlandığım biri, flört, platoniğim]
   weight: 3
   tone: bright
   themes: [love, secret]
@@ -871,7 +871,7 @@
 
 - id: cocukluk
   name: çocukluk
-  words: [çocukluk hâli, küçüklük]
+  words: [çocukluk hâli, küçüklük, küçüklüğüm]
   weight: 2
   tone: neutral
   themes: [longing, care]
@@ -923,3 +923,35 @@
   tradition: Eski dost düşman olmaz denir; her şeyin yenisi, dostun eskisi makbul sayılır.
   inner: Yolların ayrıldığı biri, onun yanındaki hâlini hatırlatır. Her dostluğun sürmesi gerekmez, ama bıraktığı iz senindir.
   question: O dostlukta bulduğun neyi bugün de arıyorsun?
+
+- id: anneanne
+  name: anneanne
+  words: [anane, annane]
+  weight: 2
+  tone: bright
+  themes: [care, longing]
+  essence: karşılık beklemeyen eski bir sıcaklık
+  tradition: Torun, evladın balı sayılır; anneanne rüyaları da hayır duasına ve ocağın bereketine yorulur.
+  inner: Hiçbir şey başarman gerekmeden sevildiğin bir yeri özlüyor olabilirsin. Annenin annesi, sana kuşaktan kuşağa geçen huyları da hatırlatır.
+  question: Anne tarafından sana geçen hangi huyunu seviyorsun?
+
+- id: babaanne
+  name: babaanne
+  words: [babanne]
+  weight: 2
+  tone: bright
+  themes: [belonging, longing]
+  essence: ailenin kökü ve sözlü hafızası
+  tradition: Eski evlerde babaanne baş köşede oturur, son sözü söylerdi; tabirde de köke ve öğüde işaret sayılır.
+  inner: Nereden geldiğini bilmek, bugünlerde sana dayanak oluyor olabilir. İçindeki görmüş geçirmiş ses söz istiyor.
+  question: Büyüklerinden duyduğun hangi söz hâlâ kulağında?
+
+- id: yavru
+  name: yavru
+  weight: 1
+  tone: bright
+  themes: [care, beginning]
+  essence: korunmak isteyen küçük bir can
+  tradition: Kuzguna yavrusu şahin görünür derler; yavru, tabirde gönül verilen ve üstüne titrenen şeydir.
+  inner: Henüz kendi başına duramayan bir hevesin ilgi bekliyor olabilir.
+  question: Hayatında hangi küçük şey senin özenine muhtaç?

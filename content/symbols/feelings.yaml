@@ -60,7 +60,7 @@
   question: Bu sevincin küçük bir benzerini bugün nerede bulabilirsin?
 - id: uzuntu
   name: üzüntü
-  words: [üzülmek, hüzün, keder, üzgün, hüzünlenmek, kahrolmak, gam]
+  words: [üzülmek, hüzün, keder, üzgün, hüzünlenmek, kahrolmak]
   weight: 1
   tone: dark
   themes: [loss, cleansing]
@@ -180,7 +180,7 @@
   question: İçin neyi artık almıyor?
 - id: merhamet
   name: merhamet
-  words: [şefkat, acıma duygusu, içi sızlamak, içim sızlamak, kıyamamak]
+  words: [şefkat, acıma duygusu, içi sızlamak, içim sızlamak]
   weight: 1
   tone: bright
   themes: [care]

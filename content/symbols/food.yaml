@@ -122,7 +122,7 @@
 - id: domates
   name: domates
   words: [salça]
-  weight: 1
+  weight: 2
   tone: bright
   themes: [joy, belonging]
   essence: gündelik hayatın canlı tadı
@@ -326,7 +326,7 @@
 - id: cay
   name: çay
   words: [demli çay]
-  weight: 1
+  weight: 2
   tone: bright
   themes: [belonging, peace]
   essence: sohbet ve demlenen zaman
@@ -884,7 +884,7 @@
 
 - id: yogurt
   name: yoğurt
-  words: [ayran, cacık]
+  words: [cacık]
   weight: 1
   tone: bright
   themes: [peace, trust]
@@ -1214,7 +1214,7 @@
 
 - id: gazoz
   name: gazoz
-  words: [soda, maden suyu]
+  words: [soda, maden suyu, kola]
   weight: 1
   tone: bright
   themes: [joy, longing]
@@ -1288,3 +1288,23 @@
   tradition: Mevlitte misafirin avucuna gül suyu dökülür; güllaç da kokusunu ondan alır.
   inner: Geçmiş bir güzelliğin özü sende kalmış olabilir. Gül solsa da kokusu başka bir biçimde sürer.
   question: Hangi güzel anının kokusu hâlâ üstünde?
+
+- id: kilcik
+  name: kılçık
+  weight: 2
+  tone: dark
+  themes: [voice, conflict]
+  essence: güzel şeyin içindeki küçük pürüz
+  tradition: Gülü seven dikenine, balığı seven kılçığına katlanır derler.
+  inner: Yutamadığın ama dile de getiremediğin ufak bir şey olabilir.
+  question: Boğazına takılan söz hangisi?
+
+- id: ayran
+  name: ayran
+  weight: 1
+  tone: bright
+  themes: [peace, abundance]
+  essence: harareti alan sade ikram
+  tradition: Yoldan gelene önce ayran verilir; ak içecek tabirde temiz rızık sayılır.
+  inner: Kızışmış bir konuyu sade bir şeyle serinletmek istiyor olabilirsin.
+  question: İçini en kolay ne ferahlatıyor?

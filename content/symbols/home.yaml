@@ -441,7 +441,7 @@
 - id: hali
   name: halı
   words: [kilim]
-  weight: 1
+  weight: 2
   tone: bright
   themes: [belonging, peace]
   essence: ilmek ilmek kurulan düzen
@@ -624,7 +624,7 @@
 - id: cam
   name: cam
   words: [cam kırığı, cam parçası]
-  weight: 2
+  weight: 1
   tone: neutral
   themes: [exposure, trust]
   essence: saydam ve kırılgan bir sınır
@@ -738,8 +738,7 @@
 
 - id: yorgan
   name: yorgan
-  words: [battaniye]
-  weight: 1
+  weight: 2
   tone: bright
   themes: [protection, peace]
   essence: sarılıp korunma isteği
@@ -771,7 +770,7 @@
 
 - id: lamba
   name: lamba
-  words: [ampul, avize, abajur]
+  words: [ampul, avize, abajur, floresan, kandil]
   weight: 1
   tone: bright
   themes: [search, beginning]
@@ -787,7 +786,6 @@
 
 - id: musluk
   name: musluk
-  words: [lavabo, evye]
   weight: 1
   tone: neutral
   themes: [control, cleansing]
@@ -863,7 +861,6 @@
 
 - id: mobilya
   name: mobilya
-  words: [ev eşyası]
   weight: 1
   tone: neutral
   themes: [belonging, change]
@@ -940,7 +937,7 @@
 - id: kova
   name: kova
   words: [bakraç]
-  weight: 1
+  weight: 2
   tone: neutral
   themes: [abundance, burden]
   essence: taşıyabildiğin kadarı
@@ -961,7 +958,7 @@
 - id: sabun
   name: sabun
   words: [şampuan, deterjan]
-  weight: 1
+  weight: 2
   tone: bright
   themes: [cleansing]
   essence: izleri çıkarma isteği
@@ -1026,7 +1023,7 @@
 
 - id: tabak
   name: tabak
-  words: [kase, kâse, çanak, porselen, tas]
+  words: [porselen]
   weight: 1
   tone: neutral
   themes: [abundance, care]
@@ -1158,7 +1155,7 @@
 
 - id: testi
   name: testi
-  words: [çömlek, ibrik, sürahi, küp]
+  words: [çömlek, ibrik, sürahi]
   weight: 1
   tone: neutral
   themes: [abundance, care]
@@ -1225,7 +1222,7 @@
 - id: sepet
   name: sepet
   words: [küfe]
-  weight: 1
+  weight: 2
   tone: bright
   themes: [abundance, burden]
   essence: toplayıp biriktirdiklerin
@@ -1257,7 +1254,6 @@
 
 - id: masa-ortusu
   name: masa örtüsü
-  words: [örtü]
   weight: 1
   tone: neutral
   themes: [exposure, belonging]
@@ -1341,3 +1337,88 @@
   tradition: Hamam tasının yerini almıştır; baştan dökülen temiz su tabirde tasadan arınmaya yorulur.
   inner: Duş, günle arana çektiğin kısa bir çizgidir. Uzun bir tatil bulamasan da birkaç dakikalık yalnızlık seni toparlayabilir.
   question: Gün içinde kendini nasıl sıfırlıyorsun?
+
+- id: lavabo
+  name: lavabo
+  words: [evye]
+  weight: 1
+  tone: neutral
+  themes: [cleansing, loss]
+  essence: günün kirini akıtıp göndermek
+  tradition: Elini yüzünü yıkamak halk arasında tasayı üstünden atmanın ilk adımıdır.
+  inner: Küçük sıkıntıları biriktirmeden akıtmaya ihtiyaç duyuyor olabilirsin; bazen de değerli bir şeyin arada kayıp gitmesinden çekinirsin.
+  question: Bugünden neyi akıp gitmeye bırakabilirsin?
+
+- id: tas-kap
+  name: tas
+  words: [kase, kâse, çanak]
+  weight: 1
+  tone: neutral
+  themes: [abundance, care]
+  essence: payına düşen kadarı
+  tradition: Bir tas çorba, bir tas su bizde ikramın en küçük ve en makbul ölçüsüdür.
+  inner: Çok şey değil, yetecek kadarını istiyor olabilirsin.
+  question: Sana şu an ne kadarı yeter?
+
+- id: kup
+  name: küp
+  weight: 2
+  tone: neutral
+  themes: [secret, abundance]
+  essence: dipte saklanan birikim
+  tradition: Masallarda define hep küpten çıkar; keskin sirkenin de küpüne zarar verdiği söylenir.
+  inner: Uzun zamandır içinde tuttuğun bir şey mayalanmış olabilir; tatlı mı keskin mi, açınca anlaşılır.
+  question: İçinde neyi biriktiriyorsun?
+
+- id: battaniye
+  name: battaniye
+  weight: 1
+  tone: bright
+  themes: [protection, peace]
+  essence: sarınılan yumuşak bir teselli
+  tradition: Uyuyanın üstüne kar yağar derler; üstünü örtmek bizde sevginin sessiz hâlidir.
+  inner: Açıklama yapmadan sarılıp dinlenmeye ihtiyacın olabilir.
+  question: Seni en çabuk ne ısıtıyor?
+
+- id: esya
+  name: eşya
+  weight: 1
+  tone: neutral
+  themes: [burden, belonging]
+  essence: biriktirdiklerin ve vazgeçemediklerin
+  tradition: Mal canın yongasıdır denir; ev eşyası tabirde insanın düzenini ve alışkanlıklarını anlatır.
+  inner: Sahip olduklarının hangisinin sana ait, hangisinin yük olduğunu ayıklıyor olabilirsin.
+  question: Yanına yalnızca üç şey alsan neyi seçerdin?
+
+- id: tup
+  name: tüp
+  words: [mutfak tüpü, gaz kaçağı, doğalgaz, gaz kokusu]
+  weight: 2
+  tone: dark
+  themes: [threat, control]
+  essence: sessizce biriken basınç
+  tradition: Ocağı söndürmeden evden çıkılmaz; ateşi besleyen şey bizde hep dikkatle anılır.
+  inner: Söylenmeyen bir gerginlik havada asılı duruyor olabilir. Küçük bir pencere açmak bile basıncı düşürür.
+  question: İçinde tuttuğun neyi azar azar söyleyebilirsin?
+
+- id: kuf
+  name: küf
+  words: [küflenmek, rutubet]
+  weight: 2
+  tone: dark
+  themes: [cleansing, secret]
+  essence: havasız kalmış eski bir mesele
+  tradition: İşleyen demir ışıldar, duran ekmek küflenir; küf halk dilinde ihmalin izidir.
+  inner: Uzun süredir açmadığın bir konu ışık ve hava istiyor olabilir.
+  question: Hayatının hangi köşesini havalandırmak iyi gelirdi?
+
+- id: kir-pislik
+  name: kir
+  words: [pislik, kirlenmek]
+  weight: 1
+  tone: dark
+  themes: [cleansing, exposure]
+  essence: üstünde kalmış hoşnutsuzluk
+  tradition: Akan su kir tutmaz denir; kir tabirde kalıcı bir kusur değil, yıkanınca çıkan tasadır.
+  inner: Sana ait olmayan bir sözün ya da ortamın izi üstünde kalmış olabilir.
+  question: Neyden arınmak seni hafifletirdi?

@@ -1,6 +1,6 @@
 - id: su
   name: su
-  weight: 3
+  weight: 2
   tone: neutral
   themes: [cleansing, peace]
   essence: duyguların akışı ve arınma
@@ -278,7 +278,7 @@
 
 - id: sel
   name: sel
-  words: [su baskını, tufan, taşkın, su basmak, su altında kalmak, sular yükselmek, nehir taşmak, dere taşmak]
+  words: [su baskını, tufan, taşkın, su basmak, su altında kalmak, sular yükselmek, nehir taşmak, dere taşmak, su basması]
   weight: 3
   tone: dark
   themes: [control, burden]
@@ -321,7 +321,7 @@
 
 - id: yangin
   name: yangın
-  words: [orman yangını, ev yanmak, bina yanmak, orman yanmak, her yer yanmak, mutfak yanmak, alev almak, alevler içinde, cayır cayır, alevler sarmak]
+  words: [orman yangını, ev yanmak, bina yanmak, orman yanmak, her yer yanmak, mutfak yanmak, alev almak, alevler içinde, cayır cayır, alevler sarmak, cami yanmak, okul yanmak, apartman yanmak, araba yanmak, oda yanmak, tarla yanmak, yangın çıkmak]
   weight: 3
   tone: dark
   themes: [threat, control]
@@ -917,3 +917,79 @@
   tradition: Tasavvufta kutup, her şey dönerken yerinde duran kişidir; anlaşamayanlara da zıt kutuplar denir.
   inner: Herkesten çok uzakta, kendi sessizliğinde hissediyor olabilirsin. O açıklık zihni dinlendirir ama insan sıcaklık da ister.
   question: Sana en son kim sıcak davrandı?
+
+- id: yuva
+  name: yuva
+  weight: 2
+  tone: bright
+  themes: [belonging, protection]
+  essence: çöp çöp kurulan sığınak
+  tradition: Yuva bozmak bizde büyük günah, yuva kurmak büyük sevap sayılır.
+  inner: Kendini ait hissedeceğin yeri küçük parçalardan kuruyor olabilirsin.
+  question: Bir yeri senin için yuva yapan ne?
+
+- id: delik
+  name: delik
+  words: [oyuk]
+  weight: 1
+  tone: neutral
+  themes: [secret, loss]
+  essence: bir şeyin sızdığı küçük açıklık
+  tradition: Küçük delik büyük gemiyi batırır derler; ama ışık da içeri oradan girer.
+  inner: Gücünün ya da vaktinin nereden eksildiğini arıyor olabilirsin.
+  question: Enerjin en çok nereden sızıyor?
+
+- id: bosluk
+  name: boşluk
+  words: [hiçlik]
+  weight: 2
+  tone: dark
+  themes: [control, search]
+  essence: tutunacak yer bulamama hissi
+  tradition: Tasavvufta boşluk yokluk sayılmaz; dolmak için önce kabın boşalması gerektiği söylenir.
+  inner: Eskisinin bittiği, yenisinin başlamadığı bir aralıkta olabilirsin.
+  question: Bu aralıkta sana ne dayanak oluyor?
+
+- id: yukseklik
+  name: yükseklik
+  words: [yükseklik korkusu, yüksek bir yer]
+  weight: 2
+  tone: neutral
+  themes: [control, worth]
+  essence: geniş manzaranın verdiği baş dönmesi
+  tradition: Yüksek yer tabirde mertebedir; yüce dağın başı dumanlı olur diye de eklenir.
+  inner: Vardığın ya da göz diktiğin yer seni hem çekiyor hem ürkütüyor olabilir.
+  question: Yükselirken neye tutunmak istersin?
+
+- id: yansima
+  name: yansıma
+  words: [yansımak]
+  weight: 2
+  tone: neutral
+  themes: [worth, secret]
+  essence: kendine dışarıdan bakmak
+  tradition: Suya düşen suret, divan şiirinde aslını aratan bir hayaldir.
+  inner: Göründüğün kişiyle hissettiğin kişi arasındaki farkı yokluyor olabilirsin.
+  question: Kendine bakınca ilk neyi görüyorsun?
+
+- id: ses
+  name: ses
+  words: [gürültü, uğultu]
+  weight: 1
+  tone: neutral
+  themes: [voice, secret]
+  essence: kaynağı aranan bir çağrı
+  tradition: Rüyada duyulan ses eski tabirlerde olduğu gibi alınır, başka şeye yorulmaz.
+  inner: İçinde bir süredir duyulmayı bekleyen bir düşünce olabilir.
+  question: Her şey sussa içinden ne duyardın?
+
+- id: gubre
+  name: gübre
+  words: [tezek]
+  weight: 1
+  tone: neutral
+  themes: [abundance, change]
+  essence: çürüyenden gelen bereket
+  tradition: Köylü gübreye burun kıvırmaz; tarlanın gücü ondan bilinir.
+  inner: Tatsız bir deneyim, fark etmeden seni besleyen toprağa dönüşüyor olabilir.
+  question: Zor bir dönemden sana ne kaldı?

@@ -571,7 +571,7 @@
 - id: iplik
   name: iplik
   words: [yumak, makara, yün]
-  weight: 1
+  weight: 2
   tone: neutral
   themes: [search, care]
   essence: ince ince süren bir bağ
@@ -613,8 +613,8 @@
 
 - id: kutu
   name: kutu
-  words: [koli, paket, kargo]
-  weight: 1
+  words: [koli, paket, karton kutu]
+  weight: 2
   tone: neutral
   themes: [secret]
   essence: içi merak edilen şey
@@ -624,7 +624,7 @@
 
 - id: torba
   name: torba
-  words: [poşet, çuval]
+  words: [poşet]
   weight: 1
   tone: neutral
   themes: [burden]
@@ -667,7 +667,7 @@
 
 - id: olta
   name: olta
-  words: [balık ağı, çengel, kanca]
+  words: [balık ağı, kanca]
   weight: 1
   tone: neutral
   themes: [search, peace]
@@ -798,7 +798,7 @@
 
 - id: firca
   name: fırça
-  words: [boya fırçası, tuval, boya]
+  words: [boya fırçası, tuval]
   weight: 1
   tone: bright
   themes: [joy, change]
@@ -841,7 +841,7 @@
 
 - id: kibrit
   name: kibrit
-  words: [çakmak, çıra]
+  words: [çıra]
   weight: 1
   tone: neutral
   themes: [beginning, conflict]
@@ -862,7 +862,7 @@
 
 - id: odun
   name: odun
-  words: [kütük, tahta]
+  words: [kütük]
   weight: 1
   tone: neutral
   themes: [burden, protection]
@@ -1058,7 +1058,7 @@
 
 - id: can-sesi
   name: çan sesi
-  words: [kilise çanı, çan çalmak]
+  words: [kilise çanı, çan çalmak, çan]
   weight: 1
   tone: neutral
   themes: [voice]
@@ -1237,3 +1237,150 @@
   tradition: Eski tabirlerde geçmez; ibrik ve peşkir gibi temizliğe yarayan şeyler ferahlıkla birlikte anılır.
   inner: Bazı ihtiyaçlar sözünü etmeye değmez görünür, eksilince insanı zorda bırakır. Onları dile getirmekte utanılacak bir şey yok.
   question: Küçük diye istemeye çekindiğin ne var?
+
+- id: top
+  name: top
+  words: [futbol topu]
+  weight: 1
+  tone: bright
+  themes: [joy, control]
+  essence: elden ele geçen sıra
+  tradition: Top sende demek, sözün ve sıranın sana geldiğini anlatır.
+  inner: Bir konuda hamle yapmakla pas vermek arasında kalmış olabilirsin.
+  question: Şu an top kimde?
+
+- id: cuval
+  name: çuval
+  weight: 1
+  tone: neutral
+  themes: [burden, secret]
+  essence: içi görünmeyen ağır yük
+  tradition: Mızrak çuvala sığmaz derler; dolu çuval tabirde hem erzak hem zahmettir.
+  inner: Ne olduğuna bakmadan taşıdığın şeyler birikmiş olabilir.
+  question: Sırtındakini indirip içine baksan ne bulurdun?
+
+- id: kargo
+  name: kargo
+  words: [sipariş, kargo paketi]
+  weight: 1
+  tone: neutral
+  themes: [voice, search]
+  essence: yolda olan bir beklenti
+  tradition: Uzaktan gelen emanet, eski tabirlerde haberle ve hatırlanmakla bir tutulur.
+  inner: Sonucu başkalarının elinde olan bir şeyi bekliyor olabilirsin.
+  question: Beklerken neyi kendin yapabilirsin?
+
+- id: cakmak
+  name: çakmak
+  weight: 1
+  tone: neutral
+  themes: [beginning, control]
+  essence: elinin altındaki küçük kıvılcım
+  tradition: Ateş istemek komşuluğun en eski bahanesidir; kıvılcım tabirde niyetin ilk anına benzetilir.
+  inner: Bir şeyi başlatacak güç sende olabilir; mesele onu nerede kullanacağın.
+  question: Hangi hevesin tek bir kıvılcım bekliyor?
+
+- id: tahta
+  name: tahta
+  words: [kalas]
+  weight: 1
+  tone: neutral
+  themes: [control, protection]
+  essence: bastığın yerin sağlamlığı
+  tradition: Yaş tahtaya basmamak tedbirli olmak demektir; nazara karşı da tahtaya vurulur.
+  inner: Güvendiğin bir şeyin seni taşıyıp taşımadığını yokluyor olabilirsin.
+  question: Ağırlığını gönül rahatlığıyla nereye verebiliyorsun?
+
+- id: tel
+  name: tel
+  weight: 1
+  tone: neutral
+  themes: [confinement, voice]
+  essence: ince ama bırakmayan bağ
+  tradition: Telgrafın tellerine kuşlar konar türküde; tel hem haber taşır hem yol keser.
+  inner: Küçük görünen bir ayrıntı seni bir yere takılı tutuyor olabilir.
+  question: Nereye takılıp kaldın?
+
+- id: gunluk
+  name: günlük
+  words: [günlük defteri]
+  weight: 2
+  tone: neutral
+  themes: [secret, voice]
+  essence: yalnız kendine söylediklerin
+  tradition: Söz uçar, yazı kalır; insanın kendi eliyle tuttuğu defter sırdaşı sayılır.
+  inner: En içten düşüncelerinin görülmesini hem istiyor hem bundan çekiniyor olabilirsin.
+  question: Kendine bile yazmadığın cümle hangisi?
+
+- id: sayfa
+  name: sayfa
+  weight: 1
+  tone: neutral
+  themes: [beginning, voice]
+  essence: yazılmayı ya da çevrilmeyi bekleyen bölüm
+  tradition: Yeni bir sayfa açmak, dilimizde geçmişi bağışlayıp baştan başlamaktır.
+  inner: Hikâyenin neresinde olduğunu anlamaya çalışıyor olabilirsin.
+  question: Sıradaki sayfanın ilk cümlesi ne olsun?
+
+- id: liste
+  name: liste
+  weight: 1
+  tone: neutral
+  themes: [trial, burden]
+  essence: sayılmak ve sıraya konmak
+  tradition: Adı deftere yazılmak eskiden beri kabul görmenin, hesaba katılmanın işaretidir.
+  inner: Yapılacakların ya da seçilip seçilmeyeceğinin hesabı uykuna sızmış olabilir.
+  question: Listenden neyi gönül rahatlığıyla silebilirsin?
+
+- id: rakam
+  name: rakam
+  words: [numara, telefon numarası]
+  weight: 1
+  tone: neutral
+  themes: [control, search]
+  essence: kesin bir cevap arayışı
+  tradition: Üçler, yediler, kırklar derken sayılar bizde hep bir anlamla anılır.
+  inner: Belirsiz bir durumu ölçülebilir hâle getirmek istiyor olabilirsin. Gördüğün sayı çoğu zaman kendi hayatından bir tarihi ya da yaşı çağrıştırır.
+  question: O sayı sana ilk neyi hatırlatıyor?
+
+- id: tasma
+  name: tasma
+  weight: 1
+  tone: neutral
+  themes: [control, trust]
+  essence: tutmakla salmak arasındaki ölçü
+  tradition: İpini uzun tutmak sözü, güvenin de bir ölçüsü olduğunu anlatır.
+  inner: Bir isteğini ya da bir ilişkiyi ne kadar sıkı tutacağını tartıyor olabilirsin.
+  question: Nerede ipi biraz gevşetebilirsin?
+
+- id: dumen
+  name: dümen
+  weight: 2
+  tone: neutral
+  themes: [control, journey]
+  essence: yönü belirleyen el
+  tradition: Gemisini kurtaran kaptandır derler; dümen tabirde söz sahibi olmaktır.
+  inner: Hazır hissetmesen de yön verme sırası sana gelmiş olabilir.
+  question: Rotayı sen çizsen nereye kırardın?
+
+- id: bebek-bezi
+  name: bebek bezi
+  words: [alt değiştirmek, bez değiştirmek]
+  weight: 1
+  tone: neutral
+  themes: [care, burden]
+  essence: bitmeyen küçük bakım işleri
+  tradition: Çocuk büyütmek taş kemirmektir der eskiler; bez de o emeğin en gündelik yüzüdür.
+  inner: Kimsenin görmediği, her gün yinelenen işler seni yormuş olabilir.
+  question: Görünmeyen emeğini kim fark etsin isterdin?
+
+- id: manken
+  name: manken
+  words: [vitrin mankeni]
+  weight: 2
+  tone: neutral
+  themes: [worth, exposure]
+  essence: dışı kusursuz, içi sessiz duruş
+  tradition: Ye kürküm ye fıkrası, görünüşe gösterilen itibarı yüzyıllardır tiye alır.
+  inner: Bir yerde canlı hâlinle değil, beklenen pozla duruyor olabilirsin.
+  question: Poz vermeyi bıraksan yüzün ne söylerdi?

@@ -228,7 +228,7 @@
   question: Kimlerle aynı adımı atmak sana güç veriyor?
 - id: kutlama
   name: kutlama
-  words: [parti, eğlence, eğlenmek, kutlamak, şenlik, cümbüş, balo, havai fişek]
+  words: [parti, eğlence, eğlenmek, kutlamak, şenlik, cümbüş, balo]
   weight: 2
   tone: bright
   themes: [joy, belonging]
@@ -298,7 +298,7 @@
   question: Dileğini çizecek olsan kâğıda ne çizerdin?
 - id: sunnet-dugunu
   name: sünnet düğünü
-  words: [sünnet töreni, sünnet olmak, sünnet çocuğu]
+  words: [sünnet töreni, sünnet olmak, sünnet çocuğu, sünnet]
   weight: 2
   tone: neutral
   themes: [change, belonging]
@@ -467,3 +467,13 @@
   tradition: Taziye evinde ocak yakılmaz, yemeği komşular getirir; acı, paylaşılarak taşınır.
   inner: Bu bir kayıp haberi değildir. Bir üzüntünün yalnız yaşanmaması gerektiğini bilen yanın konuşuyor.
   question: Zor gününde yanında nasıl durulmasını istersin?
+- id: havai-fisek
+  name: havai fişek
+  words: [maytap]
+  weight: 2
+  tone: bright
+  themes: [joy, exposure]
+  essence: kısa süren parlak coşku
+  tradition: Eski şenliklerde gökyüzüne fişek atılır, sevinç bütün şehre duyurulurdu.
+  inner: İçinde kutlanmayı bekleyen bir şey olabilir.
+  question: Hangi sevincini sessiz geçiştirdin?

@@ -52,7 +52,7 @@
 
 - id: ogretmen
   name: öğretmen
-  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci]
+  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci, danışman]
   weight: 2
   tone: neutral
   themes: [trial, worth]
@@ -220,7 +220,7 @@
 
 - id: yabanci
   name: yabancı
-  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek, yabancı adam, yabancı biri, tanımadığım birileri]
+  words: [tanımadık biri, tanımadığım biri, tanımadığım kişi, tanımadığım adam, tanımadığım kadın, tanımadığım insan, tanımadığım birisi, hiç görmediğim biri, tanımadığım erkek, yabancı adam, yabancı biri, tanımadığım birileri, yabancı kadın, tanımadığı adam]
   weight: 2
   tone: neutral
   themes: [secret, search]
@@ -244,7 +244,7 @@
 
 - id: patron
   name: patron
-  words: [müdür, işveren, amir, yönetici]
+  words: [işveren, amir]
   weight: 2
   tone: neutral
   themes: [worth, control]
@@ -404,7 +404,7 @@
 
 - id: ogrenci
   name: öğrenci
-  words: [talebe, çırak]
+  words: [talebe]
   weight: 1
   tone: neutral
   themes: [trial, beginning]
@@ -770,7 +770,6 @@
 
 - id: berber
   name: berber
-  words: [kuaför]
   weight: 2
   tone: neutral
   themes: [change, trust]
@@ -791,7 +790,7 @@
 
 - id: postaci
   name: postacı
-  words: [kurye, kargocu, ulak, haberci]
+  words: [kurye, kargocu, ulak, haberci, dağıtıcı]
   weight: 2
   tone: bright
   themes: [voice]
@@ -879,7 +878,7 @@
 
 - id: hizmetci
   name: hizmetçi
-  words: [temizlikçi, uşak, hademe, gündelikçi, cariye]
+  words: [temizlikçi, hademe, gündelikçi, cariye]
   weight: 1
   tone: neutral
   themes: [burden, worth]
@@ -911,7 +910,7 @@
 
 - id: satici
   name: satıcı
-  words: [esnaf, tüccar, tezgâhtar, pazarcı, çerçi, seyyar satıcı]
+  words: [esnaf, tüccar, tezgâhtar, pazarcı, çerçi, seyyar satıcı, kasiyer]
   weight: 1
   tone: neutral
   themes: [trust, search]
@@ -1053,7 +1052,7 @@
 
 - id: ev-sahibi
   name: ev sahibi
-  words: [kiracı, emlakçı]
+  words: [kiracı]
   weight: 1
   tone: neutral
   themes: [belonging, control]
@@ -1064,7 +1063,7 @@
 
 - id: turist
   name: turist
-  words: [gezgin, seyyah, ecnebi, yolcu]
+  words: [gezgin, seyyah, ecnebi]
   weight: 1
   tone: bright
   themes: [journey, freedom]
@@ -1202,3 +1201,77 @@
   tradition: Tabirciler tanınmayan kızı yeni başlayan bir yıla, dünyanın güler yüzüne benzetir.
   inner: Henüz kalıba girmemiş, ne olmak istediğini merak eden bir yanın görünmüş. Onun hâlinde kendi heveslerinden bir iz bulabilirsin.
   question: O kız sana kendinden neyi hatırlatıyor?
+
+- id: mudur
+  name: müdür
+  words: [okul müdürü]
+  weight: 2
+  tone: neutral
+  themes: [trial, control]
+  essence: kural koyan ve hesap soran ses
+  tradition: Tabirlerde makam sahibi, insanın işini gören ya da bekleten kapıya benzetilir.
+  inner: Birinden onay almadan adım atmakta zorlanıyor olabilirsin. O masanın arkasında bazen kendi titizliğin oturur.
+  question: Hangi konuda izni kendine sen verebilirsin?
+
+- id: muhtar
+  name: muhtar
+  weight: 2
+  tone: neutral
+  themes: [belonging, voice]
+  essence: çevrenin gözü ve tanıklığı
+  tradition: Muhtar herkesi tanır, herkese kefil olur; halk arasında mahallenin sözünü temsil eder.
+  inner: Yakın çevrende nasıl bilindiğini tartıyor olabilirsin.
+  question: Seni gerçekten tanıyan biri hakkında ne derdi?
+
+- id: kuafor
+  name: kuaför
+  words: [kuaför koltuğu]
+  weight: 2
+  tone: neutral
+  themes: [change, worth]
+  essence: görünüşünü başkasının eline bırakmak
+  tradition: Saça el değdirmek eskiden beri yeni bir döneme girmenin işareti sayılır; gelin başı da bu yüzden törenle yapılır.
+  inner: Değişmek istiyor, ama sonucun senin istediğin gibi olup olmayacağından emin olamıyor olabilirsin.
+  question: Kendinde neyi tazelemek isterdin?
+
+- id: manav
+  name: manav
+  weight: 1
+  tone: bright
+  themes: [abundance]
+  essence: tazesini seçebilme rahatlığı
+  tradition: Dolu tezgâh halk arasında mevsimin bereketine ve helal kazanca benzetilir.
+  inner: Önündeki seçeneklerden hangisinin olgunlaştığını yokluyor olabilirsin.
+  question: Şu sıralar neyin tam mevsimi?
+
+- id: veteriner
+  name: veteriner
+  words: [baytar]
+  weight: 2
+  tone: neutral
+  themes: [care]
+  essence: dili olmayanın derdini anlamak
+  tradition: Ağzı dili olmayana bakmak bizde sevapların büyüğünden sayılır.
+  inner: Derdini söze dökemeyen bir yanın, anlayan bir göz arıyor olabilir.
+  question: Söylemeden anlaşılmasını istediğin ne var?
+
+- id: seyirci
+  name: seyirci
+  words: [izleyici, jüri]
+  weight: 1
+  tone: neutral
+  themes: [exposure, trial]
+  essence: üstünde hissettiğin bakışlar
+  tradition: El âlem ne der sözü, görünmeyen bir seyirciyi hep yanımızda taşıdığımızı anlatır.
+  inner: Yaptıklarını başkalarının gözünden izlemek seni yormuş olabilir.
+  question: Kimse bakmıyor olsa neyi başka türlü yapardın?
+
+- id: cemaat
+  name: cemaat
+  weight: 1
+  tone: bright
+  themes: [belonging, faith]
+  essence: aynı niyetle yan yana durmak
+  tradition: Cemaatte rahmet vardır denir; saf tutmak tabirde birliğe ve gönül huzuruna yorulur.
+  inner: İnandığın şeyi başkalarıyla paylaşma ihtiyacı duyuyor olabilirsin.
+  question: Kimlerin yanında kendini aynı safta hissediyorsun?

@@ -71,7 +71,7 @@
 
 - id: hastane
   name: hastane
-  words: [hastahane, acil servis, klinik, sağlık ocağı, yoğun bakım, poliklinik, acile kaldırmak]
+  words: [hastahane, acil servis, klinik, sağlık ocağı, yoğun bakım, poliklinik, acile kaldırmak, acile gitmek, revir]
   weight: 2
   tone: neutral
   themes: [care, cleansing]
@@ -165,7 +165,7 @@
 - id: sokak
   name: sokak
   words: [ara sokak]
-  weight: 1
+  weight: 2
   tone: neutral
   themes: [journey, belonging]
   essence: gündelik hayatın ortası
@@ -306,7 +306,7 @@
 
 - id: bina
   name: bina
-  words: [apartman, rezidans]
+  words: [rezidans]
   weight: 1
   tone: neutral
   themes: [belonging, worth]
@@ -351,8 +351,8 @@
 
 - id: market
   name: market
-  words: [süpermarket, bakkal, reyon]
-  weight: 1
+  words: [süpermarket, reyon]
+  weight: 2
   tone: neutral
   themes: [search, care]
   essence: gündelik ihtiyaçlar ve seçimler
@@ -490,7 +490,7 @@
 
 - id: dukkan
   name: dükkan
-  words: [dükkân, mağaza, butik]
+  words: [dükkân, mağaza, butik, kepenk]
   weight: 1
   tone: neutral
   themes: [worth, abundance]
@@ -567,7 +567,6 @@
 
 - id: villa
   name: villa
-  words: [yazlık]
   weight: 1
   tone: bright
   themes: [peace, worth]
@@ -695,7 +694,7 @@
 
 - id: liman
   name: liman
-  words: [iskele, rıhtım, marina]
+  words: [rıhtım, marina]
   weight: 2
   tone: bright
   themes: [protection, journey]
@@ -939,8 +938,8 @@
 
 - id: ahir
   name: ahır
-  words: [ağıl, kümes, samanlık]
-  weight: 1
+  words: [ağıl, samanlık]
+  weight: 2
   tone: neutral
   themes: [care, protection]
   essence: gösterişsiz ama gerekli emek
@@ -1252,3 +1251,110 @@
   tradition: Eski bayram yerlerinde dönme dolaplar kurulur, çocuklar harçlıklarını orada sevince çevirirdi.
   inner: İçindeki çocuk hem korkmak hem gülmek istiyor. İniş çıkışların bir oyun gibi de yaşanabildiğini hatırlatan bir yerdir burası.
   question: En son ne zaman sevinçten çığlık attın?
+
+- id: bakkal
+  name: bakkal
+  weight: 1
+  tone: bright
+  themes: [belonging, longing]
+  essence: küçük ve tanıdık bir alışveriş
+  tradition: Veresiye defteri tutan mahalle bakkalı, bizde güvenin ve komşuluğun simgesidir.
+  inner: Adınla tanındığın, hesabın küçük olduğu günleri özlüyor olabilirsin.
+  question: Gündelik hayatında seni kim adınla karşılıyor?
+
+- id: apartman
+  name: apartman
+  words: [apartman boşluğu]
+  weight: 1
+  tone: neutral
+  themes: [belonging, exposure]
+  essence: iç içe ama ayrı hayatlar
+  tradition: Ev alma, komşu al derler; çok haneli yapı tabirde insanın çevresini anlatır.
+  inner: Başkalarına bu kadar yakınken kendine ait bir alan korumaya çalışıyor olabilirsin.
+  question: Yakınlıkla mahremiyet arasındaki çizgin nerede?
+
+- id: kumes
+  name: kümes
+  words: [folluk]
+  weight: 1
+  tone: neutral
+  themes: [protection, abundance]
+  essence: gözetilen küçük geçim
+  tradition: Kümes, köyde evin gündelik rızkıdır; kapısını akşamdan kapatmak tedbirin ölçüsü sayılır.
+  inner: Emekle biriktirdiğin küçük şeyleri kollama ihtiyacı duyuyor olabilirsin.
+  question: Her gün azar azar büyüttüğün şey ne?
+
+- id: iskele
+  name: iskele
+  weight: 2
+  tone: neutral
+  themes: [journey, longing]
+  essence: gitmekle kalmak arasındaki bekleyiş
+  tradition: İskele, türkülerde hem uğurlamanın hem karşılamanın yeridir.
+  inner: Ayağın hâlâ karada, gözün açıkta olabilir. Bir kararın kıyısında oyalanmak da yolculuğa dâhildir.
+  question: Gelmesini beklediğin mi var, gitmek istediğin mi?
+
+- id: yazlik
+  name: yazlık
+  weight: 1
+  tone: bright
+  themes: [peace, longing]
+  essence: sorumluluklara verilen mevsimlik ara
+  tradition: Yazın göçülen ev, yayla geleneğinden beri ferahlığa ve nefes almaya yorulur.
+  inner: Saatin önemini yitirdiği günlere ihtiyaç duyuyor olabilirsin.
+  question: Bu haftaya küçük bir yaz günü sığdırsan ne yapardın?
+
+- id: arsa
+  name: arsa
+  words: [arazi]
+  weight: 2
+  tone: neutral
+  themes: [beginning, worth]
+  essence: üstüne ne kurulacağı sana kalmış yer
+  tradition: Boş toprak tabirde, sahibinin niyetine göre şekil alan imkân diye okunur.
+  inner: Elinde henüz işlemediğin bir yetenek ya da zaman olabilir. Boş durması değersiz olduğunu göstermez.
+  question: O boş yere ilk ne koymak isterdin?
+
+- id: kantin
+  name: kantin
+  words: [yemekhane]
+  weight: 1
+  tone: neutral
+  themes: [belonging]
+  essence: molada aranan yer ve arkadaşlık
+  tradition: Aynı kazandan yiyenler bizde yoldaş sayılır.
+  inner: Bir grubun içinde kimin yanına oturacağını, nereye ait olduğunu yokluyor olabilirsin.
+  question: Molalarını kiminle paylaşmak sana iyi geliyor?
+
+- id: kres
+  name: kreş
+  words: [anaokulu]
+  weight: 1
+  tone: neutral
+  themes: [care, beginning]
+  essence: ilk ayrılık ve emanet etmek
+  tradition: Çocuğu ilk kez okula vermek eskiden âmin alayıyla, dualarla kutlanırdı.
+  inner: Üstüne titrediğin bir şeyi başkasına bırakmayı öğreniyor olabilirsin.
+  question: Neyi emanet etmek sana zor geliyor?
+
+- id: viraj
+  name: viraj
+  words: [dönemeç]
+  weight: 1
+  tone: neutral
+  themes: [journey, control]
+  essence: ardı görünmeyen dönüş
+  tradition: Yol bilen kervana katılmaz derler; dönemeç ise en iyi bilenin bile yavaşladığı yerdir.
+  inner: Sonrasını göremediğin bir değişime yaklaşırken hızını ayarlıyor olabilirsin.
+  question: Nerede biraz yavaşlamak işini kolaylaştırır?
+
+- id: sinir
+  name: sınır
+  words: [sınır çizgisi]
+  weight: 2
+  tone: neutral
+  themes: [change, confinement]
+  essence: buraya kadar denen çizgi
+  tradition: Tarlanın sınır taşına dokunmak köyde en büyük ayıplardandır; sınır, hakkın başladığı yerdir.
+  inner: Nereye kadar gidebileceğini ya da başkalarını nerede durduracağını yokluyor olabilirsin.
+  question: Hangi çizgiyi aşmak, hangisini korumak istiyorsun?

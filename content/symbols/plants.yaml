@@ -25,6 +25,7 @@
 
 - id: agac
   name: ağaç
+  words: [ağaçlık]
   weight: 2
   tone: bright
   themes: [belonging, beginning]
@@ -581,3 +582,14 @@
   tradition: Komşudan alınan dalın daha iyi tuttuğu söylenir; diktiği yeşerene de eli bereketli denir.
   inner: Sesini çıkarmadan ilgi bekleyen bir ihtiyacın olabilir. Bazen su değil, yalnızca yer değişikliği ister.
   question: Serpilmek için daha çok neye ihtiyacın var?
+
+- id: asma
+  name: asma
+  words: [asma yaprağı]
+  weight: 1
+  tone: bright
+  themes: [abundance, protection]
+  essence: dayanak buldukça uzayan bereket
+  tradition: Kapı önündeki asma hem gölge hem katıktır; tabirde cömert bir haneye benzetilir.
+  inner: Büyümek için bir şeye yaslanmanın ayıp olmadığını hatırlıyor olabilirsin.
+  question: Sana hangi çardak destek oluyor?

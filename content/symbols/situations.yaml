@@ -151,7 +151,7 @@
       themes: [control]
 - id: araba-kullanmak
   name: araba kullanmak
-  words: [araba sürmek, araç kullanmak, direksiyona geçmek, direksiyonda olmak, şoförlük yapmak, araba kullanamamak]
+  words: [araba sürmek, araç kullanmak, direksiyona geçmek, direksiyonda olmak, araba kullanamamak]
   weight: 3
   tone: neutral
   themes: [control, journey]
@@ -220,7 +220,7 @@
       themes: [conflict, secret]
 - id: hirsizlik
   name: hırsızlık
-  words: [soyulmak, soygun, ev soyulmak, para çalınmak, çanta çalınmak, araba çalınmak, telefon çalınmak, cüzdan çalınmak, para çalmak, çanta çalmak, cüzdan çalmak, kapkaç, gasp, çaldırmak]
+  words: [soyulmak, soygun, ev soyulmak, para çalınmak, çanta çalınmak, araba çalınmak, telefon çalınmak, cüzdan çalınmak, para çalmak, çanta çalmak, cüzdan çalmak, kapkaç, gasp, çaldırmak, çalınmak, hırsızlık yapmak]
   weight: 3
   tone: dark
   themes: [loss, trust]
@@ -241,7 +241,7 @@
       tone: neutral
 - id: tasinmak
   name: taşınmak
-  words: [ev taşımak, yeni eve taşınmak, ev değiştirmek, nakliye, eşya toplamak]
+  words: [ev taşımak, yeni eve taşınmak, ev değiştirmek, nakliye, eşya toplamak, nakliyeci]
   weight: 3
   tone: neutral
   themes: [change, beginning]
@@ -349,7 +349,7 @@
       themes: [trust, threat]
 - id: kacirilmak
   name: kaçırılmak
-  words: [rehin alınmak, rehin almak, rehine, zorla götürmek, zorla götürülmek, beni kaçırmak, çocuk kaçırmak, fidye, alıkonulmak]
+  words: [rehin alınmak, rehin almak, rehine, zorla götürmek, zorla götürülmek, beni kaçırmak, çocuk kaçırmak, fidye, alıkonulmak, zorla bindirmek]
   weight: 3
   tone: dark
   themes: [control, threat]
@@ -391,7 +391,7 @@
       tone: neutral
 - id: bicaklanmak
   name: bıçaklanmak
-  words: [bıçaklamak, bıçak saplamak, bıçak saplanmak, hançerlenmek]
+  words: [bıçaklamak, bıçak saplamak, bıçak saplanmak, hançerlenmek, bıçak yemek]
   weight: 3
   tone: dark
   themes: [trust, conflict]
@@ -401,7 +401,7 @@
   question: Hangi sözün acısını kimseye göstermedin?
 - id: dayak
   name: dayak
-  words: [dayak yemek, dövülmek, dövmek, şiddet görmek, tekmelemek, yumruklamak, işkence, eziyet]
+  words: [dayak yemek, dövülmek, dövmek, şiddet görmek, tekmelemek, işkence, eziyet]
   weight: 3
   tone: dark
   themes: [conflict, threat]
@@ -462,7 +462,7 @@
   question: Kimsenin gülmeyeceğini bilsen neyi denerdin?
 - id: dislanmak
   name: dışlanmak
-  words: [dışlamak, yok sayılmak, görmezden gelmek, görmezden gelinmek, yüzüme bakmamak, umursamamak, istenmemek, aralarına almamak]
+  words: [dışlamak, yok sayılmak, görmezden gelmek, görmezden gelinmek, yüzüme bakmamak, istenmemek, aralarına almamak]
   weight: 2
   tone: dark
   themes: [belonging, worth]
@@ -742,7 +742,7 @@
   question: Birikmeden söyleyebileceğin küçük rahatsızlık ne?
 - id: ev-yikilmasi
   name: ev yıkılması
-  words: [ev yıkılmak, bina yıkılmak, bina yıkılması, bina çökmek, ev çökmek, tavan çökmek, enkaz altında kalmak]
+  words: [ev yıkılmak, bina yıkılmak, bina yıkılması, bina çökmek, ev çökmek, tavan çökmek, enkaz altında kalmak, ev yıkmak]
   weight: 3
   tone: dark
   themes: [loss, change]
@@ -812,7 +812,7 @@
   question: Bugünkü yolun hâlâ senin istediğin yere mi gidiyor?
 - id: sira-beklemek
   name: sıra beklemek
-  words: [kuyrukta beklemek, sıraya girmek, kuyruğa girmek, sıra gelmemek]
+  words: [kuyrukta beklemek, sıraya girmek, kuyruğa girmek, sıra gelmemek, uzun kuyruk]
   weight: 1
   tone: neutral
   themes: [trial, worth]
@@ -832,7 +832,7 @@
   question: Kimin seni gerçekten görmesini isterdin?
 - id: donusmek
   name: dönüşmek
-  words: [başkasına dönüşmek, şekil değiştirmek, başka biri olmak, kılık değiştirmek]
+  words: [başkasına dönüşmek, şekil değiştirmek, başka biri olmak, kılık değiştirmek, dönüştürmek]
   weight: 2
   tone: neutral
   themes: [change, secret]
@@ -842,7 +842,7 @@
   question: Sende ya da çevrende ne artık eskisi gibi değil?
 - id: gecmise-donmek
   name: geçmişe dönmek
-  words: [zamanda yolculuk, çocukluğuma dönmek, eski günlere dönmek, yeniden çocuk olmak, gençleşmek, geçmişe gitmek]
+  words: [zamanda yolculuk, çocukluğuma dönmek, eski günlere dönmek, yeniden çocuk olmak, geçmişe gitmek]
   weight: 2
   tone: neutral
   themes: [longing]
@@ -892,7 +892,7 @@
   question: Hangi yanının daha çok görülmesini isterdin?
 - id: ozgur-kalmak
   name: özgür kalmak
-  words: [serbest kalmak, kurtuluş, kurtulmak, serbest bırakmak, azat etmek, özgürlük]
+  words: [serbest kalmak, kurtulmak, serbest bırakmak, azat etmek, özgürlük, tahliye olmak]
   weight: 2
   tone: bright
   themes: [freedom, cleansing]
@@ -990,3 +990,23 @@
   tradition: Eski çarşıda veresiye defteri vardı; hayır sahipleri, kimse mahcup olmasın diye onu gizlice kapatırdı.
   inner: Senden beklenenle verebildiğin arasında bir açık hissediyorsun sanki. Her ilişki kasada ödeşmeyi gerektirmez.
   question: Kime karşı kendini hep eksik kalmış sayıyorsun?
+- id: evi-terk-etmek
+  name: evi terk etmek
+  words: [evden kaçmak, evden ayrılmak, evden gitmek]
+  weight: 3
+  tone: neutral
+  themes: [freedom, conflict]
+  essence: dar gelen düzenden çıkma isteği
+  tradition: Masal kahramanı yoluna hep evden çıkarak başlar; demir çarık giyip kendi kısmetini arar.
+  inner: Bu sahne bir karar değil, nefes alma ihtiyacıdır. Alıştığın rolün dışında kim olduğunu merak ediyor olabilirsin.
+  question: Gitmeden de değiştirebileceğin ne var?
+- id: cocugunu-kaybetmek
+  name: çocuğunu kaybetmek
+  words: [çocuk kaybetmek, çocuk kaybolmak, oğlumu kaybetmek, kızımı kaybetmek, oğlum kaybolmak, kızım kaybolmak, bebek kaybolmak]
+  weight: 3
+  tone: dark
+  themes: [care, loss]
+  essence: en kıymetliyi gözden kaçırma korkusu
+  tradition: Ana yüreği uykuda da nöbet tutar derler; böyle rüyalar habere değil, sevgiye verilir.
+  inner: Bu rüya bir işaret de, senin hakkında bir hüküm de değil. Her şeye birden yetişmeye çalışan zihin en çok korktuğunu sahneler.
+  question: Sorumluluğunun bir ucunu kim tutabilir?

@@ -247,7 +247,7 @@
 - id: isik
   name: ışık
   words: [aydınlık, ışıltı, parıltı]
-  weight: 2
+  weight: 1
   tone: bright
   themes: [beginning, search]
   essence: anlama ve umut
@@ -337,7 +337,7 @@
 
 - id: sis
   name: sis
-  words: [sisli, pus, puslu]
+  words: [sisli, puslu]
   weight: 2
   tone: neutral
   themes: [search, secret]
@@ -650,4 +650,15 @@
   essence: dileğe açılan eşik
   tradition: Halk inanışında kimi kutlu gecelerde gök kapıları açılır, o anı gören dileğini söyler.
   inner: Duyulmasını çok istediğin bir dileğin olabilir. Onu açık bir cümleye dökmek, önce sana ne istediğini gösterir.
+  question: Tek bir dilek hakkın olsa ne derdin?
+
+- id: yildiz-kaymasi
+  name: yıldız kayması
+  words: [yıldız kaymak, kayan yıldız]
+  weight: 2
+  tone: bright
+  themes: [longing, beginning]
+  essence: bir an parlayıp geçen dilek
+  tradition: Yıldız kayınca dilek tutulur ve kimseye söylenmez.
+  inner: Kısa süren bir güzelliği kaçırmak istemiyor olabilirsin. Aklına ilk gelen dilek, gönlünün sırasını ele verir.
   question: Tek bir dilek hakkın olsa ne derdin?

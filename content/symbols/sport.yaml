@@ -10,7 +10,7 @@
   question: Hayatında pası kime gönül rahatlığıyla verirsin?
 - id: gol-atmak
   name: gol atmak
-  words: [gol yemek, gol olmak]
+  words: [gol yemek, gol olmak, gol]
   weight: 2
   tone: neutral
   themes: [worth, trial]

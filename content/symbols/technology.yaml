@@ -49,7 +49,7 @@
 
 - id: mesaj
   name: mesaj
-  words: [sms, whatsapp, mesajlaşmak, e-posta, mail, sesli mesaj]
+  words: [sms, whatsapp, mesajlaşmak, e-posta, mail, sesli mesaj, dm, mesaj atmak]
   weight: 2
   tone: neutral
   themes: [voice, longing]
@@ -72,7 +72,7 @@
 
 - id: sosyal-medya
   name: sosyal medya
-  words: [instagram, facebook, tiktok, twitter, takipçi]
+  words: [instagram, facebook, tiktok, twitter, takipçi, story, insta, youtube, snapchat]
   weight: 2
   tone: neutral
   themes: [exposure, worth]
@@ -243,7 +243,7 @@
 
 - id: kamera
   name: kamera
-  words: [fotoğraf makinesi, güvenlik kamerası, video]
+  words: [fotoğraf makinesi, güvenlik kamerası]
   weight: 2
   tone: neutral
   themes: [exposure]
@@ -338,3 +338,13 @@
   tradition: Eski esnaf hesabı çeteleyle tutar, dostluk başka alışveriş başka diye de eklerdi.
   inner: Bir kararı artılar ve eksilerle çözmeye çalışıyor olabilirsin. Sonuç içine sinmiyorsa hesaba katmadığın bir duygu vardır.
   question: Rakama gelmeyen hangi şey senin için önemli?
+
+- id: ekran
+  name: ekran
+  weight: 1
+  tone: neutral
+  themes: [exposure, voice]
+  essence: hayata camın ardından bakmak
+  tradition: Eski tabirlerde karşılığı yoktur; en çok, uzağı gösteren masal aynasına benzetilir.
+  inner: Olan biteni izliyor ama içine giremiyor gibi hissediyor olabilirsin.
+  question: Bugün neye arada cam olmadan bakmak istersin?

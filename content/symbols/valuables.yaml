@@ -281,7 +281,7 @@
 
 - id: kredi-karti
   name: kredi kartı
-  words: [banka kartı]
+  words: [banka kartı, kart limiti]
   weight: 1
   tone: neutral
   themes: [burden, control]
@@ -466,7 +466,7 @@
 
 - id: pas
   name: pas
-  words: [paslanmak, hurda, teneke]
+  words: [paslanmak, hurda]
   weight: 1
   tone: dark
   themes: [loss, cleansing]
@@ -506,3 +506,25 @@
   tradition: Eskiler dünyayı kiralık eve benzetir, insanın burada mal sahibi değil misafir olduğunu söylerdi.
   inner: Bir yerde ya da bir gönülde kalabilmek için durmadan bir şey ödemek yorar. Karşılıksız kabul edilmeyi özlemen doğal.
   question: Nerede yerini hak etmek zorunda hissetmiyorsun?
+
+- id: zenginlik
+  name: zenginlik
+  words: [zengin olmak, servet, zengin]
+  weight: 2
+  tone: bright
+  themes: [abundance, worth]
+  essence: hesap yapmadan yaşama özlemi
+  tradition: Asıl zenginlik gönül zenginliğidir denir; tabirciler de serveti çoğu kez kanaate yorar.
+  inner: Kısıtlanmadan seçebilmeyi, rahat bir nefesi özlüyor olabilirsin.
+  question: Şimdiden zengin olduğun konu ne?
+
+- id: kumar
+  name: kumar
+  words: [bahis, kumarhane]
+  weight: 2
+  tone: dark
+  themes: [control, trust]
+  essence: sonucu şansa bırakmak
+  tradition: Dimyat'a pirince giderken evdeki bulgurdan olmak sözü, eldekini ortaya sürmenin bedelini anlatır.
+  inner: Sonunu kestiremediğin bir konuda çok şey ortaya koymuş gibi hissediyor olabilirsin.
+  question: Neyi şansa bırakmak istemezsin?

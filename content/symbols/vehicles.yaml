@@ -1,6 +1,6 @@
 - id: araba
   name: araba
-  words: [otomobil, araç, cip, oto]
+  words: [otomobil, araç, cip, oto, kaput, torpido]
   weight: 2
   tone: neutral
   themes: [control, journey]
@@ -28,7 +28,7 @@
 
 - id: gemi
   name: gemi
-  words: [yolcu gemisi, transatlantik]
+  words: [yolcu gemisi, transatlantik, güverte, kamara]
   weight: 2
   tone: neutral
   themes: [journey, protection]
@@ -204,7 +204,6 @@
 
 - id: direksiyon
   name: direksiyon
-  words: [dümen, vites]
   weight: 2
   tone: neutral
   themes: [control]
@@ -259,7 +258,7 @@
 
 - id: ehliyet
   name: ehliyet
-  words: [sürücü belgesi, ruhsat]
+  words: [sürücü belgesi]
   weight: 1
   tone: neutral
   themes: [trial, freedom]
@@ -302,7 +301,6 @@
 
 - id: dolmus
   name: dolmuş
-  words: [minibüs, servis aracı]
   weight: 1
   tone: neutral
   themes: [belonging, voice]
@@ -313,7 +311,7 @@
 
 - id: metro
   name: metro
-  words: [tramvay, marmaray, metro istasyonu]
+  words: [marmaray, metro istasyonu]
   weight: 1
   tone: neutral
   themes: [journey, secret]
@@ -570,3 +568,55 @@
   tradition: Eski kitaplarda yoktur; savaş filleri gibi, karşısında durulması zor bir kuvveti akla getirir.
   inner: Söz dinlemeyen bir baskıyı ya da incinmemek için hissizleşerek ilerleyen yanını anlatır. Kalın zırhın içinden dışarısı az görünür.
   question: Nerede güç yerine anlayış görmek isterdin?
+
+- id: servis
+  name: servis
+  words: [okul servisi, servis aracı]
+  weight: 1
+  tone: neutral
+  themes: [journey, burden]
+  essence: saatini başkasının kurduğu yol
+  tradition: Kervan kimseyi beklemez derler; toplu gidilen yol tabirde ortak düzene uymaktır.
+  inner: Günlerin senin seçmediğin bir çizelgeyle akıyor olabilir.
+  question: Gününün hangi saati yalnızca senin?
+
+- id: minibus
+  name: minibüs
+  weight: 1
+  tone: neutral
+  themes: [journey, belonging]
+  essence: sıkışık ama ortak bir yolculuk
+  tradition: Yol arkadaşı yoldan önce gelir denir; dar yerde gidilen yol insanı insana tanıtır.
+  inner: Kendi durağını söylemek için sesini yükseltmen gereken bir yerde olabilirsin.
+  question: Nerede inmek istediğini söyleyebiliyor musun?
+
+- id: tramvay
+  name: tramvay
+  weight: 1
+  tone: neutral
+  themes: [journey, peace]
+  essence: rayı belli, acelesiz gidiş
+  tradition: Ağır giden yol alır derler; belli bir hatta giden araç tabirde düzenli ilerleyiştir.
+  inner: Yolunun belli olması seni hem rahatlatıyor hem biraz sıkıyor olabilir.
+  question: Her gün geçtiğin yolda neyi ilk kez fark edebilirsin?
+
+- id: bagaj
+  name: bagaj
+  weight: 1
+  tone: neutral
+  themes: [secret, burden]
+  essence: arkada, gözden uzak taşınanlar
+  tradition: Heybenin arka gözü insanın kendi kusurlarını taşır derler; çünkü orayı göremez.
+  inner: Gündeminde yokmuş gibi davrandığın bir konu seninle birlikte yol alıyor olabilir.
+  question: Arkaya attığın hangi meseleye bakmanın vakti geldi?
+
+- id: konvoy
+  name: konvoy
+  words: [düğün konvoyu]
+  weight: 1
+  tone: neutral
+  themes: [belonging, journey]
+  essence: öndekini izleyerek gitmek
+  tradition: Gelin alayında kimse geride bırakılmaz; birlikte gitmek sevinci duyurmanın yoludur.
+  inner: Çevrenin temposuna uymaya çalışırken kendi yolunu gözden kaçırmaktan çekiniyor olabilirsin.
+  question: Kimin peşinden, neden gidiyorsun?

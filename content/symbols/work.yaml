@@ -1,6 +1,6 @@
 - id: sinav
   name: sınav
-  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales, yazılı]
+  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales, yazılı, optik form, deneme sınavı]
   weight: 3
   tone: dark
   themes: [trial, worth]
@@ -24,7 +24,7 @@
       tone: bright
 - id: okul
   name: okul
-  words: [ilkokul, ortaokul, lise, mektep, okula gitmek, okul bahçesi, medrese]
+  words: [ilkokul, ortaokul, lise, mektep, okula gitmek, medrese]
   weight: 2
   tone: neutral
   themes: [trial, longing]
@@ -67,7 +67,7 @@
       themes: [worth, control]
 - id: isten-cikarilmak
   name: işten çıkarılmak
-  words: [işten atılmak, işten kovulmak, işten çıkarmak, işten kovmak, işsiz kalmak, işsizlik, işini kaybetmek, işimi kaybetmek]
+  words: [işten atılmak, işten kovulmak, işten çıkarmak, işten kovmak, işsiz kalmak, işsizlik, işini kaybetmek, işimi kaybetmek, işime son vermek]
   weight: 3
   tone: dark
   themes: [worth, loss]
@@ -110,7 +110,7 @@
       tone: bright
 - id: mahkeme
   name: mahkeme
-  words: [duruşma, adliye, yargılanmak, dava, dava açmak, sanık]
+  words: [duruşma, adliye, yargılanmak, dava açmak, sanık]
   weight: 3
   tone: dark
   themes: [trial, conflict]
@@ -174,7 +174,7 @@
       tone: dark
 - id: ise-girmek
   name: işe girmek
-  words: [iş bulmak, işe başlamak, yeni iş, işe alınmak, iş teklifi, işe kabul edilmek]
+  words: [iş bulmak, işe başlamak, yeni iş, işe alınmak, iş teklifi, işe kabul edilmek, iş teklif etmek]
   weight: 2
   tone: bright
   themes: [beginning, worth]
@@ -264,7 +264,7 @@
   question: En iyi bildiğin şeyi kime anlatmak isterdin?
 - id: universite
   name: üniversite
-  words: [fakülte, kampüs, amfi, üniversite kazanmak, yüksek lisans]
+  words: [fakülte, kampüs, amfi, üniversite kazanmak, yüksek lisans, dekan]
   weight: 2
   tone: neutral
   themes: [beginning, search]
@@ -334,7 +334,7 @@
   question: Belgesi olmayan hangi ustalığın var?
 - id: karne
   name: karne
-  words: [sınav sonucu, not almak, zayıf not, sınav notu]
+  words: [sınav sonucu, zayıf not, sınav notu]
   weight: 2
   tone: neutral
   themes: [worth, trial]
@@ -464,7 +464,7 @@
   question: Kime gereğinden fazla açıklama yapıyorsun?
 - id: teftis
   name: teftiş
-  words: [denetim, denetlenmek, denetlemek]
+  words: [denetim, denetlenmek, denetlemek, müfettiş]
   weight: 2
   tone: dark
   themes: [trial, exposure]
@@ -484,7 +484,7 @@
   question: Hangi konuda onayı kendin verebilirsin?
 - id: ciraklik
   name: çıraklık
-  words: [staj, staj yapmak, stajyer, acemilik]
+  words: [staj, staj yapmak, stajyer, acemilik, çırak]
   weight: 2
   tone: neutral
   themes: [beginning, trial]
@@ -542,3 +542,13 @@
   tradition: Eski tabirlerde okul koridoru yoktur; aradığı kapıyı bulamamak, işin gecikmesiyle anlatılırdı.
   inner: Hazır olsan bile bunu gösterecek yeri bulamıyormuşsun gibi gelebilir. Zorluk bazen soruda değil, ona giden yoldadır.
   question: Yeteneğini göstermek için nasıl bir ortama ihtiyacın var?
+- id: zam
+  name: zam
+  words: [zam almak, zam yapmak, prim]
+  weight: 2
+  tone: bright
+  themes: [worth, abundance]
+  essence: emeğinin görülmesi isteği
+  tradition: İşçinin hakkı alın teri kurumadan verilir denir.
+  inner: Verdiğinle aldığın arasındaki dengeyi tartıyor olabilirsin.
+  question: Emeğinin karşılığını ne olarak görmek isterdin?

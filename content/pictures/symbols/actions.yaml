@@ -68,3 +68,4 @@ yol-sormak: { en: a signpost, near: road, emblem: direction-signs, color: brown 
 dilek-tutmak: { en: a shooting star, pose: reaching, emblem: falling-star, color: yellow }
 kurek-cekmek: { en: a boat, near: lake, element: sailboat }
 ates-yakmak: { en: a campfire, element: fire }
+susamak: { en: a glass of water, emblem: 'mdi:cup-water', color: blue }

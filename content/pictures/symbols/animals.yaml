@@ -78,3 +78,5 @@ vasak: { en: a lynx, emblem: lynx-head, color: tile }
 yilan-baligi: { en: an eel, emblem: eel, color: teal }
 japon-baligi: { en: goldfish, element: fish, emblem: tropical-fish, color: orange }
 mercan: { en: coral, near: underwater, emblem: coral, color: coral, title: Mercan }
+kovan: { en: a bee, near: garden, emblem: bee, color: yellow, title: Arı }
+akvaryum: { en: fish, emblem: circling-fish, color: orange, title: Balıklar }

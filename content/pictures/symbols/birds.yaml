@@ -27,3 +27,4 @@ flamingo: { en: a flamingo, near: lake, emblem: flamingo, color: pink, title: Fl
 kus-yuvasi: { en: a nest, emblem: nest-eggs, color: brown, title: Yuva }
 kanat: { en: wings, pose: flying, emblem: feathered-wing, color: lilac }
 tuy: { en: a feather, emblem: feather, color: lilac, title: Tüy }
+kanarya: { en: a canary, emblem: finch, color: yellow }

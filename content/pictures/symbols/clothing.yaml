@@ -28,3 +28,7 @@ parfum: { en: a perfume bottle, emblem: delicate-perfume, color: lilac }
 toka: { en: a ribbon, emblem: bow-tie-ribbon, color: pink }
 kostum: { en: a mask, emblem: carnival-mask }
 nisanlik: { en: an evening gown, wears: pink }
+duvak: { en: a bridal veil, wears: white }
+mont: { en: a coat, emblem: moncler-jacket, color: navy }
+patik: { en: knitted socks, emblem: socks, color: coral }
+bot: { en: boots, emblem: boots, color: brown }

@@ -44,3 +44,6 @@ ruh: { en: a spirit of light, element: someone, color: white }
 ahiret: { en: a gate of light, near: sky, element: door }
 tapinak: { en: a temple, emblem: greek-temple, color: sand }
 cemevi: { en: candles, emblem: candles, color: yellow }
+medine: { en: a green dome, near: desert, element: mosque }
+kubbe: { en: a dome, element: mosque, title: Kubbe }
+iftar: { en: a lantern, time: night, emblem: lantern-flame, color: yellow }

@@ -44,3 +44,5 @@ annelik: { en: a cradle, element: cradle }
 baba-olmak: { en: a cradle, element: cradle }
 lohusa: { en: a cradle, element: cradle }
 eski-arkadas: { en: a friend, element: someone, color: teal }
+anneanne: { en: an old woman, element: grandmother }
+babaanne: { en: an old woman, element: grandmother }

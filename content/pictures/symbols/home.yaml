@@ -69,3 +69,6 @@ fici: { en: a barrel, emblem: barrel, color: brown }
 anahtar-deligi: { en: a keyhole, emblem: key-lock, color: yellow }
 gizli-gecit: { en: a hidden door, near: cave, element: door, title: Gizli Kapı }
 dus: { en: falling water, emblem: shower, color: blue }
+lavabo: { en: a tap, emblem: tap, color: slate }
+kup: { en: a clay jar, emblem: amphora, color: tile, title: Küp }
+battaniye: { en: a bed, near: room, element: bed }

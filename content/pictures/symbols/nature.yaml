@@ -56,3 +56,4 @@ yeralti: { setting: cave }
 ayak-izi: { en: footprints, emblem: footsteps, color: brown }
 yanki: { near: mountains }
 kutup: { setting: mountains, weather: snow }
+yuva: { en: a nest, emblem: nest-eggs, color: brown, title: Yuva }

@@ -69,3 +69,5 @@ tutsu: { en: incense, emblem: incense }
 celenk: { en: a wreath, emblem: laurels, color: green }
 kurdele: { en: a ribbon, emblem: bow-tie-ribbon, color: red }
 can-simidi: { en: a lifebuoy, emblem: life-buoy, color: red }
+cuval: { en: a sack, emblem: swap-bag, color: brown }
+kargo: { en: a parcel, emblem: cardboard-box, color: sand }

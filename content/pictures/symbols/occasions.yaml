@@ -28,3 +28,4 @@ miting: { en: a crowd, setting: city, element: crowd }
 gurbet: { en: a suitcase, near: road, emblem: suitcase, color: brown }
 eve-donus: { en: a house, near: road, pose: walking, element: house, title: Ev }
 taziye: { en: a candle, emblem: candle-light, color: yellow }
+havai-fisek: { en: fireworks, time: night, emblem: party-flags, color: coral }

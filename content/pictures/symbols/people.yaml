@@ -54,3 +54,5 @@ hoca: { en: an old man, element: grandfather }
 tanidik: { en: an acquaintance, element: someone }
 kuyumcu: { en: a jewel, emblem: cut-diamond, color: ice }
 kiz: { en: a young woman, element: girl }
+mudur: { en: a briefcase, emblem: briefcase, color: brown }
+kuafor: { en: scissors, emblem: scissors, color: slate }

@@ -81,3 +81,8 @@ sera: { setting: garden }
 bank: { en: a bench, pose: sitting, emblem: park-bench, color: brown }
 tabela: { en: a signpost, emblem: direction-sign, color: brown }
 lunapark: { en: a Ferris wheel, near: city, emblem: 'mdi:ferris-wheel', color: coral }
+bakkal: { en: a basket, near: city, emblem: shopping-cart, color: teal }
+apartman: { en: tall buildings, near: city, element: apartments }
+kumes: { en: a barn, near: meadow, emblem: barn, color: tile }
+iskele: { en: a pier, setting: sea, element: ferry }
+yazlik: { en: a house, near: garden, element: house, color: white, title: Ev }

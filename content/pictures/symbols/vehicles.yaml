@@ -32,3 +32,6 @@ bebek-arabasi: { en: a pram, emblem: 'mdi:baby-carriage', color: pink }
 teleferik: { en: a cable car, near: mountains, emblem: ropeway, color: red }
 karavan: { en: a caravan, near: road, emblem: caravan, color: teal }
 roket: { en: a rocket, near: sky, emblem: rocket, color: red }
+minibus: { en: a minibus, near: city, element: bus, color: yellow }
+servis: { en: a minibus, near: city, element: bus, color: yellow }
+tramvay: { en: a tram, near: city, emblem: subway-train, color: teal }

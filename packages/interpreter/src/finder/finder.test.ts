@@ -43,7 +43,7 @@ cases('inflections and careless typing', [
   ['ko\u0308pek ve g\u0306 ag\u0306ac\u0327', ['köpek', 'ağaç']],
   ["yılaaaan vardı, köpekkk de, Kâbe'nin önünde", ['yılan', 'köpek', 'kâbe']],
   ['örümcke merdvienden indi', ['örümcek', 'merdiven']],
-  ['annanemle hastaneye gidicem', ['nine', 'hastane']],
+  ['annanemle hastaneye gidicem', ['anneanne', 'hastane']],
 ]);
 
 cases('her way of typing decides what a bare letter may be', [

@@ -11,7 +11,7 @@ import { PhraseIndex } from './phrase-index';
 import { rankSymbols, type RankedSymbol } from './ranking';
 import { Scenes } from './scenes';
 import { syntaxOf } from './syntax';
-import { wakingClauses } from './waking';
+import { markWakingLife, type Marker } from './waking';
 
 export interface DreamReading {
   /** Every affirmed mention, in text order. The spans never overlap. */
@@ -42,11 +42,9 @@ export function createFinder(lexicon: Lexicon): Finder {
       for (const phrase of text.includes(' ') ? phrases : phrases.slice(0, 1)) meanings.add(symbol, phrase);
     }
   }
-  const { idioms, framing, waking, literal, literalHeads } = grammar.figures;
-  for (const [meaning, texts] of [
-    ['figure', [...idioms, ...framing]],
-    ['waking', waking],
-  ] as const) {
+  const { idioms, framing, literal, literalHeads } = grammar.figures;
+  const markers = Object.entries(grammar.telling) as [Marker, string[]][];
+  for (const [meaning, texts] of [['figure', [...idioms, ...framing]] as const, ...markers]) {
     for (const text of texts)
       for (const phrase of compilePhrase(vocabulary, text)) meanings.add(meaning, phrase, true);
   }
@@ -63,10 +61,11 @@ export function createFinder(lexicon: Lexicon): Finder {
       numberClauses(words, syntax.clauseOpeners);
 
       const matches = meanings.match(words);
+      markWakingLife(matches, words);
       const mentions = affirmedMentions(matches, words, unmeant, mentionRules);
       for (const { key, words: indexes } of matches)
         if (key === 'figure') for (const index of indexes) unmeant.add(index);
-      const symbols = rankSymbols(mentions, words, unmeant, wakingClauses(matches, words), scenes);
+      const symbols = rankSymbols(mentions, words, unmeant, scenes);
       return { found: spansOf(mentions, words), symbols, words };
     },
     cues: (phrases) => compileCues(vocabulary, syntax, phrases),

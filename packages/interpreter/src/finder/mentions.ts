@@ -4,9 +4,10 @@ import { isAnyOf, type Word } from '../words/word-reader';
 import { isLikely, withoutOverlaps } from './overlaps';
 import type { PhraseMatch } from './phrase-index';
 import type { Syntax } from './syntax';
+import type { Marker } from './waking';
 
-/** What a phrase stands for: a symbol, words that only look like one, or a sign that she speaks of being awake. */
-export type Meaning = DreamSymbol | 'figure' | 'waking';
+/** What a phrase stands for: a symbol, words that only look like one, or a marker of where the dream is told. */
+export type Meaning = DreamSymbol | 'figure' | Marker;
 
 /** One place where a symbol is named. */
 export interface Mention {
@@ -35,7 +36,7 @@ export function affirmedMentions(
 ): Mention[] {
   const candidates = matches.filter((match) => {
     const { key, negated, words: indexes } = match;
-    if (key === 'waking' || !isLikely(match, words)) return false;
+    if ((typeof key === 'string' && key !== 'figure') || !isLikely(match, words)) return false;
     // An order tells of nothing that happened: "kaç dedi".
     if (indexes.length === 1) return !unmeant.has(indexes[0] as number) && match.parse.tense !== 'imperative';
     // "dişim dökülmedi" still speaks of a tooth, but "dans etmedim" of no dance.

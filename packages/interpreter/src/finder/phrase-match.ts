@@ -25,9 +25,9 @@ export function fits(part: Parse, parse: Parse, exact = false): boolean {
     // "isteme" is both "don't ask" and "asking".
     if (parse.tense === 'imperative' && parse.negated && !part.negated) return false;
     if (part.negated && (!parse.negated || (part.ability && !parse.ability))) return false;
-    return (
-      !part.form || part.form === 'infinitive' || (part.form === parse.form && part.tense === parse.tense)
-    );
+    if (!part.form || part.form === 'infinitive') return true;
+    if (part.person?.startsWith('1') && !parse.person?.startsWith('1')) return false;
+    return part.form === parse.form && part.tense === parse.tense && (!part.case || part.case === parse.case);
   }
   if (part.derived ? part.derived !== parse.derived : parse.derived === 'like') return false;
   if (part.possessive && !parse.possessive) return false;

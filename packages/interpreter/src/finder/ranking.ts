@@ -1,83 +1,76 @@
 import type { DreamSymbol, Scene } from '../lexicon/symbol';
-import { isAnyOf, type Word } from '../words/word-reader';
+import type { Word } from '../words/word-reader';
 import type { Mention } from './mentions';
+import { prominence } from './prominence';
+import type { Telling } from './said-of';
 import type { Scenes } from './scenes';
-import type { Syntax } from './syntax';
 
 export interface RankedSymbol {
   symbol: DreamSymbol;
   /** How central it is to this dream: about 1 for background, 3 or more for what the dream is about. */
   score: number;
+  /** False where she names it only in speaking of waking life. */
+  isDreamt: boolean;
   mentions: Mention[];
   scene?: Scene;
 }
 
-const BONUS = {
-  repeated: 0.8,
-  opening: 0.5,
-  scene: 0.4,
-  phrase: 0.2,
-  acting: 0.25,
-  describing: -0.4,
-  notHers: -1.2,
-  echo: -1.2,
+const BONUS = { repeated: 0.6, opening: 0.7, scene: 0.35 };
+/** A creature or a dish is seldom mere background; a colour, a limb or a passer-by often is. */
+const GROUP_BONUS: Record<string, number> = {
+  animals: 0.4,
+  birds: 0.4,
+  food: 0.5,
+  places: 0.15,
+  people: -0.3,
+  body: -0.3,
+  feelings: -0.3,
+  colours: -0.7,
 };
-/** What she says of waking life ("ağlayarak uyandım") keeps this share of its score. */
-const AWAKE = 0.55;
-const PASSIVE_NAME = /(?:[ıiuü]l|[ae]n)m[ae]k$/;
+const LEAST_SCORE = 0.3;
+/** What she says of waking life keeps this share of its score. */
+const AWAKE = 0.2;
 
-/** The distinct symbols, the most central first. `awake` holds the clauses that are not part of the dream. */
+/** The distinct symbols, the most central first. */
 export function rankSymbols(
   mentions: Mention[],
   words: Word[],
   unmeant: ReadonlySet<number>,
-  awake: ReadonlySet<number>,
   scenes: Scenes,
 ): RankedSymbol[] {
   const bySymbol = new Map<DreamSymbol, Mention[]>();
-  const telling = { words, unmeant, mentionAt: new Array<Mention | undefined>(words.length) };
+  const telling: Telling = { words, unmeant, mentionAt: new Array<Mention | undefined>(words.length) };
   for (const mention of mentions) {
     const own = bySymbol.get(mention.symbol) ?? [];
     own.push(mention);
     bySymbol.set(mention.symbol, own);
     for (const index of mention.words) telling.mentionAt[index] = mention;
   }
+  const start = words.findIndex(({ isDreamt }) => isDreamt);
+  const length = words.findLastIndex(({ isDreamt }) => isDreamt) - start + 1;
 
   return Array.from(bySymbol, ([symbol, own]) => {
-    const scene = scenes.of(symbol, own, telling);
+    const dreamt = own.filter((mention) => words[mention.words.at(-1) as number]?.isDreamt);
+    const isDreamt = dreamt.length > 0;
+    const counted = isDreamt ? dreamt : own;
+    // That her father has died is told before the dream, and colours it. That they quarrelled yesterday does not.
+    const remembered =
+      counted === own || dreamt.length === own.length ? undefined : scenes.of(symbol, own, telling);
+    const scene = remembered?.themes?.[0] === 'longing' ? remembered : scenes.of(symbol, counted, telling);
+    const earliness = isDreamt ? 1 - ((dreamt[0]?.words[0] ?? start) - start) / length : 0;
     const score =
       symbol.weight +
-      Math.max(...own.map((mention) => prominence(mention, words, scenes.syntax))) +
-      BONUS.repeated * Math.log2(Math.min(own.length, 4)) +
+      (GROUP_BONUS[symbol.group] ?? 0) +
+      Math.max(...counted.map((mention) => prominence(mention, words, scenes.syntax))) +
+      BONUS.opening * earliness +
+      BONUS.repeated * Math.log2(Math.min(counted.length, 4)) +
       (scene ? BONUS.scene : 0);
-    const isDreamt = own.some((mention) => !awake.has(headOf(mention, words).clause));
-    return { symbol, score: isDreamt ? score : score * AWAKE, mentions: own, scene };
-  }).sort((a, b) => b.score - a.score);
-}
-
-const headOf = (mention: Mention, words: Word[]): Word => words[mention.words.at(-1) as number] as Word;
-
-function prominence(mention: Mention, words: Word[], syntax: Syntax): number {
-  const earliness = 1 - (mention.words[0] as number) / words.length;
-  return (
-    role(mention, headOf(mention, words), syntax) +
-    BONUS.opening * earliness +
-    (mention.words.length > 1 ? BONUS.phrase : 0)
-  );
-}
-
-function role({ symbol, isVerb, isEcho, words }: Mention, head: Word, syntax: Syntax): number {
-  if (isEcho) return BONUS.echo;
-  const [parse] = head.parses;
-  if (isVerb && parse?.person && words.length === 1) {
-    const byHer = parse.person.startsWith('1');
-    // The symbol is being bitten, and "elmayı ısırdım" is not that.
-    const isReversed =
-      PASSIVE_NAME.test(symbol.name) &&
-      symbol.name !== parse.lemma &&
-      symbol.name.startsWith(parse.lemma.slice(0, -3));
-    if (byHer ? isReversed : isAnyOf(head, syntax.motions)) return BONUS.notHers;
-  }
-  if (parse?.derived || parse?.form === 'converb') return BONUS.describing;
-  return !parse?.case || parse.case === 'accusative' ? BONUS.acting : 0;
+    return {
+      symbol,
+      score: Math.max(score, LEAST_SCORE) * (isDreamt ? 1 : AWAKE),
+      isDreamt,
+      mentions: own,
+      scene,
+    };
+  }).sort((a, b) => Number(b.isDreamt) - Number(a.isDreamt) || b.score - a.score);
 }

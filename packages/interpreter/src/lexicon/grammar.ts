@@ -44,9 +44,19 @@ const homonymSchema = z.strictObject({
 const figuresSchema = z.strictObject({
   idioms: list,
   framing: list,
-  waking: list,
   literal: list,
   literalHeads: list,
+});
+const tellingSchema = z.strictObject({
+  opening: list,
+  announcing: list,
+  sleeping: list,
+  night: list,
+  closing: list,
+  morning: list,
+  aside: list,
+  daytime: list,
+  greetings: list,
 });
 const namesSchema = z.strictObject({ names: list, before: list, after: list });
 
@@ -67,6 +77,7 @@ const syntaxSchema = z.strictObject({
   absence: list,
   noticing: list,
   motions: list,
+  speech: list,
 });
 
 export type StemFacts = z.infer<typeof stemsSchema>;
@@ -78,6 +89,7 @@ export interface Grammar {
   everyday: z.infer<typeof everydaySchema>;
   homonyms: Homonym[];
   figures: z.infer<typeof figuresSchema>;
+  telling: z.infer<typeof tellingSchema>;
   names: z.infer<typeof namesSchema>;
   syntax: z.infer<typeof syntaxSchema>;
 }
@@ -87,6 +99,7 @@ const SCHEMAS: { [Part in keyof Grammar]: z.ZodType<Grammar[Part]> } = {
   everyday: everydaySchema,
   homonyms: z.array(homonymSchema),
   figures: figuresSchema,
+  telling: tellingSchema,
   names: namesSchema,
   syntax: syntaxSchema,
 };

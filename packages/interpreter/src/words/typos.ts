@@ -2,6 +2,8 @@ import type { Parse } from './parse';
 import type { WordParser } from './word-parser';
 
 const TYPO = 0.5;
+/** "goyun", "gapı". */
+const ANATOLIAN_G = /^g[aıou].{2}/;
 const CLITIC = /(?<=.{4})(?:d[ae]|ki|m[ıiuü])$/;
 
 /** Respellings that can hardly turn one word into another, in the order in which they are tried. */
@@ -23,6 +25,7 @@ export function parseForgivingly(parser: WordParser, word: string): Parse[] {
       if (parses.length > 0) break;
     }
   }
+  if (parses.length === 0 && ANATOLIAN_G.test(word)) parses.push(...parser.parse(`k${word.slice(1)}`));
   if (parses.length === 0 && CLITIC.test(word)) {
     parses.push(
       ...parser.parse(word.slice(0, -2)).filter((parse) => parse.form ?? parse.case ?? parse.possessive),

@@ -8,7 +8,8 @@ import type { Vocabulary } from './vocabulary';
 export interface Word extends Token {
   /** Counted through the whole text. A clause ends with its verb, or at punctuation. */
   clause: number;
-
+  /** False where she speaks of waking life: before the dream, after it, or in an aside. */
+  isDreamt: boolean;
   /** The likeliest first; none for an unknown word. */
   parses: Parse[];
 }
@@ -21,17 +22,7 @@ export function readWords(vocabulary: Vocabulary, text: string): Word[] {
   const habit = typingHabit(tokens);
   const words = tokens.map(({ text, spelling, start, end, sentence, afterPause }) => {
     const parses = likelyParses(parseForgivingly(vocabulary.parser, spelling), habit);
-    return {
-      text,
-      spelling,
-      start,
-      end,
-      sentence,
-      afterPause,
-      clause: 0,
-
-      parses,
-    };
+    return { text, spelling, start, end, sentence, afterPause, clause: 0, isDreamt: true, parses };
   });
   negateNeitherNor(words);
   return words;

@@ -36,7 +36,7 @@ export interface Term extends Word {
 export function termOf(word: Word): Term {
   const plain = withoutMarks(word.spelling);
   const lemma = word.parses[0]?.lemma;
-  const { text, spelling, start, end, sentence, afterPause, clause, parses } = word;
+  const { text, spelling, start, end, sentence, afterPause, clause, isDreamt, parses } = word;
   return {
     text,
     spelling,
@@ -45,6 +45,7 @@ export function termOf(word: Word): Term {
     sentence,
     afterPause,
     clause,
+    isDreamt,
     parses,
     plain,
     lemma: lemma ? withoutMarks(lemma) : plain,
