@@ -24,6 +24,7 @@ import { privacyRoutes } from './features/privacy/routes';
 import { profileRoutes } from './features/profile/routes';
 import { createReadings } from './features/readings';
 import { loadCardContent } from './features/readings/card-content';
+import { reportRoutes } from './features/reports/routes';
 import { symbolRoutes } from './features/symbols/routes';
 import { loadCatalogue } from './features/tests/catalogue';
 import { testRoutes } from './features/tests/routes';
@@ -102,6 +103,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       createMoods({ db, clock, room, models, moodContent }),
       notificationRoutes({ db }),
       testRoutes({ db, clock, catalogue }),
+      reportRoutes({ db, clock, compatibility }),
       symbolRoutes(interpreter.lexicon),
       ...createReadings({ db, clock, room, models, content, cards }),
     ],

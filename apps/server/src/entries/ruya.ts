@@ -28,6 +28,13 @@ program
   .argument('[folder]', 'a content folder other than the package’s own')
   .action(async (folder) => (await import('../commands/check-content')).checkContent(folder));
 
+program
+  .command('reports')
+  .description('read what users have reported, newest first')
+  .option('--limit <count>', 'how many to show', '50')
+  .option('--close <id>', 'delete a report that has been dealt with')
+  .action(async (options) => (await import('../commands/reports')).readReports(options));
+
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
 

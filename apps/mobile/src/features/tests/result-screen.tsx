@@ -59,7 +59,7 @@ function Outcome({ result }: { result: TestResult }): ReactNode {
       </Column>
       <Ornament />
       <Label center>{dateOf(result)}</Label>
-      <Disclaimer />
+      <Disclaimer subject={{ kind: 'test_result', id: result.id }} />
     </>
   );
 }
