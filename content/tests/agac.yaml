@@ -81,11 +81,11 @@ questions:
         weights: { cinar: 3, sogut: 1 }
   - text: Rüzgâr sana ne sorsa sevinirsin?
     options:
-      - label: “Buraların eski hâlini anlatır mısın?”
+      - label: '“Buraların eski hâlini anlatır mısın?”'
         weights: { cinar: 3, erguvan: 1 }
-      - label: “Saçlarını tarayayım mı?”
+      - label: '“Saçlarını tarayayım mı?”'
         weights: { sogut: 3, cinar: 1 }
-      - label: “Bunca şeye nasıl dayandın?”
+      - label: '“Bunca şeye nasıl dayandın?”'
         weights: { zeytin: 3, erguvan: 1 }
-      - label: “Bu rengi nereden buldun?”
+      - label: '“Bu rengi nereden buldun?”'
         weights: { erguvan: 3, zeytin: 1 }

@@ -54,7 +54,7 @@ questions:
         weights: { olimpos: 3, kapadokya: 1 }
       - label: Kapıyı bulabilirlerse konuşuruz
         weights: { kapadokya: 3, gobeklitepe: 1 }
-      - label: “Hoş geldin yabancı, temsil sekizde.”
+      - label: '“Hoş geldin yabancı, temsil sekizde.”'
         weights: { efes: 3, olimpos: 1 }
       - label: Yazı yok. Bir tilki kabartması
         weights: { gobeklitepe: 3, efes: 1 }
@@ -80,11 +80,11 @@ questions:
         weights: { olimpos: 3, kapadokya: 1 }
   - text: Bin yıl sonra senin için ne desinler?
     options:
-      - label: “Bunu nasıl akıl etmiş?”
+      - label: '“Bunu nasıl akıl etmiş?”'
         weights: { gobeklitepe: 3, efes: 1 }
-      - label: “Kimse onu zapt edememiş.”
+      - label: '“Kimse onu zapt edememiş.”'
         weights: { olimpos: 3, gobeklitepe: 1 }
-      - label: “Yaşamayı biliyormuş.”
+      - label: '“Yaşamayı biliyormuş.”'
         weights: { efes: 3, olimpos: 1 }
-      - label: “Meğer altında neler varmış.”
+      - label: '“Meğer altında neler varmış.”'
         weights: { kapadokya: 3, efes: 1 }

@@ -44,7 +44,7 @@ questions:
         weights: { komedi: 3, yol: 1 }
       - label: Adı geçince elimdeki bardak düşer
         weights: { yesilcam: 3, komedi: 1 }
-      - label: “Yarın sabah Kars’a gidelim mi?”
+      - label: '“Yarın sabah Kars’a gidelim mi?”'
         weights: { yol: 3, festival: 1 }
       - label: Altını çizdiğim kitabı ödünç veririm
         weights: { festival: 3, yesilcam: 1 }

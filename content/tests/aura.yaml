@@ -60,13 +60,13 @@ questions:
         weights: { yesil: 3, kizil: 1 }
   - text: Seni tanıyınca en çok ne derler?
     options:
-      - label: “Senden biraz korkmuştum.”
+      - label: '“Senden biraz korkmuştum.”'
         weights: { kizil: 3, civit: 1 }
-      - label: “Sesin insanın uykusunu getiriyor, iyi anlamda.”
+      - label: '“Sesin insanın uykusunu getiriyor, iyi anlamda.”'
         weights: { yesil: 3, altin: 1 }
-      - label: “Başta seni mesafeli sanmıştım.”
+      - label: '“Başta seni mesafeli sanmıştım.”'
         weights: { civit: 3, yesil: 1 }
-      - label: “Kırk yıldır tanışıyor gibiyiz.”
+      - label: '“Kırk yıldır tanışıyor gibiyiz.”'
         weights: { altin: 3, kizil: 1 }
   - text: Sofrada tuhaf bir sessizlik oldu.
     options:
@@ -74,7 +74,7 @@ questions:
         weights: { kizil: 3, altin: 1 }
       - label: En rezil anımı feda ederim
         weights: { altin: 3, yesil: 1 }
-      - label: “Kim çay ister?”
+      - label: '“Kim çay ister?”'
         weights: { yesil: 3, civit: 1 }
       - label: Nihayet. Sessizlik çok şey anlatır
         weights: { civit: 3, kizil: 1 }

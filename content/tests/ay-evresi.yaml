@@ -71,13 +71,13 @@ questions:
         weights: { dolunay: 3, son-dordun: 1 }
   - text: Biri “Nasılsın?” diye sordu, hem de gerçekten merak ederek.
     options:
-      - label: “Bir şeyler oluyor ama adını koymadım.”
+      - label: '“Bir şeyler oluyor ama adını koymadım.”'
         weights: { yeni-ay: 3, son-dordun: 1 }
-      - label: “Otur. Çay koyuyorum, uzun sürer.”
+      - label: '“Otur. Çay koyuyorum, uzun sürer.”'
         weights: { dolunay: 3, hilal: 1 }
-      - label: “Yoruldum ama çok şey anladım.”
+      - label: '“Yoruldum ama çok şey anladım.”'
         weights: { son-dordun: 3, dolunay: 1 }
-      - label: “Dur, sana yeni fikrimi anlatayım!”
+      - label: '“Dur, sana yeni fikrimi anlatayım!”'
         weights: { hilal: 3, dolunay: 1 }
   - text: Bir filmin hangi yerini seversin?
     options:

@@ -34,7 +34,7 @@ questions:
         weights: { meltem: 3, kar: 1 }
       - label: Boş kabı yıkar, görünür bir yere koyarım
         weights: { kar: 3, meltem: 1 }
-      - label: “KİM YEDİ?”
+      - label: '“KİM YEDİ?”'
         weights: { saganak: 3, gokkusagi: 1 }
       - label: Olay yerini şeritle çeviririm
         weights: { gokkusagi: 3, saganak: 1 }
@@ -42,11 +42,11 @@ questions:
     options:
       - label: O saniye ararım
         weights: { saganak: 3, meltem: 1 }
-      - label: “Tabii canım, sen iyi misin?”
+      - label: '“Tabii canım, sen iyi misin?”'
         weights: { meltem: 3, gokkusagi: 1 }
       - label: Telefonu bırakır, akşama kadar düşünürüm
         weights: { kar: 3, saganak: 1 }
-      - label: “Avukatımla mı geleyim?”
+      - label: '“Avukatımla mı geleyim?”'
         weights: { gokkusagi: 3, kar: 1 }
   - text: Tartışmanın ortasında haksız olduğunu anladın.
     options:
@@ -64,7 +64,7 @@ questions:
         weights: { gokkusagi: 3, saganak: 1 }
       - label: İlk kavşağa kadar kıyamet, sonra mısır alırız
         weights: { saganak: 3, gokkusagi: 1 }
-      - label: “Bu yol da güzelmiş aslında.”
+      - label: '“Bu yol da güzelmiş aslında.”'
         weights: { meltem: 3, kar: 1 }
       - label: Yan camdaki tarlaları ezberlerim
         weights: { kar: 3, meltem: 1 }

@@ -74,7 +74,7 @@ questions:
         weights: { ney: 3, baglama: 1 }
       - label: Başımdan geçen bir olayla anlatırım
         weights: { baglama: 3, darbuka: 1 }
-      - label: “Yap yap, bozulursa bozulsun!”
+      - label: '“Yap yap, bozulursa bozulsun!”'
         weights: { darbuka: 3, kanun: 1 }
       - label: Renkli kalemler, alt başlıklar
         weights: { kanun: 3, ney: 1 }

@@ -80,11 +80,11 @@ questions:
         weights: { akdeniz: 3, karadeniz: 1 }
   - text: Şişeye bir not koyup suya bırakıyorsun.
     options:
-      - label: “Kusura bakma, ancak yazabildim.”
+      - label: '“Kusura bakma, ancak yazabildim.”'
         weights: { marmara: 3, akdeniz: 1 }
-      - label: “Kimsen gel, yerimiz var.”
+      - label: '“Kimsen gel, yerimiz var.”'
         weights: { akdeniz: 3, marmara: 1 }
-      - label: “Şişeyi atma, zeytinyağı koyarsın.”
+      - label: '“Şişeyi atma, zeytinyağı koyarsın.”'
         weights: { ege: 3, karadeniz: 1 }
-      - label: “Bulduysan ne bakıyorsun, cevap yaz!”
+      - label: '“Bulduysan ne bakıyorsun, cevap yaz!”'
         weights: { karadeniz: 3, ege: 1 }

@@ -34,7 +34,7 @@ questions:
         weights: { suc-ortagi: 3, liman: 1 }
       - label: Tokaları hazır ederim, lazım olur
         weights: { liman: 3, suc-ortagi: 1 }
-      - label: “Anlat, asıl ne oldu?”
+      - label: '“Anlat, asıl ne oldu?”'
         weights: { sirdas: 3, pusula: 1 }
       - label: Geçen seferki fotoğrafını yollarım
         weights: { pusula: 3, sirdas: 1 }
@@ -60,11 +60,11 @@ questions:
         weights: { sirdas: 3, suc-ortagi: 1 }
   - text: İşinden istifa ettiğini söyledi.
     options:
-      - label: “Akşam yemekleri bir süre bizde.”
+      - label: '“Akşam yemekleri bir süre bizde.”'
         weights: { liman: 3, suc-ortagi: 1 }
       - label: Aylardır bir tek ben biliyordum
         weights: { sirdas: 3, pusula: 1 }
-      - label: “Tebrikler. Plan ne?”
+      - label: '“Tebrikler. Plan ne?”'
         weights: { pusula: 3, sirdas: 1 }
       - label: Pasta ve konfeti, hemen
         weights: { suc-ortagi: 3, liman: 1 }
@@ -72,7 +72,7 @@ questions:
     options:
       - label: Yüzüne bakar, her şeyi anlarım
         weights: { sirdas: 3, liman: 1 }
-      - label: “O işi ne yaptın? Söz vermiştin.”
+      - label: '“O işi ne yaptın? Söz vermiştin.”'
         weights: { pusula: 3, suc-ortagi: 1 }
       - label: Kafeden uyarı alırız
         weights: { suc-ortagi: 3, sirdas: 1 }

@@ -80,11 +80,11 @@ questions:
         weights: { cay: 3, turk-kahvesi: 1 }
   - text: Hangi iltifat seni eritir?
     options:
-      - label: “Senin gibisini görmedim.”
+      - label: '“Senin gibisini görmedim.”'
         weights: { serbet: 3, cay: 1 }
-      - label: “Çocukluğum gibi kokuyorsun.”
+      - label: '“Çocukluğum gibi kokuyorsun.”'
         weights: { salep: 3, serbet: 1 }
-      - label: “Sen yokken tadı olmadı.”
+      - label: '“Sen yokken tadı olmadı.”'
         weights: { cay: 3, salep: 1 }
-      - label: “Bunu bir tek sana anlatabilirim.”
+      - label: '“Bunu bir tek sana anlatabilirim.”'
         weights: { turk-kahvesi: 3, cay: 1 }

@@ -40,13 +40,13 @@ questions:
         weights: { alacakaranlik: 3, gece-yarisi: 1 }
   - text: En güzel mesajın hangisi olurdu?
     options:
-      - label: “Deniz çarşaf gibi, kalk.”
+      - label: '“Deniz çarşaf gibi, kalk.”'
         weights: { seher: 3, gece-ucu: 1 }
-      - label: “Geliyorum, ekmek lazım mı?”
+      - label: '“Geliyorum, ekmek lazım mı?”'
         weights: { alacakaranlik: 3, seher: 1 }
-      - label: “Uyudun mu? Bir şey düşündüm.”
+      - label: '“Uyudun mu? Bir şey düşündüm.”'
         weights: { gece-ucu: 3, gece-yarisi: 1 }
-      - label: “Aşağıdayız, in.”
+      - label: '“Aşağıdayız, in.”'
         weights: { gece-yarisi: 3, alacakaranlik: 1 }
   - text: Gece otobüsünde nasıl bir yolcusun?
     options:

@@ -41,13 +41,13 @@ questions:
         weights: { simya: 3, kivilcim: 1 }
   - text: Çocukken karnene ne yazılırdı?
     options:
-      - label: “Yaşından olgun.”
+      - label: '“Yaşından olgun.”'
         weights: { sukunet: 3, simya: 1 }
-      - label: “Her şeyin farkında.”
+      - label: '“Her şeyin farkında.”'
         weights: { sezgi: 3, kivilcim: 1 }
-      - label: “Ödevi yanlış anlamış ama çok güzel olmuş.”
+      - label: '“Ödevi yanlış anlamış ama çok güzel olmuş.”'
         weights: { simya: 3, sezgi: 1 }
-      - label: “Sınıfı peşinden sürüklüyor.”
+      - label: '“Sınıfı peşinden sürüklüyor.”'
         weights: { kivilcim: 3, sukunet: 1 }
   - text: Düğüne bir saat kala pasta devrildi.
     options:
@@ -57,7 +57,7 @@ questions:
         weights: { sukunet: 3, kivilcim: 1 }
       - label: İçime doğmuştu, fotoğrafını çekmiştim
         weights: { sezgi: 3, simya: 1 }
-      - label: “Bu düğünü kimse unutamaz, yürüyün!”
+      - label: '“Bu düğünü kimse unutamaz, yürüyün!”'
         weights: { kivilcim: 3, sezgi: 1 }
   - text: Masa oyunlarında neyinle kazanırsın?
     options:
@@ -71,13 +71,13 @@ questions:
         weights: { sukunet: 3, sezgi: 1 }
   - text: Sana en çok hangi cümleyle gelirler?
     options:
-      - label: “Vazgeçmek üzereyim.”
+      - label: '“Vazgeçmek üzereyim.”'
         weights: { kivilcim: 3, sukunet: 1 }
-      - label: “Bunu atayım mı, bir şey olur mu?”
+      - label: '“Bunu atayım mı, bir şey olur mu?”'
         weights: { simya: 3, sezgi: 1 }
-      - label: “Bir sesini duyayım dedim.”
+      - label: '“Bir sesini duyayım dedim.”'
         weights: { sukunet: 3, simya: 1 }
-      - label: “Şu mesaja bir bak, sence ne diyor?”
+      - label: '“Şu mesaja bir bak, sence ne diyor?”'
         weights: { sezgi: 3, kivilcim: 1 }
   - text: Issız adada üçüncü gün.
     options:

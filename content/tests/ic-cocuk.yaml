@@ -60,13 +60,13 @@ questions:
         weights: { saklambac: 3, yakan-top: 1 }
   - text: Hangi cümle seni yıkardı?
     options:
-      - label: “Terledin, otur biraz.”
+      - label: '“Terledin, otur biraz.”'
         weights: { yakan-top: 3, evcilik: 1 }
-      - label: “Öyle meslek olmaz.”
+      - label: '“Öyle meslek olmaz.”'
         weights: { ucurtma: 3, yakan-top: 1 }
-      - label: “Hadi, amcalara şiirini oku.”
+      - label: '“Hadi, amcalara şiirini oku.”'
         weights: { saklambac: 3, ucurtma: 1 }
-      - label: “Biz artık sensiz oynuyoruz.”
+      - label: '“Biz artık sensiz oynuyoruz.”'
         weights: { evcilik: 3, saklambac: 1 }
   - text: Bugün boş bir parktan geçiyorsun, gören yok.
     options:
@@ -80,11 +80,11 @@ questions:
         weights: { ucurtma: 3, saklambac: 1 }
   - text: O çocuk bugünkü seni görse ne sorardı?
     options:
-      - label: “Kedi aldık mı?”
+      - label: '“Kedi aldık mı?”'
         weights: { evcilik: 3, ucurtma: 1 }
-      - label: “Kendi odamız oldu mu?”
+      - label: '“Kendi odamız oldu mu?”'
         weights: { saklambac: 3, yakan-top: 1 }
-      - label: “Ay’a gittik mi?”
+      - label: '“Ay’a gittik mi?”'
         weights: { ucurtma: 3, evcilik: 1 }
-      - label: “Kazandık mı?”
+      - label: '“Kazandık mı?”'
         weights: { yakan-top: 3, saklambac: 1 }

@@ -80,11 +80,11 @@ questions:
         weights: { beyoglu: 3, adalar: 1 }
   - text: Şehre bir şiir yazsan nasıl biterdi?
     options:
-      - label: “…seni en çok uzaktan sevdim.”
+      - label: '“…seni en çok uzaktan sevdim.”'
         weights: { adalar: 3, balat: 1 }
-      - label: “…duvarlar hepsini hatırlıyor.”
+      - label: '“…duvarlar hepsini hatırlıyor.”'
         weights: { balat: 3, adalar: 1 }
-      - label: “…ve herkes birbirine iyi akşamlar dedi.”
+      - label: '“…ve herkes birbirine iyi akşamlar dedi.”'
         weights: { kuzguncuk: 3, beyoglu: 1 }
-      - label: “…gece daha yeni başlıyordu.”
+      - label: '“…gece daha yeni başlıyordu.”'
         weights: { beyoglu: 3, kuzguncuk: 1 }

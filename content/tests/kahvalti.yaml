@@ -42,7 +42,7 @@ questions:
     options:
       - label: Mesajların otuzu benim
         weights: { menemen: 3, simit: 1 }
-      - label: “Bana her yer uyar, çıktım bile.”
+      - label: '“Bana her yer uyar, çıktım bile.”'
         weights: { simit: 3, bal-kaymak: 1 }
       - label: “Her zamanki yer.” Ve oraya gidilir
         weights: { zeytin: 3, menemen: 1 }
@@ -66,7 +66,7 @@ questions:
         weights: { simit: 3, zeytin: 1 }
       - label: Ben açtım
         weights: { menemen: 3, simit: 1 }
-      - label: “Ay, bu reçeli kim yaptı, şahane!”
+      - label: '“Ay, bu reçeli kim yaptı, şahane!”'
         weights: { bal-kaymak: 3, menemen: 1 }
   - text: Sofranın örtüsü nasıl olsun?
     options:

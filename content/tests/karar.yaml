@@ -30,9 +30,9 @@ outcomes:
 questions:
   - text: Garson başında bekliyor.
     options:
-      - label: “Siz ne alıyorsunuz?”
+      - label: '“Siz ne alıyorsunuz?”'
         weights: { divan: 3, akil: 1 }
-      - label: “Usta ne verirse.”
+      - label: '“Usta ne verirse.”'
         weights: { ruzgar: 3, kalp: 1 }
       - label: Gözüm ilk neye takıldıysa o
         weights: { kalp: 3, ruzgar: 1 }
@@ -80,11 +80,11 @@ questions:
         weights: { ruzgar: 3, divan: 1 }
   - text: Seçimin kötü çıktı. İlk sözün?
     options:
-      - label: “Hangi veriyi atladım?”
+      - label: '“Hangi veriyi atladım?”'
         weights: { akil: 3, kalp: 1 }
-      - label: “Bakalım bu bizi nereye çıkarır.”
+      - label: '“Bakalım bu bizi nereye çıkarır.”'
         weights: { ruzgar: 3, akil: 1 }
-      - label: “Toplanın, değerlendirme yapıyoruz.”
+      - label: '“Toplanın, değerlendirme yapıyoruz.”'
         weights: { divan: 3, ruzgar: 1 }
-      - label: “Olsun, çok istemiştim.”
+      - label: '“Olsun, çok istemiştim.”'
         weights: { kalp: 3, divan: 1 }

@@ -60,13 +60,13 @@ questions:
         weights: { imparatorice: 3, azize: 1 }
   - text: Arkadaşın gece ikide ağlayarak aradı.
     options:
-      - label: “Buradayım. Önce birlikte bir nefes alalım.”
+      - label: '“Buradayım. Önce birlikte bir nefes alalım.”'
         weights: { guc: 3, azize: 1 }
       - label: Kapatırken onu yarına inandırmış olurum
         weights: { yildiz: 3, deli: 1 }
       - label: Tencereyle kapısındayım
         weights: { imparatorice: 3, guc: 1 }
-      - label: “Giyin, sahile gidiyoruz.”
+      - label: '“Giyin, sahile gidiyoruz.”'
         weights: { deli: 3, imparatorice: 1 }
       - label: Konuyu biliyorum, üç haftadır bu telefonu bekliyordum
         weights: { azize: 3, yildiz: 1 }
@@ -84,15 +84,15 @@ questions:
         weights: { azize: 3, deli: 1 }
   - text: En sık duyduğun sitem hangisi?
     options:
-      - label: “Bir kere de yardım iste.”
+      - label: '“Bir kere de yardım iste.”'
         weights: { guc: 3, yildiz: 1 }
-      - label: “Yeter, vallahi doydum!”
+      - label: '“Yeter, vallahi doydum!”'
         weights: { imparatorice: 3, deli: 1 }
-      - label: “Sen de herkeste bir iyilik buluyorsun.”
+      - label: '“Sen de herkeste bir iyilik buluyorsun.”'
         weights: { yildiz: 3, azize: 1 }
-      - label: “Yine ne düşünüyorsun öyle?”
+      - label: '“Yine ne düşünüyorsun öyle?”'
         weights: { azize: 3, imparatorice: 1 }
-      - label: “İnsan bir haber verir!”
+      - label: '“İnsan bir haber verir!”'
         weights: { deli: 3, yildiz: 1 }
   - text: Bir günlüğüne tahta çıktın. İlk fermanın?
     options:

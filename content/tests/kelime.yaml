@@ -80,11 +80,11 @@ questions:
         weights: { yakamoz: 3, vefa: 1 }
   - text: Bir çocuğa tek öğüt hakkın var.
     options:
-      - label: “Karanlıktan korkma, iyi bak.”
+      - label: '“Karanlıktan korkma, iyi bak.”'
         weights: { yakamoz: 3, keyif: 1 }
-      - label: “Elinden tutanı unutma.”
+      - label: '“Elinden tutanı unutma.”'
         weights: { vefa: 3, heves: 1 }
-      - label: “Hepsini dene.”
+      - label: '“Hepsini dene.”'
         weights: { heves: 3, vefa: 1 }
-      - label: “Dondurmanı yavaş ye.”
+      - label: '“Dondurmanı yavaş ye.”'
         weights: { keyif: 3, yakamoz: 1 }

@@ -43,11 +43,11 @@ questions:
     options:
       - label: Aynısını ben de giyerim, gülmekten alamayız
         weights: { sitrin: 3, obsidyen: 1 }
-      - label: “Çıkar onu.”
+      - label: '“Çıkar onu.”'
         weights: { obsidyen: 3, ametist: 1 }
-      - label: “Öbürü gözlerini daha güzel gösteriyordu sanki.”
+      - label: '“Öbürü gözlerini daha güzel gösteriyordu sanki.”'
         weights: { pembe-kuvars: 3, sitrin: 1 }
-      - label: “Sen içinde nasıl hissediyorsun?”
+      - label: '“Sen içinde nasıl hissediyorsun?”'
         weights: { ametist: 3, pembe-kuvars: 1 }
   - text: Başucunda mutlaka ne durur?
     options:
@@ -63,7 +63,7 @@ questions:
     options:
       - label: İnsan doğası üzerine düşüncelere dalarım
         weights: { ametist: 3, obsidyen: 1 }
-      - label: “Hoş geldiniz, biz de sizi bekliyorduk!”
+      - label: '“Hoş geldiniz, biz de sizi bekliyorduk!”'
         weights: { sitrin: 3, pembe-kuvars: 1 }
       - label: Sıranın sonunu parmağımla gösteririm
         weights: { obsidyen: 3, sitrin: 1 }

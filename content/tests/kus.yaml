@@ -50,13 +50,13 @@ questions:
         weights: { turna: 3, serce: 1 }
   - text: Ötüşün insan diline çevrilse?
     options:
-      - label: “Hiç düşündünüz mü, neden?”
+      - label: '“Hiç düşündünüz mü, neden?”'
         weights: { huthut: 3, serce: 1 }
-      - label: “Bak bak bak, güneş çıktı!”
+      - label: '“Bak bak bak, güneş çıktı!”'
         weights: { serce: 3, huthut: 1 }
-      - label: “Hop! O benim!”
+      - label: '“Hop! O benim!”'
         weights: { marti: 3, turna: 1 }
-      - label: “Oradakiler nasıl, iyiler mi?”
+      - label: '“Oradakiler nasıl, iyiler mi?”'
         weights: { turna: 3, marti: 1 }
   - text: Kuşlar meclisinde söz sende.
     options:

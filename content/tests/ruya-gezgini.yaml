@@ -51,13 +51,13 @@ questions:
         weights: { yonetmen: 3, dedektif: 1 }
   - text: Rüya anlatırken ilk cümlen ne olur?
     options:
-      - label: “Bizim eski evdeyiz ama tam da orası değil.”
+      - label: '“Bizim eski evdeyiz ama tam da orası değil.”'
         weights: { arsivci: 3, kasif: 1 }
-      - label: “Sence bu ne demek?”
+      - label: '“Sence bu ne demek?”'
         weights: { dedektif: 3, yonetmen: 1 }
-      - label: “Şimdi sıkı dur.”
+      - label: '“Şimdi sıkı dur.”'
         weights: { yonetmen: 3, arsivci: 1 }
-      - label: “Öyle bir yer ki, iki tane güneşi var.”
+      - label: '“Öyle bir yer ki, iki tane güneşi var.”'
         weights: { kasif: 3, dedektif: 1 }
   - text: Rüyada olduğunu fark ettin. Ne yaparsın?
     options:

@@ -44,19 +44,19 @@ questions:
         weights: { kurt: 3, geyik: 1 }
       - label: Ona çözemeyeceği bir bilmece sorarım
         weights: { baykus: 3, kurt: 1 }
-      - label: “Arkadaki arkadaş ödüyor.”
+      - label: '“Arkadaki arkadaş ödüyor.”'
         weights: { tilki: 3, baykus: 1 }
       - label: Neden bu kadar yalnız olduğunu sorarım
         weights: { geyik: 3, tilki: 1 }
   - text: Rehberinden ne duymak istersin?
     options:
-      - label: “Arkandayım.”
+      - label: '“Arkandayım.”'
         weights: { kurt: 3, tilki: 1 }
-      - label: “Doğru anlamışsın.”
+      - label: '“Doğru anlamışsın.”'
         weights: { baykus: 3, geyik: 1 }
-      - label: “Acelesi yok, soluklan.”
+      - label: '“Acelesi yok, soluklan.”'
         weights: { geyik: 3, kurt: 1 }
-      - label: “Gel, bir şey deneyelim.”
+      - label: '“Gel, bir şey deneyelim.”'
         weights: { tilki: 3, baykus: 1 }
   - text: Çalılıktan bir çıtırtı geldi.
     options:

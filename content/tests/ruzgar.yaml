@@ -40,7 +40,7 @@ questions:
         weights: { lodos: 3, poyraz: 1 }
   - text: Toplantı uzadıkça uzuyor.
     options:
-      - label: “Karar ne, kim yapıyor, ne zamana?”
+      - label: '“Karar ne, kim yapıyor, ne zamana?”'
         weights: { poyraz: 3, lodos: 1 }
       - label: Beş dakika mola öneririm, kurabiye bende
         weights: { imbat: 3, poyraz: 1 }
@@ -80,11 +80,11 @@ questions:
         weights: { seher-yeli: 3, imbat: 1 }
   - text: Hava durumunda senden nasıl söz edilsin?
     options:
-      - label: “Mevsim normallerinde, çok şükür.”
+      - label: '“Mevsim normallerinde, çok şükür.”'
         weights: { imbat: 3, lodos: 1 }
-      - label: “Tedbirli olunması rica olunur.”
+      - label: '“Tedbirli olunması rica olunur.”'
         weights: { lodos: 3, imbat: 1 }
-      - label: “Ölçülemedi ama hissedildi.”
+      - label: '“Ölçülemedi ama hissedildi.”'
         weights: { seher-yeli: 3, poyraz: 1 }
-      - label: “Görüş mesafesi mükemmel.”
+      - label: '“Görüş mesafesi mükemmel.”'
         weights: { poyraz: 3, seher-yeli: 1 }

@@ -71,7 +71,7 @@ questions:
         weights: { meyve: 3, omuz: 1 }
   - text: Yağmur bastırdı, tek şemsiye var.
     options:
-      - label: “Islak saç sana çok yakışıyor.”
+      - label: '“Islak saç sana çok yakışıyor.”'
         weights: { mektup: 3, omuz: 1 }
       - label: O şemsiyeyi saklarım, artık hatırası var
         weights: { cakil: 3, mektup: 1 }

@@ -66,7 +66,7 @@ questions:
         weights: { nazar-boncugu: 3, kirmizi-ip: 1 }
       - label: Rotasını çıkarır, molalarını işaretlerim
         weights: { anahtar: 3, nazar-boncugu: 1 }
-      - label: “Kaybolursan tadını çıkar!”
+      - label: '“Kaybolursan tadını çıkar!”'
         weights: { yonca: 3, anahtar: 1 }
   - text: Hıdrellez gecesi gül dibine ne çizersin?
     options:

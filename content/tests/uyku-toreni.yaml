@@ -70,13 +70,13 @@ questions:
         weights: { kedi: 3, torenci: 1 }
   - text: Günün son cümlesi genelde hangisi?
     options:
-      - label: “Acaba öyle derken ne demek istedi?”
+      - label: '“Acaba öyle derken ne demek istedi?”'
         weights: { filozof: 3, torenci: 1 }
-      - label: “Kapı kilitli, ocak kapalı, tamam.”
+      - label: '“Kapı kilitli, ocak kapalı, tamam.”'
         weights: { torenci: 3, filozof: 1 }
-      - label: “Şimdi yatarsam beş saat on dakika.”
+      - label: '“Şimdi yatarsam beş saat on dakika.”'
         weights: { direnisci: 3, kedi: 1 }
-      - label: “Uyumuyorum, gözlerimi dinlendiriyorum.”
+      - label: '“Uyumuyorum, gözlerimi dinlendiriyorum.”'
         weights: { kedi: 3, direnisci: 1 }
   - text: Uyku perisi bir dilek hakkı verdi.
     options:

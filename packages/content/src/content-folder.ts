@@ -1,8 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { load, YAMLException } from 'js-yaml';
 import { isNode, LineCounter, parseDocument } from 'yaml';
 import type * as z from 'zod';
+import { syntaxCause, valueCause } from './causes';
 import { ContentError, gather, type ContentProblem } from './problems';
 import { projectPath } from './root';
 
@@ -16,6 +17,9 @@ export interface ContentFile<T> {
   data: T;
 }
 
+/** Editors and archives leave companions beside a file, such as `._name.yaml` and `~$name.yaml`. */
+export const isSeedFile = (file: string): boolean => /^[^.~].*\.yaml$/.test(basename(file));
+
 /** The seed files. Whatever is wrong in one is thrown as a `ContentError` with file, line and cause. */
 export class ContentFolder {
   readonly #lineFinders = new Map<string, (path: Path) => number>();
@@ -23,7 +27,7 @@ export class ContentFolder {
   constructor(readonly dir: string = projectPath('content')) {}
 
   read<T>(file: string, schema: z.ZodType<T>): T {
-    const result = schema.safeParse(this.#parse(file));
+    const result = schema.safeParse(this.#parse(file), { error: valueCause });
     if (result.success) return result.data;
     throw new ContentError(
       result.error.issues.map((issue) => {
@@ -36,7 +40,7 @@ export class ContentFolder {
 
   /** Every `.yaml` file of a folder, in the order of their names. */
   readAll<T>(folder: string, schema: z.ZodType<T>): ContentFile<T>[] {
-    const files = readdirSync(join(this.dir, folder)).filter((entry) => entry.endsWith('.yaml'));
+    const files = readdirSync(this.#existing(folder)).filter(isSeedFile);
     return gather(
       files.sort().map((entry) => () => {
         const file = `${folder}/${entry}`;
@@ -47,26 +51,39 @@ export class ContentFolder {
 
   /** A problem at the value that `path` leads to, for rules that span entries or files. */
   problem(file: string, path: Path, cause: string): ContentProblem {
-    const lineOf = this.#lineFinders.get(file) ?? lineFinder(this.#text(file));
+    const lineOf = this.#lineFinders.get(file) ?? lineFinder(this.text(file));
     this.#lineFinders.set(file, lineOf);
     return { file: join(this.dir, file), line: lineOf(path), cause };
   }
 
-  #text(file: string): string {
-    return new TextDecoder().decode(readFileSync(join(this.dir, file))).normalize('NFC');
+  /** Pasted text brings no-break spaces, which YAML doesn't take for spaces. */
+  text(file: string): string {
+    const decoded = new TextDecoder().decode(readFileSync(this.#existing(file)));
+    return decoded.normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
+  }
+
+  #failure(file: string, line: number, cause: string): ContentError {
+    return new ContentError([{ file: join(this.dir, file), line, cause }]);
+  }
+
+  #existing(name: string): string {
+    const path = join(this.dir, name);
+    if (!existsSync(path)) throw this.#failure(name, 1, 'is missing');
+    return path;
   }
 
   #parse(file: string): unknown {
-    const text = this.#text(file);
-    const failure = (line: number, cause: string): ContentError =>
-      new ContentError([{ file: join(this.dir, file), line, cause }]);
-    const undecoded = text.indexOf('\uFFFD');
-    if (undecoded >= 0) throw failure(text.slice(0, undecoded).split('\n').length, 'not UTF-8: save the file as UTF-8');
+    const text = this.text(file);
+    const lines = text.split('\n');
+    const undecoded = lines.findIndex((line) => line.includes('\uFFFD') || line.includes('\0'));
+    if (undecoded >= 0)
+      throw this.#failure(file, undecoded + 1, 'not UTF-8: save the file as UTF-8, not as ANSI or UTF-16');
     try {
       return load(text);
     } catch (error) {
-      if (error instanceof YAMLException) throw failure((error.mark?.line ?? 0) + 1, error.reason);
-      throw error;
+      if (!(error instanceof YAMLException)) throw error;
+      const at = error.mark?.line ?? 0;
+      throw this.#failure(file, at + 1, syntaxCause(error.reason, lines, at));
     }
   }
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { ContentFolder, gather } from '@ruya/content';
+import { checkTyping, ContentFolder, gather } from '@ruya/content';
 import { loadPictureContent } from '@ruya/illustrator';
 import { checkLexiconWording, loadInterpreter } from '@ruya/interpreter';
 import { loadCardContent } from '../features/readings/card-content';
@@ -11,6 +11,7 @@ import { OperatorError } from '../operator-error';
 
 /** Everything that reads the seed files. Each throws a `ContentError` for what is wrong. */
 const READERS: ((content: ContentFolder) => unknown)[] = [
+  checkTyping,
   (content) => checkLexiconWording(content, loadInterpreter(content).lexicon),
   loadCardContent,
   loadCatalogue,
