@@ -70,3 +70,45 @@ export interface DeviceLock {
   verify(key: string): Promise<LockAnswer>;
   hideFromSwitcher(on: boolean): void;
 }
+
+/** Where her voice becomes text. An iPhone does it itself where it can, but does not tell whether it can. */
+export type SpeechPlace = 'device' | 'service' | 'either';
+
+export interface SpeechListener {
+  /** The words of the current utterance so far. After the final ones, a new utterance begins. */
+  onWords(words: string, isFinal: boolean): void;
+  /** Called once. `error` is a code of the Web Speech API, which the phones' library uses too. */
+  onEnd(error?: string): void;
+}
+
+/** Turkish speech recognition. */
+export interface DeviceSpeech {
+  /** The rest is never called where this is false. */
+  isAvailable(): boolean;
+  place(): Promise<SpeechPlace>;
+  askPermission(): Promise<boolean>;
+  /** It may end by itself at any pause. `stop` waits for the last words; `abort` does not. */
+  listen(place: SpeechPlace, listener: SpeechListener): Record<'stop' | 'abort', () => void>;
+}
+
+export interface NetworkBannerProps {
+  /** With the network's id of the ad, for a report. Until then the banner has no height. */
+  onLoaded: (adId: string) => void;
+}
+
+/** An ad network. Nothing of hers is ever passed to it. */
+export interface AdNetwork {
+  /**
+   * Gathers her consent, then starts the network. Its form opens only while `mayAsk()`. Resolves to whether
+   * ads may be requested, and never rejects. What follows is used only after a true.
+   */
+  start(mayAsk: () => boolean): Promise<boolean>;
+  Banner: ((props: NetworkBannerProps) => ReactNode) | null;
+  loadInterstitial(): void;
+  /** Shows the one that has loaded, and never waits for one. Resolves to its id, or to null if none showed. */
+  showInterstitial(): Promise<string | null>;
+  /** Whether her region's law lets her revisit her consent. This needs no `start`. */
+  hasChoices(): Promise<boolean>;
+  /** Opens the form. `start` must then be asked again. */
+  openChoices(): Promise<void>;
+}

@@ -1,7 +1,7 @@
-import { type Dream, formatMonth } from '@ruya/core';
+import { formatMonth } from '@ruya/core';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOutbox } from '@/features/outbox/outbox';
 import { UnsentDreams } from '@/features/outbox/unsent-dreams';
 import {
@@ -12,59 +12,50 @@ import {
   EmptyState,
   IconButton,
   JournalScene,
-  Label,
-  List,
   Loaded,
-  LoadingState,
   pageStyle,
   Screen,
   SearchField,
   space,
   useSettled,
 } from '@/ui';
-import { DreamRow } from './dream-row';
+import { DreamList } from './dream-list';
 import { useArchive, useDreamMonths } from './queries';
 
 const SEARCH_PAUSE_MS = 200;
+const FAVORITES = 'favorites';
 
-interface Entry {
-  dream: Dream;
-  opensMonth: boolean;
-}
+const NO_MATCH = {
+  icon: 'search',
+  title: 'Böyle bir rüya bulamadık',
+  message: 'Başka bir sözcükle ya da başka bir ayda ara.',
+} as const;
+const NO_FAVORITE = {
+  icon: 'heart',
+  title: 'Henüz favorin yok',
+  message: 'Unutmak istemediğin bir rüyanın sayfasındaki kalbe dokun.',
+} as const;
 
 const writeDream = (): void => router.push('/dream/new');
 
-function entriesOf(dreams: Dream[] = []): Entry[] {
-  return dreams.map((dream, i) => ({
-    dream,
-    opensMonth: dream.dreamDate.slice(0, 7) !== dreams[i - 1]?.dreamDate.slice(0, 7),
-  }));
-}
-
-function renderEntry({ item: { dream, opensMonth } }: { item: Entry }): ReactElement {
-  return (
-    <View style={styles.entry}>
-      {opensMonth && <Label style={styles.month}>{formatMonth(dream.dreamDate)}</Label>}
-      <DreamRow dream={dream} />
-    </View>
-  );
-}
-
 export function ArchiveScreen(): ReactNode {
   const [typed, setTyped] = useState('');
-  const [chosenMonth, setMonth] = useState<string>();
+  const [shelf, setShelf] = useState<string>();
   const query = useSettled(typed.trim(), SEARCH_PAUSE_MS) || undefined;
   const months = useDreamMonths().data?.items ?? [];
   // A month whose last dream she has deleted is no longer a choice.
-  const month = months.find((each) => each.month === chosenMonth)?.month;
-  const archive = useArchive({ query, month });
-  const entries = useMemo(() => entriesOf(archive.data), [archive.data]);
-  const filtered = Boolean(typed || query || month || archive.isPlaceholderData);
+  const month = months.find((each) => each.month === shelf)?.month;
+  const favorite = shelf === FAVORITES || undefined;
+  const archive = useArchive({ query, month, favorite });
+  const filtered = Boolean(typed || query || month || favorite || archive.isPlaceholderData);
   const anyUnsent = useOutbox().length > 0;
-  const blank = !filtered && entries.length === 0 && !anyUnsent;
+  const blank = !filtered && !archive.data?.length && !anyUnsent;
 
   const actions = (
     <>
+      {!blank && (
+        <IconButton icon="constellation" label="Rüya haritan" onPress={() => router.push('/patterns')} />
+      )}
       <IconButton icon="book" label="Rüya Sözlüğü" onPress={() => router.push('/symbols')} />
       {!blank && <IconButton icon="quill" label="Yeni rüya" onPress={writeDream} />}
     </>
@@ -92,40 +83,29 @@ export function ArchiveScreen(): ReactNode {
     <Screen title="Rüyalar" actions={actions} scroll={false}>
       <Column style={[pageStyle, styles.filters]}>
         <SearchField label="Rüyalarında ara" value={typed} onChangeText={setTyped} />
-        <ChipRail label="Ay">
-          <Chip label="Tümü" selected={!month} onPress={() => setMonth(undefined)} />
+        <ChipRail label="Gösterilen rüyalar">
+          <Chip label="Tümü" selected={!month && !favorite} onPress={() => setShelf(undefined)} />
+          <Chip
+            icon="heart"
+            label="Favoriler"
+            selected={Boolean(favorite)}
+            onPress={() => setShelf(FAVORITES)}
+          />
           {months.map((each) => (
             <Chip
               key={each.month}
               label={formatMonth(each.month)}
               selected={each.month === month}
-              onPress={() => setMonth(each.month)}
+              onPress={() => setShelf(each.month)}
             />
           ))}
         </ChipRail>
       </Column>
-      <List
-        key={`${month} ${query}`}
-        data={entries}
-        keyExtractor={({ dream }) => dream.id}
-        renderItem={renderEntry}
-        onEndReached={() => archive.hasNextPage && archive.fetchNextPage({ cancelRefetch: false })}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={filtered ? null : <UnsentDreams style={styles.entry} />}
-        ListFooterComponent={archive.isFetchingNextPage ? <LoadingState /> : null}
-        ListEmptyComponent={
-          <Loaded query={archive}>
-            {() =>
-              filtered && (
-                <EmptyState
-                  icon="search"
-                  title="Böyle bir rüya bulamadık"
-                  message="Başka bir sözcükle ya da başka bir ayda ara."
-                />
-              )
-            }
-          </Loaded>
-        }
+      <DreamList
+        key={`${month} ${favorite} ${query}`}
+        archive={archive}
+        header={filtered ? null : <UnsentDreams style={styles.unsent} />}
+        empty={filtered && <EmptyState {...(favorite && !query ? NO_FAVORITE : NO_MATCH)} />}
       />
     </Screen>
   );
@@ -133,6 +113,5 @@ export function ArchiveScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { paddingVertical: space.xs },
-  entry: { paddingBottom: space.md },
-  month: { paddingTop: space.sm, paddingBottom: space.md },
+  unsent: { paddingBottom: space.md },
 });

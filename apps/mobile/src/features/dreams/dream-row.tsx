@@ -4,8 +4,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { match } from 'ts-pattern';
-import { arch, Canvas, Card, colors, Column, fonts, Row, space, sparkle, Text } from '@/ui';
+import { arch, Canvas, Card, colors, Column, fonts, Icon, Row, space, sparkle, Text } from '@/ui';
 import { titleOf } from './dream-title';
+import { excerptOf } from './passages';
 
 /** The day of the dream, in a small arch. */
 export function DateNiche({ date }: { date: string }): ReactNode {
@@ -29,30 +30,50 @@ export function DateNiche({ date }: { date: string }): ReactNode {
   );
 }
 
-export const DreamRow = memo(function DreamRow({ dream }: { dream: Dream }): ReactNode {
+interface DreamRowProps {
+  dream: Dream;
+  /** The id of a symbol whose passage is shown. Otherwise it is that of her search, or the beginning. */
+  symbol?: string;
+  remark?: string;
+}
+
+export const DreamRow = memo(function DreamRow({ dream, symbol, remark }: DreamRowProps): ReactNode {
+  const marks = symbol ? dream.found.filter(({ id }) => id === symbol) : (dream.matches ?? []);
+  const excerpt = excerptOf(dream.text, marks);
   const note = match(dream.status)
     .with('pending', () => 'Yorumlanıyor…')
-    .with('failed', () => 'Yorumlanamadı')
-    .with('ready', 'blocked', () => null)
+    .with('failed', () => (dream.errorCode ? 'Yorumlanamadı' : 'Henüz yorumlanmadı'))
+    .with('ready', 'blocked', () => remark)
     .exhaustive();
   return (
     <Card
       testID="dream-row"
-      aria-label={`${titleOf(dream)}, ${formatDate(dream.dreamDate)}. ${note ?? ''}`}
+      aria-label={`${titleOf(dream)}, ${formatDate(dream.dreamDate)}. ${dream.favorite ? 'Favori. ' : ''}${note ?? ''}`}
       style={styles.card}
       onPress={() => router.push(`/dream/${dream.id}`)}
     >
       <Row gap="lg">
         <DateNiche date={dream.dreamDate} />
         <Column grow gap="xs">
-          <Text variant="subheading" numberOfLines={2}>
-            {titleOf(dream)}
-          </Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {dream.text.replace(/\s+/g, ' ')}
+          <Row gap="sm">
+            <Text variant="subheading" numberOfLines={2} style={styles.title}>
+              {titleOf(dream)}
+            </Text>
+            {dream.favorite && <Icon name="heart" size={16} filled />}
+          </Row>
+          <Text variant="caption" tone="muted" numberOfLines={marks.length > 0 ? 3 : 2}>
+            {excerpt.map(({ text, mark }) =>
+              mark ? (
+                <Text key={mark.start} testID="match" variant="caption" tone="goldLight" style={styles.match}>
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            )}
           </Text>
           {note && (
-            <Text variant="caption" tone={dream.status === 'failed' ? 'danger' : 'gold'}>
+            <Text variant="caption" tone={dream.errorCode ? 'danger' : 'gold'}>
               {note}
             </Text>
           )}
@@ -63,6 +84,8 @@ export const DreamRow = memo(function DreamRow({ dream }: { dream: Dream }): Rea
 });
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
+  match: { fontFamily: fonts.bold, backgroundColor: colors.goldWash },
   card: { padding: 14 },
   niche: { width: 56, height: 76, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: space.sm },
   day: { fontSize: 27, lineHeight: 29 },

@@ -20,7 +20,7 @@ export function DreamText({ dream }: { dream: Dream }): ReactNode {
   return (
     <Card style={folded && styles.folded}>
       <Text variant="reading" selectable>
-        {passages.map(({ text, symbol }) =>
+        {passages.map(({ text, mark: symbol }) =>
           symbol ? (
             <Text
               key={symbol.start}

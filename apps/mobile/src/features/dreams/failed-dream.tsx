@@ -12,7 +12,7 @@ export function FailedDream({ dream }: { dream: Dream }): ReactNode {
   if (cause !== 'model_failed') {
     return (
       <EmptyState icon="quill" title="Bunu yorumlayamadık" message={DREAM_ERRORS[cause]}>
-        <Button label="Yeniden yaz" onPress={() => router.replace('/dream/new')} />
+        <Button label="Yeniden yaz" onPress={() => router.push(`/correct/${dream.id}`)} />
       </EmptyState>
     );
   }

@@ -3,14 +3,15 @@ import { useForm } from '@tanstack/react-form';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useProfile } from '@/api';
-import { bound, Button, Column, CrisisHelp, Screen, Sheet, TextField, useToday } from '@/ui';
+import { Dictation } from '@/features/dictation/dictation';
+import { Button, CrisisHelp, Screen, Sheet, useToday } from '@/ui';
 import { type Draft, openDraft, saveDraft } from './draft';
 import { DreamDateField } from './dream-date-field';
+import { DreamTextField, DreamTitleField, TITLE_RULES } from './dream-fields';
 import { SendFailure } from './send-failure';
 import { submitDream } from './submit-dream';
-import { ShortTextNudge, TextStatus } from './writing-hints';
+import { TextStatus } from './writing-hints';
 
 const SENDING = { mutationKey: ['send-dream'] };
 
@@ -49,13 +50,19 @@ export function NewDreamScreen(): ReactNode {
           ) : (
             <TextStatus text={draft.text} saved={saved} />
           )}
-          <Button
-            icon="sparkle"
-            label="Yorumla"
+          <Dictation
+            read={() => form.getFieldValue('text')}
+            write={(text) => form.setFieldValue('text', text)}
             busy={busy}
-            disabled={!newDreamSchema.safeParse(draft).success}
-            onPress={submit}
-          />
+          >
+            <Button
+              icon="sparkle"
+              label="Yorumla"
+              busy={busy}
+              disabled={!newDreamSchema.safeParse(draft).success}
+              onPress={submit}
+            />
+          </Dictation>
         </>
       )}
     </form.Subscribe>
@@ -64,28 +71,13 @@ export function NewDreamScreen(): ReactNode {
   return (
     <Screen back title="Ne gördün?" footer={footer}>
       <form.Field name="text" listeners={{ onChange: () => sending.isError && sending.reset() }}>
-        {(field) => (
-          <Column>
-            <TextField
-              hideLabel
-              label="Rüyan"
-              placeholder="Aklında kaldığı gibi anlat. Dağınık olması hiç sorun değil…"
-              multiline
-              autoFocus
-              scrollEnabled={false}
-              readOnly={busy}
-              style={styles.page}
-              {...bound(field)}
-            />
-            <ShortTextNudge text={field.state.value} />
-          </Column>
-        )}
+        {(field) => <DreamTextField field={field} busy={busy} autoFocus />}
       </form.Field>
       <form.Field name="dreamDate">
         {(field) => <DreamDateField value={field.state.value} onChange={field.handleChange} />}
       </form.Field>
-      <form.Field name="title" validators={{ onChange: newDreamSchema.shape.title.unwrap().unwrap() }}>
-        {(field) => <TextField label="Başlık (isteğe bağlı)" readOnly={busy} {...bound(field)} />}
+      <form.Field name="title" validators={TITLE_RULES}>
+        {(field) => <DreamTitleField field={field} busy={busy} />}
       </form.Field>
       <form.Field name="id">{() => null}</form.Field>
       {helping && (
@@ -96,5 +88,3 @@ export function NewDreamScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ page: { minHeight: 220 } });

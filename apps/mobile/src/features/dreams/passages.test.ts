@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { passagesOf } from './passages';
+import { excerptOf, passagesOf } from './passages';
 
 const span = fc.record({
   id: fc.constant('su'),
@@ -26,6 +26,14 @@ test('a phrase is lit whole, not its part', () => {
   const phrase = { id: 'deve-kusu', symbol: 'deve kuşu', start: 4, end: 13 };
   expect(passagesOf('Bir deve kuşu', [part, phrase])).toEqual([
     { text: 'Bir ' },
-    { text: 'deve kuşu', symbol: phrase },
+    { text: 'deve kuşu', mark: phrase },
   ]);
+});
+
+test('an excerpt opens at a whole word shortly before the first match', () => {
+  const text = 'Çok uzun bir yolda yürüyordum.\nSonra birden eski köpeğim geldi.';
+  const start = text.indexOf('köpeğim');
+  const excerpt = excerptOf(text, [{ start, end: start + 7 }]);
+  expect(excerpt.map((passage) => passage.text)).toEqual(['… ', 'Sonra birden eski ', 'köpeğim', ' geldi.']);
+  expect(excerpt[2].mark).toBeDefined();
 });

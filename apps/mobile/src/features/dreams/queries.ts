@@ -1,5 +1,7 @@
 import {
+  type ArchiveFilter,
   type Dream,
+  type DreamChanges,
   type DreamMonths,
   dreamMonthsSchema,
   type DreamPage,
@@ -13,12 +15,15 @@ import {
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, awaitedRecord, KEEP_OFFLINE } from '@/api';
+import { api, awaitedRecord, failureOf, KEEP_OFFLINE } from '@/api';
+import { dropUnsavedCorrections } from './unsaved-correction';
 
 /** Whatever is computed from her dreams has a key under this one, and is fetched again when one changes. */
 export const JOURNAL = ['dreams'] as const;
@@ -29,11 +34,6 @@ export const dreamKey = (id: string): QueryKey => [DREAM, id];
 const PENDING_LIST_POLL_MS = 3000;
 
 type Pages = InfiniteData<DreamPage>;
-
-export interface ArchiveFilter {
-  query?: string;
-  month?: string;
-}
 
 export function useArchive(filter: ArchiveFilter = {}): UseInfiniteQueryResult<Dream[]> {
   return useInfiniteQuery({
@@ -84,8 +84,16 @@ export function useDream(id: string): UseQueryResult<Dream> {
   });
   const dream = query.data;
   useEffect(() => {
-    if (dream) editLists(client, (dreams) => dreams.map((each) => (each.id === dream.id ? dream : each)));
+    const updated = (each: Dream): Dream =>
+      each.id === dream?.id
+        ? { ...dream, matches: each.text === dream.text ? each.matches : undefined }
+        : each;
+    if (dream) editLists(client, (dreams) => dreams.map(updated));
   }, [client, dream]);
+  const deletedElsewhere = failureOf(query.error).status === 404;
+  useEffect(() => {
+    if (deletedElsewhere) forgetTraces(client, id);
+  }, [client, id, deletedElsewhere]);
   return query;
 }
 
@@ -95,15 +103,43 @@ export function showDream(client: QueryClient, dream: Dream): void {
   void client.invalidateQueries({ queryKey: JOURNAL });
 }
 
+/** Corrects a dream, or marks it as a favourite. Changes are sent in the order in which she makes them. */
+export function useDreamChange(id: string): UseMutationResult<Dream, Error, DreamChanges> {
+  const client = useQueryClient();
+  return useMutation({
+    scope: { id },
+    mutationFn: (changes) => api.patch(`/dreams/${id}`, dreamSchema, changes),
+    async onSuccess(dream) {
+      // A reply that was asked for before the change would undo it on her screen.
+      await client.cancelQueries({ queryKey: dreamKey(id) });
+      showDream(client, dream);
+    },
+  });
+}
+
+/** Her patterns and other dreams' memories quote a dream, so they are dropped, and not only marked as stale. */
+function forgetTraces(client: QueryClient, id: string): void {
+  dropUnsavedCorrections(id);
+  editLists(client, (dreams) => dreams.filter((dream) => dream.id !== id));
+  // The very name of a list may be one of its symbols.
+  client.removeQueries({
+    ...LISTS,
+    type: 'inactive',
+    predicate: ({ queryKey }) => Boolean((queryKey[2] as ArchiveFilter).symbol),
+  });
+  void client.resetQueries({ queryKey: JOURNAL, predicate: ({ queryKey }) => queryKey[1] !== 'list' });
+  void client.invalidateQueries(LISTS);
+}
+
 export async function deleteDream(client: QueryClient, id: string): Promise<void> {
   await api.delete(`/dreams/${id}`);
-  editLists(client, (dreams) => dreams.filter((dream) => dream.id !== id));
+  forgetTraces(client, id);
   client.removeQueries({ queryKey: dreamKey(id) });
-  void client.invalidateQueries({ queryKey: JOURNAL });
 }
 
 export async function deleteArchive(client: QueryClient): Promise<void> {
   await api.delete('/dreams');
+  dropUnsavedCorrections();
   client.removeQueries({ queryKey: [DREAM] });
   await client.resetQueries({ queryKey: JOURNAL });
 }

@@ -2,6 +2,7 @@ import { capitalize, type SymbolPage, upperCase } from '@ruya/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SymbolDreams } from '@/features/memory/symbol-dreams';
 import {
   Card,
   Column,
@@ -60,6 +61,7 @@ function SymbolArticle({ symbol }: { symbol: SymbolPage }): ReactNode {
           {symbol.question}
         </Text>
       </Card>
+      <SymbolDreams symbol={symbol.id} />
       <Disclaimer />
     </>
   );
