@@ -8,7 +8,7 @@ backdrop: hills
 outcomes:
   - key: gobeklitepe
     title: Göbeklitepe
-    emblem: dolmen
+    emblem: M24 10H76V32H64V90H36V32H24ZM58 38L42 58V64H56V61H46L61 40ZM36 70v3H64v-3ZM45 21a5 5 0 1 0 10 0a5 5 0 1 0 -10 0ZM4 56H26V66H21V90H9V66H4ZM74 56H96V66H91V90H79V66H74ZM2 92H98v3H2Z
     motto: Daha kimse düşünmemişken ben yapmıştım.
     text: Ortada ne tekerlek ne yazı varken taş dikmeye kalkan ruh sende yaşıyor. Önce anlamı bulur, imkânı sonra düşünürsün. İnsanlar seni geç anlar, anlayınca da bildiklerini baştan yazar. Üstelik büyük kısmın hâlâ kazılmadı.
   - key: efes

@@ -18,7 +18,7 @@ outcomes:
     text: Senin için aşk, en iyi arkadaşınla bitmeyen bir atışmadır. Kusursuz akşamlardan çok, her şeyin ters gittiği ve gülmekten konuşamadığınız akşamları seversin. Ciddi şeyleri şakaya sarıp verirsin; doğru kişi paketi açmayı bilir.
   - key: festival
     title: Festival Filmi
-    emblem: linden-leaf
+    emblem: umbrella
     motto: Az replik, çok mana.
     text: Yavaş seversin, derinden seversin. Başkasının “hiçbir şey olmadı” dediği bir ikindide sen üç dönüm noktası yaşamışsındır. Gösterişe değil, çay bardağını tutuşa vurulursun. Herkes anlamaz; anlayan ise jenerik bitse de yerinden kalkamaz.
   - key: yol

@@ -3,7 +3,7 @@ title: Hangi ay evresisin?
 intro: Ay her gece aynı Ay, ama hiçbir gece aynı değil. Bakalım sen en çok hangi hâline benziyorsun.
 group: mystic
 featured: true
-emblem: moon
+emblem: M29 50a21 21 0 1 1 42 0a21 21 0 1 1 -42 0ZM3 31a22 19 0 0 1 0 38a12 19 0 0 0 0-38ZM97 69a22 19 0 0 1 0-38a12 19 0 0 0 0 38ZM50 7Q50 15 56.4 15Q50 15 50 23Q50 15 43.6 15Q50 15 50 7ZM50 77Q50 85 56.4 85Q50 85 50 93Q50 85 43.6 85Q50 85 50 77Z
 backdrop: sea
 
 outcomes:

@@ -2,7 +2,7 @@ id: bulusma
 title: Gönlündeki buluşma hangisi?
 intro: Sevgiliyle, dostla ya da kendinle. Kusursuz bir günün tarifi sende saklı.
 group: love
-emblem: paper-lantern
+emblem: rose
 backdrop: sea
 
 outcomes:

@@ -2,7 +2,7 @@ id: dinlenme
 title: Ruhun nerede dinlenir?
 intro: Herkesin yorgunluğu başka yerden çıkar. Seninkinin kapısını bulalım.
 group: inner
-emblem: lotus-flower
+emblem: lotus
 backdrop: sea
 
 outcomes:

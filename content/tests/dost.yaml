@@ -78,11 +78,11 @@ questions:
         weights: { suc-ortagi: 3, sirdas: 1 }
       - label: Dolabımı açmış, atıştırıyor bile
         weights: { liman: 3, pusula: 1 }
-  - text: Doğum gününde kadeh sende. Ne dersin?
+  - text: Onun doğum gününde söz sende. Ne anlatırsın?
     options:
       - label: Nereden nereye geldiğini
         weights: { pusula: 3, liman: 1 }
-      - label: Tek kelime. Yalnız o anlar ve ağlar
+      - label: Tek kelime söylerim, yalnız o anlar
         weights: { sirdas: 3, suc-ortagi: 1 }
       - label: Konuşamam, mutfakta mum arıyorum
         weights: { liman: 3, sirdas: 1 }

@@ -8,7 +8,7 @@ backdrop: city
 outcomes:
   - key: alacakaranlik
     title: Alacakaranlık
-    emblem: sunset
+    emblem: mdi:weather-sunset
     motto: Lambalar yanarken herkes evine dönsün.
     text: Pencerelerin birer birer sarardığı, sokağın yemek koktuğu saatsin. Günün yorgunluğu senin yanında çözülür. İçinde hem eve varmanın sevinci hem de adı konmamış ince bir hüzün var; ikisini aynı sofraya oturtmayı bilirsin.
   - key: gece-yarisi

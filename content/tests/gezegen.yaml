@@ -13,7 +13,7 @@ outcomes:
     text: Güneş’in çevresini seksen sekiz günde dönen birinden yerinde durması beklenemez. Lafı havada kapar, üstüne iki espri koyup geri atarsın. Her konudan biraz, bazı tuhaf konulardan ürkütücü ölçüde çok bilirsin. Arada geri gidiyor gibi görünmen, yalnızca bakış açısı.
   - key: venus
     title: Venüs
-    emblem: opening-shell
+    emblem: rose
     motto: Madem yaşıyoruz, güzel olsun.
     text: 'Tek başına yediğin peynir ekmeği bile iyi tabağa koyarsın. Bizde sana Çoban Yıldızı da derler, Zühre de; her dilde adın güzeldir. Gönül almayı, ortamı yumuşatmayı bilirsin. Üstelik çoğu gezegenin tersine dönersin: zarafetinin altında tatlı bir inat var.'
   - key: saturn

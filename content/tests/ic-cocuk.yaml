@@ -8,7 +8,7 @@ backdrop: hills
 outcomes:
   - key: saklambac
     title: Saklambaç
-    emblem: hidden
+    emblem: mdi:curtains
     motto: Saklanmak güzel, bulunmak daha güzel.
     text: 'İçindeki çocuk masanın altında, kendi kurduğu dünyada gayet mutlu. Bugün de kalabalıktan usulca çekilip kendi köşende dolarsın. Gözlemin keskin, hayalin geniş. Yine de kulağın hep ayak seslerinde: seni aramaktan vazgeçmeyenleri çok seversin.'
   - key: ucurtma
@@ -23,7 +23,7 @@ outcomes:
     text: İçindeki çocuk kilimi sermiş, gazoz kapaklarından sofra kurmuş. Nereye gitsen orayı yuvaya çevirmen o günlerden kalma. Oyuna alınmayanı ilk sen fark edersin. Bir kere de misafir sen ol; hayalî çayını başkası doldursun.
   - key: yakan-top
     title: Yakan Top
-    emblem: ball-glow
+    emblem: beach-ball
     motto: Dizim kanıyor ama bir canım daha var.
     text: 'İçindeki çocuk ter içinde ve eve girmeye hiç niyeti yok. Üstüne gelen topu tutup cana çevirmeyi o öğretti sana. Oyunu ciddiye alır, mızıkçılığa dayanamaz, yanan arkadaşını oyuna geri sokarsın. Onu sevindirmek kolay: koş, yeter.'
 

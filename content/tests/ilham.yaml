@@ -2,7 +2,7 @@ id: ilham
 title: İlham perin nasıl biri?
 intro: Herkesin bir perisi var. Yalnız hepsinin çalışma saatleri farklı.
 group: inner
-emblem: fairy
+emblem: fairy-wand
 backdrop: clouds
 
 outcomes:

@@ -1,28 +1,28 @@
 id: karar
-title: Yol ayrımında kimi dinlersin?
-intro: İçinde küçük bir meclis var. Son sözü kimin söylediğine bakalım.
+title: Yol ayrımında son söz kimin?
+intro: İçinde küçük bir meclis var. Mührün kimde durduğuna bakalım.
 group: inner
 emblem: direction-signs
 backdrop: hills
 
 outcomes:
   - key: akil
-    title: Terazini
+    title: Terazin
     emblem: scales
     motto: İki kere ölçer, bir kere biçerim.
     text: Karar vermeden önce konuyu, satıcısından iyi öğrenirsin. Bu soğukluk sayılmaz; önemsediğin şeye emek verme biçimin. Sevdiklerin büyük adımlardan önce boşuna seni aramıyor. İki kefe eşit geldiğinde hangisinin ağır basmasını dilediğine de bir bak.
   - key: kalp
-    title: Kalbini
+    title: Kalbin
     emblem: shining-heart
     motto: İçime sinmeyen, bana uymaz.
     text: Gerekçelerin sonradan gelir; sen cevabı kapıdan girerken bilirsin. Kâğıt üstünde kusursuz nice şeyi geri çevirdin, olmayacak nice şeyi güzelleştirdin. Yanıldığında bile pişmanlığın az, çünkü seçtiğin hayat sana benziyor.
   - key: divan
-    title: Divanını
+    title: Divanın
     emblem: round-table
     motto: Danışan dağı aşmış.
     text: 'Çevrene, her biri başka şeyden anlayan güzel insanlar toplamışsın. Sormaktan gocunmaz, dinlerken kendi fikrini bulursun. Kararlarında başkalarına da yer açman büyük incelik. Divan dağılınca mührün kimde olduğunu unutma: sende.'
   - key: ruzgar
-    title: Akışı
+    title: Hayatın Akışı
     emblem: paper-boat
     motto: Kervan yolda düzülür.
     text: Kusursuz seçeneği aramaz, seçtiğini güzelleştirirsin. Çoğu kapının iki yöne de açıldığını erken fark etmişsin. Başkaları eşikte beklerken sen içeriyi gezmiş, beğenmediysen çıkmış olursun. En iyi hikâyelerin “Hiç hesapta yoktu” diye başlar.

@@ -3,18 +3,18 @@ title: Destedeki hangi kart sensin?
 intro: Bu kez kartı sen çekmiyorsun, kart seni çekiyor. Büyük kartlardan beşi sırada bekliyor.
 group: mystic
 featured: true
-emblem: card-random
+emblem: M29 10H71V88H29ZM31.5 12.5V85.5H68.5V12.5ZM34 15H66V83H34ZM50 29Q50 49 37 49Q50 49 50 69Q50 49 63 49Q50 49 50 29ZM48 22a2 2 0 1 0 4 0a2 2 0 1 0 -4 0ZM48 76a2 2 0 1 0 4 0a2 2 0 1 0 -4 0ZM26 18V91L22 92L1 26ZM74 18L99 26L78 92L74 91Z
 backdrop: stars
 
 outcomes:
   - key: deli
     title: Deli
-    emblem: swap-bag
+    emblem: jester-hat
     motto: Yol, yürüyünce beliriyor.
     text: 'Destenin sıfır numarası: hiçbir sıraya girmeyen, her yere yakışan kart. Başkaları artıları eksileri yazarken sen çoktan dönüp anlatmaya başlamış olursun. Sana saf diyenler, her düşüşten sonra yeniden heveslenmenin ne büyük hüner olduğunu bilmiyor.'
   - key: azize
     title: Azize
-    emblem: secret-book
+    emblem: open-book
     motto: Bilirim, ama her bildiğimi söylemem.
     text: İki sütunun arasında, kucağında kitabıyla oturan sensin. Bir “iyiyim”in kaç çeşidi olduğunu bilir, hangisini duyduğunu belli etmezsin. Sırlar sana kendi ayağıyla gelir. Arada perdeyi arala; seni merak edenler sandığından çok.
   - key: imparatorice

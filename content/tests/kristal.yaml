@@ -3,13 +3,13 @@ title: Senin kristalin hangisi?
 intro: Her taş karanlıkta, sabırla ve kendi renginde büyür. Huyu sana benzeyeni bulalım.
 group: mystic
 featured: true
-emblem: crystal-cluster
+emblem: crystal-growth
 backdrop: hills
 
 outcomes:
   - key: ametist
     title: Ametist
-    emblem: amethyst
+    emblem: crystal-cluster
     motto: Dışım sakin bir taş, içim mor bir mağara.
     text: Ametist dışarıdan sıradan bir kaya gibi durur, bütün ışıltısı içindedir. Sen de kendini herkese açmazsın; açtığın kişi ise gördüğünü unutamaz. Herkesin başı dönerken ayık kalan, telaşın ortasında doğru soruyu soran sensin.
   - key: pembe-kuvars

@@ -13,12 +13,12 @@ outcomes:
     text: Gözün hep açıktır; kimin içten güldüğünü, kimin dişini sıktığını bir bakışta ayırırsın. Sevdiklerinin önüne sessizce geçer, çatlasan da belli etmezsin. Ateşte pişmiş camdansın, o yüzden hem dayanıklı hem ışıklısın. Kırk bir kere maşallah.
   - key: anahtar
     title: Eski Anahtar
-    emblem: star-key
+    emblem: key
     motto: Kapalı kapı, henüz tanışmadığım kapıdır.
     text: “Olmaz” sözünü sohbetin başlangıcı sayarsın. Her işin bir yolunu, her insanın bir dilini bulursun. Uğurun gökten inmez, kurcalaya kurcalaya çıkar. Cebinde hangi kapıyı açtığını henüz bilmediğin birkaç yetenek daha şıngırdıyor.
   - key: yonca
     title: Dört Yapraklı Yonca
-    emblem: clover
+    emblem: mdi:clover
     motto: Yanlış durakta indim, en güzel sokağı buldum.
     text: Herkes seni şanslı sanıyor. İşin aslı, sen yere de göğe de bakarak yürüyorsun ve karşına çıkana “neden olmasın” diyorsun. Planın bozulunca üzülmeye fırsat bulamadan yenisine sevinirsin. Yanında gezenlere de bulaşan bir hafifliğin var.
   - key: kirmizi-ip
