@@ -1,5 +1,6 @@
 import { CRISIS_HELP } from '@ruya/core';
-import type { ReactNode } from 'react';
+import { atom, useSetAtom } from 'jotai';
+import { type ReactNode, useEffect } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { Card } from './card';
 import { Icon } from './icon';
@@ -11,7 +12,12 @@ import { Touchable } from './touchable';
 /** A tablet may have no dialler; the number is there to read all the same. */
 const dial = (number: string): Promise<unknown> => Linking.openURL(`tel:${number}`).catch(() => null);
 
+/** How often it has been shown in this run. Ads watch it, and keep away. */
+export const crisisHelpShownAtom = atom(0);
+
 export function CrisisHelp(): ReactNode {
+  const setShown = useSetAtom(crisisHelpShownAtom);
+  useEffect(() => setShown((count) => count + 1), [setShown]);
   return (
     <Card gilded>
       <Column center gap="sm" role="alert">

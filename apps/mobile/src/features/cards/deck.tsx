@@ -5,6 +5,7 @@ import { type Animated, StyleSheet, useWindowDimensions, View } from 'react-nati
 import { api } from '@/api';
 import { nudge } from '@/device/haptics';
 import { Lottie } from '@/device/lottie';
+import { countAction } from '@/features/ads';
 import { Button, Column, FailureNotice, Label, Text, Touchable, useProgress, useReducedMotion } from '@/ui';
 import { CardFan } from './card-fan';
 import { showReading } from './queries';
@@ -48,6 +49,7 @@ export function Deck({
     },
     onSuccess(reading) {
       nudge();
+      countAction();
       onDrawn(reading);
       showReading(client, reading);
     },

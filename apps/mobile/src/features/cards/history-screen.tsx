@@ -2,6 +2,7 @@ import { formatDate, type Reading, SPREAD_NAMES } from '@ruya/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AdBanner } from '@/features/ads';
 import {
   Button,
   Card,
@@ -48,7 +49,13 @@ export function HistoryScreen(): ReactNode {
         renderItem={({ item }) => <ReadingRow reading={item} />}
         onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={1}
-        ListFooterComponent={history.isFetchingNextPage ? <LoadingState /> : null}
+        ListFooterComponent={
+          history.isFetchingNextPage ? (
+            <LoadingState />
+          ) : (
+            <AdBanner place="/cards/history" rows={history.data?.length} />
+          )
+        }
         ListEmptyComponent={
           <Loaded query={history}>
             {() => (

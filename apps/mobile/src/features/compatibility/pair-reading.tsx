@@ -1,6 +1,7 @@
 import type { Compatibility, CompatibilityFactor } from '@ruya/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { countAction } from '@/features/ads';
 import { ShareStory } from '@/features/story';
 import { Card, colors, Column, Disclaimer, Label, radius, Rise, Row, Section, space, Text } from '@/ui';
 import { Gauge } from './gauge';
@@ -38,6 +39,7 @@ function FactorCard({ pair, factor }: { pair: Compatibility; factor: Compatibili
 }
 
 export function PairReading({ pair }: { pair: Compatibility }): ReactNode {
+  useEffect(countAction, [pair.signA, pair.signB]);
   return (
     <Rise style={styles.reading}>
       <Column gap="xs">

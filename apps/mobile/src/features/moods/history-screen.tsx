@@ -2,6 +2,7 @@ import { formatDay, MOOD_NAMES, type MoodEntry, type PlainDate } from '@ruya/cor
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AdBanner } from '@/features/ads';
 import {
   Button,
   Card,
@@ -67,7 +68,13 @@ export function HistoryScreen(): ReactNode {
         ListHeaderComponent={
           <MoodMonth month={month} day={day} onChange={(month, day) => setShown({ month, day })} />
         }
-        ListFooterComponent={query.isFetchingNextPage && !seeking ? <LoadingState /> : null}
+        ListFooterComponent={
+          query.isFetchingNextPage && !seeking ? (
+            <LoadingState />
+          ) : (
+            <AdBanner place="/mood/history" rows={entries.length} />
+          )
+        }
         ListEmptyComponent={
           <Loaded query={{ ...query, data: isKnown ? data : undefined }}>
             {() => (

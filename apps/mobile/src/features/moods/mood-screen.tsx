@@ -10,6 +10,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { api, failureOf, useProfile } from '@/api';
+import { countAction } from '@/features/ads';
 import { ConsentSheet } from '@/features/privacy/consent';
 import { Button, CrisisHelp, FailureNotice, Notice, Screen, Sheet, Text, TextField } from '@/ui';
 import { discardMoodDraft, type MoodDraft, openMoodDraft, saveMoodDraft } from './draft';
@@ -29,6 +30,7 @@ export function MoodScreen(): ReactNode {
     onSuccess: (entry, sent) => {
       discardMoodDraft(userId, sent);
       showMood(client, entry);
+      countAction();
     },
   });
   const change = (changed: Partial<MoodDraft>): void => {

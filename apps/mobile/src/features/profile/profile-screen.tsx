@@ -2,6 +2,7 @@ import { DISCLAIMER, formatDate, ZODIAC } from '@ruya/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/api';
+import { AdRows } from '@/features/ads';
 import { useAccount } from '@/features/auth/requests';
 import { LockToggle } from '@/features/lock/lock-toggle';
 import { PushHint } from '@/features/notifications/push-hint';
@@ -51,6 +52,7 @@ export function ProfileScreen(): ReactNode {
           <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
           <MenuRow icon="lock" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />
           <ConsentRow />
+          <AdRows />
           <MenuRow
             danger
             icon="journal"

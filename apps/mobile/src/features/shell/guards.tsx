@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { profileAtom, sessionAtom } from '@/api';
+import { AdBreaks } from '@/features/ads';
 import { LockGate } from '@/features/lock/lock-gate';
 import { MorningPush } from '@/features/notifications/morning-push';
 import { OutboxSender } from '@/features/outbox/outbox-sender';
@@ -24,6 +25,7 @@ function Journal(): ReactNode {
       <>
         <Stack screenOptions={NO_HEADER} />
         <MorningPush />
+        <AdBreaks />
         <OutboxSender />
       </>
     );

@@ -11,8 +11,8 @@ const FAR_STARS = starField('story-far', 170, 0.6, BOX);
 const NEAR_STARS = starField('story-near', 30, 1.1, BOX);
 const SPARKLES =
   sparkle(52, 70, 11) + sparkle(96, 34, 5) + sparkle(378, 84, 8) + sparkle(344, 40, 5) + sparkle(24, 128, 4);
-const FAR_HILLS = 'M0 706q70-34 150-6t150 0 132-4V768H0Z';
-const NEAR_HILLS = 'M0 738q90-26 190-4t242-10V768H0Z';
+const FAR_HILLS = 'M-2 706q70-34 150-6t150 0 136-4V770H-2Z';
+const NEAR_HILLS = 'M-2 738q90-26 190-4t246-10V770H-2Z';
 
 /** A gilded arch under the night sky, with a crescent at its point. */
 export function StoryBackdrop(): ReactNode {

@@ -2,6 +2,7 @@ import type { TestResult } from '@ruya/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AdBanner } from '@/features/ads';
 import {
   Button,
   Card,
@@ -51,7 +52,13 @@ export function ResultsScreen(): ReactNode {
         renderItem={({ item }) => <ResultRow result={item} />}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={<Loaded query={results}>{none}</Loaded>}
-        ListFooterComponent={results.isFetchingNextPage ? <LoadingState /> : null}
+        ListFooterComponent={
+          results.isFetchingNextPage ? (
+            <LoadingState />
+          ) : (
+            <AdBanner place="/results" rows={results.data?.length} />
+          )
+        }
         onEndReached={() => results.hasNextPage && results.fetchNextPage({ cancelRefetch: false })}
       />
     </Screen>

@@ -2,6 +2,7 @@ import type { Test } from '@ruya/core';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { countAction } from '@/features/ads';
 import { Button, Column, FailureNotice, Row, Screen, Text } from '@/ui';
 import { Artwork } from './artwork';
 import { useSendAnswers } from './queries';
@@ -47,6 +48,7 @@ export function TestRun({ test, answers, onLeave }: TestRunProps): ReactNode {
     sending.mutate(sheet, {
       onSuccess({ id }) {
         answers.clear();
+        countAction();
         router.replace(`/results/${id}`);
       },
     });

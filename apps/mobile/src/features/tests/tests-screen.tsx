@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AdBanner } from '@/features/ads';
 import { Button, Chip, ChipRail, EmptyState, List, Loaded, pageStyle, Screen, space } from '@/ui';
 import { useLatestResults, useResults, useTests } from './queries';
 import { shelvesOf } from './shelves';
@@ -34,6 +35,7 @@ export function TestsScreen(): ReactNode {
         extraData={latest}
         getItemType={({ heading }) => (heading ? 'first' : 'later')}
         renderItem={({ item }) => <TestShelf shelf={item} latest={latest} />}
+        ListFooterComponent={<AdBanner place="/tests" rows={tests.data?.items.length} />}
         ListEmptyComponent={
           <Loaded query={tests}>
             {() => (

@@ -1,0 +1,4 @@
+import type { AdNetwork } from './types';
+
+/** The web app asks no other host for anything. */
+export const adNetwork = (): AdNetwork | null => null;
