@@ -12,6 +12,7 @@ import { Queue } from './db/queue';
 import { createAuth } from './features/auth';
 import { compatibilityRoutes } from './features/compatibility/routes';
 import { prepareCompatibility } from './features/compatibility/rows';
+import { resumeRestoredJobs } from './features/backup/resume-jobs';
 import { createDreams } from './features/dreams';
 import { sampleTasks } from './features/dreams/sample-dreams';
 import { createHoroscopes, horoscopeRoutes } from './features/horoscopes';
@@ -21,6 +22,7 @@ import { scheduleMorningPush } from './features/notifications/morning-push';
 import { notificationRoutes } from './features/notifications/routes';
 import { patternRoutes } from './features/patterns/routes';
 import { privacyRoutes } from './features/privacy/routes';
+import { createPictures } from './features/pictures';
 import { profileRoutes } from './features/profile/routes';
 import { createReadings } from './features/readings';
 import { loadCardContent } from './features/readings/card-content';
@@ -33,7 +35,9 @@ import { drain } from './http/drain';
 import { createHttpServer } from './http/http-server';
 import type { Log } from './log';
 import { createSecret, keptKey } from './secret';
+import { createImageModel, StudioProcess } from './services/image-model';
 import { createMailer } from './services/mailer/mailer';
+import { diskStore } from './services/media-store';
 import { createPushSender, type PushSender } from './services/push-sender';
 import { createTextModels, modelSlots } from './services/text-model';
 import type { Settings } from './settings';
@@ -85,8 +89,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
 
   let url = '';
   const publicUrl = (): string => settings.PUBLIC_URL ?? url;
-  const afterDeletion = (): Promise<void> => Promise.resolve();
-  const auth = createAuth({ db, clock, queue, secret, mailer, log, publicUrl, afterDeletion });
+  const media = diskStore(settings.DATA_DIR);
+  const imageModel = createImageModel(settings.IMAGE_MODEL, new StudioProcess(content.dir));
+  const pictures = createPictures({ room, secret, interpreter, media, model: imageModel });
+  const auth = createAuth({ db, clock, queue, secret, mailer, log, publicUrl, erase: pictures.erase });
   let stopping = false;
   const isReady = async (): Promise<boolean> => !stopping && isAnswering(db);
   const http = await createHttpServer(settings, log, {
@@ -96,7 +102,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       ...auth.routes,
       privacyRoutes(settings, log),
       profileRoutes({ db, clock }),
-      createDreams({ db, clock, room, interpreter, models }),
+      createDreams({ db, clock, room, interpreter, models, pictures }),
+      pictures.routes,
       patternRoutes({ db, clock, interpreter }),
       horoscopeRoutes(horoscopes),
       compatibilityRoutes(compatibility),
@@ -116,6 +123,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
 
   await queue.start({ work: role !== 'api' });
   await changes.start(queue);
+  await resumeRestoredJobs(db, queue);
   if (role !== 'worker') url = await http.listen({ port: settings.PORT, host: settings.HOST });
   const metricsUrl = await metrics?.listen({ port: settings.METRICS_PORT, host: settings.METRICS_HOST });
 
@@ -123,6 +131,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     stopping = true;
     await Promise.all([drain(http), changes.stop()]);
     await queue.stop();
+    imageModel.stop();
     await models.stop();
     await metrics?.close();
     await database.close();

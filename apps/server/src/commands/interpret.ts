@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import {
-  CRISIS_HELP,
   DISCLAIMER,
   DREAM_ERRORS,
   DREAM_TEXT,
@@ -20,6 +19,7 @@ import { createLog } from '../log';
 import { OperatorError } from '../operator-error';
 import { createTextModels, type TextModel } from '../services/text-model';
 import { readSettings } from '../settings';
+import { HELP } from './crisis-help';
 import { parseSign } from './sign-option';
 
 type Result = Pick<
@@ -36,10 +36,6 @@ const NO_READING = {
   ...{ summary: null, symbols: [], psychMessage: null, guidance: null, affirmation: null },
   ...{ found: [], writer: null, errorCode: null },
 };
-const HELP = [
-  CRISIS_HELP.message,
-  ...CRISIS_HELP.lines.map(({ number, label }) => `${label}: ${number}`),
-].join('\n');
 
 /** The app's least length is there to draw a fuller telling out of her. The command reads any text. */
 const inputSchema = z.object({ text: writtenText(1, DREAM_TEXT.max), sign: z.string().optional() });

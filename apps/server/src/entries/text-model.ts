@@ -1,16 +1,12 @@
 // The embedded model's own process, so that neither its work nor its crash reaches the API.
-import { constants, getPriority, setPriority } from 'node:os';
 import pLimit from 'p-limit';
+import { serveParent } from '../fork-entry';
 import type { Calls, Reply, Request } from '../services/text-model/embedded/calls';
 import { llamaRunner } from '../services/text-model/embedded/llama-runner';
 import { fetchModel } from '../services/text-model/embedded/model-file';
 import { ModelFailure } from '../services/text-model/text-model';
 
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-// Ctrl-C reaches the whole process group, and the server first lets running texts finish.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
-// An ordinary exit would wait for llama.cpp's threads.
-process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+serveParent();
 // node-llama-cpp prints some warnings past its logger. The server says what went wrong.
 console.warn = console.info = () => undefined;
 

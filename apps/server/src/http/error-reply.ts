@@ -35,6 +35,8 @@ const FIELD_NAMES: Record<string, string> = {
   b: 'İkinci burç',
   notifyDaily: 'Bildirim tercihi',
   dataConsent: 'Açık rıza',
+  style: 'Görsel tarzı',
+  size: 'Görsel boyu',
   spread: 'Açılım',
   face: 'Kart',
   mood: 'Ruh hâli',

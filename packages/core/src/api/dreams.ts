@@ -8,6 +8,7 @@ import {
   writerSchema,
   writtenText,
 } from './fields';
+import { imageLinksSchema } from './images';
 
 export const DREAM_TEXT = { min: 20, max: 3000 } as const;
 export const DREAM_TITLE_MAX = 80;
@@ -64,6 +65,8 @@ export const dreamSchema = z.object({
   outdated: z.boolean(),
   /** Only in a search for words: where they stand in the text. */
   matches: z.array(spanSchema).optional(),
+  /** Only in lists: its newest picture. */
+  cover: imageLinksSchema.optional(),
   /** Only while it waits for the language model, and not in lists. */
   line: placeInLineSchema.optional(),
 });

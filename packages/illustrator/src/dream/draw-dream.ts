@@ -1,6 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { seededRandom, type ImageStyle } from '@ruya/core';
-import sharp from 'sharp';
 import { using } from '../paint/brush';
 import { HEIGHT, WIDTH, type Scene } from '../scene/scene';
 import { SETTINGS } from '../settings';
@@ -11,14 +10,9 @@ import { skyGradient } from '../styles/heavens';
 import type { Sheet, Style } from '../styles/style';
 import { dreamerLayers, elementLayers } from './actors';
 import { paintCaption, paintConstellation, paintEmblems } from './inscriptions';
+import { toJpeg } from './jpeg';
 import { paintLayers } from './paint-layer';
 import { downpour, lightning, mist, sunkenLight } from './weather';
-
-const MAX_BYTES = 490_000;
-const QUALITIES = [88, 80, 70, 55];
-
-// No picture is encoded twice, so libvips' cache would only hold on to old pixels.
-sharp.cache(false);
 
 function paintScene(sheet: Sheet, style: Style): void {
   const { scene, random } = sheet;
@@ -45,18 +39,6 @@ function paintScene(sheet: Sheet, style: Style): void {
   paintLayers(sheet, style, [...foreground, ...(style.foreground?.(sheet) ?? [])]);
   if (!enclosed) downpour(sheet);
   style.glare?.(sheet);
-}
-
-/** The best quality that stays under the size limit. Raw pixels carry no metadata. */
-async function toJpeg(pixels: Buffer): Promise<Buffer> {
-  let jpeg: Buffer = Buffer.alloc(0);
-  for (const quality of QUALITIES) {
-    jpeg = await sharp(pixels, { raw: { width: WIDTH, height: HEIGHT, channels: 4 } })
-      .jpeg({ quality })
-      .toBuffer();
-    if (jpeg.length <= MAX_BYTES) break;
-  }
-  return jpeg;
 }
 
 /** A 1080×1920 JPEG. It holds the thread for most of a second, so call it away from any event loop that serves people. */

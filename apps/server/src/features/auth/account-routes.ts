@@ -1,7 +1,9 @@
 import { accountSchema, changePasswordSchema } from '@ruya/core';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import type { Queue } from '../../db/queue';
 import { NO_CONTENT, type Routes } from '../../http/routes';
+import type { Erase } from '../pictures/erasure';
 import { authError } from './errors';
 import { hashPassword, type Passwords } from './passwords';
 import type { RefreshCookie } from './refresh-cookie';
@@ -10,14 +12,14 @@ import { accounts, challenges, type AccountRow } from './tables';
 
 interface Deps {
   db: Db;
+  queue: Queue;
   passwords: Passwords;
   sessions: Sessions;
   cookie: RefreshCookie;
-  /** Removes what she has outside the database. */
-  afterDeletion(userId: string): Promise<void>;
+  erase: Erase;
 }
 
-export function accountRoutes({ db, passwords, sessions, cookie, afterDeletion }: Deps): Routes {
+export function accountRoutes({ db, queue, passwords, sessions, cookie, erase }: Deps): Routes {
   async function accountOf(userId: string): Promise<AccountRow> {
     const [account] = await db.select().from(accounts).where(eq(accounts.id, userId));
     if (!account) throw authError('signed_out');
@@ -54,11 +56,11 @@ export function accountRoutes({ db, passwords, sessions, cookie, afterDeletion }
 
     api.delete('/me', { schema: { response: NO_CONTENT } }, async ({ caller }, reply) => {
       const { id, email } = await accountOf(caller.userId);
-      await db.transaction(async (tx) => {
+      await erase(id, async (tx) => {
         await tx.delete(challenges).where(eq(challenges.email, email));
         await tx.delete(accounts).where(eq(accounts.id, id));
+        await queue.forget(tx, id);
       });
-      await afterDeletion(id);
       cookie.clear(reply);
       reply.status(204);
     });

@@ -6,6 +6,7 @@ import type { ApiOptions } from '../../http/api';
 import type { Log } from '../../log';
 import type { Secret } from '../../secret';
 import type { Mailer } from '../../services/mailer/mailer';
+import type { Erase } from '../pictures/erasure';
 import { accountRoutes } from './account-routes';
 import { Challenges } from './challenges';
 import { Entrance } from './entrance';
@@ -24,7 +25,7 @@ interface Deps {
   mailer: Mailer;
   log: Log;
   publicUrl(): string;
-  afterDeletion(userId: string): Promise<void>;
+  erase: Erase;
 }
 
 export function createAuth(deps: Deps): ApiOptions {

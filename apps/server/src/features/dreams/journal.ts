@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
 import { invalidInput } from '../../http/api-error';
+import type { Erase } from '../pictures/erasure';
 import { lockUser, profileOf, requireConsent } from '../profile/profiles';
 import type { Lane } from '../waiting/waiting-room';
 import type { AwaitedDreams } from './awaited-dreams';
@@ -19,6 +20,7 @@ interface Deps {
   interpreter: Interpreter;
   handover: Handover;
   awaited: AwaitedDreams;
+  erase: Erase;
 }
 
 /** Adds dreams to her journal, corrects them and removes them. */
@@ -77,9 +79,9 @@ export class Journal {
 
   /** Deletes one dream, or with no id the whole archive. */
   async erase(userId: string, id?: string): Promise<void> {
-    const { db, awaited } = this.deps;
+    const { erase, awaited } = this.deps;
     const chosen = and(eq(dreams.userId, userId), id ? eq(dreams.id, id) : undefined);
-    await db.transaction(async (tx) => {
+    await erase(userId, async (tx) => {
       await lockUser(tx, userId);
       if (id) await awaited.read(tx, userId, id);
       await tx

@@ -15,6 +15,7 @@ import type { Interpreter } from '@ruya/interpreter';
 import type { Db } from '../../db/database';
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import type { TextModels } from '../../services/text-model';
+import type { Pictures } from '../pictures';
 import { profileOf, requireConsent } from '../profile/profiles';
 import { textLane } from '../waiting/writers';
 import { archiveMonths, searchArchive } from './archive';
@@ -29,6 +30,7 @@ interface Deps {
   models: TextModels;
   journal: Journal;
   awaited: AwaitedDreams;
+  pictures: Pictures;
 }
 
 export function dreamRoutes(deps: Deps): Routes {
@@ -54,14 +56,14 @@ export function dreamRoutes(deps: Deps): Routes {
     api.get(
       '/dreams',
       { schema: { querystring: dreamListQuerySchema, response: { 200: dreamPageSchema } } },
-      ({ caller, query }) => searchArchive(deps, caller.userId, query),
+      ({ caller, query }) => searchArchive(deps, caller.userId, query).then(deps.pictures.withCovers),
     );
 
     // A POST, so that what she searches for is in no URL.
     api.post(
       '/dreams/search',
       { schema: { body: dreamSearchSchema, response: { 200: dreamPageSchema } } },
-      ({ caller, body }) => searchArchive(deps, caller.userId, body),
+      ({ caller, body }) => searchArchive(deps, caller.userId, body).then(deps.pictures.withCovers),
     );
 
     api.get('/dreams/months', { schema: { response: { 200: dreamMonthsSchema } } }, async ({ caller }) => ({

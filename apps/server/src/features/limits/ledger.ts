@@ -1,5 +1,5 @@
 import type { PlainDate } from '@ruya/core';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { ApiError } from '../../http/api-error';
 import { usage } from './tables';
@@ -11,6 +11,9 @@ export interface DailyLimit {
 
 /** Failures are refunded, so this is what bounds the work that one person can cause. */
 const ATTEMPTS_PER_DAY = 30;
+
+const entry = (userId: string, day: PlainDate, kind: string): SQL | undefined =>
+  and(eq(usage.userId, userId), eq(usage.day, day), eq(usage.kind, kind));
 
 /** One statement, so the limit holds under concurrent requests. */
 export async function reserve(
@@ -35,5 +38,19 @@ export async function refund(tx: Db, userId: string, day: PlainDate, { kind }: D
   await tx
     .update(usage)
     .set({ used: sql`${usage.used} - 1` })
-    .where(and(eq(usage.userId, userId), eq(usage.day, day), eq(usage.kind, kind)));
+    .where(entry(userId, day, kind));
+}
+
+/** How many more `reserve` would allow on that day. */
+export async function leftOn(
+  db: Db,
+  userId: string,
+  day: PlainDate,
+  { kind, perDay }: DailyLimit,
+): Promise<number> {
+  const [{ used, attempts } = { used: 0, attempts: 0 }] = await db
+    .select()
+    .from(usage)
+    .where(entry(userId, day, kind));
+  return Math.min(perDay - used, ATTEMPTS_PER_DAY - attempts);
 }
