@@ -65,10 +65,10 @@ describe('a test file', () => {
   }
 
   test.each([
-    ['{ gunduz: 2 }', '{ gündüz: 2 }', 'b.yaml:21: unknown outcome key "gündüz"; this test has gece, gunduz'],
+    ['{ gunduz: 2 }', '{ gündüz: 2 }', 'b.yaml:21: gündüz: unknown outcome key; this test has gece, gunduz'],
     ['id: deneme', 'id: ilk', 'b.yaml:1: duplicate id "ilk": tests/a.yaml has it too'],
-    ['key: gunduz', 'key: gece', 'b.yaml:10: duplicate outcome key "gece"'],
-    ['{ gunduz: 2 }', '{ gunduz: 2, gece: 3 }', `b.yaml:10: outcome "gunduz" can't be reached`],
+    ['key: gunduz', 'key: gece', 'b.yaml:10: key: "gece" is a duplicate'],
+    ['{ gunduz: 2 }', '{ gunduz: 2, gece: 3 }', `b.yaml:10: key: outcome "gunduz" can't be reached`],
     ['group: mystic', 'group: mistik', 'b.yaml:4: unknown group "mistik"'],
     ['emblem: owl', 'emblem: baykuş', 'b.yaml:5: emblem: "baykuş" is neither'],
     ['emblem: owl', 'emblem: constructor', 'b.yaml:5: emblem: "constructor" is neither'],

@@ -3,8 +3,8 @@ import { failOn, type ContentFile, type ContentFolder } from '@ruya/content';
 import type { Test, TestArt, TestList } from '@ruya/core';
 import { emblemFinder, type Emblem } from './emblems';
 import { pointsOf, type Points } from './scoring';
-import { scoringFaults, type Fault } from './test-faults';
-import { groupsFileSchema, testFileSchema, type TestFile } from './test-file';
+import { workingTestSchema, type Fault } from './test-faults';
+import { groupsFileSchema, type TestFile } from './test-file';
 
 const GROUPS_FILE = 'test-groups.yaml';
 
@@ -53,14 +53,14 @@ export function loadCatalogue(content: ContentFolder): Catalogue {
     groupIds.indexOf(id) < at ? [content.problem(GROUPS_FILE, [at, 'id'], `duplicate id "${id}"`)] : [],
   );
   const findEmblem = emblemFinder();
-  const files = content.readAll('tests', testFileSchema);
+  const files = content.readAll('tests', workingTestSchema);
   const place = ({ data }: ContentFile<TestFile>): number =>
     2 * groupIds.indexOf(data.group) + (data.featured ? 0 : 1);
 
   const tests = files
     .toSorted((a, b) => place(a) - place(b))
     .map(({ file, data }) => {
-      const faults = scoringFaults(data);
+      const faults: Fault[] = [];
       const twin = files.find((other) => other.file !== file && other.data.id === data.id);
       if (twin) faults.push([['id'], `duplicate id "${data.id}": ${twin.file} has it too`]);
       if (!groupIds.includes(data.group))

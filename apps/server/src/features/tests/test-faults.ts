@@ -1,6 +1,6 @@
 import { reachOf } from './reach';
 import { pointsOf } from './scoring';
-import type { TestFile } from './test-file';
+import { testFileSchema, type TestFile } from './test-file';
 
 export type Fault = [path: PropertyKey[], cause: string];
 
@@ -12,7 +12,7 @@ const REACH_CAUSES = {
 function keyFaults({ outcomes, questions }: TestFile): Fault[] {
   const keys = outcomes.map(({ key }) => key);
   const duplicates = keys.flatMap((key, at): Fault[] =>
-    keys.indexOf(key) < at ? [[['outcomes', at, 'key'], `duplicate outcome key "${key}"`]] : [],
+    keys.indexOf(key) < at ? [[['outcomes', at, 'key'], `"${key}" is a duplicate`]] : [],
   );
   const unknown = questions.flatMap(({ options }, question) =>
     options.flatMap(({ weights }, option) =>
@@ -20,7 +20,7 @@ function keyFaults({ outcomes, questions }: TestFile): Fault[] {
         .filter((key) => !keys.includes(key))
         .map((key): Fault => [
           ['questions', question, 'options', option, 'weights', key],
-          `unknown outcome key "${key}"; this test has ${keys.join(', ')}`,
+          `unknown outcome key; this test has ${keys.join(', ')}`,
         ]),
     ),
   );
@@ -37,8 +37,10 @@ function reachFaults(test: TestFile): Fault[] {
   });
 }
 
-/** What is wrong with a test's scoring. A mistyped key is not reported again as an outcome out of reach. */
-export function scoringFaults(test: TestFile): Fault[] {
+/** A test file whose scoring works. A mistyped key is not reported again as an outcome out of reach. */
+export const workingTestSchema = testFileSchema.transform((test, { issues }) => {
   const faults = keyFaults(test);
-  return faults.length > 0 ? faults : reachFaults(test);
-}
+  for (const [path, message] of faults.length > 0 ? faults : reachFaults(test))
+    issues.push({ code: 'custom', input: test, path, message });
+  return test;
+});
