@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import * as z from 'zod';
 import { keptFor } from '@/device/kept';
 import { failureOf } from './failure';
+import { KeptPictures } from './kept-pictures';
 import { queriesToSave, type SavedQuery } from './saved-queries';
 
 /** A query's `meta`, if its reply should stay readable offline and after a restart. */
@@ -12,6 +13,7 @@ const SAVE_DELAY_MS = 500;
 
 export interface AccountCache {
   client: QueryClient;
+  pictures: KeptPictures;
   /** Forgets everything, in memory and on the device. */
   close(): void;
 }
@@ -35,6 +37,7 @@ export function createQueryClient(): QueryClient {
 /** One account's cache. It is restored synchronously, so the first frame already has her journal. */
 export function openCache(userId: string): AccountCache {
   const client = createQueryClient();
+  const pictures = new KeptPictures();
   const saved = keptFor(userId, 'cache', z.array(z.custom<SavedQuery>()));
   hydrate(client, { queries: saved.read() ?? [] });
 
@@ -42,10 +45,13 @@ export function openCache(userId: string): AccountCache {
   const save = (): void => {
     clearTimeout(timer);
     timer = undefined;
+    const queries = queriesToSave(client);
     // The older copy may hold what she has since deleted.
-    if (!saved.write(queriesToSave(client))) saved.remove();
+    if (!saved.write(queries)) saved.remove();
+    pictures.keepThoseIn(JSON.stringify(queries)).catch(() => undefined);
   };
-  const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
+  const unsubscribe = client.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.keepOffline) return;
     if (type === 'updated' || type === 'removed') timer ??= setTimeout(save, SAVE_DELAY_MS);
   });
   // An app in the background may be ended before the timer fires.
@@ -53,12 +59,14 @@ export function openCache(userId: string): AccountCache {
 
   return {
     client,
+    pictures,
     close() {
       unsubscribe();
       leaving.remove();
       clearTimeout(timer);
       client.clear();
       saved.remove();
+      pictures.close().catch(() => undefined);
     },
   };
 }

@@ -112,3 +112,19 @@ export interface AdNetwork {
   /** Opens the form. `start` must then be asked again. */
   openChoices(): Promise<void>;
 }
+
+export interface StoredPicture {
+  name: string;
+  bytes: number;
+  savedAt: number;
+}
+
+/** Picture files on the device. A `uri` from here can be shown and shared with no network. */
+export interface PictureStore {
+  find(name: string): Promise<string | null>;
+  /** Rejects unless the whole picture arrived. */
+  download(name: string, url: string): Promise<string>;
+  list(): Promise<StoredPicture[]>;
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+}

@@ -1,9 +1,8 @@
 import type { ImageLinks, ImageSize } from '@ruya/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useOnline } from '@/api';
 import { colors, Icon } from '@/ui';
-import { addressIn, pictureAddress } from './picture-address';
+import { usePictureFile } from './use-picture-file';
 
 interface ServerPictureProps {
   /** A ready picture. */
@@ -14,35 +13,13 @@ interface ServerPictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function Picture({ image, size, label }: ServerPictureProps): ReactNode {
-  // Each reply signs anew. Staying with the first address spares loading the same picture again.
-  const [source, setSource] = useState({ uri: addressIn(image, size), renewed: false });
-  const renew = (): void => {
-    if (source.renewed) return;
-    pictureAddress(image.id, size).then(
-      (uri) => setSource({ uri, renewed: true }),
-      () => undefined,
-    );
-  };
+/** Every picture from the server is shown through this, from the device's copy. It is known by its id; its addresses expire. */
+export function ServerPicture({ image, size, label, style }: ServerPictureProps): ReactNode {
+  const uri = usePictureFile(image, size);
   return (
-    <Image
-      // Tried again when the connection comes back.
-      key={String(useOnline() || source.renewed)}
-      source={{ uri: source.uri }}
-      alt={label}
-      aria-hidden={!label}
-      onError={renew}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
-
-/** Every picture from the server is shown through this. It is known by its id; its addresses expire. */
-export function ServerPicture(props: ServerPictureProps): ReactNode {
-  return (
-    <View style={[styles.ground, props.style]}>
+    <View style={[styles.ground, style]}>
       <Icon name="image" tone="faint" />
-      <Picture key={`${props.image.id}/${props.size}`} {...props} />
+      {uri && <Image source={{ uri }} alt={label} aria-hidden={!label} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
