@@ -7,7 +7,7 @@ import { ART_BOX, BACKDROPS } from './backdrops';
 const FRAME = arch(1, 1, 158, 188);
 const INNER_FRAME = arch(5, 7, 150, 178);
 const CENTRE = { x: 80, y: 96 };
-const EMBLEM_SIZE = 72;
+const EMBLEM_SIZE = 69;
 const RAYS = rays(CENTRE.x, CENTRE.y, 53, [13, 4, 8, 4], 64);
 const STARS = starField('test', 46, 0.55, ART_BOX) + sparkle(80, 21, 5);
 

@@ -57,12 +57,12 @@ export function Question({ question: { text, options }, chosen, onChoose }: Ques
 }
 
 const styles = StyleSheet.create({
-  question: { gap: space.xl },
+  question: { gap: space.lg },
   option: {
-    minHeight: 60,
+    minHeight: 56,
     justifyContent: 'center',
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.edge,

@@ -10,15 +10,20 @@ import { useResult, useTests } from './queries';
 
 export const dateOf = ({ takenAt }: TestResult): string => formatDate(turkeyDay(new Date(takenAt)));
 
-function ResultStory({ result: { testTitle, art, title, motto } }: { result: TestResult }): ReactNode {
+function ResultStory({ result: { testTitle, art, title, motto, text } }: { result: TestResult }): ReactNode {
   return (
     <Column center gap="sm">
       <StoryText tone="muted">{testTitle}</StoryText>
-      <Artwork art={art} width={224} />
-      <StoryText variant="display" tone="goldLight">
+      <Artwork art={art} width={140} />
+      <StoryText variant="title" tone="goldLight">
         {title}
       </StoryText>
-      {motto && <StoryText variant="quote">{motto}</StoryText>}
+      {motto && (
+        <StoryText variant="quote" tone="gold">
+          {motto}
+        </StoryText>
+      )}
+      <StoryText variant="caption">{text}</StoryText>
     </Column>
   );
 }

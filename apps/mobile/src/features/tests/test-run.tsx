@@ -54,19 +54,10 @@ export function TestRun({ test, answers, onLeave }: TestRunProps): ReactNode {
     });
   }
 
-  const footer = (
+  const footer = at === last && sheet?.answers[last] !== undefined && (
     <>
       <FailureNotice error={sending.error} />
-      {at === last && sheet?.answers[last] !== undefined && (
-        <Button label="Sonucumu göster" busy={sending.isPending} onPress={send} />
-      )}
-      <Button
-        variant="quiet"
-        icon="back"
-        label="Önceki soru"
-        disabled={at === 0 || sending.isPending}
-        onPress={() => setPlace({ at: at - 1, moving: false })}
-      />
+      <Button label="Sonucumu göster" busy={sending.isPending} onPress={send} />
     </>
   );
   return (
@@ -80,6 +71,15 @@ export function TestRun({ test, answers, onLeave }: TestRunProps): ReactNode {
         </Column>
       </Row>
       {question && <Question question={question} chosen={sheet?.answers[at]} onChoose={choose} />}
+      {at > 0 && (
+        <Button
+          variant="quiet"
+          icon="back"
+          label="Önceki soru"
+          disabled={sending.isPending}
+          onPress={() => setPlace({ at: at - 1, moving: false })}
+        />
+      )}
     </Screen>
   );
 }
