@@ -11,6 +11,15 @@ const admobPlugin = [
   },
 ];
 
-/** app.json, with AdMob where admob.json has an app id. */
-module.exports = ({ config }) =>
-  android.appId || ios.appId ? { ...config, plugins: [...config.plugins, admobPlugin] } : config;
+const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL, GOOGLE_SERVICES_JSON } = process.env;
+
+// Phones refuse plain HTTP in a release, so such a build would only ever say "Bağlantı yok".
+if (EAS_BUILD_PROFILE !== 'development' && !EXPO_PUBLIC_API_URL?.startsWith('https://'))
+  throw new Error('Set EXPO_PUBLIC_API_URL to the server’s https address');
+
+/** app.json, with Firebase for Android's push, and with AdMob where admob.json has an app id. */
+module.exports = ({ config }) => ({
+  ...config,
+  android: { ...config.android, googleServicesFile: GOOGLE_SERVICES_JSON },
+  plugins: android.appId || ios.appId ? [...config.plugins, admobPlugin] : config.plugins,
+});

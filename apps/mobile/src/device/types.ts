@@ -43,8 +43,6 @@ export interface DevicePush {
 export interface Shortcut {
   title: string;
   href: string;
-  /** An SF Symbol, for iOS. */
-  symbol: string;
 }
 
 /**
@@ -127,4 +125,17 @@ export interface PictureStore {
   list(): Promise<StoredPicture[]>;
   remove(name: string): Promise<void>;
   clear(): Promise<void>;
+}
+
+/** `downloaded`: a browser has no gallery. */
+export type SaveOutcome = 'saved' | 'downloaded' | 'denied';
+
+export interface DeviceGallery {
+  /** Asks for the permission to add photos, and adds the JPEG at `uri`. */
+  save(uri: string): Promise<SaveOutcome>;
+}
+
+export interface DeviceFiles {
+  /** Fetches a zip from the server, and hands it to her. Rejects with a `DownloadFailure` where it did not come. */
+  deliverZip(url: string, name: string, headers: Record<string, string>): Promise<'offered' | 'downloaded'>;
 }

@@ -10,6 +10,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
+  getConstants: () => ({ settings: {} }),
+  setValues: () => undefined,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('@/device/storage', () => ({ storage: require('./device').storage }));
 jest.mock('@/device/token-vault', () => require('./device'));
