@@ -1,11 +1,11 @@
 signs:
   aries:
-    crystal: aquamarine
+    crystal: obsidian
     interpretation: >-
       Koç’un öfkesi çıra gibidir: birden parlar, çabuk geçer. Haklı olabilirsin ama ilk cümlen haklılığını gölgeleyebilir. Ateşi önce bacaklarına ver, hızlı hızlı yürü; döndüğünde hâlâ söylemek istediğin şey, asıl sözündür.
     affirmation: Ateşim benim, yönünü ben seçiyorum.
   taurus:
-    crystal: malachite
+    crystal: carnelian
     interpretation: >-
       Boğa kolay kızmaz; kızdıysa bardak damla damla dolmuştur. Bugünkü küçük olay yalnızca son damla olabilir. Susup duvar örmek yerine ilk damlayı hatırla ve neye artık razı olmadığını tek cümleyle söyle.
     affirmation: Sabrımın bir sınırı var, o sınıra saygı duyuyorum.
@@ -20,12 +20,12 @@ signs:
       Yengeç’in kıskacı, en yumuşak yerine dokunulunca kapanır. Öfkenin altında “bunu benim söylememe gerek kalmamalıydı” diyen bir kırgınlık olabilir. Küsüp beklemek yorucu; neyin incittiğini önce kendine açıkça söyle.
     affirmation: Kırıldığımı söylemeye hakkım var.
   leo:
-    crystal: tigers_eye
+    crystal: hematite
     interpretation: >-
       Aslan’ı en çok hiçe sayılmak kızdırır, hele gönülden verdiği bir yerde. İçinden kükremek gelmesi anlaşılır. Ama değerini o an göremeyen biri, onu eksiltmiş de olmaz; sözünü alçak sesle söylesen de ağırlığı yerinde kalır.
     affirmation: Onurum kimsenin davranışına bağlı değil.
   virgo:
-    crystal: amazonite
+    crystal: fluorite
     interpretation: >-
       Başak’ın öfkesi çoğu zaman “yine iş bana kaldı” diye başlar. Özen gösterdiğin yerde özensizlik görmek insanın içini kaynatır. Dişini sıkıp arkalarını toplamadan önce dur; ne beklediğini açıkça söylemek de bir düzen kurmaktır.
     affirmation: Her yanlışı düzeltmek benim görevim değil.
@@ -35,17 +35,17 @@ signs:
       Terazi kavgayı sevmez ama haksızlığa hiç gelemez. Kızdığın için bir de suçluluk duyuyorsan, o yükü kefeden indir. Yutkunarak korunan barışın bedelini hep aynı kişi öder; itirazını zarafetinle de dile getirebilirsin.
     affirmation: Hem nazik hem kararlı olabilirim.
   scorpio:
-    crystal: obsidian
+    crystal: aquamarine
     interpretation: >-
       Akrep’in öfkesi bağırmaz, yerin altında akan lav gibi ilerler. Güvenin zedelendiyse bunu hafife almaman doğal. Unutmak zorunda değilsin; yine de o koru avucunda tutmanın en çok kimi yaktığını bir düşün.
     affirmation: Gücümü hesaplaşmaya değil, kendime ayırıyorum.
   sagittarius:
-    crystal: smoky_quartz
+    crystal: tigers_eye
     interpretation: >-
       Yay, önü kesilince ya da gözünün içine baka baka yalan söylenince parlar. Doğruyu söylemek senin huyun; ama ok yaydan çıkınca geri çağrılmıyor. Nişan almadan önce biraz hava al ve kişiyi değil, meseleyi hedefle.
     affirmation: Doğruyu, kırıp dökmeden de söyleyebilirim.
   capricorn:
-    crystal: jet
+    crystal: garnet
     interpretation: >-
       Oğlak kızınca sesi yükselmez, hava soğur. Emeğinin ya da vaktinin hafife alınması canını sıkmış olabilir. Öfkeni daha çok çalışarak bastırma; ona bir rapor gibi bak ve hangi anlaşmanın değişmesi gerektiğini oku.
     affirmation: Emeğime ve vaktime sahip çıkıyorum.
@@ -55,7 +55,7 @@ signs:
       Kova, kalıba sokulunca ve “böyle gelmiş, böyle gider” denince öfkelenir. Fişi çekip uzaklaşmak sana en temiz yol gibi görünebilir. Gitmeden önce öfkenin neyi savunduğuna bak; orada vazgeçmek istemediğin bir değer duruyor olabilir.
     affirmation: Öfkem bana neye inandığımı gösteriyor.
   pisces:
-    crystal: carnelian
+    crystal: jade
     interpretation: >-
       Balık daha kızarken karşısındakine hak vermeye başlar; öfkesi de çoğu zaman gözyaşı olup akar. Birini anlaman, yaptığına razı olduğun anlamına gelmez. Bugün mazeret bulmayı ona bırak, sen kendi tarafında dur.
     affirmation: Anlayışlıyım ve sınırlarım var.

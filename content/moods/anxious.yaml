@@ -5,7 +5,7 @@ signs:
       Koç karşısına çıkanla boğuşmayı bilir; onu asıl yoran, beklemektir. Kaygın, gidecek yer bulamayan bir güç gibi içinde dönüyor olabilir. Elinden gelen tek bir küçük işi bitir, gerisini tempolu bir yürüyüşe emanet et.
     affirmation: Her şeyi bugün çözmem gerekmiyor; bir adım yeter.
   taurus:
-    crystal: jade
+    crystal: jet
     interpretation: >-
       Boğa bastığı yerin sağlam olduğunu bilmek ister; belirsizlik sana bu yüzden ağır geliyor olabilir. Değişenleri saymayı bırakıp yerinde duranlara bak: aynı fincan, aynı pencere, aynı sen. Tanıdık bir işi ağır ağır yapmak sana zeminini hatırlatabilir.
     affirmation: Her şey kıpırdarken de ayağım yere basıyor.

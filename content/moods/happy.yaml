@@ -15,7 +15,7 @@ signs:
       İkizler’in sevinci anlatılmadan tamam olmaz. Aklın bugün daldan dala konan bir serçe gibi şen olabilir; bırak konsun. Seni güldüren şeyi kendi sözcüklerinle bir yere yaz, ikinci kez gülmek için bahanen olsun.
     affirmation: Neşem sözlerime karışıyor, dokunduğu yeri şenlendiriyor.
   cancer:
-    crystal: moonstone
+    crystal: amber
     interpretation: >-
       Yengeç mutlu olunca evin bütün ışıkları yanmış gibi olur. Güzel bir ânı daha yaşarken özlemeye başlayanlardan olabilirsin. Onu saklamaya uğraşmadan önce içinde biraz otur; hatıra olmak için bol bol vakti var.
     affirmation: Mutluluğa kapımı açıyor, onu baş köşeye oturtuyorum.
@@ -40,12 +40,12 @@ signs:
       Akrep mutluluğunu ortalığa dökmez, nazar değmesin diye derinde tutar. İçinden bir ses “bunun altından ne çıkar” diye soruyorsa ona bugünlük izin ver. Bazı güzel günlerin altında yalnızca güzel bir gün yatar.
     affirmation: İyi olana şüphe etmeden yaslanabiliyorum.
   sagittarius:
-    crystal: turquoise
+    crystal: amazonite
     interpretation: >-
       Yay sevinince dünya genişler, her sokak bir yere çıkar. İçindeki bu ferahlık uzaklarda değil, bulunduğun yerde karşına çıktı. Hiç sapmadığın bir köşeden dönüp onu biraz gezdirmeye ne dersin?
     affirmation: Ufkum geniş, gönlüm olduğum yerde.
   capricorn:
-    crystal: amber
+    crystal: malachite
     interpretation: >-
       Oğlak sevinci bile hak etmesi gerektiğini düşünür. Oysa bugünkü mutluluk bir ödül değil, yamaçta karşına çıkan bir çeşme olabilir. Sırtındakini indir, kana kana iç, çıktığın yola da şöyle bir dönüp bak.
     affirmation: Sevinmek için bir şey başarmam gerekmiyor.

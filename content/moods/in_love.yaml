@@ -5,9 +5,9 @@ signs:
       Koç âşık olunca kapıyı çalmaz, içeri dalar. Kalbinin bu kadar hızlı atması sana yaşadığını hissettiriyor olabilir. Yine de aşk varılacak bir bitiş çizgisi değil; adımını biraz yavaşlatırsan yoldaki ayrıntılar da senin olur.
     affirmation: Cesaretle seviyor, sabra da yer bırakıyorum.
   taurus:
-    crystal: rose_quartz
+    crystal: amber
     interpretation: >-
-      Boğa’nın aşkı ağır ateşte pişer; bir kokuda, bir ses tonunda, soyulup uzatılan bir meyvede yaşar. Sevdiğin şeyin hep öyle kalmasını istemen doğal. Avucunu açık tut; kök salan şey sıkılmadan da yerinde durur.
+      Boğa’nın aşkı ağır ateşte pişer; bir kokuda, bir ses tonunda, soyulup uzatılan bir meyvede yaşar. Sevdiğin şeyin hep öyle kalmasını istemen doğal. Avucunu açık tut; kök salan şey, sıkı sıkı tutmasan da yerinde durur.
     affirmation: Güvenle, acele etmeden seviyorum.
   gemini:
     crystal: opal
@@ -15,47 +15,47 @@ signs:
       İkizler önce bir cümleye, bir gülüşe, bitmeyen bir sohbete tutulur. Şimdi de her sözü evirip çevirip yeniden okuyor olabilirsin. Satır aralarını biraz rahat bırak; kalbin, aklın çevirmeden de bu dili anlıyor.
     affirmation: Merakla seviyor, kalbimi de dinliyorum.
   cancer:
-    crystal: moonstone
+    crystal: jade
     interpretation: >-
       Yengeç sevince içinde bir oda hazırlar, perdesine kadar düşünür. Bu özen senin en güzel yanlarından biri. O evde kendi odanı da koru; sevmek kadar, nasıl sevilmek istediğini bilmek de yuvaya dâhil.
     affirmation: Sevgimde kendime de yer var.
   leo:
-    crystal: sunstone
+    crystal: rose_quartz
     interpretation: >-
       Aslan kalbin burcudur; sen sevince bütün şehir duysun istersin. İçinden büyük sözler, büyük jestler geçiyor olabilir. Arada en süssüz hâlini de ortaya koy; yakınlık çoğu zaman ışıklar sönünce başlar.
     affirmation: En sade hâlimle de sevilmeye değerim.
   virgo:
-    crystal: peridot
+    crystal: rhodonite
     interpretation: >-
       Başak “seni seviyorum”u çoğu zaman “üstüne bir şey al” diye söyler. Aşkın hesaba gelmeyen dağınıklığı seni hem ürkütüp hem sevindiriyor olabilir. Kendinde kusur aramayı bırak; sevilmek için işe yaraman gerekmiyor.
     affirmation: Sevgiyi kusursuz olmadan da kabul ediyorum.
   libra:
-    crystal: jade
+    crystal: diaspore
     interpretation: >-
       Venüs’ün burcu Terazi için aşk ana dil gibidir; bugün her şey gözüne daha güzel görünebilir. “Biz” demenin tadını çıkarırken “ben”i de cümlede tut. Uyum iki ayrı sesle kurulur; seninki de duyulsun.
     affirmation: Severken kendi sesimi koruyorum.
   scorpio:
-    crystal: rhodonite
+    crystal: pearl
     interpretation: >-
       Akrep sığ suda yüzmez; sevdi mi bütün derinliğiyle sever. Birinin sende bu kadar yer tutması, içinde sınama isteği uyandırabilir. Zırhını bir anda çıkarman gerekmiyor; tek bir düğmesini açmak da yakınlıktır.
     affirmation: Kalbimi kendi hızımda, güvenerek açıyorum.
   sagittarius:
-    crystal: turquoise
+    crystal: sunstone
     interpretation: >-
       Yay için aşk, haritası olmayan yeni bir ülkedir. Heyecanın yanında “ya özgürlüğüm” diyen küçük bir ses de duyabilirsin. İyi bir yol arkadaşlığı yolu daraltmaz; sevginin yanında ne kadar kendin olabildiğine bak.
     affirmation: Severken de özgürüm.
   capricorn:
-    crystal: amber
+    crystal: peridot
     interpretation: >-
       Aşk Oğlak’ın ajandasına sormadan girer. Duygunu belli etmeden önce sağlamlığını ölçmek istiyor olabilirsin. Ama bunun bir plana bağlanması şart değil; durup dururken gülümsediğin o ânı bugünlük yeterli say.
     affirmation: Kalbimin yumuşamasına izin veriyorum.
   aquarius:
-    crystal: labradorite
+    crystal: turquoise
     interpretation: >-
       Kova’da aşk çoğu zaman dostluk kılığında gelir, adı sonradan konur. Mantığına sığmayan bu hâl seni şaşırtıyor olabilir. Kimsenin tarifine uyması gerekmiyor; yakınlıkla mesafenin sana iyi gelen ölçüsünü kendin bulabilirsin.
     affirmation: Kendime benzeyen bir sevgiye yer açıyorum.
   pisces:
-    crystal: pearl
+    crystal: moonstone
     interpretation: >-
       Balık âşık olunca bütün şarkılar ondan söz eder. Hayalin, sevdiğinin çevresine ışıktan bir hale çiziyor olabilir. O ışığın bir kısmı senden geliyor, unutma; gözlerin açıkken gördüğün insanı da merak et.
     affirmation: Kendimi kaybetmeden, derinden seviyorum.

@@ -10,7 +10,7 @@ signs:
       Huzur Boğa’nın memleketidir; bugün evine dönmüş gibisin. Kökü derinde bir ağaç nasıl rüzgârla pazarlık etmezse, senin de kimseye yetişmen gerekmiyor. Toprağa, bir saksıya, ahşap bir masaya dokun ve bu sağlamlığı duy.
     affirmation: Yerimdeyim, köklerim beni tutuyor.
   gemini:
-    crystal: chalcedony
+    crystal: selenite
     interpretation: >-
       İkizler’in içinde hep süren o sohbet bugün tatlı bir sessizliğe varmış gibi. İki yanın da aynı pencereden dışarı bakıyor. Telefonu başka odada bırakıp tek bir şeyle oyalanmak, bu ender ânı uzatabilir.
     affirmation: Sessizlikte de kendime iyi bir arkadaşım.
@@ -35,7 +35,7 @@ signs:
       Terazi’nin iki kefesi bugün aynı hizada duruyor. Bu dengeyi birilerini idare ederek değil, kendin olarak bulduysan kıymeti daha da büyük. Nelerden uzak durduğuna bir bak; huzurunun tarifi orada yazıyor olabilir.
     affirmation: Dengemi kendi içimde buluyorum.
   scorpio:
-    crystal: obsidian
+    crystal: moonstone
     interpretation: >-
       Akrep derin sudur; yüzü durulunca dibi görünür. Nöbet tutmadığın, kimsenin niyetini tartmadığın bir gün sana armağan gibi gelebilir. Dipte ne var diye dalma bu kez, suyun üstünde sırtüstü kal.
     affirmation: Tetikte olmayı bırakıyor, suya güveniyorum.
@@ -50,7 +50,7 @@ signs:
       Oğlak’ın huzuru, sağlam örülmüş bir duvarın gölgesinde oturmaya benzer. O taşları tek tek sen dizdin. Bugün yenisini eklemek yerine sırtını yasla; kurduğun şeyin seni taşıyabildiğini görmek de işin bir parçası.
     affirmation: Emeğimin gölgesinde gönül rahatlığıyla oturuyorum.
   aquarius:
-    crystal: selenite
+    crystal: chalcedony
     interpretation: >-
       Kova çoğu zaman yarında yaşar; bugünse aklınla aynı saatte buluşmuşsunuz. Kendi başına kalmak sana yalnızlık gibi değil, açık hava gibi geliyor olabilir. Dünyayı düzeltme işine bir akşamlık ara ver.
     affirmation: Zihnim açık bir gök gibi, ben de altındayım.

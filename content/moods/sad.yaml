@@ -10,17 +10,17 @@ signs:
       Boğa kolay bağlanmaz, bağlandığını da kolay bırakmaz; hüznün bu yüzden ağır ilerliyor olabilir. Kimse sana süre biçemez. Yumuşak bir battaniye, sıcak bir kâse çorba: bugün teselliyi sözlerden çok bunlar bilir.
     affirmation: Kalbime ihtiyacı olan zamanı tanıyorum.
   gemini:
-    crystal: chalcedony
+    crystal: moonstone
     interpretation: >-
       İkizler’in her şeye bir sözü vardır ama hüzün bazen cümleye gelmez. Şakayla geçiştirmek ya da nedenini açıklamak zorunda değilsin. İçinden yazmak gelirse yarım cümleler de olur; noktasını sonra koyarsın.
     affirmation: Anlatamadığım duygularım da gerçek.
   cancer:
-    crystal: pearl
+    crystal: jet
     interpretation: >-
       Yengeç üzülünce eski hüzünler de misafirliğe gelir. Kabuğuna çekilmek istiyorsan çekil; orası bunun için var. Yalnız kapıyı azıcık aralık bırak, hep sen teselli ettin diye teselli edilmekten utanma.
     affirmation: Başkalarına gösterdiğim şefkati ben de hak ediyorum.
   leo:
-    crystal: amber
+    crystal: garnet
     interpretation: >-
       Aslan’ın yüreği büyüktür, kırılınca sesi de içeride büyük çıkar. Bugün kimseyi neşelendirmekle görevli değilsin. Bulutlu havada Güneş’ten bir şey eksilmez; solgun hâlinle de sevilmeye değersin.
     affirmation: Işığım kısıkken de sevilmeye değerim.
@@ -28,7 +28,7 @@ signs:
     crystal: selenite
     interpretation: >-
       Başak üzülünce önce “nerede yanlış yaptım” diye sorar. Ama her hüzün bir hatanın sonucu değildir, her kırık da hemen onarılmak istemez. İçindeki eleştirmeni bugün erken paydos ettir; kendinle bir dostunla konuşur gibi konuş.
-    affirmation: Düzeltilmeye değil, anlaşılmaya ihtiyacım var.
+    affirmation: Kendimi düzeltmeye değil, anlamaya çalışıyorum.
   libra:
     crystal: opal
     interpretation: >-
@@ -40,22 +40,22 @@ signs:
       Akrep hiçbir şeyi yarım hissetmez; hüznün de kuyu gibi derin olabilir. O derinlikten korkmaman bir güç. Yine de inerken ipin ucunu güvendiğin birine ver; her şeyi anlatmasan da yukarıda biri olsun.
     affirmation: Derinime inerken kendimi yalnız bırakmıyorum.
   sagittarius:
-    crystal: lapis
+    crystal: peridot
     interpretation: >-
       Yay her derdin içinde bir ders, her gecede bir sabah arar. Bugün bulamıyorsan umudunu yitirdiğin anlamına gelmez. Yolcu da bazen bir handa durup yağmuru seyreder; anlam çıkarmayı sonraya bırakabilirsin.
     affirmation: Bugün yalnızca hissetmem yeterli.
   capricorn:
-    crystal: jet
+    crystal: amber
     interpretation: >-
       Oğlak üzüntüsünü işlerin bitmesine erteler, işler de hiç bitmez. Bugün ona bir ad verdiysen kendine dürüst davrandın demektir. Herkesin yaslandığı duvar olmaya biraz ara ver; senin de yaslanmaya hakkın var.
     affirmation: Güçlü olmaya ara verebilirim.
   aquarius:
-    crystal: labradorite
+    crystal: lapis
     interpretation: >-
-      Kova, hüznüne birkaç adım geriden, başkasınınmış gibi bakar. Kimsenin tam anlamayacağını düşünüyor olabilirsin. Ama insanın yanında oturulması için anlaşılması şart değil; sessiz bir eşliğe yer açmayı dene.
+      Kova, hüznüne birkaç adım geriden, başkasınınmış gibi bakar. Kimsenin tam anlamayacağını düşünüyor olabilirsin. Ama birinin yanında oturması için seni bütünüyle anlaması şart değil; sessiz bir eşliğe yer açmayı dene.
     affirmation: Duygularıma yaklaşınca da kendim kalıyorum.
   pisces:
-    crystal: moonstone
+    crystal: pearl
     interpretation: >-
       Balık’ın hüznü kıyısız gelir; nerede başladığını sen bile bilemeyebilirsin. Gözlerin doluyorsa tutma, su akmayı bilir. Sonra yüzünü yıka, pencereyi aç, küçük ve gerçek bir şeye tutun: bir bardak çay da kıyıdır.
     affirmation: Hassas kalbime nazikçe sahip çıkıyorum.

@@ -1,26 +1,26 @@
 signs:
   aries:
-    crystal: garnet
+    crystal: selenite
     interpretation: >-
       Koç yorulduğunu ancak durunca anlar, durmayı da pek sevmez. Her işe önden atılmak ateşini azaltmış olabilir. Bugün bir yarıştan kendi isteğinle çekil; közün üstünü örtmek, ateşi söndürmek değildir.
     affirmation: Dinlenmek de benim seçtiğim bir hamle.
   taurus:
-    crystal: jade
+    crystal: smoky_quartz
     interpretation: >-
       Boğa sesini çıkarmadan uzun süre çeker; “yoruldum” diyorsan epey yol gelmişsindir. En verimli tarla bile nadasa bırakılır. Işığı kıs, rahat bir şey giy ve akşamı hiçbir şey ekmeden geçir.
     affirmation: Toprak gibi ben de dinlenerek tazeleniyorum.
   gemini:
-    crystal: selenite
+    crystal: amethyst
     interpretation: >-
       İkizler’i işten çok, aynı anda açık duran kırk pencere yorar. Oturduğun yerde bile aklın koşuyor olabilir. Mesajlar biraz beklesin; yeni hiçbir şey öğrenmediğin yarım saat, sana tatil gibi gelebilir.
     affirmation: Her şeye yetişmeden de hayatın içindeyim.
   cancer:
-    crystal: amber
+    crystal: rose_quartz
     interpretation: >-
       Yengeç herkesin tabağını doldurur, sofraya en son kendi oturur. Yorgunluğun biraz da kimsenin görmediği bu kollamalardan birikmiş olabilir. Bugün “bir şey lazım mı” sorusunu kendine sor ve cevabı geçiştirme.
     affirmation: Bugün bakılma sırası bende.
   leo:
-    crystal: sunstone
+    crystal: moonstone
     interpretation: >-
       Aslan bulunduğu yeri ısıtmayı görev bilir; oysa Güneş bile her akşam batar. Keyifli, cömert, hep hazır olmak seni yormuş olabilir. Perdeyi indir, tacı komodine bırak; uyurken de kimse yerini almıyor.
     affirmation: Geri çekildiğimde de yerim belli.
@@ -30,17 +30,17 @@ signs:
       Başak’ın listesinde “dinlen” hep son maddedir, sıra da ona bir türlü gelmez. Bitmemiş işler arasında oturmak sana suç gibi gelebilir. Bugün bir şeyi bile bile yarım bırak; dünyanın dönmeye devam ettiğini izle.
     affirmation: Dinlenmek için her şeyi bitirmem gerekmiyor.
   libra:
-    crystal: rose_quartz
+    crystal: amazonite
     interpretation: >-
       Terazi ara bulmaktan, sözünü yumuşatmaktan, herkese uymaktan yorulur. Son günlerde söylediğin evetlerin kaçı içinden geldi? Birini nazikçe geri almak, sana uzun bir uykudan fazlasını verebilir.
     affirmation: Nazik bir hayırla kendime yer açıyorum.
   scorpio:
-    crystal: obsidian
+    crystal: jet
     interpretation: >-
       Akrep’in yorgunluğu dışarıdan belli olmaz; içeride hiç sönmeyen bir nöbet ışığı yanar. Her şeyi sezmek, her şeyi içinde tutmak ağır iş. Bu akşam kapını kapat ve hiçbir şeyin iç yüzünü merak etmeden uzan.
     affirmation: Nöbeti bırakıyor, kendimi geceye emanet ediyorum.
   sagittarius:
-    crystal: turquoise
+    crystal: amber
     interpretation: >-
       Yay, hevesi gücünden önde gittiği için yorulur; bazen de hep aynı yolu yürüdüğü için. Seninki hangisi? İlkiyse planlardan birini sil, ikincisiyse dinlenmeyi açık havada, başka bir bankta dene.
     affirmation: Mola da yolculuğuma dâhil.
@@ -55,7 +55,7 @@ signs:
       Kova testisinden herkese su döker, dibinin göründüğünü geç fark eder. Kalabalıklar, haberler, dünyanın bitmeyen dertleri seni tüketmiş olabilir. Bir süre ulaşılmaz olmak ayıp değil; testi ancak çeşmenin altında dururken dolar.
     affirmation: Önce kendi testimi dolduruyorum.
   pisces:
-    crystal: amethyst
+    crystal: chalcedony
     interpretation: >-
       Balık gün boyu girdiği her odanın havasını sünger gibi çeker. “Bir şey de yapmadım, niye yoruldum” diyorsan, hissetmenin de emek olduğunu hatırla. Ilık bir duş, loş bir oda ve biraz hayal, günü üstünden akıtabilir.
     affirmation: Benim olmayan ağırlıkları suya bırakıyorum.

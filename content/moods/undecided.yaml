@@ -5,17 +5,17 @@ signs:
       Koç genellikle önce atlar, sonra düşünür; duraksıyorsan bu konu senin için önemli olmalı. Sırf beklemek sıkıcı diye bir kapıyı seçme. Kimseyle yarışmıyor olsaydın hangisine yürürdün, onu sor.
     affirmation: Acele etmeden de cesur olabilirim.
   taurus:
-    crystal: malachite
+    crystal: diaspore
     interpretation: >-
       Boğa için bildiği sedir, bilmediği saraydan rahattır. Kararsızlığın, bir şeyi seçmekten çok bir şeyi bırakmakla ilgili olabilir. İki yolu da sıradan bir salı günü gibi hayal et; hangisinde için genişliyor?
     affirmation: Kendi hızımda, içime sinerek seçiyorum.
   gemini:
-    crystal: fluorite
+    crystal: clear_quartz
     interpretation: >-
       İkizler iki tarafın da avukatıdır, üstelik ikisini de çok iyi savunur. Bir görüş daha almak duruşmayı uzatmaktan başka işe yaramayabilir. Seçenekleri yüksek sesle anlat ve hangisinde sesinin canlandığını dinle.
     affirmation: Bütün seslerin arasında kendi sesimi tanıyorum.
   cancer:
-    crystal: moonstone
+    crystal: chalcedony
     interpretation: >-
       Yengeç karar verirken masaya bütün sevdiklerini oturtur. Kim üzülür, kim alınır derken kendi sandalyen boş kalmış olabilir. Kimsenin kırılmayacağını bilseydin ne isterdin? Cevabı uygulamasan bile duymaya değer.
     affirmation: Kararlarımda benim de söz hakkım var.
@@ -25,12 +25,12 @@ signs:
       Aslan bazen yakışanla içinden gelen arasında kalır. Yanılırsan herkes görecekmiş gibi hissediyor olabilirsin. Kimseye anlatamayacak olsaydın hangisini seçerdin? Yüreğin o soruda daha rahat konuşur.
     affirmation: Alkışa göre değil, yüreğime göre seçiyorum.
   virgo:
-    crystal: clear_quartz
+    crystal: malachite
     interpretation: >-
       Başak kusursuz seçeneği arar, her seçenekte de bir pürüz bulur. Artılar ve eksiler listen çoktan dolmuş olabilir. Soruyu değiştir: hangisi hatasız değil, hangisinin kusuruyla daha rahat yaşarım?
     affirmation: Yeterince iyi bir karar bana yeter.
   libra:
-    crystal: diaspore
+    crystal: carnelian
     interpretation: >-
       Terazi her iki kefenin de hakkını gördüğü için zor seçer; bu bir kusur değil, incelik. Ama kefeler hiç kıpırdamıyorsa eksik olan ağırlık senin isteğin olabilir. Onu da tartıya koy, ibreye yeniden bak.
     affirmation: Benim isteğimin de bir ağırlığı var.
@@ -40,22 +40,22 @@ signs:
       Akrep için her karar ya hep ya hiçtir; eşikte bu yüzden uzun durursun. Belki cevabı seziyor, yalnızca bedeline hazırlanıyorsun. Gemileri yakmadan atabileceğin küçük bir adım var mı, önce ona bak.
     affirmation: İçten içe bildiğime kulak veriyorum.
   sagittarius:
-    crystal: lapis
+    crystal: fluorite
     interpretation: >-
       Yay’a zor gelen bir yolu seçmek değil, öbür yolların hepsinden vazgeçmektir. Oysa kavşakta beklerken hiçbirinin manzarası görünmüyor. Hangisi seni olmak istediğin insana yaklaştırıyor? Okunu o soruya göre çevir.
     affirmation: Seçmek de özgürlüğümün bir parçası.
   capricorn:
-    crystal: smoky_quartz
+    crystal: turquoise
     interpretation: >-
       Oğlak bir karar verirken on yıl sonrasının hesabını da tutar. “Gereken” ile “istediğim” ayrı yönleri gösteriyor olabilir. Her seçim taşa kazınmaz; hangisini bir süre deneyip gerekirse geri dönebileceğine bak.
     affirmation: Yolumu yürürken de düzeltebilirim.
   aquarius:
-    crystal: labradorite
+    crystal: opal
     interpretation: >-
       Kova’ya iki seçenek sunulunca aklı üçüncüye gider. Belki de karar veremiyorsun, çünkü sorunun kendisi sana dar geliyor. Onu kendi sözcüklerinle baştan yaz; yalnız bu kez ne düşündüğünün yanına ne hissettiğini de ekle.
     affirmation: Kendi sorumu sormakta özgürüm.
   pisces:
-    crystal: aquamarine
+    crystal: labradorite
     interpretation: >-
       Balık’ın simgesinde iki balık ayrı yönlere yüzer; bu hâl sana yabancı değil. Akıntının senin yerine seçmesini bekliyor olabilirsin. Bir geceyi bir kararı vermiş gibi geçir; sabah içinde ferahlık mı var, sızı mı, ona bak.
     affirmation: Sezgime güveniyor, küreği elime alıyorum.

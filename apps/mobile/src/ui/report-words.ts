@@ -23,5 +23,8 @@ export const SUBJECT_WORDS: Record<ReportSubject['kind'], { action: string; seen
   test_result: { action: 'Bu sonucu bildir', seen: 'Testin adı ve sonucun iletilir. Cevapların eklenmez.' },
   horoscope: { action: 'Bu yorumu bildir', seen: 'Okuduğun burç yorumu iletilir.' },
   compatibility: { action: 'Bu yorumu bildir', seen: 'Seçtiğin iki burç ve uyum yorumu iletilir.' },
-  ad: { action: 'Reklamı bildir', seen: 'Hangi reklam alanını bildirdiğin iletilir.' },
+  ad: {
+    action: 'Reklamı bildir',
+    seen: 'Hangi reklamı bildirdiğin iletilir; içeriğini açıklamaya yazabilirsin.',
+  },
 };

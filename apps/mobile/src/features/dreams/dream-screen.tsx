@@ -50,7 +50,11 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
       {(dream.status === 'pending' || dream.summary) && <Interpretation dream={dream} />}
       {match(dream.status)
         .with('pending', () => dream.summary && <Interpreting dream={dream} />)
-        .with('failed', () => dream.summary && <Disclaimer writer={dream.writer} />)
+        .with(
+          'failed',
+          () =>
+            dream.summary && <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />,
+        )
         .with('blocked', () => null)
         .with('ready', () => <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />)
         .exhaustive()}

@@ -22,17 +22,13 @@ import {
 import { MoodMonth } from './mood-month';
 import { useMoodHistory } from './queries';
 
-function EntryRow({
-  entry: { id, mood, moodDate, note, affirmation, crystal },
-}: {
-  entry: MoodEntry;
-}): ReactNode {
+function EntryRow({ entry: { id, mood, moodDate, note, affirmation } }: { entry: MoodEntry }): ReactNode {
   return (
     <Card testID="mood-row" style={styles.row} onPress={() => router.push(`/mood/${id}`)}>
       <Row>
         <MoodEmblem mood={mood} size={56} />
         <Column grow gap="xs">
-          <Label>{[formatDay(moodDate), crystal].filter(Boolean).join(' · ')}</Label>
+          <Label>{formatDay(moodDate)}</Label>
           <Text variant="subheading">{MOOD_NAMES[mood]}</Text>
           <Text variant="caption" tone="muted" numberOfLines={2}>
             {note?.replaceAll('\n\n', ' · ') ?? affirmation}

@@ -86,7 +86,7 @@ const EMBLEM = 32;
 
 const styles = StyleSheet.create({
   card: { padding: space.xs, marginBottom: space.lg },
-  day: { alignItems: 'center', minHeight: 60, borderRadius: radius.md },
+  day: { alignItems: 'center', minHeight: 64, borderRadius: radius.md },
   selected: { backgroundColor: colors.violet },
   empty: { width: 4, height: 4, marginTop: EMBLEM / 2 - 2, borderRadius: 2, backgroundColor: colors.line },
   dots: { flexDirection: 'row', gap: 2, marginTop: 2 },

@@ -5,7 +5,7 @@ export interface NoticePart {
 }
 
 export const NOTICE_OPENING =
-  'Rüyaların mahremindir. Bu metin, 6698 sayılı Kişisel Verilerin Korunması Kanunu’nun (KVKK) 10. maddesi uyarınca hangi bilgini neden işlediğimizi anlatır. Okuman, rıza verdiğin anlamına gelmez; açık rızanı ayrıca sorarız.';
+  'Rüyaların sana özeldir. Bu metin, 6698 sayılı Kişisel Verilerin Korunması Kanunu’nun (KVKK) 10. maddesi uyarınca hangi bilgini neden işlediğimizi anlatır. Okuman, rıza verdiğin anlamına gelmez; açık rızanı ayrıca sorarız.';
 
 /** What is deleted with an account, and what is not. The deletion page says the same. */
 export const AFTER_DELETION =

@@ -28,9 +28,9 @@ const DRAWINGS: Record<Mood, { body: string; lines: string; gems: string }> = {
   },
   /** A thought that goes round and round. */
   anxious: {
-    body: '',
+    body: circle(32, 33, 2.2) + circle(16, 43, 2.6) + circle(50, 29, 1.8),
     lines: `M${WHIRL.join('L')}q5 4 10 1`,
-    gems: sparkle(14, 21, 3.5) + sparkle(49, 46, 3) + circle(19, 49, 1),
+    gems: sparkle(14, 21, 3.5) + sparkle(49, 46, 3),
   },
   /** A rain cloud. */
   sad: {

@@ -21,6 +21,10 @@ test('the 96 pairs share no sentence', () => {
   expect(repeated(pairs.flatMap(([mood, sign]) => sentencesIn(weekOf(mood, sign)[0].composed)))).toEqual([]);
 });
 
+test('a sign has another crystal for each mood', () => {
+  for (const sign of SIGNS) expect(repeated(MOODS.map((mood) => weekOf(mood, sign)[0].crystal))).toEqual([]);
+});
+
 test('a week of any pair repeats no sentence and no crystal', () => {
   for (const [mood, sign] of pairs) {
     const week = weekOf(mood, sign);

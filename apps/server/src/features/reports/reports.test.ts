@@ -26,7 +26,11 @@ async function recordsOf(user) {
   const { body: reading } = await user.post('/readings', { spread: 'three' });
   const { body: quiz } = await user.get(`/tests/${(await user.get('/tests')).body.items[0].id}`);
   const answers = quiz.questions.map(() => 0);
-  const { body: result } = await user.post(`/tests/${quiz.id}/results`, { id: randomUUID(), answers });
+  const { body: result } = await user.post(`/tests/${quiz.id}/results`, {
+    id: randomUUID(),
+    version: quiz.version,
+    answers,
+  });
   const image = await user.settled(`/images/${ordered.id}`);
   return [
     [{ kind: 'dream', id: dream.id }, dream.psychMessage],

@@ -1,0 +1,75 @@
+import type { MoodEntry } from '@ruya/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { SignOutSheet } from '@/features/profile/leaving-sheets';
+import { PROFILE, renderSignedIn, serve } from '@/testing/app';
+import { hasUnsentNote, saveMoodDraft } from './draft';
+import { EntryView } from './entry-view';
+import { MoodScreen } from './mood-screen';
+
+jest.mock('expo-router', () => ({ router: { replace: jest.fn() } }));
+jest.mock('expo-haptics', () => ({ impactAsync: async () => undefined, ImpactFeedbackStyle: {} }));
+
+const NOTE = 'Notun (isteğe bağlı)';
+const ENTRY: MoodEntry = {
+  id: 'first',
+  userId: PROFILE.id,
+  mood: 'anxious',
+  note: null,
+  interpretation: null,
+  affirmation: null,
+  crystal: 'Ametist',
+  crystalMeaning: 'Dinginliğin simgesidir.',
+  crystalLook: { shape: 'cluster', color: '#9a68e0' },
+  moodDate: '2027-01-05',
+  status: 'pending',
+  writer: null,
+  signAtTime: 'pisces',
+  createdAt: '2027-01-05T06:00:00.000Z',
+};
+
+const press = (name: string, role = 'button'): void => fireEvent.press(screen.getByRole(role, { name }));
+
+beforeEach(() => saveMoodDraft(PROFILE.id, { mood: null, note: '' }));
+
+test('a note is kept until the server has it', async () => {
+  serve({});
+  await renderSignedIn(<MoodScreen />);
+  press('Kaygılı', 'radio');
+  fireEvent.changeText(screen.getByLabelText(NOTE), 'Yarın sunum var.');
+  press('Yorumla');
+  await screen.findByText(/Yazdıkların burada duruyor/);
+  screen.unmount();
+
+  const sent = serve({ 'POST /moods': () => ENTRY });
+  await renderSignedIn(<MoodScreen />);
+  press('Yorumla');
+  await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/mood/first'));
+  expect(sent[0]?.body).toEqual({ mood: 'anxious', note: 'Yarın sunum var.' });
+  expect(hasUnsentNote(PROFILE.id)).toBe(false);
+});
+
+test('a note that is too long is not cut, and cannot be sent', async () => {
+  saveMoodDraft(PROFILE.id, { mood: 'sad', note: 'ğ'.repeat(301) });
+  await renderSignedIn(<MoodScreen />);
+  expect(screen.getByText('En fazla 300 karakter (301 / 300)')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Yorumla' })).toBeDisabled();
+});
+
+test('signing out warns of an unsent note', async () => {
+  saveMoodDraft(PROFILE.id, { mood: null, note: 'Yarım kaldı' });
+  await renderSignedIn(<SignOutSheet onClose={jest.fn()} />);
+  expect(screen.getByText('Gönderilmemiş bir yazın var')).toBeOnTheScreen();
+});
+
+test('the crystal shows while the model writes, and after it has failed', async () => {
+  await renderSignedIn(<EntryView entry={ENTRY} />);
+  expect(screen.getByText('Ametist')).toBeOnTheScreen();
+  screen.unmount();
+
+  const sent = serve({ 'POST /moods/first/retry': () => ENTRY });
+  await renderSignedIn(<EntryView entry={{ ...ENTRY, status: 'failed' }} />);
+  expect(screen.getByText('Ametist')).toBeOnTheScreen();
+  press('Sözlüğe göre yorumla');
+  await waitFor(() => expect(sent[0]?.body).toEqual({ writer: 'lexicon' }));
+});
