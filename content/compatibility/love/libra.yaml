@@ -28,7 +28,7 @@ sagittarius:
   text: Yay seni, ne giysem diye düşünmeye fırsat bulamadan yola çıkarır. Yanında başkalarının ne dediğini daha az umursar, daha yüksek sesle gülersin. Fikir tartışmak ikinize de zevk verir ama onun patavatsızlığını toparlamak senin işin değildir. Sen her şeyi birlikte yapmak isterken o arada tek başına kaybolmayı sever. O günleri bekleyerek geçirme; yalnız kendi zevkine göre kurduğun bir gün sana da yakışır.
 capricorn:
   headline: İpek mendil, yün palto
-  text: Oğlak’ın ağırbaşlılığı sana güven verir; sen de girdiği odalarda buzları onun yerine eritirsin. İkiniz de ilişkiyi ciddiye alır, yakışık alanı bilirsiniz. Fakat sen baş başa bir akşam beklerken o, çok çalışmayı sevgisinin kanıtı sayabilir. Zarif imalarla vakit kaybetme, gün ve saat söyle. Kararı çoktan vermiş gibi konuştuğunda da sus pus olma; gerekçesi sağlam bir itiraza sandığından çok saygı duyar.
+  text: Oğlak’ın ağırbaşlılığı sana güven verir; sen de girdiği odalarda buzları onun yerine eritirsin. İkiniz de ilişkiyi ciddiye alır, yakışık alanı bilirsiniz. Fakat sen baş başa bir akşam beklerken o, çok çalışmayı sevgisinin kanıtı sayabilir. Zarif imalarla vakit kaybetme, gün ve saat söyle. Kararı çoktan vermiş gibi konuştuğunda da suspus olma; gerekçesi sağlam bir itiraza sandığından çok saygı duyar.
 aquarius:
   headline: Önce dost, hep dost
   text: Kova seni eşiti olarak görür ve fikrini gerçekten merak eder; bu sana çiçekten daha çok dokunabilir. Haksızlığa birlikte kızar, kalabalık masalarda birlikte parlarsınız. Sen usulü gözetirsin, o usulü bozmaktan keyif alır. Yıl dönümünü atlayıp sıradan bir perşembe sana tuhaf bir hediye getirmesi, kendi çapında romantizmdir. Beğenilmemeyi göze alışından biraz ödünç al; karşılığında ona haklıyken de nazik olunabildiğini göster.

@@ -13,7 +13,7 @@ cancer:
   text: Yengeç, sen fark etmeden çantana bir hırka ve iki poğaça koyar. Böyle düşünülmek içini ısıtır, “Ne zaman dönersin?” sorusu ise bazen yakanı sıkar. O soru hesap sormak değil, özlemin kılık değiştirmiş hâlidir. Doğruyu söylerken sesini yumuşatman dürüstlüğünden bir şey götürmez. Eski fotoğraflarını çıkardığında otur ve dinle; bir insanın geçmişi de gezmekle bitmeyen bir ülkedir ve oraya herkesi almaz.
 leo:
   headline: Yolun üstündeki şenlik
-  text: Aslan hayatı senin kadar büyük porsiyonlarla sever. Sen macerayı bulursun, o bunu unutulmaz bir kutlamaya çevirir. Yanında kendini ne fazla gürültülü ne fazla hevesli hissedersin. Ama gelişigüzel bir şakan gururunu çizebilir; özenle hazırladığı akşama üç arkadaşınla gelmen de öyle. Bazı anların yalnız ona ait olduğunu belli et. Uzaktayken gönderdiğin “Keşke burada olsaydın” mesajı, aranızdaki ateşi uzun süre sıcak tutar.
+  text: Aslan hayatı senin kadar büyük porsiyonlarla sever. Sen macerayı bulursun, o bunu unutulmaz bir kutlamaya çevirir. Yanında sesini de hevesini de kısman gerekmez. Ama gelişigüzel bir şakan gururunu çizebilir; özenle hazırladığı akşama üç arkadaşınla gelmen de öyle. Bazı anların yalnız ona ait olduğunu belli et. Uzaktayken gönderdiğin “Keşke burada olsaydın” mesajı, aranızdaki ateşi uzun süre sıcak tutar.
 virgo:
   headline: Hayalinin ince işçisi
   text: Sen dünyayı dolaşmaktan söz edersin, Başak pasaportunun süresini sorar. Hevesin bir an söner gibi olur ama hayallerini gerçekten olabilir sayan belki de tek kişi odur. “Takma kafana” demen onu rahatlatmaz, yalnız bırakır. Bunun yerine listesinden bir maddeyi üstlen ve sahiden yap. Yükü hafiflediğinde ne kadar komik ve meraklı bir yol arkadaşı olduğunu görebilirsin. Senin güvenin de ona hata payı tanır.

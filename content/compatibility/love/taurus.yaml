@@ -21,7 +21,7 @@ libra:
   headline: Gülü sen koklarsın, vazoyu o seçer
   text: Güzel olana ikiniz de dayanamazsınız; sen kumaşın dokusuna, Terazi kesimine vurulur. İnceliği seni yumuşatır, senin kararlılığın da onun gidip gelen aklını dinlendirir. Cuma akşamı o kalabalığa karışmak, sen terliklerine kavuşmak isteyebilirsin. Herkese gösterdiği nezaketi kıskanmadan önce, yorgun yüzünü yalnız sana gösterdiğini hatırla. Sana kolayca hak verdiğinde de bir dur; gerçekten katılıyor mu, yoksa tatsızlık mı istemiyor, sor.
 scorpio:
-  headline: Kök ile yeraltı suyu
+  headline: Kök ile yer altı suyu
   text: Akrep’in bakışı, sakin yüzeyinin altında ne kadar tutkulu olduğunu bilir gibidir. İkiniz de sevdiğinize sımsıkı tutunursunuz. Sen “İyiyim” dediğinde gerçekten iyisindir, o ise bu sözün altını kazmak ister. Sorularını huzuruna saldırı sayma; yakınlığı böyle arıyor. Sahiplenmek ile güvenmek arasındaki çizgiyi birlikte çizin. Senin değişmeyen sıcaklığın onun kuşkusunu yatıştırırken, o da sana eskiyeni bırakmanın ferahlığını gösterebilir.
 sagittarius:
   headline: Sen ev dersin, o ufuk

@@ -10,7 +10,8 @@ import admob from '../../../admob.json';
 import { AdBanner, AdBreaks, AdRows, countAction } from '.';
 
 const mockPath = atom('/');
-const mockUsePath = () => useAtomValue(mockPath);
+const usePath = () => useAtomValue(mockPath);
+const mockUsePath = usePath;
 jest.mock('expo-router', () => ({ usePathname: () => mockUsePath(), router: { push: jest.fn() } }));
 
 const consent = { canRequestAds: false, privacyOptionsRequirementStatus: 'REQUIRED' };

@@ -4,6 +4,8 @@ import { PUSH_BATCH } from './push-sender';
 
 /** A second, and room for requests that the network delays unevenly. */
 const WINDOW_MS = 1030;
+/** What comes before a request starts this much ahead, so that it doesn't slow the rate. */
+const LEAD_MS = 50;
 
 /** Runs the request of `count` messages in its turn, straight after `before`. */
 export type Pace = <T>(count: number, request: () => Promise<T>, before?: () => Promise<void>) => Promise<T>;
@@ -23,8 +25,9 @@ export function createPace(perSecond: number): Pace {
     const askedAt = performance.now();
     const endAt = await inOrder(async () => {
       const startAt = Math.max(askedAt, freeAt, (starts[0] ?? 0) + WINDOW_MS);
-      await until(startAt);
+      await until(startAt - LEAD_MS);
       await before?.();
+      await until(startAt);
       starts.shift();
       starts.push(performance.now());
       return (freeAt = startAt + (count / perSecond) * 1000);
