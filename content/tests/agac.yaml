@@ -57,7 +57,7 @@ questions:
         weights: { erguvan: 3, zeytin: 1 }
       - label: Ağustos böcekleri, öğle sıcağında
         weights: { zeytin: 3, erguvan: 1 }
-      - label: Geceleri tek bir bülbül
+      - label: Geceleri öten tek bir bülbül
         weights: { sogut: 3, cinar: 1 }
   - text: Kurak bir yaz geldi.
     options:

@@ -72,7 +72,7 @@ questions:
     options:
       - label: Herkesin düşünüp sustuğu şeyi söylerim
         weights: { kizil: 3, altin: 1 }
-      - label: En rezil anımı feda ederim
+      - label: En utandığım hikâyemi feda ederim
         weights: { altin: 3, yesil: 1 }
       - label: '“Kim çay ister?”'
         weights: { yesil: 3, civit: 1 }

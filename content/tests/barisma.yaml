@@ -20,12 +20,12 @@ outcomes:
     title: Meltem
     emblem: windy-stripes
     motto: Haklı olmaktansa yan yana olalım.
-    text: Gerginliği daha bulut toplanmadan sezer, usulca dağıtırsın. Karşındakinin ne hissettiğini bazen ondan iyi anlatırsın. Nice sofra senin sayende dağılmadı. Arada sen de sert es; seni sevenler birkaç uçan peçeteyle gitmez.
+    text: Gerginliği daha bulut toplanmadan sezer, usulca dağıtırsın. Karşındakinin ne hissettiğini bazen ondan iyi anlatırsın. Nice sofra senin sayende dağılmadı. Gerektiğinde sen de sert es; seni sevenler birkaç uçan peçeteyle gitmez.
   - key: gokkusagi
     title: Güneşli Yağmur
     emblem: rainbow-star
     motto: Ağlarken güldürürsem barıştık demektir.
-    text: En ciddi kavganın ortasında bile durumun komikliğini görürsün. Bu kaçmak sayılmaz; “Biz bu meseleden büyüğüz” demenin sana özgü yolu. Gözün yaşlıyken kahkaha atabilen az insan var. Gülüşme bitince asıl cümleyi de söylersen gökkuşağı tamam.
+    text: En ciddi kavganın ortasında bile durumun komikliğini görürsün. Şaka, “Biz bu meseleden büyüğüz” demenin sana özgü yolu. Gözün yaşlıyken kahkaha atabilen az insan var. Gülüşme bitince asıl cümleyi de söylersen gökkuşağı tamam.
 
 questions:
   - text: Dolaba sakladığın tatlıyı biri yemiş.

@@ -15,7 +15,7 @@ outcomes:
     title: Bağlama
     emblem: M48 4h4V55C58 62 67 70 67 81C67 92 59 97 50 97C41 97 33 92 33 81C33 70 42 62 48 55ZM46 76a4 4 0 1 0 8 0a4 4 0 1 0 -8 0ZM43 86v2.5h14v-2.5ZM42 7h16v2H42ZM42 12h16v2H42ZM42 17h16v2H42Z
     motto: Sözüm neyse sazım o.
-    text: Süslü lafı sevmez, doğruyu yanık yanık söylersin. Haksızlık teline dokunur, vefa gözünü doldurur. Nereye gidersen git geldiğin yeri yanında taşırsın. İnsanlar sende kendi dertlerinin adını bulur, o yüzden hep başköşeye asılırsın.
+    text: Süslü lafı sevmez, doğruyu yanık yanık söylersin. Haksızlık teline dokunur, vefa gözünü doldurur. Nereye gidersen git geldiğin yeri yanında taşırsın. İnsanlar sende kendi dertlerinin adını bulur, o yüzden yerin hep başköşedir.
   - key: darbuka
     title: Darbuka
     emblem: djembe

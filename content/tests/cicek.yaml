@@ -10,7 +10,7 @@ outcomes:
     title: Gelincik
     emblem: M50 52C26 54 12 36 14 16C24 10 34 14 38 20C36 34 42 46 50 52ZM52 52C60 46 66 34 64 20C68 14 78 10 88 16C90 36 76 54 52 52ZM51 49C41 40 38 24 42 10C47 5 55 5 60 10C64 24 61 40 51 49ZM49 54h3C50 70 56 82 52 97H49C53 82 47 70 49 54ZM51 92C38 90 28 82 24 68C38 70 47 79 51 88Z
     motto: Vazoda durmam, gel tarlada gör.
-    text: Kimse ekmeden biter, bütün ovayı kırmızıya boyarsın. İnce görünürsün ama seni sahiplenmeye kalkanın elinde yalnız sap kalır. Anı yaşamak sende bir öğüt değil, doğal hâl. İnsanlar seni görünce arabayı kenara çeker.
+    text: Kimse ekmeden biter, bütün ovayı kırmızıya boyarsın. İnce görünürsün ama seni sahiplenmeye kalkanın elinde yalnız sap kalır. Ânı yaşamak sende bir öğüt değil, doğal hâl. İnsanlar seni görünce arabayı kenara çeker.
   - key: yasemin
     title: Yasemin
     emblem: jasmine

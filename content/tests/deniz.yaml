@@ -25,14 +25,14 @@ outcomes:
     title: Marmara
     emblem: suspension-bridge
     motto: Üstüm bir yana akar, altım öbür yana.
-    text: İki dünyanın arasında durur, ikisini de idare edersin. Herkesin yükü senden geçer, sen yine de akşamüstü altın gibi parlarsın. İçinde aynı anda iki akıntı olması kararsızlık sayılmaz, zenginliktir. Arada seferleri iptal edip dinlenmek hakkın.
+    text: İki dünyanın arasında durur, ikisini de idare edersin. Herkesin yükü senden geçer, sen yine de akşamüstü altın gibi parlarsın. İçinde aynı anda iki akıntı var, zenginliğin de oradan geliyor. Lodoslu günlerde seferleri iptal edip dinlenmek hakkın.
 
 questions:
   - text: Suya nasıl girersin?
     options:
       - label: Sabah girer, akşam çıkarım
         weights: { akdeniz: 3, ege: 1 }
-      - label: Şu telefonu kapatayım, geliyorum
+      - label: Şu görüşmeyi bitireyim, geliyorum
         weights: { marmara: 3, karadeniz: 1 }
       - label: Kayadan, bağırarak
         weights: { karadeniz: 3, akdeniz: 1 }

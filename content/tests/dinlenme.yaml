@@ -10,7 +10,7 @@ outcomes:
     title: Kendi Kovuğunda
     emblem: book-pile
     motto: Plan iptal olunca içimde çiçek açar.
-    text: İnsanları seversin, özellikle biraz özledikten sonra. Kapıyı kapatıp kimseye bir yüz ifadesi borçlu olmadığın saatlerde kendine dönersin. Bu kaçmak sayılmaz, kuyunun dolmasını beklemektir. Dışarı çıktığında verdiğin su o yüzden bu kadar tatlı.
+    text: İnsanları seversin, özellikle biraz özledikten sonra. Kapıyı kapatıp kimseye bir yüz ifadesi borçlu olmadığın saatlerde kendine dönersin. Kuyunun dolmasını beklersin. Dışarı çıktığında verdiğin su o yüzden bu kadar tatlı.
   - key: patika
     title: Bir Patikada
     emblem: trail
@@ -38,15 +38,15 @@ questions:
         weights: { patika: 3, kovuk: 1 }
       - label: Uçak moduna geçiyorum, ben de telefon da
         weights: { kovuk: 3, tezgah: 1 }
-  - text: Hangi yorgunluk tatlıdır?
+  - text: Hangisinin yorgunluğu tatlıdır?
     options:
       - label: Gülmekten ağrıyan yanaklar
         weights: { muhabbet: 3, tezgah: 1 }
-      - label: Yokuştan kalan bacak sızısı
+      - label: Yokuş çıkmış bacaklar
         weights: { patika: 3, muhabbet: 1 }
-      - label: Boyadan çıkmayan tırnaklar
+      - label: Saatlerce fırça tutmuş parmaklar
         weights: { tezgah: 3, kovuk: 1 }
-      - label: Kitabı bir gecede bitirmenin
+      - label: Kitabı bir gecede bitiren gözler
         weights: { kovuk: 3, patika: 1 }
   - text: Sana küçük bir kulübe verildi. Olmazsa olmazı?
     options:

@@ -54,7 +54,7 @@ questions:
         weights: { liman: 3, sirdas: 1 }
       - label: Yüksek Mahkeme
         weights: { pusula: 3, liman: 1 }
-      - label: Açma Başın Yanar
+      - label: Açma, Başın Derde Girer
         weights: { suc-ortagi: 3, pusula: 1 }
       - label: Kara Kutu
         weights: { sirdas: 3, suc-ortagi: 1 }
@@ -80,7 +80,7 @@ questions:
         weights: { liman: 3, pusula: 1 }
   - text: Onun doğum gününde söz sende. Ne anlatırsın?
     options:
-      - label: Nereden nereye geldiğini
+      - label: Onun nereden nereye geldiğini
         weights: { pusula: 3, liman: 1 }
       - label: Tek kelime söylerim, yalnız o anlar
         weights: { sirdas: 3, suc-ortagi: 1 }

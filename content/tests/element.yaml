@@ -15,7 +15,7 @@ outcomes:
     title: Su
     emblem: water-drop
     motto: Yolumu kavga etmeden bulurum.
-    text: Bir odanın havasını daha paltonu çıkarmadan anlarsın. Girdiğin kabın biçimini aldığın için seni uysal sanırlar; oysa vadileri kimin oyduğu ortada. Hiçbir şeyi unutmaz, çoğunu bağışlarsın. Hangi duygunun senin, hangisinin misafir olduğunu arada sor.
+    text: Bir odanın havasını daha paltonu çıkarmadan anlarsın. Girdiğin kabın biçimini aldığın için seni uysal sanırlar; oysa vadileri kimin oyduğu ortada. Hiçbir şeyi unutmaz, çoğunu bağışlarsın. Öyle çok duygu ağırlarsın ki hangisi senin, hangisi misafir, bazen karışır.
   - key: hava
     title: Hava
     emblem: whirlwind

@@ -52,7 +52,7 @@ questions:
     options:
       - label: Karşılığında daha şaşırtıcı bir tane veririm
         weights: { serbet: 3, cay: 1 }
-      - label: Zaten herkes ayrı ayrı bana anlatmıştı
+      - label: Aynısını üç kişiden daha dinlemiştim
         weights: { cay: 3, salep: 1 }
       - label: Sahibinden çok ben dertlenirim
         weights: { salep: 3, turk-kahvesi: 1 }

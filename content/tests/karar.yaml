@@ -10,7 +10,7 @@ outcomes:
     title: Terazin
     emblem: scales
     motto: İki kere ölçer, bir kere biçerim.
-    text: Karar vermeden önce konuyu, satıcısından iyi öğrenirsin. Bu soğukluk sayılmaz; önemsediğin şeye emek verme biçimin. Sevdiklerin büyük adımlardan önce boşuna seni aramıyor. İki kefe eşit geldiğinde hangisinin ağır basmasını dilediğine de bir bak.
+    text: Karar vermeden önce konuyu, satıcısından iyi öğrenirsin. Önemsediğin şeye böyle emek verirsin. Sevdiklerin de büyük adımlardan önce hep seni arar. İki kefe eşit geldiğinde hangisinin ağır basmasını dilediğine de bir bak.
   - key: kalp
     title: Kalbin
     emblem: shining-heart

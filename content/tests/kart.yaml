@@ -16,12 +16,12 @@ outcomes:
     title: Azize
     emblem: open-book
     motto: Bilirim, ama her bildiğimi söylemem.
-    text: İki sütunun arasında, kucağında kitabıyla oturan sensin. Bir “iyiyim”in kaç çeşidi olduğunu bilir, hangisini duyduğunu belli etmezsin. Sırlar sana kendi ayağıyla gelir. Arada perdeyi arala; seni merak edenler sandığından çok.
+    text: İki sütunun arasında, kucağında kitabıyla oturan sensin. Bir “iyiyim”in kaç çeşidi olduğunu bilir, hangisini duyduğunu belli etmezsin. Sırlar sana kendi ayağıyla gelir. Perdeyi biraz arala; seni merak edenler sandığından çok.
   - key: imparatorice
     title: İmparatoriçe
     emblem: M42 22L35 6L45 12L50 2L55 12L65 6L58 22A37 36 0 1 1 42 22ZM35.6 38a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM46.6 38a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM57.6 38a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM30.1 49a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM41.1 49a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM52.1 49a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM63.1 49a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM24.6 60a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM35.6 60a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM46.6 60a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM57.6 60a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM68.6 60a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM30.1 71a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM41.1 71a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM52.1 71a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM63.1 71a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0ZM46.6 82a3.4 4.4 0 1 0 6.8 0a3.4 4.4 0 1 0 -6.8 0Z
     motto: Elimin değdiği yer yeşerir.
-    text: Kuru dalı suya koysan köklenir, iki yumurtayla sofra kursan bayram olur. Güzellik senin için süs sayılmaz, ekmek su gibi ihtiyaçtır. Çevrende herkes biraz serpilir. Tabağın en güzel lokmasını arada kendine ayırmak da bu saltanata dâhil.
+    text: Kuru dalı suya koysan köklenir, iki yumurtayla sofra kursan bayram olur. Güzellik senin için ekmek su gibi bir ihtiyaçtır. Çevrende herkes biraz serpilir. Tabağın en güzel lokmasını kendine ayırmak da bu saltanata dâhil.
   - key: guc
     title: Güç
     emblem: lion

@@ -15,7 +15,7 @@ outcomes:
     title: Vefa
     emblem: knot
     motto: Unutmam. Güzel anlamda.
-    text: Sana bir bardak su vereni yirmi yıl sonra da anarsın. Eski öğretmenini, ilk mahalleni, zor gününde açılan kapıyı içinde taşırsın. Her şeyin çabucak değiştirildiği bir çağda sen onarmayı seçersin. Yalnızca bir semt adı olmadığının kanıtı sensin.
+    text: Sana bir bardak su vereni yirmi yıl sonra da anarsın. Eski öğretmenini, ilk mahalleni, zor gününde açılan kapıyı içinde taşırsın. Her şeyin çabucak değiştirildiği bir çağda sen onarmayı seçersin. Vefanın yalnızca bir semt adı olmadığını seni tanıyan bilir.
   - key: keyif
     title: Keyif
     emblem: coffee-cup

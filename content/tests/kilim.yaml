@@ -11,7 +11,7 @@ outcomes:
     title: Elibelinde
     emblem: M47 2h6v6h-6ZM41 8h18v6h-18ZM35 14h30v6h-30ZM41 20h18v6h-18ZM47 26h6v6h-6ZM17 32h66v6h-66ZM11 38h12v6h-12ZM41 38h18v6h-18ZM77 38h12v6h-12ZM5 44h12v6h-12ZM41 44h18v6h-18ZM83 44h12v6h-12ZM5 50h12v6h-12ZM23 50h12v6h-12ZM41 50h18v6h-18ZM65 50h12v6h-12ZM83 50h12v6h-12ZM11 56h18v6h-18ZM41 56h18v6h-18ZM71 56h18v6h-18ZM41 62h18v6h-18ZM35 68h30v6h-30ZM29 74h18v6h-18ZM53 74h18v6h-18ZM23 80h18v6h-18ZM59 80h18v6h-18ZM17 86h30v6h-30ZM53 86h30v6h-30ZM11 92h78v6h-78Z
     motto: Bu ev benimle ayakta.
-    text: 'Anadolu’nun en tanıdık motifi, elleri belinde dimdik duran bir figürdür. Sen de öylesin: doyurur, toparlar, gerekirse hizaya sokarsın. Bereketin çalışkanlığından, sözünün ağırlığı sevginden gelir. Arada ellerini belinden indir, biri de sana çay getirsin.'
+    text: 'Anadolu’nun en tanıdık motifi, elleri belinde dimdik duran bir figürdür. Sen de öylesin: doyurur, toparlar, gerekirse hizaya sokarsın. Bereketin çalışkanlığından, sözünün ağırlığı sevginden gelir. Bugün ellerini belinden indir, biri de sana çay getirsin.'
   - key: kocboynuzu
     title: Koçboynuzu
     emblem: M11 5h24v6h-24ZM65 5h24v6h-24ZM5 11h12v6h-12ZM29 11h12v6h-12ZM59 11h12v6h-12ZM83 11h12v6h-12ZM5 17h6v6h-6ZM35 17h12v6h-12ZM53 17h12v6h-12ZM89 17h6v6h-6ZM5 23h6v6h-6ZM17 23h12v6h-12ZM41 23h18v6h-18ZM71 23h12v6h-12ZM89 23h6v6h-6ZM5 29h18v6h-18ZM41 29h18v6h-18ZM77 29h18v6h-18ZM41 35h18v6h-18ZM35 41h30v6h-30ZM29 47h18v6h-18ZM53 47h18v6h-18ZM35 53h30v6h-30ZM41 59h18v6h-18ZM5 65h18v6h-18ZM41 65h18v6h-18ZM77 65h18v6h-18ZM5 71h6v6h-6ZM17 71h12v6h-12ZM41 71h18v6h-18ZM71 71h12v6h-12ZM89 71h6v6h-6ZM5 77h6v6h-6ZM35 77h12v6h-12ZM53 77h12v6h-12ZM89 77h6v6h-6ZM5 83h12v6h-12ZM29 83h12v6h-12ZM59 83h12v6h-12ZM83 83h12v6h-12ZM11 89h24v6h-24ZM65 89h24v6h-24Z

@@ -20,7 +20,7 @@ outcomes:
     title: Serçe
     emblem: mdi:bird
     motto: Kış gelince de buradayım.
-    text: Herkes sıcak ülkelere giderken sen kalırsın. Bir kırıntıdan ziyafet, bir su birikintisinden hamam çıkarırsın. Küçük sevinçlerin uzmanı, gündelik hayatın kahramanısın. Eskilerin duvarlara senin için saray oyması boşuna değil.
+    text: Herkes sıcak ülkelere giderken sen kalırsın. Bir kırıntıdan ziyafet, bir su birikintisinden hamam çıkarırsın. Küçük sevinçlerin uzmanı, gündelik hayatın kahramanısın. Eskiler kıymetini bilmiş, duvarlara senin için saraylar oymuş.
   - key: huthut
     title: Hüthüt
     emblem: M6 44L27 34C31 26 44 27 46 38C48 48 60 52 70 64L96 82L91 89L62 78C40 80 28 64 30 42L27 39ZM33.2 35a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0 -3.6 0ZM35.1 28.7L24.8 16.1L23.1 6.8L30.1 13.3ZM37.7 28L33.9 12.2L36.5 3L39.9 11.9ZM40.3 28.5L43.8 12.6L50.1 5.4L49.3 14.9ZM42.5 30L52.5 17.2L61.3 13.5L56.5 21.7ZM43.8 32.4L58.4 25.2L67.9 25.7L60 31ZM52 52L43 64L45 67L55 54ZM59 57L51 71L54 73L62 60ZM66 64L60 74L63 75L69 67ZM45 76h2V94h-2ZM53 78h2V94h-2ZM30 94H70v2H30Z

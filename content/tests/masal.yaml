@@ -10,7 +10,7 @@ outcomes:
     title: Şehrazat
     emblem: scroll-quill
     motto: Devamı yarın gece.
-    text: Kılıçların çözemediğini sen bir cümleyle çözersin. Kime neyi, ne zaman anlatacağını bilir, en katı yüreği bile meraktan yumuşatırsın. Cesaretin gürültü çıkarmaz; bin bir gece sürer. Arada sus da biri sana masal anlatsın.
+    text: Kılıçların çözemediğini sen bir cümleyle çözersin. Kime neyi, ne zaman anlatacağını bilir, en katı yüreği bile meraktan yumuşatırsın. Cesaretin gürültü çıkarmaz; bin bir gece sürer. Bin ikinci gece de biri sana masal anlatsın.
   - key: keloglan
     title: Keloğlan
     emblem: donkey
@@ -20,12 +20,12 @@ outcomes:
     title: Zümrüdüanka
     emblem: feathered-wing
     motto: Küllerimi tanırım, oradan çok kalktım.
-    text: 'Kaç kez “bitti” dediysen o kadar kez yeni tüylerle döndün. Eski hâllerine kızmaz, onları geride bırakırsın. Kuyunun dibinde kalanı sırtına alıp ışığa çıkarman da bundan: yolu biliyorsun. Kaf Dağı başkasına uzak, sana memleket.'
+    text: 'Kaç kez “bitti” dediysen o kadar kez yeni tüylerle döndün. Eski hâllerine kızmaz, onları geride bırakırsın. Kuyunun dibinde kalanı sırtına alıp ışığa çıkarman da bundan: yolu biliyorsun. Kafdağı başkasına uzak, sana memleket.'
   - key: sahmeran
     title: Şahmeran
     emblem: snake-spiral
     motto: Bile bile güvenirim.
-    text: İnsanların ne yapabileceğini bilir, yine de bahçenin kapısını açarsın. Bu saflık sayılmaz; bilgeliğin en zor türüdür. Her otun dilinden, her gönlün derdinden anlarsın. Resminin evlerin başköşesine asılması boşuna mı? Bahçene kimi alacağını seçmek de hakkın.
+    text: İnsanların ne yapabileceğini bilir, yine de bahçenin kapısını açarsın. Bilgeliğin en zor türü budur. Her otun dilinden, her gönlün derdinden anlarsın. Resmini evlerin başköşesine asmaları bundan.
 
 questions:
   - text: Padişah senden imkânsız bir şey istedi.

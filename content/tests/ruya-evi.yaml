@@ -25,7 +25,7 @@ outcomes:
     title: Yüzen Ev
     emblem: sailboat
     motto: Manzaram değişmezse ben soluyorum.
-    text: Senin için yuva bir adres sayılmaz; çaydanlığın nerede kaynıyorsa orasıdır. Hafif yaşar, çabuk alışır, güzel vedalaşırsın. Her limanda seni hatırlayan biri var. Demir atmaktan korkmazsın, yeter ki zincirin ucu sende olsun.
+    text: Senin için yuva, çaydanlığın nerede kaynıyorsa orasıdır. Hafif yaşar, çabuk alışır, güzel vedalaşırsın. Her limanda seni hatırlayan biri var. Demir atmaktan korkmazsın, yeter ki zincirin ucu sende olsun.
 
 questions:
   - text: Gözünü açtın. İlk duyduğun ses?

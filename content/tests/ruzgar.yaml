@@ -10,7 +10,7 @@ outcomes:
     title: Poyraz
     emblem: wind-slap
     motto: Ben esince karşı kıyı görünür.
-    text: Pusu, bahaneyi, lafın dolambacını dağıtırsın. İlk anda insanın yakasını kaldırtırsın ama ardından herkes daha net düşünür. Dağınık bir işi sana versinler, akşama ufuk çizgisi gibi olur. Serinliğinin bir özen biçimi olduğunu dostların bilir.
+    text: Sisi, bahaneyi, lafın dolambacını dağıtırsın. İlk anda insana yakasını kaldırtırsın ama ardından herkes daha net düşünür. Dağınık bir işi sana versinler, akşama ufuk çizgisi gibi olur. Serinliğinin bir özen biçimi olduğunu dostların bilir.
   - key: lodos
     title: Lodos
     emblem: waves

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/api';
 import { AdRows } from '@/features/ads';
 import { useAccount } from '@/features/auth/requests';
+import { ExportRow } from '@/features/export/export-row';
 import { LockToggle } from '@/features/lock/lock-toggle';
 import { PushHint } from '@/features/notifications/push-hint';
 import { ConsentRow } from '@/features/privacy/consent';
@@ -52,6 +53,7 @@ export function ProfileScreen(): ReactNode {
           <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
           <MenuRow icon="lock" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />
           <ConsentRow />
+          <ExportRow />
           <AdRows />
           <MenuRow
             danger
@@ -68,7 +70,7 @@ export function ProfileScreen(): ReactNode {
         <Sheet title="Yorumlar hakkında" onClose={close}>
           <Text variant="reading">{DISCLAIMER}</Text>
           <Text tone="muted">
-            Kartlardaki bazı çizimler game-icons.net (Lorc, Delapouite ve diğer çizerler; CC BY 3.0)
+            Uygulamadaki bazı çizimler game-icons.net (Lorc, Delapouite ve diğer çizerler; CC BY 3.0)
             kaynağından uyarlanmıştır.
           </Text>
         </Sheet>

@@ -72,6 +72,7 @@ describe('a test file', () => {
     ['group: mystic', 'group: mistik', 'b.yaml:4: unknown group "mistik"'],
     ['emblem: owl', 'emblem: baykuş', 'b.yaml:5: emblem: "baykuş" is neither'],
     ['emblem: owl', 'emblem: constructor', 'b.yaml:5: emblem: "constructor" is neither'],
+    ['emblem: owl', 'emblem: M10 10L80Z', 'b.yaml:5: emblem: "M10 10L80Z" is neither'],
     ['gece: 1', 'gece: 0.5', 'b.yaml:27: gece: must be a whole number'],
     ['Işığı seversin', 'Zengin olacaksın', 'b.yaml:14: text: foretells'],
   ])('with %s changed to %s is refused', (from, to, message) =>

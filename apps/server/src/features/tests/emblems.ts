@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { TestArt } from '@ruya/core';
+import { isPathData } from './path-data';
 
 export type Emblem = Pick<TestArt, 'path' | 'size'>;
 
@@ -9,7 +10,6 @@ interface IconSet {
   icons: Record<string, { body: string } | undefined>;
 }
 
-const OWN_DRAWING = /^M[\d\s.,\-MLHVCSQTAZmlhvcsqtaz]+$/;
 const OWN_DRAWING_SIZE = 100;
 
 /**
@@ -19,7 +19,7 @@ const OWN_DRAWING_SIZE = 100;
 export function emblemFinder(): (name: string) => Emblem | undefined {
   const sets = new Map<string, IconSet>();
   return (name) => {
-    if (OWN_DRAWING.test(name)) return { path: name, size: OWN_DRAWING_SIZE };
+    if (isPathData(name)) return { path: name, size: OWN_DRAWING_SIZE };
     const file = `@iconify-json/${name.startsWith('mdi:') ? 'mdi' : 'game-icons'}/icons.json`;
     const set: IconSet =
       sets.get(file) ?? JSON.parse(readFileSync(createRequire(import.meta.url).resolve(file), 'utf8'));
