@@ -69,3 +69,19 @@ farewell:
   - Gördüğün şey bir dilek de kehanet de değil.
   - Böyle bir sahnenin etkisinden hemen çıkamamak çok doğal.
   - Rüyadaki ölüm, çoğu zaman hayattaki bir değişimin abartılı resmidir.
+# Harm comes to someone dear.
+peril:
+  - Sevdiğin birini rüyada zor durumda görmek, onunla ilgili bir işaret değildir.
+  - Zihin en çok kimi önemsiyorsa korkusunu da onun üzerinden anlatır; bu bir haber değil.
+  - Böyle sahneler önseziden değil, sevginin uykuda da nöbet tutmasından doğar.
+  - Rüyada ona yetişememiş olsan bile bu, uyanıkken gösterdiğin özeni eksiltmez.
+  - İçini rahat tut; yakınlarımız için duyduğumuz kaygı geceleri hep büyür.
+  - Gördüğün, onun hâlinin değil, ona verdiğin değerin resmi.
+  - Bir yakını için korkarak uyanmak ağırdır, ama rüyanın kimsenin üzerinde hükmü yoktur.
+  - Bu sahneyi görmüş olman kimseye zarar vermez; anlatman da vermez.
+# She is pregnant, and the dream is dark.
+expecting:
+  - Bebek beklerken canlı ve sarsıcı rüyalar görmek çok yaygındır; hiçbiri bebeğinden haber getirmez.
+  - Bu rüya bebeğinle ilgili bir işaret değil; onu şimdiden ne kadar sakındığını anlatıyor.
+  - Beklerken zihin her ihtimali prova eder; gördüğün, olanı değil önemsediğini gösterir.
+  - Bu aylarda rüyaların koyulaşması olağandır; gördüklerin ne senin ne bebeğin hakkında bir şey söyler.

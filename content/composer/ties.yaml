@@ -3,14 +3,14 @@ pair:
   - 'Rüyanda <a> ile <b> yan yana gelmiş: bir yanda “<essenceA>”, öbür yanda “<essenceB>”.'
   - <a> burada “<essenceA>” demek olabilir; <b> ise buna “<essenceB>” ekliyor.
   - Sahnenin merkezinde <a>, yani “<essenceA>” var; hemen yanında da <b>, yani “<essenceB>”.
-  - 'İki imge öne çıkıyor: <a> (<essenceA>) ve <b> (<essenceB>).'
+  - 'İki şey öne çıkıyor: <a> (<essenceA>) ve <b> (<essenceB>).'
   - <a> deyince akla “<essenceA>” geliyor, <b> deyince “<essenceB>”; rüyan ikisini aynı hikâyeye koymuş.
   - Rüyanın bir ucunda “<essenceA>”, öbür ucunda “<essenceB>” duruyor; bunları <a> ile <b> temsil ediyor.
-  - <a> imgesinin ardında “<essenceA>”, <b> imgesinin ardında “<essenceB>” seziliyor.
+  - <a> insana “<essenceA>” konusunu, <b> ise “<essenceB>” konusunu düşündürüyor.
   - Rüya dilinde <a> için “<essenceA>”, <b> için “<essenceB>” denebilir.
   - '<a> ile <b> birlikte okununca iki konu beliriyor: önce “<essenceA>”, sonra “<essenceB>”.'
   - Hikâyeyi <a> taşıyor ve altında “<essenceA>” yatıyor; <b> +dA işin içine “<essenceB>” katıyor.
-  - Zihnin “<essenceA>” için <a> imgesini, “<essenceB>” için de <b> imgesini seçmiş olabilir.
+  - Zihnin iki konuyu aynı anda tartıyor olabilir; <a> “<essenceA>”, <b> “<essenceB>” için.
   - Ön planda <a> ile gelen “<essenceA>”, arka planda <b> ile gelen “<essenceB>” var.
   - <a> sana “<essenceA>” konusunu hatırlatıyor olabilir, <b> ise “<essenceB>” konusunu.
   - Bu gece “<essenceA>” karşına <a> olarak, “<essenceB>” ise <b> olarak çıkmış gibi.
@@ -20,11 +20,11 @@ pair:
   - <a> ile <b> aynı rüyaya girdiğine göre, “<essenceA>” sende “<essenceB>” ile bir yerde kesişiyor olabilir.
   - Gördüklerini sadeleştirirsek <a> yerine “<essenceA>”, <b> yerine “<essenceB>” koyabiliriz.
   - Rüyanın ana ipliği <a>, yani “<essenceA>”; ona dolanan ikinci iplik <b>, yani “<essenceB>”.
-  - <a> üzerinden “<essenceA>”, <b> üzerinden de “<essenceB>” gündeme geliyor.
+  - <a> gündeme “<essenceA>” konusunu getiriyor, <b> +dA “<essenceB>” konusunu.
   - Bu hikâyede <a> tek başına olsa konu yalnızca “<essenceA>” olurdu; <b> eklenince “<essenceB>” +dA söze karışıyor.
-  - <a> ayrıntısında “<essenceA>”, <b> ayrıntısında “<essenceB>” saklı olabilir.
+  - <a> içinde “<essenceA>” saklıyor olabilir, <b> ise “<essenceB>”.
   - 'Rüyan iki sesle konuşuyor: <a> “<essenceA>” diyor, <b> ise “<essenceB>”.'
-  - Yakından bakınca <a> imgesinde “<essenceA>”, <b> imgesinde “<essenceB>” okunuyor.
+  - Yakından bakınca <a> biraz “<essenceA>”, <b> biraz “<essenceB>” demek.
   - Başrolde <a> var ve rolü “<essenceA>”; ona eşlik eden <b> ise sahneye “<essenceB>” getiriyor.
   - <a> ve <b> ayrı şeyler gibi dursa da ilkindeki “<essenceA>”, ikincisindeki “<essenceB>” ile akraba olabilir.
   - Gecenin sözlüğünde <a> maddesinin karşısında “<essenceA>”, <b> maddesinin karşısında “<essenceB>” yazıyor.
@@ -32,23 +32,23 @@ pair:
   - <a> rüyaya “<essenceA>” konusunu taşımış, <b> +dA “<essenceB>” konusunu.
   - Aklında kalanlardan <a>, “<essenceA>” ile ilgili olabilir; <b> ise “<essenceB>” ile.
   - Rüyanın düğümü <a> ile <b> arasında, başka bir deyişle “<essenceA>” ile “<essenceB>” arasında atılmış.
-  - <a> imgesini izlersen yolun sonunda “<essenceA>” var; <b> imgesini izlersen “<essenceB>”.
+  - <a> seni “<essenceA>” konusuna götürüyor, <b> ise “<essenceB>” konusuna.
   - Tabloya ana rengini <a> veriyor (<essenceA>), ikinci rengi <b> (<essenceB>).
-  - Burada <a> sanki “<essenceA>” adına, <b> +dA “<essenceB>” adına konuşuyor.
+  - Burada <a> büyük ihtimalle “<essenceA>”, <b> +dA “<essenceB>” anlamına geliyor.
   - Uykun <a> ile <b> arasında bir köprü kurmuş; bir yakada “<essenceA>”, karşı yakada “<essenceB>” var.
   - <a> çoğu zaman “<essenceA>” ile anılır; senin rüyanda yanına <b>, yani “<essenceB>” gelmiş.
   - Bu rüyaya iki başlık atılabilirdi; <a> için “<essenceA>”, <b> için “<essenceB>”.
-  - <a> ile açılan konu “<essenceA>”; <b> bu konuyu “<essenceB>” yönüne çekiyor.
+  - Sözü <a> açıyor ve konu “<essenceA>”; <b> +dA yanına “<essenceB>” konusunu koyuyor.
   - Görünürde <a> ve <b> var; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
   - <a> bu rüyada “<essenceA>” anlamını, <b> ise “<essenceB>” anlamını üstlenmiş gibi.
   - Rüyanın en belirgin izi <a> ve işaret ettiği “<essenceA>”; <b> +dA “<essenceB>” ile resmi tamamlıyor.
-  - İçinde “<essenceA>” ile ilgili bir şey <a> imgesine, “<essenceB>” ile ilgili bir şey de <b> imgesine dönüşmüş olabilir.
-  - Parçaları birleştirince <a> tarafında “<essenceA>”, <b> tarafında “<essenceB>” toplanıyor.
+  - Gündüz aklından geçen “<essenceA>” gece <a> olmuş, “<essenceB>” +dA <b> olmuş gibi.
+  - Parçaları birleştirince iki şey kalıyor elde; <a> ile “<essenceA>”, <b> ile “<essenceB>”.
   - <a> bu rüyada “<essenceA>” gibi okunabilir, <b> +dA “<essenceB>” gibi.
   - Aynı geceye hem <a> hem <b> sığmış; demek ki gündeminde hem “<essenceA>” hem “<essenceB>” olabilir.
   - Önce <a> göze çarpıyor, özünde “<essenceA>” var; ardından <b>, özünde “<essenceB>”.
   - <a> için anahtar söz “<essenceA>”, <b> için “<essenceB>”; rüyan bu ikisinin buluştuğu yerde geçiyor.
-  - Sahneyi kuran imgelerden <a> daha çok “<essenceA>” ile, <b> ise “<essenceB>” ile ilgili.
+  - Sahneyi kuranlardan <a> daha çok “<essenceA>” ile, <b> ise “<essenceB>” ile ilgili.
   - Bu rüyanın harcında <a> ile <b>, dolayısıyla biraz “<essenceA>”, biraz da “<essenceB>” var.
   - <a> hangi konuya dokunuyor dersen cevap “<essenceA>” olabilir; <b> için de “<essenceB>”.
   - Rüya iki konu açıyor; <a> ile “<essenceA>”, <b> ile “<essenceB>”.
@@ -56,34 +56,56 @@ pair:
   - Gece sana iki not bırakmış; birincisi <a>, yani “<essenceA>”, ikincisi <b>, yani “<essenceB>”.
   - <a> ile <b> birbirini aydınlatıyor; ilki “<essenceA>”, ikincisi “<essenceB>” hakkında.
   - Rüyandaki <a> bir benzetmeyse anlattığı “<essenceA>” olabilir; <b> +dA “<essenceB>” için seçilmiş gibi.
-  - En çok yer tutan imge <a>, onun payına “<essenceA>” düşüyor; <b> imgesinin payına ise “<essenceB>”.
+  - Rüyada en çok yeri <a> tutuyor, anlamı “<essenceA>” olabilir; hemen ardından <b>, yani “<essenceB>” geliyor.
   - Bu sahnede “<essenceA>” ile “<essenceB>” iç içe; birini <a>, ötekini <b> görünür kılıyor.
   - <a> ile <b> tesadüfen bir araya gelmemiş olabilir; biri “<essenceA>”, öbürü “<essenceB>” demek.
-  - Rüyayı <a> tarafından okursan konu “<essenceA>”, <b> tarafından okursan “<essenceB>”.
+  - Rüyanın bir yüzü <a>, yani “<essenceA>”; öteki yüzü <b>, yani “<essenceB>”.
   - Hikâyenin ağırlık merkezi <a>, yani “<essenceA>”; ama <b> ile gelen “<essenceB>” +dA gözden kaçmamalı.
   - <a> ve <b> aynı cümlenin iki yarısı gibi; ilk yarıda “<essenceA>”, ikincide “<essenceB>” geçiyor.
   - Uykunda <a> olarak beliren şey uyanıkken “<essenceA>”, <b> olarak beliren ise “<essenceB>” olabilir.
   - Sürülecek iki iz var; biri <a>, yani “<essenceA>”, öteki <b>, yani “<essenceB>”.
   - <a> rüyanın “<essenceA>” deme yolu olabilir, <b> +dA “<essenceB>” deme yolu.
   - Burada <a> ile <b> buluşurken “<essenceA>” ile “<essenceB>” +dA buluşmuş oluyor.
-  - Rüyanın ana fikrini <a> veriyor, o da “<essenceA>”; <b> ise buna “<essenceB>” notunu düşüyor.
+  - Rüyanın ana fikri <a>, yani “<essenceA>”; kenarına düşülmüş not ise <b>, yani “<essenceB>”.
   - Anlattıklarında <a> ağır basıyor ve akla “<essenceA>” geliyor; <b> ile birlikte “<essenceB>” +dA beliriyor.
   - Rüyanın çekirdeğinde <a> ile simgelenen “<essenceA>”, kabuğunda <b> ile simgelenen “<essenceB>” var.
   - <a> bir soruysa konusu “<essenceA>”; cevabın bir parçası da <b>, yani “<essenceB>” olabilir.
 single:
   - Rüyanın merkezinde <a> var; akla ilk gelen anlamı “<essenceA>”.
-  - Bütün sahne <a> çevresinde kurulmuş, yani konu “<essenceA>” olabilir.
-  - 'Tek bir imge öne çıkıyor: <a>, yani “<essenceA>”.'
+  - Sahnenin ekseni <a>; demek ki konu “<essenceA>” olabilir.
+  - 'En çok öne çıkan belli: <a>, yani “<essenceA>”.'
   - <a> burada “<essenceA>” üzerine bir şey söylüyor gibi.
   - Zihnin “<essenceA>” konusunu <a> ile anlatmış olabilir.
-  - <a> imgesinin altında “<essenceA>” seziliyor.
+  - <a> burada “<essenceA>” konusuna açılan bir kapı gibi.
   - Elimizdeki en güçlü ipucu <a> ve ardındaki “<essenceA>”.
   - Rüya sözü dağıtmamış; <a> derken kastettiği “<essenceA>” olabilir.
   - Bu gece “<essenceA>”, karşına <a> olarak çıkmış gibi.
   - <a> rüya dilinde çoğu kez “<essenceA>” ile birlikte anılır.
-  - Hikâyeyi tek başına <a> taşıyor; özünde “<essenceA>” var.
+  - Hikâyenin yükünü <a> taşıyor; özünde “<essenceA>” var.
   - Gördüğünü gündüz diline çevirirsek <a> yerine “<essenceA>” diyebiliriz.
-  - Işık <a> üzerine düşüyor ve orada “<essenceA>” beliriyor.
+  - Sahnede ışığı en çok <a> topluyor, yani “<essenceA>”.
   - Bu rüyanın başlığı <a> ise alt başlığı “<essenceA>” olabilir.
   - Aklında <a> kaldığına göre, “<essenceA>” bugünlerde sana yakın bir konu olabilir.
   - <a> üzerinde biraz durunca ortaya “<essenceA>” çıkıyor.
+  - Anlattıklarında en çok <a> dikkat çekiyor; altında “<essenceA>” yatıyor olabilir.
+  - Rüyanın anahtarı <a> gibi duruyor ve “<essenceA>” konusunu açıyor.
+  - <a> bir benzetmeyse, anlatmak istediği “<essenceA>” olabilir.
+  - Uykunda <a> olarak beliren şeyin gündüzki adı belki de “<essenceA>”.
+  - Bu rüyadan tek bir şey saklayacaksan <a> olsun, çünkü “<essenceA>” ile ilgili.
+  - Rüyaların dilinde <a> çoğu zaman “<essenceA>” demektir.
+  - Gecenin altını çizdiği şey <a>, başka bir deyişle “<essenceA>”.
+  - <a> sana “<essenceA>” konusunu hatırlatmak için gelmiş olabilir.
+  - Ayrıntıları bir yana bırakınca geriye <a> kalıyor, yani “<essenceA>”.
+  - Rüyanın kalbinde <a> duruyor; onu “<essenceA>” diye okuyabilirsin.
+  - Burada asıl söz sahibi <a> ve söylediği “<essenceA>” üzerine.
+  - <a> boşuna karşına çıkmamış olabilir; ucu “<essenceA>” konusuna dokunuyor.
+  - Her şeyin dönüp dolaşıp geldiği yer <a>, yani “<essenceA>”.
+  - Kendi hayatına çevirirsen <a>, “<essenceA>” gibi bir şeye karşılık geliyor.
+  - Rüyaya rengini <a> veriyor; o renkte “<essenceA>” var.
+  - Düğümün ucu <a> olabilir; çekince arkasından “<essenceA>” geliyor.
+  - İlk bakışta <a> görünüyor, biraz derinde ise “<essenceA>”.
+  - Bu sahnede <a> kendinden büyük bir şeyi, “<essenceA>” konusunu anlatıyor.
+  - Zihnin lafı uzatmadan <a> demiş; kastı “<essenceA>” olabilir.
+  - Sabaha kalan iz <a>; sürersen “<essenceA>” konusuna çıkıyor.
+  - <a> ile başlayan düşünce seni “<essenceA>” konusuna götürebilir.
+  - Rüyanın sana uzattığı ipucu <a>, üstünde de “<essenceA>” yazıyor.

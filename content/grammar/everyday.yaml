@@ -133,12 +133,12 @@ verbs: >-
   sarsmak, sarsılmak, savuşturmak, sayıklamak, serinlemek, serpmek, sezmek, sığdırmak, sıkıştırmak, sıralamak, sıralanmak, sırıtmak, sıvamak, sıyırmak, sızmak, sızlamak, silinmek, silkelemek, silkmek,
   sindirmek, somurtmak, sökülmek, sürtmek, sürtünmek, süzmek, şişirmek, tamamlamak, tanıtmak, taramak, tartmak, taşırmak, tekrarlamak, tıkmak, tıkamak, tıklamak, tıslamak, tutturmak, tükenmek, tütmek,
   uçurmak, uçuşmak, ufalamak, ulumak, umursamak, umutlanmak, uydurmak, uyutmak, ürkütmek, üstlenmek, yağdırmak, yağlamak, yakınmak, yalamak, yamulmak, yapıştırmak, yaşatmak, yavaşlamak, yeltenmek, yenilemek,
-  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, zıplatmak, yumruklamak
+  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, kazınmak, keselemek, zıplatmak, yumruklamak
 
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-
   uymak, kanmak, atamak, ermek, sürümek, dişlemek, bilemek, bulamak, karmak, aymak, yormak, kazımak, dinmek, sinmek, ata, kanı,
-  yolmak, dolamak, yarmak,
+  gözlemek, kollamak, acımak, sokulmak, yolmak, dolamak, yarmak,
   kas, kil, sal, cop, askı, tas, sur, cani, alim, pisi, kuma, sele, teke, dama, dize, sine, harami, hasım, kot, erguvani, çil,
   ur, kuzin, turunç, sala, nalın, talebe, kışla, oya, tipi, yunmak, kor, ağu, aba, çağla, ermiş, yemiş, yatır, inşa, org, aş, ut, ney,
   basın, nisan, kasım, ayin, atım, terim, tayin, tasa, dürüm, pişi, öç, kapan, kalkan, kaşe, yamak, üçüz, çalışma, düşünce, anlaşma,

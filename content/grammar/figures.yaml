@@ -43,7 +43,7 @@ idioms: >-
   allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola,
   taş kalpli, ay yüzlü, güle güle, eşi benzeri, koç burcu, boğa burcu, ikizler burcu, yengeç burcu, aslan burcu, başak burcu,
   terazi burcu, akrep burcu, oğlak burcu, kova burcu, balık burcu, şeker hastası, karnı burnunda, avuç avuç, bir avuç, cirit atmak,
-  elden ele, alev alev, kalbim ağzımda, kuş sütü, ses etmek, ses tonu, sesini kesmek, yüksek sesle, alçak sesle, dikkat etmek, önüme düşmek, önüne düşmek,
+  elden ele, gözüme kaçmak, gözüne kaçmak, boğazıma kaçmak, fazla kaçırmak, saç saça, oyuna girmek, park etmek, alev alev, kalbim ağzımda, kuş sütü, ses etmek, ses tonu, sesini kesmek, yüksek sesle, alçak sesle, dikkat etmek, önüme düşmek, önüne düşmek,
   hayal meyal, günlük güneşlik, boğazı düğümlenmek, içi yıkanmak, dizlerimin bağı, dizimin bağı, içine oturmak, laf sokmak, el etmek, elin evi, elin adamı, elin kızı, insan kaynakları,
   hava kararmak, kan ter içinde, kalp atmak, kurşun gibi, çarşaf gibi, kuş gibi hafif, baş döndürücü, içim yanmak, yüzüm yanmak, başından aşağı, can havliyle, top gibi,
   kafasına göre, gözüme batmak, bir kulağından, kulaktan kulağa, ağızdan ağıza, dilden dile, kapı kapı, yol yordam, kılı kırk, kıl payı, kıl olmak,
@@ -65,6 +65,7 @@ literal: >-
   bisiklet, silah, bıçak, yağmur, kar, çiçek, hastane, cami, mum, çay, kahve, sigara, kuran, top, elbise, anahtar, köprü,
   hamur, fren, toprak, iğne, zil, sofra, kürek, çamaşır, bulaşık, fotoğraf, hediye, meyve, süt, inek, kuyu, çukur, fidan, tohum, zeytin,
   tuvalet, durak, trafik, elektrik, ışık, sahne, sınıf, bavul, duvar, halı, kına, zehir, bomba, zincir, lastik, direksiyon,
+  ölü, ip, yangın, türkü, şiir, kazak, atkı, bahçe, çöp, düğüm, misafir, kıyafet, tekne, kayık, enkaz, tavan, maç, sakal, ninni, cenaze,
   ateş, sınır, olta, patik, bacak, kol, yıldız, burun, oğul, kızım, tarla, apartman, oda, top, köy, soba, ocak, yokuş, ütü, gelin, dükkan, kep, kafes, şarkı, odun, mangal, tabak, masa, dolap, yatak
 
 # The last words of noun phrases in which those nouns stay themselves too: "deniz kenarı", "araba kazası".

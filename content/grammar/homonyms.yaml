@@ -310,6 +310,7 @@
   rivals: sanmak
   usually: word
   against:
+    after: şey, kişi, yer, adam, kadın, kadar, gibi
     before: öldü, olduğunu, öyle, biz, geldi, gitti, bitti
 - word: kuran
   rivals: kurmak
@@ -461,6 +462,26 @@
   usually: word
   against:
     near: tırnak, jilet, boya, isim, saç, bıçak
+- word: iş
+  rivals: ise
+  usually: other
+  for:
+    after: gitmek, geç, girmek, başlamak, gelmek, yetişmek, almak, dönmek
+- word: donmak
+  rivals: dönmek
+  usually: other
+  for:
+    after: kalmak
+    near: soğuk, buz, kar, ayaz, kış, üşümek
+- word: ad
+  rivals: adım
+  usually: other
+  for:
+    forms: adımı, adımla, adımın
+    after: yazmak, silinmek, okunmak, geçmek
+  against:
+    after: atmak
+    before: ilk, son
 - word: kafes
   rivals: kafe
   usually: word
@@ -476,7 +497,7 @@
   against:
     before: iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
     near: bin, sayısı
-    after: lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
+    after: katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
   usually: word
@@ -838,3 +859,17 @@
   against:
     forms: örgüm, örgümü, örgülerim, örgülü, örgülerimi
     near: saç
+- word: çıplak
+  usually: word
+  against:
+    before: dal, ağaç, duvar, dağ, tepe
+    after: göz, el, ampul, duvar, dal, ağaç
+- word: kale
+  usually: word
+  otherwise: futbol
+  against:
+    near: maç, top, gol, saha, şut, takım, penaltı, kaleci
+- word: akrep
+  usually: word
+  against:
+    near: yelkovan, burç

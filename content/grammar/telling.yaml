@@ -6,7 +6,7 @@ opening: rüyamda, rüyada, düşümde, kabusumda, rüyamın başında
 # Failing that, it begins after one of these.
 announcing: >-
   rüya görmek, rüyayı görmek, rüyalar görmek, kabus görmek, düş görmek, rüyama girmek, rüyama gelmek, bunu gördüm, şunu gördüm, şunları gördüm,
-  gelelim rüyaya, rüyaya gelmek, rüyama gelince, rüyam şu, rüyam şöyle, rüya şu, rüya şöyle, arada gördüm, anlatayım, dalmışım, içim geçmiş
+  gelelim rüyaya, rüyaya gelmek, rüyama gelince, rüyam şu, rüyam şöyle, rüya şu, rüya şöyle, arada gördüm, saçma bir şey gördüm, saçma bişey gördüm, anlatayım, dalmışım, içim geçmiş
 
 # Or after one of these, if she has spoken of her day. After she has woken, they begin another dream.
 sleeping: >-
@@ -22,18 +22,24 @@ closing: >-
 # A sentence that opens with one of these, late in the telling, ends it too.
 morning: sabah, sabahleyin, ertesi, bugün, yarın
 
-# From here to the end of a short sentence she speaks of waking life, or to the reader.
+# From here to the end of a short sentence she speaks of waking life. It may also trail its statement.
 aside: >-
   gerçek hayatta, gerçek hayatımda, gerçekte, normalde, normal hayatta, bu arada, şu an, şu anda, halbuki, yaşındayım, yıllık evliyim,
-  yatmadan önce, uyumadan önce, etkisindeyim, etkisinden çıkmak, haftalık hamileyim, aylık hamileyim, hayatım boyunca,
+  yatmadan önce, uyumadan önce, etkisindeyim, etkisinden çıkmak, haftalık hamileyim, aylık hamileyim, hayatım boyunca
+
+# From here on she speaks to the reader.
+asking: >-
   anlama gelmek, anlamına gelmek, anlamı ne, anlamını, ne demek bu, ne demek acaba, ne demektir, ne demek oluyor, neye işaret, tabiri, yorumlamak, yorumu, hayırdır, hayırlara, sevinirim, şimdiden, bilen var
 
-# What comes before the dream is waking life if it holds one of these, or an aside.
+# What comes before the dream, or a first or last sentence, is waking life if it holds one of these.
 daytime: >-
   dün, bugün, bu hafta, geçen hafta, geçen ay, geçen yıl, geçen sene, geçen kış, geçen yaz, geçen gün, geçenlerde, hafta sonu, yarın, bu aralar, bu sıralar,
   son zamanlarda, son günlerde, zamandır, gündür, haftadır, aydır, yıldır, senedir, yıllardır, yıl önce, sene önce, ay önce, hafta önce, gün önce,
-  merhaba, selam, selamün, evliyim, bekarım, hamileyim, nişanlıyım, emekliyim, öğrenciyim, çalışıyorum, yazıyorum, yazmıyorum, zaten,
-  yıl oldu, sene oldu, ay oldu, hafta oldu, gün oldu, geçen salı, haftaya
+  merhaba, selamün, yazıyorum, yazmıyorum,
+  yıl oldu, sene oldu, ay oldu, hafta oldu, gün oldu, haftaya, uyuyunca, rüyası, bu rüya, bu rüyayı, rüyaydı, rüyalarım
+
+# So is what comes before "rüyamda" if it holds one of these.
+introducing: selam, evliyim, bekarım, hamileyim, nişanlıyım, emekliyim, öğrenciyim, çalışıyorum, zaten
 
 # As the first words of a text, these address the reader.
 greetings: kanka, kankam, kızlar, hanımlar, arkadaşlar, abi, abla, evladım, yavrum, gardaş, sevgili günlük

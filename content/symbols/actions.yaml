@@ -117,7 +117,7 @@
 - id: aglamak
   name: ağlamak
   words: [hıçkırarak ağlamak, ağlaşmak, gözleri dolmak, gözlerim dolmak, gözyaşı dökmek, ağlayamamak]
-  weight: 3
+  weight: 2
   tone: neutral
   themes: [cleansing]
   essence: biriken duygunun yolunu bulması
@@ -297,7 +297,7 @@
       tone: dark
 - id: isirilmak
   name: ısırılmak
-  words: [ısırmak, ısırık, dişlemek, sokmak, arı sokması]
+  words: [ısırmak, ısırık, dişlemek, sokmak]
   weight: 2
   tone: dark
   themes: [conflict, threat]
@@ -1245,7 +1245,7 @@
   question: Hayatında neyin toprağı kurumuş?
 - id: agac-dikmek
   name: ağaç dikmek
-  words: [fidan dikmek, çiçek dikmek, tohum ekmek, çiçek ekmek]
+  words: [fidan dikmek, tohum ekmek]
   weight: 2
   tone: bright
   themes: [beginning, abundance]

@@ -32,7 +32,7 @@
 
 - id: davul
   name: davul
-  words: [davulcu, tokmak]
+  words: [davulcu]
   weight: 2
   tone: neutral
   themes: [voice, joy]

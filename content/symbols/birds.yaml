@@ -434,7 +434,7 @@
 
 - id: tuy
   name: tüy
-  words: [kuş tüyü, telek]
+  words: [telek]
   weight: 1
   tone: bright
   themes: [freedom, peace]

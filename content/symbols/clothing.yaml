@@ -343,7 +343,7 @@
 
 - id: uniforma
   name: üniforma
-  words: [forma, okul forması]
+  words: [forma, okul forması, cübbe]
   weight: 2
   tone: neutral
   themes: [belonging, control]
@@ -484,7 +484,7 @@
 
 - id: kaftan
   name: kaftan
-  words: [bindallı, cübbe, pelerin]
+  words: [bindallı, pelerin]
   weight: 2
   tone: bright
   themes: [worth, belonging]

@@ -348,6 +348,10 @@
   inner: Gidenlerle ilişkimiz içimizde sürer. Zihnin, geçmişte kalan birine ya da bir döneme gönlünde yer arıyor.
   question: Gidenlerden sana kalan hangi şeyi yaşatmak istersin?
   scenes:
+    - when: [balık, kuş, fare, böcek, hayvan, tavuk, koyun, yılan, güvercin]
+      reading: Cansız bir hayvan ise bir insanı değil, ilgisiz kaldığı için sönmüş bir hevesi anlatır. Onu fark etmen, hâlâ önemsediğini gösteriyor.
+      themes: [loss, care]
+      tone: dark
     - when: [çağırmak, götürmek]
       reading: Bu sahne ürkütse de bir işaret değildir. Özlem, aradaki mesafeyi kapatmak isteyince rüyada böyle bir davete dönüşür.
       themes: [longing]

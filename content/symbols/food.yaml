@@ -481,7 +481,7 @@
 
 - id: seker
   name: şeker
-  words: [akide, şekerleme, bonbon, lolipop]
+  words: [akide, şekerleme, bonbon, lolipop, şekerlik]
   weight: 1
   tone: bright
   themes: [joy, love]
@@ -669,7 +669,7 @@
 
 - id: pasta
   name: pasta
-  words: [yaş pasta, doğum günü pastası]
+  words: [yaş pasta]
   weight: 2
   tone: bright
   themes: [joy, worth]

@@ -97,7 +97,7 @@
 
 - id: merdiven
   name: merdiven
-  words: [basamak, yürüyen merdiven]
+  words: [basamak, yürüyen merdiven, yangın merdiveni]
   weight: 2
   tone: neutral
   themes: [journey, trial]
@@ -705,7 +705,6 @@
 
 - id: sandik
   name: sandık
-  words: [çeyiz sandığı]
   weight: 2
   tone: neutral
   themes: [secret, longing]
@@ -1034,7 +1033,7 @@
 
 - id: bardak
   name: bardak
-  words: [su bardağı, çay bardağı]
+  words: [su bardağı]
   weight: 1
   tone: neutral
   themes: [abundance, control]
@@ -1049,7 +1048,6 @@
 
 - id: fincan
   name: fincan
-  words: [kahve fincanı]
   weight: 1
   tone: bright
   themes: [belonging, voice]
@@ -1285,7 +1283,7 @@
 
 - id: aski
   name: askı
-  words: [portmanto, vestiyer, elbise askısı]
+  words: [portmanto, vestiyer]
   weight: 1
   tone: neutral
   themes: [confinement, peace]
@@ -1392,7 +1390,7 @@
 
 - id: tup
   name: tüp
-  words: [mutfak tüpü, gaz kaçağı, doğalgaz, gaz kokusu]
+  words: [gaz kaçağı, doğalgaz, gaz kokusu]
   weight: 2
   tone: dark
   themes: [threat, control]

@@ -321,7 +321,7 @@
 
 - id: yangin
   name: yangın
-  words: [orman yangını, ev yanmak, bina yanmak, orman yanmak, her yer yanmak, mutfak yanmak, alev almak, alevler içinde, cayır cayır, alevler sarmak, cami yanmak, okul yanmak, apartman yanmak, araba yanmak, oda yanmak, tarla yanmak, yangın çıkmak]
+  words: [ev yanmak, bina yanmak, orman yanmak, her yer yanmak, mutfak yanmak, alev almak, alevler içinde, cayır cayır, alevler sarmak, cami yanmak, okul yanmak, apartman yanmak, araba yanmak, oda yanmak, tarla yanmak, yangın çıkmak]
   weight: 3
   tone: dark
   themes: [threat, control]
@@ -660,7 +660,6 @@
 
 - id: tarla
   name: tarla
-  words: [ekin tarlası]
   weight: 2
   tone: neutral
   themes: [abundance, burden]

@@ -500,7 +500,6 @@
 
 - id: bilet
   name: bilet
-  words: [uçak bileti, otobüs bileti]
   weight: 1
   tone: neutral
   themes: [journey, trial]
@@ -895,7 +894,7 @@
 
 - id: tarak
   name: tarak
-  words: [saç fırçası, saç taramak]
+  words: [saç fırçası, taramak]
   weight: 1
   tone: bright
   themes: [cleansing, peace]
@@ -1240,7 +1239,6 @@
 
 - id: top
   name: top
-  words: [futbol topu]
   weight: 1
   tone: bright
   themes: [joy, control]
@@ -1334,7 +1332,7 @@
 
 - id: rakam
   name: rakam
-  words: [numara, telefon numarası]
+  words: [numara]
   weight: 1
   tone: neutral
   themes: [control, search]

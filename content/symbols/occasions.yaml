@@ -379,7 +379,7 @@
   question: Zaman geçtikçe değeri artan neyin var?
 - id: toren
   name: tören
-  words: [merasim, geçit töreni, resmigeçit, açılış töreni, kurdele kesmek]
+  words: [merasim, geçit töreni, resmigeçit, açılış töreni]
   weight: 2
   tone: neutral
   themes: [worth, change]
@@ -449,7 +449,7 @@
   question: Sana döndüm dedirten yer neresi?
 - id: imece
   name: imece
-  words: [el birliği, kışlık hazırlamak, salça yapmak, kermes]
+  words: [el birliği, kışlık hazırlamak, kermes]
   weight: 2
   tone: bright
   themes: [belonging, abundance]

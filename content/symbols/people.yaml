@@ -1204,7 +1204,6 @@
 
 - id: mudur
   name: müdür
-  words: [okul müdürü]
   weight: 2
   tone: neutral
   themes: [trial, control]

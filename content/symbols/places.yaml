@@ -841,7 +841,7 @@
 
 - id: firin
   name: fırın
-  words: [ekmek fırını, tandır, taş fırın]
+  words: [tandır, taş fırın]
   weight: 2
   tone: bright
   themes: [abundance, change]
@@ -862,7 +862,7 @@
 
 - id: banka
   name: banka
-  words: [bankamatik, atm, banka şubesi]
+  words: [bankamatik, atm, banka şubesi, veznedar]
   weight: 1
   tone: neutral
   themes: [trust, protection]

@@ -153,7 +153,6 @@
 
 - id: dal
   name: dal
-  words: [ağaç dalı]
   weight: 1
   tone: neutral
   themes: [protection, belonging]

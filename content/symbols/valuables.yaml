@@ -215,7 +215,6 @@
 
 - id: inci
   name: inci
-  words: [inci kolye]
   weight: 2
   tone: bright
   themes: [worth, cleansing]

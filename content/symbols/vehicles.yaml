@@ -51,7 +51,7 @@
 
 - id: tren
   name: tren
-  words: [vagon, hızlı tren, lokomotif]
+  words: [vagon, hızlı tren, lokomotif, kondüktör]
   weight: 2
   tone: neutral
   themes: [journey, trial]
@@ -167,7 +167,7 @@
 
 - id: istasyon
   name: istasyon
-  words: [gar, tren istasyonu, peron]
+  words: [gar, peron]
   weight: 2
   tone: neutral
   themes: [change, search]
@@ -322,7 +322,6 @@
 
 - id: durak
   name: durak
-  words: [otobüs durağı]
   weight: 1
   tone: neutral
   themes: [search, peace]
@@ -420,7 +419,7 @@
 
 - id: kayik
   name: kayık
-  words: [sandal, şişme bot]
+  words: [sandal, şişme bot, sal]
   weight: 2
   tone: neutral
   themes: [journey, peace]
@@ -571,7 +570,7 @@
 
 - id: servis
   name: servis
-  words: [okul servisi, servis aracı]
+  words: [servis aracı]
   weight: 1
   tone: neutral
   themes: [journey, burden]
@@ -612,7 +611,6 @@
 
 - id: konvoy
   name: konvoy
-  words: [düğün konvoyu]
   weight: 1
   tone: neutral
   themes: [belonging, journey]

@@ -88,7 +88,7 @@
       themes: [exposure]
 - id: askerlik
   name: askerlik
-  words: [askere gitmek, asker olmak, askere çağrılmak, kışla, tezkere, terhis, asker uğurlaması, içtima]
+  words: [askere gitmek, asker olmak, askere çağrılmak, kışla, tezkere, terhis, asker uğurlaması, içtima, askere çağırmak]
   weight: 2
   tone: neutral
   themes: [burden, control]

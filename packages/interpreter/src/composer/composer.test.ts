@@ -22,14 +22,14 @@ describe('the summary', () => {
   test.each([
     ['Dün gece rüyamda annemle denize gidiyorduk.', 'Annenle denize gidiyordunuz.'],
     ['kopegimizi ariyodum', 'Köpeğinizi arıyordun.'],
-    ['DEPREM OLUYODU DUVARLAR ÇATLADI ÇIKAMADIM', 'Deprem oluyordu, duvarlar çatladı, çıkamadın.'],
+    ['DEPREM OLUYODU DUVARLAR ÇATLADI ÇIKAMADIM', 'Rüyanda deprem oluyordu, duvarlar çatladı, çıkamadın.'],
     ['Evimdeydim, bir adam bana anahtar verdi. Sonra uyandım.', 'Evindeydin, bir adam sana anahtar verdi.'],
-    ['Ormanda yalnızım, bir kurt bana bakıyor.', 'Ormanda yalnızsın, bir kurt sana bakıyor.'],
+    ['Ormanda yalnızım, bir kurt bana bakıyor.', 'Rüyanda ormanda yalnızsın, bir kurt sana bakıyor.'],
     ['Babam kapıyı açtı. "Seni bekliyorum" dedi.', 'Baban kapıyı açtı.'],
     ['Lunaparkta dönme dolap en tepede durdu.', 'Lunaparkta dönme dolap en tepede durdu.'],
     ['Dün çok çalıştım, gece de bunu gördüm. Köprüden geçiyorum.', 'Köprüden geçiyorsun.'],
-    ['kizimi kaybettim', 'Kızını kaybettin.'],
-    ['yilan agaca tirmaniyodu', 'Yılan ağaca tırmanıyordu.'],
+    ['kizimi kaybettim', 'Rüyanda kızını kaybettin.'],
+    ['yilan agaca tirmaniyodu', 'Rüyanda yılan ağaca tırmanıyordu.'],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
 
   test('quotes her where it cannot retell', () => {

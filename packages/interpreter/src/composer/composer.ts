@@ -1,8 +1,9 @@
 import type { Interpretation, Sign } from '@ruya/core';
 import type { DreamReading, Finder } from '../finder/finder';
+import type { RankedSymbol } from '../finder/ranking';
 import type { Theme } from '../lexicon/symbol';
 import { centralSymbols, meaningOf } from './central-symbols';
-import { feelingOf, type DreamFeeling } from './feeling';
+import { feelingOf, isGrave, type DreamFeeling } from './feeling';
 import { writeGuidance } from './guidance';
 import { writeMessage, type Understanding } from './message';
 import { Pen, type EarlierReading } from './pen';
@@ -26,7 +27,11 @@ export interface Composition {
 }
 
 const FEELINGS_GROUP = 'feelings';
-const FRIGHTENING = { feelings: ['fear', 'helplessness'], themes: ['threat', 'pursuit', 'confinement'] };
+const FRIGHTENING = {
+  feelings: ['fear', 'helplessness'],
+  themes: ['threat', 'pursuit', 'confinement'],
+  groups: ['nature', 'health', 'faith', 'myth'],
+};
 
 export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDream) => Composition {
   // One list, so that her words are parsed once more and not twice.
@@ -42,17 +47,13 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
     const matches = cues.match(reading.words);
     const feeling = feelingOf(matches, reading.words, images, book.feelings);
     const themes = themesOf(images, feeling.tone, feeling.name ? book.feelings[feeling.name].themes : []);
-    const told = situationOf(matches, reading.words);
-    const situation = told ?? (isNightmare(feeling, themes) ? 'nightmare' : undefined);
-    const subject = told && told !== 'nightmare' ? told : (central.length > 0 && themes[0]) || 'unnamed';
+    const situation = situationOf(matches, reading.words, feeling.tone, isNightmare(feeling, themes, images));
+    const isGrief = situation === 'mourning' || situation === 'farewell';
+    const subject = isGrief ? situation : (central.length > 0 && themes[0]) || 'unnamed';
     const dream: Understanding = { images, feeling, subject, situation };
 
     const denials = feeling.denied.flatMap((name) => book.feelings[name].claims);
-    const pen = new Pen(
-      sign + text,
-      recent,
-      subject === told ? [...denials, ...book.address.levity] : denials,
-    );
+    const pen = new Pen(sign + text, recent, isGrief ? [...denials, ...book.address.levity] : denials);
     const interpretation = {
       summary: retell(text, reading),
       symbols: central.map(meaningOf),
@@ -64,11 +65,15 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
   };
 }
 
-function isNightmare({ name, tone }: DreamFeeling, themes: Theme[]): boolean {
+function isNightmare({ name, tone }: DreamFeeling, themes: Theme[], images: RankedSymbol[]): boolean {
+  // A snake that she only sees is dark, but a disaster, an injury or her own death is a nightmare.
+  const isDreadful = (ranked: RankedSymbol): boolean =>
+    isGrave(ranked) && FRIGHTENING.groups.includes(ranked.symbol.group);
   return (
     tone === 'dark' &&
     (FRIGHTENING.feelings.includes(name ?? '') ||
-      themes.slice(0, 2).some((theme) => FRIGHTENING.themes.includes(theme)))
+      themes.slice(0, 2).some((theme) => FRIGHTENING.themes.includes(theme)) ||
+      images.slice(0, 2).some(isDreadful))
   );
 }
 

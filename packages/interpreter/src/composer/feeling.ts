@@ -24,6 +24,10 @@ export function toneOf({ symbol, scene }: RankedSymbol): Tone {
   return scene?.tone ?? symbol.tone;
 }
 
+export function isGrave(ranked: RankedSymbol): boolean {
+  return ranked.symbol.weight === 3 && toneOf(ranked) === 'dark';
+}
+
 /** "annem korktu" and "herkes eğleniyordu" tell of someone else; "ödüm koptu" and "korkuttu" of her. */
 function isHerOwn({ words: [first, ...rest] }: CueMatch<string>, words: Word[]): boolean {
   const parse = words[first ?? -1]?.parses[0];
@@ -35,12 +39,25 @@ function isHerOwn({ words: [first, ...rest] }: CueMatch<string>, words: Word[]):
   );
 }
 
+/** How many words after the dream may still say how it felt: "uyandım, çok korkmuştum". */
+const AFTERTASTE = 12;
+
+/** "yorumlarsanız sevinirim" and yesterday's sorrow are no feelings of the dream. */
+function ofTheDream(matches: CueMatch<string>[], words: Word[]): CueMatch<string>[] {
+  const end = words.findLastIndex(({ isDreamt }) => isDreamt);
+  return matches.filter(({ words: [at = 0], parse }) => {
+    const isAftertaste = at > end && at <= end + AFTERTASTE && parse.tense !== 'aorist';
+    return words[at]?.isDreamt || isAftertaste;
+  });
+}
+
 export function feelingOf(
-  matches: CueMatch<string>[],
+  everyMatch: CueMatch<string>[],
   words: Word[],
   symbols: RankedSymbol[],
   feelings: Phrasebook['feelings'],
 ): DreamFeeling {
+  const matches = ofTheDream(everyMatch, words);
   const cues = matches.filter(
     (cue): cue is CueMatch<FeelingName> => cue.key in feelings && isHerOwn(cue, words),
   );
@@ -62,7 +79,8 @@ export function feelingOf(
   const isContradicted = denied.some((each) => feelings[each].tone === tone);
   // Pleasant symbols make no pleasant dream where something fails to happen.
   const isThwarted =
-    tone === 'bright' && words.some(({ parses: [parse] }) => parse?.kind === 'verb' && parse.negated);
+    tone === 'bright' &&
+    words.some(({ parses: [parse], isDreamt }) => isDreamt && parse?.kind === 'verb' && parse.negated);
   return {
     // Surprise is too small a word for a dark dream.
     name: name === 'surprise' && tone === 'dark' ? null : name,
@@ -84,7 +102,6 @@ function commonest(names: FeelingName[]): FeelingName | undefined {
 }
 
 function toneOfSymbols(symbols: RankedSymbol[]): Tone {
-  const isGrave = (ranked: RankedSymbol): boolean => ranked.symbol.weight === 3 && toneOf(ranked) === 'dark';
   if (symbols.slice(0, 2).some(isGrave)) return 'dark';
   let [lean, total] = [0, 0];
   for (const ranked of symbols) {

@@ -24,7 +24,9 @@ export function writeMessage(dream: Understanding, book: Phrasebook, pen: Pen): 
 
   // Grief is met first, and neither the person nor the death is explained as a symbol.
   if (situation === 'mourning' || situation === 'farewell') {
-    const around = images.filter(({ symbol }) => symbol.group !== 'family' && symbol.tone !== 'dark');
+    const around = images.filter(
+      ({ symbol }) => symbol.group !== 'family' && symbol.tone === 'bright' && symbol.weight > 1,
+    );
     const tie = around.length > 0 && write(...tieOf(around, book));
     const named = dream.feeling.name && write(...openingOf(dream.feeling, book));
     return [write(book.comfort[situation]), named, write(theme.meanings), tie, write(theme.questions)]
@@ -46,6 +48,9 @@ export function writeMessage(dream: Understanding, book: Phrasebook, pen: Pen): 
     .join(' ');
 }
 
+/** The share of the leading symbol's score that a second one needs to be named beside it. */
+const PARTNER = 0.5;
+
 type Choice = [pool: readonly string[], words?: Record<string, string>];
 
 function openingOf(
@@ -64,8 +69,16 @@ function openingOf(
 }
 
 function tieOf(images: RankedSymbol[], { ties }: Phrasebook): Choice {
-  const [a, ...others] = images.map(({ symbol }) => symbol);
-  const b = others.find(({ name }) => !a?.name.split(' ').includes(name));
+  const [lead, ...others] = images;
+  const a = lead?.symbol;
+  // A colour or a piece of furniture is no partner for the dream's subject.
+  const b = others.find(
+    ({ symbol, score }) =>
+      symbol.weight > 1 &&
+      score >= (lead?.score ?? 0) * PARTNER &&
+      !a?.name.includes(symbol.name) &&
+      !symbol.name.includes(a?.name ?? ''),
+  )?.symbol;
   const words = { a: a ? nameOf(a) : '', essenceA: a?.essence ?? '' };
   return b ? [ties.pair, { ...words, b: nameOf(b), essenceB: b.essence }] : [ties.single, words];
 }

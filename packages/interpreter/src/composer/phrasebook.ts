@@ -3,6 +3,7 @@ import { SIGNS, type Sign } from '@ruya/core';
 import * as z from 'zod';
 import { phraseSchema, THEMES, TONES } from '../lexicon/symbol';
 import { proseSchema } from '../wording';
+import { WORD_LISTS } from './retelling/rules';
 import { slotsOf } from './slots';
 
 export const FEELINGS = [
@@ -68,7 +69,13 @@ const SCHEMAS = {
     denied: pool('feeling'),
   }),
   ties: z.strictObject({ pair: pool('a', 'b', 'essenceA', 'essenceB'), single: pool('a', 'essenceA') }),
-  comfort: z.strictObject({ nightmare: pool(), mourning: pool(), farewell: pool() }),
+  comfort: z.strictObject({
+    nightmare: pool(),
+    mourning: pool(),
+    farewell: pool(),
+    peril: pool(),
+    expecting: pool(),
+  }),
   groundings: z.record(z.enum(TONES), pool()),
   elements: z.record(z.enum(['fire', 'earth', 'air', 'water']), pool('aim', 'sign', 'gift')),
   address: z.strictObject({ opening: proseSchema, rulers: z.array(z.string()), levity: phrases }),
@@ -77,6 +84,8 @@ const SCHEMAS = {
     departed: phrases,
     ago: phrases,
     dying: phrases,
+    harm: phrases,
+    expecting: phrases,
     tears: phrases,
     nightmare: phrases,
   }),
@@ -84,16 +93,12 @@ const SCHEMAS = {
     quoting: pool('words'),
     untold: proseSchema,
     pronouns: z.record(z.string(), z.string()),
-    fillers: phrases,
-    joiners: phrases,
-    asides: phrases,
-    frames: phrases,
-    speech: phrases,
-    links: phrases,
-    pointers: phrases,
-    states: phrases,
-    owned: phrases,
-    plain: phrases,
+    keptJoiners: z.record(z.string(), z.string()),
+    bridges: z.strictObject({ opening: phraseSchema, later: phrases, last: phraseSchema }),
+    ...(Object.fromEntries(WORD_LISTS.map((name) => [name, phrases])) as Record<
+      (typeof WORD_LISTS)[number],
+      typeof phrases
+    >),
   }),
 };
 

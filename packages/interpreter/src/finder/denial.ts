@@ -6,7 +6,8 @@ import type { Syntax } from './syntax';
 export function isDenied(words: Word[], at: number, parse: Parse, syntax: Syntax): boolean {
   const next = words[isAnyOf(words[at + 1], syntax.particles) ? at + 2 : at + 1];
   if (!next || next.afterPause || parse.tense === 'past') return parse.negated;
-  const isAbsent = isAnyOf(next, syntax.absence) && isBareNoun(parse) && !isMissed(words, at, syntax);
+  const isAbsent =
+    isAnyOf(next, syntax.absence) && isBareNoun(parse) && !parse.plural && !isMissed(words, at, syntax);
   return parse.negated !== (isAbsent || isAnyOf(next, syntax.denial));
 }
 

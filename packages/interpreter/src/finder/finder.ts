@@ -4,6 +4,7 @@ import { numberClauses, readWords, type Word } from '../words/word-reader';
 import { compileCues, type Cues } from './cues';
 import { Homonyms } from './homonyms';
 import { lexiconVocabulary } from './lexicon-vocabulary';
+import { markersOf, type Marker } from './markers';
 import { affirmedMentions, spansOf, type Meaning } from './mentions';
 import { Names } from './names';
 import { compilePhrase } from './phrase';
@@ -11,7 +12,7 @@ import { PhraseIndex } from './phrase-index';
 import { rankSymbols, type RankedSymbol } from './ranking';
 import { Scenes } from './scenes';
 import { syntaxOf } from './syntax';
-import { markWakingLife, type Marker } from './waking';
+import { markWakingLife } from './waking';
 
 export interface DreamReading {
   /** Every affirmed mention, in text order. The spans never overlap. */
@@ -61,7 +62,7 @@ export function createFinder(lexicon: Lexicon): Finder {
       numberClauses(words, syntax.clauseOpeners);
 
       const matches = meanings.match(words);
-      markWakingLife(matches, words);
+      markWakingLife(markersOf(matches, words), words);
       const mentions = affirmedMentions(matches, words, unmeant, mentionRules);
       for (const { key, words: indexes } of matches)
         if (key === 'figure') for (const index of indexes) unmeant.add(index);

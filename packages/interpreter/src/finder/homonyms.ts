@@ -56,7 +56,7 @@ export class Homonyms {
               wins ? !rivals.has(lemma) : lemma !== own.lemma,
             );
           else if (wins || own !== word.parses[0]) continue;
-          else if (rule.otherwise) word.parses = [{ ...own, lemma: rule.otherwise }];
+          else if (rule.otherwise) word.parses = [{ ...own, lemma: rule.otherwise, writtenAs: own.lemma }];
           else otherSense.add(index);
         }
       }

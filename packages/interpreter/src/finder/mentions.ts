@@ -4,7 +4,7 @@ import { isAnyOf, type Word } from '../words/word-reader';
 import { isLikely, withoutOverlaps } from './overlaps';
 import type { PhraseMatch } from './phrase-index';
 import type { Syntax } from './syntax';
-import type { Marker } from './waking';
+import type { Marker } from './markers';
 
 /** What a phrase stands for: a symbol, words that only look like one, or a marker of where the dream is told. */
 export type Meaning = DreamSymbol | 'figure' | Marker;
@@ -15,6 +15,8 @@ export interface Mention {
   /** The indexes of its words, ascending. */
   words: number[];
   isVerb: boolean;
+  /** Whether a phrase names it, even where the phrase's noun is a mention of its own. */
+  isPhrase: boolean;
   /** Whether the symbol beside it already names it: the "araba" of "araba kullanmak". */
   isEcho: boolean;
 }
@@ -47,7 +49,7 @@ export function affirmedMentions(
 
   const mentions: Mention[] = [];
   const mention = (
-    { key, negated, parse }: PhraseMatch<Meaning>,
+    { key, negated, parse, phrase }: PhraseMatch<Meaning>,
     indexes: number[],
     isEcho = false,
   ): void => {
@@ -58,6 +60,7 @@ export function affirmedMentions(
       symbol: key,
       words: indexes.length > 1 ? indexes.toSorted((a, b) => a - b) : indexes,
       isVerb,
+      isPhrase: phrase.length > 1,
       isEcho,
     });
   };

@@ -29,6 +29,7 @@ export function fits(part: Parse, parse: Parse, exact = false): boolean {
     if (part.person?.startsWith('1') && !parse.person?.startsWith('1')) return false;
     return part.form === parse.form && part.tense === parse.tense && (!part.case || part.case === parse.case);
   }
+  if (part.form === 'finite' && (part.tense !== parse.tense || part.person !== parse.person)) return false;
   if (part.derived ? part.derived !== parse.derived : parse.derived === 'like') return false;
   if (part.possessive && !parse.possessive) return false;
   if (part.possessive === '1sg' && !parse.possessive?.startsWith('1')) return false;

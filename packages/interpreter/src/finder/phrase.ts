@@ -10,6 +10,8 @@ const INFLECTED_INFINITIVE = /(?:mamak|memek|[ae]bilmek)$/;
 /** A word known only from a phrase gives way where a listed word fits as well. */
 const PHRASE_ONLY = 0.3;
 const LAST_BREAK = /[ -][^ -]*$/;
+/** "yıldır", "yaşındayım", "rüyaydı". */
+const PREDICATE = /.{2}(?:[dt][ıiuü]r|y[ıiuü]m|yd[ıiuü]m?)$/;
 const TIE = 0.55;
 const KINDS = ['noun', 'verb', 'other'] as const;
 
@@ -70,7 +72,7 @@ function partsOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Par
 
   const parses = vocabulary
     .parseExact(word)
-    .filter((parse) => parse.lemma !== word && isDictionaryLike(parse, kind));
+    .filter((parse) => parse.lemma !== word && isDictionaryLike(parse, word, kind));
   const likeliest = parses.filter(({ cost }) => cost < (parses[0]?.cost ?? 0) + TIE);
   const owned = endsPhrase ? likeliest.filter(({ possessive }) => possessive) : [];
   const parts = [...listed, ...(owned.length > 0 ? owned : likeliest)];
@@ -94,9 +96,9 @@ function learn(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse
 }
 
 /** "kazan" in a phrase is a word of its own, not "your accident" or "win!". */
-function isDictionaryLike(parse: Parse, kind: Parse['kind']): boolean {
+function isDictionaryLike(parse: Parse, word: string, kind: Parse['kind']): boolean {
   if (kind === 'verb') return parse.kind === 'verb' && !parse.passive;
-  if (parse.kind === 'noun' && parse.form === 'finite') return false;
+  if (parse.kind === 'noun' && parse.form === 'finite') return PREDICATE.test(word);
   return parse.possessive !== '2sg' && parse.tense !== 'imperative' && parse.cost < 3;
 }
 

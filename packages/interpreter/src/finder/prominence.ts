@@ -28,15 +28,20 @@ export function prominence(mention: Mention, words: Word[], syntax: Syntax): num
   const role = mention.isVerb
     ? verbRole(mention, parse, words[at], syntax)
     : nounRole(mention, parse, words[at + 1]);
-  const naming = mention.words.length > 1 ? BONUS.phrase : isNamed(mention, parse) ? 0 : BONUS.synonym;
+  const naming = mention.isPhrase ? BONUS.phrase : isNamed(mention, parse) ? 0 : BONUS.synonym;
   return role + naming + (isSpoken(words, at, syntax) ? BONUS.spoken : 0);
 }
 
 const isNamed = ({ symbol }: Mention, { lemma }: Parse): boolean => symbol.name.includes(lemma.slice(0, -1));
 
-function verbRole({ symbol, words }: Mention, parse: Parse, head: Word | undefined, syntax: Syntax): number {
+function verbRole(
+  { symbol, isPhrase }: Mention,
+  parse: Parse,
+  head: Word | undefined,
+  syntax: Syntax,
+): number {
   if (UNREAL_TENSES.has(parse.tense) && parse.form === 'finite') return BONUS.unreal;
-  if (parse.person && words.length === 1) {
+  if (parse.person && !isPhrase) {
     // The symbol is being bitten, and "elmayı ısırdım" is not that.
     const isReversed =
       PASSIVE_NAME.test(symbol.name) &&
@@ -47,10 +52,10 @@ function verbRole({ symbol, words }: Mention, parse: Parse, head: Word | undefin
   return symbol.weight < 3 ? BONUS.everydayAction : 0;
 }
 
-function nounRole({ words }: Mention, parse: Parse, next: Word | undefined): number {
+function nounRole({ isPhrase }: Mention, parse: Parse, next: Word | undefined): number {
   if (parse.derived && parse.derived !== 'which') return BONUS.describing;
   const ownsNext = !next?.afterPause && next?.parses[0]?.possessive === '3sg' && isBareNoun(parse);
-  const isAnothers = parse.possessive === '3sg' && words.length === 1 && !parse.case;
+  const isAnothers = parse.possessive === '3sg' && !isPhrase && !parse.case;
   if (ownsNext || isAnothers || (parse.case === 'genitive' && parse.possessive)) return BONUS.attached;
   return !parse.case || parse.case === 'accusative' ? BONUS.acting : 0;
 }

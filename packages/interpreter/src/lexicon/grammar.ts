@@ -55,7 +55,9 @@ const tellingSchema = z.strictObject({
   closing: list,
   morning: list,
   aside: list,
+  asking: list,
   daytime: list,
+  introducing: list,
   greetings: list,
 });
 const namesSchema = z.strictObject({ names: list, before: list, after: list });

@@ -26,6 +26,8 @@ export interface Features {
 export interface Parse extends Features {
   /** The dictionary form: "köpek", "uçmak". */
   lemma: string;
+  /** Her own word's dictionary form, where context has put another in `lemma`: "hoca" for "öğretmen". */
+  writtenAs?: string;
   /** Adjectives count as nouns. `other` takes no suffix: "ama", "şu", "bana". */
   kind: 'noun' | 'verb' | 'other';
   /** How unlikely this reading is; 0 for a bare stem. */

@@ -170,7 +170,7 @@ const VERB_STATES = {
     ['(y)AlIm', 'end', 1.2, { ...finite('wish'), person: '1pl' }],
     ['sIn', 'person', 1.4, finite('wish')],
     ['', 'end', 1.6, { ...finite('imperative'), person: '2sg' }],
-    ['(y)In', 'end', 2.2, { ...finite('imperative'), person: '2pl' }],
+    ['(y)In', 'end', 2.1, { ...finite('imperative'), person: '2pl' }],
     ['sAnA', 'end', 2, { ...finite('imperative'), person: '2sg' }],
     ['(y)Ip', 'end', 0.4, CONVERB],
     ['(y)ArAk', 'end', 0.4, CONVERB],

@@ -2,10 +2,11 @@ import type { RankedSymbol } from '../../finder/ranking';
 import type { Clause } from './clause';
 import type { Statement } from './statements';
 
-const MOST_WORDS = 34;
-const MOST_PASSAGES = 3;
-/** A longer statement paints more, and a few of them read better than many scraps. */
-const BONUS = { opening: 5, adjoining: 1.5, perWord: 0.15 };
+const MOST = { words: 36, passages: 4, tries: 16, leaning: 4 };
+/** Beside its symbols' scores, squared. A statement that goes on from a chosen one reads better than a scrap. */
+const BONUS = { ending: 3, adjoining: 2, toldSymbol: 0.3 };
+
+export type ClauseAt = (at: number) => Clause | undefined;
 
 /** For each statement, the symbols that it names. */
 export function symbolsIn(statements: Statement[], symbols: RankedSymbol[]): RankedSymbol[][] {
@@ -22,23 +23,19 @@ export function symbolsIn(statements: Statement[], symbols: RankedSymbol[]): Ran
 }
 
 /** The indexes of the statements that tell the most of the dream in a few lines, in her order. */
-export function mostTelling(
-  statements: Statement[],
-  named: RankedSymbol[][],
-  clauseAt: (at: number) => Clause | undefined,
-): number[] {
-  const chosen = new Set<number>();
-  const told = new Set<RankedSymbol>();
-  const opening = statements.findIndex(({ isNarration }) => isNarration);
-  const open = new Set(statements.flatMap(({ isNarration }, at) => (isNarration ? [at] : [])));
-  const worthOf = (at: number): number =>
-    (named[at] ?? []).reduce((sum, ranked) => sum + (told.has(ranked) ? 0.2 : ranked.score ** 2), 0) *
-      (1 + BONUS.perWord * Math.min(statements[at]?.terms.length ?? 0, 8)) +
-    (at === opening ? BONUS.opening : 0) +
-    (chosen.has(at - 1) ? BONUS.adjoining : 0);
+export function mostTelling(statements: Statement[], named: RankedSymbol[][], clauseAt: ClauseAt): number[] {
+  const narration = statements.flatMap(({ isNarration }, at) => (isNarration ? [at] : []));
+  const opening = narration.slice(0, 3).find(clauseAt) ?? -1;
+  const [open, chosen, told] = [new Set(narration), new Set<number>(), new Set<RankedSymbol>()];
+  const worthOf = (at: number): number => {
+    let worth = at === opening ? Infinity : at === narration.at(-1) && named[at]?.length ? BONUS.ending : 0;
+    if (chosen.has(at - 1) || chosen.has(at + 1)) worth += BONUS.adjoining;
+    for (const ranked of named[at] ?? []) worth += told.has(ranked) ? BONUS.toldSymbol : ranked.score ** 2;
+    return worth;
+  };
 
   let words = 0;
-  while (open.size > 0 && words < MOST_WORDS - 2) {
+  for (let tries = 0; tries < MOST.tries && open.size > 0 && words < MOST.words - 1; tries++) {
     let [best, worth] = [-1, 0];
     for (const at of open) {
       const own = worthOf(at);
@@ -47,14 +44,11 @@ export function mostTelling(
     if (best < 0) break;
     open.delete(best);
 
-    const chain = [best];
-    const first = (): number => chain[0] as number;
-    while (chain.length < 4 && first() > opening && clauseAt(first())?.leans && !chosen.has(first() - 1))
-      chain.unshift(first() - 1);
+    const chain = withSupport(best, opening, chosen, statements, clauseAt);
     const length = chain.reduce((sum, at) => sum + (statements[at]?.terms.length ?? 0), 0);
     const all = new Set([...chosen, ...chain]);
-    const passages = [...all].filter((at) => !all.has(at - 1) || !sharesSentence(statements, at)).length;
-    if (words + length > MOST_WORDS || passages > MOST_PASSAGES || !chain.every(clauseAt)) continue;
+    const passages = [...all].filter((at) => !all.has(at - 1)).length;
+    if (words + length > MOST.words || passages > MOST.passages) continue;
     words += length;
     for (const at of chain) {
       chosen.add(at);
@@ -65,7 +59,26 @@ export function mostTelling(
   return [...chosen].filter((at) => chosen.has(at + 1) || !clauseAt(at)?.leadsOn).sort((a, b) => a - b);
 }
 
-/** Whether she wrote this statement in one sentence with the one before it. */
-export function sharesSentence(statements: Statement[], at: number): boolean {
-  return statements[at - 1]?.terms[0]?.sentence === statements[at]?.terms[0]?.sentence;
+/** A statement with the earlier ones that it leans on; none where one of those can't be retold. */
+function withSupport(
+  from: number,
+  opening: number,
+  chosen: ReadonlySet<number>,
+  statements: Statement[],
+  clauseAt: ClauseAt,
+): number[] {
+  const chain: number[] = [];
+  for (let at = from; at >= from - MOST.leaning; at--) {
+    if (chosen.has(at)) return chain;
+    // What she says or asks in between brings in nobody new.
+    const between = statements[at];
+    if (between && !between.isNarration && isHerTalk(between)) continue;
+    const clause = between && clauseAt(at);
+    if (!clause) return [];
+    chain.unshift(at);
+    if (!clause.leans || at === opening) return chain;
+  }
+  return [];
 }
+
+const isHerTalk = ({ predicate }: Statement): boolean => /^[12]/.test(predicate?.parse?.person ?? '');

@@ -1,17 +1,21 @@
 import { capitalize } from '@ruya/core';
-import { isIn, type Rules, type Term } from './rules';
-import { inSecondPerson, parseOf } from './second-person';
+import { leadsOn, leansBack } from './leaning';
+import type { Rules } from './rules';
+import { inSecondPerson } from './second-person';
 import type { Statement } from './statements';
+import { isIn, type Term } from './term';
 
 /** A statement of hers, said back to her. */
 export interface Clause {
   text: string;
-  /** "ama" or "ve", where she opened it with one. */
+  /** "ama", "ve" or "sonra", where she opened it with one. */
   joiner: string | undefined;
   /** Whether it makes sense only after the statement before it. */
   leans: boolean;
   /** Whether it makes sense only before the next: "bir bakıyorsun". */
   leadsOn: boolean;
+  /** Whether it tells of something that happens, and does not say when. */
+  isUndatedEvent: boolean;
 }
 
 export interface Typing {
@@ -21,85 +25,90 @@ export interface Typing {
   marksNames: boolean;
 }
 
-const LONGEST = 16;
-const KEPT_JOINERS = new Set(['ama', 've', 'fakat', 'ancak']);
+const LONGEST = 18;
 
 export function clauseOf(
-  { terms, isNarration }: Statement,
+  { terms, predicate, isNarration }: Statement,
   rules: Rules,
   typing: Typing,
 ): Clause | undefined {
   const told = withoutFraming(terms, rules);
-  const last = told.at(-1);
-  if (!isNarration || !last || told.length > LONGEST) return undefined;
+  if (!isNarration || !predicate || !told.includes(predicate) || told.length > LONGEST) return undefined;
 
   let text = '';
   for (const [at, term] of told.entries()) {
     const word = retold(term, rules, typing);
     // "bir ben" is a mole.
     if (term.lemma === 'ben' && /^bir?$/.test(told[at - 1]?.plain ?? '')) return undefined;
-    if (!word || mayBePredicate(told, at, rules)) return undefined;
-    const comma = term.afterPause && typing.text[(told[at - 1] as Term | undefined)?.end ?? -1] === ',';
+    if (!word || mayBePredicate(told, at)) return undefined;
+    const previous = told[at - 1];
+    const comma = term.word.afterPause
+      ? typing.text[previous?.word.end ?? -1] === ','
+      : previous?.plain === 'degil' && previous !== predicate && term.plain !== 'de';
     text += at === 0 ? word : `${comma ? ',' : ''} ${word}`;
   }
-  const opening = terms[0]?.plain ?? '';
-  const isHers = told.some((term) => parseOf(term, rules)?.person?.startsWith('1'));
-  const hasSubject = told.some(
-    ({ parses: [parse] }) =>
-      !parse || (parse.kind === 'noun' && !parse.case && (!parse.form || !!parse.person)),
-  );
-  // "Bana su uzattı" and "bastonuyla dağı gösterdi" have their subject further back.
-  const first = told[0]?.parses[0];
-  const pointsBack =
-    /^(bana|beni)$/.test(told[0]?.plain ?? '') || (first?.possessive === '3sg' && !!first.case);
-  const leans = rules.pointers.has(told[0]?.plain ?? '') || (!isHers && (!hasSubject || pointsBack));
-  const leadsOn = told.length <= 2 && last.lemma === 'bakmak' && !told[0]?.parses[0]?.case;
-  return { text, joiner: KEPT_JOINERS.has(opening) ? opening : undefined, leans, leadsOn };
+  return {
+    text,
+    joiner: rules.keptJoiners.get(terms[0]?.plain ?? ''),
+    leans: terms[0]?.plain === 'cunku' || leansBack(told, predicate, rules),
+    leadsOn: leadsOn(told, predicate),
+    isUndatedEvent:
+      predicate.parse?.kind === 'verb' &&
+      predicate.parse.tense !== 'reported' &&
+      !predicate.parse.negated &&
+      !/yor?(?:lar)?d[iu]/.test(predicate.plain) &&
+      !told.some((term) => rules.times.has(term.plain)),
+  };
 }
 
 /** Drops "dün gece rüyamda", fillers, and the conjunctions that open a statement. */
 function withoutFraming(terms: Term[], rules: Rules): Term[] {
   const isEitherOr = terms.filter(({ plain }) => plain === 'ya').length > 1;
-  const dream = terms.findIndex(({ lemma }) => lemma === 'ruya');
+  const dream = terms.findIndex(({ lemma }) => lemma === 'ruya' || lemma === 'dus');
+  const isDream = terms[dream]?.parse?.case === 'locative';
   const told = terms.filter(
     (term, at) =>
-      (term.lemma !== 'ruya' &&
+      (!(isDream && at === dream) &&
         !rules.fillers.has(term.plain) &&
-        !(at < dream && isIn(rules.frames, term))) ||
+        !(isDream && at < dream && isIn(rules.frames, term))) ||
       (term.plain === 'ya' && (isEitherOr || terms[at + 1]?.plain === 'da')),
   );
-  return told.slice(
-    Math.max(
-      0,
-      told.findIndex((term) => !rules.joiners.has(term.plain)),
-    ),
-  );
+  const start = told.findIndex((term) => !rules.joiners.has(term.plain));
+  const isNight = /^(dun|bu|gecen)$/.test(told[start]?.plain ?? '') && told[start + 1]?.plain === 'gece';
+  return told.slice(Math.max(0, start) + (isNight ? 2 : 0));
 }
 
 function retold(term: Term, rules: Rules, { text, typesMarks, marksNames }: Typing): string | undefined {
-  if (/\d/.test(term.text)) return /^[.:,]/.test(text.slice(term.end)) ? undefined : term.text;
-  const isInside = /[\p{L},] $/u.test(text.slice(Math.max(0, term.start - 2), term.start));
-  const isName = /['’]/.test(term.text) || (marksNames && /^\p{Lu}\p{Ll}/u.test(term.text) && isInside);
-  if (isName)
-    return marksNames && !/['’].*m/.test(term.text) && !term.parses[0]?.possessive?.startsWith('1')
-      ? capitalize(term.text)
+  const { word } = term;
+  if (/\d/.test(word.text))
+    return /^\d+(['’]\p{L}+)?$/u.test(word.text) && !/^[.:,]\d/.test(text.slice(word.end, word.end + 2))
+      ? word.text
       : undefined;
-  return inSecondPerson(term, rules, typesMarks);
+  const isInside = /[\p{L},] $/u.test(text.slice(Math.max(0, word.start - 2), word.start));
+  const isName = /['’]/.test(word.text) || (marksNames && isInside && /^\p{Lu}\p{Ll}/u.test(word.text));
+  if (!isName) return inSecondPerson(term, rules, typesMarks);
+  const [name, suffix = ''] = word.text.split(/['’]/);
+  // "İzmir'deydim"
+  const place = /^([dt][ae]y(?:d[ıi]|m[ıi]ş)?)([ıi]?[mkz])$/.exec(suffix);
+  if (place) return marksNames ? `${capitalize(name ?? '')}'${placeInSecondPerson(place)}` : undefined;
+  const isHers = /[mkz]/.test(suffix) || (!suffix && word.parses[0]?.possessive?.startsWith('1'));
+  return marksNames && !isHers ? capitalize(word.text) : undefined;
+}
+
+function placeInSecondPerson([, tense = '', person = '']: RegExpExecArray): string {
+  const vowel = tense.includes('a') ? 'ı' : 'i';
+  const plural = person.endsWith('m') ? '' : `${vowel}z`;
+  return /d.$/.test(tense.slice(2)) ? `${tense}n${plural}` : `${tense.replace(/y$/, '')}s${vowel}n${plural}`;
 }
 
 /** "öğretmenim" is "my teacher" or "I am a teacher". It is surely hers only as a subject or in a list. */
-function mayBePredicate(told: Term[], at: number, rules: Rules): boolean {
-  const isBareOwned = (term: Term | undefined): boolean => {
-    const parse = term && parseOf(term, rules);
-    return parse?.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;
-  };
+function mayBePredicate(told: Term[], at: number): boolean {
+  const isBareOwned = ({ parse, lemma }: Term): boolean =>
+    parse?.possessive === '1sg' && !parse.case && !parse.form && !parse.plural && lemma !== 'kendi';
   const next = told[at + 1];
-  if (!next || !isBareOwned(told[at])) return false;
-  if (next.afterPause) return !isBareOwned(next);
+  if (!next || !isBareOwned(told[at] as Term)) return false;
+  if (next.word.afterPause) return !isBareOwned(next);
   if (next.plain === 'ama' || next.plain === 'ben' || told[at - 1]?.plain === 'ben') return true;
-  const verb = told
-    .slice(at + 1)
-    .map((term) => parseOf(term, rules))
-    .find((parse) => parse?.form);
+  const verb = told.slice(at + 1).find(({ parse }) => parse?.form)?.parse;
   return verb?.person === '1sg' && !/^(ile|icin|gibi|kadar|ve)$/.test(next.plain);
 }

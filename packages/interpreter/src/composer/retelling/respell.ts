@@ -5,7 +5,8 @@ import type { Parse } from '../../words/parse';
  * The word with the marks that its parse implies: the stem's from the lemma, the suffixes' by harmony.
  * Undefined where the word strays from its lemma, as a typo does.
  */
-export function respell(stretched: string, { lemma, kind, unmarked }: Parse): string | undefined {
+export function respell(stretched: string, parse: Parse): string | undefined {
+  const { kind, unmarked, writtenAs: lemma = parse.lemma } = parse;
   const typed = stretched.replace(/(.)\1{2,}/g, '$1');
   const root = kind === 'verb' ? lemma.slice(0, -3) : lemma;
   let shared = 0;

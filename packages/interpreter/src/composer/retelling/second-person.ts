@@ -1,67 +1,36 @@
 import { harmonyOf } from '../../words/letters';
-import { bareParse, type Parse } from '../../words/parse';
+import type { Parse } from '../../words/parse';
 import { respell } from './respell';
-import type { Rules, Term } from './rules';
+import type { Rules } from './rules';
+import { isHers, type Term } from './term';
 
 /** Another reading this close in cost makes a word uncertain. */
-const RIVAL = { inSpelling: 0.35, inPerson: 1 };
-const SURE_VERB =
-  /..[ıiuü]yor?(?:(?:du|muşu?)?m|um|(?<plural>duk|uz|z)|(?<third>(?:lar)?(?:d[ıu]|m[ıu]ş)?))$|....(?:[dt][ıiuü]|m[ıiuü]ş[ıiuü])m$/;
+const RIVAL = { inSpelling: 0.35, inPerson: 0.75 };
 const MAY_BE_HERS =
   /..m(?![ae]k|[ıiuü]ş(?:t[ıiuü]|l[ae]r)?$)|[dt][ıiuü]k$|[ıiuüy][ıiuü]z$|ş[ıiuü]z$|[ıiu]yo|c[ae][mz]$/;
 const OWNED_PREDICATE = /[aeıiuü]m(?:(?:[ae]|d[ae]|l[ae])y|[ıiuü]z|[dm][ıiuü])/;
 const MAY_LACK_MARKS = /[cgiIosu]/;
 
-/** The reading to retell a word by. An unknown verb shows its person by its ending. */
-export function parseOf(term: Term, rules: Rules): Parse | undefined {
-  const [parse] = term.parses;
-  if (!parse) {
-    const match = SURE_VERB.exec(term.spelling);
-    if (!match) return undefined;
-    const person = match.groups?.plural ? '1pl' : match.groups?.third === undefined ? '1sg' : '3sg';
-    const tense = term.spelling.includes('yo') ? 'present' : 'past';
-    return { ...bareParse(`${term.spelling}mak`, 'verb'), form: 'finite', tense, person };
-  }
-  // "ölmüş" is listed as an adjective, but ends a sentence as well.
-  const verb = /m[iu]s$/.test(term.plain) && term.parses.find(({ form }) => form === 'finite');
-  if (verb) return verb;
-  // "dönme dolap" and "asma köprü" hold no command.
-  if (parse.tense === 'imperative' && parse.negated)
-    return term.parses.find(({ form }) => form !== 'finite') ?? parse;
-  if (rules.owned.has(term.lemma)) return term.parses.find(isHers);
-  const isState =
-    rules.states.has(term.lemma) && parse.possessive === '1sg' && !parse.case && !parse.form && !parse.plural;
-  return isState
-    ? { ...parse, possessive: undefined, form: 'finite', tense: 'present', person: '1sg' }
-    : parse;
-}
-
 /** Her word as we say it back to her, or undefined where that is not certain. */
 export function inSecondPerson(term: Term, rules: Rules, typesMarks: boolean): string | undefined {
   const pronoun = rules.pronouns.get(term.plain);
   if (pronoun) return pronoun;
-  const parse = parseOf(term, rules);
-  if (term.parses.length === 0) {
-    if (/(.)\1\1/.test(term.spelling) || (!typesMarks && MAY_LACK_MARKS.test(term.spelling)))
-      return undefined;
-    if (OWNED_PREDICATE.test(term.spelling)) return undefined;
-    if (!parse) return MAY_BE_HERS.test(term.spelling) ? undefined : term.spelling.replaceAll('I', 'ı');
+  const { parse } = term;
+  const { spelling, parses } = term.word;
+  if (parses.length === 0) {
+    if (/(.)\1\1/.test(spelling) || (!typesMarks && MAY_LACK_MARKS.test(spelling))) return undefined;
+    if (OWNED_PREDICATE.test(spelling)) return undefined;
+    if (!parse) return MAY_BE_HERS.test(spelling) ? undefined : spelling.replaceAll('I', 'ı');
   }
-  const word = parse && shifted(term.spelling, parse);
-  if (!word || rules.plain.has(term.lemma) || parse !== term.parses[0]) return word;
+  const word = parse && shifted(spelling, parse);
+  if (!word || rules.plain.has(term.lemma) || parse !== parses[0]) return word;
   const mayBeRespelt = parse.unmarked || parse.kind === 'verb';
-  const isDoubted = term.parses.some((rival) => {
+  const isDoubted = parses.some((rival) => {
     // "adımı" is "my name" or "the step", and "donuyorum" may be "dönüyorum".
     const margin = isHers(rival) !== isHers(parse) ? RIVAL.inPerson : mayBeRespelt ? RIVAL.inSpelling : 0;
-    return (
-      rival !== parse && rival.cost < parse.cost + margin && (shifted(term.spelling, rival) ?? word) !== word
-    );
+    return rival !== parse && rival.cost < parse.cost + margin && (shifted(spelling, rival) ?? word) !== word;
   });
   return isDoubted ? undefined : word;
-}
-
-function isHers({ person, possessive }: Parse): boolean {
-  return person?.[0] === '1' || possessive?.[0] === '1';
 }
 
 function shifted(typed: string, parse: Parse): string | undefined {
@@ -69,7 +38,7 @@ function shifted(typed: string, parse: Parse): string | undefined {
   // "Sen" in her text is someone else, and a wish or a plan is something that she said.
   if (person?.startsWith('2') || possessive?.startsWith('2') || tense === 'wish') return undefined;
   let word = respell(typed, parse);
-  if (!word || (tense === 'future' && !/[ae]c[ae]k(?:t|m)/.test(word))) return undefined;
+  if (!word || (tense === 'future' && !/[ae]c[ae]k(?:t|m|ken)/.test(word))) return undefined;
   if (kind === 'verb' && tense === 'present') {
     word = word
       .replace(/([ıiuü])y?or?(?!.*yo)/, '$1yor')

@@ -1,119 +1,113 @@
-import { isIn, type Rules, type Term } from './rules';
-import { parseOf } from './second-person';
+import { isBareNoun } from '../../words/word-reader';
+import type { Rules } from './rules';
+import { isIn, type Term } from './term';
 
-/** A run of her words up to a finite verb: the least that can stand as a sentence. */
+/** A run of her words up to a predicate: the least that can stand as a sentence. */
 export interface Statement {
   terms: Term[];
-  /** Whether it tells of the dream itself, in her own voice, and ends in its verb. */
+  /** Its verb, or the word that serves as one. Words may trail it: "bir gül getirdi kargocu". */
+  predicate: Term | undefined;
+  /** Whether it tells of the dream itself, in her own voice. */
   isNarration: boolean;
 }
 
-const DREAM_BEGINS = /ruyamda|^bu gece|bunu gordum$/;
 const EXISTENCE = new Set(['var', 'yok']);
-/** Speech without quotation marks reaches back no further than this many statements. */
-const SPEECH_REACH = 2;
+const LONGEST_TAIL = 3;
 
-export function statementsOf(text: string, terms: Term[], rules: Rules): Statement[] {
+export function statementsOf(terms: Term[], rules: Rules): Statement[] {
   const statements: Statement[] = [];
   let run: Term[] = [];
   terms.forEach((term, at) => {
-    const next = terms[at + 1];
+    const next = terms[at + 1]?.word;
     run.push(term);
-    const hasVerb = endsStatement(terms, at, rules);
-    // "gördüm onu, sonra…": words that trail a verb belong to no later one.
-    const trails = next?.afterPause && statements.length > 0 && !run[0]?.afterPause;
-    if (!hasVerb && !trails && next?.sentence === term.sentence) return;
-    const previous = !hasVerb && !run[0]?.afterPause ? statements.at(-1) : undefined;
-    // "ne ileri gidebiliyorum ne geri" can't be told by half.
-    if (previous && (isAside(run, rules) || run[0]?.plain === 'ne')) previous.isNarration = false;
-    if (previous && run.length <= 2 && (term.parses[0]?.case || rules.pronouns.has(term.plain)))
-      previous.terms.push(...run);
-    else statements.push({ terms: run, isNarration: hasVerb && !isAside(run, rules) });
+    const closes = next?.sentence !== term.word.sentence || next.isDreamt !== term.word.isDreamt;
+    const pauses = closes || next.afterPause;
+    const isWhole = endsWithVerb(run, terms[at + 1], rules) || (pauses && isVerbless(run, closes, rules));
+    if (!isWhole && !pauses) return;
+
+    const previous = statements.at(-1);
+    const first = (run[0] as Term).word;
+    const trails = previous && !first.afterPause && previous.terms[0]?.word.isDreamt === first.isDreamt;
+    if (!isWhole && !trails && !closes) return;
+    // "ne ileri gidebiliyorum ne geri" can't be told by half, and "öldü mü" is no statement.
+    if (!isWhole && trails && /^(ne|m[iu])$/.test(run[0]?.plain ?? '')) previous.isNarration = false;
+    if (!isWhole && trails && isTail(run, rules)) previous.terms.push(...run);
+    else {
+      const isNarration = isWhole && term.word.isDreamt && !isAside(run, rules);
+      statements.push({ terms: run, predicate: isWhole ? term : undefined, isNarration });
+    }
     run = [];
   });
-  dropSpeech(text, statements, rules);
-  dropWakingLife(statements);
   return statements;
 }
 
-function endsStatement(terms: Term[], at: number, rules: Rules): boolean {
-  const [previous, term, next] = [terms[at - 1]?.parses[0], terms[at] as Term, terms[at + 1]];
-  const parse = parseOf(term, rules);
-  const isLast = !next || next.afterPause;
-  if (parse?.form !== 'finite')
-    return isLast ? rules.states.has(term.plain) : EXISTENCE.has(term.plain) && !isIn(rules.links, next);
-  // "yıllardır" is an adverb.
-  if (parse.kind === 'noun' && /[dt][iu]r$/.test(term.plain)) return false;
-  if (parse.tense === 'conditional' || /s[ae][mk]?$/.test(term.plain)) return false;
-  if (isLast) return true;
-  if (rules.links.has(next.plain) || (next.parses[0]?.kind === 'verb' && rules.links.has(next.lemma)))
+function endsWithVerb(run: Term[], next: Term | undefined, rules: Rules): boolean {
+  const { parse, plain } = run.at(-1) as Term;
+  if (parse?.form === 'finite') {
+    // "yıllardır" is an adverb.
+    if (parse.kind === 'noun' && /[dt][iu]r$/.test(plain)) return false;
+    if (parse.tense === 'conditional' || /s[ae][mk]?$/.test(plain)) return false;
+  } else if (!EXISTENCE.has(plain)) return false;
+  if (!next || next.word.afterPause) return true;
+  if (rules.links.has(next.plain) || (next.parse?.kind === 'verb' && rules.links.has(next.lemma)))
     return false;
-  // "kırılmış bir ayna", "uçan halı", "akar su": these forms also describe the next word.
-  const mayDescribe =
-    parse.kind === 'verb' &&
-    parse.person === '3sg' &&
-    (parse.tense === 'aorist' ||
-      parse.tense === 'future' ||
-      (parse.tense === 'reported' && term.plain.endsWith('s')));
-  const followsSubject =
-    previous?.possessive === '1sg' && !previous.case && !term.afterPause && parse.tense === 'reported';
-  return !mayDescribe || followsSubject || isIn(rules.joiners, next);
+  // "kasada ne var bilmiyorum"
+  if (rules.knowing.has(next.lemma) && run.some((term) => isIn(rules.questions, term))) return false;
+  return !describesNext(run, next, rules);
+}
+
+/** "kırılmış bir ayna", "akar su": a finite form may describe the noun after it. "Evden çıkmış su istiyor" does not. */
+function describesNext(run: Term[], next: Term, rules: Rules): boolean {
+  const [previous, { parse, plain }] = [run.at(-2)?.parse, run.at(-1) as Term];
+  if (parse?.kind !== 'verb' || parse.person !== '3sg' || isIn(rules.joiners, next)) return false;
+  if (parse.tense === 'aorist' || parse.tense === 'future') return !/[dt][iu]$/.test(plain);
+  if (parse.tense !== 'reported' || !plain.endsWith('s')) return false;
+  // "oturmuş bakıyor" is one action, but "kapı sıkışmış çıkamıyorum" are two.
+  if (next.parse?.kind === 'verb') return !next.parse.person?.startsWith('1');
+  if (next.parse?.kind === 'other') return next.plain === 'bi';
+  const hasOwnNoun =
+    previous?.kind === 'noun' &&
+    (!!previous.case || previous.possessive === '1sg' || isIn(rules.subjects, run.at(-2)));
+  return !hasOwnNoun || next.plain === 'bir' || previous.case === 'locative';
+}
+
+/** "ceplerim dolu", "ev denizin ortasında", "ucunda küçük bir kız." */
+function isVerbless(run: Term[], closes: boolean, rules: Rules): boolean {
+  const last = run.at(-1) as Term;
+  if (rules.states.has(last.plain) || (run.length > 1 && rules.qualities.has(last.plain))) return true;
+  const before = run.slice(0, -1);
+  if (last.parse?.case === 'locative' && last.parse.kind === 'noun' && last.lemma !== 'ruya') {
+    return before.some(
+      ({ parse }, at) =>
+        parse?.kind === 'noun' &&
+        !parse.case &&
+        (parse.possessive?.startsWith('1') || parse.plural || run[at + 1]?.parse?.case === 'genitive'),
+    );
+  }
+  const place = before.findIndex(({ parse }) => parse?.case === 'locative');
+  const isShown = place >= 0 && before.slice(place).some(({ plain }) => /^(bir?|tane)$/.test(plain));
+  return closes && isShown && last.parse?.kind === 'noun' && !last.parse.case;
+}
+
+/** Spoken Turkish puts a subject, an object or a place after the verb. */
+function isTail(run: Term[], rules: Rules): boolean {
+  const { parse, plain } = run.at(-1) as Term;
+  const isPart =
+    parse?.case ??
+    parse?.possessive ??
+    (parse?.form === 'converb' || rules.pronouns.has(plain) || /^(gibi|bile)$/.test(plain));
+  const isSubject = run.length === 1 && isBareNoun(parse) && !rules.qualities.has(plain);
+  return run.length <= LONGEST_TAIL && (!!isPart || isSubject) && !isAside(run, rules);
 }
 
 function isAside(run: Term[], rules: Rules): boolean {
+  const { parse, plain } = run.at(-1) as Term;
+  // "örümcekten korkarım" is her habit, not the dream.
+  if (parse?.tense === 'aorist' && !/[dt][iu](?:[mk]|l[ae]r)?$|m[iu]s/.test(plain)) return true;
   return run.some(
     (term, at) =>
       isIn(rules.asides, term) ||
       rules.asides.has(`${term.plain} ${run[at + 1]?.plain}`) ||
-      (term.lemma === 'ruya' && term.parses[0]?.case !== 'locative'),
+      (term.lemma === 'ruya' && term.parse?.case !== 'locative'),
   );
-}
-
-function dropSpeech(text: string, statements: Statement[], rules: Rules): void {
-  const quotes = [...text.matchAll(/["“«][^"“”«»]{0,300}["”»]/g)];
-  let quote = 0;
-  statements.forEach((statement, at) => {
-    const { terms } = statement;
-    const [first, last] = [terms[0] as Term, terms.at(-1) as Term];
-    const endOf = (match: RegExpExecArray): number => match.index + match[0].length;
-    while (quotes[quote] && endOf(quotes[quote] as RegExpExecArray) <= first.start) quote++;
-    if ((quotes[quote]?.index ?? Infinity) < last.end || text[last.end] === '?')
-      statement.isNarration = false;
-
-    const verb = terms.findIndex(
-      (term) => isIn(rules.speech, term) && term.plain !== 'de' && term.plain !== 'derken',
-    );
-    if (verb < 0) return;
-    statement.isNarration = false;
-    const followsSpeech =
-      verb <= 1 ||
-      terms.slice(0, verb).every(({ parses }) => parses[0]?.kind === 'other') ||
-      terms[verb - 1]?.parses[0]?.form === 'finite';
-    for (let back = at - 1; followsSpeech && !first.afterPause && back >= at - SPEECH_REACH; back--) {
-      const spoken = statements[back];
-      if (spoken?.terms[0]?.sentence !== first.sentence) break;
-      spoken.isNarration = false;
-      if (spoken.terms[0].afterPause) break;
-    }
-    const next = statements[at + 1];
-    if (next && (last.plain === 'ki' || text[last.end] === ':')) next.isNarration = false;
-  });
-}
-
-/** What comes before a late "rüyamda", and after she wakes, is about her day. */
-function dropWakingLife(statements: Statement[]): void {
-  const has = (statement: Statement, test: (term: Term) => boolean): boolean => statement.terms.some(test);
-  const opening = statements.findIndex(({ terms }) =>
-    DREAM_BEGINS.test(terms.map(({ plain }) => plain).join(' ')),
-  );
-  const from = opening < statements.length / 2 ? opening : 0;
-  const waking = statements.findIndex(
-    (each, at) =>
-      at > from &&
-      at >= statements.length / 3 &&
-      has(each, ({ lemma, parses }) => lemma === 'uyanmak' && !parses[0]?.ability),
-  );
-  statements.forEach((statement, at) => {
-    if (at < from || (waking > 0 && at > waking)) statement.isNarration = false;
-  });
 }
