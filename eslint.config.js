@@ -29,6 +29,19 @@ export default defineConfig(
     languageOptions: { globals: { process: 'readonly', module: 'readonly', require: 'readonly' } },
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    ignores: [...tests, '**/ui/covered.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXIdentifier[name="Modal"]',
+          message: 'It would show above the lock. Use CoveredModal.',
+        },
+      ],
+    },
+  },
   forbid(['packages/**'], '^@ruya/(server|mobile)|/apps/', 'Packages never import an app.'),
   forbid(['packages/core/**'], '^(node:|@ruya/)', 'Core also runs on the phone.'),
   forbid(['apps/server/src/services/**'], '/features/', 'Services never import a feature.'),

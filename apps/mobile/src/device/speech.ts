@@ -22,7 +22,11 @@ export const speech: DeviceSpeech = {
     return locales?.installedLocales.includes(TURKISH) ? 'device' : 'service';
   },
 
-  askPermission: async () => (await native?.requestPermissionsAsync())?.granted ?? false,
+  async askPermission() {
+    // A needless request pauses the app on Android, which would shut the lock at each dictation.
+    if ((await native?.getPermissionsAsync())?.granted) return true;
+    return (await native?.requestPermissionsAsync())?.granted ?? false;
+  },
 
   listen(place, { onWords, onEnd }) {
     const onDevice = place === 'device' || (place === 'either' && !iphoneLacksModel);

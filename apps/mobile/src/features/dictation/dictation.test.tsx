@@ -17,6 +17,7 @@ jest.mock('expo', () => {
     }),
     isRecognitionAvailable: jest.fn(),
     getSupportedLocales: jest.fn(),
+    getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
     start: jest.fn(),
     stop: jest.fn(),
@@ -95,4 +96,11 @@ test('with no recogniser there is no microphone', async () => {
   native.isRecognitionAvailable.mockReturnValue(false);
   await renderSignedIn(<NewDreamScreen />);
   expect(screen.queryByRole('button', { name: 'Sesle anlat' })).toBeNull();
+});
+
+test('a permission that she has given is not asked for again', async () => {
+  native.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  await startListening();
+  await screen.findByText(/^Dinliyorum/);
+  expect(native.requestPermissionsAsync).not.toHaveBeenCalled();
 });
