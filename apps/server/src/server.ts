@@ -15,6 +15,8 @@ import { prepareCompatibility } from './features/compatibility/rows';
 import { resumeRestoredJobs } from './features/backup/resume-jobs';
 import { createDreams } from './features/dreams';
 import { sampleTasks } from './features/dreams/sample-dreams';
+import { exportParts } from './features/export/parts';
+import { exportRoutes } from './features/export/routes';
 import { createHoroscopes, horoscopeRoutes } from './features/horoscopes';
 import { createMoods } from './features/moods';
 import { loadMoodContent } from './features/moods/mood-content';
@@ -104,6 +106,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       profileRoutes({ db, clock }),
       createDreams({ db, clock, room, interpreter, models, pictures }),
       pictures.routes,
+      exportRoutes({ db, clock, parts: exportParts(media) }),
       patternRoutes({ db, clock, interpreter }),
       horoscopeRoutes(horoscopes),
       compatibilityRoutes(compatibility),

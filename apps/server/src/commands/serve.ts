@@ -39,5 +39,6 @@ export async function serve({ role }: Pick<ServerOptions, 'role'>): Promise<void
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => (stopping ??= stopAndExit(server, log)));
+  if (server.metricsUrl) log.info({ url: server.metricsUrl }, 'Serving metrics');
   console.log(role === 'worker' ? 'Rüya Defteri: worker running' : `Rüya Defteri: ${server.url}`);
 }

@@ -38,14 +38,14 @@ async function reach(settings: Settings): Promise<{ db: Db; own?: Database }> {
  */
 export async function withDatabase<Result>(
   settings: Settings,
-  work: (db: Db) => Promise<Result>,
+  work: (db: Db, heldByAnother: boolean) => Promise<Result>,
   { migrate = true } = {},
 ): Promise<Result> {
   process.umask(0o077);
   const { db, own } = await reach(settings);
   try {
     if (migrate) await own?.migrate();
-    return await work(db);
+    return await work(db, !own);
   } finally {
     await own?.close();
   }

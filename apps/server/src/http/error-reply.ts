@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { outageOf } from '../db/outage';
@@ -93,4 +95,16 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   const { status, code, message, retryAfterSeconds } = known ?? toServerError(error);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.status(status).send({ code, message });
+}
+
+const UNREAD_STATUS: Record<string, number> = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
+
+/** For what Node could not read as a request, such as an overlong address. */
+export function refuseUnread(error: NodeJS.ErrnoException, socket: Socket): void {
+  const status = UNREAD_STATUS[error.code ?? ''] ?? 400;
+  const body = JSON.stringify({ code: 'bad_request', message: 'İstek okunamadı.' });
+  const headers = `Connection: close\r\nContent-Type: application/json\r\nContent-Length: ${Buffer.byteLength(body)}`;
+  if (socket.writable)
+    socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
 }

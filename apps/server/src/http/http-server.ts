@@ -4,7 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import * as z from 'zod';
 import type { Settings } from '../settings';
 import { apiPlugin, type ApiPluginOptions } from './api';
-import { replyWithError } from './error-reply';
+import { refuseUnread, replyWithError } from './error-reply';
 import { logRequests, warnOfUntrustedProxy } from './request-log';
 import { webAppPlugin } from './web-app';
 
@@ -35,6 +35,7 @@ export async function createHttpServer(
     // A request that arrives while the server drains is answered, and its connection then closed.
     return503OnClosing: false,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseUnread,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

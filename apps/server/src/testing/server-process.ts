@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { projectPath } from '@ruya/content';
 
@@ -14,8 +14,23 @@ export const RUYA_BUNDLE = [projectPath('apps/server/dist/ruya.js')];
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
+  /** What it has logged so far. */
+  logged(): string;
   /** Resolves with its exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs a command to its end. */
+export function runRuya(
+  env: NodeJS.ProcessEnv,
+  args: string[],
+  ruya = RUYA_SOURCE,
+): Promise<{ ok: boolean; printed: string }> {
+  return new Promise((resolve) =>
+    execFile(process.execPath, [...ruya, ...args], { env: { ...process.env, ...env } }, (error, out, err) =>
+      resolve({ ok: !error, printed: out + err }),
+    ),
+  );
 }
 
 /** `ruya serve` as a process of its own. Rejects with what it printed if it ends before it serves. */
@@ -38,6 +53,7 @@ export async function spawnServer(
   return {
     url,
     pid: child.pid,
+    logged: () => printed,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

@@ -74,7 +74,13 @@ export class Awaited<Table extends AwaitedTable> {
     const begun = await save({ ...atOnce?.(row, lane), ...attempt });
     if (row.revision > 0) await this.#dismiss(tx, row);
     if (lane === 'model') await this.room.line.join(tx, begun, row.userId);
-    await this.room.enqueue(tx, { kind: name, id: row.id, revision: begun.revision, lane });
+    await this.room.enqueue(tx, {
+      kind: name,
+      id: row.id,
+      userId: row.userId,
+      revision: begun.revision,
+      lane,
+    });
     return begun;
   }
 

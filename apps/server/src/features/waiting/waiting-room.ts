@@ -13,6 +13,8 @@ export type Lane = keyof typeof LANES;
 export interface Ticket {
   kind: string;
   id: string;
+  /** So that it is deleted with her account. Jobs of the first release have none. */
+  userId?: string;
   revision: number;
   lane: Lane;
 }
