@@ -2,6 +2,7 @@ export * from './api/archive';
 export * from './api/auth';
 export * from './api/compatibility';
 export * from './api/dreams';
+export * from './api/export';
 export * from './api/fields';
 export * from './api/horoscopes';
 export * from './api/images';

@@ -8,7 +8,7 @@ import { consentAfter } from './consent';
 import { lockUser, profileOf } from './profiles';
 import { profiles, type ProfileRow } from './tables';
 
-function toProfile({ userId, consentedAt, consentVersion, createdAt, ...row }: ProfileRow): Profile {
+export function toProfile({ userId, consentedAt, consentVersion, createdAt, ...row }: ProfileRow): Profile {
   return {
     ...row,
     id: userId,

@@ -18,7 +18,7 @@ import { textLane } from '../waiting/writers';
 import { deal, type DealerDeps } from './dealer';
 import { readings, type ReadingRow } from './tables';
 
-const toReading = (row: ReadingRow): Reading => ({ ...row, createdAt: row.createdAt.toISOString() });
+export const toReading = (row: ReadingRow): Reading => ({ ...row, createdAt: row.createdAt.toISOString() });
 
 const pager = newestFirst<ReadingRow>([readings.readingDate, readings.createdAt, readings.id], (row) => [
   row.readingDate,
