@@ -71,7 +71,10 @@ modelTest('4. Model outage', async ({ page, user, standIn }) => {
 });
 
 test('11. Account deletion', async ({ page, user }) => {
-  for (const title of ['Bir', 'İki', 'Üç']) await user.dream({ title });
+  for (const title of ['Bir', 'İki']) await user.dream({ title });
+  const asked = await user.post(`/dreams/${(await user.dream()).id}/images`, { style: 'mystical' });
+  const { url } = await user.settled(`/images/${asked.body.id}`);
+  expect((await page.request.get(url)).status()).toBe(200);
   await page.goto('/dreams');
   await expect(dreamRows(page)).toHaveCount(3);
 
@@ -82,6 +85,8 @@ test('11. Account deletion', async ({ page, user }) => {
   await button(page, 'Hesabı kalıcı olarak sil').click();
   await expect(button(page, 'Başla')).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+
+  expect((await page.request.get(url)).status()).toBe(404);
 
   // The identity is gone too, so she comes back with the same address as someone new.
   await signUp(page, user.email);

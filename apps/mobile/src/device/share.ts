@@ -5,18 +5,18 @@ import type * as ViewShot from 'react-native-view-shot';
 import { PixelRatio, Platform } from 'react-native';
 import type { DeviceShare } from './types';
 
-/** The share sheet takes only local files. One name, so that the cache holds only the last picture. */
-async function download(url: string): Promise<string> {
+/** The share sheet and the gallery take only local files. One name, so that the cache holds only the last picture. */
+export async function localPicture(uri: string): Promise<string> {
+  if (uri.startsWith('file:')) return uri;
   const { File, Paths }: typeof FileSystem = require('expo-file-system');
   const file = new File(Paths.cache, 'ruya-defteri.jpg');
-  return (await File.downloadFileAsync(url, file, { idempotent: true })).uri;
+  return (await File.downloadFileAsync(uri, file, { idempotent: true })).uri;
 }
 
 export const share: DeviceShare = {
   async picture(uri) {
     const { shareAsync }: typeof Sharing = require('expo-sharing');
-    const file = uri.startsWith('file:') ? uri : await download(uri);
-    await shareAsync(file, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
+    await shareAsync(await localPicture(uri), { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
     return 'offered';
   },
 

@@ -5,13 +5,13 @@ const NAME = 'ruya-defteri.jpg';
 /** A browser opens its share sheet only moments after a tap. If fetching took longer, the next tap finds this. */
 let atHand: { uri: string; file: File } | undefined;
 
-async function fetchFile(uri: string): Promise<File> {
+export async function fetchFile(uri: string): Promise<File> {
   const reply = await fetch(uri);
   if (!reply.ok) throw new Error(`The picture answered ${reply.status}`);
   return new File([await reply.blob()], NAME, { type: 'image/jpeg' });
 }
 
-function download(file: File): 'downloaded' {
+export function download(file: File): 'downloaded' {
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { match } from 'ts-pattern';
+import { Cover } from '@/features/pictures/cover';
 import { arch, Canvas, Card, colors, Column, fonts, Icon, Row, space, sparkle, Text } from '@/ui';
 import { titleOf } from './dream-title';
 import { excerptOf } from './passages';
@@ -78,6 +79,7 @@ export const DreamRow = memo(function DreamRow({ dream, symbol, remark }: DreamR
             </Text>
           )}
         </Column>
+        {dream.cover && <Cover image={dream.cover} />}
       </Row>
     </Card>
   );

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { match } from 'ts-pattern';
 import { failureOf } from '@/api';
 import { Echoes, SimilarDreams } from '@/features/memory/memory';
+import { DreamPictures } from '@/features/pictures/dream-pictures';
 import {
   Column,
   ConfirmSheet,
@@ -48,6 +49,7 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
       {/* The wait stands where the next section will appear. */}
       {dream.status === 'pending' && !dream.summary && <Interpreting dream={dream} />}
       {(dream.status === 'pending' || dream.summary) && <Interpretation dream={dream} />}
+      <DreamPictures dream={dream} />
       {match(dream.status)
         .with('pending', () => dream.summary && <Interpreting dream={dream} />)
         .with(

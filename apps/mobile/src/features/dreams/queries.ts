@@ -86,7 +86,7 @@ export function useDream(id: string): UseQueryResult<Dream> {
   useEffect(() => {
     const updated = (each: Dream): Dream =>
       each.id === dream?.id
-        ? { ...dream, matches: each.text === dream.text ? each.matches : undefined }
+        ? { ...dream, cover: each.cover, matches: each.text === dream.text ? each.matches : undefined }
         : each;
     if (dream) editLists(client, (dreams) => dreams.map(updated));
   }, [client, dream]);
