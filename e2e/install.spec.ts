@@ -1,6 +1,8 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import type { Client } from '../apps/server/src/testing/client';
+import { fillJournal } from '../apps/server/src/testing/full-journal';
 import { addServiceWorker } from '../scripts/service-worker';
 import { expect, openAs, test as base } from './support/fixtures';
 import { startServer } from './support/server';
@@ -18,6 +20,25 @@ const keptByWorker = (page: Page): Promise<string[]> =>
     return all.flat().map(({ url }) => new URL(url).pathname);
   });
 
+/** A list of each kind, a record that opens from it, and what that record shows. */
+async function pagesOf(user: Client) {
+  const first = async (path: string) => (await user.get(path)).body.items[0];
+  const [reading, mood, result] = await Promise.all(['/readings', '/moods', '/test-results'].map(first));
+  return [
+    { list: '/cards/history', row: reading.cards[0].name, text: reading.cards[0].meaning },
+    { list: '/mood/history', row: 'Kıyı', text: mood.interpretation },
+    { list: '/results', row: result.title, text: result.text },
+  ];
+}
+
+async function openPicture(page: Page): Promise<void> {
+  await dreamRows(page).click();
+  await expectFiveSections(page);
+  await page.getByRole('button', { name: /görseli aç/ }).click();
+  const picture = page.locator('img[alt="Rüyanın görseli"]');
+  await expect(picture).toHaveJSProperty('naturalWidth', 1080);
+}
+
 test('the web app installs, takes a new release, and opens with her journal when the server is gone', async ({
   page,
   context,
@@ -32,9 +53,11 @@ test('the web app installs, takes a new release, and opens with her journal when
   const thrown: string[] = [];
   context.on('weberror', (error) => thrown.push(error.error().message));
 
+  let pages;
   try {
     const user = await server.api.signUp();
-    await user.dream();
+    await fillJournal(user, 'Kıyı');
+    pages = await pagesOf(user);
     await openAs(page, server, user);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     const devTools = await context.newCDPSession(page);
@@ -54,7 +77,11 @@ test('the web app installs, takes a new release, and opens with her journal when
       if (worker.installing ?? worker.waiting) await replaced;
     });
 
-    await expect(dreamRows(page)).toHaveCount(1);
+    await openPicture(page);
+    for (const { list, row } of pages) {
+      await page.goto(server.url + list);
+      await expect(shown(page, row)).toBeVisible();
+    }
     expect((await keptByWorker(page)).filter((path) => path.startsWith('/api'))).toEqual([]);
     await page.close({ runBeforeUnload: true });
   } finally {
@@ -66,8 +93,12 @@ test('the web app installs, takes a new release, and opens with her journal when
   await cold.goto(`${server.url}/dreams`);
   await expect(cold).toHaveTitle(/^Yeni /);
   await expect(shown(cold, 'Bağlantı yok')).toBeVisible();
-  await dreamRows(cold).click();
-  await expectFiveSections(cold);
+  await openPicture(cold);
+  for (const { list, row, text } of pages) {
+    await cold.goto(server.url + list);
+    await shown(cold, row).click();
+    await expect(shown(cold, text)).toBeVisible();
+  }
 
   await cold.goto(server.url);
   await writeDream(cold, 'Dağ başında, hiç çekmeyen bir telefonla yürüyordum.');

@@ -119,6 +119,44 @@ test('signing out offline warns, wipes the device, and ends the session on recon
   expect(await context.cookies()).toEqual([]);
 });
 
+test('a picture on the device goes with its dream, and the rest at sign-out', async ({
+  page,
+  context,
+  user,
+}) => {
+  const keptPictures = () =>
+    page.evaluate(async () => {
+      const result = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((done) => (request.onsuccess = () => done(request.result)));
+      const database = await result(indexedDB.open('pictures'));
+      return result(database.transaction('files').objectStore('files').count());
+    });
+  for (const text of DREAMS.slice(0, 2)) {
+    const dream = await user.dream({ text });
+    const { body } = await user.post(`/dreams/${dream.id}/images`, { style: 'soft_pastel' });
+    await user.settled(`/images/${body.id}`);
+  }
+  await page.goto('/dreams');
+  await expect(dreamRows(page).locator('img')).toHaveCount(2);
+  expect(await keptPictures()).toBe(2);
+
+  await dreamRows(page).first().click();
+  await button(page, 'Görsel oluştur').click();
+  await context.setOffline(true);
+  await page.getByRole('dialog').getByText('Suluboya').click();
+  await expect(page.getByRole('dialog').getByText(/Bağlantı yok/)).toBeVisible();
+  await context.setOffline(false);
+  await button(page, 'Kapat').click();
+
+  await button(page, 'Rüyayı sil').click();
+  await button(page, 'Evet, sil').click();
+  await expect.poll(keptPictures).toBe(1);
+  await openTab(page, 'Profil');
+  await button(page, 'Çıkış yap').click();
+  await button(page, 'Evet, çık').click();
+  await expect.poll(keptPictures).toBe(0);
+});
+
 test('over plain HTTP, as on a home network, she signs in and writes a dream', async ({
   browser,
   server,

@@ -4,7 +4,7 @@ import { join, sep } from 'node:path';
 import { build } from 'esbuild';
 
 const NAME = 'service-worker.js';
-const NEEDED = /\.(html|js|css|ttf|png|ico|webmanifest)$/;
+const NEEDED = /\.(html|js|css|ttf|png|jpg|webp|ico|webmanifest)$/;
 /** The animation player outweighs the rest of the app, and a still picture stands in for it. */
 const SPARED = /lottie/;
 
