@@ -34,7 +34,7 @@ async function open({ notifyDaily = false, answer = 'granted' } = {}) {
   phone.requestPermissionsAsync.mockImplementation(async () => ({ status: (status = answer) }) as never);
   const sent = serve({
     'GET /me': () => profile,
-    'PUT /me': ({ body }) => (profile = body as typeof profile),
+    'PUT /me': ({ body }) => (profile = { ...profile, ...(body as object) }),
     'PUT /me/push-token': () => new Response(null, { status: 204 }),
   });
   await signInAs(profile);
