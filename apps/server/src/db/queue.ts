@@ -17,6 +17,8 @@ export interface Job<Data extends object> {
 interface JobOptions extends Omit<QueueOptions, 'name'> {
   /** How many run at once in one process. */
   concurrency?: number;
+  /** How many a worker takes at a time: for jobs that cost less than fetching them. If one throws, all run again. */
+  batchSize?: number;
   /** A cron line in Türkiye time. A run that was missed during downtime is made up once. */
   schedule?: string;
   /** Deleted as soon as it is done: for a job that names an account that is gone. */
@@ -91,7 +93,7 @@ export class Queue {
   async start({ work }: { work: boolean }): Promise<void> {
     await this.boss.start();
     for (const { name, options, handle } of this.#jobs) {
-      const { concurrency, schedule, traceless, ...queueOptions } = {
+      const { concurrency, batchSize, schedule, traceless, ...queueOptions } = {
         concurrency: 1,
         ...JOB_DEFAULTS,
         ...options,
@@ -99,7 +101,7 @@ export class Queue {
       await this.boss.createQueue(name, queueOptions);
       if (this.#alone) await this.#takeOver(name);
       if (schedule) await this.boss.schedule(name, schedule, {}, { tz: 'Europe/Istanbul', missed: 'once' });
-      for (let i = 0; work && i < concurrency; i++) await this.#work(name, handle, traceless);
+      for (let i = 0; work && i < concurrency; i++) await this.#work(name, handle, traceless, batchSize);
     }
   }
 
@@ -114,25 +116,31 @@ export class Queue {
     for (const { id } of rows) await this.boss.fail(name, id);
   }
 
-  async #work(name: string, handle: (data: never) => Promise<void>, traceless = false): Promise<void> {
-    const workerId: string = await this.boss.work<never>(name, POLLING, async (jobs) => {
-      const begun = performance.now();
-      const seconds = (): number => (performance.now() - begun) / 1000;
-      try {
-        for (const { id, data } of jobs) {
+  async #work(
+    name: string,
+    handle: (data: never) => Promise<void>,
+    traceless = false,
+    batchSize = 1,
+  ): Promise<void> {
+    const workerId: string = await this.boss.work<never>(name, { ...POLLING, batchSize }, async (jobs) => {
+      let failed = false;
+      for (const { id, data } of jobs) {
+        const begun = performance.now();
+        const seconds = (): number => (performance.now() - begun) / 1000;
+        try {
           await handle(data);
           if (traceless) await this.boss.deleteJob(name, id);
+          this.onJobEnd?.(name, 'done', seconds());
+        } catch (err) {
+          failed = true;
+          this.onJobEnd?.(name, 'failed', seconds());
+          this.#log.error({ err, job: name }, 'A job failed');
         }
-        this.onJobEnd?.(name, 'done', seconds());
-      } catch (err) {
-        this.onJobEnd?.(name, 'failed', seconds());
-        this.#log.error({ err, job: name }, 'A job failed');
-        // pg-boss stores what is thrown, and the cause may quote her text.
-        throw new Error('See the log');
-      } finally {
-        // A worker would otherwise rest for a polling interval after each job, however many are waiting.
-        this.boss.notifyWorker(workerId);
       }
+      // A worker would otherwise rest for a polling interval after a full batch, however many are waiting.
+      if (jobs.length === batchSize) this.boss.notifyWorker(workerId);
+      // pg-boss stores what is thrown, and the cause may quote her text.
+      if (failed) throw new Error('See the log');
     });
   }
 }

@@ -64,7 +64,7 @@ async function similarTo(
   );
   shares.push(sql`case when ${traits.feeling} = ${dream.feeling} then ${SAME_FEELING}::real else 0 end`);
   // A long dream shares something with every other, so its length counts against it.
-  const likeness = sql`(${sql.join(shares, sql` + `)}) / sqrt(cardinality(${traits.symbols}) + 4)`;
+  const likeness = sql`(${sql.join(shares, sql` + `)}) / sqrt(cardinality(${traits.symbols}) + 16)`;
   const closest = await db
     .select({ id: traits.id, symbols: traits.symbols })
     .from(traits)

@@ -15,22 +15,17 @@ const tones = { bright: countOf('bright'), neutral: countOf('neutral'), dark: co
 const NO_TONES: ToneCounts = { bright: 0, neutral: 0, dark: 0 };
 
 async function recurringSymbols(db: Db, lexicon: SymbolsById, chosen?: SQL): Promise<Patterns['symbols']> {
-  const mentions = db
-    .select({ id: sql<string>`unnest(${traits.symbols})`.as('symbol') })
-    .from(traits)
-    .where(chosen)
-    .as('mentions');
-  const counted = await db
-    .select({ id: mentions.id, count: count() })
-    .from(mentions)
-    .groupBy(sql`1`)
-    .having(sql`count(*) > 1`)
-    .orderBy(sql`2 desc, 1`);
-  return counted
-    .flatMap(({ id, count }) => {
+  // Counted here: the embedded database takes twice as long to group them.
+  const listed = sql<string | null>`string_agg(array_to_string(${traits.symbols}, ' '), ' ')`;
+  const { ids } = only(await db.select({ ids: listed }).from(traits).where(chosen));
+  const counts = new Map<string, number>();
+  for (const id of ids?.split(' ') ?? []) counts.set(id, (counts.get(id) ?? 0) + 1);
+  return [...counts]
+    .flatMap(([id, count]) => {
       const symbol = lexicon.get(id);
-      return symbol && isTelling(symbol) ? [{ id, symbol: symbol.name, count }] : [];
+      return count > 1 && symbol && isTelling(symbol) ? [{ id, symbol: symbol.name, count }] : [];
     })
+    .sort((a, b) => b.count - a.count || (a.id < b.id ? -1 : 1))
     .slice(0, MOST_SYMBOLS);
 }
 

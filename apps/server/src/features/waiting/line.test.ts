@@ -4,7 +4,7 @@ import { DREAM } from '../../testing/client';
 import { STAND_IN_READING, startModelStandIn } from '../../testing/model-stand-in';
 import { startTestServer } from '../../testing/test-server';
 
-const model = await startModelStandIn();
+const model = await startModelStandIn({ horoscopes: true });
 const test = await startTestServer({ TEXT_MODEL: model.url });
 afterAll(() => test.close().then(model.close));
 

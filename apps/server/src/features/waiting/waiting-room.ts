@@ -6,7 +6,9 @@ import type { Log } from '../../log';
 import { Line } from './line';
 
 /** Each lane is a queue of its own, so that quick work never waits behind slow work. The number run at once. */
-const LANES = { lexicon: 2, model: 1, picture: 1 };
+const LANES = { lexicon: 1, model: 1, picture: 1 };
+/** The lexicon's work is quicker than the queue's round trips, and each idle worker would add one to every job. */
+const BATCHES: Partial<typeof LANES> = { lexicon: 10 };
 export type Lane = keyof typeof LANES;
 
 /** A job about one attempt at one record. It holds nothing that she wrote. */
@@ -41,7 +43,7 @@ export class WaitingRoom {
     const open = (lane: Lane): Job<Ticket> =>
       deps.queue.define<Ticket>(
         lane,
-        { concurrency: atOnce[lane] ?? LANES[lane], deadLetter },
+        { concurrency: atOnce[lane] ?? LANES[lane], batchSize: BATCHES[lane], deadLetter },
         async (ticket) => this.#clerks.get(ticket.kind)?.serve(ticket),
       );
     this.#lanes = { lexicon: open('lexicon'), model: open('model'), picture: open('picture') };
