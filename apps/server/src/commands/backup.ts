@@ -17,7 +17,7 @@ import { readSettings, type Settings } from '../settings';
 
 function describe({ rows, pictures, missingPictures }: Summary): string {
   const missing = missingPictures > 0 ? ` (${missingPictures} more had no file in DATA_DIR)` : '';
-  return `${rows} rows and ${pictures} pictures${missing}`;
+  return `${rows} rows and ${pictures} ${pictures === 1 ? 'picture' : 'pictures'}${missing}`;
 }
 
 /** Drizzle's own message quotes the rows, so only its cause is told. */

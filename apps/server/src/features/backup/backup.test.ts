@@ -47,7 +47,7 @@ async function altered(name, change) {
 
 it('is taken while the server runs, into one private file that is never overwritten', async () => {
   await backup(file, sourceSettings);
-  expect(printed).toHaveBeenLastCalledWith(expect.stringMatching(/^Saved \d+ rows and 1 pictures to/));
+  expect(printed).toHaveBeenLastCalledWith(expect.stringMatching(/^Saved \d+ rows and 1 picture to/));
   expect(readdirSync(folder)).toEqual(['backup.tar.gz']);
   if (process.platform !== 'win32') expect(statSync(file).mode & 0o777).toBe(0o600);
   await expect(backup(file, sourceSettings)).rejects.toThrow('is not overwritten');
