@@ -10,7 +10,7 @@ const NOTED = 'pickedShortcut';
 let waiting = initial?.id;
 let follow: (() => void) | undefined;
 
-// One that she picks while signed out, or before the first unlock, waits until the journal opens.
+// One that she picks while signed out waits until the journal opens.
 addListener(({ id }) => {
   waiting = id;
   follow?.();

@@ -1,17 +1,17 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { Cover, Covered } from '@/ui';
 import { useLockKey } from './lock-key';
 import { LockScreen } from './lock-screen';
 import { useLock } from './use-lock';
 
-/** Around the whole journal, so whatever a link, a shortcut or a notification opens is behind it. */
+/**
+ * Around the whole journal, so whatever a link, a shortcut or a notification opens is behind it.
+ * The journal stays mounted: without its navigator, the router loses the address.
+ */
 export function LockGate({ userId, children }: { userId: string; children: ReactNode }): ReactNode {
   const state = useLock(useLockKey(userId));
   const { locked, away } = state;
-  // Until the first unlock nothing is mounted, so nothing is fetched or asked on her behalf.
-  const [opened, setOpened] = useState(!locked);
-  if (!locked && !opened) setOpened(true);
 
   useEffect(() => {
     if (!locked) return;
@@ -23,7 +23,7 @@ export function LockGate({ userId, children }: { userId: string; children: React
 
   return (
     <Cover value={(locked || away) && <LockScreen userId={userId} {...state} />}>
-      <Covered>{opened && children}</Covered>
+      <Covered>{children}</Covered>
     </Cover>
   );
 }
