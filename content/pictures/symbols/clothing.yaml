@@ -4,7 +4,8 @@ gelinlik: { en: a wedding dress, wears: white }
 canta: { en: a handbag, emblem: hand-bag, color: tile, title: Çanta }
 ceket: { en: a jacket, emblem: moncler-jacket, color: navy }
 gomlek: { en: a shirt, emblem: shirt, color: blue }
-basortusu: { en: a silk scarf }
+basortusu: { en: a silk scarf, devout: true }
+tesettur: { devout: true }
 sapka: { en: a hat, emblem: fedora, color: brown, title: Şapka }
 corap: { en: socks, emblem: socks, color: coral }
 eldiven: { en: gloves, emblem: gloves, color: wine }

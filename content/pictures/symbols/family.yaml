@@ -11,7 +11,7 @@ bebek: { en: a cradle, element: cradle, emblem: 'mdi:cradle', title: Beşik }
 cocuk: { en: a child, element: child, title: Çocuk }
 ogul: { en: a child, element: child, color: blue }
 kiz-evlat: { en: a child, element: child, color: pink }
-olu: { en: a figure in white, element: someone, color: white }
+olu: { en: a figure in white, element: someone, color: white, unnamed: true }
 dede: { en: an old man, element: grandfather }
 nine: { en: an old woman, element: grandmother }
 aile: { en: a family, element: crowd }

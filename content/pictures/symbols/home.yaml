@@ -6,7 +6,7 @@ merdiven: { en: a stairway, near: hall, element: stairs, emblem: 3d-stairs, titl
 yatak: { en: a bed, near: room, element: bed }
 pencere: { setting: room }
 sandalye: { en: a chair, near: room, emblem: wooden-chair, color: brown }
-asansor: { en: a lift, near: hall }
+asansor: { en: a lift, setting: hall, element: door, color: slate }
 balkon: { setting: hall }
 bodrum: { setting: cave }
 cati: { en: rooftops, setting: city }

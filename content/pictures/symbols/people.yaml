@@ -55,4 +55,4 @@ tanidik: { en: an acquaintance, element: someone }
 kuyumcu: { en: a jewel, emblem: cut-diamond, color: ice }
 kiz: { en: a young woman, element: girl }
 mudur: { en: a briefcase, emblem: briefcase, color: brown }
-kuafor: { en: scissors, emblem: scissors, color: slate }
+kuafor: { en: scissors and a mirror, near: room, element: mirror, emblem: scissors, color: slate }

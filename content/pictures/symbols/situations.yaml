@@ -1,4 +1,4 @@
-gec-kalmak: { en: a clock, pose: running, emblem: alarm-clock, color: coral, title: Saat }
+gec-kalmak: { en: a clock, pose: running, emblem: alarm-clock, color: coral }
 kaybolmak: { en: a compass, pose: walking, weather: fog, emblem: compass, color: yellow }
 kipirdayamamak: { en: chains, pose: standing, emblem: breaking-chain, color: slate }
 aldatilmak: { en: a broken heart, emblem: broken-heart, color: wine }

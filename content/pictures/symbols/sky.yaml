@@ -21,6 +21,7 @@ yildirim: { en: lightning, weather: storm }
 gunes-tutulmasi: { en: an eclipse, time: dusk, emblem: eclipse, color: yellow }
 ay-tutulmasi: { en: an eclipse, time: night, emblem: eclipse, color: red }
 gun-dogumu: { time: dawn }
+yildiz-kaymasi: { en: a shooting star, time: night, emblem: falling-star, color: yellow, title: Kayan Yıldız }
 gun-batimi: { time: dusk }
 sabah: { time: dawn }
 aksam: { time: dusk }

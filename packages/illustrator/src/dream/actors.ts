@@ -98,12 +98,13 @@ export function elementLayers(scene: Scene, plane: 'beyond' | 'near', random: Ra
 }
 
 export function dreamerLayers({ figure }: Scene, color: Color, random: Random): Layer[] {
-  const { at, scale, gender, sign, winged } = figure;
+  const { at, scale, gender, sign, winged, devout } = figure;
+  const attire = devout ? { covered: gender === 'female' } : { sign };
   const pose = POSES[figure.pose];
   const dreamer = layer(
     'figure',
     0,
-    ...placed(figureArt({ gender, pose, sign, winged, color }, random), { at, scale }),
+    ...placed(figureArt({ gender, pose, winged, color, ...attire }, random), { at, scale }),
   );
   const foot: Point = [
     at[0] + (figure.pose === 'sitting' ? 110 : -30) * scale,

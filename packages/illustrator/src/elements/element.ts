@@ -13,6 +13,8 @@ export interface Element {
   draw: (random: Random, color?: Color) => Art;
   /** Takes a white or black coat from the dream. */
   coated?: boolean;
+  /** Can't be shown under water. */
+  surface?: boolean;
   /** Needs no ground under its middle. */
   spans?: boolean;
 }

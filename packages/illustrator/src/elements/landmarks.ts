@@ -31,6 +31,15 @@ const institute = (_: Random, wall: Color = INK.yellow): Art => [
   flat(svg('M0-210V-194L11-187'), INK.black, { line: 3 }),
 ];
 
+/** Seen from its corner, under its black cloth with the gold band and door. */
+const kaaba = (): Art => [
+  form(svg('M-176 6V-10L30-2L176-14V2L30 20Z'), INK.white),
+  form(svg('M-160-8V-290L30-304V2Z'), INK.black),
+  form(svg('M30 2V-304L160-284V-12Z'), mix(INK.black, INK.slate, 0.22)),
+  gold([svg('M-160-244L30-254L160-240V-218L30-230L-160-221Z'), svg('M-46-42V-166L2-168V-40Z')]),
+  gold(series(4, (t) => circle([-132 + t * 132, -196 - t * 6], 7))),
+];
+
 const BLOCKS = [
   [-130, 250, INK.coral],
   [40, 300, INK.ice],
@@ -132,6 +141,7 @@ export const LANDMARKS = {
   institute: element('far', 430, 300, institute),
   apartments: element('far', 290, 410, apartments),
   mosque: element('far', 440, 420, () => mosque()),
+  kaaba: element('far', 380, 380, kaaba),
   tower: element('far', 150, 500, () => tower()),
   castle: element('far', 380, 480, castle),
   lighthouse: element('far', 120, 440, lighthouse),

@@ -89,5 +89,5 @@ export const THINGS = {
   ),
   tulips: element('ground', 270, 290, tulips),
   rainbow: { ...element('far', 560, 290, rainbow), spans: true },
-  wave: element('afloat', 480, 300, wave),
+  wave: { ...element('afloat', 480, 300, wave), surface: true },
 } satisfies Record<string, Element>;

@@ -7,10 +7,11 @@ import { cloakAndBoots } from './cloak';
 import { gown } from './gown';
 import { hairArt, type Hairstyle } from './hair';
 import { ear, face, headShape, type Profile } from './head';
+import { headscarf, longSleeve } from './headscarf';
 import { GIRTH, handShape, limbShape } from './limbs';
 import { MOTIFS } from './motifs';
 import type { Pose } from './poses';
-import { skeletonOf } from './skeleton';
+import { skeletonOf, type Limb } from './skeleton';
 import { tunicAndScarf } from './tunic';
 import { wing } from './wings';
 
@@ -24,6 +25,8 @@ export interface Figure {
   /** Adds the sign's motif: worn, held or keeping company. */
   sign?: Sign;
   winged?: boolean;
+  /** In a headscarf and long sleeves. */
+  covered?: boolean;
   /** 1 for an adult. A child's head is larger. */
   headSize?: number;
 }
@@ -44,6 +47,7 @@ export function figureArt(figure: Figure, random: Random): Art {
   const { onTorso, head, farArm, nearArm, palm } = skeleton;
   const onHead = { at: head, turn: pose.lean[2], scale: figure.headSize ?? 1 };
   const outfit = build.tailor(skeleton, figure.color, random);
+  const sleeve = (arm: Limb): Art => (figure.covered ? longSleeve(arm, figure.color) : outfit.sleeve(arm));
   const motif = figure.sign ? MOTIFS[figure.sign] : {};
   const neck = ribbon(
     [onTorso([-2, -228]), onTorso([-1, -258]), plus(head, turned([-3, 12], pose.lean[2]))],
@@ -67,17 +71,19 @@ export function figureArt(figure: Figure, random: Random): Art {
       [limbShape(farArm, GIRTH.arm, build.girth), handShape(farArm, 'open', build.girth ** 0.7)],
       INK.skin,
     ),
-    ...outfit.sleeve(farArm),
+    ...sleeve(farArm),
     form([neck, blob(points(SHOULDERS).map(onTorso)), moved(headShape(build.profile), onHead)], INK.skin),
     ...outfit.clothes,
     ...placed(face(build.profile, hair, figure.gender === 'female'), onHead),
-    ...hairArt(skeleton, onHead, hairstyle, hair, random),
+    ...(figure.covered
+      ? headscarf(skeleton, onHead, figure.color, random)
+      : hairArt(skeleton, onHead, hairstyle, hair, random)),
     ...placed(hairstyle === 'short' ? ear(INK.skin) : [], onHead),
     form(
       [limbShape(nearArm, GIRTH.arm, build.girth), handShape(nearArm, 'resting', build.girth ** 0.7)],
       INK.skin,
     ),
-    ...outfit.sleeve(nearArm),
+    ...sleeve(nearArm),
   ];
   const twin = motif.twin
     ? placed(

@@ -14,7 +14,8 @@ export function titleOf(
   if (!lead?.title) return content.weathers[weather] ?? place.titles[time];
   const habitat = lead.element && ELEMENTS[lead.element].habitat;
   const isThere = habitat === 'sky' ? setting === 'sky' : !(habitat === 'far' && SETTINGS[setting].enclosed);
-  const fits = lead.near === setting || (placeNamed && isThere);
+  // An emblem hovers over the scene, and is not in its place.
+  const fits = lead.near === setting || (placeNamed && habitat && isThere);
   return `${(fits && place.within) || content.anywhere} ${lead.title}`;
 }
 

@@ -1,4 +1,5 @@
 import { ELEMENTS } from '../elements';
+import { PEOPLE } from '../elements/people';
 import type { SymbolPicture } from './content';
 import type { Layout } from './layout';
 import type { SceneElement, SceneEmblem } from './scene';
@@ -16,7 +17,10 @@ export interface Cast {
 /** Shows each central symbol as a part of the scene where there is room, or else as an emblem. */
 export function cast(pictures: SymbolPicture[], layout: Layout): Cast {
   const { elements, emblems }: Cast = { elements: [], emblems: [] };
-  const drawable = pictures.filter(({ element, emblem }) => element ?? emblem);
+  const namesSomeone = pictures.some(({ element, unnamed }) => element && element in PEOPLE && !unnamed);
+  const drawable = pictures.filter(
+    ({ element, emblem, unnamed }) => (element ?? emblem) && !(unnamed && namesSomeone),
+  );
   const coat = pictures.map(({ wears }) => wears).find((ink) => ink === 'white' || ink === 'black');
   const isShown = ({ element, emblem }: SymbolPicture): boolean =>
     elements.some(({ name }) => name === element) || emblems.some(({ icon }) => icon === emblem);

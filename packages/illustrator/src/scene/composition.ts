@@ -69,7 +69,7 @@ const VIEWS: Record<Viewpoint, View> = {
 const STEP_IN: Partial<Record<PoseName, number>> = { sitting: -50, dancing: 60 };
 
 /** A runner is past the middle already, so that whatever follows her is behind her. */
-const RUNNER = { x: 610, scale: 0.9 };
+const RUNNER = { x: 690, scale: 0.8 };
 
 const UPRIGHT: PoseName[] = ['standing', 'walking', 'reaching'];
 

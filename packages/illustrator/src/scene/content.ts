@@ -23,6 +23,10 @@ const symbolSchema = z.strictObject({
   emblem: z.string().refine(hasIcon, 'no icon has this name').optional(),
   color: ink.optional(),
   wears: ink.optional(),
+  /** Belongs to worship. */
+  devout: z.literal(true).optional(),
+  /** Says something of a person, and is drawn only where the dream names nobody. */
+  unnamed: z.literal(true).optional(),
   /** What a caption may call it. */
   title: words.optional(),
 });

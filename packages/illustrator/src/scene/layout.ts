@@ -42,9 +42,10 @@ export class Layout {
     this.#taken = [CAPTION_AREA, ...figure];
   }
 
-  element({ habitat, size }: Element): Box | undefined {
+  element({ habitat, size, surface }: Element): Box | undefined {
     const { horizon, shore } = this.view;
     const { middle, enclosed } = this.setting;
+    if (surface && middle === 'deep') return undefined;
     const aloft: Wish = {
       size,
       feet: [CEILING, middle === 'air' ? shore : horizon - 40],

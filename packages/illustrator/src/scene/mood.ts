@@ -22,6 +22,12 @@ const PLACES: Record<Tone, SettingName[]> = {
   dark: ['forest', 'mountains', 'lake', 'sea'],
 };
 
+const STANCES: Record<Tone, PoseName[]> = {
+  bright: ['standing', 'reaching', 'walking'],
+  neutral: ['standing', 'reaching', 'walking'],
+  dark: ['standing', 'walking'],
+};
+
 const HOURS: Record<Tone, Time[]> = {
   bright: ['dawn', 'dusk', 'day'],
   neutral: ['dusk', 'night', 'dawn'],
@@ -63,7 +69,7 @@ export function moodOf(
 ): Mood {
   const said = <K extends keyof SymbolPicture>(key: K): SymbolPicture[K] | undefined =>
     pictures.find((picture) => picture[key])?.[key];
-  const action = said('pose') ?? pickOne<PoseName>(['standing', 'reaching', 'walking'], random);
+  const action = said('pose') ?? pickOne(STANCES[tone], random);
   const place =
     said('setting') ??
     (action === 'flying' || action === 'floating' ? 'sky' : said('near')) ??

@@ -196,3 +196,26 @@ describe('planScene', () => {
     expect(plan(symbols).english.symbols).toEqual(['a cat']);
   });
 });
+
+describe('tact and sense', () => {
+  const names = (scene: Scene) => scene.elements.map(({ name }) => name);
+
+  it('carries no golden figure to worship', () => {
+    const parts = (scene: Scene) =>
+      dreamerLayers(scene, '#7452b8', seededRandom('a')).flatMap(({ art }) => art).length;
+    const [aries, taurus] = (['aries', 'taurus'] as const).map((sign) => plan(['namaz'], { sign }));
+    expect(aries.figure.devout).toBe(true);
+    expect(parts(aries)).toBe(parts(taurus));
+    expect(taurus.english.motif).not.toContain('bull');
+  });
+
+  it('draws a late relative as herself, and a figure in white only where nobody is named', () => {
+    expect(names(plan(['olu', 'babaanne']))).toEqual(['grandmother']);
+    expect(names(plan(['olu']))).toEqual(['someone']);
+  });
+
+  it('puts no wave on the sea floor, and no emblem in a place', () => {
+    expect(names(plan(['bogulmak', 'dalga']))).toEqual([]);
+    expect(plan(['cay', 'dag']).caption.title).toBe('Rüyamdaki Çay');
+  });
+});

@@ -39,7 +39,8 @@ function arrange(
   const { pose, setting, dress } = mood;
   const { at, scale, ...view } = compose(mood, viewpoint, random);
   const winged = pose === 'flying' && setting !== 'underwater';
-  const figure: SceneFigure = { gender, sign, pose, at, scale, color: dress, winged };
+  const devout = pictures.some((picture) => picture.devout);
+  const figure: SceneFigure = { gender, sign, pose, at, scale, color: dress, winged, devout };
   const layout = new Layout({ ...view, at, scale }, SETTINGS[setting], figureBoxes(figure), random);
   return { ...view, figure, constellation: layout.constellation(), ...cast(pictures, layout) };
 }
@@ -71,7 +72,7 @@ export function planScene(content: PictureContent, brief: DreamBrief): Scene {
     english: {
       setting: content.settings[setting].en,
       pose: content.poses[pose],
-      motif: content.motifs[sign],
+      motif: arrangement.figure.devout ? `the stars of ${sign} overhead` : content.motifs[sign],
       symbols: [...new Set(pictures.flatMap(({ en }) => en ?? []))].slice(0, MOST_ENGLISH_NAMES),
     },
   };

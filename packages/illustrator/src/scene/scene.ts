@@ -27,6 +27,8 @@ export interface SceneFigure {
   pose: PoseName;
   color: InkName;
   winged: boolean;
+  /** At worship: nobody carries a golden figure there, and a woman covers her head and arms. */
+  devout: boolean;
   /** Where the hips are. */
   at: Point;
   scale: number;

@@ -51,7 +51,8 @@ function nebula({ context, scene, palette, drift }: Sheet): void {
 function goldenOrb(sheet: Sheet): void {
   const { context, scene } = sheet;
   const { at, radius } = scene.orb;
-  if (scene.time === 'night' || radius > 200) return moon(sheet, '#fdecb8', '#d2a060');
+  if (scene.time === 'night' || (scene.time === 'dusk' && radius > 200))
+    return moon(sheet, '#fdecb8', '#d2a060');
   const flames = series(32, (_, index) =>
     leaf(
       toward(at, index * 11.25, radius * 0.74),

@@ -25,8 +25,8 @@ import { useImage, useImageRetry } from './queries';
 import { ServerPicture } from './server-picture';
 import { Frame, Preview, STORY_RATIO } from './tile';
 
-/** The top bar, the two buttons and the maker's label. */
-const AROUND_PICTURE = 250;
+/** The top bar, the two buttons, the maker's label and the disclaimer. */
+const AROUND_PICTURE = 310;
 
 /** As large as leaves the whole picture in sight. */
 function Easel({ children }: { children: ReactNode }): ReactNode {

@@ -19,7 +19,15 @@ export function ServerPicture({ image, size, label, style }: ServerPictureProps)
   return (
     <View style={[styles.ground, style]}>
       <Icon name="image" tone="faint" />
-      {uri && <Image source={{ uri }} alt={label} aria-hidden={!label} style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={{ uri }}
+          accessible={Boolean(label)}
+          aria-label={label}
+          aria-hidden={!label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -36,8 +36,9 @@ export const NEGATIVE_PROMPT = 'nudity, sexual content, blood, gore, wounds, tex
 
 export function promptOf({ english, figure, time, weather }: Scene, style: ImageStyle): string {
   const { setting, pose, motif, symbols } = english;
+  const scarf = figure.devout && figure.gender === 'female' ? ' and in a headscarf' : '';
   return [
-    `${STYLES[style]}: ${FIGURES[figure.gender]}, fully clothed, ${pose}, ${setting}, ${TIMES[time]}, with ${motif}.`,
+    `${STYLES[style]}: ${FIGURES[figure.gender]}, fully clothed${scarf}, ${pose}, ${setting}, ${TIMES[time]}, with ${motif}.`,
     ...(symbols.length > 0 ? [`The scene shows ${symbols.join(', ')}.`] : []),
     `Dreamlike and ${WEATHERS[weather]}. A tall composition with open space at the top and bottom.`,
   ].join(' ');
