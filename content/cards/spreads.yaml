@@ -1,72 +1,74 @@
 # A position's `lines` put its card into the reading: <card> is the card's name, <essence> its essence.
+# A line says "<card> kartı", since a bare "Ölüm" or "Şeytan" reads as the thing itself, and it must suit a
+# heavy essence as well as a glad one.
 daily:
   meaning: upright
   positions:
     - name: Günün kartı
       lines:
-        - Bugün sana <card> eşlik ediyor; günün ana fikri <essence>.
-        - 'Deste bugün senin için <card> kartını ayırdı. Gün boyu aklının bir köşesinde dursun: <essence>.'
-        - Günün penceresini <card> açıyor; üzerinde durmaya değer konu <essence>.
-        - '<card> bugün tek bir şeye dikkatini çekiyor: <essence>.'
-        - Bugünün sayfasında <card> var, başlığında da <essence>.
+        - Bugün için açılan kart <card>. Ana fikri, <essence>.
+        - 'Deste bugün senin için <card> kartını ayırdı. Konusu gün boyu aklının bir köşesinde dursun: <essence>.'
+        - 'Günün penceresini <card> kartı açıyor. Üzerinde durmaya değer bir konusu var: <essence>.'
+        - '<card> kartı bugün dikkatini tek bir şeye çekiyor: <essence>.'
+        - 'Bugünün sayfasında <card> kartı var. Başlığı da şöyle: <essence>.'
 three:
   meaning: upright
   positions:
     - name: Geçmiş
       lines:
-        - Hikâyen <card> ile başlıyor; geldiğin yolda <essence> iz bırakmış olabilir.
-        - 'Arkana baktığında <card> duruyor: <essence>.'
-        - Dünden bugüne taşıdıklarını <card> anlatıyor; heybende <essence> var.
+        - Hikâyen <card> kartıyla başlıyor; <essence> sana geçmişten tanıdık gelebilir.
+        - Geride kalan günleri <card> kartı anlatıyor. Bu kart, <essence> demek.
+        - Dünden bugüne taşıdıkların için <card> kartı açıldı; konusu, <essence>.
     - name: Şimdi
       lines:
-        - Bugün sözü <card> alıyor ve ortaya <essence> çıkıyor.
-        - Şimdi durduğun yerde ise <card> ile birlikte <essence> öne çıkıyor.
-        - 'Bunun üstüne <card> bugünün rengini ekliyor: <essence>.'
+        - 'Bugüne gelince sözü <card> kartı alıyor: <essence>.'
+        - 'Şimdi durduğun yeri ise <card> kartı tarif ediyor: <essence>.'
+        - 'Bugünün rengini <card> kartı veriyor: <essence>.'
     - name: Gelecek
       note: Bu kart olacakları söylemez; ilerisi için düşünmeye değer bir konu sunar.
       lines:
-        - 'İlerisi için <card> bir düşünce bırakıyor: <essence>.'
-        - Yolun devamını sen çiziyorsun; <card> yalnızca, üzerinde durmaya değer konunun <essence> olduğunu fısıldıyor.
-        - 'Yarına bakarken <card> kartının konusunu yanına alabilirsin: <essence>.'
+        - İlerisi için <card> kartı, <essence> üzerine düşünmeni öneriyor.
+        - Yolun devamını sen çiziyorsun; <card> kartı yalnızca, <essence> üzerine düşünmeni istiyor.
+        - Yarına bakarken <card> kartına kulak verip <essence> üzerine biraz düşünebilirsin.
 love:
   meaning: love
   positions:
     - name: Kalbin
       note: Sevgiye şu sıralar nereden baktığın.
       lines:
-        - Kalbinin aynasında <card> görünüyor; içinde <essence> olabilir.
-        - 'Gönlünün bugünkü hâlini <card> anlatıyor: <essence>.'
-        - Kalbinin kapısını <card> açıyor; içeride <essence> var.
+        - Kalbinin aynasında <card> kartı görünüyor; <essence> sana tanıdık gelebilir.
+        - Gönlünün bugünkü hâlini <card> kartı anlatıyor. Bu kart, <essence> demek.
+        - Kalbin için <card> kartı açıldı; konusu, <essence>.
     - name: Bağların
       note: Yakınlık kurarken araya giren ya da aranızı ısıtan şey.
       lines:
-        - Yakınlık kurduğun yerde <card> ile birlikte <essence> beliriyor.
-        - 'Sevdiklerinle arandaki köprüde ise <card> duruyor: <essence>.'
-        - 'Bağlarına gelince, sözü <card> alıyor: <essence>.'
+        - 'Yakınlık kurarken yaşadıklarına <card> kartı ışık tutuyor: <essence>.'
+        - 'Sevdiklerinle arandaki köprüde <card> kartı duruyor: <essence>.'
+        - 'Bağlarına gelince sözü <card> kartı alıyor: <essence>.'
     - name: Pusulan
       note: Sevgide üzerine düşünmeye değer konu.
       lines:
-        - '<card> ise sevgide üzerine eğilmeye değer bir konu açıyor: <essence>.'
-        - Pusulan <card>; sevgide kulak vermeye değer konu <essence>.
-        - 'Son sözü <card> söylüyor ve kalbine bir konu emanet ediyor: <essence>.'
+        - Gönül işlerinde <card> kartı, <essence> üzerine düşünmeni öneriyor.
+        - Pusula yerindeki <card> kartı ise seni, <essence> üzerine düşünmeye çağırıyor.
+        - Son olarak <card> kartı, kalbine <essence> üzerine bir soru bırakıyor.
 energy:
   meaning: energy
   positions:
     - name: Zihin
       note: Düşüncelerinin havası.
       lines:
-        - Zihninde <card> dolaşıyor; düşüncelerinin arasında <essence> var.
-        - 'Aklının havasını <card> anlatıyor: <essence>.'
-        - Düşüncelerine <card> ile birlikte <essence> karışıyor.
+        - Zihnin için <card> kartı açıldı; konusu, <essence>.
+        - Aklından geçenleri <card> kartı anlatıyor. Bu kart, <essence> demek.
+        - Düşüncelerine <card> kartı ayna tutuyor; <essence> sana tanıdık gelebilir.
     - name: Beden
       note: Günlük temponun hâli.
       lines:
-        - Günlük temponda <card> ile birlikte <essence> kendini gösteriyor.
-        - 'Adımlarına ise <card> eşlik ediyor: <essence>.'
-        - Bedeninin ritmini <card> tutuyor, orada <essence> seziliyor.
+        - 'Günlük temponu <card> kartı tarif ediyor: <essence>.'
+        - 'Günlerinin akışına gelince sözü <card> kartı alıyor: <essence>.'
+        - 'Gündelik koşturmana <card> kartı ışık tutuyor: <essence>.'
     - name: Ruh
       note: En derinde ilgi bekleyen yanın.
       lines:
-        - En derinde <card> duruyor; ruhunun gündeminde <essence> var.
-        - 'Hepsinin altından <card> sesleniyor: <essence>.'
-        - İçinin en sessiz odasında da <card> ve onun getirdiği <essence> var.
+        - En derinde ise <card> kartı, <essence> üzerine düşünmeni öneriyor.
+        - Ruhuna seslenen <card> kartı da seni, <essence> üzerine düşünmeye çağırıyor.
+        - Ortalık sessizleşince <card> kartına dönüp <essence> üzerine biraz düşünebilirsin.

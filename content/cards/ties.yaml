@@ -3,17 +3,17 @@
 # By whether the first and the last card are `heavy`. <first> and <last> are their names.
 arcs:
   easing:
-    - <first> ile ağır başlayan açılım, <last> ile soluk alıyor; zorlandığın yerin yanı başında bir dayanak da var.
-    - <first> bir düğümü gösteriyorsa <last> ipin ucunu uzatıyor.
+    - <first> kartıyla ağır başlayan açılım, <last> ile soluk alıyor; zorlandığın yerin yanı başında bir dayanak da var.
+    - <first> kartı bir düğümü gösteriyorsa <last> ipin ucunu uzatıyor.
     - <first> kartının yükünü <last> hafifletiyor; ikisini birlikte düşün.
   deepening:
-    - <last> biraz cesaret isteyen bir konu açıyor; ona bakarken <first> kartından güç alabilirsin.
-    - <first> sendeki gücü, <last> ise o gücün şefkatle dokunabileceği yeri gösteriyor.
-    - <last> seni ürkütmesin; açılımın başındaki <first>, elinin boş olmadığını hatırlatıyor.
+    - <last> kartı biraz cesaret isteyen bir konu açıyor; ona bakarken <first> kartına yaslanabilirsin.
+    - Dayanağını <first>, şefkat bekleyen yanını ise <last> kartı gösteriyor.
+    - <last> kartı seni ürkütmesin; açılımın başındaki <first>, elinin boş olmadığını hatırlatıyor.
   steep:
-    - <first> ve <last> kolay konular açmıyor. Bunu bir uyarı gibi okuma; kendine yumuşak davranman için bir davet say.
-    - Hem <first> hem <last> yorulan yanına sesleniyor; hepsini birden çözmen gerekmiyor.
-    - <first> ile <last> aynı şeyi rica ediyor, kendine yüklenmeden dürüst olmanı.
+    - <first> ve <last> kartları kolay konular açmıyor. Bunu bir uyarı gibi okuma; kendine yumuşak davranman için bir davet say.
+    - Hem <first> hem <last> kartı yorulan yanına sesleniyor; hepsini birden çözmen gerekmiyor.
+    - <first> ve <last> kartlarının ricası aynı; kendine dürüst ol ama yüklenme.
   open:
     - <first> ile <last> birbirine el veriyor; birinde bulduğun güç ötekini de besleyebilir.
     - <first> kartının açtığı kapıdan <last> rahatça geçiyor; iyi giden şeye güvenebilirsin.
@@ -38,6 +38,6 @@ suits:
     - Açılımda toprak baskın; küçük ve elle tutulur adımlar öne çıkıyor.
   mixed:
     - Her kart destenin başka bir köşesinden gelmiş; konuya tek bir pencereden bakmamak iyi olabilir.
-    - Kartların her biri ayrı telden çalıyor, tıpkı insanın aynı anda birkaç şey hissedebilmesi gibi.
+    - İnsan aynı anda birkaç şey hissedebilir; kartların her biri de başka bir yanına sesleniyor.
     - Açılımda tek bir ses baskın değil; hangi kart içine dokunduysa oradan başla.
     - Bu kartlar aynı hikâyenin ayrı yüzleri; aralarındaki bağı en iyi sen bilirsin.

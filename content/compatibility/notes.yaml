@@ -82,13 +82,13 @@ planets:
     note: İkinizi de Ay yönetir. Kollamak ve kollanmak size doğal gelir; gelgitleriniz aynı güne denk düşünce biraz fazladan sabır gerekir.
   moon-mercury:
     points: 66
-    note: Ay hisseder, Merkür adını koyar. Duygu düzeltilmeden dinlendiğinde, biriniz ötekinin en iyi tercümanı olabilir.
+    note: Ay hisseder, Merkür adını koyar. Duyguyu düzeltmeye kalkmadan dinlerseniz biriniz ötekinin en iyi tercümanı olabilir.
   moon-venus:
     points: 92
     note: Ay şefkati, Venüs tatlılığı getirir. İkisi de huzur aradığından yakınlık yumuşacıktır; zor konular da bu yumuşaklıkla açılabilir.
   moon-mars:
     points: 60
-    note: Ay sakınır, Mars atılır. Aradaki çekim güçlü, deri incedir; Mars’ın gücü korumaya yöneldiğinde Ay rahat bir nefes alır.
+    note: Ay sakınır, Mars atılır. Aradaki çekim güçlüdür, alınganlık da az değildir; Mars’ın gücü korumaya yöneldiğinde Ay rahat bir nefes alır.
   moon-jupiter:
     points: 88
     note: Ay besler, Jüpiter büyütür. Bu ikilinin gönlü geniş, affı kolaydır; biri yuvayı, öteki ufku hatırlatır.
@@ -100,7 +100,7 @@ planets:
     note: İkinizi de Merkür yönetir. Ayrıntıyı yakalar, sözün inceliğini seversiniz; her şeyi çözümlemeden de yan yana durabilmek ayrı bir hünerdir.
   mercury-venus:
     points: 88
-    note: Merkür’ün zekâsı Venüs’ün zarafetiyle buluşur. Yerinde söylenmiş bir söz, düşünülmüş küçük bir incelik burada çok yol alır.
+    note: Merkür’ün zekâsı Venüs’ün zarafetiyle buluşur. Yerinde söylenmiş bir söz, düşünülmüş küçük bir incelik aranızda çok kapı açar.
   mercury-mars:
     points: 62
     note: Merkür düşünür, Mars davranır. Atışmalarınız canlı, cevaplarınız hızlıdır; dilin keskin yanını birbirinize çevirmemek yeter.
@@ -109,16 +109,16 @@ planets:
     note: Merkür ayrıntıya, Jüpiter bütüne bakar. Biri ağacı, öteki ormanı anlatırken aslında aynı yerde durduğunuzu hatırlamak iyi gelir.
   mercury-saturn:
     points: 84
-    note: Merkür sorar, Satürn tartar. Akla duyduğunuz saygı sizi iyi iki ortak yapar; sıcaklığı ayrıca dile getirmeniz gerekebilir.
+    note: Merkür sorar, Satürn tartar. Akla duyduğunuz saygı sizi iki iyi ortak yapar; sıcaklığı ayrıca dile getirmeniz gerekebilir.
   venus-venus:
     points: 88
     note: İkinizi de Venüs yönetir. Güzellikten, rahatlıktan ve gönül almaktan anlarsınız; tadınız kaçmasın diye susmak en tanıdık tuzağınızdır.
   venus-mars:
     points: 90
-    note: Venüs çağırır, Mars adım atar. Eski masalların bu iki âşığı farklılıktan beslenir; çekimi de çekişmeyi de aynı kaynak doğurur.
+    note: Venüs çağırır, Mars adım atar. Mitolojinin bu iki âşığı farklılıktan beslenir; çekimi de çekişmeyi de aynı kaynak doğurur.
   venus-jupiter:
     points: 90
-    note: Venüs ile Jüpiter, eski gök bilgisinin iki iyicil gezegenidir. Keyif ve hoşgörü boldur; sıkıcı işleri kimin üstlendiğini konuşmak gerekir.
+    note: Venüs ile Jüpiter, eski gök bilgisinin iki iyicil gezegenidir. Keyif ve hoşgörü boldur; sıkıcı işleri kimin üstleneceğini konuşmak gerekir.
   venus-saturn:
     points: 74
     note: Venüs sevgiye tat, Satürn süreklilik katar. Bu ikili ağır ısınır, verilmiş sözü ise kolay kolay yere düşürmez.
@@ -127,7 +127,7 @@ planets:
     note: Klasik gelenekte ikinizi de Mars yönetir. Tutkudan ve mücadeleden kaçmazsınız; aynı safta olduğunuzu sık sık hatırlamak gerekir.
   mars-jupiter:
     points: 86
-    note: Mars yürek, Jüpiter inanç verir. Birbirinizi cesaretlendirmekte ustasınız; nerede durmak gerektiğini birlikte öğrenmek size kalır.
+    note: Mars yürek, Jüpiter inanç verir. Birbirinizi cesaretlendirmekte ustasınız; nerede duracağınızı birlikte öğrenmek size kalır.
   mars-saturn:
     points: 54
     note: Mars hızlanır, Satürn yavaşlatır. Çekiştiğinizde yorucu, sırayla davrandığınızda ise zor yokuşları çıkaran bir güçtür bu.
@@ -139,12 +139,12 @@ planets:
     note: Jüpiter genişletir, Satürn çerçeve çizer. Biri umudu, öteki ölçüyü taşır; iyi bir yolculukta ikisine de yer vardır.
   saturn-saturn:
     points: 70
-    note: Klasik gelenekte ikinizi de Satürn yönetir. İlkelerinize ve sözünüze bağlısınız; duvarı ilk kimin alçalttığını saymamak sizi yakınlaştırır.
+    note: Klasik gelenekte ikinizi de Satürn yönetir. İlkelerinize ve sözünüze bağlısınız; ilk adımı kimin attığının hesabını tutmamak sizi yakınlaştırır.
 
 modalities:
   cardinal-cardinal:
     points: 56
-    note: İkiniz de başlatmayı, yön vermeyi seversiniz. Hareket eksik olmaz; dümeni hangi konuda kimin tuttuğunu baştan konuşmak rahatlatır.
+    note: İkiniz de başlatmayı, yön vermeyi seversiniz. Hareket eksik olmaz; dümeni hangi konuda kimin tutacağını baştan konuşmak rahatlatır.
   cardinal-fixed:
     points: 78
     note: Öncü burç kapıyı açar, sabit burç içeriyi yaşanır kılar. Birinizin başlattığını öteki sürdürür; değişiklikleri önceden haber vermek iyi olur.
@@ -173,7 +173,7 @@ aspects:
     note: Aranızda bir burç var. Dostluğun açısıdır bu; küçük bir adım atıldığında karşılığı kolay gelir.
   square:
     points: 42
-    note: Birbirinize dik açıyla bakıyorsunuz. Sürtünme yorar ama kıvılcım da çıkarır; bu açı insanı yerinde saydırmaz.
+    note: Birbirinize dik açıyla bakıyorsunuz. Sürtüşme yorar ama kıvılcım da çıkarır; bu açı insanı yerinde saydırmaz.
   trine:
     points: 98
     note: Aynı elementin iki ayrı köşesindesiniz. Çemberin en rahat açısıdır; anlaşmak için kendinizi uzun uzun açıklamanız gerekmez.

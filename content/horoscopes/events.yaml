@@ -29,7 +29,7 @@ moon:
   full:
     week:
       - <area> alanında biriken ne varsa görünür oluyor; duygularına geniş yer bırak.
-      - Işık <area> üzerinde toplanıyor; olgunlaşanı kutla, fazlasını bırak.
+      - Dolunay’ın ışığı <area> alanına vuruyor; olgunlaşanı kutla, fazlasını bırak.
   last_quarter:
     day:
       - Son dördün, <area> konusunda artık işe yaramayanı ayıklamaya çağırıyor.
@@ -39,10 +39,10 @@ moon:
       - Döngü sona yaklaşırken <area> alanında bir fazlalıkla vedalaş.
   solar_eclipse:
     day:
-      - Bugünkü Güneş tutulması <area> alanında bir eşik gibi; hemen anlam vermeye çalışmadan içinden geç.
+      - Bugünkü Güneş tutulması <area> alanında bir eşik gibi; ona hemen bir anlam yüklemeye çalışma.
       - Güneş <sign>'+DA tutulurken <area> konusunda beliren yeni isteği yalnızca not et.
     week:
-      - <area> konusunda yeni bir faslın simgesi; günü boş bırak, acele karar verme.
+      - <area> konusunda yeni bir faslın simgesi; gününü hafif tut, acele karar verme.
       - Tutulma <area> alanına düşüyor; zorlamak yerine olanı izlemek iyi gelebilir.
   lunar_eclipse:
     day:
@@ -50,18 +50,18 @@ moon:
       - Ay <sign>'+DA tutulurken <area> alanında ömrünü dolduranı fark edebilirsin.
     week:
       - <area> konusunda bir kapanışın simgesi; dinlenmeye fazladan pay ayır.
-      - Gölge <area> alanından geçiyor; hissettiklerine isim koymak için acele etme.
+      - Tutulmanın gölgesi <area> alanından geçiyor; hissettiklerine isim koymak için acele etme.
 
 # The Sun, Jupiter and Saturn speak in the general part, Venus in love, Mercury in work and Mars in well-being.
 planets:
   sun:
     ingress:
       day: Güneş de bugün <sign>'+(y)A geçiyor; önündeki bir ayın ana konusu <area>.
-      week: Mevsim değişiyor; bir ay boyunca ışık <area> alanında.
+      week: Burç mevsimi değişiyor; Güneş bir ay boyunca <area> alanını aydınlatıyor.
   mercury:
     ingress:
       day: Merkür bugün <sign>'+(y)A geçerken <area> üzerine konuşmak, yazmak kolaylaşıyor.
-      week: Zihnin <area> konusuna dönüyor; sorularını bu güne biriktir.
+      week: Zihnin <area> konusuna dönüyor; sormak istediklerin için iyi bir gün.
     return:
       day: Geri giden Merkür bugün <sign>'+(y)A dönüyor; <area> konusunda atladığın bir satır olabilir.
       week: <area> konusunda kapandı sandığın bir başlığa yeniden göz at.
@@ -69,7 +69,7 @@ planets:
       day: Merkür bugün <sign>'+DA geri harekete başlıyor; göndermeden önce bir kez daha oku.
       week: <area> konusunda üç haftalık bir gözden geçirme başlıyor; planlarına pay bırak.
     direct:
-      day: Merkür bugün <sign>'+DA ileri dönüyor; beklettiğin konuşmaları yavaş yavaş açabilirsin.
+      day: Merkür bugün <sign>'+DA ileri harekete geçiyor; beklettiğin konuşmaları yavaş yavaş açabilirsin.
       week: <area> konusunda sis dağılmaya başlıyor; düşündüklerini sıraya koy.
   venus:
     ingress:
@@ -82,7 +82,7 @@ planets:
       day: Venüs bugün <sign>'+DA geri harekete başlıyor; kalbine acele karar verdirme.
       week: <area> konusunda neye değer verdiğini yeniden tartma dönemi açılıyor.
     direct:
-      day: Venüs bugün <sign>'+DA ileri dönüyor; son haftalarda kalbinden öğrendiğini yanına al.
+      day: Venüs bugün <sign>'+DA ileri harekete geçiyor; son haftalarda kalbinden öğrendiğini yanına al.
       week: <area> konusunda gönlün duruluyor; neyi istediğini söylemek kolaylaşabilir.
   mars:
     ingress:
@@ -95,7 +95,7 @@ planets:
       day: Mars bugün <sign>'+DA geri harekete başlıyor; hızın düşerse kendini kamçılama.
       week: <area> konusunda vites küçültme vakti; gücünü nereye verdiğini düşün.
     direct:
-      day: Mars bugün <sign>'+DA ileri dönüyor; hevesin geri gelirken ısınmadan koşma.
+      day: Mars bugün <sign>'+DA ileri harekete geçiyor; hevesin canlansa da adımını yavaş yavaş aç.
       week: <area> konusunda bekleyen adım için güç toplanıyor; yavaş başla.
   jupiter:
     ingress:
@@ -108,7 +108,7 @@ planets:
       day: Jüpiter bugün <sign>'+DA geri harekete başlıyor; <area> konusunda büyüme içe dönüyor.
       week: <area> konusunda çoğaltmaktan çok sindirmeye yönelen bir dönem başlıyor.
     direct:
-      day: Jüpiter bugün <sign>'+DA ileri dönüyor; <area> konusunda umudunu tazeleyebilirsin.
+      day: Jüpiter bugün <sign>'+DA ileri harekete geçiyor; <area> konusunda umudunu tazeleyebilirsin.
       week: <area> konusunda içeride olgunlaşanı dışarı çıkarmak için bir işaret.
   saturn:
     ingress:
@@ -121,5 +121,5 @@ planets:
       day: Satürn bugün <sign>'+DA geri harekete başlıyor; <area> konusunda verdiğin sözleri gözden geçir.
       week: <area> konusunda hangi sorumluluğun gerçekten senin olduğunu sorma vakti.
     direct:
-      day: Satürn bugün <sign>'+DA ileri dönüyor; <area> konusunda sınırların netleşiyor.
+      day: Satürn bugün <sign>'+DA ileri harekete geçiyor; <area> konusunda sınırların netleşiyor.
       week: <area> konusunda aylardır tarttığın kararı bir düzene bağlayabilirsin.

@@ -2,7 +2,7 @@ signs:
   aries:
     crystal: obsidian
     interpretation: >-
-      Koç’un öfkesi çıra gibidir: birden parlar, çabuk geçer. Haklı olabilirsin ama ilk cümlen haklılığını gölgeleyebilir. Ateşi önce bacaklarına ver, hızlı hızlı yürü; döndüğünde hâlâ söylemek istediğin şey, asıl sözündür.
+      Koç’un öfkesi çıra gibidir: birden parlar, çabuk geçer. Haklı olabilirsin ama ilk cümlen haklılığını gölgeleyebilir. Önce dışarı çık, hızlı hızlı yürü; döndüğünde hâlâ söylemek istediğin şey, asıl sözündür.
     affirmation: Ateşim benim, yönünü ben seçiyorum.
   taurus:
     crystal: carnelian
@@ -17,7 +17,7 @@ signs:
   cancer:
     crystal: rhodonite
     interpretation: >-
-      Yengeç’in kıskacı, en yumuşak yerine dokunulunca kapanır. Öfkenin altında “bunu benim söylememe gerek kalmamalıydı” diyen bir kırgınlık olabilir. Küsüp beklemek yorucu; neyin incittiğini önce kendine açıkça söyle.
+      Yengeç’in kıskacı, en yumuşak yerine dokunulunca kapanır. Öfkenin altında “bunu benim söylememe gerek kalmamalıydı” diyen bir kırgınlık olabilir. Küsüp beklemek yorucu; seni neyin incittiğini önce kendine açıkça söyle.
     affirmation: Kırıldığımı söylemeye hakkım var.
   leo:
     crystal: hematite
@@ -73,8 +73,8 @@ later:
       Kızmak seni kötü biri yapmaz. “Ayıp olur” diye yutulan sözler kaybolmuyor, içeride bir yerde birikiyor. Kimsenin okumayacağı bir sayfaya, terbiyeli olmaya çalışmadan yaz; sonra istersen yırt.
     affirmation: Kızgınken de iyi bir insanım.
   - interpretation: >-
-      Aynı ateş ormanı da yakar, ekmeği de pişirir; farkı ocak yaratır. İçindeki bu güçle değiştirebileceğin küçük, somut bir şey var mı? Hiçbiri yoksa bir dolabı boşaltıp yerleştirmek bile ona ocak olabilir.
+      Aynı ateş ormanı da yakar, ekmeği de pişirir; bütün fark, nerede yandığındadır. İçindeki bu güçle değiştirebileceğin küçük, somut bir şey var mı? Aklına gelmiyorsa bir dolabı boşaltıp yeniden yerleştirmek bile iş görür.
     affirmation: Gücümü yıkmaya değil, kurmaya veriyorum.
   - interpretation: >-
-      Her tartışmaya davet edildin diye katılmak zorunda değilsin. Bazen ipi bırakmak, çekişmeyi kazanmaktan daha çok ferahlatır. Bu mesele gününün ne kadarını hak ediyor? Payını ver, kalanını kendine ayır.
+      Çağrıldığın her tartışmaya gitmen şart değil. Bazen ipi bırakmak, çekişmeyi kazanmaktan daha çok ferahlatır. Bu mesele gününün ne kadarını hak ediyor? Payını ver, kalanını kendine ayır.
     affirmation: Neye güç harcayacağıma ben karar veriyorum.

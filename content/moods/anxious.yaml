@@ -12,7 +12,7 @@ signs:
   gemini:
     crystal: fluorite
     interpretation: >-
-      İkizler’in zihni bir soruya on cevap bulur, kaygılıyken onunu da aynı anda dinler. Kafandaki kalabalığı bir kâğıda dök, her sese tek satır ver. Yazıya geçince bazılarının aynı şeyi tekrarladığını görebilirsin.
+      İkizler’in zihni bir soruya on cevap bulur, kaygılıyken hepsini birden dinler. Kafandaki kalabalığı bir kâğıda dök, her sese tek satır ver. Yazıya geçince bazılarının aynı şeyi tekrarladığını görebilirsin.
     affirmation: Aklımdan geçen her şeye inanmak zorunda değilim.
   cancer:
     crystal: moonstone

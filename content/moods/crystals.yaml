@@ -1,11 +1,11 @@
 # A crystal is a symbol to think with, never a remedy: say what it stands for, not what it does.
 # shape: cluster, point, gem, drop or pebble.
 amethyst: {name: Ametist, shape: cluster, color: '#9a68e0', meaning: "Dışarıdan sıradan bir kaya gibi durur, içi mor kristallerle doludur. Gürültünün altında saklı kalan dinginliğin simgesidir."}
-citrine: {name: Sitrin, shape: point, color: '#f0b93e', meaning: "Adını limondan, rengini ikindi güneşinden almış gibidir. Paylaştıkça eksilmeyen neşeyi anlatır."}
+citrine: {name: Sitrin, shape: point, color: '#f0b93e', meaning: "Adını limondan alır, rengi ikindi güneşini andırır. Paylaştıkça eksilmeyen neşeyi anlatır."}
 rose_quartz: {name: Pembe kuvars, shape: point, color: '#eea3bd', meaning: "Rengi bu kadar yumuşakken camı çizecek kadar serttir. Şefkatin güçsüzlük olmadığını hatırlatır."}
 moonstone: {name: Aytaşı, shape: drop, color: '#c4d0f2', meaning: "Mavi ışıltısı ancak onu usulca çevirince görünür. Ay gibi dolup eksilen, yine de hep kendi kalan kalbin simgesidir."}
 lapis: {name: Lacivert taşı, shape: pebble, color: '#3a56cf', meaning: "Altın benekleriyle avuca sığan bir gece göğüdür; nakkaşlar en derin maviyi ondan çıkarırdı. İçtenlikle söylenen sözü simgeler."}
-turquoise: {name: Firuze, shape: drop, color: '#3fc4c4', meaning: "Eskiden uzun yola çıkanlar yüzüğünde, atının koşumunda taşırmış. Sonu görünmeyen yolda güvenle yürümenin simgesidir."}
+turquoise: {name: Firuze, shape: drop, color: '#3fc4c4', meaning: "Eskiden uzun yola çıkanlar onu yüzüğünde, atının koşumunda taşırmış. Sonu görünmeyen yolda güvenle yürümenin simgesidir."}
 carnelian: {name: Kırmızı akik, shape: pebble, color: '#dd6238', meaning: "Yüzyıllarca üstüne isim kazınmış, mühür olmuştur. Sözünün ve isteğinin arkasında durma cesaretini anlatır."}
 tigers_eye: {name: Kaplan gözü, shape: pebble, color: '#b9822e', meaning: "Üzerindeki ışık şeridi, çevirdikçe bir göz gibi kayar. Atılmadan önce durup dikkatle bakmanın simgesidir."}
 smoky_quartz: {name: Dumanlı kuvars, shape: point, color: '#94786a', meaning: "İçine is çökmüş gibi görünse de ışığı geçirir. Ortalık bulanıkken ayağını yere sağlam basmayı simgeler."}
@@ -18,7 +18,7 @@ labradorite: {name: Labradorit, shape: pebble, color: '#4d8fb3', meaning: "İlk 
 obsidian: {name: Obsidyen, shape: point, color: '#4b4466', meaning: "Lavın soğuyup cama dönmüş hâlidir; Çatalhöyük’te ondan ayna yapılmıştır. Ateş dinince kendine dürüstçe bakmayı simgeler."}
 chalcedony: {name: Kalsedon, shape: pebble, color: '#9db6e6', meaning: "Sabah sisi rengindeki bu taşın adı, Kadıköy’ün eski adıyla birlikte anılır. Sesini yükseltmeden kendini anlatabilmenin simgesidir."}
 jet: {name: Oltu taşı, shape: drop, color: '#443c58', meaning: "Erzurum’un dağlarından yumuşak çıkar, elde durdukça parlar. Tane tane çekilen sabrı anlatır."}
-meerschaum: {name: Lületaşı, shape: pebble, color: '#e6dcc8', meaning: "Eskişehir’in derin kuyularından çıkar ama kuruyunca suda yüzecek kadar hafifler. Yükünü bırakmanın simgesidir."}
+meerschaum: {name: Lüle taşı, shape: pebble, color: '#e6dcc8', meaning: "Eskişehir’in derin kuyularından çıkar ama kuruyunca suda yüzecek kadar hafifler. Yükünü bırakmanın simgesidir."}
 sunstone: {name: Güneş taşı, shape: gem, color: '#f08f5c', meaning: "İçindeki bakır pullar en ufak ışıkta kıvılcımlanır. Kimseden ödünç alınmamış, kendine ait ışığı simgeler."}
 amazonite: {name: Amazonit, shape: pebble, color: '#66c7b0', meaning: "Bir ırmağın adını, sığ suların rengini taşır. Kayayla kavga etmeden kendi yatağını bulan akışın simgesidir."}
 fluorite: {name: Florit, shape: gem, color: '#8b86dd', meaning: "Moru da yeşili de aynı gövdede, kat kat taşır. Birbirine karışmış düşünceleri sıraya koymayı simgeler."}
@@ -26,7 +26,7 @@ selenite: {name: Selenit, shape: point, color: '#e4e0f2', meaning: "Çekilen sul
 rhodonite: {name: Rodonit, shape: pebble, color: '#d5708f', meaning: "Gül pembesinin içinden siyah damarlar geçer, onu güzel kılan da budur. İzleriyle birlikte sevilen kalbi anlatır."}
 peridot: {name: Zebercet, shape: gem, color: '#a3c944', meaning: "Kapkara volkan taşlarının içinden filiz yeşili çıkar. Umulmadık yerde beliren tazeliğin simgesidir."}
 opal: {name: Opal, shape: drop, color: '#d9bfe8', meaning: "İçinde bütün renkler gezinir, hiçbiri ötekini bastırmaz. Aynı anda birçok şey hissedebilmeyi simgeler."}
-hematite: {name: Hematit, shape: pebble, color: '#7c8194', meaning: "Çelik grisidir, avuçta göründüğünden ağır çeker. Şimdiye ve buraya atılmış bir çapanın simgesidir."}
+hematite: {name: Hematit, shape: pebble, color: '#7c8194', meaning: "Çelik grisidir, avuçta göründüğünden ağır çeker. Demir atıp olduğun yerde durabilmenin simgesidir."}
 diaspore: {name: Diaspor, shape: gem, color: '#bdb877', meaning: "Milas’ın dağlarından çıkar; gün ışığında yeşile, mum ışığında pembeye çalar. Değişirken de kendin kalmayı anlatır."}
 pearl: {name: İnci, shape: drop, color: '#f0e2dc', meaning: "İstiridye, içine batanı kat kat sedefle sarar. Bir sızıya özenle, zaman tanıyarak yaklaşmanın simgesidir."}
 malachite: {name: Malakit, shape: pebble, color: '#22996a', meaning: "Yeşil halkaları bir ağacın yaşı gibi iç içe dizilir. Her dönemin bir iz bırakıp yerini yenisine vermesini simgeler."}

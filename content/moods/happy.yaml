@@ -18,7 +18,7 @@ signs:
     crystal: amber
     interpretation: >-
       Yengeç mutlu olunca evin bütün ışıkları yanmış gibi olur. Güzel bir ânı daha yaşarken özlemeye başlayanlardan olabilirsin. Onu saklamaya uğraşmadan önce içinde biraz otur; hatıra olmak için bol bol vakti var.
-    affirmation: Mutluluğa kapımı açıyor, onu baş köşeye oturtuyorum.
+    affirmation: Mutluluğa kapımı açıyor, onu başköşeye oturtuyorum.
   leo:
     crystal: sunstone
     interpretation: >-
@@ -32,12 +32,12 @@ signs:
   libra:
     crystal: rose_quartz
     interpretation: >-
-      Terazi, çevresindekiler iyiyse kendini iyi sayar. Bugünkü sevincin ne kadarı yalnızca sana ait, bir yokla. O payı bulunca masana bir çiçek koy ya da sevdiğin şarkıyı aç; bu kez zevk senin zevkin olsun.
+      Terazi, çevresindekiler iyiyse kendini iyi sayar. Bugünkü sevincinin ne kadarı yalnızca sana ait, bir yokla. O payı bulunca masana bir çiçek koy ya da sevdiğin şarkıyı aç; bu kez zevk senin zevkin olsun.
     affirmation: Kendi sevincime de herkesinki kadar yer açıyorum.
   scorpio:
     crystal: garnet
     interpretation: >-
-      Akrep mutluluğunu ortalığa dökmez, nazar değmesin diye derinde tutar. İçinden bir ses “bunun altından ne çıkar” diye soruyorsa ona bugünlük izin ver. Bazı güzel günlerin altında yalnızca güzel bir gün yatar.
+      Akrep mutluluğunu ortalığa dökmez, nazar değmesin diye derinde tutar. İçinden bir ses “bunun altından ne çıkar” diye soruyorsa onu bugünlük izne çıkar. Bazı güzel günlerin altında yalnızca güzel bir gün yatar.
     affirmation: İyi olana şüphe etmeden yaslanabiliyorum.
   sagittarius:
     crystal: amazonite
@@ -58,22 +58,22 @@ signs:
     crystal: opal
     interpretation: >-
       Balık’ta mutluluk suya düşen ışık gibi her yana dağılır. Bugün sıradan bir ezgi, camdaki bir gölge bile içini kabartabilir. Bu hâle bir renk ya da bir şarkı seç; anlatamadığını o anlatsın.
-    affirmation: Sevincin beni baştan başa dolaşmasına izin veriyorum.
+    affirmation: Kendimi sevincin akışına bırakıyorum.
 later:
   - interpretation: >-
       Mutluluk çoğu zaman davulla zurnayla gelmez; çayın tam kıvamında demlendiği bir sabaha sığar. Bugün seninki nereye sığdı? O ânı bulup adını koyarsan, bir dahaki gelişinde onu kapıdan tanıman kolaylaşabilir.
-    affirmation: Küçük sevinçleri görecek kadar uyanığım.
+    affirmation: Küçük sevinçleri gözden kaçırmıyorum.
   - interpretation: >-
       Sevinç, bölüşülünce çoğalan az sayıdaki şeyden biri. İçin bu kadar aydınlıkken birine edeceğin içten bir teşekkür, onun gününe de pencere açabilir. Büyük bir söz gerekmez; fırındaki, duraktaki bir güler yüz yeter.
     affirmation: İçimdeki aydınlığı gönül rahatlığıyla paylaşıyorum.
   - interpretation: >-
-      “Çok güldük, başımıza bir şey gelmesin” diye büyüyenlerimiz çoktur. Oysa gülmenin borcu olmaz. Bugünkü neşeni tahtaya vurmadan, sesini kısmadan yaşamayı dene; onun için kimseye hesap vermen gerekmiyor.
+      “Çok güldük, başımıza bir şey gelmesin” diye büyüyenlerimiz çoktur. Oysa gülmenin borcu olmaz. Bugünkü neşeni nazardan korkmadan, sesini kısmadan yaşamayı dene; onun için kimseye hesap vermen gerekmiyor.
     affirmation: Gülüşümün bir bedeli yok, doya doya gülüyorum.
   - interpretation: >-
-      İyi günler yazdan kurulan kışlıklara benzer. Bugünden bir kavanoz ayır: bir fotoğraf, iki satır, cebine attığın bir yaprak. Canının sıkıldığı bir akşam kapağını açmak hoşuna gidebilir.
+      İyi günler yazdan hazırlanan kışlıklara benzer. Bugünden bir kavanoz ayır: bir fotoğraf, iki satır, cebine attığın bir yaprak. Canının sıkıldığı bir akşam kapağını açmak hoşuna gidebilir.
     affirmation: Güzel günlerimi içimde özenle biriktiriyorum.
   - interpretation: >-
-      Mutluyken insanın yürüyüşü değişir, omuzları iner, diline bir şarkı dolanır. Sevinç bugün senin nerende duruyor? Mutfakta iki adım dans etmek de onu karşılamanın gayet ciddi bir yoludur.
+      Mutluyken insanın yürüyüşü değişir, omuzları iner, diline bir şarkı dolanır. Senin sevincin bugün en çok nereden belli oluyor? Mutfakta iki adım dans etmek de onu karşılamanın gayet ciddi bir yoludur.
     affirmation: Neşeme bütün bedenimle eşlik ediyorum.
   - interpretation: >-
       Bu mutlulukta talihin payı olabilir ama senin de emeğin var. Bir zaman önce verdiğin bir karar, söylediğin bir evet ya da hayır seni buraya getirdi belki. O günkü hâline içinden bir selam gönder.

@@ -12,7 +12,7 @@ signs:
   gemini:
     crystal: opal
     interpretation: >-
-      İkizler önce bir cümleye, bir gülüşe, bitmeyen bir sohbete tutulur. Şimdi de her sözü evirip çevirip yeniden okuyor olabilirsin. Satır aralarını biraz rahat bırak; kalbin, aklın çevirmeden de bu dili anlıyor.
+      İkizler önce bir cümleye, bir gülüşe, bitmeyen bir sohbete tutulur. Şimdi de her sözü evirip çevirip yeniden okuyor olabilirsin. Satır aralarını biraz rahat bırak; kalbin bu dili tercümansız da anlıyor.
     affirmation: Merakla seviyor, kalbimi de dinliyorum.
   cancer:
     crystal: jade
@@ -22,13 +22,13 @@ signs:
   leo:
     crystal: rose_quartz
     interpretation: >-
-      Aslan kalbin burcudur; sen sevince bütün şehir duysun istersin. İçinden büyük sözler, büyük jestler geçiyor olabilir. Arada en süssüz hâlini de ortaya koy; yakınlık çoğu zaman ışıklar sönünce başlar.
+      Aslan kalbin burcudur; sen sevince bütün şehir duysun istersin. İçinden büyük sözler, büyük jestler geçiyor olabilir. Arada en süssüz hâlini de ortaya koy; yakınlık çoğu zaman alkışlar dinince başlar.
     affirmation: En sade hâlimle de sevilmeye değerim.
   virgo:
     crystal: rhodonite
     interpretation: >-
       Başak “seni seviyorum”u çoğu zaman “üstüne bir şey al” diye söyler. Aşkın hesaba gelmeyen dağınıklığı seni hem ürkütüp hem sevindiriyor olabilir. Kendinde kusur aramayı bırak; sevilmek için işe yaraman gerekmiyor.
-    affirmation: Sevgiyi kusursuz olmadan da kabul ediyorum.
+    affirmation: Kusurlarımla birlikte sevilmeye açığım.
   libra:
     crystal: diaspore
     interpretation: >-
@@ -37,7 +37,7 @@ signs:
   scorpio:
     crystal: pearl
     interpretation: >-
-      Akrep sığ suda yüzmez; sevdi mi bütün derinliğiyle sever. Birinin sende bu kadar yer tutması, içinde sınama isteği uyandırabilir. Zırhını bir anda çıkarman gerekmiyor; tek bir düğmesini açmak da yakınlıktır.
+      Akrep sığ suda yüzmez; sevdi mi bütün derinliğiyle sever. Birinin sende bu kadar yer tutması, içinde sınama isteği uyandırabilir. Zırhını bir anda çıkarman gerekmiyor; kalkanını biraz indirmek de yakınlıktır.
     affirmation: Kalbimi kendi hızımda, güvenerek açıyorum.
   sagittarius:
     crystal: sunstone
@@ -53,18 +53,18 @@ signs:
     crystal: turquoise
     interpretation: >-
       Kova’da aşk çoğu zaman dostluk kılığında gelir, adı sonradan konur. Mantığına sığmayan bu hâl seni şaşırtıyor olabilir. Kimsenin tarifine uyması gerekmiyor; yakınlıkla mesafenin sana iyi gelen ölçüsünü kendin bulabilirsin.
-    affirmation: Kendime benzeyen bir sevgiye yer açıyorum.
+    affirmation: Bana benzeyen bir sevgiye yer açıyorum.
   pisces:
     crystal: moonstone
     interpretation: >-
-      Balık âşık olunca bütün şarkılar ondan söz eder. Hayalin, sevdiğinin çevresine ışıktan bir hale çiziyor olabilir. O ışığın bir kısmı senden geliyor, unutma; gözlerin açıkken gördüğün insanı da merak et.
+      Balık âşık olunca bütün şarkılar sevdiğinden söz eder. Hayal gücün, onun çevresine ışıktan bir hale çiziyor olabilir. O ışığın bir kısmı senden geliyor, unutma; gözlerin açıkken gördüğün insanı da merak et.
     affirmation: Kendimi kaybetmeden, derinden seviyorum.
 later:
   - interpretation: >-
-      Aşk insanın gözünü yıkar; her gün geçtiğin sokak bile başka görünür. Bu bakış, kime yönelmiş olursa olsun, senin içinden çıktı. Bugün aynaya da bir kez o gözle bakmayı dene.
+      Aşk insanın bakışını tazeler; her gün geçtiğin sokak bile başka görünür. Bu bakış, kime yönelmiş olursa olsun, senin içinden çıktı. Bugün aynaya da bir kez o gözle bakmayı dene.
     affirmation: İçimdeki sevgiden ben de payımı alıyorum.
   - interpretation: >-
-      Birini severken çoğu zaman onun yanında olduğumuz kişiyi de severiz. Bu duygu sende hangi yanı uyandırdı: daha cesur, daha şakacı, daha yumuşak birini mi? O yan sana ait; onu günün başka saatlerine de çağır.
+      Birini severken çoğu zaman onun yanındaki hâlimizi de severiz. Bu duygu sende hangi yanı uyandırdı: daha cesur, daha şakacı, daha yumuşak birini mi? O yan sana ait; onu günün başka saatlerine de çağır.
     affirmation: Sevginin bende uyandırdıklarına sahip çıkıyorum.
   - interpretation: >-
       Gonca parmakla açılmaz. Bu duygunun adını, yarınını, nereye vardığını hemen bilmek isteyebilirsin. Oysa bugünkü hâli de başlı başına bir şey; sorularını cebine koyup biraz kokusunu duy.

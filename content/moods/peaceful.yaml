@@ -23,7 +23,7 @@ signs:
     crystal: amber
     interpretation: >-
       Güneşe uzanmış bir aslanın kimseye kanıtlayacağı bir şey yoktur. Bugünkü huzurunda da öyle bir Aslan hâli var: sakin, tok, kendinden memnun. Sahne boşken kim olduğunu seyret; o hâlini de çok sevebilirsin.
-    affirmation: Hiçbir şey göstermeden de değerliyim.
+    affirmation: Hiçbir şey kanıtlamadan da değerliyim.
   virgo:
     crystal: clear_quartz
     interpretation: >-
@@ -52,7 +52,7 @@ signs:
   aquarius:
     crystal: chalcedony
     interpretation: >-
-      Kova çoğu zaman yarında yaşar; bugünse aklınla aynı saatte buluşmuşsunuz. Kendi başına kalmak sana yalnızlık gibi değil, açık hava gibi geliyor olabilir. Dünyayı düzeltme işine bir akşamlık ara ver.
+      Kova çoğu zaman yarında yaşar; bugünse aklın da seninle aynı günde. Kendi başına kalmak sana yalnızlık gibi değil, açık hava gibi geliyor olabilir. Dünyayı düzeltme işine bir akşamlık ara ver.
     affirmation: Zihnim açık bir gök gibi, ben de altındayım.
   pisces:
     crystal: amethyst

@@ -27,7 +27,7 @@ signs:
   virgo:
     crystal: selenite
     interpretation: >-
-      Başak üzülünce önce “nerede yanlış yaptım” diye sorar. Ama her hüzün bir hatanın sonucu değildir, her kırık da hemen onarılmak istemez. İçindeki eleştirmeni bugün erken paydos ettir; kendinle bir dostunla konuşur gibi konuş.
+      Başak üzülünce önce “nerede yanlış yaptım” diye sorar. Ama her hüzün bir hatanın sonucu değildir, her kırık da hemen onarılmak istemez. İçindeki eleştirmene bugün erken paydos ettir; kendinle bir dostunla konuşur gibi konuş.
     affirmation: Kendimi düzeltmeye değil, anlamaya çalışıyorum.
   libra:
     crystal: opal
@@ -37,17 +37,17 @@ signs:
   scorpio:
     crystal: smoky_quartz
     interpretation: >-
-      Akrep hiçbir şeyi yarım hissetmez; hüznün de kuyu gibi derin olabilir. O derinlikten korkmaman bir güç. Yine de inerken ipin ucunu güvendiğin birine ver; her şeyi anlatmasan da yukarıda biri olsun.
-    affirmation: Derinime inerken kendimi yalnız bırakmıyorum.
+      Akrep hiçbir şeyi yarım hissetmez; hüznün de deniz gibi derin olabilir. O derinlikten korkmaman bir güç. Yine de güvendiğin birine hâlini haber ver; her şeyi anlatmasan da kıyıda seni bekleyen biri olsun.
+    affirmation: Hüznümün içinde kendimi yalnız bırakmıyorum.
   sagittarius:
     crystal: peridot
     interpretation: >-
-      Yay her derdin içinde bir ders, her gecede bir sabah arar. Bugün bulamıyorsan umudunu yitirdiğin anlamına gelmez. Yolcu da bazen bir handa durup yağmuru seyreder; anlam çıkarmayı sonraya bırakabilirsin.
+      Yay her derdin içinde bir ders, her gecede bir sabah arar. Bugün bulamaman, umudunu yitirdiğin anlamına gelmez. Yolcu da bazen bir handa durup yağmuru seyreder; anlam çıkarmayı sonraya bırakabilirsin.
     affirmation: Bugün yalnızca hissetmem yeterli.
   capricorn:
     crystal: amber
     interpretation: >-
-      Oğlak üzüntüsünü işlerin bitmesine erteler, işler de hiç bitmez. Bugün ona bir ad verdiysen kendine dürüst davrandın demektir. Herkesin yaslandığı duvar olmaya biraz ara ver; senin de yaslanmaya hakkın var.
+      Oğlak üzüntüsünü işler bitene kadar erteler, işler de hiç bitmez. Bugün ona bir ad verdiysen kendine dürüst davrandın demektir. Herkesin yaslandığı duvar olmaya biraz ara ver; senin de yaslanmaya hakkın var.
     affirmation: Güçlü olmaya ara verebilirim.
   aquarius:
     crystal: lapis
@@ -76,5 +76,5 @@ later:
       Kışın çıplak kalan ağaç kurumuş değildir; gücünü köküne çekmiştir. İçine kapandığın, az konuştuğun günler de boşa geçmiyor olabilir. Kendinden çiçek beklemeden, olduğun mevsimde dur.
     affirmation: Kendi mevsimime saygı duyuyorum.
   - interpretation: >-
-      Hüzün insana “kimseye yük olma” diye fısıldar ve bunda pek haklı değildir. Sen nasıl bir yakınının derdini dinlemek istersen, seninkini de dinlemek isteyen çıkabilir. “Bugün pek iyi değilim” demek, başlamak için yeter.
+      Hüzün insana “kimseye yük olma” diye fısıldar ve bunda pek haklı değildir. Bir yakının sana derdini açsa onu yük saymazdın; seni de seve seve dinleyen çıkabilir. “Bugün pek iyi değilim” demek, başlamak için yeter.
     affirmation: Yanımda birini istemek hakkım.

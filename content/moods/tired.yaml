@@ -7,7 +7,7 @@ signs:
   taurus:
     crystal: smoky_quartz
     interpretation: >-
-      Boğa sesini çıkarmadan uzun süre çeker; “yoruldum” diyorsan epey yol gelmişsindir. En verimli tarla bile nadasa bırakılır. Işığı kıs, rahat bir şey giy ve akşamı hiçbir şey ekmeden geçir.
+      Boğa yükünü sesini çıkarmadan, uzun süre taşır; “yoruldum” diyorsan epey yol gelmişsindir. En verimli tarla bile nadasa bırakılır. Işığı kıs, rahat bir şey giy ve akşamı hiçbir şey ekmeden geçir.
     affirmation: Toprak gibi ben de dinlenerek tazeleniyorum.
   gemini:
     crystal: amethyst
@@ -18,7 +18,7 @@ signs:
     crystal: rose_quartz
     interpretation: >-
       Yengeç herkesin tabağını doldurur, sofraya en son kendi oturur. Yorgunluğun biraz da kimsenin görmediği bu kollamalardan birikmiş olabilir. Bugün “bir şey lazım mı” sorusunu kendine sor ve cevabı geçiştirme.
-    affirmation: Bugün bakılma sırası bende.
+    affirmation: Bugün özen görme sırası bende.
   leo:
     crystal: moonstone
     interpretation: >-
@@ -67,14 +67,14 @@ later:
       Sazın teli hep gergin durursa sesi bozulur. Gevşemek, çalmaktan vazgeçmek anlamına gelmez. Omuzlarını, çeneni, avuçlarını bir yokla; boş yere sıktığın ne varsa bir nefeslik bırak.
     affirmation: Gevşemeye izin veriyorum.
   - interpretation: >-
-      Yorgun göze her iş dağ, her söz iğne görünür. Hayatın hakkında büyük hükümler vermek için iyi bir gün olmayabilir. Eskiler boşuna “sabah ola, hayrola” dememiş; meseleleri yastığın dışında bırak.
+      Yorgun göze her iş dağ, her söz iğne görünür. Hayatın hakkında büyük hükümler vermek için iyi bir gün olmayabilir. Eskiler boşuna “sabah ola, hayrola” dememiş; meseleleri yastığa taşıma.
     affirmation: Bugünü olduğu yerde kapatıyorum.
   - interpretation: >-
       Akşam olunca akılda hep yapılamayanlar kalır. Bir de öbür listeyi tut: düşündüğün, hatırladığın, toparladığın, alttan aldığın her şeyi. Neden yorulduğunu görünce kendine kızman zorlaşabilir.
     affirmation: Görünmeyen emeğimi ben görüyorum.
   - interpretation: >-
-      Hamur dinlenirken dışarıdan hiçbir şey olmuyor gibidir; oysa ekmeği ekmek yapan o saattir. Boş durduğun vakti kayıp sayma. Üstüne bir örtü al ve bir süre kimsenin kapağı kaldırmasına izin verme.
-    affirmation: Boş durduğum zaman da kıymetli.
+      Hamur dinlenirken dışarıdan hiçbir şey olmuyor gibidir; oysa ekmeği ekmek yapan o saattir. Boş durduğun vakti kayıp sayma. Sen de üstüne bir örtü al ve bir süre kimseye görünme.
+    affirmation: Dinlenerek geçen vaktim de kıymetli.
   - interpretation: >-
       Eskiden ağır işler imeceyle görülürdü; kimse harmanını tek başına kaldırmazdı. Bugünkü işlerinden hangisinin ucundan başkası tutabilir? Senin yaptığın gibi olmasa da olur.
     affirmation: Yardım istemek beni eksiltmiyor.

@@ -7,7 +7,7 @@ signs:
   taurus:
     crystal: diaspore
     interpretation: >-
-      Boğa için bildiği sedir, bilmediği saraydan rahattır. Kararsızlığın, bir şeyi seçmekten çok bir şeyi bırakmakla ilgili olabilir. İki yolu da sıradan bir salı günü gibi hayal et; hangisinde için genişliyor?
+      Boğa için bildiği sedir, bilmediği saraydan rahattır. Kararsızlığın, bir şeyi seçmekten çok bir şeyi bırakmakla ilgili olabilir. İki yolda da sıradan bir gününün nasıl geçtiğini hayal et; hangisinde için genişliyor?
     affirmation: Kendi hızımda, içime sinerek seçiyorum.
   gemini:
     crystal: clear_quartz
@@ -27,7 +27,7 @@ signs:
   virgo:
     crystal: malachite
     interpretation: >-
-      Başak kusursuz seçeneği arar, her seçenekte de bir pürüz bulur. Artılar ve eksiler listen çoktan dolmuş olabilir. Soruyu değiştir: hangisi hatasız değil, hangisinin kusuruyla daha rahat yaşarım?
+      Başak kusursuz seçeneği arar, her seçenekte de bir pürüz bulur. Artılar ve eksiler listen çoktan dolmuş olabilir. Hangisinin kusursuz olduğunu değil, hangisinin kusuruyla daha rahat yaşayabileceğini sor.
     affirmation: Yeterince iyi bir karar bana yeter.
   libra:
     crystal: carnelian
@@ -57,7 +57,7 @@ signs:
   pisces:
     crystal: labradorite
     interpretation: >-
-      Balık’ın simgesinde iki balık ayrı yönlere yüzer; bu hâl sana yabancı değil. Akıntının senin yerine seçmesini bekliyor olabilirsin. Bir geceyi bir kararı vermiş gibi geçir; sabah içinde ferahlık mı var, sızı mı, ona bak.
+      Balık’ın simgesinde iki balık ayrı yönlere yüzer; bu hâl sana yabancı değil. Akıntının senin yerine seçmesini bekliyor olabilirsin. Bir geceyi, kararını vermiş gibi geçir; sabah içinde ferahlık mı var, sızı mı, ona bak.
     affirmation: Sezgime güveniyor, küreği elime alıyorum.
 later:
   - interpretation: >-
@@ -77,4 +77,4 @@ later:
     affirmation: Hangi yolu seçersem seçeyim, kendi yanımdayım.
   - interpretation: >-
       Aynı ikilemi bir arkadaşın anlatsaydı ona ilk ne sorardın? İnsan başkasının düğümünü daha kolay görür. Meseleni onun ağzından yaz, altına da kendi cevabını ekle.
-    affirmation: Başkalarına sunduğum sağduyu bende de var.
+    affirmation: Başkalarına verdiğim aklı kendimden esirgemiyorum.

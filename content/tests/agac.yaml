@@ -16,7 +16,7 @@ outcomes:
     title: Zeytin
     emblem: olive
     motto: Taşlı yamaçta da gümüş gibi parlarım.
-    text: Az suyla, çok güneşle, kimseden bir şey istemeden büyüdün. Her kıvrımın atlattığın bir kışı anlatır ve hiçbiri seni acılaştırmadı. Kavgayı sevmezsin; dalının neyin simgesi olduğu ortada. Budandığın yerden filiz vermek senin eski huyun.
+    text: Az suyla, çok güneşle, kimseden bir şey istemeden büyüdün. Her kıvrımın, atlattığın bir kışı anlatır ve hiçbiri seni acılaştırmadı. Kavgayı sevmezsin; dalının neyin simgesi olduğu ortada. Budandığın yerden filiz vermek senin eski huyun.
   - key: sogut
     title: Salkım Söğüt
     emblem: willow-tree

@@ -1,5 +1,5 @@
 id: antik-kent
-title: Hangi kadim şehrin ruhusun?
+title: Hangi kadim diyarın ruhusun?
 intro: Bu toprakta nereyi kazsan bir hikâye çıkıyor. Seninki hangi katmanda?
 group: anatolia
 emblem: ancient-columns

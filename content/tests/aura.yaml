@@ -10,7 +10,7 @@ outcomes:
     title: Altın Sarısı
     emblem: sun
     motto: Ben gelince perdeler açılır.
-    text: İnsanlar senin yanında kendilerini daha komik, daha güzel, daha becerikli bulur. Işığını üstüne tutmak yerine etrafa dağıttığın için kimse kıskanamaz da. Ardında bıraktığın renk, ikindi güneşinin mutfak duvarına vurduğu o sarı.
+    text: İnsanlar senin yanında kendilerini daha komik, daha güzel, daha becerikli bulur. Işığını kendine saklamak yerine etrafa dağıttığın için kimse kıskanamaz da. Ardında bıraktığın renk, ikindi güneşinin mutfak duvarına vurduğu o sarı.
   - key: civit
     title: Çivit Mavisi
     emblem: M3 56Q50 8 97 56Q50 104 3 56ZM11 56Q50 94 89 56Q50 18 11 56ZM34 56a16 16 0 1 1 32 0a16 16 0 1 1 -32 0ZM50 45Q50 56 41 56Q50 56 50 67Q50 56 59 56Q50 56 50 45ZM16 37L8.2 22.9L18.5 35.3ZM31.4 29L28.1 13.3L34.3 28.1ZM48.5 26L50 10L51.5 26ZM65.7 28.1L71.9 13.3L68.6 29ZM81.5 35.3L91.8 22.9L84 37Z

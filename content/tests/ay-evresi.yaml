@@ -11,7 +11,7 @@ outcomes:
     title: Yeni Ay
     emblem: M8 50a42 42 0 1 1 84 0a42 42 0 1 1 -84 0ZM10 50a40 40 0 1 0 80 0a40 40 0 1 0 -80 0ZM50 35Q50 50 62 50Q50 50 50 65Q50 50 38 50Q50 50 50 35ZM34 31Q34 36 38 36Q34 36 34 41Q34 36 30 36Q34 36 34 31ZM66 60Q66 65 70 65Q66 65 66 70Q66 65 62 65Q66 65 66 60Z
     motto: Görünmediğim gecelerde de buradayım.
-    text: Sen en güzel işlerini kimse bakmazken başlatırsın. Suskunluğunu durgunluk sananlar, toprağın altındaki tohumu da uyuyor sanır. Boş bir sayfa seni korkutmaz, iştahını açar. Henüz kimseye söylemediğin o niyet var ya, biraz daha yalnız senin kalabilir.
+    text: Sen en güzel işlerini kimse bakmazken başlatırsın. Suskunluğunu durgunluk sananlar, toprağın altındaki tohumu da uyuyor sanır. Boş bir sayfa seni korkutmaz, iştahını açar. Henüz kimseye söylemediğin o niyet var ya, biraz daha sende kalabilir.
   - key: hilal
     title: Hilal
     emblem: M8 50a42 42 0 1 1 84 0a42 42 0 1 1 -84 0ZM9 50a41 41 0 1 0 82 0a41 41 0 1 0 -82 0ZM50 8a42 42 0 0 1 0 84a24 42 0 0 0 0-84ZM40 40Q40 50 48 50Q40 50 40 60Q40 50 32 50Q40 50 40 40Z
@@ -67,7 +67,7 @@ questions:
         weights: { son-dordun: 3, yeni-ay: 1 }
       - label: Bomboş evde ayak sesimin yankılanması
         weights: { yeni-ay: 3, hilal: 1 }
-      - label: Kolilerin üstünde verilen ilk kalabalık sofra
+      - label: Kolilerin üstünde kurulan ilk kalabalık sofra
         weights: { dolunay: 3, son-dordun: 1 }
   - text: Biri “Nasılsın?” diye sordu, hem de gerçekten merak ederek.
     options:

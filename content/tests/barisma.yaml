@@ -20,7 +20,7 @@ outcomes:
     title: Meltem
     emblem: windy-stripes
     motto: Haklı olmaktansa yan yana olalım.
-    text: Gerginliği daha bulut toplanmadan sezer, usulca dağıtırsın. Karşındakinin ne hissettiğini bazen ondan iyi anlatırsın. Nice sofra senin sayende dağılmadı. Gerektiğinde sen de sert es; seni sevenler birkaç uçan peçeteyle gitmez.
+    text: Gerginliği daha bulut toplanmadan sezer, usulca dağıtırsın. Karşındakinin ne hissettiğini bazen ondan iyi anlatırsın. Nice sofra senin sayende dağılmadı. Gerektiğinde sen de sert es; seni sevenler iki peçete uçtu diye masadan kalkmaz.
   - key: gokkusagi
     title: Güneşli Yağmur
     emblem: rainbow-star

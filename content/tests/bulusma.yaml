@@ -25,7 +25,7 @@ outcomes:
     title: Mum Işığında Sofra
     emblem: candles
     motto: Özen, en güzel iltifattır.
-    text: Güzel şeylerin kendiliğinden olmadığını bilirsin; düşünülür, hazırlanılır, ütülenir. Birine vakit ayırdığında ona dünyanın tek insanıymış gibi hissettirirsin. Sıradan bir perşembeyi yıl dönümüne çevirebilirsin. Aynı özeni beklemek de en doğal hakkın.
+    text: Güzel şeylerin kendiliğinden olmadığını bilirsin; düşünülür, hazırlanır, ütülenir. Birine vakit ayırdığında o, kendini dünyanın en kıymetli insanı sanır. Sıradan bir perşembeyi yıl dönümüne çevirebilirsin. Aynı özeni beklemek de en doğal hakkın.
 
 questions:
   - text: Hazırlanman ne kadar sürer?

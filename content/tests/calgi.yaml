@@ -10,7 +10,7 @@ outcomes:
     title: Ney
     emblem: M72 8L84 3L95 14L90 26L85 19L12 92L6 86L79 13ZM54.1 42a1.9 1.9 0 1 0 3.8 0a1.9 1.9 0 1 0 -3.8 0ZM47.1 49a1.9 1.9 0 1 0 3.8 0a1.9 1.9 0 1 0 -3.8 0ZM40.1 56a1.9 1.9 0 1 0 3.8 0a1.9 1.9 0 1 0 -3.8 0ZM33.1 63a1.9 1.9 0 1 0 3.8 0a1.9 1.9 0 1 0 -3.8 0ZM26.1 70a1.9 1.9 0 1 0 3.8 0a1.9 1.9 0 1 0 -3.8 0ZM19.1 77a1.9 1.9 0 1 0 3.8 0a1.9 1.9 0 1 0 -3.8 0ZM28 16Q28 28 37.6 28Q28 28 28 40Q28 28 18.4 28Q28 28 28 16ZM72 59Q72 68 79.2 68Q72 68 72 77Q72 68 64.8 68Q72 68 72 59Z
     motto: İçimi boşalttım, ses oldum.
-    text: Bağırmadan duyulursun. İçinde nereye olduğunu tam bilmediğin bir özlem var ve seni derinleştiren de o. Senden ses almak sabır ister; ilk üfleyişte açılmazsın. Açıldığında ise en gürültülü oda bile susup dinler.
+    text: Bağırmadan duyulursun. İçinde adını tam koyamadığın bir özlem var ve seni derinleştiren de o. Senden ses almak sabır ister; ilk üfleyişte açılmazsın. Açıldığında ise en gürültülü oda bile susup dinler.
   - key: baglama
     title: Bağlama
     emblem: M48 4h4V55C58 62 67 70 67 81C67 92 59 97 50 97C41 97 33 92 33 81C33 70 42 62 48 55ZM46 76a4 4 0 1 0 8 0a4 4 0 1 0 -8 0ZM43 86v2.5h14v-2.5ZM42 7h16v2H42ZM42 12h16v2H42ZM42 17h16v2H42Z

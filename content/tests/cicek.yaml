@@ -14,7 +14,7 @@ outcomes:
   - key: yasemin
     title: Yasemin
     emblem: jasmine
-    motto: Beni görmeden önce duyarsın.
+    motto: Beni görmeden önce kokumu duyarsın.
     text: Kalabalıkta öne atılmazsın; akşam inip sesler azalınca bütün sokak senin olur. Etkin yavaş yayılır ve yıllarca çıkmaz. Sevdiğin yere usul usul sarılır, orayı yuva yaparsın. Birilerinin “o yaz” diye andığı şey aslında sensin.
   - key: kardelen
     title: Kardelen

@@ -15,7 +15,7 @@ outcomes:
     title: Karanfil
     emblem: M50 60L3.7 43.2L9.6 41.2L4.6 35.1L12.5 35L10.1 29.3ZM50 60L11.8 26.9L18 27.3L15.6 19.8L23 22.6L22.9 16.4ZM50 60L25.3 14.8L30.9 17.5L31.5 9.6L37.3 14.9L39.5 9.2ZM50 60L42.4 8.6L46.6 13.1L50 6L53.4 13.1L57.6 8.6ZM50 60L60.5 9.2L62.7 14.9L68.5 9.6L69.1 17.5L74.7 14.8ZM50 60L77.1 16.4L77 22.6L84.4 19.8L82 27.3L88.2 26.9ZM50 60L89.9 29.3L87.5 35L95.4 35.1L90.4 41.2L96.3 43.2ZM42 58H58Q58 70 51.5 73V97h-3V73Q42 70 42 58ZM48 94C34 92 28 82 20 74C34 75 43 83 48 91ZM52 94V91C57 83 66 75 80 74C72 82 66 92 52 94Z
     motto: Elden ele geçtikçe çoğalırım.
-    text: Yelpaze gibi açılır, kat kat seversin. Saray duvarına da teneke saksıya da aynı neşeyle yakışırsın. Vazoda herkes boynunu bükmüşken sen hâlâ dipdirisin. Dayanıklılığını güler yüzünün ardına öyle iyi saklarsın ki kolay sanılır.
+    text: Yelpaze gibi açılır, kat kat seversin. Saray duvarına da teneke saksıya da aynı neşeyle yakışırsın. Vazoda herkes boynunu bükmüşken sen hâlâ dipdirisin. Dayanıklılığını güler yüzünün ardına öyle iyi saklarsın ki herkes işin kolay sanır.
   - key: cintemani
     title: Çintemani
     emblem: M34 20a16 16 0 1 1 32 0a16 16 0 1 1 -32 0ZM43 17a10 10 0 1 0 20 0a10 10 0 1 0 -20 0ZM50 15a5 5 0 1 1 10 0a5 5 0 1 1 -10 0ZM16 50a16 16 0 1 1 32 0a16 16 0 1 1 -32 0ZM25 47a10 10 0 1 0 20 0a10 10 0 1 0 -20 0ZM32 45a5 5 0 1 1 10 0a5 5 0 1 1 -10 0ZM52 50a16 16 0 1 1 32 0a16 16 0 1 1 -32 0ZM61 47a10 10 0 1 0 20 0a10 10 0 1 0 -20 0ZM68 45a5 5 0 1 1 10 0a5 5 0 1 1 -10 0ZM6 78C22 62 34 80 50 74S80 66 94 74C78 74 70 82 52 82S24 70 6 78ZM6 92C22 76 34 94 50 88S80 80 94 88C78 88 70 96 52 96S24 84 6 92Z

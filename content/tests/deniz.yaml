@@ -15,16 +15,16 @@ outcomes:
     title: Ege
     emblem: amphora
     motto: Hallederiz, önce bir otur.
-    text: 'Dibin görünür; sende gizli hesap yok. Mutluluğun tarifini çoktan bulmuşsun: gölge, zeytinyağı, sevdiğin üç beş kişi. Girerken biraz serin gelirsin, alışan çıkmak istemez. Kıyın öyle girintili ki herkese kendine ait bir koy düşer.'
+    text: 'İçin dışın berrak; sende gizli hesap yok. Mutluluğun tarifini çoktan bulmuşsun: gölge, zeytinyağı, sevdiğin üç beş kişi. Suyun ilk anda serin gelir ama alışan kıyından ayrılmaz. Kıyın öyle girintili ki herkese kendine ait bir koy düşer.'
   - key: akdeniz
     title: Akdeniz
     emblem: striped-sun
     motto: Bende yaz kasıma kadar sürer.
-    text: Sıcaklığın ilk adımda belli olur, alışmak gerekmez. Bol seversin, bol koyarsın, bol gülersin. Portakal çiçeği gibi, geldiğin sokağın başından anlaşılır. Hemen arkanda Toroslar gibi bir gurur durduğunu da yeri gelince gösterirsin.
+    text: Sıcaklığın ilk adımda belli olur, alışmak gerekmez. Bol seversin, bol ikram edersin, bol gülersin. Portakal çiçeği gibi, geldiğin daha sokağın başından anlaşılır. Hemen arkanda Toroslar gibi bir gurur durduğunu da yeri gelince gösterirsin.
   - key: marmara
     title: Marmara
     emblem: suspension-bridge
-    motto: Üstüm bir yana akar, altım öbür yana.
+    motto: Yüzeyim bir yana akar, derinim öbür yana.
     text: İki dünyanın arasında durur, ikisini de idare edersin. Herkesin yükü senden geçer, sen yine de akşamüstü altın gibi parlarsın. İçinde aynı anda iki akıntı var, zenginliğin de oradan geliyor. Lodoslu günlerde seferleri iptal edip dinlenmek hakkın.
 
 questions:
@@ -82,7 +82,7 @@ questions:
     options:
       - label: '“Kusura bakma, ancak yazabildim.”'
         weights: { marmara: 3, akdeniz: 1 }
-      - label: '“Kimsen gel, yerimiz var.”'
+      - label: '“Her kimsen gel, yerimiz var.”'
         weights: { akdeniz: 3, marmara: 1 }
       - label: '“Şişeyi atma, zeytinyağı koyarsın.”'
         weights: { ege: 3, karadeniz: 1 }

@@ -25,7 +25,7 @@ outcomes:
     title: Liman
     emblem: anchor
     motto: Kaç yıl geçerse geçsin, anahtar paspasın altında.
-    text: Aranmadın diye hesap tutmaz, geleni kaldığı yerden karşılarsın. Koli taşınacaksa, kedi bakılacaksa, bir kanepe lazımsa adres belli. Dostların uzaklara açılabiliyorsa biraz da dönecek yerleri olduğu için. Senin de demir atmaya hakkın var.
+    text: Aranmadın diye hesap tutmaz, geleni kaldığı yerden karşılarsın. Koli taşınacaksa, kediye bakılacaksa, bir kanepe lazımsa adres belli. Dostların uzaklara açılabiliyorsa biraz da dönecek yerleri olduğu için. Senin de demir atmaya hakkın var.
 
 questions:
   - text: Arkadaşın “Kâkül kestirsem mi?” diye yazdı.

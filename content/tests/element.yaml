@@ -56,7 +56,7 @@ questions:
         weights: { hava: 3, toprak: 1 }
       - label: Anlaşılmaz. Yedi yıl sürer
         weights: { toprak: 3, hava: 1 }
-      - label: Gözlerim dolar ama “Yok bir şey”
+      - label: Gözlerim dolar ama “Yok bir şey” derim
         weights: { su: 3, ates: 1 }
   - text: Hangi ses seni kendine getirir?
     options:

@@ -20,7 +20,7 @@ outcomes:
     title: Gecenin Üçü
     emblem: candle-light
     motto: Dünya susunca kendimi duyuyorum.
-    text: 'Karşı apartmanda yanan o tek ışık sensin. Küçük laflara sabrın az, büyük sorulara vaktin çok. Gündüz kimsenin söyleyemediği şeyler senin yanında söylenir. Bir de şunu bilirsin: üçte dağ görünen, sabah çoğu zaman tepedir.'
+    text: 'Karşı apartmanda yanan o tek ışık sensin. Havadan sudan konuşmaya sabrın az, büyük sorulara vaktin çok. Gündüz kimsenin söyleyemediği şeyler senin yanında söylenir. Bir de şunu bilirsin: üçte dağ görünen, sabah çoğu zaman tepedir.'
   - key: seher
     title: Seher Vakti
     emblem: sunrise

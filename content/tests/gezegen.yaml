@@ -56,9 +56,9 @@ questions:
         weights: { merkur: 3, neptun: 1 }
       - label: Yediye on kala oradayım
         weights: { saturn: 3, venus: 1 }
-      - label: Yedi buçukta, ama değmiş
+      - label: Yedi buçukta gelirim ama beklemeye değer
         weights: { venus: 3, saturn: 1 }
-  - text: Dünyalıların en anlamadığın huyu?
+  - text: Dünyalıların hangi huyunu hiç anlamıyorsun?
     options:
       - label: Beyaz floresan altında oturmaları
         weights: { venus: 3, neptun: 1 }

@@ -16,7 +16,7 @@ outcomes:
     title: Yoktan Var Etmek
     emblem: round-potion
     motto: Elde ne varsa, ondan olur.
-    text: Başkasının eksik gördüğü yerde sen malzeme görürsün. Bayat ekmekten tatlı, bozulan plandan macera, kötü bir yıldan iyi bir hikâye çıkarırsın. Eskiler buna simya derdi ve beceremezdi. Sen salı akşamı, terlikle yapıyorsun.
+    text: Başkasının eksik gördüğü yerde sen malzeme görürsün. Bayat ekmekten tatlı, bozulan plandan macera, kötü bir yıldan iyi bir hikâye çıkarırsın. Eskiler buna simya derdi ve beceremezdi. Sen mutfakta, ayağında terlikle yapıyorsun.
   - key: sukunet
     title: Fırtınayı Dindirmek
     emblem: lotus

@@ -10,7 +10,7 @@ outcomes:
     title: Saklambaç
     emblem: mdi:curtains
     motto: Saklanmak güzel, bulunmak daha güzel.
-    text: 'İçindeki çocuk masanın altında, kendi kurduğu dünyada gayet mutlu. Bugün de kalabalıktan usulca çekilip kendi köşende dolarsın. Gözlemin keskin, hayalin geniş. Yine de kulağın hep ayak seslerinde: seni aramaktan vazgeçmeyenleri çok seversin.'
+    text: 'İçindeki çocuk masanın altında, kendi kurduğu dünyada gayet mutlu. Bugün de kalabalıktan usulca çekilip kendi köşende güç toplarsın. Gözlemin keskin, hayalin geniş. Yine de kulağın hep ayak seslerinde: seni aramaktan vazgeçmeyenleri çok seversin.'
   - key: ucurtma
     title: Uçurtma
     emblem: kite

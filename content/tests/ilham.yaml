@@ -15,7 +15,7 @@ outcomes:
     title: Sabahçı Usta
     emblem: sewing-needle
     motto: İlham beni çalışırken bulur.
-    text: Perinin önlüğü, kulağının arkasında kalemi var. Mucizeye değil, her gün atılan bir ilmeğe inanır. Sen de küçük adımların nasıl dağ ettiğini bilirsin. Başkalarının “yetenek” dediği şeyin kaç sabah ettiğini yalnız ikiniz biliyorsunuz.
+    text: Perinin önlüğü, kulağının arkasında kalemi var. Mucizeye değil, her gün atılan bir ilmeğe inanır. Sen de damlaya damlaya göl olduğunu bilirsin. Başkalarının “yetenek” dediği şeyin kaç sabah ettiğini yalnız ikiniz biliyorsunuz.
   - key: toplayici
     title: Sokak Toplayıcısı
     emblem: basket
@@ -84,7 +84,7 @@ questions:
         weights: { toplayici: 3, usta: 1 }
       - label: Bir de ters çevirip bakarım
         weights: { oyunbaz: 3, baskinci: 1 }
-      - label: Tezgâhı siler, yenisini takarım
+      - label: Tezgâhı siler, yenisine başlarım
         weights: { usta: 3, oyunbaz: 1 }
       - label: On dört saat uyurum
         weights: { baskinci: 3, usta: 1 }

@@ -10,7 +10,7 @@ outcomes:
     title: Terazin
     emblem: scales
     motto: İki kere ölçer, bir kere biçerim.
-    text: Karar vermeden önce konuyu, satıcısından iyi öğrenirsin. Önemsediğin şeye böyle emek verirsin. Sevdiklerin de büyük adımlardan önce hep seni arar. İki kefe eşit geldiğinde hangisinin ağır basmasını dilediğine de bir bak.
+    text: Karar vermeden önce konuyu uzmanından iyi öğrenirsin. Önemsediğin şeye böyle emek verirsin. Sevdiklerin de büyük adımlardan önce hep seni arar. İki kefe eşit geldiğinde hangisinin ağır basmasını dilediğine de bir bak.
   - key: kalp
     title: Kalbin
     emblem: shining-heart
@@ -46,7 +46,7 @@ questions:
         weights: { kalp: 3, akil: 1 }
       - label: Üç kişi görüntülü bağlı
         weights: { divan: 3, kalp: 1 }
-      - label: Elimde metre, musluğu açıp basınca bakıyorum
+      - label: Elimde metre, musluğu açıp suyu yokluyorum
         weights: { akil: 3, ruzgar: 1 }
   - text: Yazı tura attın, para havada.
     options:

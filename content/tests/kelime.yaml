@@ -9,7 +9,7 @@ outcomes:
   - key: yakamoz
     title: Yakamoz
     emblem: sparkles
-    motto: Karanlıkta dokun, parlarım.
+    motto: Bir kürek değsin, parlarım.
     text: Gece denizinde, kürek değince beliren ışıksın. Her an ortada değilsin; doğru insan, doğru saat ve küçük bir kıpırtı gerekir. O zaman öyle bir parlarsın ki gören, fotoğrafını çekemediği için ömür boyu anlatır.
   - key: vefa
     title: Vefa

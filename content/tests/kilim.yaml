@@ -16,7 +16,7 @@ outcomes:
     title: Koçboynuzu
     emblem: M11 5h24v6h-24ZM65 5h24v6h-24ZM5 11h12v6h-12ZM29 11h12v6h-12ZM59 11h12v6h-12ZM83 11h12v6h-12ZM5 17h6v6h-6ZM35 17h12v6h-12ZM53 17h12v6h-12ZM89 17h6v6h-6ZM5 23h6v6h-6ZM17 23h12v6h-12ZM41 23h18v6h-18ZM71 23h12v6h-12ZM89 23h6v6h-6ZM5 29h18v6h-18ZM41 29h18v6h-18ZM77 29h18v6h-18ZM41 35h18v6h-18ZM35 41h30v6h-30ZM29 47h18v6h-18ZM53 47h18v6h-18ZM35 53h30v6h-30ZM41 59h18v6h-18ZM5 65h18v6h-18ZM41 65h18v6h-18ZM77 65h18v6h-18ZM5 71h6v6h-6ZM17 71h12v6h-12ZM41 71h18v6h-18ZM71 71h12v6h-12ZM89 71h6v6h-6ZM5 77h6v6h-6ZM35 77h12v6h-12ZM53 77h12v6h-12ZM89 77h6v6h-6ZM5 83h12v6h-12ZM29 83h12v6h-12ZM59 83h12v6h-12ZM83 83h12v6h-12ZM11 89h24v6h-24ZM65 89h24v6h-24Z
     motto: Yokuş görünce keyfim gelir.
-    text: Bu motif kilime güç ve yiğitlik dileğiyle dokunur. Sen zorluğu kişisel bir davet sayarsın; “yapamazsın” diyenlere içten içe minnettarsın. İnadın kıvrım kıvrım, ama hep ileri bakıyor. Ardından gelenler, açtığın yoldan yürüyor.
+    text: Bu motif kilime güç ve yiğitlik dileğiyle dokunur. Sen zorluğu adına yazılmış bir davet sayarsın; “yapamazsın” diyenlere içten içe minnettarsın. İnadın kıvrım kıvrım, ama hep ileri bakıyor. Ardından gelenler, açtığın yoldan yürüyor.
   - key: su-yolu
     title: Su Yolu
     emblem: M23 8h6v6h-6ZM71 8h6v6h-6ZM17 14h18v6h-18ZM65 14h18v6h-18ZM11 20h12v6h-12ZM29 20h12v6h-12ZM59 20h12v6h-12ZM77 20h12v6h-12ZM5 26h12v6h-12ZM35 26h12v6h-12ZM53 26h12v6h-12ZM83 26h12v6h-12ZM5 32h6v6h-6ZM23 32h6v6h-6ZM41 32h18v6h-18ZM71 32h6v6h-6ZM89 32h6v6h-6ZM17 38h18v6h-18ZM47 38h6v6h-6ZM65 38h18v6h-18ZM11 44h12v6h-12ZM29 44h12v6h-12ZM59 44h12v6h-12ZM77 44h12v6h-12ZM5 50h12v6h-12ZM35 50h12v6h-12ZM53 50h12v6h-12ZM83 50h12v6h-12ZM5 56h6v6h-6ZM23 56h6v6h-6ZM41 56h18v6h-18ZM71 56h6v6h-6ZM89 56h6v6h-6ZM17 62h18v6h-18ZM47 62h6v6h-6ZM65 62h18v6h-18ZM11 68h12v6h-12ZM29 68h12v6h-12ZM59 68h12v6h-12ZM77 68h12v6h-12ZM5 74h12v6h-12ZM35 74h12v6h-12ZM53 74h12v6h-12ZM83 74h12v6h-12ZM5 80h6v6h-6ZM41 80h18v6h-18ZM89 80h6v6h-6ZM47 86h6v6h-6Z
@@ -26,12 +26,12 @@ outcomes:
     title: Hayat Ağacı
     emblem: M47 5h6v6h-6ZM41 11h18v6h-18ZM23 17h6v6h-6ZM47 17h6v6h-6ZM71 17h6v6h-6ZM23 23h12v6h-12ZM47 23h6v6h-6ZM65 23h12v6h-12ZM29 29h12v6h-12ZM47 29h6v6h-6ZM59 29h12v6h-12ZM11 35h6v6h-6ZM35 35h30v6h-30ZM83 35h6v6h-6ZM11 41h12v6h-12ZM47 41h6v6h-6ZM77 41h12v6h-12ZM17 47h12v6h-12ZM47 47h6v6h-6ZM71 47h12v6h-12ZM5 53h6v6h-6ZM23 53h12v6h-12ZM47 53h6v6h-6ZM65 53h12v6h-12ZM89 53h6v6h-6ZM5 59h12v6h-12ZM29 59h42v6h-42ZM83 59h12v6h-12ZM11 65h12v6h-12ZM47 65h6v6h-6ZM77 65h12v6h-12ZM17 71h12v6h-12ZM47 71h6v6h-6ZM71 71h12v6h-12ZM23 77h54v6h-54ZM47 83h6v6h-6ZM35 89h30v6h-30Z
     motto: Köküm dünde, dalım yarında.
-    text: Kökü yerde, ucu gökte duran bu motif sürekliliği anlatır. Sen de günü kurtarmakla yetinmez, geriye ne kalacağını düşünürsün. Eski tarifleri, aile hikâyelerini, unutulan kelimeleri sen taşırsın. Yavaş büyüyorsun, çünkü uzun ömürlü bir şey oluyorsun.
+    text: Kökü yerde, ucu gökte duran bu motif sürekliliği anlatır. Sen de günü kurtarmakla yetinmez, geriye ne kalacağını düşünürsün. Eski tarifleri, aile hikâyelerini, unutulan kelimeleri sen taşırsın. Yavaş büyüyorsun, çünkü ulu ağaçlar böyle büyür.
 
 questions:
   - text: Tezgâhın başına oturdun. İlk hangi yumağa uzanırsın?
     options:
-      - label: Cevizden çıkma kopkoyu kahveye
+      - label: Cevizden çıkma kopkoyu kahverengiye
         weights: { kocboynuzu: 3, su-yolu: 1 }
       - label: Asma yaprağından gelen yeşile
         weights: { hayat-agaci: 3, elibelinde: 1 }

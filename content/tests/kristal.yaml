@@ -16,7 +16,7 @@ outcomes:
     title: Pembe Kuvars
     emblem: mineral-heart
     motto: Yumuşak görünürüm ama camı çizerim.
-    text: 'Kimin çayı kaç şekerli içtiğini, kimin hangi konuda kırıldığını ezbere bilirsin. Şefkatin bir huy olduğu kadar bir karar da: dünya sertleştikçe inadına incelirsin. Başkalarına kurduğun o güzel cümlelerden birini bu akşam aynaya söyle.'
+    text: 'Kimin çayını kaç şekerli içtiğini, kimin hangi konuda kırıldığını ezbere bilirsin. Şefkatin bir huy olduğu kadar bir karar da: dünya sertleştikçe inadına incelirsin. Başkalarına kurduğun o güzel cümlelerden birini bu akşam aynaya söyle.'
   - key: sitrin
     title: Sitrin
     emblem: topaz
@@ -41,7 +41,7 @@ questions:
         weights: { obsidyen: 3, sitrin: 1 }
   - text: Arkadaşın kabinden hiç yakışmayan bir ceketle çıktı.
     options:
-      - label: Aynısını ben de giyerim, gülmekten alamayız
+      - label: Aynısını ben de giyerim, gülmekten kırılırız
         weights: { sitrin: 3, obsidyen: 1 }
       - label: '“Çıkar onu.”'
         weights: { obsidyen: 3, ametist: 1 }

@@ -15,7 +15,7 @@ outcomes:
     title: Martı
     emblem: seagull
     motto: Simidin yarısı zaten benimdi.
-    text: İstediğini yüksek sesle ister, çoğunlukla da havada kaparsın. Lodos başkalarının seferini iptal eder, senin keyfini getirir. Hem denizin hem şehrin dilini bilirsin. Biraz gürültücü olduğun doğru; ama sensiz manzara eksik kalıyor.
+    text: İstediğini yüksek sesle ister, çoğunlukla da havada kaparsın. Lodos başkalarının seferini iptal eder, senin keyfini yerine getirir. Hem denizin hem şehrin dilini bilirsin. Biraz gürültücü olduğun doğru; ama sensiz manzara eksik kalıyor.
   - key: serce
     title: Serçe
     emblem: mdi:bird

@@ -58,15 +58,15 @@ questions:
         weights: { anka: 3, sehrazat: 1 }
       - label: Suyu verir, hayat hikâyesini alırım
         weights: { sehrazat: 3, anka: 1 }
-  - text: Yola ne ile çıkarsın?
+  - text: Yola nasıl çıkarsın?
     options:
-      - label: İnatçı ama sevimli bir eşek
+      - label: İnatçı ama sevimli bir eşekle
         weights: { keloglan: 3, sehrazat: 1 }
       - label: Kendi kanatlarım var, sağ olun
         weights: { anka: 3, sahmeran: 1 }
-      - label: Uçan halı, bol minderli
+      - label: Bol minderli bir uçan halıyla
         weights: { sehrazat: 3, keloglan: 1 }
-      - label: Kimsenin bilmediği yeraltı geçidinden
+      - label: Kimsenin bilmediği bir yer altı geçidinden
         weights: { sahmeran: 3, anka: 1 }
   - text: Masalın kötüsü yakalandı. Cezası ne olsun?
     options:

@@ -10,12 +10,12 @@ outcomes:
     title: İlkbahar
     emblem: butterfly-flower
     motto: Cemre önce bana düşer.
-    text: 'Sende hep bir şeyler filizleniyor: yeni bir merak, yeni bir kurs, yeri değişmiş bir koltuk. Aynı gün hem açar hem yağarsın. Erik ağacı gibi, ayaz ihtimaline rağmen çiçeklenirsin. Dünya her yıl senin gibiler yüzünden yeniden başlıyor.'
+    text: 'Sende hep bir şeyler filizleniyor: yeni bir merak, yeni bir kurs, yeri değişmiş bir koltuk. Aynı gün hem açar hem yağarsın. Erik ağacı gibi, ayaz ihtimaline rağmen çiçeklenirsin. Dünya her yıl senin gibiler sayesinde yeniden başlıyor.'
   - key: yaz
     title: Yaz
     emblem: watermelon
     motto: Günler uzun, kapılar açık.
-    text: Hayatı bekletmeden, suyu dirseğinden aka aka yaşarsın. Yanında insanlar saatini, ayakkabısını ve resmiyetini bir kenara bırakır. Cömertliğin hesap bilmez. Çoğu kişinin en sevdiği fotoğrafta ya sen varsın ya da fotoğrafı sen çekmişsin.
+    text: Hayatı sulu bir şeftali gibi, bekletmeden ısırırsın. Yanında insanlar saatini, ayakkabısını ve resmiyetini bir kenara bırakır. Cömertliğin hesap bilmez. Çoğu kişinin en sevdiği fotoğrafta ya sen varsın ya da fotoğrafı sen çekmişsin.
   - key: sonbahar
     title: Sonbahar
     emblem: maple-leaf

@@ -24,7 +24,7 @@ outcomes:
   - key: tekne
     title: Yüzen Ev
     emblem: sailboat
-    motto: Manzaram değişmezse ben soluyorum.
+    motto: Manzaram değişmezse solarım.
     text: Senin için yuva, çaydanlığın nerede kaynıyorsa orasıdır. Hafif yaşar, çabuk alışır, güzel vedalaşırsın. Her limanda seni hatırlayan biri var. Demir atmaktan korkmazsın, yeter ki zincirin ucu sende olsun.
 
 questions:

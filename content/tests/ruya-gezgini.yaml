@@ -21,7 +21,7 @@ outcomes:
     title: Kâşif
     emblem: compass
     motto: Haritada olmayan şehirlerde adresim var.
-    text: Hiç gitmediğin bir kentin ara sokaklarını rüyalarından ezbere biliyorsun. Evinde fazladan bir oda bulmak, senin için sıradan bir salı gecesi. Gündüz sığamadığın merak, gece kanat takıyor. O meraka uyanıkken de küçük bir gezi borcun var.
+    text: Hiç gitmediğin bir kentin ara sokaklarını rüyalarından ezbere biliyorsun. Evinde fazladan bir oda bulmak, senin için olağan bir şey. Gündüze sığmayan merakın gece kanat takıyor. O meraka uyanıkken de küçük bir gezi borcun var.
   - key: dedektif
     title: Dedektif
     emblem: magnifying-glass
@@ -43,7 +43,7 @@ questions:
     options:
       - label: Burnumda tanıdık bir kokuyla öylece yatarım
         weights: { arsivci: 3, yonetmen: 1 }
-      - label: O yerin gerçekte olup olmadığını ararım
+      - label: O yerin gerçekte olup olmadığını araştırırım
         weights: { kasif: 3, arsivci: 1 }
       - label: Unutmadan üç anahtar kelime yazarım
         weights: { dedektif: 3, kasif: 1 }

@@ -9,10 +9,10 @@ outcomes:
   - key: baykus
     title: Baykuş
     emblem: owl
-    motto: Karanlık, gözü alışana kadar karanlıktır.
+    motto: Karanlık, göz alışana kadar karanlıktır.
     text: Sana teselli yetmez, işin aslını bilmek istersin. Rehberin bu yüzden lafı uzatmayan, gece gören biri. Başını çevirip olaya kimsenin bakmadığı yerden bakmayı ondan öğrenmiş gibisin. Acele etmediğinde neredeyse hiç yanılmıyorsun.
   - key: geyik
-    title: Ala Geyik
+    title: Alageyik
     emblem: stag-head
     motto: Kalbim ürkek, adımım doğru.
     text: 'Masallarda geyik avcıyı peşine takar, onu bambaşka biri olacağı yere götürür. Sen de zorla bir adım atmaz, güzelliğin ardından dağlar aşarsın. Hassaslığın en iyi pusulan: bir yerde içinin daralması, sana yeterli bir cevap.'

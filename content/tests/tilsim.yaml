@@ -54,7 +54,7 @@ questions:
         weights: { yonca: 3, nazar-boncugu: 1 }
       - label: İki aktarmalı gizli bir yol biliyorum
         weights: { anahtar: 3, kirmizi-ip: 1 }
-      - label: Eve kadar telefonda biriyle yürürüm
+      - label: Telefonda biriyle konuşa konuşa eve yürürüm
         weights: { kirmizi-ip: 3, anahtar: 1 }
       - label: Yanımdakileri aydınlık bir yere toplarım
         weights: { nazar-boncugu: 3, yonca: 1 }
@@ -68,7 +68,7 @@ questions:
         weights: { anahtar: 3, nazar-boncugu: 1 }
       - label: '“Kaybolursan tadını çıkar!”'
         weights: { yonca: 3, anahtar: 1 }
-  - text: Hıdrellez gecesi gül dibine ne çizersin?
+  - text: Hıdırellez gecesi gül dibine ne çizersin?
     options:
       - label: Kendi atölyemin kapısını
         weights: { anahtar: 3, yonca: 1 }

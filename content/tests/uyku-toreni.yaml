@@ -25,7 +25,7 @@ outcomes:
     title: Minder Kedisi
     emblem: cat
     motto: Dertler sabah da orada, ben şimdi yokum.
-    text: 'Vapurda, misafirlikte, cümlenin ortasında uyuyabilirsin. Bunun altında imrenilecek bir bilgelik yatıyor: elinden geleni yapıp gerisini bırakmayı biliyorsun. Yanında insanların omuzları iner. Üstüne bir hırka örten de hep bulunur.'
+    text: 'Vapurda, misafirlikte, cümlenin ortasında uyuyabilirsin. Bunun altında imrenilecek bir bilgelik yatıyor: elinden geleni yapıp gerisini bırakmayı biliyorsun. Yanında herkes gevşer. Üstüne bir hırka örten de hep bulunur.'
 
 questions:
   - text: Saat on bir buçuk. Durum raporu?

@@ -6,7 +6,7 @@ cards:
     essence: dolup taşan bir gönül
     upright: Kupa öyle dolu ki suyu kenarlarından taşıyor. Bu kart, kalbin yumuşadığı anları anlatır. Gözünü dolduran, içini ısıtan ne varsa saklamadan yaşayabilirsin.
     love: Sevgi önce insanın kendi içinde kaynar, sonra akacak yer bulur. İçinden geçen güzel sözü bekletmeden söyle.
-    energy: İlk yağmurdan sonraki toprak gibi taze ve alıcı. Müzik, su sesi ya da içten bir sarılma seni doldurabilir.
+    energy: İlk yağmurdan sonraki toprak gibi taze ve alıcı. Müzik, su sesi ya da içten bir sarılma gönlünü doyurabilir.
     question: Son günlerde kalbini ne yumuşattı?
   - id: 37
     name: Kupa İkilisi
@@ -27,7 +27,7 @@ cards:
   - id: 39
     name: Kupa Dörtlüsü
     keywords: [durgunluk, isteksizlik, fark etmek]
-    essence: hiçbir şeye heves edememe hâli
+    essence: hevesin durulduğu günler
     heavy: true
     upright: Yerdeki üç kupaya dalan göz, bulutun uzattığı dördüncüyü kaçırır. Canının bir şey istememesi de sana bir şey söyler. Kendini zorlama, yalnızca arada başını kaldır.
     love: Alışkanlık, yakındaki güzelliği görünmez kılabilir. Eksik olanı düşünürken sessizce sunulan ilgiyi de gözden kaçırma.
@@ -75,12 +75,12 @@ cards:
     upright: Dokuz kupa rafta yan yana parlıyor. Bugün sıradan gelen bazı şeyler, bir zamanlar dileğindi. Arkana yaslanıp bunun keyfini sürmeye hakkın var.
     love: Seni neyin mutlu ettiğini bilmek, sevilmeyi de kolaylaştırır. Hoşuna gideni söyle, kendini şımartmayı kimseye bırakma.
     energy: Güzel bir yemeğin ardından gelen rehavet. Küçük bir keyfi, araya iş sıkıştırmadan sonuna kadar yaşa.
-    question: Eski dileklerinden hangisinin içinde yaşıyorsun?
+    question: Eski dileklerinden hangisi çoktan gerçek oldu?
   - id: 45
     name: Kupa Onlusu
     keywords: [huzur, birliktelik, gönül bağı]
     essence: sevdiklerinle aynı göğün altında olmanın huzuru
-    upright: Küçük bir evin üstünde kupalardan bir gökkuşağı. Mutluluk çoğu zaman olaysız bir akşama benzer. Ailen, doğduğun ev kadar gönlünle seçtiğin insanlardır.
+    upright: Küçük bir evin üstünde kupalardan bir gökkuşağı. Mutluluk çoğu zaman olaysız bir akşama benzer. Gönlünle seçtiğin insanlar da ailendir.
     love: Kusursuz bir tabloya benzemesi gerekmiyor. Küsüp barışabildiğin, yan yana susabildiğin yerde sevgi kök salmış demektir.
     energy: Herkes eve dönmüş, çay demlenmiş gibi bir iç rahatlığı. Güvende hissettiğin insanların yakınında dinlen.
     question: Senin için mutlu bir akşam neye benziyor?
@@ -88,10 +88,10 @@ cards:
     name: Kupa Prensi
     keywords: [duyarlılık, hayal, şaşırmak]
     essence: şaşırmayı bilen bir kalp
-    upright: Prens kupasına bakar, içinden bir balık başını uzatır; o da gülümseyip dinler. Tuhaf bir fikir ya da yersiz görünen bir duygu kıymetli olabilir. Saçma demeden önce ona bir dakika ver.
+    upright: Prens kupasına bakar, içinden bir balık başını uzatır; o da gülümseyip dinler. Tuhaf bir fikir ya da yersiz görünen bir duygu kıymetli olabilir. “Saçma” demeden önce ona bir dakika ver.
     love: Utangaç, acemi, içten bir ilgi. Duygunu kusursuz cümlelerle anlatman gerekmez; yanakların kızarsa da olur.
-    energy: Suya düşen ışık gibi oynak ve ince. Karalamak, mırıldanmak, hayale dalmak ona iyi gelir.
-    question: Saçma bulup geçtiğin hangi his dinlenmeyi hak ediyor?
+    energy: Suya düşen ışık gibi kıpır kıpır ve ince. Karalamak, mırıldanmak, hayale dalmak ona iyi gelir.
+    question: Saçma bulup geçtiğin hangi duyguna kulak verebilirsin?
   - id: 47
     name: Kupa Şövalyesi
     keywords: [incelik, davet, romantizm]
@@ -107,7 +107,7 @@ cards:
     upright: Kraliçe denizin kıyısında oturur; dalgayı duyar ama ona kapılmaz. Derinden hissetmek bir yetenektir. Başkasının derdini dinlerken kendi kıyında kalabilirsin.
     love: Anlamak, sevmenin en sessiz biçimi. Herkesin hâlini soran sensen, kendi hâlinin sorulmasına da izin ver.
     energy: Sünger gibi, çevresindeki duyguyu emen bir hâl. Gün biterken hangisinin sana ait olduğunu ayırmak ferahlatır.
-    question: Bugün kendi hâlini hatırını sordun mu?
+    question: Bugün kendi hatırını sordun mu?
   - id: 49
     name: Kupa Kralı
     keywords: [olgunluk, sükûnet, hoşgörü]

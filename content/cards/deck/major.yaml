@@ -13,7 +13,7 @@ cards:
     keywords: [niyet, beceri, odak]
     essence: niyeti işe dönüştürme gücü
     upright: Büyücü’nün önünde dört araç durur ve dördü de zaten onundur. Eksik sandığın şeylerin çoğu elinin altında olabilir. Bütün marifet, onları tek bir niyetin çevresinde toplamakta.
-    love: Sözün sevgide sandığından daha etkili. Anlaşılmayı beklediğin şeyi açıkça söylemek, en ince imadan daha çok kapı açar.
+    love: Sevgide tek bir sözün bile hükmü büyüktür. Anlaşılmayı beklediğin şeyi açıkça söylemek, en ince imadan daha çok kapı açar.
     energy: Dağılınca ılık, bir noktada toplanınca yakıcı olan gün ışığını düşün. Gücünü on işe bölmek yerine birine vermeyi dene.
     question: Elinde olduğu hâlde kullanmadığın hangi becerin var?
   - id: 2
@@ -54,7 +54,7 @@ cards:
     essence: gönülden yapılan bir seçim
     upright: Âşıklar aşk kadar seçimi de anlatır. Bir şeye bütün kalbinle evet demek, başka şeylerden vazgeçmeyi göze almaktır. Aklınla gönlünün el sıkıştığı yere bak.
     love: Olduğun gibi görünmek ve öyle de sevilmek. Bu kart, yakınlığın bir kez bulunup bırakılmadığını, her gün yeniden seçildiğini hatırlatır.
-    energy: İstediğinle yaptığın aynı yöne bakınca yorgunluk bile tatlı gelir. Gönülsüz verdiğin evetlerin ne kadar güç aldığını fark et.
+    energy: İstediğinle yaptığın aynı yöne bakınca yorgunluk bile tatlı gelir. Gönülsüz verdiğin evetlerin seni ne kadar yorduğunu fark et.
     question: Hangi seçimin sana en çok benziyor?
   - id: 7
     name: Savaş Arabası
@@ -78,21 +78,21 @@ cards:
     essence: kendi fenerinle yürümenin dinginliği
     upright: Ermiş’in feneri bütün yolu göstermez, bir sonraki adımı aydınlatır. Kalabalıktan uzaklaşması küslükten değildir; kendi sesini duymak ister. Sen de kendine böyle bir tenhalık ayırabilirsin.
     love: Kendi başına kalabilen kalp, yakınlığı da daha rahat yaşar. Biraz alan istemek sevginin azaldığını göstermez.
-    energy: Kısık ateşte yanan bir kandil gibi az ama berrak. Bildirimsiz geçen yarım saat, uzun bir sohbetten daha çok dinlendirebilir.
+    energy: Fitili kısılmış bir kandil gibi, az ama berrak bir ışık. Bildirimsiz geçen yarım saat, uzun bir sohbetten daha çok dinlendirebilir.
     question: Herkes sustuğunda aklında hangi soru kalıyor?
   - id: 10
     name: Kader Çarkı
     keywords: [döngü, değişim, akış]
     essence: dönüp duran hayatın akışı
-    upright: Çark döner; yukarısı da aşağısı da konaklanan birer duraktır. Her şey senin elinde olmadığına göre her şey senin suçun da değil. Çarkın göbeği gibi, değişimin ortasında sakin kalan yerini ara.
+    upright: Çark döner; yukarısı da aşağısı da gelip geçilen birer duraktır. Her şey senin elinde olmadığına göre her şey senin suçun da değil. Çarkın göbeği gibi, değişimin ortasında sakin kalan yerini ara.
     love: Sevginin de mevsimleri var. İlişkilerinde dönüp dolaşıp karşına çıkan bir sahne varsa, bu kez kendi repliğini değiştirmeyi deneyebilirsin.
     energy: Gelgitli bir enerji. Yükseldiğinde yol al, çekildiğinde kıyıda otur; ikisi de aynı denizin hâli.
     question: Hayatında hangi döngüyü artık uzaktan tanıyorsun?
   - id: 11
     name: Adalet
     keywords: [denge, dürüstlük, hakkaniyet]
-    essence: olanı olduğu gibi tartma dürüstlüğü
-    upright: Adalet bir elinde terazi tutar, gözünü de gerçekten kaçırmaz. Olan bitende kendi payını ne büyütmeni ne küçültmeni ister. Hakkını teslim etmen gerekenler arasında sen de varsın.
+    essence: dürüstçe tutulan bir terazi
+    upright: Adalet bir elinde terazi tutar, gözünü de hakikatten kaçırmaz. Olan bitende kendi payını ne büyütmeni ne küçültmeni ister. Hakkını teslim etmen gerekenler arasında sen de varsın.
     love: Hep aynı kişi arıyor, hep aynı kişi alttan alıyorsa terazi yorulur. Verdiğinle aldığına, çetele tutmadan ama dürüstçe bak.
     energy: Serin ve ayık bir hâl. Gününün ne kadarı mecburiyete, ne kadarı sana gidiyor; hafif kalan kefeye küçük bir şey ekle.
     question: Aynı şeyi bir dostun yaşasa ona ne derdin?
@@ -129,7 +129,7 @@ cards:
     heavy: true
     upright: Dikkatle bakarsan karttaki zincirin açık olduğunu görürsün. Şeytan, iyi gelmediğini bile bile dönüp durduğumuz şeyleri anlatır. Kendini suçlamadan, o alışkanlığın hangi ihtiyacını karşıladığını sorabilirsin.
     love: Tutku baş döndürür, ama yanında rahat nefes alabildiğin sevgi başkadır. Özlemle kaybetme korkusunu birbirinden ayırmaya çalış.
-    energy: Bir kez daha, biraz daha diyen huzursuz bir iştah. Elin kendiliğinden telefona gittiğinde, aslında ne aradığına bir bak.
+    energy: Hep “biraz daha” diyen huzursuz bir iştah. Elin kendiliğinden telefona gittiğinde, aslında ne aradığına bir bak.
     question: Seni tutan şeyi sen de tutuyor olabilir misin?
   - id: 16
     name: Kule
@@ -151,10 +151,10 @@ cards:
   - id: 18
     name: Ay
     keywords: [rüyalar, belirsizlik, hayal gücü]
-    essence: yarı aydınlıkta yol bulma hâli
+    essence: yarı aydınlıkta yol bulmak
     heavy: true
-    upright: Ay ışığında tanıdık yollar bile başka görünür, gölgeler boyundan büyük düşer. Her şeyi hemen netleştirmek zorunda değilsin. Bildiğinle kurduğunu ayır, gerisini sabaha bırak.
-    love: Sessizlikleri zihnin kendi hikâyeleriyle doldurabilir. Bir bakıştan uzun anlamlar çıkarmadan önce gerçekte ne duyduğunu hatırla.
+    upright: Ay ışığında tanıdık yollar bile başka görünür, gölgeler boyundan büyük düşer. Her şeyi hemen netleştirmek zorunda değilsin. Bildiğinle kafanda kurduğunu ayır, gerisini sabaha bırak.
+    love: Zihnin, sessizlikleri kendi hikâyeleriyle doldurabilir. Bir bakıştan uzun anlamlar çıkarmadan önce gerçekte ne duyduğunu hatırla.
     energy: Çevresindeki her şeyi içine çeken, düşlü bir hâl. Uyanınca aklında kalanları yazmak, bu sise bir biçim verebilir.
     question: Kaygının anlattıklarından hangisini gerçekten biliyorsun?
   - id: 19

@@ -6,14 +6,14 @@ cards:
     essence: ekilmeyi bekleyen bir tohum
     upright: Bahçe kapısının üstünde altın bir tohum parlıyor. Büyük şeyler, elle tutulur küçük bir başlangıçtan büyür. Niyetine takvimde bir gün, masanda bir yer ayır.
     love: Güven, küçük ve düzenli davranışlarla filizlenir. Vaktinde gelmek, söyleneni hatırlamak da birer sevgi sözüdür.
-    energy: Çıplak ayakla toprağa basmak gibi. Ellerinle yaptığın basit bir iş seni şimdiye getirebilir.
+    energy: Çıplak ayakla toprağa basmak gibi. Ellerinle yaptığın basit bir iş aklını bugüne döndürebilir.
     question: Bugün ekebileceğin en küçük tohum ne?
   - id: 65
     name: Tılsım İkilisi
     keywords: [esneklik, öncelik, ritim]
     essence: iki işi birden çevirme telaşı
     upright: İki tılsım, sonsuz bir kurdelenin içinde dönüp duruyor. Denge, küçük düzeltmelerle sürüp giden bir danstır. Her şeye aynı gün yetişmen gerekmiyor.
-    love: Koşturmanın içinde sevgiye çoğu zaman artan vakit kalır. Kısa da olsa bölünmemiş bir zaman ayırmayı dene.
+    love: Koşturmanın içinde sevgiye çoğu zaman artakalan vakit düşer. Kısa da olsa bölünmemiş bir zaman ayırmayı dene.
     energy: Bir inip bir çıkan, kıvrak bir ritim. İki iş arasına koyduğun birkaç dakikalık boşluk başının dönmesini önler.
     question: Elindekilerden hangisini bir süre yere bırakabilirsin?
   - id: 66
@@ -31,15 +31,15 @@ cards:
     heavy: true
     upright: Dört tılsım kilit altında, güvende ama kıpırtısız. Emekle edindiğini korumak istemen çok doğal. Yine de sıkılı bir avuca yeni bir şey konamaz.
     love: Kaybetme korkusu, sarılmayı sıkmaya çevirebilir. Biraz gevşediğinde yerinde kalan şey, sana gerçekten güven verir.
-    energy: Tutulmuş bir nefes gibi. Avuçlarını aç, uzun bir soluk ver; her şeyi denetlemediğin bir saat dene.
+    energy: Tutulmuş bir nefes gibi. Avuçlarını aç, uzun bir soluk ver; bir saatliğine işleri oluruna bırak.
     question: Kendini güvende hissetmen için gerçekte ne gerekiyor?
   - id: 68
     name: Tılsım Beşlisi
     keywords: [dışarıda kalmak, destek, sığınak]
-    essence: sıcak bir kapı arama hâli
+    essence: soğukta sıcak bir kapı aramak
     heavy: true
     upright: Dışarıda kar yağıyor, hemen yanı başta ise ışıklı bir pencere var. İnsan zorlanırken yardımın ne kadar yakın olduğunu göremeyebilir. Kapıyı çalmak kimseyi küçültmez.
-    love: Kalabalıkta da, bir ilişkinin içinde de üşüdüğün olur. Yakınlığa ihtiyacım var demek, yük olmak değildir.
+    love: Kalabalıkta da, bir ilişkinin içinde de üşüdüğün olur. “Yakınlığa ihtiyacım var” demek, yük olmak değildir.
     energy: Sobası geç yanan bir ev gibi. Kendinden çok şey beklemeden sıcağa, çorbaya, tanıdık bir sese yaklaş.
     question: Hangi desteği istemeyi erteliyorsun?
   - id: 69
@@ -53,7 +53,7 @@ cards:
   - id: 70
     name: Tılsım Yedilisi
     keywords: [sabır, olgunlaşma, gözden geçirmek]
-    essence: meyvenin olgunlaşmasını bekleme sabrı
+    essence: meyveyi dalında bekleyen sabır
     upright: Yedi meyve dalında, ağır ağır güneş topluyor. Büyümenin çoğu gözle görülmez. Durup hangi dalın emeğine karşılık verdiğine bakmak da bahçe işidir.
     love: Yakınlık kendi hızında olgunlaşır. Her gün kökünü yoklamak yerine, bir mevsimde nereden nereye geldiğine bak.
     energy: Mayalanan hamur gibi ağır ve derinden. Sonuç görmediğin günleri boşa geçmiş sayma.
@@ -95,7 +95,7 @@ cards:
     keywords: [istikrar, güvenilirlik, sebat]
     essence: ağır ama şaşmayan adımlar
     upright: Destenin en yavaş şövalyesi, tarlayı sonuna kadar süren de odur. Başkasının hızı senin ölçün olamaz. Gösterişsiz bir düzenle de çok yol alınır.
-    love: Havai fişeği yoktur ama dediği saatte kapıdadır. Sakinliği sıkıcılıkla karıştırmadan, güvenilir olanın kıymetini gör.
+    love: Bu şövalye büyük laflar etmez ama dediği saatte kapıdadır. Sakinliği sıkıcılıkla karıştırmadan, güvenilir olanın kıymetini gör.
     energy: Uzun yola ayarlı, düzgün bir tempo. Rutinin seni taşısın; arada küçük bir kaçamak da ekle.
     question: Yavaş da olsa hangi yolda ilerliyorsun?
   - id: 76
@@ -103,14 +103,14 @@ cards:
     keywords: [özen, beceriklilik, sıcak yuva]
     essence: elle tutulur bir özen
     upright: Bu kraliçenin sevgisi kaynayan tencerede, sulanmış sardunyada görünür. Hayatı yaşanır kılan emeğin çoğu fark edilmez. Sen kendininkini fark et ve o sofrada kendine de yer aç.
-    love: Aç mısın, üşüdün mü diye sormak da ilanıaşktır. Kendi sevgi dilini tanı; sana nasıl bakılmasını istediğini de anlat.
+    love: “Aç mısın, üşüdün mü” diye sormak da ilanıaşktır. Kendi sevgi dilini tanı; sana nasıl bakılmasını istediğini de anlat.
     energy: Güneşte ısınmış taş gibi sakin bir sıcaklık. Oturarak yenen bir yemek, temiz bir çarşaf seni yenileyebilir.
     question: Kendini misafirin gibi ağırlasan ne yapardın?
   - id: 77
     name: Tılsım Kralı
     keywords: [sağlamlık, cömertlik, gönül tokluğu]
-    essence: yeterince var diyebilmenin güveni
+    essence: gönül tokluğunun verdiği güven
     upright: Kral bağını yıllar içinde, asma asma kurmuştur. Artık kimseye bir şey kanıtlaması gerekmez. Senin için yeterli olanın ne olduğunu bilmek, en sağlam dayanağındır.
     love: Sırtını yaslayabildiğin sevgi, kendini zamanla gösterir. Birine verebileceğin en değerli şey, acele etmeden yanında olmandır.
     energy: Hasat sonrası gibi tok ve ağırbaşlı. Yeni bir hedef koymadan önce kurduğun düzenin içinde biraz otur.
-    question: Senin için yeterli ne demek?
+    question: Sana ne kadarı yeter?

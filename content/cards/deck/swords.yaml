@@ -22,16 +22,16 @@ cards:
     keywords: [kırgınlık, dürüstlük, teselli]
     essence: adı konmayı bekleyen bir kırgınlık
     heavy: true
-    upright: Yağmurun altında bir kalp. Bu kart yeni bir acı getirmez; içinde kalmış bir sözü ya da sızıyı tanır. Canım yandı diyebilmek, hafiflemenin başladığı yerdir.
-    love: Kırılman, değer verdiğin içindi. Kendine abartıyorsun demeden, o kırgınlığa bir dostuna davranır gibi davran.
-    energy: Boşalmak isteyen bir bulut gibi. Yazmak, anlatmak ya da ağlamak göğsündeki ağırlığa yol verebilir.
+    upright: Yağmurun altında bir kalp. Bu kart yeni bir acı getirmez; içinde kalmış bir sözü ya da sızıyı tanır. “Canım yandı” diyebilmek, hafiflemenin başladığı yerdir.
+    love: Kırılman, değer verdiğin içindi. Kendine “abartıyorsun” deme; kırgın bir dostunu nasıl dinlersen kendini de öyle dinle.
+    energy: Yağmak isteyen bir bulut gibi. Yazmak, anlatmak ya da ağlamak göğsündeki ağırlığa yol verebilir.
     question: Hangi teselli cümlesini duymaya ihtiyacın var?
   - id: 53
     name: Kılıç Dörtlüsü
     keywords: [mola, sessizlik, toparlanma]
     essence: hak edilmiş bir mola
     upright: Kılıçlar duvara asılmış, içerisi serin ve sessiz. Dinlenmek için her işin bitmesini beklemen gerekmez. Bazı sorular, üstüne bir gece uyuyunca küçülür.
-    love: Her şey hemen konuşulmak zorunda değil. Haber vererek alınan kısa bir ara, kalbe de söze de iyi gelir.
+    love: Her şey hemen konuşulmak zorunda değil. Küsmeden verilen kısa bir ara, kalbe de söze de iyi gelir.
     energy: Nadasa bırakılmış bir tarla gibi. Dışarıdan boş görünen saatlerde içeride çok şey toparlanır.
     question: Suçluluk duymadan dinlenebilsen ne yapardın?
   - id: 54
@@ -57,18 +57,18 @@ cards:
     essence: kestirmeden gitme isteği
     heavy: true
     upright: Tilki beş kılıcı sessizce toplamış, ikisi geride kalmış. Her planını herkese anlatman gerekmez. Yalnız, kendinden sakladığın bir şey var mı, ona bak.
-    love: İyiyim deyip geçtiğin anlar birikir. Şüpheyle iz sürmek yerine açık bir soru sormak kalbi daha az yorar.
+    love: “İyiyim” deyip geçtiğin anlar birikir. Şüpheyle iz sürmek yerine açık bir soru sormak kalbi daha az yorar.
     energy: Durumu idare etmek, görünenden fazla güç ister. Etrafından dolandığın işi aradan çıkarmak seni rahatlatabilir.
     question: Hangi konunun etrafından dolanıyorsun?
   - id: 57
     name: Kılıç Sekizlisi
     keywords: [sıkışmışlık, varsayım, çıkış]
-    essence: çıkış yokmuş gibi gelen bir sıkışmışlık
+    essence: sıkışınca gözden kaçan çıkış yolu
     heavy: true
     upright: Kılıçlar çit gibi dizilmiş, ama ortada bir geçit açık. Sıkışmışken insan seçeneklerini olduğundan az görür. Bütün yolu bulman gerekmiyor; atabileceğin en küçük adımı ara.
-    love: Ben böyle sevilmem gibi cümleler çok tekrarlanınca gerçek sanılır. O cümleyi ilk kimden duyduğunu ve hâlâ inanıp inanmadığını düşün.
+    love: “Beni kimse böyle sevmez” gibi cümleler çok tekrarlanınca gerçek sanılır. O cümleyi ilk kimden duyduğunu ve hâlâ inanıp inanmadığını düşün.
     energy: Havasız kalmış bir oda gibi. Ayağa kalkmak, kapının önüne çıkmak, güvendiğin birine anlatmak pencereyi aralar.
-    question: Yapamam dediğin şeyi en son ne zaman denedin?
+    question: “Yapamam” dediğin şeyi en son ne zaman denedin?
   - id: 58
     name: Kılıç Dokuzlusu
     keywords: [kuruntu, gece, paylaşmak]
@@ -83,15 +83,15 @@ cards:
     keywords: [kapanış, kabul, şafak]
     essence: uzun bir gecenin sonu
     heavy: true
-    upright: Kılıçlar toprağa saplanmış, ufuk ise ağarıyor. Bu kart, artık uğraşmam gerekmiyor demenin tuhaf rahatlığını anlatır. Bir sayfayı kapatmak için onu sevmiş olman şart değil.
+    upright: Kılıçlar toprağa saplanmış, ufuk ise ağarıyor. Bu kart, “artık uğraşmam gerekmiyor” demenin tuhaf rahatlığını anlatır. Bir sayfayı kapatmak için onu sevmiş olman şart değil.
     love: Aynı acıyı tekrar tekrar anlatmaktan yorulduysan, bu da bir dönemeçtir. Yaşadığın şey hikâyenin tamamı değil, yalnızca bir bölümü.
     energy: Uzun bir günün sonunda ayakkabıları çıkarmak gibi. Hemen toparlanmayı bekleme; en yalın ihtiyaçlarından başla.
-    question: Neye artık bitti demek seni rahatlatırdı?
+    question: Hangi meseleyi kapatmak seni rahatlatırdı?
   - id: 60
     name: Kılıç Prensi
     keywords: [merak, soru, uyanıklık]
     essence: soru sormaktan çekinmeyen bir zihin
-    upright: Rüzgârlı bir tepede, gözü her yerde bir genç. Prens, bilmiyorum demekten utanmaz. Duyduğuna hemen inanmadan önce bir soru daha sorabilirsin.
+    upright: Rüzgârlı bir tepede, gözü her yerde bir genç. Prens, “bilmiyorum” demekten utanmaz. Duyduğuna hemen inanmadan önce bir soru daha sorabilirsin.
     love: Uzaktan izleyip tahmin etmek, tanımanın yerini tutmaz. En iyi bildiğini sandığın insana bile sorulmamış bir soru vardır.
     energy: Daldan dala konan bir serçe gibi. Öğrenecek küçük bir konu bulursan bu kıpırtı keyfe dönüşür.
     question: Sormaya çekindiğin soru ne?
@@ -107,15 +107,15 @@ cards:
     name: Kılıç Kraliçesi
     keywords: [berraklık, bağımsızlık, sınır]
     essence: yaşanmışlıktan süzülen bir berraklık
-    upright: Bu kraliçe çok şey görmüş, gördüğünü akla çevirmiştir. Kılıcı dik, bakışı açıktır. Hem nazik olup hem hayır diyebileceğini hatırlatır.
-    love: Ölçülerinin olması seni zor biri yapmaz. Sınırını açıkça söyle, kapının yerini göstermeyi de unutma.
+    upright: Bu kraliçe çok şey görmüş, her gördüğünden bir ders çıkarmıştır. Kılıcı dik, bakışı açıktır. Nezaketini bozmadan da hayır diyebileceğini hatırlatır.
+    love: Ne istediğini bilmen seni zor biri yapmaz. Sınırını açıkça söyle, kapının yerini göstermeyi de unutma.
     energy: Yağmurdan sonra açan gök gibi duru. Fazlalıkları ayıklamak, bir davete gönül rahatlığıyla gitmemek sana yer açar.
-    question: Hangi hayır, kendine söylenmiş bir evet olurdu?
+    question: Neye “hayır” desen kendine iyilik etmiş olurdun?
   - id: 63
     name: Kılıç Kralı
     keywords: [sağduyu, ilke, muhakeme]
     essence: serinkanlı bir sağduyu
     upright: Kral önce dinler, sonra tartar, en son konuşur. Kararını o günkü havaya göre vermez. Kafan karıştığında kendi ilkelerine dönmek sana zemin sağlar.
-    love: Sevgi her zaman çözüm önerisi istemez. Aklın yol gösterirken, yanındayım demenin sıcaklığını da eksik etme.
+    love: Sevgi her zaman çözüm önerisi istemez. Aklın yol gösterirken, “yanındayım” demenin sıcaklığını da eksik etme.
     energy: Toplanmış bir çalışma masası gibi. İşleri sıraya koymak, zihninin arka planındaki uğultuyu dindirebilir.
     question: Ne olursa olsun vazgeçmediğin ilken hangisi?

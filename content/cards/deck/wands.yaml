@@ -5,13 +5,13 @@ cards:
     keywords: [kıvılcım, heves, ilham]
     essence: yeni çakmış bir kıvılcım
     upright: Kuru sanılan bir dal filiz vermiş. Değnek Ası, durup dururken içini kıpırdatan hevesi anlatır. Onu büyük bir plana çevirmeden önce küçük bir denemeyle canlı tut.
-    love: Kalbi hızlandıran o ilk merak, en eski bağın içinde bile uyanabilir. İlgini belli etmenin oyunlu bir yolunu bul.
+    love: Kalbi hızlandıran o ilk merak, en eski bağın içinde bile uyanabilir. İlgini belli etmenin muzip bir yolunu bul.
     energy: Kibritin çaktığı an gibi parlak ve kısa. İçinden bir şey yapmak geldiğinde ilk beş dakikasını ertelememeyi dene.
     question: Aklına geldikçe seni heyecanlandıran fikir hangisi?
   - id: 23
     name: Değnek İkilisi
     keywords: [plan, ufuk, karar]
-    essence: eşikte durup ufku tartma hâli
+    essence: eşikte durup ufka bakmak
     upright: İki değnek bir kapı olmuş, arasından dünya görünüyor; berisi güvenli, ötesi geniş. Elindekiler güzel olsa da fazlasını merak edebilirsin. Haritayı açmak henüz gitmek demek değil, rahatça hayal kur.
     love: Sevgiden beklediğin hayat neye benziyor? Hayallerini konuşmak, aynı ufka bakıp bakmadığını anlamanın en nazik yolu.
     energy: Gerilmiş ama bırakılmamış bir yay gibi. Seçeneklerini kâğıda dökmek bu bekleyen güce yön verebilir.
@@ -19,7 +19,7 @@ cards:
   - id: 24
     name: Değnek Üçlüsü
     keywords: [genişleme, bekleyiş, güven]
-    essence: yola çıkmış emeğe duyulan güven
+    essence: emeğine güvenip beklemek
     upright: Gemiler limandan ayrılmış, kıyıdan yelkenleri seçiliyor. Üstüne düşeni yaptıktan sonra gerisini rüzgâra bırakmak da işin parçasıdır. Beklerken bakışını geniş tut.
     love: Sevgi, büyüyecek yer bulunca güzelleşir. Yeni bir yer, yeni bir çevre ya da ortak bir merak kalbine hava aldırabilir.
     energy: Yokuşun başına varınca açılan nefes gibi. Uzağı görebildiğin bir yere çıkmak içindeki darlığı dağıtabilir.
@@ -29,13 +29,13 @@ cards:
     keywords: [yuva, kutlama, aidiyet]
     essence: bir yere ait olmanın sevinci
     upright: Dört direğin arasına çiçekler asılmış; küçük bir şenlik kurulmuş. Yolun tamamı bitmeden de kutlama yapılır. Kapısından girince omuzlarının gevşediği yerlerin kıymetini bil.
-    love: Yanında ev gibi hissettiren insanlar vardır. Küçük yıl dönümleri, ortak şakalar, hep oturulan o masa sevginin direkleridir.
+    love: Yanında kendini evinde hissettiğin insanlar vardır. Küçük yıl dönümleri, ortak şakalar, hep oturulan o masa sevginin direkleridir.
     energy: Bayram sabahı gibi derli toplu bir neşe. Evinin bir köşesini güzelleştirmek içine de yansıyabilir.
-    question: Kendini en çok nerede evinde hissediyorsun?
+    question: Senin için neresi yuva?
   - id: 26
     name: Değnek Beşlisi
     keywords: [sürtüşme, rekabet, çok seslilik]
-    essence: her kafadan bir ses çıkması
+    essence: her kafadan bir ses çıkan anlar
     heavy: true
     upright: Beş değnek havada çarpışıyor ama kimse yaralanmıyor; bu biraz da bir talim. Fikir ayrılığı, ne düşündüğünü anlamana yarayabilir. Her çekişmeye katılmak zorunda değilsin.
     love: Küçük atışmaların altında çoğu zaman duyulma isteği yatar. Haklı çıkmayı bir yana koyup asıl derdini söylemeyi dene.
@@ -44,7 +44,7 @@ cards:
   - id: 27
     name: Değnek Altılısı
     keywords: [takdir, başarı, özgüven]
-    essence: emeğinin görülmesinin gururu
+    essence: takdir gören emeğin gururu
     upright: Değneğin ucunda bir defne çelengi var. Bu kart, başardığın şeyi küçültmeden taşımayı anlatır. Övgüyü geçiştirmek yerine yalnızca teşekkür etmeyi dene.
     love: Seninle gurur duyan birinin bakışı insanı büyütür. Takdir edilmeyi istemekten de takdirini söylemekten de çekinme.
     energy: Başı dik yürüten, aydınlık bir güç. Yapılacaklar listesinin yanına bir de yaptıklarını yazmak onu besler.
@@ -52,7 +52,7 @@ cards:
   - id: 28
     name: Değnek Yedilisi
     keywords: [duruş, direnç, savunma]
-    essence: yerini koruma direnci
+    essence: inandığının arkasında durmak
     heavy: true
     upright: Tepedeki tek değnek, aşağıdan uzanan altısına karşı yerini koruyor. İnandığın şeyi savunmak yorabilir. Herkesi ikna etmen gerekmiyor; nerede durduğunu bilmen yeter.
     love: Kalbinin işine karışan çok olabilir. Kendi ölçünü koru, ama sana yaklaşan her sözü de saldırı sanma.
@@ -72,7 +72,7 @@ cards:
     essence: yorgun ama ayakta bir sebat
     heavy: true
     upright: Çit örülmüş, nöbet feneri bütün gece yanmış. Yorgunluğun, ne kadar uzun dayandığını gösterir. Devam etmek için bazen gereken tek şey, nöbeti biraz başkasına bırakmaktır.
-    love: Bir kez incinen kalp kapıyı zincirle açar. Temkinine saygı göster; güveni azar azar vermek de mümkün.
+    love: Bir kez incinen kalp kapıyı, zincirini çıkarmadan aralar. Temkinine saygı göster; güveni azar azar vermek de mümkün.
     energy: Uzun yolun son yokuşundaki bacaklar gibi. Kalan gücünü idareli kullan, molayı yolun parçası say.
     question: Artık geçmiş olan hangi şey için hâlâ nöbet tutuyorsun?
   - id: 31
@@ -97,7 +97,7 @@ cards:
     keywords: [macera, tutku, atılganlık]
     essence: yerinde duramayan bir tutku
     upright: Şövalye atını çöle sürer, ayrıntıları yolda düşünür. Onun gözü pekliği, uzun süre bekletilmiş işlere iyi gelir. Ateşini yolun sonuna da yetecek gibi harca.
-    love: Çabuk parlayan duygular göz kamaştırır. Heyecanı yaşarken, sıradan bir salı gününde de yanında olana dikkat et.
+    love: Çabuk parlayan duygular göz kamaştırır. Heyecanı yaşarken, sıradan günlerde kimin yanında kaldığına da bak.
     energy: Lodos gibi sıcak ve sabırsız. Tempolu bir yürüyüş ya da dans, bu gücü aceleci bir sözden daha iyi değerlendirir.
     question: Cesaretin seni nereye çağırıyor?
   - id: 34
@@ -105,9 +105,9 @@ cards:
     keywords: [özgüven, sıcaklık, ışıltı]
     essence: çevresini ısıtan bir özgüven
     upright: Yanında ayçiçeği, ayağının dibinde kedisi. Bu kraliçe, kimse rahatsız olmasın diye ışığını kısmaz. Kendin olduğunda başkalarına da kendileri olma cesareti verirsin.
-    love: En çekici hâlin, kendi hayatından keyif aldığın hâlin. Sevilmek için küçülmene gerek yok.
+    love: En çekici hâlin, kendi hayatından keyif aldığın hâlin. Sevilmek için kendini silmene gerek yok.
     energy: Girdiği odayı canlandıran bir sıcaklık. Sevdiğin rengi giymek, seni güldürenlerle buluşmak onu parlatır.
-    question: Nerede olduğundan daha az görünmeye çalışıyorsun?
+    question: Kimlerin yanında ışığını kısıyorsun?
   - id: 35
     name: Değnek Kralı
     keywords: [öncülük, ufuk, ilham vermek]

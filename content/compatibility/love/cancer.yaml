@@ -1,6 +1,6 @@
 # Read by someone of this sign. Each key is the other person's sign.
 aries:
-  headline: Kapını yumruklayan içtenlik
+  headline: İçi dışı bir olanın sıcaklığı
   text: Koç’un ne hissettiğini sezmene gerek yoktur, yüzünden ve sesinden bellidir. Senin için öne atılması içini ısıtır; aynı hızla ağzından çıkan bir söz ise seni günlerce sızlatabilir. Sen susarak anlaşılmayı beklersin, o sessizliği her şeyin yolunda olduğuna yorar. “Buna kırıldım” demeyi dene, imadan çok daha çabuk sonuç verir. Onu sarıp sarmalamak istediğinde de koşmasına yer bırak; dizini kanatınca geldiği kapı seninkidir.
 taurus:
   headline: Dalganın yaslandığı kıyı
@@ -13,7 +13,7 @@ cancer:
   text: Sinema biletini onun da sakladığını öğrendiğinde kendini evinde hissedersin. Birbirinizin yüzündeki en ufak gölgeyi fark eder, sormadan çay koyarsınız. Fakat ikiniz birden alındığınızda ortalıkta yalnız “Yok bir şey” cümlesi dolaşır. Kabuğundan ilk çıkan olmak, sevginin en cesur hâlidir. Eski kırgınlıkları albümlerle aynı çekmecede tutmayın. Hep bakan taraf olmaya alıştığın için, onun sana bakmasına izin vermeyi de ayrıca öğrenmen gerekebilir.
 leo:
   headline: Ay ışığına vuran güneş
-  text: Aslan seni öyle açıkça sahiplenir ki “Acaba seviyor mu?” sorusuna pek yer kalmaz. Sen de alkışlar dindikten sonra onun ne kadar kolay incindiğini gören kişisin. O kutlamayı kalabalıkla, sen baş başa yapmak istersin; ikisine de birer akşam ayırın. İçine kapandığında bunu kendi başarısızlığı sanabilir. “Seninle ilgili değil, biraz durgunum” demen, onun ışığını da senin gölgeni de rahat bırakır.
+  text: Aslan seni öyle açıkça sahiplenir ki “Acaba seviyor mu?” sorusuna pek yer kalmaz. Sen de alkışlar dindikten sonra onun ne kadar kolay incindiğini gören kişisin. O kutlamayı kalabalıkla, sen baş başa yapmak istersin; ikisine de birer akşam ayırın. İçine kapandığında bunu kendi başarısızlığı sanabilir. “Seninle ilgili değil, biraz durgunum” demen, ikinizi de rahatlatır.
 virgo:
   headline: Küçük özenlerin büyük aşkı
   text: Sen üşüdüğünü söylemeden Başak pencereyi kapatmıştır. İkiniz de sevgiyi bakıp gözeterek gösterdiğiniz için, onun yanında emeğinin görüldüğünü hissedersin. Yalnız, sen içini döktüğünde o çözüm sıralar ve bu sana azar gibi gelebilir. Önce teselli istediğini söylersen bunu da titizlikle öğrenir. Birbirinizin evhamını büyütmemeye dikkat edin. Kendini acımasızca eleştirdiği akşamlarda, senin koşulsuz şefkatin onun en çok ihtiyaç duyduğu şeydir.
@@ -30,8 +30,8 @@ capricorn:
   headline: Çatı ondan, ocak senden
   text: Oğlak “Seni seviyorum” demekte zorlanır ama sabahın köründe seni otogardan almaya gelir. Sen sıcaklığı, o sağlamlığı getirir; ikiniz de kalıcı olanın peşindesiniz. Ağladığında yüzünün ciddileşmesi soğukluktan çok, ne yapması gerektiğini bilememesindendir. Ona tarif et, sarılmanın da bir iş gördüğünü anlasın. İşine gömüldüğü günleri terk edilmek gibi okuma. Güçlü durmaktan yorulduğunu itiraf edebildiği tek yer senin yanın olabilir.
 aquarius:
-  headline: Sen yakın dersin, o ferah
-  text: Kova bütün insanlığı dert edinirken senin bugün neden sustuğunu kaçırabilir. Yine de seni yargılamadan dinleyişinde, alışık olmadığın bir ferahlık vardır. Sen yaklaştıkça geri çekiliyorsa bunu ret sayma; kendine ait bir odası olduğunda daha içten döner. Özel günlerin senin için ne demek olduğunu açıkça anlat, tahmin etmesini bekleme. Onun tuhaflıklarına sofranda yer açman, hiçbir yere ait hissetmeyen yanına dokunur.
+  headline: Sen sokulursun, o pencereyi açar
+  text: Kova bütün insanlığı dert edinirken senin bugün neden sustuğunu kaçırabilir. Yine de seni yargılamadan dinleyişinde, alışık olmadığın bir ferahlık vardır. Sen yaklaştıkça geri çekiliyorsa bunu ret sayma; kendine ait bir odası olduğunda daha içten döner. Özel günlerin senin için ne demek olduğunu açıkça anlat, tahmin etmesini bekleme. Onun tuhaflıklarına sofranda yer açman, kendini hiçbir yere ait hissetmeyen yanına dokunur.
 pisces:
   headline: Aynı rüyadan uyanmak
-  text: Balık’la aynı sahnede gözleriniz dolar, aynı sokak kedisine dönüp bakarsınız. Yumuşaklığını ondan saklaman gerekmez. Sen sevdiğini yakınında tutmak istersin; o ise bazen yanı başındayken bile uzak bir hayale dalar. Bırak gitsin, dönüşte sana bir şey getirir. Onu kollarken bütün sorumluluğu üstlenmemeye dikkat et. İkinizin de içi karardığında perdeyi açıp “Hadi, biraz hava alalım” diyen kişi sen olabilirsin.
+  text: Balık’la aynı sahnede gözleriniz dolar, aynı sokak kedisine dönüp bakarsınız. Yumuşaklığını ondan saklaman gerekmez. Sen sevdiğini yakınında tutmak istersin; o ise bazen yanı başındayken bile uzak bir hayale dalar. Bırak dalsın, dönüşte sana bir şey getirir. Onu kollarken bütün sorumluluğu üstlenmemeye dikkat et. İkinizin de içi karardığında perdeyi açıp “Hadi, biraz hava alalım” diyen kişi sen olabilirsin.

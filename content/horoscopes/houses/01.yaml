@@ -6,7 +6,7 @@ daily:
     Temiz bir sayfa: Dünkü hâline sadık kalmak zorunda değilsin. Fikrin değiştiyse değişti; bugün olduğun yerden başla.
     Aynaya dostça bak: Kendine bakarken gözün önce eksiğe gidiyorsa bakışını yumuşat. Seni seven biri bu sabah yüzünde ne görürdü?
     İlk adım küçük olsun: İçinde kıpırdayan isteğin büyük bir plana ihtiyacı yok. Kapıyı aralayacak kadar bir hareket, bugünlük yeter de artar.
-    Yerini doldur: Sığmak için küçüldüğün yerleri fark etmeye uygun bir gün. Omuzlarını aç; varlığın kimsenin payından eksiltmiyor.
+    Başını dik tut: Kimse rahatsız olmasın diye kendini geri çektiğin yerleri fark etmeye uygun bir gün. Omuzlarını aç; varlığın kimsenin payından eksiltmiyor.
   love:
     - Anlaşılmayı beklemek yerine ne istediğini söylemeyi dene. Açık bir cümle, on imadan daha sıcaktır.
     - En çekici hâlin, beğenilmeye çalışmadığın hâlin. Bugün kendini düzeltmeden göster.
@@ -23,7 +23,7 @@ daily:
     - Yeni bir şeye “olur” demeden önce içini yokla. İstekle mi söylüyorsun, alışkanlıkla mı?
   wellbeing:
     - Bedenin bugün açık konuşuyor. Acıkınca ye, yorulunca otur; pazarlık etme.
-    - Pencereyi aç ve uzun uzun gerin. Güne yerleşmek için iki dakikan olsun.
+    - Pencereyi aç ve uzun uzun gerin. Güne alışmak için kendine iki dakika tanı.
     - İçinde kendin gibi hissettiğin bir şey giy. Rahatlık insanın yürüyüşünü bile değiştirir.
     - Kısa bir yolu kulaklıksız yürü. Kendi adımının ritmini duymak zihni toplar.
     - Gün ortasında durup hâline tek kelimelik bir ad ver. Adı konan duygu daha az yer kaplar.
@@ -31,7 +31,7 @@ daily:
 weekly:
   general:
     Senin mevsimin: Yılın, ışığın doğrudan sana düştüğü günlerindesin. Geçen yıldan bu yana neyi aştığını gör ve yeni yaşına ne götürmek istediğini kendin seç.
-    Adını öne yaz: Kendini hep başkalarına göre tarif ediyorsan bu hafta cümleyi baştan kur. Kimsenin bir şeyi olmadığın saatlerde kimsin, neyi seviyorsun?
+    Adını öne yaz: Kendini hep başkalarına göre tarif ediyorsan bu hafta cümleyi baştan kur. Bütün rollerini bir kenara koyduğunda kimsin, neyi seviyorsun?
     Yeni bir çember: Bir tur tamamlandı, yenisi önünde açılıyor. Uzun karar listeleri yerine, yıl boyu yanında taşımak istediğin tek bir kelime bul.
     Kendine yakışanı seç: Üstüne artık oturmayan bir rol varsa dikişleri bu günlerde belli olur. Onu suçlamadan çıkar; bir zamanlar seni sıcak tutmuştu.
     Işığa çık: Görülmek biraz ürkütse de sana iyi gelen bir yanı var. İltifatı geri çevirmemeyi, kutlanmaya izin vermeyi bu haftanın alıştırması say.
@@ -42,7 +42,7 @@ weekly:
     - Gönlünün ne çektiği bu günlerde daha berrak. Onu makul göstermeye çalışmadan kabul et.
     - Hoş görünmek için süslenmekle keyif için süslenmek ayrı şeyler. İkincisinin tadını çıkar.
   work:
-    - Kendini anlatmak için elverişli günler. Ne yaptığını üç cümlede söylemeyi çalış; netlik önce sana yarar.
+    - Kendini anlatmak için elverişli günler. Ne yaptığını üç cümlede söylemeye çalış; netlik önce sana yarar.
     - Aklın hızlı, sözün hazır. Fikirlerini uçup gitmeden bir deftere indir.
     - Senin adına başkalarının konuştuğu bir konu varsa sözü geri al. En doğru hâlini sen bilirsin.
     - Kararsız kaldığın işte herkese danışmayı bırakıp kendi görüşünü yaz. Kâğıtta görünce tanıman kolaylaşır.
@@ -60,5 +60,5 @@ fullMoon:
   - Burcundaki Dolunay, aylardır içinde büyüyeni görünür kılıyor; ne kadar yol geldiğine bak.
   - Dolunay senin burcunda parlarken duyguların taşabilir; hepsine bu gece çözüm bulman gerekmiyor.
 visit:
-  - Haftanın en sana ait günü; kendi isteğini listenin başına al.
+  - Haftanın bu günü senin; kendi isteğini listenin başına al.
   - Duyguların yüzeye yakın, sezgin açık; ertelediğin ilk adıma yer aç.

@@ -4,7 +4,7 @@ daily:
     Elindekinin tadı: Eksikleri saymak kolay, olanı fark etmek dikkat ister. Bugün sana sessizce hizmet eden şeylere bak; bir fincana, bir alışkanlığa, kendi ellerine.
     Değerin pazarlık dışı: Ne kadar iş bitirdiğinle ne kadar kıymetli olduğun aynı hesapta durmuyor. İkisini karıştırdığını fark edersen defteri kapat.
     Ayağın yere bassın: Zihnin ihtimaller arasında koşuyorsa elle tutulur olana dön. Sağlam duran üç şeyini saymak, içindeki telaşı yatıştırabilir.
-    Yeterin ölçüsü: Daha fazlasını isteyen ses bazen senin bile değildir. Sana gerçekten neyin yettiğini düşün; cevap sandığından sade çıkabilir.
+    Ne kadarı yeter?: Daha fazlasını isteyen ses bazen senin bile değildir. Sana gerçekten neyin yettiğini düşün; cevap sandığından sade çıkabilir.
     Ağır ağır, sağlam: Bugünün ritmi demlenen çayın ritmi. Altını açmakla tadı gelmiyor; bazı şeylere yalnızca vakit tanı.
     Kendi sandığını aç: Kolayca yaptığın için önemsemediğin bir becerin var. Başkalarının sana en çok ne danıştığını hatırla, izini orada bulursun.
   love:
@@ -12,7 +12,7 @@ daily:
     - Yanında kendini kanıtlamak zorunda kalmadığın insanları düşün. Kalbinin evi oralara yakın.
     - Sahiplenme isteği kabarırsa altında yatan ihtiyacı ara. Çoğu zaman istenen yalnızca biraz güvencedir.
     - Hep veren taraf olmaya alıştıysan bugün almayı dene. Teşekkür et ve karşılığını düşünme.
-    - Sana neyin sevilmiş hissettirdiğini biliyor musun? Söz mü, vakit mi, dokunuş mu; adını koy.
+    - Sevildiğini en çok nereden anlıyorsun? Bir sözden mi, ayrılan vakitten mi, bir dokunuştan mı; adını koy.
     - Acele etmeyen bir yakınlığın da heyecanı var. Birlikte susulan bir sofrayı küçümseme.
   work:
     - Emeğini anlatırken “altı üstü” deme. O kolaylığın arkasında yılların duruyor.
@@ -25,7 +25,7 @@ daily:
     - Bir öğünü oturarak, ekransız ye. Lokmanın tadını almak günün hızını düşürür.
     - Ellerini toprağa, hamura ya da yüne değdir. Dokunmak, düşünmekten yorulana iyi gelir.
     - Özel günlere sakladığın fincanı çıkar. Sıradan bir gün de onu hak ediyor.
-    - Çeneni ve boynunu yokla; sıkıyorsan gevşet. Her şeyi tutman gerekmiyor.
+    - Çeneni ve boynunu yokla; sıkıyorsan gevşet. Günün yükü çoğu kez orada birikir.
     - Sevdiğin bir kokuyu yanına al. Limon kabuğu bile insanı bulunduğu ana döndürür.
     - Ayakkabılarını çıkarıp tabanlarını yerde hisset. Seni taşıyan bir zemin hep var.
 weekly:
@@ -46,9 +46,9 @@ weekly:
     - Katkını anlatman gerekirse örneklerle konuş. Yaptıklarının listesi, sıfatlardan daha ikna edicidir.
     - Ağır düşünmek geri kalmak değildir. Cevap için süre istemekten çekinme.
     - Bildiğin bir işi biraz daha iyi öğrenmeye vakit ayır. Ustalık küçük tekrarlarla birikir.
-    - Dağınık kayıtlarını tek bir yerde topla. Neyin olduğunu görmek, belirsizliğin yükünü alır.
+    - Dağınık kayıtlarını tek bir yerde topla. Elinde ne olduğunu görmek, belirsizliğin yükünü alır.
   wellbeing:
-    - Gücünü kısa koşulara değil uzun yola göre ayarla. Her gün biraz, bir gün çoktan iyidir.
+    - Gücünü kısa koşulara değil uzun yola göre ayarla. Her gün biraz yol almak, bir günde tükenmekten iyidir.
     - İnatla sebat dışarıdan birbirine benzer. Hangisinde olduğunu, akşamki yorgunluğunun tadından anlarsın.
     - Huzursuzlanınca elin bir şeyler edinmeye gidiyorsa önce dur. Asıl acıkan yanın hangisi?
     - Elle yapılan bir iş sinirlerini yatıştırabilir. Bir şeyi onar, yoğur ya da saksısını değiştir.

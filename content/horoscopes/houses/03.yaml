@@ -11,7 +11,7 @@ daily:
     - Kalbe giden yol bugün sohbetten geçiyor. Cevabını gerçekten merak ettiğin bir soru sor.
     - Yazıda sesin tonu kaybolur. Kısa bir mesaja uzun anlamlar yüklemeden önce nefes al.
     - Birlikte gülebilmek hafife alınmayacak bir yakınlık. Aranızdaki şakalara iyi bak.
-    - Dinlerken cevabını hazırladığını fark edersen dur. Sonuna kadar dinlenmek, sarılmak kadar iyi gelir.
+    - Dinlerken cevabını hazırladığını fark edersen dur. Sözünün kesilmemesi insana sarılmak kadar iyi gelir.
     - İçinden geçen güzel şeyi içinde bırakma. İki satırlık bir not günlerce cepte taşınır.
     - Seni çeken şey bir yüzden çok bir düşünme biçimi olabilir. Kiminle konuşurken saati unuttuğuna dikkat et.
   work:
@@ -25,7 +25,7 @@ daily:
     - Bildirimleri bir saatliğine sustur. Zihnin de kalabalıktan çıkıp hava almak ister.
     - Eve bu kez başka bir sokaktan dön. Küçük bir sapak düşünceleri havalandırır.
     - Kafandakileri sırasız, imlasız bir sayfaya boşalt. Okuman bile gerekmiyor.
-    - Nefesini verirken aldığından biraz daha uzun ver. Birkaç turda içindeki konuşma yavaşlar.
+    - Nefesini al, sonra ağır ağır ver. Birkaç solukta içindeki uğultu yavaşlar.
     - Kaydırmak yerine sayfa çevir. Kısa bir öykü, yorgun dikkate iyi gelir.
     - Ellerini ve omuzlarını silkele. Gün boyu yazdıkların, taşıdıkların orada birikiyor.
 weekly:

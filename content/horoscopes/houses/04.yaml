@@ -6,20 +6,20 @@ daily:
     Sana ait bir köşe: Yuva bazen koca bir ev değil, pencere önündeki tek bir sandalyedir. Kendini en çok nerede bırakabildiğini düşün ve orayı güzelleştir.
     İçerideki hava: Dışarıdan her şey yolunda görünürken içeride başka bir mevsim yaşanabilir. Bugün hangisindeysen ona göre giyin.
     Devraldıkların: Bazı huyların sana büyüdüğün evden kaldı. Hangisini sevgiyle sürdürmek, hangisini kapıda bırakmak istediğine sen karar verirsin.
-    Ocağı yak: Herkesi ısıtırken kendi odan soğumuş olabilir. Bugün bakımın yönünü çevir; sana kim, ne iyi geliyor?
+    Ocağı yak: Herkesi ısıtırken kendi odan soğumuş olabilir. Bugün o özeni kendine çevir; sana kim, ne iyi geliyor?
   love:
     - Kalbin bugün heyecandan çok sığınak arıyor. Yanında dağınık kalabildiğin insanın değerini bil.
     - Tepkin olaydan büyükse eski bir yere dokunulmuş olabilir. Karşındakine bunu söylemek, savunmaya geçmekten kolaydır.
     - Dışarıda bir plan yerine evde bir tencere yemek düşün. Yakınlık en çok mutfakta koyulaşır.
     - Çocukluğundan küçük bir anıyı güvendiğin biriyle paylaş. Seni tanımanın kestirme yolu oradan geçiyor.
     - Şefkat istemek zayıflık değil. “Bugün biraz nazlıyım” demek de bir dürüstlük.
-    - Aile bazen doğduğun, bazen seçtiğin insanlardır. Sana ev gibi gelen kimse, gönlünde ona yer aç.
+    - Aile bazen doğduğun, bazen seçtiğin insanlardır. Kimin yanında kendini evinde hissediyorsan onun kıymetini bil.
   work:
     - Vitrinle değil temelle uğraşmaya uygun bir gün. Kimsenin görmediği hazırlık, işin belkemiğidir.
     - Çalıştığın yeri biraz kendine benzet. Toplanmış bir masa ve iyi bir ışık çok şey değiştirir.
     - İşi eşikte bırakmak için küçük bir âdet edin. Defteri kapatmak, üstünü değiştirmek yeter.
-    - Tempon düşükse bildiğin işlere yaslan. Her gün yeni bir zirve gerekmiyor.
-    - Evin görünmeyen işleri de mesaiden sayılır. Gününü planlarken onlara da yer yaz.
+    - Tempon düşükse bildiğin işlere yaslan. Her gün zirveye çıkılmaz.
+    - Evin görünmeyen işleri de mesaiden sayılır. Gününü planlarken onlara da vakit ayır.
     - Bu yola ilk neden çıktığını hatırla. Yön duygusu çoğu zaman başlangıç noktasında saklıdır.
   wellbeing:
     - Çocukken sevdiğin bir yemeği pişir ya da an. Bazı tatlar insanın sırtını sıvazlar.
@@ -40,7 +40,7 @@ weekly:
     - Sevmeyi ilk nerede, nasıl öğrendiğini düşün. O dersin hangi kısmını bugün yeniden yazmak isterdin?
     - Yaşadığın yere bir güzellik ekle. Gönül, rahat ettiği odada daha kolay açılır.
     - Sevdiklerini sofrana çağırmak için evin kusursuz olması gerekmiyor. İnsanlar örtüyü değil, karşılanışı hatırlar.
-    - En yakınlarımıza nezaketi en kolay unuturuz. Alıştığın bir iyiliğe ilk kez görmüş gibi teşekkür et.
+    - Nezaketi en kolay, en yakınlarımızdan esirgeriz. Alıştığın bir iyiliğe ilk kez görmüş gibi teşekkür et.
   work:
     - Kalabalıktan uzakta daha iyi düşünüyorsun. Zor işlerini sessiz saatlere yerleştir.
     - Evdeki iş bölümünü konuşmak için uygun günler. Kimin neyi aklında taşıdığını da hesaba katın.
@@ -54,7 +54,7 @@ weekly:
     - Eski bir kızgınlık kıpırdarsa onu yazıya dök. Göndermeyeceğin bir mektup da yük indirir.
     - Huzurunu savunmak bencillik sayılmaz. Dinlendiğin saati ev halkına da, kendine de duyur.
 newMoon:
-  - Yeni Ay haritanın en dibinde, köklerinin yanında; nasıl bir yuva istediğini kendine fısılda.
+  - Yeni Ay haritanın en derin köşesinde, köklerinin yanında; nasıl bir yuva istediğini kendine fısılda.
   - Bu Yeni Ay, evinde küçük ama sana ait yeni bir düzen başlatmaya çağırıyor.
 fullMoon:
   - Dolunay evinin penceresinden giriyor; dışarıya verdiğin emekten içeriye ne kaldığını gösteriyor.

@@ -1,25 +1,25 @@
 area: neşe ve yaratıcılık
 daily:
   general:
-    Oyun vakti: Her yaptığının bir işe yaraması gerekmiyor. Bugün sırf hoşuna gittiği için bir şey yap ve kimseye açıklama.
+    Oyun vakti: Her yaptığının bir işe yaraması gerekmiyor. Bugün sırf hoşuna gittiği için bir şey yap ve kimseye hesap verme.
     Rengini göster: İçinde sahneye çıkmak isteyen bir yan var. Onu “ayıp olur” diye susturmadan önce, ne söylemek istediğini bir dinle.
     Neşeyi erteleme: Keyfi bütün işler bittikten sonraya bırakırsan sıra ona hiç gelmez. Tatlıyı bu kez yemeğin başına al.
     Acemi ve mutlu: Güzel olmasına uğraşmadan çiz, söyle, pişir. Yaratmanın sevinci sonuçta değil, ellerin meşgulken geçen o dalgın saatte.
     Kalbin neye çarpıyor?: Gün içinde gözlerinin parladığı anları yakala. Heves, insana yolunu gösteren en dürüst pusulalardan biri.
-    Sokaktaki çocuk: Akşam olup da eve çağrılana kadar oynadığın günleri hatırla. O çocuk bugün senden ne isterdi?
+    Oyuna doymayan çocuk: Akşam olup da eve çağrılana kadar oynadığın günleri hatırla. O çocuk bugün senden ne isterdi?
   love:
     - Biraz cilve, biraz oyun havayı değiştirir. Ciddi konular bir akşam bekleyebilir.
     - Hoşlandığını belli etmek tatlı bir cesaret ister. Sonucunu düşünmeden, içinden geldiği kadarını göster.
     - Romantizmi başkasından beklemek şart değil. Kendine, birini etkilemek ister gibi bir akşam hazırla.
-    - İlgi görmek istemen çok insanca. Sınav yapmak yerine “bana biraz vakit ayır” demeyi dene.
+    - İlgi görmek istemen çok insanca. Karşındakini sınamak yerine “bana biraz vakit ayır” demeyi dene.
     - Alışılmış planı küçük bir sürprizle boz. Heyecan çoğu zaman yalnızca sıranın değişmesidir.
-    - Kimin yanında kahkahanı kısmadığına dikkat et. Kalbin tercihini oradan belli ediyor.
+    - Kimin yanında kahkahanı kısmadığına dikkat et. Gönül, tercihini oradan belli ediyor.
   work:
     - İşine kendinden bir imza kat. Sıradan bir görevi bile senin yaptığın belli olsun.
     - Önce saçma fikirlere izin ver, elemeyi sonraya bırak. İyisi çoğu kez onların arkasından gelir.
     - Sıkıcı işi oyuna çevir. Bir şarkı listesi bitene kadar ne kadarını yapabilirsin?
     - Gurur duyduğun bir çalışmayı birine göster. Sevincini paylaşmak övünmek değildir.
-    - İçindeki eleştirmene bugün izin ver, dinlensin. Taslak dediğin biraz dağınık olur.
+    - İçindeki eleştirmeni bugün izne çıkar. Taslak dediğin biraz dağınık olur.
     - Günün en canlı saatini en sevdiğin işe ayır. Oradan aldığın hız ötekilere de yeter.
   wellbeing:
     - Bir şarkı aç ve mutfakta dans et. Üç dakika, ruh hâlini çevirmeye yetebilir.
@@ -38,8 +38,8 @@ weekly:
   love:
     - Gönül işlerinde hava ılık. Bir yere varmaya çalışmadan, hoşlanmanın kendisinden keyif al.
     - Sevgini cömertçe, biraz da gösterişle anlatmak isteyebilirsin. İçinden geliyorsa kısma.
-    - İlk günlerin merakı, eski bağlarda da uyanabilir. Sevdiğin birini, ikinizin de acemisi olduğunuz bir şeye davet et.
-    - Kelebekler güzel, huzur da öyle. Heyecanın seni büyütüyor mu, tedirgin mi ediyor; farkına bak.
+    - İlk günlerin merakı, eski bağlarda da uyanabilir. Sevdiğin birini, ikinizin de acemisi olduğu bir şeye davet et.
+    - Yüreğin pır pır etmesi güzel, huzur da öyle. Heyecanın sana iyi mi geliyor, seni tedirgin mi ediyor, bir bak.
     - Bir konser, bir sergi, bir film kalbini yumuşatabilir. Güzelliğe yakın durmak aşkın provasıdır.
   work:
     - Aklın oyun oynarken daha iyi çalışıyor. Tıkandığın soruyu çizerek ya da hikâye gibi anlatarak çözmeyi dene.

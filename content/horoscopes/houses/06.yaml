@@ -1,11 +1,11 @@
 area: gündelik düzen
 daily:
   general:
-    Küçük işlerin huzuru: Hayatın çoğu büyük anlarda değil, sabahla akşam arasındaki tekrarlarda geçiyor. Onlardan birini bugün özenle yap; gün ona göre hizalanır.
+    Küçük işlerin huzuru: Hayatın çoğu büyük anlarda değil, sabahla akşam arasındaki tekrarlarda geçiyor. Onlardan birini bugün özenle yap; günün gerisi de ona ayak uydurur.
     Yeterince iyi: Kusur arayan gözün bugün keskin. Onu kendine çevirmeden önce hatırla; el işini güzel yapan, ilmeklerin birbirine tam benzememesi.
     Bir taşı kaldır: Her gün ayağına takılan ufak bir aksaklık var. Gıcırdayan kapı ya da kaybolan anahtar; birini çözmek bütün haftayı hafifletir.
     Kendi ritmin: Günün sana mı uyuyor, sen mi ona yetişiyorsun? Tek bir saatin yerini değiştirmek bile nefes aldırabilir.
-    Bakım sırası: İşe yaramak güzel bir duygu, ama kendini tüketerek değil. Bugünkü listeye kendi adını da bir madde olarak yaz.
+    Bakım sırası: İşe yaramak güzel bir duygu, yeter ki seni tüketmesin. Bugünkü listeye kendi adını da bir madde olarak yaz.
     Sadeleştir: Eklemek yerine çıkarmayı dene. Yapmasan kimsenin fark etmeyeceği işi bul ve gönül rahatlığıyla üstünü çiz.
   love:
     - Sevgi bugün kolları sıvamış hâlde geziyor. Birinin yükünden küçük bir parça almak çok şey söyler.
@@ -30,7 +30,7 @@ daily:
     - Bulaşığı ya da çamaşırı yavaşça, yalnızca onu düşünerek yap. Sıradan işler de zihni durultur.
 weekly:
   general:
-    İnce ayar: Büyük değişimler çoğu zaman sıkıcı görünen küçük tekrarlardan doğar. Tek bir alışkanlık seç ve onu başaramayacağın kadar büyütme.
+    İnce ayar: Büyük değişimler çoğu zaman sıkıcı görünen küçük tekrarlardan doğar. Tek bir alışkanlık seç ve onu, gözünde büyümeyecek kadar küçük tut.
     Günlerinin dokusu: Sıradan bir günün nasıl geçiyorsa hayatın da aşağı yukarı öyle geçiyor. O güne seni sevindiren bir ilmek ekle.
     Çırak sabrı: Ustalık, aynı işe her gün biraz daha dikkatle dönmektir. İlerlemeyi göremediğin günlerde de elin öğrenmeye devam ediyor.
     Yükünü tart: Taşıyabiliyor olman, taşıman gerektiği anlamına gelmez. Üstündeki işleri bir kâğıda dök; hangileri gerçekten senin?
@@ -48,7 +48,7 @@ weekly:
     - Takvimine aksilik payı bırak. Boşluğu olan plan daha zor yıkılır.
     - Bir hata bulursan suçlu değil sebep ara. Yöntemi onarmak, kendini hırpalamaktan daha çok işe yarar.
   wellbeing:
-    - Çalışma isteğin güçlü, durma işaretlerin ise kısık sesli. Paydos saatini baştan koy.
+    - Çalışma isteğin güçlü, yorgunluğunun sesi ise kısık. Paydos saatini baştan koy.
     - Yeni bir düzene bir günde geçmeye çalışma. Bedenin azar azar gelen değişikliği daha çok sever.
     - Ufak şeylere sinirleniyorsan bardak çoktan dolmuş demektir. Son damlayla değil, bardakla ilgilen.
     - Hareketi gününün içine serpiştir. Bir durak erken inmek de sayılır.

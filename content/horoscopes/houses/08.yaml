@@ -23,33 +23,33 @@ daily:
     - Ortamda söylenmeyen bir şey seziyorsan hemen hüküm verme. Sezgini not et, sonra gerçekle karşılaştır.
   wellbeing:
     - Uzun bir duş al ve günü suyla birlikte akıt. Arınmak bazen kelimesiz olur.
-    - İçini sıkanı yaz, sonra kâğıdı yırt. Her duygunun arşive girmesi gerekmiyor.
+    - İçini sıkanı yaz, sonra kâğıdı yırt. Bazı duygular arşive girmese de olur.
     - Ağır düşünceleri gece yarısına bırakma. Aynı konu gün ışığında daha küçük durur.
     - Sana kötü bir dönemi hatırlatan bir eşyayla vedalaş. Boşalan yer hemen dolmasın.
-    - Elini karnına koy ve nefesinin oraya inmesini bekle. Tutmayı bıraktığın an fark edilir.
+    - Elini karnına koy ve nefesinin oraya inmesini bekle. Kendini sıkmayı bıraktığın ânı fark et.
     - Derine daldıysan yüzeye çıkmayı da hatırla. Hafif bir film, sıcak bir çorba iyi bir kıyıdır.
 weekly:
   general:
-    Kabuk değişimi: Bazı dönemler eklemek için değil, dökmek içindir. Artık sen olmayan şeyleri fark et; çıplak kalan dal, boş kalmış sayılmaz.
+    Kabuk değişimi: Bazı dönemler eklemek için değil, dökmek içindir. Artık sana uymayanları fark et; çıplak kalan dal, boş kalmış sayılmaz.
     Mahzene bir mum: Bakmaktan kaçındığın bir konu varsa yanına şefkatini alıp in. Her şeyi bir seferde toplaman gerekmiyor; bir kutu yeter.
     Paylaşılan yük: Kendi kendine yetmek bir erdem, ama tek erdem değil. Destek almanın sana neden zor ya da kolay geldiğini düşün.
     Gücünü geri çağır: Aklın hâlâ eski bir olayın başında nöbet tutuyor olabilir. Oradaki dikkatini azar azar bugüne taşı; burada ona ihtiyacın var.
     Eşikte beklemek: Eskisi bitmiş, yenisi belirmemişken arada durmak zordur. O boşluğu aceleyle doldurma; hamur da örtünün altında kabarır.
   love:
-    - Kalbin yüzeyde oyalanmak istemiyor. Sahici bir soru sor ve cevabın yanında kalmaya hazır ol.
+    - Kalbin yüzeyde oyalanmak istemiyor. Sahici bir soru sor ve cevabını sonuna kadar dinle.
     - Güven büyük yeminlerle değil, tutulan küçük sözlerle örülür. Sen de kendi ilmeğine bak.
     - Çekim güçlü olduğunda kendi sesini duymak zorlaşır. Arada bir geri çekilip nasıl olduğunu yokla.
-    - Sevilmez sandığın yanın, belki de en insan yanın. Onu önce sen sofraya çağır.
+    - Sevilmez sandığın yanın, belki de en sahici yanın. Onu önce sen sofraya çağır.
     - Affetmek bir ödev değil, acelesi de yok. Şimdilik yalnızca yükü nereye koyabileceğini düşün.
   work:
     - Araştırmak ve satır aralarını okumak için keskin bir zihnin var. Onu tek bir düğüme yönelt.
     - Konuşulması zor bir konuyu sakin bir saatte aç. Hazırlanmış iki cümle, birikmiş yirmi cümleden iyidir.
     - Sana emanet edilen sözü iyi sakla. Ketumluk, sessizce biriken bir itibardır.
-    - Ortak kullanılan ne varsa, vakit de buna dahil, payları açıkça konuşun. Belirsizlik kırgınlık üretir.
+    - Ortak kullanılan ne varsa, vakit de buna dâhil, payları açıkça konuşun. Belirsizlik kırgınlık üretir.
     - Aynı düşünceyi çevirip duruyorsan yeni bilgi gelmiş mi diye bak. Gelmediyse dosyayı bugünlük kapat.
   wellbeing:
-    - Duyguların koyu ve güçlü akabilir. Onlara bedeninden geçecek bir yol aç; yürü, yüz, ter at.
-    - Her ipi çekmek zorunda değilsin. Bir güç yarışından çekilmek bazen en güçlü hamledir.
+    - Duyguların koyu ve güçlü akabilir. Onlara hareketle bir çıkış yolu aç; yürü, yüz, ter at.
+    - Her çekişmede ipe asılman şart değil. Bir güç yarışından çekilmek bazen en güçlü hamledir.
     - Dolap boşaltmak için içinde bir kuvvet var. Attıkça içinin de ferahladığını görebilirsin.
     - Dayanıklısın diye kendini sonuna kadar sınama. Yedekte biraz güç kalsın.
     - Bastırılan kızgınlık yorgunluk kılığına girebilir. Neye içerlediğini en azından kendine itiraf et.

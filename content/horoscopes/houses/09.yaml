@@ -31,20 +31,20 @@ daily:
 weekly:
   general:
     Ufuk çizgisi: Bildiğin dünyanın kenarı bu günlerde daha çekici. Bir kitap, bir ders ya da kısa bir yolculukla o çizgiyi bir adım öteye taşı.
-    Kendi doğrun: Sana öğretilenlerle yaşayarak öğrendiklerin her zaman örtüşmez. Hangilerine bugün de imza attığını düşünmek için geniş bir hafta.
+    Kendi doğrun: Sana öğretilenlerle yaşayarak öğrendiklerin her zaman örtüşmez. Hangilerine bugün de imza attığını düşünmek için iyi bir hafta.
     Yolcu hafifliği: Gezginler her şeye ilk kez görüyormuş gibi bakar. Kendi hayatında birkaç gün misafir gibi dolaş; neye hayran kalırdın?
     Anlamın izinde: Yaşadıklarını yan yana dizince bir desen belirebilir. Zorlamadan bak; seni hep aynı yöne çağıran iplik hangisi?
-    Biraz daha büyük düşün: Hayallerini daha söylemeden makul boya indiriyor olabilirsin. Önce tam boyuyla yaz; ölçüp biçmeye sonra da vakit var.
+    Biraz daha büyük düşün: Hayallerini daha söylemeden kırpıp küçültüyor olabilirsin. Önce tam boyuyla yaz; ölçüp biçmeye sonra da vakit var.
   love:
     - Gönlün keşif havasında. Birlikte ya da tek başına, seni şaşırtan bir yere git.
     - Seni büyüten sevgiyle oyalayan sevgiyi ayırmak kolaylaşıyor. Kimin yanında dünyan genişliyor?
     - Uzaktaki hep daha parlak görünür. Özlediğin şey bir insan mı, yoksa başka türlü bir sen mi?
-    - Farklı âdetlerle büyümüş olmak engel değil, sohbet konusu. Yargılamadan önce hikâyesini iste.
+    - Farklı âdetlerle büyümüş olmak engel değil, sohbet konusu. Yargılamadan önce hikâyesini dinle.
     - Sevdiğine kendi yolu için yer bırak, aynısını sen de iste. Dönüşte anlatacak şeyi olanlar birbirinden sıkılmaz.
   work:
     - Uzun vadeyi düşünmek için zihnin açık. Bir yıl sonra neyi biliyor olmak istediğini yaz.
     - Fikrini alışık olduğun çevrenin dışına çıkar. Yabancı bir göz, senin kanıksadığını görür.
-    - Büyük resmi çizerken küçük yazıları atlama. Tarihi, adresi, adı bir kez daha oku.
+    - Büyük resmi çizerken ayrıntıları atlama. Tarihi, adresi, adı bir kez daha oku.
     - Bir ustanın işini yakından incele. Hayranlık, dikkatle birleşince derse dönüşür.
     - Savunduğun görüşün en iyi karşı savını bul. Düşüncen ya sağlamlaşır ya güzelleşir.
   wellbeing:
@@ -52,7 +52,7 @@ weekly:
     - Herkesi ikna etmek yorucu bir iş. İnandığını yaşamak çoğu zaman anlatmaktan daha az güç ister.
     - Kendine tatlı bir meydan okuma seç. Seni ürkütmeyen ama biraz heyecanlandıran boyda olsun.
     - Coşkuyla yola çıkarken dönüş yolunu da hesapla. Gücünün hepsini yokuşun başında harcama.
-    - Sıkıntın, değişiklik ihtiyacının sesi olabilir. Her şeyi bırakmadan önce manzaranı değiştirmeyi dene.
+    - Sıkıntın, değişiklik ihtiyacının sesi olabilir. Büyük kararlardan önce manzaranı değiştirmeyi dene.
 newMoon:
   - Yeni Ay ufkunda doğuyor; öğrenmek ya da görmek istediğin bir şey için ilk işareti koy.
   - Bu Yeni Ay, cevabını bilmediğin güzel bir sorunun peşine düşmeye çağırıyor.

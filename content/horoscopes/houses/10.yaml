@@ -10,7 +10,7 @@ daily:
   love:
     - Aklın işlerdeyken kalbin kapıda bekliyor olabilir. Yoğun olduğunu söyle, ama ne zaman döneceğini de söyle.
     - Hedeflerini küçültmeden anlatabildiğin insanlara yakın dur. Sevgi, senin büyümenden ürkmez.
-    - Dışarıdan nasıl göründüğü, içeride nasıl hissettirdiği kadar önemli değil. Gönül işinde seyirciyi salondan çıkar.
+    - Bir sevginin dışarıdan nasıl göründüğü, sana ne yaşattığı kadar önemli değil. Gönül işinde seyirciyi salondan çıkar.
     - Her şeyi yöneten hâlini akşam askıya as. Yakınlıkta bilmemeye, yorulmaya da yer var.
     - Sevdiğin birine onunla gurur duyduğunu söyle. Bu cümleye doymuş insan azdır.
     - Güvenilir olmak sessiz bir romantizmdir. Verdiğin küçük sözü bugün yerine getir.
@@ -19,14 +19,14 @@ daily:
     - Bitirdiklerinin kaydını tut. Kendinden şüphe ettiğin gün o liste şahidin olur.
     - Sorumluluk alırken yetkisini de iste. Biri olmadan öteki yalnızca yüktür.
     - Saygı duyduğun birine yolunu nasıl bulduğunu sor. Çoğu insan anlatmaktan mutluluk duyar.
-    - Takdir gelirse “şans işte” deyip geçme. Teşekkür et ve bir an orada kal.
+    - Takdir gelirse “şans işte” deyip geçme. Teşekkür et ve tadını çıkar.
     - Uzak hedefini bugüne sığan bir adıma çevir. Yarım saatlik bir iş de yön belirler.
   wellbeing:
-    - Omuzların kulaklarına yaklaştıysa indir. Dünya birkaç dakika sensiz de durur.
+    - Omuzların kulaklarına yaklaştıysa indir. Dünya birkaç dakika sen omuzlamasan da döner.
     - Günü belli bir saatte bitir. Dinlenmek için her şeyi hak etmiş olman gerekmiyor.
     - Kimsenin senden bir şey beklemediği bir çeyrek saat bul. Rolsüz kalmak yüzü dinlendirir.
     - Kendini başkalarının vitriniyle kıyasladığını fark edince ekranı kapat. Onların mutfağını görmüyorsun.
-    - Öğle arasını gerçekten ara yap. Masadan uzakta yenen lokma başka türlü doyurur.
+    - Öğle arasının hakkını ver. Masadan uzakta yenen lokma başka türlü doyurur.
     - Yatmadan önce iyi yaptığın tek bir şeyi an. Karneyi bu kez şefkatli bir öğretmen doldursun.
 weekly:
   general:
@@ -34,7 +34,7 @@ weekly:
     Kendi ölçünle: Başkalarının takvimine göre erken ya da geç kalmış sayılmazsın. Senin için ilerlemenin neye benzediğini bu hafta yeniden tarif et.
     Hasadı gör: Uzun zamandır emek verdiğin şeylerin bir kısmı olgunlaştı. Yenisine koşmadan önce topla, tart ve kendine hakkını teslim et.
     Söz sahibi: Deneyimin sandığından fazla ağırlık taşıyor. Onu bağırmadan, özür de dilemeden ortaya koyabileceğin bir yer seç.
-    Merdivenin dayandığı duvar: Çok çalışmak, yön sormanın yerini tutmaz. Bir akşamını ayır ve vardığında orada olmak isteyip istemediğini düşün.
+    Bu yol nereye çıkıyor?: Çok çalışmak, yön sormanın yerini tutmaz. Bir akşamını ayır ve yolun sonundaki yeri gerçekten isteyip istemediğini düşün.
   love:
     - Hayranlık ile sevgi birbirine karışabilir. Birinin duruşunu mu seviyorsun, yanında olmayı mı?
     - Gönül bağlarında yön konuşmak isteyebilirsin. Sorguya çevirmeden, kendi hayalini anlatarak başla.
@@ -49,9 +49,9 @@ weekly:
     - Yetiştiremeyeceğin şeyi erkenden haber ver. Güven, kusursuzluktan çok açıklıkla kurulur.
   wellbeing:
     - Hırsın iyi bir at, ama dizgin sende kalsın. Haftanın bir akşamını hedefsiz geçir.
-    - Otoriteyle sürtüşürsen önce neyi savunduğunu netleştir. Sakin bir itiraz daha uzağa gider.
+    - Sözü geçen biriyle ters düşersen önce neyi savunduğunu netleştir. Sakin bir itiraz daha uzağa gider.
     - Gücünü tek bir yokuşa ver. Her cephede birden koşmak yalnızca toz kaldırır.
-    - İşin gerginliği bedeninde eve gelmesin. Dönüş yolunun bir kısmını yürüyerek onu dışarıda bırak.
+    - İşin gerginliği seninle eve gelmesin. Dönüş yolunun bir kısmını yürüyerek onu dışarıda bırak.
     - Vardığın küçük durakları kutla. Hiç mola vermeyen yolcu manzarayı hatırlamaz.
 newMoon:
   - Yeni Ay haritanın tepesinde; gerçekten senin olan bir hedefi seçmek için başını kaldır.

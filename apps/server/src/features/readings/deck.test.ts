@@ -53,7 +53,7 @@ describe('the deck', () => {
   test.each([
     ['deck/cups.yaml', 'id: 36', 'id: 22', /wands\.yaml:3: duplicate id 22: "Kupa Ası"/],
     ['deck/major.yaml', /love: .*/, 'love: Yakında evleneceksin.', /major\.yaml:8: love: foretells/],
-    ['signs.yaml', '<card> ise', '<kart> ise', /signs\.yaml:3: major: has an unknown <slot>/],
+    ['signs.yaml', '<card> kartı', '<kart> kartı', /signs\.yaml:3: major: has an unknown <slot>/],
   ])('a fault in %s is named with its line', (file, from, to, message) => {
     expect(() => loadEdited(file, (text) => text.replace(from, to))).toThrow(message);
   });
