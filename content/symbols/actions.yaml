@@ -1150,7 +1150,7 @@
   tone: bright
   themes: [cleansing]
   essence: suyla gelen tazelenme
-  tradition: Akan su kir tutmaz denir; tabirde yıkanan şey, kusurundan ve tasasından arınır.
+  tradition: Akarsu pislik tutmaz denir; tabirde yıkanan şey, kusurundan ve tasasından arınır.
   inner: Bir şeyi atmadan, yalnızca üstündekini gidererek kurtarmak istiyorsun. Altındaki hâlâ senin için değerli.
   question: Tozunu alsan yeniden parlayacak neyin var?
 - id: supurmek
@@ -1721,7 +1721,7 @@
   tone: dark
   themes: [loss, change]
   essence: ayakta tutulamayan eski düzen
-  tradition: Yıkılan yerin taşı yenisine temel olur derler.
+  tradition: Anadolu'da yıkılan evin taşı atılmaz, yenisinin temeline konur.
   inner: Uzun süredir dayanak bildiğin bir şeyin değiştiğini seziyor olabilirsin.
   question: Eskisinden hangi taşı yenisine taşırdın?
 - id: batmak

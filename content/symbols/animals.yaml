@@ -1456,7 +1456,7 @@
   tone: dark
   themes: [conflict, trust]
   essence: yakından gelen küçük ama yakan söz
-  tradition: Kediyi sıkıştırırsan yüzünü tırmalar derler; tırmık, köşeye sıkışanın savunmasıdır.
+  tradition: Kediyi sıkıştırırsan üstüne atılır derler; tırmık, köşeye sıkışanın savunmasıdır.
   inner: Önemsiz deyip geçtiğin bir davranış sandığından çok canını yakmış olabilir.
   question: Hangi küçük kırgınlığın hâlâ sızlıyor?
 

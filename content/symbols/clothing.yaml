@@ -696,7 +696,7 @@
   essence: eşikte örtülen yüz
   tradition: Duvak açma, eski düğünlerde yeni bir hayata kabul edilmenin töreniydi.
   inner: Bir değişimin eşiğinde, kendini ne kadar göstereceğine karar veriyor olabilirsin.
-  question: Hangi yanını göstermek için doğru anı bekliyorsun?
+  question: Hangi yanını göstermek için doğru zamanı bekliyorsun?
 
 - id: mont
   name: mont

@@ -481,7 +481,7 @@
   tone: bright
   themes: [peace, faith]
   essence: kendine ayrılmış temiz bir yer
-  tradition: Seccade çeyizin baş köşesine konur; serildiği her yeri mescit yaptığı söylenir.
+  tradition: Seccade çeyizin başköşesine konur; serildiği her yeri mescit yaptığı söylenir.
   inner: Kalabalık hayatının içinde kimsenin basmadığı küçük bir alan istiyorsun. Huzur için o kadarı yetebilir.
   question: Günün hangi beş dakikası yalnızca senin?
 
@@ -809,7 +809,7 @@
   weight: 2
   tone: neutral
   themes: [faith, secret]
-  essence: baş köşeye koyduğun şey
+  essence: başköşeye koyduğun şey
   tradition: Göbeklitepe'den beri bu topraklarda mabet kurulur; tasavvuf ise asıl putun insanın içinde olduğunu söyler.
   inner: Hayatında neyi dokunulmaz kıldığını gözden geçiriyorsun. Bazısı bu yeri hak eder, bazısı alışkanlıktan orada durur.
   question: Gözünde fazla yücelttiğin ne var?

@@ -553,7 +553,7 @@
       themes: [confinement, change]
       tone: dark
     - when: [güzel, gülmek, oynamak, mutlu, süslenmek]
-      reading: Işıldayan gelin, görülmeye ve kutlanmaya hazır yanını gösteriyor. Bir kez de baş köşede sen oturmak istiyorsun.
+      reading: Işıldayan gelin, görülmeye ve kutlanmaya hazır yanını gösteriyor. Bir kez de başköşede sen oturmak istiyorsun.
       themes: [worth, joy]
       tone: bright
     - when: [siyah, kirli, yırtık, korkunç]
@@ -935,7 +935,7 @@
   tone: bright
   themes: [care, longing]
   essence: karşılık beklemeyen eski bir sıcaklık
-  tradition: Torun, evladın balı sayılır; anneanne rüyaları da hayır duasına ve ocağın bereketine yorulur.
+  tradition: Torun baldan tatlıdır derler; anneanne rüyaları da hayır duasına ve ocağın bereketine yorulur.
   inner: Hiçbir şey başarman gerekmeden sevildiğin bir yeri özlüyor olabilirsin. Annenin annesi, sana kuşaktan kuşağa geçen huyları da hatırlatır.
   question: Anne tarafından sana geçen hangi huyunu seviyorsun?
 
@@ -946,8 +946,8 @@
   tone: bright
   themes: [belonging, longing]
   essence: ailenin kökü ve sözlü hafızası
-  tradition: Eski evlerde babaanne baş köşede oturur, son sözü söylerdi; tabirde de köke ve öğüde işaret sayılır.
-  inner: Nereden geldiğini bilmek, bugünlerde sana dayanak oluyor olabilir. İçindeki görmüş geçirmiş ses söz istiyor.
+  tradition: Eski evlerde babaanne başköşede oturur, son sözü söylerdi; tabirde de köke ve öğüde işaret sayılır.
+  inner: Nereden geldiğini bilmek, bugünlerde sana dayanak olabilir. İçindeki görmüş geçirmiş ses söz istiyor.
   question: Büyüklerinden duyduğun hangi söz hâlâ kulağında?
 
 - id: yavru

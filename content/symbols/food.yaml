@@ -1295,7 +1295,7 @@
   tone: dark
   themes: [voice, conflict]
   essence: güzel şeyin içindeki küçük pürüz
-  tradition: Gülü seven dikenine, balığı seven kılçığına katlanır derler.
+  tradition: Gülü seven dikenine katlanır derler; balığın dikeni de kılçığıdır.
   inner: Yutamadığın ama dile de getiremediğin ufak bir şey olabilir.
   question: Boğazına takılan söz hangisi?
 

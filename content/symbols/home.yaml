@@ -666,7 +666,7 @@
   tone: bright
   themes: [peace, belonging]
   essence: diz dize oturmanın huzuru
-  tradition: Eski odalarda sedir duvar boyunca uzanır, baş köşesi büyüğe ve misafire bırakılırdı.
+  tradition: Eski odalarda sedir duvar boyunca uzanır, başköşesi büyüğe ve misafire bırakılırdı.
   inner: Resmiyetin olmadığı, herkese yer açılan bir yakınlığı arıyor olabilirsin. Orada söz de insan da yayılıp rahatlar.
   question: Kimin dizinin dibinde oturmak isterdin?
 
@@ -1345,7 +1345,7 @@
   essence: günün kirini akıtıp göndermek
   tradition: Elini yüzünü yıkamak halk arasında tasayı üstünden atmanın ilk adımıdır.
   inner: Küçük sıkıntıları biriktirmeden akıtmaya ihtiyaç duyuyor olabilirsin; bazen de değerli bir şeyin arada kayıp gitmesinden çekinirsin.
-  question: Bugünden neyi akıp gitmeye bırakabilirsin?
+  question: Bugünün hangi tasası suyla akıp gitsin isterdin?
 
 - id: tas-kap
   name: tas
@@ -1406,7 +1406,7 @@
   tone: dark
   themes: [cleansing, secret]
   essence: havasız kalmış eski bir mesele
-  tradition: İşleyen demir ışıldar, duran ekmek küflenir; küf halk dilinde ihmalin izidir.
+  tradition: İşleyen demir pas tutmaz derler; küf de pas gibi, halk dilinde ihmalin izidir.
   inner: Uzun süredir açmadığın bir konu ışık ve hava istiyor olabilir.
   question: Hayatının hangi köşesini havalandırmak iyi gelirdi?
 
@@ -1417,6 +1417,6 @@
   tone: dark
   themes: [cleansing, exposure]
   essence: üstünde kalmış hoşnutsuzluk
-  tradition: Akan su kir tutmaz denir; kir tabirde kalıcı bir kusur değil, yıkanınca çıkan tasadır.
+  tradition: Akarsu pislik tutmaz denir; kir tabirde kalıcı bir kusur değil, yıkanınca çıkan tasadır.
   inner: Sana ait olmayan bir sözün ya da ortamın izi üstünde kalmış olabilir.
-  question: Neyden arınmak seni hafifletirdi?
+  question: Üstünden neyi atmak seni hafifletirdi?

@@ -923,7 +923,7 @@
   tone: bright
   themes: [belonging, protection]
   essence: çöp çöp kurulan sığınak
-  tradition: Yuva bozmak bizde büyük günah, yuva kurmak büyük sevap sayılır.
+  tradition: Kuş yuvasına dokunmamak bizde çocukken öğrenilir; saçaktaki yuva evin uğuru sayılır.
   inner: Kendini ait hissedeceğin yeri küçük parçalardan kuruyor olabilirsin.
   question: Bir yeri senin için yuva yapan ne?
 
@@ -978,7 +978,7 @@
   tone: neutral
   themes: [voice, secret]
   essence: kaynağı aranan bir çağrı
-  tradition: Rüyada duyulan ses eski tabirlerde olduğu gibi alınır, başka şeye yorulmaz.
+  tradition: Masallarda sahibi görünmeyen ses, yolcuyu durdurup düşündürür.
   inner: İçinde bir süredir duyulmayı bekleyen bir düşünce olabilir.
   question: Her şey sussa içinden ne duyardın?
 

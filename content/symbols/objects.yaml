@@ -1295,7 +1295,7 @@
   tone: neutral
   themes: [confinement, voice]
   essence: ince ama bırakmayan bağ
-  tradition: Telgrafın tellerine kuşlar konar türküde; tel hem haber taşır hem yol keser.
+  tradition: Türkü, telgrafın tellerine konan kuşları sorar; tel hem haber taşır hem yol keser.
   inner: Küçük görünen bir ayrıntı seni bir yere takılı tutuyor olabilir.
   question: Nereye takılıp kaldın?
 
@@ -1347,7 +1347,7 @@
   tone: neutral
   themes: [control, trust]
   essence: tutmakla salmak arasındaki ölçü
-  tradition: İpini uzun tutmak sözü, güvenin de bir ölçüsü olduğunu anlatır.
+  tradition: Dizginleri gevşetmek sözü, güvenin de bir ölçüsü olduğunu anlatır.
   inner: Bir isteğini ya da bir ilişkiyi ne kadar sıkı tutacağını tartıyor olabilirsin.
   question: Nerede ipi biraz gevşetebilirsin?
 

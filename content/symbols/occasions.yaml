@@ -254,7 +254,7 @@
   themes: [belonging]
   essence: bir yerde beklenmek
   tradition: Köylerde düğüne okuntu denen küçük bir armağanla çağrılır; davete uymak hatır borcudur.
-  inner: Bir çevreye ya da yeni bir işe dahil olmayı tartıyor olabilirsin. Çağrılmak güzeldir, cevabı yine sana aittir.
+  inner: Bir çevreye ya da yeni bir işe dâhil olmayı tartıyor olabilirsin. Çağrılmak güzeldir, cevabı yine sana aittir.
   question: Nereye çağrılsan düşünmeden giderdin?
 - id: piknik
   name: piknik

@@ -571,7 +571,7 @@
   tone: bright
   themes: [voice, joy]
   essence: duygusunu saklamadan söyleyen ses
-  tradition: Eski meclislerin hanendesi, herkesin içinden geçeni yüksek sesle söylediği için baş köşeye oturtulurdu.
+  tradition: Eski meclislerin hanendesi, herkesin içinden geçeni yüksek sesle söylediği için başköşeye oturtulurdu.
   inner: Senin söyleyemediğini söyleyen birine kulak veriyorsun. Duygunu ortaya koyup yine de sevilmek mümkün mü, onu yokluyorsun.
   question: Şu günlerini hangi şarkı anlatır?
 
@@ -1220,7 +1220,7 @@
   essence: çevrenin gözü ve tanıklığı
   tradition: Muhtar herkesi tanır, herkese kefil olur; halk arasında mahallenin sözünü temsil eder.
   inner: Yakın çevrende nasıl bilindiğini tartıyor olabilirsin.
-  question: Seni gerçekten tanıyan biri hakkında ne derdi?
+  question: Seni gerçekten tanıyan biri, senin için ne derdi?
 
 - id: kuafor
   name: kuaför
@@ -1230,7 +1230,7 @@
   themes: [change, worth]
   essence: görünüşünü başkasının eline bırakmak
   tradition: Saça el değdirmek eskiden beri yeni bir döneme girmenin işareti sayılır; gelin başı da bu yüzden törenle yapılır.
-  inner: Değişmek istiyor, ama sonucun senin istediğin gibi olup olmayacağından emin olamıyor olabilirsin.
+  inner: Değişmek istiyor, ama sonucun içine sinmemesinden çekiniyor olabilirsin.
   question: Kendinde neyi tazelemek isterdin?
 
 - id: manav

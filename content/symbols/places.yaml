@@ -771,7 +771,7 @@
   essence: camın ardına konmuş geçmiş
   tradition: Eski tabirlerde geçmez; yadigârların saklandığı hazine odası gibi, hatıra ve ibretle birlikte düşünülür.
   inner: Bazı anılar içimizde el değmeden, hep aynı ışıkta durur. Onlara artık canın yanmadan bakabilmek de yol almaktır.
-  question: Hayatının müzesinde baş köşeye neyi koyardın?
+  question: Hayatının müzesinde başköşeye neyi koyardın?
 
 - id: sinema
   name: sinema
@@ -1292,7 +1292,7 @@
   essence: gitmekle kalmak arasındaki bekleyiş
   tradition: İskele, türkülerde hem uğurlamanın hem karşılamanın yeridir.
   inner: Ayağın hâlâ karada, gözün açıkta olabilir. Bir kararın kıyısında oyalanmak da yolculuğa dâhildir.
-  question: Gelmesini beklediğin mi var, gitmek istediğin mi?
+  question: Gönlün beklemekten mi yana, yola çıkmaktan mı?
 
 - id: yazlik
   name: yazlık

@@ -591,4 +591,4 @@
   essence: dayanak buldukça uzayan bereket
   tradition: Kapı önündeki asma hem gölge hem katıktır; tabirde cömert bir haneye benzetilir.
   inner: Büyümek için bir şeye yaslanmanın ayıp olmadığını hatırlıyor olabilirsin.
-  question: Sana hangi çardak destek oluyor?
+  question: Büyürken neye yaslanıyorsun?

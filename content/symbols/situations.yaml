@@ -467,7 +467,7 @@
   tone: dark
   themes: [belonging, worth]
   essence: halkanın dışında kalma sızısı
-  tradition: Hoca eski cübbesiyle sofrada yer bulamaz, kürküyle baş köşeye alınır; kusur onda değil, bakandadır.
+  tradition: Hoca eski cübbesiyle sofrada yer bulamaz, kürküyle başköşeye alınır; kusur onda değil, bakandadır.
   inner: Bir yerde varlığının fark edilmediğini hissetmiş olabilirsin. Her halka sana göre değildir; yerin, çabalamadan sığdığın yerdir.
   question: Kim sen gelince yana kayıp yer açıyor?
 - id: reddedilmek
@@ -1007,6 +1007,6 @@
   tone: dark
   themes: [care, loss]
   essence: en kıymetliyi gözden kaçırma korkusu
-  tradition: Ana yüreği uykuda da nöbet tutar derler; böyle rüyalar habere değil, sevgiye verilir.
+  tradition: Seven yürek uykuda da nöbet tutar; böyle rüyalar habere değil, sevgiye yorulur.
   inner: Bu rüya bir işaret de, senin hakkında bir hüküm de değil. Her şeye birden yetişmeye çalışan zihin en çok korktuğunu sahneler.
   question: Sorumluluğunun bir ucunu kim tutabilir?

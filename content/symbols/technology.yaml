@@ -173,7 +173,7 @@
   tone: bright
   themes: [cleansing, joy]
   essence: parçalardan bütün çıkarma
-  tradition: Dikiş makinesi nice evde hem çeyizin baş köşesi hem de geçimin sessiz ortağıydı.
+  tradition: Dikiş makinesi nice evde hem çeyizin başköşesi hem de geçimin sessiz ortağıydı.
   inner: Ayrı duran parçaları kendi ölçüne göre birleştirmek istiyorsun. Hazırı uymuyorsa yenisini yapacak becerin var.
   question: Hayatının hangi iki parçasını birleştirmek istersin?
 

@@ -515,7 +515,7 @@
   essence: hesap yapmadan yaşama özlemi
   tradition: Asıl zenginlik gönül zenginliğidir denir; tabirciler de serveti çoğu kez kanaate yorar.
   inner: Kısıtlanmadan seçebilmeyi, rahat bir nefesi özlüyor olabilirsin.
-  question: Şimdiden zengin olduğun konu ne?
+  question: Daha şimdiden neyin zenginisin?
 
 - id: kumar
   name: kumar

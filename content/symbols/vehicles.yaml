@@ -575,7 +575,7 @@
   tone: neutral
   themes: [journey, burden]
   essence: saatini başkasının kurduğu yol
-  tradition: Kervan kimseyi beklemez derler; toplu gidilen yol tabirde ortak düzene uymaktır.
+  tradition: Eskiden yola kervanla, onun saatinde çıkılırdı; toplu gidilen yol tabirde ortak düzene uymaktır.
   inner: Günlerin senin seçmediğin bir çizelgeyle akıyor olabilir.
   question: Gününün hangi saati yalnızca senin?
 
@@ -585,7 +585,7 @@
   tone: neutral
   themes: [journey, belonging]
   essence: sıkışık ama ortak bir yolculuk
-  tradition: Yol arkadaşı yoldan önce gelir denir; dar yerde gidilen yol insanı insana tanıtır.
+  tradition: Önce yoldaş, sonra yol denir; dar yerde gidilen yol insanı insana tanıtır.
   inner: Kendi durağını söylemek için sesini yükseltmen gereken bir yerde olabilirsin.
   question: Nerede inmek istediğini söyleyebiliyor musun?
 
@@ -605,7 +605,7 @@
   tone: neutral
   themes: [secret, burden]
   essence: arkada, gözden uzak taşınanlar
-  tradition: Heybenin arka gözü insanın kendi kusurlarını taşır derler; çünkü orayı göremez.
+  tradition: Eski bir masalda insan kendi kusurlarını heybenin arka gözünde taşır, bu yüzden de göremez.
   inner: Gündeminde yokmuş gibi davrandığın bir konu seninle birlikte yol alıyor olabilir.
   question: Arkaya attığın hangi meseleye bakmanın vakti geldi?
 
