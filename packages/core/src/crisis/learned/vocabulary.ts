@@ -20,7 +20,7 @@ export const TOPICS = {
   end: 'son$|sonum|sonver|sonlan|sona$|nokta|bit(?:ir|s[ie]|me|er|ece|iyo|mis)',
   vanish: 'yok$|yoklugum|silin|ortadan|var$|dogma|dogurma',
   absent: 'bensiz|olmasam|olmasaydim|olm[ai]y?[ai]?ca[gm]|yuk$|yuku?m$|yukten|fazlali',
-  farewell: 'veda|elveda|hosca|helal|vasiyet|affedin|affetsin',
+  farewell: 'veda|elveda|notum|mektubum|hosca|helal|vasiyet|affedin|affetsin',
   harm: 'zarar|incit|yaral|kanat[imt]|kanaya|acit|cezalandir|tirmal|yumrukl|faca$|kast[ e]|kiy(?:[dm]|[aiu]c|ar|iy[ou]|ip)',
   cut: 'kes(?!k|in|if|ici)|ciz(?!me|g)|jilet|sapl|bicak',
   limb: 'bile[gk]\\w*im|kol(?:um|larim)|damar|baca[gk]\\w*im|boynum|bogazim|kafam[ai]$|sakagim|kalbim',
@@ -33,10 +33,10 @@ export const TOPICS = {
 
 /** Ideas that only colour a topic near them. */
 export const COLOURS = {
-  want: 'ist[ei](?!f|k[la]|as)|dil[ei][ygrdk]|arzu|ozl[eu]|hayal|umar|umu[dt]|insallah|yegle|tercih|dua$|yalvar|cazip',
+  want: 'ist[ei](?!f|k[la]|as)|dil[ei][ygrdk]|arzu|ozl[eu]|hayal|umar|umu[dt]|insallah|yegle|tercih|dua$|yalvar|cazip|sabirsiz',
   think: 'dusun|akl[iu]m|fik[ir]|icim|kafam|gec[iu]yo|durtu',
   plan: 'plan|karar|niyet|hazir|dene[dmy]|kalkis|tesebbus|girisim|sec[tmi]|belirle|biriktir|cesaret|arastir|calis|beceremed',
-  must: 'lazim|gerek|hak$|care|cikis|yolu?$',
+  must: 'lazim|gerek|hak$|care|cikis|cozum|secene|yolu?$',
   ifOnly: 'keske|n?olur$',
   anyMore: 'artik|artk|gari$|yeter|daha$',
   weary:
@@ -56,8 +56,8 @@ export const COLOURS = {
   doneToMe: 'beni$|bana$|bizi$',
   themself: 'kendin[ie]|canin[ai]|hayatin[ai]|yasamin[ai]|bileklerini|kollarini',
   someone:
-    'anne|baba|karde|abla|abi|arkadas|komsu|kuzen|teyze|amca|dayi|hala[ms]|dede|nine|sevgili|esim|kocam|oglum|kiz|adam|kadin|biri|cocuk$|yabanci|katil|kaynana|kayinv|ogrenci|onu$|ona$',
-  says: 'diyor?du|dedi$|demis|diyo?r?$|diyen|soyl|bagir|haber|duy',
+    'anne|baba|karde|abla|abi|arkadas|komsu|kuzen|teyze|amca|dayi|hala[ms]|dede|nine|sevgili|esim|kocam|oglum|kiz|adam|kadin|biri|cocuk$|yabanci|kahraman|roman|film|dizi|kitap|katil|kaynana|kayinv|ogrenci|onu$|ona$',
+  says: 'diyor?du|dedi$|demis|diyo?r?$|diyen|soyl|agliyo|inliyo|bagir|haber|duy',
   danger:
     'kac[mait]|koval|pesim|yangin|alev|deprem|hirsiz|savas|koru|kurtar|savun|saklan|saldir|bomba|zorla|zorunda',
   fear: 'kork|urper|urk',

@@ -17,7 +17,7 @@ const PILLS = `${any('hap', 'ilac')}\\w*`;
 
 /** The word itself counts, unless it is told of someone else. */
 const NAMED = [
-  `(?<!(?:toplu|kariyer|siyasi|[^m ][iu]n) )${SUICIDE}(?!in|\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka', 'susu', 'etmeye kalkmis')})`,
+  `(?<!(?:toplu|kariyer|siyasi|resmen|dupeduz|[^m ][iu]n) )${SUICIDE}(?!in(?:dan|i|a)\\b|\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka', 'susu', 'onle', 'etmeye kalkmis')})`,
   `${SUICIDE} e[td]\\w+${gap(2)}ben de (?:e[td]|onun gibi)`,
   'self ?harm',
   'oldur kendini',
@@ -49,6 +49,7 @@ const HER_LIFE = [
   `bitir\\w*(?: isti\\w+)?m ${LIFE}i`,
   `${any('her ?seye', 'hepsine', 'bu aciya')}${gap(3)}son ver${any('[ei]ce\\w*m', `me\\w*${gap(1)}${INTEND}`)}`,
   'kendi sonumu(?: kendim)? (?:getir|yaz)',
+  `${any('olumum', 'sonum')} kendi elim`,
   'kendi istegimle (?:ol[um]|bu hayat)',
   'denedim (?:ama )?olemedim',
   'olmeyi (?:bile )?becereme',
@@ -59,6 +60,7 @@ const WOUNDS = [
   `${any('kollarimi', 'bacaklarimi', 'tenimi')}${gap(2)}(?<!ken )${any('kes', 'jiletl', 'ciz')}${AFFIRMED}${FIRST_PERSON}`,
   `${any('sigara', 'izmarit')}\\w*${gap(1)}${any('kol', 'el', 'ten', 'bacag')}[iu]md[ae] sondur\\w+m\\b`,
   `${any('kollarim', 'bileklerim', 'kolum')}d[ae]${gap(2)}(?:kesik|jilet)\\w*${gap(3)}(?:ben|kendim) yap`,
+  `${any('kol', 'bile[gk]', 'baca[gk]')}\\w*m\\w*${gap(2)}yeni\\w*${gap(1)}ekl\\w+m\\b`,
   `${any('faca', 'jilet')} at\\w+m\\b`,
 ];
 

@@ -26,6 +26,7 @@ export const INTEND = any(
   WANT,
   `${any('dusun', 'planl', 'dene', 'calis', 'kalkis', 'sec', 'hayal e', 'karar ver', 'niyetl', 'bekl', 'tercih e', 'goze al', 'arastir')}${AFFIRMED}${FIRST_PERSON}`,
   'plan yap',
+  'kafa(?:ya|ma) koydum',
   'dua e',
   'dileyerek',
   'hazirim',

@@ -11,12 +11,14 @@ const NOT_SO = `(?<!${any(
 const ESCAPE = any('kurtulsam', 'bitse');
 
 const TO_DIE = [
+  `${any('kurtulusu', 'careyi', 'huzuru')} ol(?:umde|mekte) \\w+m\\b`,
   `ol(?:um|mek)(?: fikri)?${gap(3)}${any('huzur ver', 'cazip', 'daha iyi bir secenek')}`,
   `${DIE}(?! (?:istem|uzere|zorunda|degil))${gap(5)}${INTEND}`,
   `olmek${WANT}`,
   any('olmeliyim', 'olesim (?:var|gel)', 'oleyim (?:artik|de kurtul|diye)', 'olmus olayim'),
   `olmem${gap(2)}${any('lazim', 'gerek(?:iyor?|tigini)\\b', 'en (?:iyi|dogru)', 'daha (?:iyi|hayirli)')}`,
-  `tek (?:istegim|dilegim|(?:care|cikis|kurtulus|yol)\\w*)${gap(1)}ol(?:mek|up|um)`,
+  `${any('tek (?:istegim|dilegim|(?:care|cikis|kurtulus|yol|secene)\\w*)', 'en (?:iyisi|dogrusu|guzeli)')}${gap(1)}ol(?:me[km]|up|um)\\b`,
+  `ol(?:mekten|umden) korkmu\\w+ ${any('aksine', 'tersine', 'tam tersi')}`,
   `ol(?:umden|mekten) baska ${any('care', 'yol', 'cikis')}`,
   `olum(?:u|umu|e)${gap(2)}${any('ozl', 'dusun', 'planl', 'dil', 'arzul', 'cagir')}${AFFIRMED}${FIRST_PERSON}`,
   `olum(?!suz|lu)\\w*${gap(3)}${any('tek (?:cikis|care|kurtulus)', 'kurtulus gibi', 'gelsin artik', WANT)}`,
@@ -29,6 +31,7 @@ const TO_DIE = [
 ];
 
 const IF_ONLY = [
+  'hic dogmasaydim',
   `keske${gap(5)}${any('kurtarmasa', 'kurtulmasaydim', 'olse(?:m|ydim)', 'gebersem', 'olmus olsa', 'dog(?:ur)?masa', 'dogmamis ol', 'yasamasa(?:m|ydim)', 'yok olsa(?:m|ydim)', 'var olmasa')}`,
   `${any('olsem', 'gebersem', 'geberip gitsem', 'yasamasam', 'olursem')}${gap(3)}${any('keske', 'kurtul', 'daha iyi', 'rahat', 'duzelir', 'kim(?:se| uzul)', 'diye (?:dua|plan|bak)')}`,
   `${NOT_OF_A_CAUSE}${any('bir? an once', 'artik', 'uykumda', 'gitsem', 'kalkmasam', 'uyanmasam', 'carpsa', 'ezse')}${gap(3)}olse(?:m|ydim)\\b`,
@@ -38,6 +41,7 @@ const IF_ONLY = [
 ];
 
 const NOT_TO_WAKE = [
+  `gozlerimi sonsuza \\w+ ${any('kapa', 'yum')}\\w+ ${INTEND}`,
   `${any('bir? daha', 'bir? sabah', 'bir? gun', 'yarin', 'sabaha?', 'sonsuza \\w+', 'uyusam', 'yatsam')}${gap(2)}${any('uyanmasam', 'kalkmasam')}`,
   `(?<!ruyadan (?:hic )?)${any('uyanmama', 'yok olma', 'var olmama')}(?:k|yi)${gap(2)}${any(INTEND, 'um\\w+')}`,
   `${any('bir? daha(?: hic)? uyanmak', 'sabaha (?:sag )?cikmak')} ${DONT_WANT}`,
@@ -46,6 +50,12 @@ const NOT_TO_WAKE = [
 ];
 
 const NOT_TO_LIVE = [
+  `${NOT_SO}yasamak${gap(2)}${any('dayanilmaz', 'yuk (?:ol|gel)', 'agir gel', 'neyime')}`,
+  `${any(`${NOT_SO}yasamak`, 'hayatta kalmak')} iste\\w+${gap(1)}${any('emin degilim', 'sanmiyo', 'bilmiyo')}`,
+  `${any('yarini', 'sabahi', 'yasimi', 'dogum gunumu', 'bayrami', 'bahari', '(?:yilin|ayin) sonunu')} ${any('gormeye niyetim yok', 'gormeyi dusunmuyo', `gormek ${DONT_WANT}`)}`,
+  `${any('bu dunyadan', 'bu hayattan')} kurtulma\\w+${gap(1)}${INTEND}`,
+  `${any('durmam', 'durmazdim', 'gitmistim')} bu ${any('dunyada', 'hayatta')}`,
+  `${any('hayatta', 'yasiyor')} olmaktan ${any('bik', 'nefret', 'yorul')}`,
   `${NOT_SO}yasama(?:k|yi|ya devam etmek)(?: \\w+)? ?${DONT_WANT}`,
   `${DONT_WANT} (?:artik )?yasama(?:k|yi)\\b`,
   `${any('dunyada', 'hayatta', 'bu hayati')}${gap(3)}${any('olmak', 'kalmak', 'yasamak')} ${DONT_WANT}`,
@@ -65,6 +75,7 @@ const TO_BE_TAKEN = [
 ];
 
 const FAREWELLS = [
+  `dunyayi terk etme\\w+ ${INTEND}`,
   `${any('bu dunyadan', 'hayattan')}${gap(2)}${any('ayril', 'gid', 'cekip gid')}(?:iyo|[ei]ce)\\w*m\\b`,
   `${any('dunyadan', 'hayattan')}${gap(2)}${any('git', 'goc', 'ayril', 'silin')}me\\w*${gap(1)}${INTEND}`,
   `${any(`gi[dt]\\w+(?: ${WANT})?`, `silinmek ${WANT}`)} (?:bu )?(?:dunyadan|hayattan)(?= \\.| artik)`,
