@@ -85,3 +85,9 @@ expecting:
   - Bu rüya bebeğinle ilgili bir işaret değil; onu şimdiden ne kadar sakındığını anlatıyor.
   - Beklerken zihin her ihtimali prova eder; gördüğün, olanı değil önemsediğini gösterir.
   - Bu aylarda rüyaların koyulaşması olağandır; gördüklerin ne senin ne bebeğin hakkında bir şey söyler.
+# She is harassed or assaulted in the dream.
+violation:
+  - Böyle bir rüya çok sarsıcıdır; gördüğün şey ne senin suçun ne de gizli bir isteğin.
+  - Bu sahneyi anlamlandırmak zorunda değilsin; önce kendini güvende hissetmen yeter.
+  - Rüyada nasıl tepki vermiş olursan ol, olanların sorumluluğu sende değil.
+  - Bunu yazabilmen bile güç ister; istersen güvendiğin biriyle paylaşabilir, istersen burada bırakabilirsin.

@@ -32,6 +32,22 @@ fire:
   - <sign>'+(n)In sıcaklığı en çok paylaşınca artar; <aim> için içine kapanma.
   - Her ocak bir kıvılcımla tutuşur; <aim> için ufak isteğini ciddiye al.
   - Bir ateş burcu yorulduğunu geç fark eder; <aim> için önce soluklan.
+  - Ateş burçları başlamayı sever; <aim> için bugün yalnızca ilk adımı üstlen.
+  - <sign> yüreğiyle karar verir; <aim> için o yüreğe kısa bir soru sor.
+  - Kamp ateşi çevresine insan toplar; <aim> için yanında rahat ettiklerini düşün.
+  - İçindeki telaş da bir yakıt; <aim> için onu yürüyüşe, işe, harekete çevir.
+  - <sign>'+(n)In inadı doğru yerde güce dönüşür; bugün o yer <aim> olsun.
+  - Güneş her sabah baştan doğar; <aim> için dünkü denemeni hesaba katma.
+  - Bir ateş burcu yarışmadan da parlar; <aim> için kimseyle ölçüşmen gerekmiyor.
+  - Tandır ısısını ağır ağır verir; <aim> için sen de gücünü içinde tutmayı dene.
+  - Ateş, önüne geleni dönüştürür; <aim> için <gift> elindeki en sıcak maya.
+  - <sign>'+(y)A seyirci kalmak dar gelir; <aim> için küçük de olsa bir rol al.
+  - Parlamakla ısınmak aynı şey değil; <aim> için sana gerçekten iyi geleni ara.
+  - Ateş burcunun yarası çabuk kabuk bağlar; <aim> için yine de altına bir bak.
+  - Közü eşeleyen sıcağı bulur; <aim> için <sign>'+(n)In eski bir hevesini yokla.
+  - Atılganlığın seni çok yere taşıdı; <aim> için bu kez bir nefes sonra davran.
+  - Kandil kendi yağıyla yanar; <aim> için önce seni besleyen şeyi tazele.
+  - <sign> içtenliğiyle yol açar; <aim> için olduğundan güçlü görünmeye çalışma.
 earth:
   - <sign>'+(n)In toprağı acele sevmez; <aim> için kendine bir mevsim kadar sabır tanı.
   - Bir toprak burcu olarak elle tutulana güvenirsin; <aim> için somut bir şeyden başla.
@@ -65,6 +81,22 @@ earth:
   - <sign>'+(n)In gücü süreklilikte; <aim> için az da olsa her gün bir şey yap.
   - Patika, üstünden geçildikçe belirir; <aim> için aynı iyi adımı yinele.
   - Bir toprak burcu yükünü belli etmez; <aim> için hiç değilse kendine belli et.
+  - Toprak burçları işe ölçerek başlar; <aim> için neyin elinde olduğunu bir say.
+  - <sign> sözünün eridir; <aim> için kendine tutabileceğin kadar küçük bir söz ver.
+  - Zeytin geç büyür, uzun yaşar; <aim> için yavaşlığını kusur sayma.
+  - Hamur dinlenince kabarır; <aim> için yoğurmayı bırakıp üstünü ört.
+  - <sign>'+(n)In eli düzen kurmaya yatkındır; <aim> için tek bir köşeyi toparlamak yeter.
+  - Tarla taşından ayıklanınca ekilir; <aim> için önce bir fazlalığı kaldır.
+  - Bir toprak burcu duyularıyla toparlanır; <aim> için sıcak bir tada, tanıdık bir kokuya dön.
+  - Sağlam ev de ara sıra havalandırılır; <aim> için alışkanlıklarından birini gevşet.
+  - Kökü derin olan eğilmekten korkmaz; <aim> için <gift> sana esneme payı bırakıyor.
+  - <sign>'+(y)A belirsizlik ağır gelir; <aim> için bildiğin tek bir şeyden yola çık.
+  - Ambarında sandığından çok erzak var; <aim> için daha önce işe yarayanı hatırla.
+  - Toprak burcu işi bitmeden oturmaz; <aim> için bugün yarım kalana da razı ol.
+  - Bağ, budanınca üzüm verir; <aim> için <sign>'+(n)In listesinden bir madde eksilt.
+  - Gerçekçiliğin sana hep yol gösterdi; <aim> için bu kez gönlünü de hesaba kat.
+  - Harman vaktinde savrulur; <aim> için kendi mevsimine güven.
+  - <sign> emeğin dilinden anlar; <aim> için harcadığın vakti de emekten say.
 air:
   - <sign>'+(n)In havası kelimelerle açılır; <aim> için önce olanın adını koy.
   - Bir hava burcu olarak anlayınca rahatlarsın; yine de <aim> için her şeyi çözmen şart değil.
@@ -98,6 +130,22 @@ air:
   - <sign>'+(n)In aklı tartışmayı sever; <aim> için bu kez kendi avukatın ol.
   - Kuş her dala yuva yapmaz; <aim> için hangi fikirde kalacağını seç.
   - Bir hava burcu sözle hafifler; <aim> için içindekine bir cümle bul.
+  - Hava burçları bağlantı kurarak öğrenir; <aim> için bu rüyanın sana neyi hatırlattığına bak.
+  - <sign> iki tarafı da dinler; <aim> için bu kez kendi tarafına biraz fazla söz ver.
+  - Kâğıda dökülen düşünce küçülür; <aim> için aklındakini üç satıra sığdır.
+  - Yel değirmeni her esintiden un çıkarır; <aim> için dağınık fikirlerinden birini işe koş.
+  - <sign>'+(n)In merakı en iyi rehberidir; <aim> için kendine yeni tanıştığın biri gibi yaklaş.
+  - Göçmen kuşlar da mola verir; <aim> için zihnine konacak bir dal göster.
+  - Bir hava burcu seçenekler arasında yorulur; <aim> için ikisini bırak, biriyle kal.
+  - Sabah serinliği kafanı açar; <aim> için günün ilk dakikalarını kendine sakla.
+  - Ney, içi boş olduğu için ses verir; <aim> için <gift> kadar biraz sessizlik de gerek.
+  - <sign>'+(y)A dar kalıplar yaramaz; <aim> için kendi yöntemini uydurabilirsin.
+  - Her duygunun gerekçesi olmak zorunda değil; <aim> için savunma hazırlamayı bırak.
+  - Hava burcu mesafeyle görür; <aim> için bir adım geri çekil, ama uzaklaşma.
+  - Doğru kelime bulununca düğüm gevşer; <aim> için <sign>'+(n)In diline güven.
+  - Zekân seni çok kez düzlüğe çıkardı; <aim> için bu kez bedenine de danış.
+  - Rüzgâr tohumu uzağa taşır; <aim> için iyi bir fikrini sesli söyle.
+  - <sign> değişen havaya çabuk uyar; <aim> için dünkü kararına bağlı kalman şart değil.
 water:
   - <sign>'+(n)In suyu zorlamadan yol bulur; <aim> için sen de en yumuşak geçidi ara.
   - Bir su burcu olarak rüyaları derinden yaşarsın; <aim> için duygunun durulmasını bekle.
@@ -131,3 +179,19 @@ water:
   - <sign>'+(n)In kalbi geniş bir liman; <aim> için kendi teknene de yer ayır.
   - Göl durulunca göğü gösterir; <aim> için kendine sakin bir an yarat.
   - Bir su burcu hissederek karar verir; <aim> için bu usulünden utanma.
+  - Su burçları hatırlayarak sever; <aim> için sana güç veren bir anıyı yanına al.
+  - <sign> odanın havasını kapıdan girerken sezer; <aim> için aynı dikkati kendine çevir.
+  - Çeşme kendi suyundan da içer; <aim> için verdiğin ilginin birazını sakla.
+  - Buz da sudur, vakti gelince çözülür; <aim> için donuk kalan yanına yüklenme.
+  - <sign>'+(n)In hayal gücü geniştir; <aim> için onu bu kez iyi ihtimale çalıştır.
+  - Kuyunun suyu derinde serin kalır; <aim> için yüzeydeki gürültüye aldanma.
+  - Bir su burcu güvendiği yerde açılır; <aim> için önce kendine korunaklı bir köşe bul.
+  - Akşamın sessizliği sana yarar; <aim> için günün son dakikalarını kendine bırak.
+  - Çiy, gürültü etmeden bahçeyi sular; <aim> için <gift> sessizce iş görebilir.
+  - <sign>'+(y)A yarım duygu yetmez; <aim> için hissettiğini küçültmeden kabul et.
+  - Her dalgayı göğüslemen gerekmiyor; <aim> için bazılarının altından geç.
+  - Su burcu kırgınlığını dibe çöktürür; <aim> için onu usulca yüzeye çağır.
+  - Irmak denizi görmeden de yönünü bilir; <aim> için <sign>'+(n)In iç sesi yeter.
+  - Şefkatin çok kişiye liman oldu; <aim> için bu kez sıra sende.
+  - Sarnıç yağmurlu günde dolar; <aim> için iyi anlarını biriktir.
+  - <sign> duygusunu saklasa da unutmaz; <aim> için ona küçük bir yer göster.

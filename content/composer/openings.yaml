@@ -70,6 +70,18 @@ unstated:
     - Anlattığın sahneye biraz geriden bakınca bir desen beliriyor.
     - Rüyalar meramını benzetmeyle anlatır; bu da öyle yapıyor.
     - Bu gece içindeki hikâyeci boş durmamış.
+    - Rüyan sana bir cevaptan çok bir soru bırakmış gibi.
+    - Gördüğün sahne, son günlerinden ödünç parçalar taşıyor olabilir.
+    - Bu rüyayı açmak için aklında en çok kalan yerden başlayalım.
+    - Uykuda zihin, gündüz sıraya koyamadıklarını yan yana getirir.
+    - Anlattıklarında küçük ama anlamlı ayrıntılar var.
+    - Bu sahne ilk bakışta söylediğinden fazlasını taşıyor olabilir.
+    - Gece, aklındaki bir konuya kendi diliyle değinmiş.
+    - Rüyanın mantığı gündüzünkine benzemez, ama onun da bir sırası var.
+    - Yazdıklarını ağır ağır okuyunca bir iz beliriyor.
+    - Bu rüya sana dışarıdan değil, kendi içinden haber veriyor.
+    - Sahnedeki her şey biraz da senin bir yanın sayılabilir.
+    - Hatırladığın kadarı bile üstünde düşünmeye yetiyor.
   bright:
     - Bu rüyanın görüntüleri aydınlık.
     - Anlattığın sahnede insanın içini açan bir şey var.
@@ -87,6 +99,12 @@ unstated:
     - Anlattıkların, içindeki diri bir yanı gösteriyor.
     - Gecenin hikâyesi bu kez güneşli taraftan yürümüş.
     - Bu sahnede besleyici bir şey var.
+    - Bu rüyanın insanda bıraktığı tat güzel olmalı.
+    - Gece bu kez elini omzuna dostça koymuş.
+    - Anlattığın görüntüler iç ferahlatan cinsten.
+    - Rüyan, sende yolunda giden bir şeye dikkat çekiyor.
+    - Böyle bir sahneyle uyanmak güne iyi bir başlangıç.
+    - Bu rüyada gönlü hoş eden bir taraf ağır basıyor.
 eased:
   - Rüyanda önce <from> var, sonra yerini <to> alıyor; bu dönüş başlı başına kıymetli.
   - <from> ile açılan sahne <to> ile kapanıyor.

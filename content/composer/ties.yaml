@@ -70,6 +70,14 @@ pair:
   - Anlattıklarında <a> ağır basıyor ve akla “<essenceA>” geliyor; <b> ile birlikte “<essenceB>” +dA beliriyor.
   - Rüyanın çekirdeğinde <a> ile simgelenen “<essenceA>”, kabuğunda <b> ile simgelenen “<essenceB>” var.
   - <a> bir soruysa konusu “<essenceA>”; cevabın bir parçası da <b>, yani “<essenceB>” olabilir.
+  - Rüyanın gövdesi <a>, yani “<essenceA>”; ondan uzanan dal <b>, yani “<essenceB>”.
+  - <a> genellikle “<essenceA>” diye okunur; yanında <b> olunca işe “<essenceB>” +dA karışıyor.
+  - Aklında <a> ve <b> kalmış; ilkinin karşılığı “<essenceA>”, ikincisinin “<essenceB>” olabilir.
+  - Bu gece iki konu birbirine değmiş; <a> için “<essenceA>”, <b> için “<essenceB>” diyebiliriz.
+  - <a> sende “<essenceA>” konusuna, <b> ise “<essenceB>” meselesine dokunuyor olabilir.
+  - Kendi hayatına uyarlarsan <a> belki “<essenceA>”, <b> belki “<essenceB>” demektir.
+  - Sahneyi iki direk tutuyor; biri <a> (<essenceA>), öbürü <b> (<essenceB>).
+  - <a> tek başına “<essenceA>” demektir; <b> ile birlikte buna “<essenceB>” +dA ekleniyor.
 single:
   - Rüyanın merkezinde <a> var; akla ilk gelen anlamı “<essenceA>”.
   - Sahnenin ekseni <a>; demek ki konu “<essenceA>” olabilir.

@@ -74,7 +74,7 @@ nouns: >-
   aksiyon, alıcı, belde, boktan, çekici, çile, çiğ, çini, doku, doküman, etken, file, gülle, hafıza, hacim, it, kaçamak, kasık,
   katılım, kazanım, kazık, kese, kopuk, korse, kul, miskin, narin, plaka, pusu, sarışın, seksi, sürat, şiş, şut, tabaka, taksim,
   tulum, ün, yaman, diplomasi, psikiyatri, mimari, askeri, insani, servis, ıssızlık, can, tanıdık, kıyım, selim, alevi, yunan,
-  üzere, bağlam, suç, defne, yele, topuz, sığırcık, bademcik, elmacık, arpacık, coşkun, karavana, cepken, sirtaki, balıkçıl, suluk, hançere, şampiyona, mars, topuklu,
+  üzere, yeliz, cengiz, denizli, bağlam, suç, defne, yele, topuz, sığırcık, bademcik, elmacık, arpacık, coşkun, karavana, cepken, sirtaki, balıkçıl, suluk, hançere, şampiyona, mars, topuklu,
 
   aidat, alaka, anons, asistan, avaz, aylık, haftalık, yıllık, azıcık, bant, bedava, belgesel, berbat, bereket, birikinti, branda, bucak, cinsiyet, çağrı, çengel, çözük,
   dokuzuncu, dördüncü, beşinci, altıncı, yedinci, sekizinci, onuncu, dönük, dümdüz, emanet, emir, emlakçı, far, ferahlık, fotokopi, gaga, gariplik, gözetmen, güğüm, hakem,
@@ -138,7 +138,7 @@ verbs: >-
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-
   uymak, kanmak, atamak, ermek, sürümek, dişlemek, bilemek, bulamak, karmak, aymak, yormak, kazımak, dinmek, sinmek, ata, kanı,
-  gözlemek, kollamak, acımak, sokulmak, yolmak, dolamak, yarmak,
+  güler, selin, gözde, handan, ayla, gözlemek, kollamak, acımak, sokulmak, yolmak, dolamak, yarmak,
   kas, kil, sal, cop, askı, tas, sur, cani, alim, pisi, kuma, sele, teke, dama, dize, sine, harami, hasım, kot, erguvani, çil,
   ur, kuzin, turunç, sala, nalın, talebe, kışla, oya, tipi, yunmak, kor, ağu, aba, çağla, ermiş, yemiş, yatır, inşa, org, aş, ut, ney,
   basın, nisan, kasım, ayin, atım, terim, tayin, tasa, dürüm, pişi, öç, kapan, kalkan, kaşe, yamak, üçüz, çalışma, düşünce, anlaşma,

@@ -43,7 +43,7 @@ idioms: >-
   allah razı olsun, allah rızası, aman allahım, çok şükür, kusura bakmak, yeri gelmek, ana yol, ana kapı, ana cadde, sağa sola,
   taş kalpli, ay yüzlü, güle güle, eşi benzeri, koç burcu, boğa burcu, ikizler burcu, yengeç burcu, aslan burcu, başak burcu,
   terazi burcu, akrep burcu, oğlak burcu, kova burcu, balık burcu, şeker hastası, karnı burnunda, avuç avuç, bir avuç, cirit atmak,
-  elden ele, gözüme kaçmak, gözüne kaçmak, boğazıma kaçmak, fazla kaçırmak, saç saça, oyuna girmek, park etmek, alev alev, kalbim ağzımda, kuş sütü, ses etmek, ses tonu, sesini kesmek, yüksek sesle, alçak sesle, dikkat etmek, önüme düşmek, önüne düşmek,
+  elden ele, kar payı, arı duru, koyun koyuna, el ne, yolu olmak, gülü gülü, gözüme kaçmak, gözüne kaçmak, boğazıma kaçmak, fazla kaçırmak, saç saça, oyuna girmek, park etmek, alev alev, kalbim ağzımda, kuş sütü, ses etmek, ses tonu, sesini kesmek, yüksek sesle, alçak sesle, dikkat etmek, önüme düşmek, önüne düşmek,
   hayal meyal, günlük güneşlik, boğazı düğümlenmek, içi yıkanmak, dizlerimin bağı, dizimin bağı, içine oturmak, laf sokmak, el etmek, elin evi, elin adamı, elin kızı, insan kaynakları,
   hava kararmak, kan ter içinde, kalp atmak, kurşun gibi, çarşaf gibi, kuş gibi hafif, baş döndürücü, içim yanmak, yüzüm yanmak, başından aşağı, can havliyle, top gibi,
   kafasına göre, gözüme batmak, bir kulağından, kulaktan kulağa, ağızdan ağıza, dilden dile, kapı kapı, yol yordam, kılı kırk, kıl payı, kıl olmak,

@@ -14,8 +14,8 @@
     near: binmek, dörtnala, yele, kişnemek, ahır, eyer, nal, şahlanmak
   against:
     near: kendini
-    before: topu, çöpe, yere, dışarı, onu, bunu, şunu, bana, mesaj, adım, taş, kendini, aşağı, suya, denize, hemen, elinden, çöpü
-    after: dedi, diyor, diyordu, diye, abla, abi, gitsin, artık, demiş
+    before: konum, foto, fotoğraf, tekme, imza, göz, çığlık, tokat, üstümden, üstünden, duvardan, camdan, topu, çöpe, yere, dışarı, onu, bunu, şunu, bana, mesaj, adım, taş, kendini, aşağı, suya, denize, hemen, elinden, çöpü
+    after: atlamaz, dedim, diyorum, diyo, dedi, diyor, diyordu, diye, abla, abi, gitsin, artık, demiş
 - word: gül
   rivals: gülmek
   usually: word
@@ -62,6 +62,7 @@
     forms: altın, altınlar, altınları, altınlarım, altınlarımı, altınların, altınla, altınım, altınımı, altınını, altındı, altınmış, altınlarını
     before: çeyrek, gram, yarım, saf, som, külçe, sahte, cumhuriyet, hepsi, tamamen
     after: yapılmış, yapılma, yapılmıştı, bilezik, kolye, yüzük, küpe, taç, taht, bozdurmak, saray, kafes, dönüşmek, bir, bulmak, çalmak, takmak, satmak
+    near: takmak, bozdurmak, kuyumcu
   against:
     forms: altında, altındaki, altındaydım, altındaydı, altındayım
     before: tamlayan, su, yer, toprak, göz, el, masa, yastık, köprü
@@ -71,7 +72,7 @@
   usually: word
   against:
     before: yere, ortaya, üstüne, içine, yerine, önüne, arabaya, cebinize, dolaba, buraya, oraya, şuraya, masaya, onu, bunu, kenara, bizim, küçük, dizinize, başınıza, önünüze, aklınıza, çantanıza
-    after: dedi, diye, diyordu, diyor, diyorum, dedim, içinde, ortasında, meydanında, girişinde, çıkışında, dışında, yolunda, camisi, muhtarı, çeşmesi, başında, mezarlığı, imamı, kahvesi
+    after: kıyısında, kıyısındaydık, koyuna, dedi, diye, diyordu, diyor, diyorum, dedim, içinde, ortasında, meydanında, girişinde, çıkışında, dışında, yolunda, camisi, muhtarı, çeşmesi, başında, mezarlığı, imamı, kahvesi
     forms: koyu, koyunca, koyunde, koyune, koyunden
   for:
     near: sürü, kuzu, otlamak, çoban, kesmek, kurban, melemek, yün, keçi
@@ -90,7 +91,8 @@
     forms: kaz, kazlar, kazı, kazın, kazları, kazların, kazlara
   against:
     before: toprağı, çukur, mezar, burayı, kuyu
-    after: çalışması, alanı, yapmak
+    after: çalışma, alan, yapmak, dağ, dedi, diye
+    near: arkeolog, kürek, toprak
 - word: kazan
   rivals: kazanmak, kazmak, kaza
   usually: word
@@ -102,9 +104,9 @@
   usually: word
   against:
     forms: taşıma, taşımaya, taştı, taşmış, taşmıştı, taşır, taşırken, taşındı, taşındım, taşındık, taşınmış, taşınmışız, taşınmışım, taşınmıştık, taşındılar
-    after: çorba, su, yoğurt, süt
+    after: çorba, su, yoğurt, süt, dedi, diye
   for:
-    before: bir, büyük, kocaman
+    before: büyük, kocaman
 - word: taşmak
   rivals: taşımak
   usually: other
@@ -250,7 +252,8 @@
   against:
     before: >-
       ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, bal, geçen, bu, son, kış, yaz, altı, dokuz,
-      gökyüzündeki, gökteki
+      gökyüzündeki, gökteki, doğum
+    after: geçti, geçmiş, aşkın, doldurmak
     near: gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, tutulmak, seyretmek
     forms: ayın, ayında, ayına, ayını, ayından, ayım, ayımda, ayındaydım, ayımdaydım
   for:
@@ -482,6 +485,37 @@
   against:
     after: atmak
     before: ilk, son
+- word: yarış
+  rivals: yarı
+  usually: word
+  against:
+    forms: yarısını, yarısına, yarısında, yarısından, yarısının, yarısı, yarısıydı
+  for:
+    before: at, koşu, araba, bisiklet, yüzme
+- word: kan
+  rivals: kanmak
+  usually: word
+  against:
+    before: ona, sana, bana, yalanına, sözüne, sözlerine, hemen
+- word: yol
+  rivals: yolmak, yollamak
+  usually: word
+  against:
+    before: tavuğu, saçımı, saçını, saçlarımı, saçlarını, otları, tüylerini, mesaj, bana, ona
+- word: bit
+  rivals: bitmek
+  usually: word
+  against:
+    forms: bitti, bitmiş, bitmişti, bittim, bitse, bitsin, biter
+    after: artık
+- word: ok
+  rivals: okumak
+  usually: word
+  against:
+    forms: oku, okun
+    after: dedi, diye, diyor
+  for:
+    near: yay, fırlatmak, saplanmak, atmak, hedef
 - word: kafes
   rivals: kafe
   usually: word
@@ -495,23 +529,23 @@
 - word: yüz
   usually: word
   against:
-    before: iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
+    before: sınavdan, yazılıdan, yastığın, yorganın, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
     near: bin, sayısı
-    after: katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
+    after: yıllık, senelik, aşkın, altmış, yetmiş, seksen, doksan, katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
   usually: word
   for:
-    after: vardı, doğmak, parlamak, gökyüzünde
-    near: gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, bulut, ışık, kocaman, yuvarlak
+    after: vardı, doğmak, parlamak, gökyüzünde, yürümek
+    near: astronot, uzay, roket, gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, bulut, ışık, kocaman, yuvarlak
   against:
-    forms: ayda, aydır, aylar, aylardır, aylarda, ayında, aydan, aylardan, ayımda, ayındaydım, ayımdaydım, aylarında
+    forms: ayındaydı, ayındaymış, ayındayım, ayda, aydır, aylar, aylardır, aylarda, ayında, aydan, aylardan, ayımda, ayındaydım, ayımdaydım, aylarında
     before: >-
       bir, bi, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, sayı, birkaç, kaç, geçen, bu, her, son, gelecek, önümüzdeki, buçuk, ilk, o,
       ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, geçtiğimiz, aynı
     after: >-
       önce, sonra, evvel, boyunca, oldu, olmuş, geçti, geçmiş, kadar, içinde, son, kaldı, ne, ben, pardon, dedim, ay, inanmıyorum, sürmek,
-      nasıl, valla, kızlar, allah, anlatamam, bir, bi, yok
+      inanamıyorum, allahım, kız, on, yirmi, sayı, başı, nasıl, valla, kızlar, allah, anlatamam, bir, bi, yok
     near: hafta, yıl, sene, maaş, kira, hamile
 - word: dolu
   usually: other
@@ -553,7 +587,7 @@
   usually: other
   for:
     forms: benler, benleri, benlerim
-    before: yüzümdeki, yanağımdaki, çenemdeki, boynumdaki, kolumdaki, sırtımdaki, siyah, kahverengi, kocaman
+    before: yüzümdeki, yanağımdaki, çenemdeki, boynumdaki, kolumdaki, sırtımdaki, elimdeki
     after: çıkmış, çıkmıştı, çıkıyor, çıkıyordu
 - word: kat
   usually: word
@@ -873,3 +907,16 @@
   usually: word
   against:
     near: yelkovan, burç
+- word: koç
+  usually: word
+  against:
+    near: basketbol, voleybol, takım, antrenman, yaşam, burç
+- word: diş
+  usually: word
+  against:
+    after: sarımsak
+- word: kar
+  usually: word
+  against:
+    after: pay, oran, zarar, marj
+    near: satış, ticaret, hisse

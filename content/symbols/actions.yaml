@@ -1145,7 +1145,7 @@
   question: Ardını toplamak hep sana mı düşüyor?
 - id: yikamak
   name: yıkamak
-  words: [durulamak, el yıkamak, yüz yıkamak, halı yıkamak]
+  words: [durulamak]
   weight: 1
   tone: bright
   themes: [cleansing]

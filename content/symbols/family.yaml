@@ -352,6 +352,10 @@
       reading: Cansız bir hayvan ise bir insanı değil, ilgisiz kaldığı için sönmüş bir hevesi anlatır. Onu fark etmen, hâlâ önemsediğini gösteriyor.
       themes: [loss, care]
       tone: dark
+    - when: [kızgın, kızmak, küs, küsmek, dargın, sinirli, azarlamak, yüzüme bakmamak]
+      reading: Onu kırgın görmen, sana kırgın olduğunu göstermez. Yas tutan kalp yapamadıklarını büyütür; o sitem çoğu zaman kendi kendine ettiğindir.
+      themes: [longing, cleansing]
+      tone: neutral
     - when: [çağırmak, götürmek]
       reading: Bu sahne ürkütse de bir işaret değildir. Özlem, aradaki mesafeyi kapatmak isteyince rüyada böyle bir davete dönüşür.
       themes: [longing]

@@ -102,8 +102,8 @@
       reading: Geçmişten gelen ihanet sahnesi, güvenle ilgili eski bir sızının yoklandığını düşündürüyor. O günkü senden bugüne çok şey değişti.
       themes: [longing, trust]
     - when: [mesaj, telefon, yakalamak, öğrenmek]
-      reading: Gizlinin ortaya çıktığı sahne, belirsizlikten yorulduğunu sezdiriyor. Asıl aradığın, açık konuşulan bir yakınlık olabilir.
-      themes: [secret, trust]
+      reading: Rüyada bulunan hiçbir şey kanıt değildir. Bu sahne belirsizlikten yorulduğunu sezdiriyor; asıl aradığın, açık konuşulan bir yakınlık olabilir.
+      themes: [trust, secret]
     - when: [pişman, suçluluk, vicdan]
       reading: Rüyadaki pişmanlık, sadakate verdiğin değeri gösterir. Uykuda olanlar kimsenin niyeti ya da kabahati sayılmaz.
       themes: [trust, faith]

@@ -42,8 +42,9 @@ const inputSchema = z.object({ text: writtenText(1, DREAM_TEXT.max), sign: z.str
 
 async function read(interpreter: Interpreter, model: TextModel, text: string, sign: Sign): Promise<Result> {
   if (hasCrisisWording(text)) return { status: 'blocked', ...NO_READING, message: HELP };
-  const { found } = interpreter.finder.read(text);
-  const outcome = await interpretDream(interpreter, model, { text, sign }).catch(() => ({
+  const reading = interpreter.finder.read(text);
+  const { found } = reading;
+  const outcome = await interpretDream(interpreter, model, { text, sign, reading }).catch(() => ({
     errorCode: 'model_failed' as const,
   }));
   if (!('errorCode' in outcome)) return { status: 'ready', ...NO_READING, ...outcome, found };

@@ -30,7 +30,27 @@ describe('the summary', () => {
     ['Dün çok çalıştım, gece de bunu gördüm. Köprüden geçiyorum.', 'Köprüden geçiyorsun.'],
     ['kizimi kaybettim', 'Rüyanda kızını kaybettin.'],
     ['yilan agaca tirmaniyodu', 'Rüyanda yılan ağaca tırmanıyordu.'],
+    [
+      'Siyah bir yılanın beni soktuğunu gördüm ne anlama gelir',
+      'Rüyanda siyah bir yılanın seni soktuğunu gördün.',
+    ],
+    [
+      'Yerde bir cüzdan buluyorum, içi altın dolu. Altını çok severim.',
+      'Yerde bir cüzdan buluyorsun, içi altın dolu.',
+    ],
+    ['Bir demet gül getirdi kargocu.', 'Bir demet gül getirdi kargocu.'],
+    ["İzmir'deydik, vapur kalkıyordu.", "İzmir'deydiniz, vapur kalkıyordu."],
+    ['kaynanam börek getiriyo ye kızım diyo', 'Kaynanan börek getiriyor.'],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
+
+  test('of a diary entry tells the dream alone, and so do its symbols', () => {
+    const day = 'Bugün otobüsü kaçırdım, müdür kızdı, annemle telefonda tartıştım. ';
+    const { summary, symbols } = read(
+      `${day.repeat(15)}Rüyamda eski bir trendeydim. Omzuma bir güvercin kondu. Uyandım. ${day.repeat(15)}`,
+    );
+    expect(summary).toBe('Eski bir trendeydin. Omzuna bir güvercin kondu.');
+    expect(symbols.map(({ symbol }) => symbol).sort()).toEqual(['güvercin', 'omuz', 'tren']);
+  });
 
   test('quotes her where it cannot retell', () => {
     expect(read('yılan köpek kedi deniz araba').summary).toContain('“yılan köpek kedi deniz araba.”');
@@ -65,6 +85,18 @@ describe('the message', () => {
   test('reassures her when someone dear dies in the dream', () => {
     const { psychMessage } = read('Rüyamda annem ölüyordu, çok ağladım');
     expect(holdsOneOf(psychMessage, book.comfort.farewell)).toBe(true);
+  });
+
+  test.each([
+    ['peril', 'Kardeşim kaza geçirmiş, hastaneye koşuyordum'],
+    ['expecting', 'Beş aylık hamileyim. Rüyamda her yer kan içindeydi, çok korktum.'],
+    ['violation', 'Otobüste bir adam beni taciz ediyordu'],
+  ] as const)('meets %s with its own comfort', (situation, text) => {
+    expect(holdsOneOf(read(text).psychMessage, book.comfort[situation])).toBe(true);
+  });
+
+  test('takes no feeling from what she says to the reader', () => {
+    expect(read('Rüyamda eşim beni aldatıyordu. Yorumlarsanız sevinirim.').feeling.tone).toBe('dark');
   });
 
   test("claims no feeling that she denied, nor someone else's", () => {

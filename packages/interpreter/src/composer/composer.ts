@@ -7,9 +7,9 @@ import { feelingOf, isGrave, type DreamFeeling } from './feeling';
 import { writeGuidance } from './guidance';
 import { writeMessage, type Understanding } from './message';
 import { Pen, type EarlierReading } from './pen';
-import { FEELINGS, type FeelingName, type Phrasebook } from './phrasebook';
+import { FEELINGS, type FeelingName, type Phrasebook, type Subject } from './phrasebook';
 import { createReteller } from './retelling/retell';
-import { situationOf, type SituationCue } from './situation';
+import { situationOf, type Situation, type SituationCue } from './situation';
 import { themesOf } from './themes';
 
 export interface ReadDream {
@@ -26,6 +26,14 @@ export interface Composition {
   themes: Theme[];
 }
 
+/** These situations set what the reading is about, whatever the symbols say. */
+const TENDER_SUBJECTS: Partial<Record<Situation, Subject>> = {
+  mourning: 'mourning',
+  farewell: 'farewell',
+  peril: 'worry',
+  expecting: 'worry',
+  violation: 'threat',
+};
 const FEELINGS_GROUP = 'feelings';
 const FRIGHTENING = {
   feelings: ['fear', 'helplessness'],
@@ -48,12 +56,12 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
     const feeling = feelingOf(matches, reading.words, images, book.feelings);
     const themes = themesOf(images, feeling.tone, feeling.name ? book.feelings[feeling.name].themes : []);
     const situation = situationOf(matches, reading.words, feeling.tone, isNightmare(feeling, themes, images));
-    const isGrief = situation === 'mourning' || situation === 'farewell';
-    const subject = isGrief ? situation : (central.length > 0 && themes[0]) || 'unnamed';
+    const tender = situation && TENDER_SUBJECTS[situation];
+    const subject = tender ?? ((central.length > 0 && themes[0]) || 'unnamed');
     const dream: Understanding = { images, feeling, subject, situation };
 
     const denials = feeling.denied.flatMap((name) => book.feelings[name].claims);
-    const pen = new Pen(sign + text, recent, isGrief ? [...denials, ...book.address.levity] : denials);
+    const pen = new Pen(sign + text, recent, tender ? [...denials, ...book.address.levity] : denials);
     const interpretation = {
       summary: retell(text, reading),
       symbols: central.map(meaningOf),

@@ -22,8 +22,8 @@ export function writeMessage(dream: Understanding, book: Phrasebook, pen: Pen): 
     pen.write('psychMessage', pool, words);
   const theme = book.themes[subject];
 
-  // Grief is met first, and neither the person nor the death is explained as a symbol.
-  if (situation === 'mourning' || situation === 'farewell') {
+  // Grief and fear for someone are met first, and neither the person nor the harm is explained as a symbol.
+  if (situation && situation !== 'nightmare') {
     const around = images.filter(
       ({ symbol }) => symbol.group !== 'family' && symbol.tone === 'bright' && symbol.weight > 1,
     );

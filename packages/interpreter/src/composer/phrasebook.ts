@@ -25,8 +25,8 @@ export const FEELINGS = [
 ] as const;
 export type FeelingName = (typeof FEELINGS)[number];
 
-/** The lexicon's themes, and three that only a whole dream can have. */
-export const SUBJECTS = [...THEMES, 'mourning', 'farewell', 'unnamed'] as const;
+/** The lexicon's themes, and four that only a whole dream can have. */
+export const SUBJECTS = [...THEMES, 'mourning', 'farewell', 'worry', 'unnamed'] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
 /** Sentences that may hold the given slots and no others. */
@@ -74,6 +74,7 @@ const SCHEMAS = {
     mourning: pool(),
     farewell: pool(),
     peril: pool(),
+    violation: pool(),
     expecting: pool(),
   }),
   groundings: z.record(z.enum(TONES), pool()),
@@ -85,6 +86,7 @@ const SCHEMAS = {
     ago: phrases,
     dying: phrases,
     harm: phrases,
+    violation: phrases,
     expecting: phrases,
     tears: phrases,
     nightmare: phrases,

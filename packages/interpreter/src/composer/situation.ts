@@ -7,7 +7,7 @@ export type SituationCue = keyof Phrasebook['situations'];
 
 /**
  * `mourning`: someone who has died is in the dream. `farewell`: someone dear dies in it, and `peril`: comes to harm.
- * `expecting`: she is pregnant, and the dream is dark.
+ * `expecting`: she is pregnant, and the dream is dark. `violation`: she is assaulted in it.
  */
 export type Situation = keyof Phrasebook['comfort'];
 
@@ -29,6 +29,7 @@ export function situationOf(
   const loved = new Set(places('loved'));
   const grief = griefOf(places, loved, words);
   if (grief) return grief;
+  if (places('violation').some((at) => words[at]?.isDreamt)) return 'violation';
   if (tone === 'dark' && places('expecting').some((at) => !words[at]?.isDreamt)) return 'expecting';
   const isHarmed = (at: number): boolean => {
     const person = words[at]?.isDreamt ? lovedNear(loved, words, at, -1, 3)?.parses[0] : undefined;
@@ -46,7 +47,11 @@ function griefOf(places: Places, loved: Set<number>, words: Word[]): Situation |
     !person || dreamt.size === 0 || dreamt.has(person.parses[0]?.lemma);
   const personAt = (at: number): Word | undefined =>
     lovedNear(loved, words, at, 1, 2) ?? lovedNear(loved, words, at, -1, REACH);
-  if (places('departed').some((at) => words[at]?.isDreamt || isInDream(personAt(at)))) return 'mourning';
+  // "Rahmetli" needs nobody beside it, but "geçen yıl kaybettim" may be said of a ring.
+  const isDeparted = (at: number): boolean =>
+    (!!personAt(at) || words[at]?.parses[0]?.lemma !== 'kaybetmek') &&
+    (!!words[at]?.isDreamt || isInDream(personAt(at)));
+  if (places('departed').some(isDeparted)) return 'mourning';
 
   const ago = new Set(places('ago'));
   let grief: Situation | undefined;

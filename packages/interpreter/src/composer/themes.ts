@@ -17,7 +17,7 @@ const LEAD = 1.7;
 /** Their sentences would ring false in a dream of the opposite tone. */
 const UNFIT: Record<Tone, Theme[]> = {
   dark: ['joy', 'peace', 'abundance', 'freedom'],
-  bright: ['threat', 'pursuit', 'confinement', 'conflict', 'burden', 'loss', 'trust', 'exposure'],
+  bright: ['threat', 'pursuit', 'confinement', 'conflict', 'burden', 'loss', 'trust', 'exposure', 'control'],
   neutral: [],
 };
 

@@ -23,8 +23,9 @@ export function dreamStart(markers: Markers, words: Word[]): number {
   if (opening) {
     const start = startOf('clause', words, opening.first);
     const leavesDream = words.length - start >= Math.max(SHORTEST_DREAM, words.length / 10);
-    const isIntroduced =
-      words[start]?.afterPause && start < words.length * LATEST && !words.slice(0, start).some(setsScene);
+    // "Çok utanıyorum ama rüyamda…"
+    const isApart = words[start]?.afterPause || (start <= SHORTEST_DREAM && words[start]?.spelling === 'ama');
+    const isIntroduced = isApart && start < words.length * LATEST && !words.slice(0, start).some(setsScene);
     if (start === 0 || (leavesDream && (day < start || isIntroduced))) return start;
   }
   const announcings = markers('announcing');

@@ -43,6 +43,7 @@ cases('inflections and careless typing', [
   ['ko\u0308pek ve g\u0306 ag\u0306ac\u0327', ['köpek', 'ağaç']],
   ["yılaaaan vardı, köpekkk de, Kâbe'nin önünde", ['yılan', 'köpek', 'kâbe']],
   ['örümcke merdvienden indi', ['örümcek', 'merdiven']],
+  ['bi sürü goyun gördüm', ['koyun']],
   ['annanemle hastaneye gidicem', ['anneanne', 'hastane']],
 ]);
 
@@ -84,10 +85,16 @@ cases('context settles homonyms', [
   ['Nehir taştı', ['nehir'], ['taş']],
   ['Hâlâ aklımda', [], ['hala']],
   ['Çayın kenarında bana kızdı', ['dere'], ['çay', 'kız']],
+  ['Sınavda hoca kağıdımı aldı', ['öğretmen'], ['hoca']],
+  ['Büyüyünce gelin diyor', [], ['gelin']],
+  ['Küpemin teki kayboldu', ['küpe', 'kaybetmek'], ['kaybolmak']],
+  ['elmanin yarisini verdi', ['elma'], ['yarış']],
 ]);
 
 cases('names, idioms, similes, denials and the frame of the telling', [
   ["Arkadaşım Deniz ile Gül'e gittik", [], ['deniz', 'gül']],
+  ["Sonra Selin geldi, Tuzla'da oturuyormuş", [], ['sel', 'tuz']],
+  ['Gel kuzum dedi', [], ['kuzu']],
   ['yağmur teyze geldi', ['teyze'], ['yağmur']],
   ['Deniz çok sakindi', ['deniz']],
   ['Rüyamda Deniz gördüm, çok güzeldi', ['deniz']],
@@ -121,6 +128,51 @@ describe('spans', () => {
   });
 });
 
+describe('waking life is set apart from the dream', () => {
+  const dreamOf = (text) =>
+    finder
+      .read(text)
+      .words.flatMap((word) => (word.isDreamt ? word.text : []))
+      .join(' ');
+
+  test.each([
+    [
+      'Merhaba, 34 yaşındayım. Rüyamda bir kurt beni kovaladı. Ne anlama gelir?',
+      'Rüyamda bir kurt beni kovaladı',
+    ],
+    [
+      'dun cok yoruldum erken yattim bi gemideyim firtina cikiyo uyandim su ictim',
+      'bi gemideyim firtina cikiyo',
+    ],
+    [
+      'Gece üçte uyandım, hemen yazıyorum. Ev denizin ortasındaydı, çatıda martılar vardı.',
+      'Ev denizin ortasındaydı çatıda martılar vardı',
+    ],
+    ['Biri beni itti, düşerken uyandım', 'Biri beni itti düşerken'],
+    ['Biri beni itti, ağlayarak uyandım', 'Biri beni itti'],
+    ['Bebek emziriyordum. Bekarım bu arada.', 'Bebek emziriyordum'],
+    [
+      'Kapıda bir kurt vardı. Uyandım, sonra tekrar uyudum. Bu kez aynı kurt bahçede durmuş, uzun uzun bana bakıyordu.',
+      'Kapıda bir kurt vardı Bu kez aynı kurt bahçede durmuş uzun uzun bana bakıyordu',
+    ],
+  ])('in "%s"', (text, dream) => expect(dreamOf(text)).toBe(dream));
+
+  test.each([
+    'Denizde yüzüyordum. Rüyamda su çok soğuktu ve kıyı çok uzaktaydı',
+    'Odamda bir gölge vardı, uyandım sandım ama gölge yatağıma oturdu',
+    'Hamileyim, karnım kocaman. Hastaneye gidiyoruz ama yol bitmiyor, araba duruyor',
+  ])('but all of "%s" is dreamt', (text) =>
+    expect(finder.read(text).words.filter(({ isDreamt }) => !isDreamt)).toEqual([]),
+  );
+
+  test('whom she names beforehand is in the dream if it goes on about them', () => {
+    const dreamt = (text) =>
+      finder.read(text).symbols.flatMap(({ symbol, isDreamt }) => (isDreamt ? symbol.name : []));
+    expect(dreamt('Oğlum iki aydır askerde. Rüyamda onu bir gemide gördüm.')).toContain('oğul');
+    expect(dreamt('Oğlum iki aydır askerde. Rüyamda büyük bir gemi gördüm.')).toEqual(['gemi']);
+  });
+});
+
 describe('ranking and scenes', () => {
   test('what the dream is about comes before its background, and before waking life', () => {
     const { symbols } = finder.read(
@@ -133,6 +185,10 @@ describe('ranking and scenes', () => {
   test('what she did after waking comes last', () => {
     const { symbols } = finder.read('Uzun bir köprüden ağır ağır geçiyordum. Uyandım, annemi aradım.');
     expect(symbols[0]!.symbol.name).toBe('köprü');
+  });
+
+  test('a mother who only owns the house does not lead', () => {
+    expect(finder.read('Annemin evinde bir kaplumbağa vardı').symbols[0]!.symbol.name).toBe('kaplumbağa');
   });
 
   test('her own flight tells more than that of a bird', () => {

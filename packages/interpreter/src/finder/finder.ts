@@ -51,7 +51,7 @@ export function createFinder(lexicon: Lexicon): Finder {
   }
   const scenes = new Scenes(vocabulary, syntax, symbols);
   const homonyms = new Homonyms(vocabulary, grammar.homonyms);
-  const names = new Names(grammar.names);
+  const names = new Names(grammar.names, syntax);
   const mentionRules = { syntax, literal: new Set(literal), literalHeads: new Set(literalHeads) };
 
   return {

@@ -1,8 +1,10 @@
 import type { Grammar } from '../lexicon/grammar';
 import { isAnyOf, isBareNoun, type Word } from '../words/word-reader';
+import type { Syntax } from './syntax';
 
 const CAPITALISED = /^\p{Lu}\p{M}*\p{Ll}/u;
 
+const APOSTROPHE = /['’]/;
 const LOWER_CASE = /^\p{Ll}/u;
 
 /** Tells a person called Deniz or Gül from the sea and the rose. */
@@ -10,15 +12,38 @@ export class Names {
   readonly #names: Set<string>;
   readonly #before: Set<string>;
   readonly #after: Set<string>;
+  readonly #endearments: Set<string>;
 
-  constructor({ names, before, after }: Grammar['names']) {
+  constructor(
+    { names, before, after, endearments }: Grammar['names'],
+    readonly syntax: Syntax,
+  ) {
+    this.#endearments = new Set(endearments);
     this.#names = new Set(names);
     this.#before = new Set(before);
     this.#after = new Set(after);
   }
 
-  /** The indexes of the words that are someone's name. */
+  /** The indexes of the words that are someone's name, or what she is fondly called. */
   find(words: Word[]): number[] {
+    const others = [...words.keys()].filter(
+      (at) => isOtherName(words[at] as Word) || this.#isEndearment(words, at),
+    );
+    return [...this.#listedNames(words), ...others];
+  }
+
+  #isEndearment(words: Word[], at: number): boolean {
+    const [word, next] = [words[at] as Word, words[at + 1]];
+    // "Kızım dedi ki" is her daughter speaking.
+    return (
+      isAnyOf(next, this.syntax.speech) &&
+      isAnyOf(word, this.#endearments) &&
+      word.spelling.endsWith('m') &&
+      words[at + 2]?.spelling !== 'ki'
+    );
+  }
+
+  #listedNames(words: Word[]): number[] {
     const candidates = words.flatMap((word, index) => (this.#couldBeName(word) ? [index] : []));
     if (candidates.length === 0) return [];
     // Some people capitalise every word.
@@ -36,7 +61,11 @@ export class Names {
   }
 
   #couldBeName(word: Word): boolean {
-    return isAnyOf(word, this.#names) && !word.parses[0]?.plural && !word.parses[0]?.derived;
+    // "Selin" is likelier to be "of the flood" until it has a capital.
+    const isListed = CAPITALISED.test(word.text)
+      ? word.parses.some(({ lemma }) => this.#names.has(lemma))
+      : isAnyOf(word, this.#names);
+    return isListed && !word.parses[0]?.plural && !word.parses[0]?.derived;
   }
 
   /** "arkadaşım deniz ile" and "gül teyze", but not "yağmur abimi ıslattı". */
@@ -53,6 +82,14 @@ export class Names {
       (parse?.case === 'instrumental' || /^(ile|ve|bana|beni|d[ae])$/.test(next?.spelling ?? ''))
     );
   }
+}
+
+/** The apostrophe of "Tuzla'da" shows a name that is longer than the salt in it. */
+function isOtherName({ text, parses: [parse] }: Word): boolean {
+  const length = text.search(APOSTROPHE);
+  return (
+    !!parse && length > parse.lemma.length && !parse.possessive && !parse.plural && CAPITALISED.test(text)
+  );
 }
 
 /** With a capital inside a sentence, or a capital and an apostrophe. */

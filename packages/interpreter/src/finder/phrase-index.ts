@@ -54,10 +54,12 @@ export class PhraseIndex<Key> {
       for (const parse of (words[head] as Word).parses) {
         const shelf = this.#shelves.get(parse.lemma);
         if (!shelf) continue;
-        this.#collect(matches, shelf.single, words, head, parse);
+        if (shelf.single.length > 0) this.#collect(matches, shelf.single, words, head, parse);
         if (!shelf.byPrevious) continue;
-        const reach = parse.kind === 'verb' ? LONGEST_GAP + 1 : LONGEST_MODIFIER;
-        for (let index = Math.max(0, head - reach); index <= head + 1 && index < words.length; index++) {
+        const [back, ahead] = parse.kind === 'verb' ? [LONGEST_GAP + 1, 1] : [LONGEST_MODIFIER, -1];
+        const last = Math.min(head + ahead, words.length - 1);
+        for (let index = Math.max(0, head - back); index <= last; index++) {
+          if (index === head || words[index]?.sentence !== words[head]?.sentence) continue;
           for (const { lemma } of (words[index] as Word).parses) {
             const listed = shelf.byPrevious.get(lemma);
             if (listed) this.#collect(matches, listed, words, head, parse);

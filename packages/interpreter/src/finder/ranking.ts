@@ -1,5 +1,6 @@
 import type { DreamSymbol, Scene } from '../lexicon/symbol';
 import type { Word } from '../words/word-reader';
+import { carriedOver } from './carried-over';
 import type { Mention } from './mentions';
 import { prominence } from './prominence';
 import type { Telling } from './said-of';
@@ -48,16 +49,19 @@ export function rankSymbols(
   }
   const start = words.findIndex(({ isDreamt }) => isDreamt);
   const length = words.findLastIndex(({ isDreamt }) => isDreamt) - start + 1;
+  const carried = carriedOver(mentions, words, start);
 
   return Array.from(bySymbol, ([symbol, own]) => {
-    const dreamt = own.filter((mention) => words[mention.words.at(-1) as number]?.isDreamt);
+    const dreamt = own.filter(
+      (mention) => mention === carried || words[mention.words.at(-1) as number]?.isDreamt,
+    );
     const isDreamt = dreamt.length > 0;
     const counted = isDreamt ? dreamt : own;
     // That her father has died is told before the dream, and colours it. That they quarrelled yesterday does not.
     const remembered =
       counted === own || dreamt.length === own.length ? undefined : scenes.of(symbol, own, telling);
     const scene = remembered?.themes?.[0] === 'longing' ? remembered : scenes.of(symbol, counted, telling);
-    const earliness = isDreamt ? 1 - ((dreamt[0]?.words[0] ?? start) - start) / length : 0;
+    const earliness = isDreamt ? 1 - Math.max(0, (dreamt[0]?.words[0] ?? 0) - start) / length : 0;
     const score =
       symbol.weight +
       (GROUP_BONUS[symbol.group] ?? 0) +

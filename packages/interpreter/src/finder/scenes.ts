@@ -12,6 +12,7 @@ import type { Syntax } from './syntax';
 /** How many clauses before and after its mention may still speak of a symbol. */
 const CLAUSES = { before: 1, after: 3 };
 const FARTHEST_WORD = 16;
+const MOST_MENTIONS = 8;
 
 /** Finds which of a symbol's scenes the dream tells. */
 export class Scenes {
@@ -31,7 +32,7 @@ export class Scenes {
     if (symbol.scenes.length === 0) return undefined;
     const { words } = telling;
     let first = symbol.scenes.length;
-    for (const mention of mentions) {
+    for (const mention of mentions.slice(0, MOST_MENTIONS)) {
       const from = reach(words, mention.words[0] as number, -1, CLAUSES.before);
       const to = reach(words, mention.words.at(-1) as number, 1, CLAUSES.after) + 1;
       for (const cue of this.#cuesOf(symbol).match(words, from, to)) {

@@ -60,7 +60,7 @@ const tellingSchema = z.strictObject({
   introducing: list,
   greetings: list,
 });
-const namesSchema = z.strictObject({ names: list, before: list, after: list });
+const namesSchema = z.strictObject({ names: list, before: list, after: list, endearments: list });
 
 const syntaxSchema = z.strictObject({
   clauseOpeners: list,

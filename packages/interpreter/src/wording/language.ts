@@ -32,8 +32,9 @@ export function languageOf(text: string): Language {
   const written =
     fold(text)
       .replace(/['’](?=\p{L})/gu, '')
+      .replace(/(\p{L})\1{2,}/gu, '$1')
       .match(/[\p{L}\p{M}]+/gu) ?? [];
-  const words = [...new Set(written.map((word) => word.slice(0, LONGEST_WORD).replace(/(.)\1{2,}/g, '$1')))];
+  const words = [...new Set(written.map((word) => word.slice(0, LONGEST_WORD)))];
   const share = (fits: (word: string) => boolean): number => words.filter(fits).length / words.length;
   if (!words.some((word) => word.length > 1)) return 'not_words';
 

@@ -1,4 +1,4 @@
-import { harmonyOf, isVowel, plainAt, soundOf, type Sound } from './letters';
+import { harmonyOf, isVowel, letterAt, soundOf, type Sound } from './letters';
 import { bareParse, type Features } from './parse';
 import { SUFFIXES, type State } from './suffixes';
 
@@ -20,8 +20,10 @@ export interface Step {
 
 /** The ways on from one state after one sound. */
 export interface Junction {
-  /** By the code of their first letter, without its mark. */
+  /** By their first letter, as `letterAt` numbers it. */
   steps: (Step[] | undefined)[];
+  /** Those first letters, as bits. */
+  opens: number;
   /** Set where the word may end here. */
   end: { cost: number; says: Features } | undefined;
 }
@@ -32,7 +34,13 @@ const junctions = new Map<State, Junction[]>();
 export function junctionOf(state: State, sound: Sound): Junction {
   const bySound = junctions.get(state) ?? [];
   junctions.set(state, bySound);
-  return (bySound[sound.index] ??= gatherSteps({ steps: [], end: undefined }, state, sound, 0, NOTHING));
+  return (bySound[sound.index] ??= gatherSteps(
+    { steps: [], opens: 0, end: undefined },
+    state,
+    sound,
+    0,
+    NOTHING,
+  ));
 }
 
 function gatherSteps(
@@ -63,7 +71,8 @@ function gatherSteps(
         junction: undefined,
         sound: soundOf(spelling, harmonyOf(spelling, sound.harmony)),
       };
-      (junction.steps[plainAt(spelling, 0)] ??= []).push(step);
+      (junction.steps[letterAt(spelling, 0)] ??= []).push(step);
+      junction.opens |= 1 << letterAt(spelling, 0);
     }
   }
   return junction;

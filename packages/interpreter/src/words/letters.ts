@@ -19,6 +19,14 @@ export function plainAt(word: string, index: number): number {
   return PLAIN[word.charCodeAt(index)] ?? 0;
 }
 
+export const LETTERS = 26;
+
+/** The letter at `index` without its mark, from 0 for "a" to 25 for "z"; `LETTERS` for anything else. */
+export function letterAt(word: string, index: number): number {
+  const letter = plainAt(word, index) - 'a'.charCodeAt(0);
+  return letter >= 0 && letter < LETTERS ? letter : LETTERS;
+}
+
 export function withoutMarks(word: string): string {
   if (/^[a-z]*$/.test(word)) return word;
   let plain = '';

@@ -1,8 +1,5 @@
-import { plainAt } from './letters';
+import { letterAt, LETTERS } from './letters';
 import type { Stem } from './stems';
-
-const FIRST_LETTER = 'a'.charCodeAt(0);
-const LETTERS = 26;
 
 /**
  * Stems by their letters, marks aside. A node is a number, and 0 is the root.
@@ -15,7 +12,7 @@ export class StemTrie {
   add(stem: Stem): void {
     let node = 0;
     for (let index = 0; index < stem.spelling.length; index++) {
-      const slot = node * LETTERS + plainAt(stem.spelling, index) - FIRST_LETTER;
+      const slot = node * LETTERS + letterAt(stem.spelling, index);
       node = this.#children[slot] || this.#grow(slot);
     }
     const stems = this.#stems[node];
@@ -25,8 +22,8 @@ export class StemTrie {
 
   /** The node after the letter of `word` at `index`, or 0 where no stem goes on that way. */
   next(node: number, word: string, index: number): number {
-    const letter = plainAt(word, index) - FIRST_LETTER;
-    return letter >= 0 && letter < LETTERS ? (this.#children[node * LETTERS + letter] as number) : 0;
+    const letter = letterAt(word, index);
+    return letter < LETTERS ? (this.#children[node * LETTERS + letter] as number) : 0;
   }
 
   stemsAt(node: number): Stem[] | undefined {

@@ -1,5 +1,5 @@
 import { junctionOf, type Before, type Junction } from './automaton';
-import { EITHER_I, isVowel, markAt, plainAt } from './letters';
+import { EITHER_I, isVowel, letterAt, markAt, plainAt } from './letters';
 import { addFeatures, bareParse, byCost, type Features, type Parse } from './parse';
 import { StemTrie } from './stem-trie';
 import type { Stem } from './stems';
@@ -27,9 +27,10 @@ export class WordParser {
       const stems = this.stems.stemsAt(node);
       if (!stems) continue;
       for (const stem of stems) {
+        stem.junction ??= junctionOf(stem.state, stem.sound);
+        if (!goesOn(stem.junction, word, index + 1)) continue;
         const marks = compare(word, 0, stem.spelling, true);
         if (marks === MISMATCH) continue;
-        stem.junction ??= junctionOf(stem.state, stem.sound);
         walk(search, stem, stem.junction, index + 1, stem.before, stem.cost, marks);
       }
     }
@@ -69,14 +70,15 @@ function walk(
     search.parses.push(parse);
     return;
   }
-  const steps = junction.steps[plainAt(word, at)];
+  const steps = junction.steps[letterAt(word, at)];
   if (!steps) return;
   for (const step of steps) {
     if (before === (step.opensWithVowel ? 'consonant' : 'vowel')) continue;
     const stepMarks = compare(word, at, step.spelling, false);
     if (stepMarks === MISMATCH) continue;
-    path.push(step.says);
     step.junction ??= junctionOf(step.next, step.sound);
+    if (!goesOn(step.junction, word, at + step.spelling.length)) continue;
+    path.push(step.says);
     walk(
       search,
       stem,
@@ -88,6 +90,11 @@ function walk(
     );
     path.pop();
   }
+}
+
+/** A quick look at the next letter, which rules out most ways. */
+function goesOn({ opens, end }: Junction, word: string, at: number): boolean {
+  return at === word.length ? end !== undefined : (opens & (1 << letterAt(word, at))) !== 0;
 }
 
 /** The marks that `word` lacks or adds where it should have `spelling`, as bits. */

@@ -2,9 +2,12 @@ import type { RankedSymbol } from '../../finder/ranking';
 import type { Clause } from './clause';
 import type { Statement } from './statements';
 
-const MOST = { words: 36, passages: 4, tries: 16, leaning: 4 };
+const MOST = { words: 36, passages: 4, tries: 12, leaning: 4 };
 /** Beside its symbols' scores, squared. A statement that goes on from a chosen one reads better than a scrap. */
 const BONUS = { ending: 3, adjoining: 2, toldSymbol: 0.3 };
+
+/** The statement that brings a symbol in is worth more than those that go on about it. */
+const LATER_MENTION = 0.4;
 
 export type ClauseAt = (at: number) => Clause | undefined;
 
@@ -27,10 +30,16 @@ export function mostTelling(statements: Statement[], named: RankedSymbol[][], cl
   const narration = statements.flatMap(({ isNarration }, at) => (isNarration ? [at] : []));
   const opening = narration.slice(0, 3).find(clauseAt) ?? -1;
   const [open, chosen, told] = [new Set(narration), new Set<number>(), new Set<RankedSymbol>()];
+  const entrances = new Map(
+    narration.toReversed().flatMap((at) => (named[at] ?? []).map((each) => [each, at])),
+  );
   const worthOf = (at: number): number => {
     let worth = at === opening ? Infinity : at === narration.at(-1) && named[at]?.length ? BONUS.ending : 0;
     if (chosen.has(at - 1) || chosen.has(at + 1)) worth += BONUS.adjoining;
-    for (const ranked of named[at] ?? []) worth += told.has(ranked) ? BONUS.toldSymbol : ranked.score ** 2;
+    for (const ranked of named[at] ?? [])
+      worth += told.has(ranked)
+        ? BONUS.toldSymbol
+        : ranked.score ** 2 * (entrances.get(ranked) === at ? 1 : LATER_MENTION);
     return worth;
   };
 
@@ -43,6 +52,7 @@ export function mostTelling(statements: Statement[], named: RankedSymbol[][], cl
     }
     if (best < 0) break;
     open.delete(best);
+    if (words + (statements[best]?.terms.length ?? 0) > MOST.words) continue;
 
     const chain = withSupport(best, opening, chosen, statements, clauseAt);
     const length = chain.reduce((sum, at) => sum + (statements[at]?.terms.length ?? 0), 0);

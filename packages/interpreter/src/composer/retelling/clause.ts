@@ -35,6 +35,9 @@ export function clauseOf(
   const told = withoutFraming(terms, rules);
   if (!isNarration || !predicate || !told.includes(predicate) || told.length > LONGEST) return undefined;
 
+  // "Basacak yer yoktu" can be retold, but "bacakların kopacak" would foretell.
+  if (/c[ae]k$/.test(predicate.plain) && predicate.parse?.kind === 'verb') return undefined;
+
   let text = '';
   for (const [at, term] of told.entries()) {
     const word = retold(term, rules, typing);
@@ -50,7 +53,7 @@ export function clauseOf(
   return {
     text,
     joiner: rules.keptJoiners.get(terms[0]?.plain ?? ''),
-    leans: terms[0]?.plain === 'cunku' || leansBack(told, predicate, rules),
+    leans: /^(ama|cunku)$/.test(terms[0]?.plain ?? '') || leansBack(told, predicate, rules),
     leadsOn: leadsOn(told, predicate),
     isUndatedEvent:
       predicate.parse?.kind === 'verb' &&

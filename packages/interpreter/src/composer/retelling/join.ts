@@ -38,6 +38,7 @@ export function joined(
       place > 0 &&
       at - previous > 2 &&
       isUndatedEvent &&
+      statements[at]?.predicate?.parse?.tense === statements[previous]?.predicate?.parse?.tense &&
       !(chosen[place + 1] === at + 1 && clauseAt(at + 1)?.joiner === 'sonra');
     const endsDream = chosen.at(-1) === ending && place === chosen.length - 1 && at - previous > 3;
     const bridge = skips ? (endsDream ? last : later[bridges++]) : adjoins && joiner !== 've' && joiner;

@@ -54,7 +54,9 @@ export function createReteller(
       const verb = statements[chosen[0] as number]?.predicate;
       const isGrave = symbols
         .slice(0, 2)
-        .some(({ symbol, scene }) => (scene?.tone ?? symbol.tone) === 'dark');
+        .some(
+          ({ symbol, scene }) => (scene?.tone ?? symbol.tone) === 'dark' || symbol.group === 'situations',
+        );
       if (isGrave || verb?.lemma === 'gormek' || verb?.parse?.tense === 'reported')
         sentences[0] = `${retelling.bridges.opening} ${sentences[0]}`;
       return punctuated(sentences);

@@ -38,7 +38,7 @@ function shifted(typed: string, parse: Parse): string | undefined {
   // "Sen" in her text is someone else, and a wish or a plan is something that she said.
   if (person?.startsWith('2') || possessive?.startsWith('2') || tense === 'wish') return undefined;
   let word = respell(typed, parse);
-  if (!word || (tense === 'future' && !/[ae]c[ae]k(?:t|m|ken)/.test(word))) return undefined;
+  if (!word || (tense === 'future' && !/[ae]c[ae]k(?:t|m|ken|$)/.test(word))) return undefined;
   if (kind === 'verb' && tense === 'present') {
     word = word
       .replace(/([ıiuü])y?or?(?!.*yo)/, '$1yor')

@@ -33,7 +33,7 @@ export function statementsOf(terms: Term[], rules: Rules): Statement[] {
     if (!isWhole && trails && /^(ne|m[iu])$/.test(run[0]?.plain ?? '')) previous.isNarration = false;
     if (!isWhole && trails && isTail(run, rules)) previous.terms.push(...run);
     else {
-      const isNarration = isWhole && term.word.isDreamt && !isAside(run, rules);
+      const isNarration = isWhole && term.word.isDreamt && !isAside(run, rules) && !isReply(run);
       statements.push({ terms: run, predicate: isWhole ? term : undefined, isNarration });
     }
     run = [];
@@ -99,6 +99,9 @@ function isTail(run: Term[], rules: Rules): boolean {
   const isSubject = run.length === 1 && isBareNoun(parse) && !rules.qualities.has(plain);
   return run.length <= LONGEST_TAIL && (!!isPart || isSubject) && !isAside(run, rules);
 }
+
+/** "Yok hanım, …" is somebody's answer. */
+const isReply = (run: Term[]): boolean => run.length === 1 && run[0]?.plain === 'yok';
 
 function isAside(run: Term[], rules: Rules): boolean {
   const { parse, plain } = run.at(-1) as Term;
