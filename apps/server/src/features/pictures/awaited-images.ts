@@ -40,7 +40,9 @@ export function awaitedImages({ db, room, interpreter, model, media }: Deps): Aw
     missingMessage: MISSING_PICTURE,
     async produce(image, _lane, { signal }) {
       const { userId, dreamId, style, variant } = image;
-      const { text, dreamDate } = only(await db.select().from(dreams).where(eq(dreams.id, dreamId)));
+      const { text, dreamDate, status } = only(await db.select().from(dreams).where(eq(dreams.id, dreamId)));
+      // She has corrected it since she asked, and no model sees crisis wording.
+      if (status === 'blocked') return { errorCode: 'drawing_failed' };
       const { sign, gender } = await profileOf(db, userId);
       const brief = briefOf(interpreter, text, { sign, gender, date: dreamDate, seed: dreamId, variant });
       const files = await model.paint({ brief, style }, signal);

@@ -5,6 +5,7 @@ import { match } from 'ts-pattern';
 import type { Db } from '../../db/database';
 import { notFound } from '../../http/api-error';
 import type { CompatibilityRows } from '../compatibility/rows';
+import { toDream } from '../dreams/sections';
 import { dreams } from '../dreams/tables';
 import { horoscopes } from '../horoscopes/tables';
 import { toHoroscope } from '../horoscopes/to-horoscope';
@@ -47,7 +48,9 @@ export function evidenceOf(
   return match(subject)
     .returnType<Promise<Evidence>>()
     .with({ kind: 'dream' }, async ({ id }) => {
-      const { writer, summary, symbols, psychMessage, guidance, affirmation } = await hers(dreams, id);
+      const { writer, summary, symbols, psychMessage, guidance, affirmation } = toDream(
+        await hers(dreams, id),
+      );
       const meanings = symbols.map(({ symbol, meaning }) => `${symbol}: ${meaning}`);
       return {
         ...evidence([writer], [summary, ...meanings, psychMessage, guidance, affirmation]),
