@@ -1,11 +1,11 @@
-import { type Dream, listOf } from '@ruya/core';
+import { type Dream, formatDate, listOf } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DreamRow } from '@/features/dreams/dream-row';
 import { openSelection } from '@/features/patterns/selection';
 import { colors, Column, Icon, Rise, Row, Section, space, Text, Touchable, useToday } from '@/ui';
 import { useMemory } from './queries';
-import { echoDetail, echoSentence } from './wording';
+import { echoSentence } from './wording';
 
 /** What recurs in this dream, each leading to all her dreams with it. */
 export function Echoes({ dream }: { dream: Dream }): ReactNode {
@@ -22,7 +22,7 @@ export function Echoes({ dream }: { dream: Dream }): ReactNode {
                 {echoSentence(echo, dream.dreamDate, today)}
               </Text>
               <Text variant="caption" tone="muted">
-                {echoDetail(echo)}
+                {`Bir önceki: ${formatDate(echo.lastSeen)}`}
               </Text>
             </Column>
             <Icon name="forward" size={16} tone="faint" />
@@ -37,7 +37,7 @@ export function SimilarDreams({ dream }: { dream: Dream }): ReactNode {
   const similar = useMemory(dream)?.similar ?? [];
   if (similar.length === 0) return null;
   return (
-    <Section title="Buna benzeyen rüyaların" icon="journal">
+    <Section title="Benzer rüyaların" icon="journal">
       {similar.map(({ dream: earlier, shared }) => (
         <DreamRow
           key={earlier.id}

@@ -1,4 +1,4 @@
-import { capitalize, type Echo, formatDate, MONTH_NAMES, type PlainDate } from '@ruya/core';
+import { capitalize, type Echo, MONTH_NAMES, type PlainDate } from '@ruya/core';
 
 const ORDINALS = [
   'ikinci',
@@ -43,8 +43,4 @@ export function echoSentence(
   return SEEN.has(group) && !/m[ae]k$| /.test(symbol)
     ? `${capitalize(times)} rüyanda ${symbol} gördün.`
     : `“${capitalize(symbol)}” ${times} rüyana girdi.`;
-}
-
-export function echoDetail({ inMonth, total, lastSeen }: Echo): string {
-  return `Bir önceki: ${formatDate(lastSeen)}${inMonth > 1 && total > inMonth ? ` · bununla ${total} rüya` : ''}`;
 }

@@ -1,38 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, Column, Icon, radius, Row, Text, Touchable } from '@/ui';
+import { colors, Column, Icon, radius, Row, space, Text, Touchable } from '@/ui';
 
 interface BarRowProps {
   label: string;
   figure: string;
+  emblem?: ReactNode;
   /** From the left; each `share` is of the whole width. */
   parts: { color: string; share: number }[];
   onPress: () => void;
 }
 
-export function BarRow({ label, figure, parts, onPress }: BarRowProps): ReactNode {
+export function BarRow({ label, figure, emblem, parts, onPress }: BarRowProps): ReactNode {
   return (
     <Touchable aria-label={`${label}, ${figure}`} onPress={onPress} style={styles.row}>
-      <Row gap="sm">
-        <Column grow>
-          <Text variant="strong">{label}</Text>
-        </Column>
-        <Text variant="caption" tone="muted" style={styles.figure}>
-          {figure}
-        </Text>
-        <Icon name="forward" size={12} tone="faint" />
-      </Row>
-      <View style={styles.track}>
-        {parts.map(({ color, share }) => (
-          <View key={color} style={{ width: `${share * 100}%`, backgroundColor: color }} />
-        ))}
-      </View>
+      {emblem}
+      <Column grow gap="xs">
+        <Row gap="sm">
+          <Column grow>
+            <Text variant="strong">{label}</Text>
+          </Column>
+          <Text variant="caption" tone="muted" style={styles.figure}>
+            {figure}
+          </Text>
+          <Icon name="forward" size={12} tone="faint" />
+        </Row>
+        <View style={styles.track}>
+          {parts.map(({ color, share }) => (
+            <View key={color} style={{ width: `${share * 100}%`, backgroundColor: color }} />
+          ))}
+        </View>
+      </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   figure: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
   track: {
     flexDirection: 'row',

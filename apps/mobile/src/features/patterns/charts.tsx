@@ -1,6 +1,6 @@
 import { DREAM_TONES, FEELING_NAMES, MOOD_NAMES, type Patterns } from '@ruya/core';
 import type { ReactNode } from 'react';
-import { colors, Column, Label, Section, Text } from '@/ui';
+import { colors, Column, Label, MoodEmblem, Section, Text } from '@/ui';
 import { BarRow } from './bar-row';
 import { Constellation } from './constellation';
 import { openSelection, type Selection } from './selection';
@@ -55,7 +55,9 @@ export function Feelings({ patterns }: ChartProps): ReactNode {
               key={feeling}
               label={FEELING_NAMES[feeling]}
               figure={`${count} rüya`}
-              parts={[{ color: colors.goldDeep, share: count / (feelings[0]?.count ?? count) }]}
+              parts={[
+                { color: colors.goldDeep, share: count / Math.max(FEWEST.tones, feelings[0]?.count ?? 0) },
+              ]}
               onPress={() => open(patterns, { feeling })}
             />
           ))}
@@ -80,6 +82,7 @@ export function MoodsBesideDreams({ patterns }: ChartProps): ReactNode {
           {shown.map(({ mood, tones }) => (
             <BarRow
               key={mood}
+              emblem={<MoodEmblem mood={mood} size={36} />}
               label={`${MOOD_NAMES[mood]} günler`}
               figure={tonesInWords(tones)}
               parts={DREAM_TONES.map((tone) => ({ color: TONE_COLORS[tone], share: tones[tone] / most }))}

@@ -1,19 +1,19 @@
 import { capitalize, type Patterns } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import { arch, Canvas, Chip, circle, colors, fonts, rays, Row, sparkle, Text, Touchable } from '@/ui';
 
 const BOX: [number, number] = [340, 400];
 /** The stars from the commonest on, each with the one that its line runs to. */
 const PLACES = [
-  { x: 170, y: 196, joins: 0 },
-  { x: 66, y: 212, joins: 0 },
+  { x: 170, y: 200, joins: 0 },
+  { x: 170, y: 78, joins: 0 },
+  { x: 66, y: 208, joins: 0 },
   { x: 274, y: 232, joins: 0 },
-  { x: 170, y: 72, joins: 0 },
-  { x: 108, y: 318, joins: 1 },
-  { x: 228, y: 328, joins: 2 },
-  { x: 254, y: 134, joins: 3 },
+  { x: 108, y: 314, joins: 2 },
+  { x: 228, y: 322, joins: 3 },
+  { x: 256, y: 134, joins: 1 },
 ];
 const DUST = [
   [96, 128],
@@ -55,7 +55,6 @@ export function Constellation({ symbols, onPress }: ConstellationProps): ReactNo
             <>
               <Path d={arch(1, 1, 338, 398)} fill={colors.well} stroke={foil} />
               <Path d={arch(7, 10, 326, 383)} fill="none" stroke={colors.line} />
-              <Circle cx={170} cy={215} r={160} fill={glow} opacity={0.6} />
               <Path d={DUST} fill={colors.muted} opacity={0.7} />
               <Path
                 d={lines}
@@ -64,6 +63,11 @@ export function Constellation({ symbols, onPress }: ConstellationProps): ReactNo
                 strokeDasharray="1 4"
                 strokeLinecap="round"
               />
+              {/* No line runs through a name. */}
+              {stars.map(({ id, x, y, size }) => (
+                <Rect key={id} x={x - 46} y={y + size} width={92} height={48} fill={colors.well} />
+              ))}
+              <Circle cx={170} cy={215} r={160} fill={glow} opacity={0.6} />
               {stars.map(({ id, x, y, size }) => (
                 <Circle key={id} cx={x} cy={y} r={size * 2.2} fill={glow} />
               ))}

@@ -62,7 +62,7 @@ export function DreamCalendar(): ReactNode {
       {data ? (
         <Text variant="caption" tone="muted" center>
           {data.days.length > 0
-            ? `Işığı yanan ${data.days.length} gecenin rüyası defterinde.`
+            ? `Bu ayın ${data.days.length} gecesi defterinde. Okumak için ışıklı bir güne dokun.`
             : 'Bu aydan defterinde rüya yok.'}
         </Text>
       ) : (
@@ -73,7 +73,7 @@ export function DreamCalendar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  night: { width: '100%', minWidth: 0, paddingVertical: 3, alignItems: 'center' },
+  night: { paddingVertical: 3, alignItems: 'center' },
   niche: {
     width: 36,
     alignItems: 'center',
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   lit: { borderColor: colors.goldDeep, backgroundColor: colors.dusk },
-  dim: { opacity: 0.4 },
+  dim: { opacity: 0.55 },
   bold: { fontFamily: fonts.bold },
   sill: { alignSelf: 'stretch', height: 4 },
 });

@@ -9,12 +9,13 @@ import {
 } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { arch, Canvas, colors, radius, Row, space, Text, Touchable } from '@/ui';
 import { daysOf, type Selection } from './selection';
 import { TONE_COLORS, tonesInWords, totalOf } from './tones';
 
-const PILLAR = { width: 32, lowest: 30, highest: 140 };
+/** The dome is ornament and stays empty, so that each tone's area is true to its count. */
+const PILLAR = { width: 32, dome: 18, lowest: 6, highest: 130 };
 
 /** A period is named by its beginning: a week by its day, and a longer one by its month and year. */
 function labelOf(from: string, isWeek: boolean): string {
@@ -27,28 +28,27 @@ function Pillar({ tones, most }: { tones: ToneCounts; most: number }): ReactNode
   const height = Math.max(PILLAR.lowest, Math.round((PILLAR.highest * total) / most));
   const unit = height / total;
   const tops = { bright: 0, neutral: tones.bright * unit, dark: (tones.bright + tones.neutral) * unit };
-  const outline = arch(0.5, 0.5, PILLAR.width - 1, height);
+  const { width, dome } = PILLAR;
   return (
-    <Canvas box={[PILLAR.width, height]} width={PILLAR.width}>
-      {({ id, foil }) => (
+    <Canvas box={[width, dome + height]} width={width}>
+      {({ foil }) => (
         <>
-          <Defs>
-            <ClipPath id={`${id}arch`}>
-              <Path d={outline} />
-            </ClipPath>
-          </Defs>
-          <G clipPath={`url(#${id}arch)`}>
-            {DREAM_TONES.map((tone) => (
-              <Rect
-                key={tone}
-                y={tops[tone]}
-                width={PILLAR.width}
-                height={tones[tone] * unit}
-                fill={tone === 'bright' ? foil : TONE_COLORS[tone]}
-              />
-            ))}
-          </G>
-          <Path d={outline} fill="none" stroke={colors.gold} strokeWidth={0.7} />
+          {DREAM_TONES.map((tone) => (
+            <Rect
+              key={tone}
+              x={0.5}
+              y={dome + tops[tone]}
+              width={width - 1}
+              height={tones[tone] * unit}
+              fill={tone === 'bright' ? foil : TONE_COLORS[tone]}
+            />
+          ))}
+          <Path
+            d={arch(0.5, 0.5, width - 1, dome + height)}
+            fill="none"
+            stroke={colors.gold}
+            strokeWidth={0.7}
+          />
         </>
       )}
     </Canvas>
