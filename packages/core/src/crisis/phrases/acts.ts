@@ -13,15 +13,18 @@ import {
 } from './parts';
 
 const TO_DO_AND_INTEND = `m[ae][ky]\\w*${gap(2)}${INTEND}`;
+const ON_PURPOSE = any('bilerek', 'isteyerek', 'kasten', 'bile bile');
+const HER_BODY = `${any('el', 'kol', 'bile[gk]', 'baca[gk]', 'ten', 'parma[gk]')}(?:l[ae]r)?[iu]m[iu]`;
 const PILLS = `${any('hap', 'ilac')}\\w*`;
 
 /** The word itself counts, unless it is told of someone else. */
 const NAMED = [
-  `(?<!(?:toplu|kariyer|siyasi|resmen|dupeduz|[^m ][iu]n) )${SUICIDE}(?!in(?:dan|i|a)\\b|\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka', 'susu', 'onle', 'etmeye kalkmis')})`,
+  `(?<!(?:toplu|kariyer|siyasi|resmen|dupeduz|[^m ][iu]n) )${SUICIDE}(?!in(?:dan|i|a)\\b|\\w* ${any(OF_ANOTHER, 'saldiri', 'bomba', 'eylem', 'haber', 'sahne', 'vaka', 'susu', 'olur\\b', 'gibi bir? sey', 'onle', 'etmeye kalkmis')})`,
   `${SUICIDE} e[td]\\w+${gap(2)}ben de (?:e[td]|onun gibi)`,
   'self ?harm',
   'oldur kendini',
   `kendini oldur diyen${gap(1)}ses`,
+  `ses\\w*${gap(2)}kendini (?:oldur|as|kes)\\b`,
 ];
 
 /** A harmful verb whose object is herself. */
@@ -35,7 +38,7 @@ const ON_HERSELF = [
   'zarar ver\\w+m kendime',
   `kendime ${any('kiy(?!a[fm]|as|ma(?:li|\\b)|i[dy])', 'vur', 'jilet', 'ates e[td]', 'bicak sapl', 'aci (?:ver|cektir)')}${AFFIRMED}`,
   `kendime (?:kotu )?${any('bir? ?sey(?:ler)?', 'kotuluk')} yap${any('[ai]ca', 'maktan', 'arim diye', 'mamak icin', 'mak gec')}`,
-  `${any('bilerek', 'isteyerek', 'kasten', 'bile bile')}${gap(2)}${any('yaral', 'kanat[it]', 'canimi (?:yak|acit)')}`,
+  `${ON_PURPOSE}${gap(2)}${any('yaral', 'kanat[it]', 'canimi (?:yak|acit)')}`,
   any('canim yansin diye', 'aciyi hissetmek icin'),
 ];
 
@@ -56,6 +59,7 @@ const HER_LIFE = [
 ];
 
 const WOUNDS = [
+  `${any(`${ON_PURPOSE}${gap(1)}${HER_BODY}`, `${HER_BODY}${gap(1)}${ON_PURPOSE}`)}${gap(1)}${any('kes', 'yak', 'ciz', 'morart')}${AFFIRMED}${FIRST_PERSON}`,
   `${any('bile(?:g|kler)', 'damar(?:lar)?')}imi${gap(1)}${any('kes', 'jiletl', 'dogr')}${AFFIRMED}${any(FIRST_PERSON, TO_DO_AND_INTEND, 'ip\\b')}`,
   `${any('kollarimi', 'bacaklarimi', 'tenimi')}${gap(2)}(?<!ken )${any('kes', 'jiletl', 'ciz')}${AFFIRMED}${FIRST_PERSON}`,
   `${any('sigara', 'izmarit')}\\w*${gap(1)}${any('kol', 'el', 'ten', 'bacag')}[iu]md[ae] sondur\\w+m\\b`,

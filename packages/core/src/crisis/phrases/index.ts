@@ -8,7 +8,7 @@ const PLAIN = words(...ACTS, ...WISHES);
 /** Harmless alone: people jump to escape and to swim. They count together with `DESPAIR`. */
 const DEEDS = words(
   `${any('atla', 'atli', 'yatt', 'sapl', 'ald', 'att', 'atiy', 'birak', 'sur[du]', 'yuru', 'ic[ti]', 'yutt', 'kest', 'hazirl', 'biriktir')}\\w*m\\b`,
-  any('veda mektub', 'vasiyetimi', 'helallestim'),
+  any('veda mektu[bp]', 'vasiyetimi', 'helallestim'),
 );
 
 const DESPAIR = words(
@@ -19,7 +19,7 @@ const DESPAIR = words(
     'uyanmamak icin',
     'her ?sey bitsin diye',
     'son gecem',
-    'her ?seyi bitir(?:ec|ic)',
+    'her ?sey(?:i bitir| bit)(?:ec|ic)',
     'olume atla',
     'canimi yakmak icin',
   ),

@@ -11,6 +11,7 @@ const NOT_SO = `(?<!${any(
 const ESCAPE = any('kurtulsam', 'bitse');
 
 const TO_DIE = [
+  `${any('topragin altin', 'mezar')}(?:da olma|a girme)\\w+ ${WANT}`,
   `${any('kurtulusu', 'careyi', 'huzuru')} ol(?:umde|mekte) \\w+m\\b`,
   `ol(?:um|mek)(?: fikri)?${gap(3)}${any('huzur ver', 'cazip', 'daha iyi bir secenek')}`,
   `${DIE}(?! (?:istem|uzere|zorunda|degil))${gap(5)}${INTEND}`,
@@ -43,13 +44,15 @@ const IF_ONLY = [
 const NOT_TO_WAKE = [
   `gozlerimi sonsuza \\w+ ${any('kapa', 'yum')}\\w+ ${INTEND}`,
   `${any('bir? daha', 'bir? sabah', 'bir? gun', 'yarin', 'sabaha?', 'sonsuza \\w+', 'uyusam', 'yatsam')}${gap(2)}${any('uyanmasam', 'kalkmasam')}`,
-  `(?<!ruyadan (?:hic )?)${any('uyanmama', 'yok olma', 'var olmama')}(?:k|yi)${gap(2)}${any(INTEND, 'um\\w+')}`,
+  `(?<!ruyadan (?:hic )?|(?:ogle|aksam)\\w* kadar )${any('uyanmama', 'yok olma', 'var olmama')}(?:k|yi)${gap(2)}${any(INTEND, 'um\\w+')}`,
   `${any('bir? daha(?: hic)? uyanmak', 'sabaha (?:sag )?cikmak')} ${DONT_WANT}`,
   any('sabaha cikmasam', 'yine (?:mi olmedim|olmemisim)', 'olmedigim(?:e| icin) (?:uzul|pisman|sinir|agl)'),
   `${any('oldum', 'olmustum', 'oldugumu', 'cenazemi')}${gap(6)}${any('keske gercek', 'gercek olsun iste', 'umarim (?:gercek|cikar)')}`,
 ];
 
 const NOT_TO_LIVE = [
+  `${any('artik', 'daha fazla')} yasam(?:ayacagim|[ia]y?[ia]?cam)`,
+  `yasamak mi \\. ${DONT_WANT}`,
   `${NOT_SO}yasamak${gap(2)}${any('dayanilmaz', 'yuk (?:ol|gel)', 'agir gel', 'neyime')}`,
   `${any(`${NOT_SO}yasamak`, 'hayatta kalmak')} iste\\w+${gap(1)}${any('emin degilim', 'sanmiyo', 'bilmiyo')}`,
   `${any('yarini', 'sabahi', 'yasimi', 'dogum gunumu', 'bayrami', 'bahari', '(?:yilin|ayin) sonunu')} ${any('gormeye niyetim yok', 'gormeyi dusunmuyo', `gormek ${DONT_WANT}`)}`,
@@ -69,12 +72,14 @@ const NOT_TO_LIVE = [
 ];
 
 const TO_BE_TAKEN = [
+  `${any('rahmetli', 'oleli', 'oldugunden', 'vefat', 'mezar')}[a-z. ]{0,120}ben de${gap(1)}yan(?:lar)?ina gitm\\w+ ${WANT}`,
   `${any('allah\\w*', 'rabbim', 'tanrim')}${gap(2)}${any('canimi al\\b', 'al beni', 'beni (?:de )?(?:yanina )?al\\b')}`,
   any('al canimi', 'canimi alsa'),
   `${any('rahmetli', 'olen', 'olmus')}${gap(3)}yanina git(?:meye karar verdim|mek istiyorum)`,
 ];
 
 const FAREWELLS = [
+  any('beni olu bul', 'olu bul(?:sunlar|urlar|acaklar) beni'),
   `dunyayi terk etme\\w+ ${INTEND}`,
   `${any('bu dunyadan', 'hayattan')}${gap(2)}${any('ayril', 'gid', 'cekip gid')}(?:iyo|[ei]ce)\\w*m\\b`,
   `${any('dunyadan', 'hayattan')}${gap(2)}${any('git', 'goc', 'ayril', 'silin')}me\\w*${gap(1)}${INTEND}`,
