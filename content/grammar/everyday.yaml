@@ -133,7 +133,7 @@ verbs: >-
   sarsmak, sarsılmak, savuşturmak, sayıklamak, serinlemek, serpmek, sezmek, sığdırmak, sıkıştırmak, sıralamak, sıralanmak, sırıtmak, sıvamak, sıyırmak, sızmak, sızlamak, silinmek, silkelemek, silkmek,
   sindirmek, somurtmak, sökülmek, sürtmek, sürtünmek, süzmek, şişirmek, tamamlamak, tanıtmak, taramak, tartmak, taşırmak, tekrarlamak, tıkmak, tıkamak, tıklamak, tıslamak, tutturmak, tükenmek, tütmek,
   uçurmak, uçuşmak, ufalamak, ulumak, umursamak, umutlanmak, uydurmak, uyutmak, ürkütmek, üstlenmek, yağdırmak, yağlamak, yakınmak, yalamak, yamulmak, yapıştırmak, yaşatmak, yavaşlamak, yeltenmek, yenilemek,
-  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, kazınmak, keselemek, zıplatmak, yumruklamak
+  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, buyurmak, kazınmak, keselemek, zıplatmak, yumruklamak
 
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-

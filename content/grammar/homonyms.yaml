@@ -62,7 +62,7 @@
     forms: altın, altınlar, altınları, altınlarım, altınlarımı, altınların, altınla, altınım, altınımı, altınını, altındı, altınmış, altınlarını
     before: çeyrek, gram, yarım, saf, som, külçe, sahte, cumhuriyet, hepsi, tamamen
     after: yapılmış, yapılma, yapılmıştı, bilezik, kolye, yüzük, küpe, taç, taht, bozdurmak, saray, kafes, dönüşmek, bir, bulmak, çalmak, takmak, satmak
-    near: takmak, bozdurmak, kuyumcu
+    near: bozdurmak, kuyumcu
   against:
     forms: altında, altındaki, altındaydım, altındaydı, altındayım
     before: tamlayan, su, yer, toprak, göz, el, masa, yastık, köprü
@@ -474,6 +474,7 @@
   rivals: dönmek
   usually: other
   for:
+    before: kan, el, ayak, göl, su, ekran, telefon
     after: kalmak
     near: soğuk, buz, kar, ayaz, kış, üşümek
 - word: ad
@@ -516,6 +517,20 @@
     after: dedi, diye, diyor
   for:
     near: yay, fırlatmak, saplanmak, atmak, hedef
+- word: ön
+  rivals: on
+  usually: other
+  for:
+    before: en
+    after: diş, kapı, koltuk, sıra, taraf, cam, bahçe, masa
+- word: yemek
+  rivals: yedi
+  usually: other
+  for:
+    before: nesne, yalın
+  against:
+    before: saat, on, yirmi, otuz, kırk, elli, altı, tam
+    after: yalın, yaş
 - word: kafes
   rivals: kafe
   usually: word
@@ -815,7 +830,9 @@
   usually: word
   otherwise: kurtçuk
   against:
-    near: pilav, elma, meyve, kımıl, kıvıl, pirinç, yemek, tabak, kiraz, peynir, çürük, kaynamak
+    near: pilav, elma, meyve, kımıl, kıvıl, pirinç, tabak, kiraz, peynir, çürük
+  for:
+    near: orman, ulumak, sürü, kuzu, koyun, saldırmak, kovalamak, dağ, kar
 - word: deri
   usually: word
   against:
@@ -920,3 +937,16 @@
   against:
     after: pay, oran, zarar, marj
     near: satış, ticaret, hisse
+- word: ağ
+  usually: word
+  against:
+    forms: ağa, ağam, ağır, ağlar, ağla
+- word: kupa
+  usually: word
+  otherwise: fincan
+  against:
+    near: kahve, çay, içmek, kulp
+- word: kanal
+  usually: word
+  against:
+    near: televizyon, kumanda, tedavi, diş, youtube, haber

@@ -36,7 +36,7 @@ daytime: >-
   dün, bugün, bu hafta, geçen hafta, geçen ay, geçen yıl, geçen sene, geçen kış, geçen yaz, geçen gün, geçenlerde, hafta sonu, yarın, bu aralar, bu sıralar,
   son zamanlarda, son günlerde, zamandır, gündür, haftadır, aydır, yıldır, senedir, yıllardır, yıl önce, sene önce, ay önce, hafta önce, gün önce,
   merhaba, selamün, yazıyorum, yazmıyorum,
-  yıl oldu, sene oldu, ay oldu, hafta oldu, gün oldu, haftaya, uyuyunca, rüyası, bu rüya, bu rüyayı, rüyaydı, rüyalarım
+  yıl oldu, sene oldu, ay oldu, hafta oldu, gün oldu, haftaya, günden beri, aydan beri, yıldan beri, şubattan beri, geçen pazartesi, geçen salı, geçen çarşamba, geçen perşembe, geçen cuma, uyuyunca, rüyası, bu rüya, bu rüyayı, rüyaydı, rüyalarım
 
 # So is what comes before "rüyamda" if it holds one of these.
 introducing: selam, evliyim, bekarım, hamileyim, nişanlıyım, emekliyim, öğrenciyim, çalışıyorum, zaten

@@ -1336,7 +1336,7 @@
   question: Peşinde olduğun şey eline geçse ne değişirdi?
 - id: sut-sagmak
   name: süt sağmak
-  words: [inek sağmak]
+  words: [inek sağmak, sağmak]
   weight: 2
   tone: bright
   themes: [abundance, care]
@@ -1773,3 +1773,31 @@
   tradition: Lokma, aşure, helva dağıtmak bizde sevinci de acıyı da paylaşmanın yoludur.
   inner: Elindekini başkalarına ulaştırmak sana anlam veriyor olabilir. Kendi payını ayırmayı da hatırla.
   question: Verirken kendine ne ayırıyorsun?
+- id: curumek
+  name: çürümek
+  words: [solmak]
+  weight: 2
+  tone: dark
+  themes: [loss, change]
+  essence: ilgisiz kalıp tazeliğini yitirmek
+  tradition: Bir çürük elma sepeti bozar denir; ama güz yaprağı da toprağı besler.
+  inner: Bir hevesin ya da bağın eski canlılığını yitirdiğini seziyor olabilirsin.
+  question: Neyi canlandırmak, neyi toprağa bırakmak istersin?
+- id: sikismak
+  name: sıkışmak
+  weight: 2
+  tone: dark
+  themes: [confinement, burden]
+  essence: iki şeyin arasında kalmak
+  tradition: İki arada bir derede kalmak, dilimizde çıkış bulamamanın en eski tarifidir.
+  inner: Birbirine uymayan beklentiler sana kıpırdayacak yer bırakmıyor olabilir.
+  question: Nerede kendine bir karış yer açabilirsin?
+- id: kazanmak
+  name: kazanmak
+  weight: 1
+  tone: bright
+  themes: [worth, trial]
+  essence: emeğinin sonuç vermesi isteği
+  tradition: Kazanç tabirde çoğu kez maldan çok gönül rahatlığıyla ölçülür.
+  inner: Uğraştığın bir konuda artık iyi bir sonuç görmeye ihtiyaç duyuyor olabilirsin.
+  question: Senin için kazanmak tam olarak ne demek?

@@ -80,7 +80,7 @@
 
 - id: balik
   name: balık
-  words: [hamsi, levrek, lüfer, çipura, alabalık, sazan, uskumru, istavrit, somon]
+  words: [hamsi, levrek, lüfer, çipura, alabalık, sazan, uskumru, istavrit, somon, palamut, vatoz]
   weight: 3
   tone: bright
   themes: [abundance, secret]
@@ -1273,7 +1273,7 @@
 
 - id: sansar
   name: sansar
-  words: [ağaç sansarı]
+  words: [ağaç sansarı, porsuk]
   weight: 1
   tone: dark
   themes: [trust, secret]
@@ -1421,6 +1421,7 @@
 
 - id: pence
   name: pençe
+  words: [pati]
   weight: 1
   tone: dark
   themes: [threat, control]

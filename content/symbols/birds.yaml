@@ -269,6 +269,7 @@
 
 - id: serce
   name: serçe
+  words: [sığırcık, ispinoz]
   weight: 1
   tone: bright
   themes: [joy, belonging]
@@ -453,3 +454,14 @@
   tradition: Kanarya, eski evlerde pencere önünün neşesiydi; ötüşü iç açıcı söze yorulur.
   inner: Dar bir alanda bile sesini korumuş bir yanın var. O yanın biraz daha gökyüzü istiyor olabilir.
   question: Sesin en rahat nerede çıkıyor?
+
+- id: balikcil
+  name: balıkçıl
+  words: [karabatak]
+  weight: 2
+  tone: neutral
+  themes: [peace, search]
+  essence: kıpırdamadan bekleyen dikkat
+  tradition: Su kuşları halk arasında sabırla anılır; rızkını durarak bulur denir.
+  inner: Bir konuda koşmak yerine doğru anı beklemek istiyor olabilirsin.
+  question: Neyi zorlamadan bekleyebilirsin?

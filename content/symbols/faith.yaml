@@ -119,7 +119,7 @@
 
 - id: cami
   name: cami
-  words: [mescit, camii, şadırvan, mihrap]
+  words: [mescit, camii, şadırvan, mihrap, minber, hutbe, vaaz]
   weight: 3
   tone: bright
   themes: [faith, peace]

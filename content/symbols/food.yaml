@@ -88,7 +88,7 @@
 
 - id: yumurta
   name: yumurta
-  words: [omlet]
+  words: [omlet, menemen]
   weight: 2
   tone: bright
   themes: [beginning, care]
@@ -248,7 +248,7 @@
 
 - id: portakal
   name: portakal
-  words: [turunç]
+  words: [turunç, greyfurt]
   weight: 1
   tone: bright
   themes: [joy, care]
@@ -786,7 +786,7 @@
 
 - id: borek
   name: börek
-  words: [poğaça, gözleme, çörek]
+  words: [poğaça, gözleme, çörek, katmer, krep]
   weight: 1
   tone: bright
   themes: [care, belonging]
@@ -1023,7 +1023,7 @@
 
 - id: kebap
   name: kebap
-  words: [döner kebap, şiş kebap, dürüm, adana kebap]
+  words: [döner kebap, şiş kebap, dürüm, adana kebap, kokoreç]
   weight: 1
   tone: bright
   themes: [abundance, joy]

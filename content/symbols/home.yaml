@@ -601,7 +601,7 @@
 
 - id: soba
   name: soba
-  words: [şömine, kuzine, kalorifer]
+  words: [şömine, kuzine, kalorifer, kombi]
   weight: 2
   tone: bright
   themes: [belonging, longing]
@@ -1153,7 +1153,7 @@
 
 - id: testi
   name: testi
-  words: [çömlek, ibrik, sürahi]
+  words: [çömlek, ibrik, sürahi, güğüm]
   weight: 1
   tone: neutral
   themes: [abundance, care]
@@ -1164,7 +1164,7 @@
 
 - id: sise
   name: şişe
-  words: [matara, termos]
+  words: [matara, termos, damacana]
   weight: 1
   tone: neutral
   themes: [secret, confinement]
@@ -1230,7 +1230,7 @@
 
 - id: fici
   name: fıçı
-  words: [varil, bidon]
+  words: [varil, bidon, teneke]
   weight: 1
   tone: neutral
   themes: [secret, burden]

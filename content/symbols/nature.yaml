@@ -584,7 +584,7 @@
 
 - id: sahil
   name: sahil
-  words: [kumsal, plaj, deniz kenarı, deniz kıyısı, kıyı]
+  words: [kumsal, plaj, deniz kenarı, deniz kıyısı, kıyı, şezlong]
   weight: 2
   tone: bright
   themes: [peace, change]

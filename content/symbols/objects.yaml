@@ -26,7 +26,7 @@
 
 - id: kalem
   name: kalem
-  words: [kurşun kalem, dolma kalem, tükenmez kalem]
+  words: [kurşun kalem, dolma kalem, tükenmez kalem, kalemlik, kalemtıraş]
   weight: 2
   tone: bright
   themes: [voice, worth]
@@ -510,7 +510,7 @@
 
 - id: dosya
   name: dosya
-  words: [belge, evrak, klasör]
+  words: [belge, evrak, klasör, rapor]
   weight: 1
   tone: neutral
   themes: [burden, trial]
@@ -666,7 +666,7 @@
 
 - id: olta
   name: olta
-  words: [balık ağı, kanca]
+  words: [kanca]
   weight: 1
   tone: neutral
   themes: [search, peace]
@@ -764,7 +764,7 @@
 
 - id: orak
   name: orak
-  words: [tırpan, tırmık, yaba]
+  words: [tırpan, tırmık, yaba, saban]
   weight: 1
   tone: neutral
   themes: [abundance, change]
@@ -1382,3 +1382,57 @@
   tradition: Ye kürküm ye fıkrası, görünüşe gösterilen itibarı yüzyıllardır tiye alır.
   inner: Bir yerde canlı hâlinle değil, beklenen pozla duruyor olabilirsin.
   question: Poz vermeyi bıraksan yüzün ne söylerdi?
+
+- id: ag
+  name: ağ
+  words: [balık ağı]
+  weight: 2
+  tone: neutral
+  themes: [confinement, abundance]
+  essence: hem toplayan hem tutan bağlar
+  tradition: Balıkçı ağını rastgele diyerek atar; kader için de ağlarını örüyor denir.
+  inner: Emekle kurduğun bağlar seni beslerken bir yandan da kıpırdamanı zorlaştırıyor olabilir.
+  question: Hangi bağın seni taşıyor, hangisi tutuyor?
+
+- id: kapak
+  name: kapak
+  weight: 1
+  tone: neutral
+  themes: [secret, confinement]
+  essence: üstü örtülmüş bir mesele
+  tradition: Tencere yuvarlanır kapağını bulur; kapak halk dilinde hem uyumun hem örtmenin adıdır.
+  inner: Kaynayan bir duygunun üstünü kapalı tutuyor olabilirsin.
+  question: Neyi biraz aralamak iyi gelirdi?
+
+- id: resim
+  name: resim
+  words: [çizim]
+  weight: 1
+  tone: neutral
+  themes: [longing, worth]
+  essence: zihninde donmuş bir görüntü
+  tradition: Eski hikâyelerde âşık, sevdiğini önce bir resimde görür.
+  inner: Bir insanı ya da dönemi tek bir hâliyle hatırlıyor olabilirsin.
+  question: Çerçevenin dışında ne kaldı?
+
+- id: kupa
+  name: kupa
+  words: [şampiyonluk kupası]
+  weight: 2
+  tone: bright
+  themes: [worth, trial]
+  essence: elde tutulabilen bir takdir
+  tradition: Kırkpınar'da altın kemer, üç yıl üst üste yenenindir; ödül bizde sebatın nişanıdır.
+  inner: Çabanın görünür bir karşılığı olsun istiyor olabilirsin.
+  question: Kimse vermese de kendine neyin ödülünü verirdin?
+
+- id: korkuluk
+  name: korkuluk
+  words: [bostan korkuluğu]
+  weight: 2
+  tone: neutral
+  themes: [protection, control]
+  essence: kendinden çok görüntüsüyle koruyan şey
+  tradition: Bostan korkuluğu, yerinde durup sözü geçmeyen için söylenir; köprüdeki korkuluk ise tedbirin adıdır.
+  inner: Seni koruduğunu düşündüğün bir şeyin gerçekten sağlam olup olmadığını yokluyor olabilirsin.
+  question: Sana sahiden ne güven veriyor?

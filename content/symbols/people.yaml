@@ -52,7 +52,7 @@
 
 - id: ogretmen
   name: öğretmen
-  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci, danışman]
+  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci, danışman, gözetmen]
   weight: 2
   tone: neutral
   themes: [trial, worth]
@@ -544,7 +544,7 @@
 
 - id: devlet-baskani
   name: devlet başkanı
-  words: [cumhurbaşkanı, başbakan, siyasetçi, milletvekili, vali, belediye başkanı, vezir]
+  words: [cumhurbaşkanı, başbakan, siyasetçi, milletvekili, vali, belediye başkanı, vezir, kaymakam]
   weight: 2
   tone: neutral
   themes: [voice, control]
@@ -931,7 +931,7 @@
 
 - id: usta
   name: usta
-  words: [marangoz, tamirci, demirci, tesisatçı, zanaatkâr]
+  words: [marangoz, tamirci, demirci, tesisatçı, zanaatkâr, elektrikçi, boyacı]
   weight: 1
   tone: bright
   themes: [cleansing, worth]
@@ -1274,3 +1274,24 @@
   tradition: Cemaatte rahmet vardır denir; saf tutmak tabirde birliğe ve gönül huzuruna yorulur.
   inner: İnandığın şeyi başkalarıyla paylaşma ihtiyacı duyuyor olabilirsin.
   question: Kimlerin yanında kendini aynı safta hissediyorsun?
+
+- id: antrenor
+  name: antrenör
+  words: [teknik direktör]
+  weight: 2
+  tone: neutral
+  themes: [trial, worth]
+  essence: daha fazlasını isteyen ses
+  tradition: Pehlivanı ustası yetiştirir; usta hem sırtını sıvazlar hem kusurunu söyler.
+  inner: İçindeki zorlayan sesle destekleyen sesi ayırmaya çalışıyor olabilirsin.
+  question: Kendini nasıl yüreklendirmek isterdin?
+
+- id: astronot
+  name: astronot
+  weight: 2
+  tone: neutral
+  themes: [freedom, journey]
+  essence: herkesten uzakta, geniş bir bakış
+  tradition: Hezarfen'in kanat takması gibi, göğe çıkma merakı bizde eski bir hevestir.
+  inner: Alıştığın her şeyden uzaklaşmak seni hem çekiyor hem yalnız bırakıyor olabilir.
+  question: Uzaktan bakınca hayatında ne küçülüyor?

@@ -1015,7 +1015,7 @@
 
 - id: lagim
   name: lağım
-  words: [kanalizasyon, rögar, logar]
+  words: [kanalizasyon, rögar, logar, mazgal]
   weight: 2
   tone: dark
   themes: [cleansing, secret]
@@ -1037,7 +1037,7 @@
 
 - id: stadyum
   name: stadyum
-  words: [stat]
+  words: [stat, tribün]
   weight: 1
   tone: neutral
   themes: [belonging, exposure]
@@ -1232,7 +1232,7 @@
 
 - id: tabela
   name: tabela
-  words: [levha, yol tabelası]
+  words: [levha, yol tabelası, afiş]
   weight: 1
   tone: neutral
   themes: [search, voice]
@@ -1358,3 +1358,25 @@
   tradition: Tarlanın sınır taşına dokunmak köyde en büyük ayıplardandır; sınır, hakkın başladığı yerdir.
   inner: Nereye kadar gidebileceğini ya da başkalarını nerede durduracağını yokluyor olabilirsin.
   question: Hangi çizgiyi aşmak, hangisini korumak istiyorsun?
+
+- id: turnike
+  name: turnike
+  words: [gişe, bariyer]
+  weight: 1
+  tone: neutral
+  themes: [trial, confinement]
+  essence: geçmek için istenen izin
+  tradition: Eski yollarda derbentçiye geçiş akçesi ödenirdi; her eşiğin bir bekçisi vardır.
+  inner: İlerlemek için birinin onayına bağlı olduğunu hissediyor olabilirsin.
+  question: Geçmek için gerçekten neye ihtiyacın var?
+
+- id: kanal
+  name: kanal
+  words: [su kanalı, ark]
+  weight: 1
+  tone: neutral
+  themes: [control, journey]
+  essence: yatağı çizilmiş akış
+  tradition: Su akar yatağını bulur derler; ark ise o yatağı insanın açmasıdır.
+  inner: Duygularına yön vermeye çalışıyor olabilirsin.
+  question: Gücünü en çok nereye akıtmak istersin?

@@ -592,3 +592,14 @@
   tradition: Kapı önündeki asma hem gölge hem katıktır; tabirde cömert bir haneye benzetilir.
   inner: Büyümek için bir şeye yaslanmanın ayıp olmadığını hatırlıyor olabilirsin.
   question: Büyürken neye yaslanıyorsun?
+
+- id: manolya
+  name: manolya
+  words: [ortanca, şakayık, mimoza, kasımpatı, begonya]
+  weight: 2
+  tone: bright
+  themes: [love, peace]
+  essence: el değmeden sevilen incelik
+  tradition: Şarkıda koklamaya kıyılamayan çiçek manolyadır; bahçe çiçekleri tabirde gönül hoşluğuna yorulur.
+  inner: Sert davranılınca çabuk solan, ince bir yanın var.
+  question: O ince yanına nasıl davranılsın isterdin?

@@ -1,6 +1,6 @@
 - id: futbol
   name: futbol
-  words: [maç, futbol maçı, halı saha, top oynamak, derbi, penaltı, hakem]
+  words: [maç, futbol maçı, halı saha, derbi, penaltı, hakem]
   weight: 2
   tone: neutral
   themes: [trial, belonging]

@@ -51,7 +51,7 @@
 
 - id: tren
   name: tren
-  words: [vagon, hızlı tren, lokomotif, kondüktör]
+  words: [vagon, hızlı tren, lokomotif, kondüktör, makinist, kompartıman]
   weight: 2
   tone: neutral
   themes: [journey, trial]

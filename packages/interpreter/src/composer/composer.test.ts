@@ -40,6 +40,8 @@ describe('the summary', () => {
     ],
     ['Bir demet gül getirdi kargocu.', 'Bir demet gül getirdi kargocu.'],
     ["İzmir'deydik, vapur kalkıyordu.", "İzmir'deydiniz, vapur kalkıyordu."],
+    ['istanbulda vapura bindim', "İstanbul'da vapura bindin."],
+    ['Yedi kuzu vardı, biri çiçekleri yedi', 'Yedi kuzu vardı, biri çiçekleri yedi.'],
     ['kaynanam börek getiriyo ye kızım diyo', 'Kaynanan börek getiriyor.'],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
 

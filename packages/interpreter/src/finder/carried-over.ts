@@ -14,7 +14,9 @@ export function carriedOver(mentions: Mention[], words: Word[], start: number): 
   const hasNoSubject =
     opening.at(-1)?.parses[0]?.person === '3sg' &&
     !opening.slice(0, -1).some(({ parses: [parse] }) => !parse || (parse.kind === 'noun' && !parse.case));
-  if (!hasNoSubject && !opening.some(({ spelling }) => PRONOUN.test(spelling))) return undefined;
+  const hasCompany = opening.at(-1)?.parses[0]?.person === '1pl';
+  if (!hasNoSubject && !hasCompany && !opening.some(({ spelling }) => PRONOUN.test(spelling)))
+    return undefined;
   return mentions.findLast(
     ({ symbol, words: [at = 0] }) =>
       at < start && LIVING.includes(symbol.group) && words[at]?.parses[0]?.possessive?.startsWith('1'),

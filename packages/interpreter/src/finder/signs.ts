@@ -11,6 +11,7 @@ const DISTANCES = { close: 3, near: 10 };
 const CLASSES: Record<string, (word: Word) => boolean> = {
   sayı: ({ spelling }) => /^\d/.test(spelling),
   tamlayan: ({ parses }) => parses[0]?.case === 'genitive',
+  nesne: ({ parses }) => parses.some((parse) => parse.case === 'accusative'),
   yalın: ({ parses }) => isBareNoun(parses[0]) && !parses[0]?.plural,
   mastar: ({ parses, spelling }) => parses[0]?.form === 'infinitive' || /m[ae]y[ae]$/.test(spelling),
 };

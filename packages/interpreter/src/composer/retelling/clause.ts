@@ -1,7 +1,6 @@
-import { capitalize } from '@ruya/core';
 import { leadsOn, leansBack } from './leaning';
+import { retold, type Typing } from './retold';
 import type { Rules } from './rules';
-import { inSecondPerson } from './second-person';
 import type { Statement } from './statements';
 import { isIn, type Term } from './term';
 
@@ -16,13 +15,6 @@ export interface Clause {
   leadsOn: boolean;
   /** Whether it tells of something that happens, and does not say when. */
   isUndatedEvent: boolean;
-}
-
-export interface Typing {
-  text: string;
-  typesMarks: boolean;
-  /** Whether a capital inside a sentence marks a name. */
-  marksNames: boolean;
 }
 
 const LONGEST = 18;
@@ -79,29 +71,6 @@ function withoutFraming(terms: Term[], rules: Rules): Term[] {
   const start = told.findIndex((term) => !rules.joiners.has(term.plain));
   const isNight = /^(dun|bu|gecen)$/.test(told[start]?.plain ?? '') && told[start + 1]?.plain === 'gece';
   return told.slice(Math.max(0, start) + (isNight ? 2 : 0));
-}
-
-function retold(term: Term, rules: Rules, { text, typesMarks, marksNames }: Typing): string | undefined {
-  const { word } = term;
-  if (/\d/.test(word.text))
-    return /^\d+(['’]\p{L}+)?$/u.test(word.text) && !/^[.:,]\d/.test(text.slice(word.end, word.end + 2))
-      ? word.text
-      : undefined;
-  const isInside = /[\p{L},] $/u.test(text.slice(Math.max(0, word.start - 2), word.start));
-  const isName = /['’]/.test(word.text) || (marksNames && isInside && /^\p{Lu}\p{Ll}/u.test(word.text));
-  if (!isName) return inSecondPerson(term, rules, typesMarks);
-  const [name, suffix = ''] = word.text.split(/['’]/);
-  // "İzmir'deydim"
-  const place = /^([dt][ae]y(?:d[ıi]|m[ıi]ş)?)([ıi]?[mkz])$/.exec(suffix);
-  if (place) return marksNames ? `${capitalize(name ?? '')}'${placeInSecondPerson(place)}` : undefined;
-  const isHers = /[mkz]/.test(suffix) || (!suffix && word.parses[0]?.possessive?.startsWith('1'));
-  return marksNames && !isHers ? capitalize(word.text) : undefined;
-}
-
-function placeInSecondPerson([, tense = '', person = '']: RegExpExecArray): string {
-  const vowel = tense.includes('a') ? 'ı' : 'i';
-  const plural = person.endsWith('m') ? '' : `${vowel}z`;
-  return /d.$/.test(tense.slice(2)) ? `${tense}n${plural}` : `${tense.replace(/y$/, '')}s${vowel}n${plural}`;
 }
 
 /** "öğretmenim" is "my teacher" or "I am a teacher". It is surely hers only as a subject or in a list. */

@@ -16,7 +16,8 @@ export function joined(
 ): string[] {
   const sentences: string[] = [];
   const ending = statements.findLastIndex(({ isNarration }) => isNarration);
-  let [clauses, bridges] = [0, 0];
+  const isUnused = (bridge: string): boolean => !sentences.some((each) => each.startsWith(`${bridge} `));
+  let clauses = 0;
   chosen.forEach((at, place) => {
     const { text, joiner, leans, isUndatedEvent } = clauseAt(at) as Clause;
     const [current, previous = -Infinity] = [sentences.at(-1), chosen[place - 1]];
@@ -41,7 +42,7 @@ export function joined(
       statements[at]?.predicate?.parse?.tense === statements[previous]?.predicate?.parse?.tense &&
       !(chosen[place + 1] === at + 1 && clauseAt(at + 1)?.joiner === 'sonra');
     const endsDream = chosen.at(-1) === ending && place === chosen.length - 1 && at - previous > 3;
-    const bridge = skips ? (endsDream ? last : later[bridges++]) : adjoins && joiner !== 've' && joiner;
+    const bridge = skips ? (endsDream ? last : later.find(isUnused)) : adjoins && joiner !== 've' && joiner;
     sentences.push(bridge ? `${bridge} ${text}` : text);
     clauses = 1;
   });

@@ -17,6 +17,7 @@ export const WORD_LISTS = [
   'intransitives',
   'states',
   'qualities',
+  'proper',
   'owned',
   'plain',
 ] as const;
