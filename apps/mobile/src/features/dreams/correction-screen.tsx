@@ -37,8 +37,8 @@ function CorrectionForm({ dream }: { dream: Dream }): ReactNode {
 
   function leave(): void {
     unsaved.remove();
-    if (router.canGoBack()) router.back();
-    else router.replace(`/dream/${dream.id}`);
+    // After a reload the dream's page is no longer behind this one.
+    router.dismissTo(`/dream/${dream.id}`);
   }
   // Once it is saved, the dream's page shows the help.
   const onError = (): void => setSheet(hasCrisisWording(values.text, values.title) ? 'help' : null);
