@@ -28,7 +28,7 @@ function show(dream: ExportedDream): Markup {
 export const dreamsPart: Part<ExportedDream> = {
   name: 'dreams',
   tables: [dreams],
-  read: inBatches(dreams, ['dreamDate', 'createdAt', 'id'], async (rows, db) => {
+  read: inBatches(dreams, [dreams.dreamDate, dreams.createdAt], async (rows, db) => {
     const filesOf = await pictureFilesOf(
       db,
       rows.map(({ id }) => id),

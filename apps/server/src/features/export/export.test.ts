@@ -39,7 +39,7 @@ it('answers for every table that has an owner', async () => {
 
 it('holds everything of hers, intact, and nothing of another’s', async () => {
   const [user, other] = [await test.guest.signUp({ displayName: '<b>Işıl</b>' }), await test.guest.signUp()];
-  await other.dream({ title: 'Başkasının' });
+  await other.dream({ title: 'Yabancı-7431' });
   const text = `Denizde bir anahtar gördüm.\nÜstünde ${ODD} yazıyordu.`;
   const dream = await user.dream({ text, title: ODD });
   const [image, full] = [{ id: randomUUID(), userId: dream.userId, dreamId: dream.id }, randomBytes(200_000)];
@@ -70,7 +70,7 @@ it('holds everything of hers, intact, and nothing of another’s', async () => {
   expect(page).toContain(`<img src="${file}"`);
   expect(page.match(/ğüşİı 🌙 &#60;script/g).length).toBeGreaterThanOrEqual(4);
   expect(page).not.toMatch(/<script|<b>Işıl|undefined|\[object/);
-  expect(page + files['defter.json']).not.toMatch(/Başkasının|argon2/);
+  expect(page + files['defter.json']).not.toMatch(/Yabancı-7431|argon2/);
 });
 
 it('goes through many dreams of one moment without losing or repeating any', async () => {

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
 import type { Markup } from './markup';
@@ -22,29 +22,34 @@ export interface Part<Item = unknown> {
 /** Small enough that the embedded database, which works on the API's thread, is never held for long. */
 const BATCH = 50;
 
-type Owned = PgTable & { userId: PgColumn };
-type RowOf<Table extends Owned> = Table['$inferSelect'];
+type Owned = PgTable & { userId: PgColumn; id: PgColumn };
 
-/** A `read` of her rows, newest first. `order` ends in a unique column, and should follow an index. */
+/**
+ * A `read` of her rows, in falling `order`. Their ids are taken first: a dream that she redates meanwhile is then
+ * neither lost nor doubled, and no batch can make the planner sort all that is left.
+ */
 export function inBatches<Table extends Owned, Item>(
   table: Table,
-  order: (keyof Table & keyof RowOf<Table>)[],
-  toItems: (rows: RowOf<Table>[], db: Db) => Item[] | Promise<Item[]>,
+  order: PgColumn[],
+  toItems: (rows: Table['$inferSelect'][], db: Db) => Item[] | Promise<Item[]>,
 ): Part<Item>['read'] {
-  const columnOf = (key: keyof Table): PgColumn => table[key] as PgColumn;
-  const columns = order.map(columnOf);
+  const falling = [...order, table.id].map(desc);
+  const source: PgTable = table;
   return async function* (db, userId) {
-    for (let last: RowOf<Table> | undefined; ; await nextTurn()) {
-      const place = last && order.map((key) => sql.param(last?.[key], columnOf(key)));
-      const rows = (await db
+    const hers = await db
+      .select({ id: table.id })
+      .from(source)
+      .where(eq(table.userId, userId))
+      .orderBy(...falling);
+    for (let from = 0; from < hers.length; from += BATCH) {
+      await nextTurn();
+      const ids = hers.slice(from, from + BATCH).map(({ id }) => id);
+      const rows = await db
         .select()
-        .from(table as PgTable)
-        .where(and(eq(table.userId, userId), place && sql`${columns} < ${place}`))
-        .orderBy(...columns.map(desc))
-        .limit(BATCH)) as RowOf<Table>[];
-      if (rows.length === 0) return;
-      last = rows.at(-1);
-      yield await toItems(rows, db);
+        .from(source)
+        .where(inArray(table.id, ids))
+        .orderBy(...falling);
+      if (rows.length > 0) yield await toItems(rows, db);
     }
   };
 }

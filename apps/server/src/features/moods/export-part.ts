@@ -7,7 +7,7 @@ import { moods } from './tables';
 export const moodsPart: Part<MoodEntry> = {
   name: 'moods',
   tables: [moods],
-  read: inBatches(moods, ['moodDate', 'createdAt', 'id'], (rows) =>
+  read: inBatches(moods, [moods.moodDate, moods.createdAt], (rows) =>
     rows.map((row) => moodEntrySchema.parse(toMoodEntry(row))),
   ),
   chapter: {

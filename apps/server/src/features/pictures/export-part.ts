@@ -16,7 +16,7 @@ export async function pictureFilesOf(db: Db, dreamIds: string[]): Promise<(dream
   return (dreamId) => ready.filter((image) => image.dreamId === dreamId).map(({ id }) => fileOf(id));
 }
 
-const read = inBatches(dreamImages, ['createdAt', 'id'], (rows) =>
+const read = inBatches(dreamImages, [dreamImages.createdAt], (rows) =>
   rows.map(({ id, dreamId, style, status, maker, createdAt }) => ({
     ...{ id, dreamId, style, status, maker, createdAt },
     file: status === 'ready' ? fileOf(id) : null,

@@ -1,6 +1,7 @@
 import { formatDate, ZODIAC, type Profile } from '@ruya/core';
+import { eq } from 'drizzle-orm';
 import { entry, passage } from '../export/markup';
-import { inBatches, type Part } from '../export/part';
+import type { Part } from '../export/part';
 import { toProfile } from './routes';
 import { profiles } from './tables';
 
@@ -8,7 +9,10 @@ export const profilePart: Part<Profile> = {
   name: 'profile',
   tables: [profiles],
   single: true,
-  read: inBatches(profiles, ['userId'], (rows) => rows.map(toProfile)),
+  async *read(db, userId) {
+    for (const row of await db.select().from(profiles).where(eq(profiles.userId, userId)))
+      yield [toProfile(row)];
+  },
   chapter: {
     title: 'Defterin sahibi',
     show: ({ displayName, sign, birthDate }) =>

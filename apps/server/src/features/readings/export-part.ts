@@ -7,7 +7,7 @@ import { readings } from './tables';
 export const readingsPart: Part<Reading> = {
   name: 'readings',
   tables: [readings],
-  read: inBatches(readings, ['readingDate', 'createdAt', 'id'], (rows) =>
+  read: inBatches(readings, [readings.readingDate, readings.createdAt], (rows) =>
     rows.map((row) => readingSchema.parse(toReading(row))),
   ),
   chapter: {

@@ -6,7 +6,7 @@ import { reports, type ReportRow } from './tables';
 export const reportsPart: Part<ReportRow> = {
   name: 'reports',
   tables: [reports],
-  read: inBatches(reports, ['createdAt', 'id'], (rows) => rows),
+  read: inBatches(reports, [reports.createdAt], (rows) => rows),
   chapter: {
     title: 'Bildirdiklerin',
     show: ({ createdAt, kind, content, comment }) =>

@@ -6,7 +6,7 @@ import { testResults, type TestResultRow } from './tables';
 export const testResultsPart: Part<TestResultRow> = {
   name: 'testResults',
   tables: [testResults],
-  read: inBatches(testResults, ['takenOn', 'takenAt', 'id'], (rows) => rows),
+  read: inBatches(testResults, [testResults.takenOn, testResults.takenAt], (rows) => rows),
   chapter: {
     title: 'Test sonuçları',
     show: ({ takenOn, testTitle, title, motto, text }) =>
