@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Settings } from '../settings';
 import { apiPlugin, type ApiPluginOptions } from './api';
 import { refuseUnread, replyWithError } from './error-reply';
 import { logRequests, warnOfUntrustedProxy } from './request-log';
+import { sendSecurityHeaders } from './security-headers';
+import { serializerOf } from './serializer';
 import { webAppPlugin } from './web-app';
 
 /** Holds the longest dream even when it is sent decomposed and escaped. */
@@ -38,23 +39,12 @@ export async function createHttpServer(
     clientErrorHandler: refuseUnread,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializerOf);
   app.setErrorHandler(replyWithError);
   acceptOnlyJson(app);
   logRequests(app);
   warnOfUntrustedProxy(app, settings);
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  sendSecurityHeaders(app);
   await app.register(apiPlugin, { ...api, prefix: '/api' });
   await app.register(webAppPlugin, { root: settings.WEB_DIR });
   return app;

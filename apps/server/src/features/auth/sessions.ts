@@ -1,12 +1,13 @@
 import { createHash, subtle, type webcrypto } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, type Refreshed } from '@ruya/core';
-import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { later, type Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
 import type { Caller } from '../../http/routes';
 import { randomToken, type Secret } from '../../secret';
 import { authError } from './errors';
+import { sessionOwners } from './session-owners';
 import { sessions } from './tables';
 
 const ACCESS_MS = 15 * MINUTE_MS;
@@ -19,16 +20,12 @@ type SessionTokens = Required<Refreshed>;
 
 export class Sessions {
   readonly #key: Promise<webcrypto.CryptoKey>;
-  readonly #find: { execute(values: { id: unknown }): Promise<{ userId: string }[]> };
+  readonly #ownerOf: (sessionId: string) => Promise<string | undefined>;
 
   constructor(private readonly deps: { db: Db; clock: Clock; secret: Secret }) {
     const key = Buffer.from(deps.secret.sign('access token'), 'base64url');
     this.#key = subtle.importKey('raw', key, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
-    this.#find = deps.db
-      .select({ userId: sessions.userId })
-      .from(sessions)
-      .where(eq(sessions.id, sql.placeholder('id')))
-      .prepare('find_session');
+    this.#ownerOf = sessionOwners(deps.db);
   }
 
   async open(tx: Db, userId: string): Promise<SessionTokens> {
@@ -66,9 +63,9 @@ export class Sessions {
     const { payload } = await jwtVerify<{ sid: string }>(token, await this.#key, options).catch(() => {
       throw authError('signed_out');
     });
-    const [session] = await this.#find.execute({ id: payload.sid });
-    if (!session) throw authError('signed_out');
-    return { userId: session.userId, sessionId: payload.sid };
+    const userId = await this.#ownerOf(payload.sid);
+    if (!userId) throw authError('signed_out');
+    return { userId, sessionId: payload.sid };
   }
 
   async end(sessionId: string): Promise<void> {

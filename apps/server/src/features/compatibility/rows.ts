@@ -42,5 +42,5 @@ const bySign = <T>(value: (sign: Sign) => T): Record<Sign, T> =>
 /** All 144, made once from the seed files. */
 export function prepareCompatibility(content: ContentFolder): CompatibilityRows {
   const { notes, love } = loadCompatibilityContent(content);
-  return bySign((a) => bySign((b) => rowOf(notes, love, a, b)));
+  return bySign((a) => bySign((b) => Object.freeze(rowOf(notes, love, a, b))));
 }

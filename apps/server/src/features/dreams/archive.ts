@@ -11,8 +11,13 @@ import { completeTraits } from './traits';
 
 type Dated = typeof dreams | typeof dreamTraits;
 
-const pagerOf = ({ dreamDate, createdAt, id }: Dated): ReturnType<typeof newestFirst<DreamRow>> =>
-  newestFirst<DreamRow>([dreamDate, createdAt, id], (row) => [row.dreamDate, row.createdAt, row.id]);
+const pagerOf = (table: Dated): ReturnType<typeof newestFirst<DreamRow>> =>
+  newestFirst<DreamRow>(table, [table.dreamDate, table.createdAt, table.id], (row) => [
+    row.dreamDate,
+    row.createdAt,
+    row.id,
+  ]);
+const pager = pagerOf(dreams);
 
 export function inMonth({ dreamDate }: Dated, month: string): SQL | undefined {
   const { first, next } = monthBounds(month);
@@ -55,7 +60,12 @@ export async function searchArchive(
   userId: string,
   search: DreamSearch,
 ): Promise<DreamPage> {
-  const { query, favorite, limit } = search;
+  const { month, cursor, limit, ...filters } = search;
+  if (!Object.values(filters).some(Boolean)) {
+    const { items, nextCursor } = await pager.read(db, userId, { month, cursor, limit });
+    return { items: items.map(toDream), nextCursor };
+  }
+  const { query, favorite } = filters;
   const sought = query ? soughtBy(interpreter.finder, query) : undefined;
   const traits = ofTraits(search, sought);
   const favorites = favorite ? and(eq(dreams.userId, userId), sql`${dreams.favorite}`) : undefined;
@@ -73,7 +83,6 @@ export async function searchArchive(
       .limit(limit + 1);
     chosen = sql`${dreams.id} = any(array${ids})`;
   }
-  const pager = pagerOf(dreams);
   const rows = await db
     .select()
     .from(dreams)

@@ -1,7 +1,8 @@
 import type { DreamReading, Interpreter } from '@ruya/interpreter';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 import { lockUser } from '../profile/profiles';
 import { termsOf } from './search-terms';
 import { dreams, dreamTraits, type DreamRow, type Traits } from './tables';
@@ -37,21 +38,23 @@ export async function replaceTraits(tx: Db, traits: Traits[]): Promise<void> {
   await tx.insert(dreamTraits).values(traits);
 }
 
+const lacking = (userId: string | Placeholder): SQL | undefined =>
+  and(eq(dreams.userId, userId), not(dreams.hasTraits));
+
+const anyLacking = prepared((db, { userId }: Slots<'userId'>) =>
+  db
+    .select({ one: sql`1` })
+    .from(dreams)
+    .where(lacking(userId))
+    .limit(1),
+);
+
 /** Call before reading her traits: it makes those of dreams that were stored without any. */
 export async function completeTraits(db: Db, interpreter: Interpreter, userId: string): Promise<void> {
-  const lacking = and(eq(dreams.userId, userId), not(dreams.hasTraits));
-  while (
-    (
-      await db
-        .select({ one: sql`1` })
-        .from(dreams)
-        .where(lacking)
-        .limit(1)
-    ).length > 0
-  ) {
+  while ((await anyLacking(db, { userId })).length > 0) {
     await db.transaction(async (tx) => {
       await lockUser(tx, userId);
-      const batch = tx.select({ id: dreams.id }).from(dreams).where(lacking).limit(BATCH);
+      const batch = tx.select({ id: dreams.id }).from(dreams).where(lacking(userId)).limit(BATCH);
       const rows = await tx
         .update(dreams)
         .set({ hasTraits: true })

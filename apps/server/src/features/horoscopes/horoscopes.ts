@@ -18,6 +18,9 @@ import { horoscopes, type HoroscopeKey, type HoroscopeRow } from './tables';
 import { toHoroscope } from './to-horoscope';
 
 export class Horoscopes {
+  /** The last one read for each sign and period. A written text never changes, so it holds until its period ends. */
+  readonly #latest = new Map<string, Horoscope>();
+
   constructor(private readonly deps: { db: Db; clock: Clock; almanac: Almanac }) {}
 
   /**
@@ -26,10 +29,14 @@ export class Horoscopes {
    */
   async current(sign: Sign, period: Period): Promise<Horoscope> {
     const key = { sign, period, periodStart: periodStartOf(period, turkeyDay(this.deps.clock())) };
+    const latest = this.#latest.get(sign + period);
+    if (latest?.periodStart === key.periodStart) return latest;
     const previous = { ...key, periodStart: addDays(key.periodStart, -PERIOD_DAYS[period]) };
     const row = await this.#find(key);
     const stored = row && (toHoroscope(row) ?? toHoroscope(await this.#find(previous)));
-    return stored ?? this.write(key, lexiconModel);
+    const horoscope = Object.freeze(stored ?? (await this.write(key, lexiconModel)));
+    this.#latest.set(sign + period, horoscope);
+    return horoscope;
   }
 
   /** Writes it unless it is there. Of two that write at once the first wins, so a text never changes. */

@@ -5,8 +5,9 @@ import {
   type MoodListQuery,
   type MoodPage,
 } from '@ruya/core';
-import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 import { newestFirst } from '../../http/paging';
 import { moods, type MoodRow } from './tables';
 
@@ -16,37 +17,25 @@ export const toMoodEntry = ({ notes, ...row }: MoodRow): MoodEntry => ({
   createdAt: row.createdAt.toISOString(),
 });
 
-const pager = newestFirst<MoodRow>([moods.moodDate, moods.createdAt, moods.id], (row) => [
+const pager = newestFirst<MoodRow>(moods, [moods.moodDate, moods.createdAt, moods.id], (row) => [
   row.moodDate,
   row.createdAt,
   row.id,
 ]);
 
-function inMonth(month: string): SQL | undefined {
-  const { first, next } = monthBounds(month);
-  return and(gte(moods.moodDate, first), lt(moods.moodDate, next));
-}
-
-export async function moodHistory(
-  db: Db,
-  userId: string,
-  { month, cursor, limit }: MoodListQuery,
-): Promise<MoodPage> {
-  const rows = await db
-    .select()
-    .from(moods)
-    .where(and(eq(moods.userId, userId), month ? inMonth(month) : undefined, pager.after(cursor)))
-    .orderBy(...pager.order)
-    .limit(limit + 1);
-  const { items, nextCursor } = pager.page(rows, limit);
+export async function moodHistory(db: Db, userId: string, query: MoodListQuery): Promise<MoodPage> {
+  const { items, nextCursor } = await pager.read(db, userId, query);
   return { items: items.map(toMoodEntry), nextCursor };
 }
 
-export async function moodCalendar(db: Db, userId: string, month: string): Promise<MoodCalendar> {
-  const items = await db
+const moodsBetween = prepared((db, { userId, first, next }: Slots<'userId' | 'first' | 'next'>) =>
+  db
     .select({ id: moods.id, mood: moods.mood, moodDate: moods.moodDate })
     .from(moods)
-    .where(and(eq(moods.userId, userId), inMonth(month)))
-    .orderBy(moods.moodDate, moods.createdAt);
-  return { items };
+    .where(and(eq(moods.userId, userId), gte(moods.moodDate, first), lt(moods.moodDate, next)))
+    .orderBy(moods.moodDate, moods.createdAt),
+);
+
+export async function moodCalendar(db: Db, userId: string, month: string): Promise<MoodCalendar> {
+  return { items: await moodsBetween(db, { userId, ...monthBounds(month) }) };
 }

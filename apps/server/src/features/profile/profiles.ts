@@ -1,11 +1,16 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 import { ApiError } from '../../http/api-error';
 import { accounts } from '../auth/tables';
 import { profiles, type ProfileRow } from './tables';
 
+const findProfile = prepared((db, { userId }: Slots<'userId'>) =>
+  db.select().from(profiles).where(eq(profiles.userId, userId)),
+);
+
 export async function profileOf(db: Db, userId: string, missingStatus = 409): Promise<ProfileRow> {
-  const [profile] = await db.select().from(profiles).where(eq(profiles.userId, userId));
+  const [profile] = await findProfile(db, { userId });
   if (!profile) throw new ApiError(missingStatus, 'profile_missing', 'Önce profilini tamamla.');
   return profile;
 }
@@ -21,6 +26,6 @@ export function requireConsent(profile: ProfileRow, since = 1): void {
   throw new ApiError(
     403,
     'consent_required',
-    'Yazdıklarını işleyebilmemiz için profilinden açık rıza vermen gerekiyor.',
+    'Yazdıklarını işleyebilmemiz için Profil’den açık rıza vermen gerekiyor.',
   );
 }

@@ -10,7 +10,6 @@ import {
   type ReadingListQuery,
   type ReadingPage,
 } from '@ruya/core';
-import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { newestFirst } from '../../http/paging';
 import type { Routes } from '../../http/routes';
@@ -20,24 +19,19 @@ import { readings, type ReadingRow } from './tables';
 
 export const toReading = (row: ReadingRow): Reading => ({ ...row, createdAt: row.createdAt.toISOString() });
 
-const pager = newestFirst<ReadingRow>([readings.readingDate, readings.createdAt, readings.id], (row) => [
-  row.readingDate,
-  row.createdAt,
-  row.id,
-]);
+const pager = newestFirst<ReadingRow>(
+  readings,
+  [readings.readingDate, readings.createdAt, readings.id],
+  (row) => [row.readingDate, row.createdAt, row.id],
+  readings.spread,
+);
 
 async function history(
   db: Db,
   userId: string,
   { spread, cursor, limit }: ReadingListQuery,
 ): Promise<ReadingPage> {
-  const rows = await db
-    .select()
-    .from(readings)
-    .where(and(eq(readings.userId, userId), spread && eq(readings.spread, spread), pager.after(cursor)))
-    .orderBy(...pager.order)
-    .limit(limit + 1);
-  const { items, nextCursor } = pager.page(rows, limit);
+  const { items, nextCursor } = await pager.read(db, userId, { kind: spread, cursor, limit });
   return { items: items.map(toReading), nextCursor };
 }
 

@@ -9,7 +9,7 @@ const AN_HOUR = 'public, max-age=3600';
 /** Rüya Sözlüğü. */
 export function symbolRoutes({ symbols, groups, byId }: Lexicon): Routes {
   const { compare } = new Intl.Collator('tr');
-  const index = { groups, items: symbols.toSorted((a, b) => compare(a.name, b.name)) };
+  const index = Object.freeze({ groups, items: symbols.toSorted((a, b) => compare(a.name, b.name)) });
 
   return (api) => {
     api.get(

@@ -20,6 +20,7 @@ import { takeTest, testNamed, type TestDeps } from './take-test';
 const toResult = (row: TestResultRow): TestResult => ({ ...row, takenAt: row.takenAt.toISOString() });
 
 const pager = newestFirst<TestResultRow>(
+  testResults,
   [testResults.takenOn, testResults.takenAt, testResults.id],
   (row) => [row.takenOn, row.takenAt, row.id],
 );
@@ -27,11 +28,9 @@ const pager = newestFirst<TestResultRow>(
 /** The reply schemas leave out the weights and outcomes. */
 export function testRoutes(deps: TestDeps): Routes {
   const { db, catalogue } = deps;
+  const list = Object.freeze({ items: catalogue.tests, groups: catalogue.groups });
   return (api) => {
-    api.get('/tests', { schema: { response: { 200: testListSchema } } }, () => ({
-      items: catalogue.tests,
-      groups: catalogue.groups,
-    }));
+    api.get('/tests', { schema: { response: { 200: testListSchema } } }, () => list);
 
     api.get(
       '/tests/:testId',
@@ -58,13 +57,7 @@ export function testRoutes(deps: TestDeps): Routes {
       '/test-results',
       { schema: { querystring: pageQuerySchema, response: { 200: testResultPageSchema } } },
       async ({ caller, query }) => {
-        const rows = await db
-          .select()
-          .from(testResults)
-          .where(and(eq(testResults.userId, caller.userId), pager.after(query.cursor)))
-          .orderBy(...pager.order)
-          .limit(query.limit + 1);
-        const page = pager.page(rows, query.limit);
+        const page = await pager.read(db, caller.userId, query);
         return { ...page, items: page.items.map(toResult) };
       },
     );

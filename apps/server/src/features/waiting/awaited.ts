@@ -1,6 +1,7 @@
 import { turkeyDay, type PlaceInLine } from '@ruya/core';
 import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 import { ApiError, notFound } from '../../http/api-error';
 import { refund, reserve } from '../limits/ledger';
 import { lockUser } from '../profile/profiles';
@@ -16,22 +17,26 @@ const WAIT_IN_LINE_MS = 2000;
 /** One kind of record that is pending, then ready or failed, and can be tried again. */
 export class Awaited<Table extends AwaitedTable> {
   readonly #table: SharedTable;
-  readonly #clerk: Clerk<Table>;
+  readonly #find = prepared((db, { id, userId }: Slots<'id' | 'userId'>) =>
+    db
+      .select()
+      .from(this.#table)
+      .where(and(eq(this.#table.id, id), eq(this.#table.userId, userId))),
+  );
 
   constructor(
     private readonly room: WaitingRoom,
     private readonly kind: Kind<Table>,
   ) {
     this.#table = kind.table as unknown as SharedTable;
-    this.#clerk = new Clerk(room, kind);
-    room.staff(kind.name, this.#clerk);
+    room.staff(kind.name, new Clerk(room, kind));
   }
 
   /** Her own record. Another person's is as missing as one that never was. */
   async read(db: Db, userId: string, id: string): Promise<Row<Table>> {
-    const row = await this.#clerk.find(db, and(eq(this.#table.id, id), eq(this.#table.userId, userId)));
+    const [row] = await this.#find(db, { id, userId });
     if (!row) throw notFound(this.kind.missingMessage);
-    return row;
+    return row as Row<Table>;
   }
 
   /** As `read`. With `wait`, a pending record is returned after its next change. */
