@@ -52,7 +52,7 @@ test('a reload and a lost reply cost no answer, and save one result', async ({ p
   await button(page, 'Teste başla').click();
   await answer(page, questions.slice(0, 4));
   await page.reload();
-  await button(page, 'Kaldığım yerden sürdür').click();
+  await button(page, 'Kaldığım yerden devam et').click();
   await answer(page, questions.slice(4));
 
   await page.route('**/results', (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -1789,7 +1789,7 @@
   tone: dark
   themes: [confinement, burden]
   essence: iki şeyin arasında kalmak
-  tradition: İki arada bir derede kalmak, dilimizde çıkış bulamamanın en eski tarifidir.
+  tradition: İki arada bir derede kalmak, dilimizde çıkış bulamamanın tarifidir.
   inner: Birbirine uymayan beklentiler sana kıpırdayacak yer bırakmıyor olabilir.
   question: Nerede kendine bir karış yer açabilirsin?
 - id: kazanmak

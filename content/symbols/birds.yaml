@@ -462,6 +462,6 @@
   tone: neutral
   themes: [peace, search]
   essence: kıpırdamadan bekleyen dikkat
-  tradition: Su kuşları halk arasında sabırla anılır; rızkını durarak bulur denir.
-  inner: Bir konuda koşmak yerine doğru anı beklemek istiyor olabilirsin.
+  tradition: Sığ suda kıpırdamadan bekleyen balıkçıl, sabrıyla anılır.
+  inner: Bir konuda koşmak yerine doğru zamanı beklemek istiyor olabilirsin.
   question: Neyi zorlamadan bekleyebilirsin?

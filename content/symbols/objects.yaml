@@ -1390,7 +1390,7 @@
   tone: neutral
   themes: [confinement, abundance]
   essence: hem toplayan hem tutan bağlar
-  tradition: Balıkçı ağını rastgele diyerek atar; kader için de ağlarını örüyor denir.
+  tradition: Balıkçı, ağını “rastgele” dileğiyle atar; kader için de ağlarını örüyor denir.
   inner: Emekle kurduğun bağlar seni beslerken bir yandan da kıpırdamanı zorlaştırıyor olabilir.
   question: Hangi bağın seni taşıyor, hangisi tutuyor?
 
@@ -1400,7 +1400,7 @@
   tone: neutral
   themes: [secret, confinement]
   essence: üstü örtülmüş bir mesele
-  tradition: Tencere yuvarlanır kapağını bulur; kapak halk dilinde hem uyumun hem örtmenin adıdır.
+  tradition: Tencere yuvarlanmış, kapağını bulmuş derler; kapak halk dilinde hem uyumun hem örtmenin adıdır.
   inner: Kaynayan bir duygunun üstünü kapalı tutuyor olabilirsin.
   question: Neyi biraz aralamak iyi gelirdi?
 
@@ -1422,7 +1422,7 @@
   tone: bright
   themes: [worth, trial]
   essence: elde tutulabilen bir takdir
-  tradition: Kırkpınar'da altın kemer, üç yıl üst üste yenenindir; ödül bizde sebatın nişanıdır.
+  tradition: Kırkpınar'da altın kemer, üç yıl üst üste başpehlivan olanda kalır; ödül bizde sebatın nişanıdır.
   inner: Çabanın görünür bir karşılığı olsun istiyor olabilirsin.
   question: Kimse vermese de kendine neyin ödülünü verirdin?
 

@@ -1292,6 +1292,6 @@
   tone: neutral
   themes: [freedom, journey]
   essence: herkesten uzakta, geniş bir bakış
-  tradition: Hezarfen'in kanat takması gibi, göğe çıkma merakı bizde eski bir hevestir.
-  inner: Alıştığın her şeyden uzaklaşmak seni hem çekiyor hem yalnız bırakıyor olabilir.
+  tradition: Göğe çıkmak bizde eski bir hevestir; Hezarfen'in kanatları hâlâ anlatılır.
+  inner: Alıştığın her şeyden uzaklaşmak seni hem çekiyor hem ürkütüyor olabilir.
   question: Uzaktan bakınca hayatında ne küçülüyor?

@@ -1377,6 +1377,6 @@
   tone: neutral
   themes: [control, journey]
   essence: yatağı çizilmiş akış
-  tradition: Su akar yatağını bulur derler; ark ise o yatağı insanın açmasıdır.
+  tradition: Su akar, yatağını bulur derler; ark ise insanın suya açtığı yataktır.
   inner: Duygularına yön vermeye çalışıyor olabilirsin.
   question: Gücünü en çok nereye akıtmak istersin?

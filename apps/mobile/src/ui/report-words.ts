@@ -20,11 +20,11 @@ export const SUBJECT_WORDS: Record<ReportSubject['kind'], { action: string; seen
     seen: 'Seçtiğin ruh hâli ve yorumu iletilir. Notun eklenmez, ama yorum ona değinmiş olabilir.',
   },
   reading: { action: 'Bu yorumu bildir', seen: 'Çektiğin kartlar ve yorumları iletilir.' },
-  test_result: { action: 'Bu sonucu bildir', seen: 'Testin adı ve sonucun iletilir. Cevapların eklenmez.' },
+  test_result: { action: 'Bu sonucu bildir', seen: 'Testin adı ve sonucun iletilir. Yanıtların eklenmez.' },
   horoscope: { action: 'Bu yorumu bildir', seen: 'Okuduğun burç yorumu iletilir.' },
   compatibility: { action: 'Bu yorumu bildir', seen: 'Seçtiğin iki burç ve uyum yorumu iletilir.' },
   ad: {
     action: 'Reklamı bildir',
-    seen: 'Hangi reklamı bildirdiğin iletilir; içeriğini açıklamaya yazabilirsin.',
+    seen: 'Hangi reklamı bildirdiğin iletilir; içeriğini açıklama kutusuna yazabilirsin.',
   },
 };

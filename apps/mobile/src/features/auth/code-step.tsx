@@ -25,7 +25,9 @@ export function CodeStep({ mail }: { mail: Attempt }): ReactNode {
         newPassword={intent === 'password-reset'}
       />
       <FailureNotice error={resend.error} />
-      {resend.isSuccess && <Notice icon="check" message="Yeniden gönderdik. Gereksiz klasörüne de göz at." />}
+      {resend.isSuccess && (
+        <Notice icon="check" message="Yeniden gönderdik. İstenmeyen posta klasörüne de göz at." />
+      )}
       <Button
         variant="quiet"
         label="Yeniden gönder"

@@ -18,7 +18,7 @@ const MODES = [
 
 const WORDS = {
   'sign-in': { title: 'Hoş geldin', message: 'Defterin bıraktığın yerde.', submit: 'Giriş yap' },
-  'sign-up': { title: 'Defterini aç', message: 'Ücretsiz, ve yalnızca sana ait.', submit: 'Hesap oluştur' },
+  'sign-up': { title: 'Defterini aç', message: 'Ücretsiz ve yalnızca sana ait.', submit: 'Hesap oluştur' },
 };
 
 const addressOnly = mailRequestSchema.extend({ password: z.string() });

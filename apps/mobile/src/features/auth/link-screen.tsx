@@ -12,7 +12,7 @@ export function LinkScreen(): ReactNode {
     <Screen back>
       {token ? (
         <>
-          <AuthHeading icon="key" title="Neredeyse geldin" message="Defterine bir dokunuş kaldı." />
+          <AuthHeading icon="key" title="Az kaldı" message="Defterine bir dokunuş kaldı." />
           <RedeemForm known={{ token }} onSignedIn={() => router.replace('/')} />
         </>
       ) : (

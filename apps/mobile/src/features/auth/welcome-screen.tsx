@@ -19,7 +19,7 @@ export function WelcomeScreen(): ReactNode {
             Rüya Defteri
           </Text>
           <Text variant="quote" tone="muted" center>
-            Gece ne fısıldadıysa, sabah burada çözülsün.
+            Gece ne fısıldadıysa sabah burada çözülsün.
           </Text>
         </Column>
       </Rise>

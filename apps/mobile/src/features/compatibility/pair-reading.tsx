@@ -60,7 +60,7 @@ export function PairReading({ pair }: { pair: Compatibility }): ReactNode {
         ))}
       </Section>
       <Text tone="muted" center>
-        Puan iki burcu anlatır; iki insanın hikâyesi bundan hep daha büyüktür.
+        Puan iki burcu anlatır; iki insanın hikâyesi ise hiçbir puana sığmaz.
       </Text>
       <Disclaimer subject={{ kind: 'compatibility', signA: pair.signA, signB: pair.signB }} />
     </Rise>

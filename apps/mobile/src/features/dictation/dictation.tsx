@@ -24,8 +24,8 @@ const ENDINGS: Record<Ending, string | null> = {
   silence: 'Bir süredir ses gelmediği için dinlemeyi bıraktım.',
   full: 'Sayfa doldu; dinlemeyi bıraktım.',
   denied: 'Mikrofon izni kapalı. Ayarlardan açıp yeniden deneyebilirsin.',
-  offline: 'Konuşma hizmetine ulaşılamadı. Yazarak sürdürebilirsin.',
-  failed: 'Şu an seni duyamıyorum. Yeniden dene ya da yazarak sürdür.',
+  offline: 'Konuşma hizmetine ulaşılamadı. Yazarak devam edebilirsin.',
+  failed: 'Şu an seni duyamıyorum. Yeniden dene ya da yazarak devam et.',
 };
 
 function Ripple(): ReactNode {

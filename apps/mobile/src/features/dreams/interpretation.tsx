@@ -67,7 +67,8 @@ export function Interpretation({ dream }: { dream: Dream }): ReactNode {
           ))}
           {symbols.length === 0 && (
             <Text tone="muted">
-              Bu rüyada sözlüğümüzdeki sembollerden biri geçmiyor; yorumu, bıraktığı duyguya dayanıyor.
+              Bu rüyada sözlüğümüzdeki sembollerin hiçbiri geçmiyor; yorum, rüyanın bıraktığı duyguya
+              dayanıyor.
             </Text>
           )}
         </Part>

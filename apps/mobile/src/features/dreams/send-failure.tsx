@@ -15,7 +15,11 @@ export function SendFailure(props: SendFailureProps): ReactNode {
   if (code === 'consent_required') return <ConsentSheet onGiven={props.onRetry} onClose={props.onClose} />;
   if (kind === 'offline')
     return (
-      <Notice danger icon="offline" message="Bağlantı yok; cihazda da rüyanı bekletecek yer kalmamış." />
+      <Notice
+        danger
+        icon="offline"
+        message="Bağlantı yok; cihazda da rüyanı bekletecek yer kalmamış. Bu sayfayı kapatma, bağlanınca yeniden dene."
+      />
     );
   return <Notice danger={code !== 'daily_limit'} message={message} />;
 }

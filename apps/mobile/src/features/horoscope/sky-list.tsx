@@ -34,7 +34,7 @@ const houseLabel = ({ house, area }: { house: number; area: string }): string =>
 export function SkyList({ horoscope: { sky, period } }: { horoscope: Horoscope }): ReactNode {
   const daily = period === 'daily';
   return (
-    <Section title={daily ? 'Günün göğü' : 'Haftanın göğü'} icon="compass">
+    <Section title={daily ? 'Bugün gökyüzü' : 'Bu hafta gökyüzü'} icon="compass">
       <Card>
         {sky.events.map(({ date, event }) => (
           <Line

@@ -8,7 +8,7 @@ import { keptLockKey, useLockKey } from './lock-key';
 
 const HINT = `Her dönüşünde parmak izin, yüzün ya da cihazının şifresi sorulur.${Platform.select({
   android: ' Açıkken ekran görüntüsü alınamaz.',
-  web: ' Meraklı gözlere karşıdır; tarayıcıdaki kopyayı şifrelemez.',
+  web: ' Meraklı gözlerden korur ama tarayıcıdaki kopyayı şifrelemez.',
   default: '',
 })}`;
 

@@ -71,7 +71,7 @@ export function MoodScreen(): ReactNode {
   return (
     <Screen back title="Bugün nasılsın?" actions={<HistoryButton />} footer={footer}>
       <Text variant="quote" tone="muted" center>
-        Hangisi gelmişse, hoş gelmiş.
+        Hangi duygu geldiyse hoş geldi.
       </Text>
       <MoodGrid size={72} value={draft.mood} onPick={(mood) => busy || change({ mood })} />
       <TextField

@@ -42,7 +42,7 @@ export function Feelings({ patterns }: ChartProps): ReactNode {
       ) : (
         <>
           <Text variant="caption" tone="muted">
-            Andığın duygulardan, anmadıysan sembollerden çıkardığımız bir izlenim.
+            Yazdığın duygulardan, duygu yazmadıysan sembollerden edindiğimiz bir izlenim.
           </Text>
           <ToneChart periods={periods} onPress={(selection) => open(patterns, selection)} />
         </>

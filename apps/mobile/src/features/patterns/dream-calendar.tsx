@@ -63,7 +63,7 @@ export function DreamCalendar(): ReactNode {
         <Text variant="caption" tone="muted" center>
           {data.days.length > 0
             ? `Bu ayın ${data.days.length} gecesi defterinde. Okumak için ışıklı bir güne dokun.`
-            : 'Bu aydan defterinde rüya yok.'}
+            : 'Defterinde bu aya ait rüya yok.'}
         </Text>
       ) : (
         <FailureNotice error={error} />

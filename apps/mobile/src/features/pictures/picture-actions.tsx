@@ -27,7 +27,10 @@ export function PictureActions({ image }: { image: ImageLinks }): ReactNode {
         .with(undefined, () => null)
         .exhaustive()}
       {saving.isError && (
-        <Notice danger message="Görsel kaydedilemedi. Bağlantını ve boş alanını kontrol edip yeniden dene." />
+        <Notice
+          danger
+          message="Görsel kaydedilemedi. Bağlantını ve cihazındaki boş yeri kontrol edip yeniden dene."
+        />
       )}
       <ShareButton label="Hikâye olarak paylaş" picture={address} />
       <Button

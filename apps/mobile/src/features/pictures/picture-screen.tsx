@@ -64,7 +64,7 @@ function Failed({ image }: { image: DreamImage }): ReactNode {
     <EmptyState
       icon="image"
       title="Görsel çizilemedi"
-      message="Bu kez olmadı. Hakkından düşmedik; yeniden deneyebilirsin."
+      message="Bu kez olmadı. Günlük hakkın eksilmedi; yeniden deneyebilirsin."
     >
       <FailureNotice error={retry.error} />
       <Button

@@ -26,7 +26,7 @@ export const NOTICE_PARTS: NoticePart[] = [
       ],
       [
         'Defterin',
-        'Rüyaların, yorumları ve görselleri; rüyalarında bulunan semboller ve duygular; favorilerin; ruh hâllerin ve notların; kart açılımların; test cevapların ve sonuçların; bize bildirdiğin içerikler.',
+        'Rüyaların, yorumları ve görselleri; rüyalarında bulunan semboller ve duygular; favorilerin; ruh hâllerin ve notların; kart açılımların; test yanıtların ve sonuçların; bize bildirdiğin içerikler.',
       ],
       [
         'Özel nitelikli olabilecekler',
@@ -112,7 +112,7 @@ export const NOTICE_PARTS: NoticePart[] = [
         'Zararının giderilmesini istemek',
         'Kanuna aykırı işleme yüzünden zarara uğrarsan giderilmesini isteyebilirsin.',
       ],
-      'Başvurunu yazılı olarak ya da hesabındaki e-posta adresinden veri sorumlusuna gönder; en geç 30 gün içinde, kural olarak ücretsiz yanıtlanır. Yanıt alamaz ya da yanıtı yetersiz bulursan Kişisel Verileri Koruma Kurulu’na şikâyet edebilirsin.',
+      'Başvurunu yazılı olarak ya da hesabındaki e-posta adresinden veri sorumlusuna gönder; en geç 30 gün içinde, kural olarak ücretsiz yanıtlanır. Yanıt alamaz ya da yanıtı yetersiz bulursan Kişisel Verileri Koruma Kuruluna şikâyet edebilirsin.',
       'Çoğu için başvurman da gerekmez: Profil’den bilgilerini düzeltebilir, defterini dışa aktarabilir, açık rızanı geri alabilir ve hesabını silebilirsin.',
     ],
   },

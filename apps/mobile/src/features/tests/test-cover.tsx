@@ -22,7 +22,7 @@ export function TestCover({ test, answers, onStart }: TestCoverProps): ReactNode
   };
   const footer = answers.sheet ? (
     <>
-      <Button label="Kaldığım yerden sürdür" onPress={onStart} />
+      <Button label="Kaldığım yerden devam et" onPress={onStart} />
       <Button variant="quiet" label="Baştan başla" onPress={startAnew} />
     </>
   ) : (

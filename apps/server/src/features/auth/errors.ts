@@ -6,7 +6,10 @@ const ERRORS = {
   wrong_password: [403, 'Şimdiki şifren yanlış.'],
   email_taken: [409, 'Bu adresle açılmış bir hesap var. Giriş yapmayı dene.'],
   proof_required: [403, 'Adresini doğrulaman gerekiyor. E-postana bir kod gönderdik.'],
-  link_invalid: [400, 'Bu bağlantı ya da kod geçersiz, kullanılmış ya da süresi dolmuş.'],
+  link_invalid: [
+    400,
+    'Bu bağlantı ya da kod geçersiz, kullanılmış ya da süresi dolmuş. Yenisini isteyebilirsin.',
+  ],
   mail_off: [503, 'Bu sunucuda e-posta gönderimi kapalı. Şifrenle giriş yapabilirsin.'],
   mail_failed: [503, 'E-posta şu an gönderilemedi. Birazdan yeniden dene.'],
   busy: [503, 'Şu an çok yoğunuz. Birkaç saniye sonra yeniden dene.'],

@@ -38,7 +38,7 @@ export function challengeMail(challenge: ChallengeMail): Mail {
     opening,
     challenge.code,
     `İstersen bu bağlantıya da dokunabilirsin:\n${challenge.link}`,
-    `Kod ve bağlantı ${challenge.minutes} dakika geçerli, yalnızca bir kez kullanılabilir. Kimseyle paylaşma. Bu isteği sen yapmadıysan bir şey yapmana gerek yok.`,
+    `Kod ve bağlantı ${challenge.minutes} dakika geçerli, yalnızca bir kez kullanılabilir. Kimseyle paylaşma. Bu kodu sen istemediysen bir şey yapmana gerek yok.`,
     'Tatlı rüyalar,\nRüya Defteri',
   ];
   return { to: challenge.email, subject, text: paragraphs.join('\n\n') };

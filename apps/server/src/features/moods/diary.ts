@@ -38,7 +38,7 @@ async function addNote(deps: DiaryDeps, tx: Db, entry: MoodRow, note: string): P
     throw new ApiError(
       429,
       'daily_limit',
-      `Bir ruh hâline günde en çok ${NOTES_PER_ENTRY} not ekleyebilirsin.`,
+      `Bir ruh hâline günde en fazla ${NOTES_PER_ENTRY} not ekleyebilirsin.`,
     );
   const inCrisis = hasCrisisWording(note);
   if (inCrisis) await callOff(deps, tx, entry);

@@ -32,7 +32,11 @@ export class Links {
     if (!this.deps.secret.verify(signature, PURPOSE, id, size, expires))
       throw new ApiError(403, 'bad_signature', 'Bu görsel bağlantısı geçerli değil.');
     if (Number(expires) <= this.#now())
-      throw new ApiError(403, 'link_expired', 'Bu görsel bağlantısının süresi dolmuş.');
+      throw new ApiError(
+        403,
+        'link_expired',
+        'Bu görsel bağlantısının süresi dolmuş. Görseli rüyanın sayfasından yeniden aç.',
+      );
   }
 
   #now(): number {
