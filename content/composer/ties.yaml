@@ -25,7 +25,7 @@ pair:
   - <a> içinde “<essenceA>” saklıyor olabilir, <b> ise “<essenceB>”.
   - 'Rüyan iki sesle konuşuyor: <a> “<essenceA>” diyor, <b> ise “<essenceB>”.'
   - Yakından bakınca <a> biraz “<essenceA>”, <b> biraz “<essenceB>” demek.
-  - Başrolde <a> var ve rolü “<essenceA>”; ona eşlik eden <b> ise sahneye “<essenceB>” getiriyor.
+  - Başrolü <a> üstlenmiş ve rolü “<essenceA>”; ona eşlik eden <b> ise sahneye “<essenceB>” getiriyor.
   - <a> ve <b> ayrı şeyler gibi dursa da ilkindeki “<essenceA>”, ikincisindeki “<essenceB>” ile akraba olabilir.
   - Gecenin sözlüğünde <a> maddesinin karşısında “<essenceA>”, <b> maddesinin karşısında “<essenceB>” yazıyor.
   - Bir katmanda <a> ve onunla gelen “<essenceA>” var; biraz altında <b> ve “<essenceB>”.
@@ -39,7 +39,7 @@ pair:
   - <a> çoğu zaman “<essenceA>” ile anılır; senin rüyanda yanına <b>, yani “<essenceB>” gelmiş.
   - Bu rüyaya iki başlık atılabilirdi; <a> için “<essenceA>”, <b> için “<essenceB>”.
   - Sözü <a> açıyor ve konu “<essenceA>”; <b> +dA yanına “<essenceB>” konusunu koyuyor.
-  - Görünürde <a> ve <b> var; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
+  - Görünen yüzde <a> ve <b> duruyor; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
   - <a> bu rüyada “<essenceA>” anlamını, <b> ise “<essenceB>” anlamını üstlenmiş gibi.
   - Rüyanın en belirgin izi <a> ve işaret ettiği “<essenceA>”; <b> +dA “<essenceB>” ile resmi tamamlıyor.
   - Gündüz aklından geçen “<essenceA>” gece <a> olmuş, “<essenceB>” +dA <b> olmuş gibi.
@@ -79,7 +79,7 @@ pair:
   - Sahneyi iki direk tutuyor; biri <a> (<essenceA>), öbürü <b> (<essenceB>).
   - <a> tek başına “<essenceA>” demektir; <b> ile birlikte buna “<essenceB>” +dA ekleniyor.
 single:
-  - Rüyanın merkezinde <a> var; akla ilk gelen anlamı “<essenceA>”.
+  - Rüyanın merkezinde <a> duruyor; akla ilk gelen anlamı “<essenceA>”.
   - Sahnenin ekseni <a>; demek ki konu “<essenceA>” olabilir.
   - 'En çok öne çıkan belli: <a>, yani “<essenceA>”.'
   - <a> burada “<essenceA>” üzerine bir şey söylüyor gibi.

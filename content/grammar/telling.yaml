@@ -8,10 +8,10 @@ announcing: >-
   rüya görmek, rüyayı görmek, rüyalar görmek, kabus görmek, düş görmek, rüyama girmek, rüyama gelmek, bunu gördüm, şunu gördüm, şunları gördüm,
   gelelim rüyaya, rüyaya gelmek, rüyama gelince, rüyam şu, rüyam şöyle, rüya şu, rüya şöyle, arada gördüm, saçma bir şey gördüm, saçma bişey gördüm, anlatayım, dalmışım, içim geçmiş
 
-# Or after one of these, if she has spoken of her day. After she has woken, they begin another dream.
+# Or after one of these, if she has spoken of her day.
 sleeping: >-
-  sızmışım, sızdım, uyumuşum, uyudum, uykuya dalmak, tekrar daldım, tekrar dalmışım, yine dalmışım, yattım, yattıktan sonra, yatağa girdim, kestirdim,
-  uyuyunca, uyuyakalmışım, ikinci rüya, ikinci rüyamda
+  sızmışım, sızdım, uyumuşum, uyudum, uykuya dalmak, yattım, yattıktan sonra, yatağa girdim, kestirdim,
+  uyuyunca, uyuyakalmışım
 night: dün gece, bu gece, geçen gece, o gece, gece de, sabaha karşı
 
 # The dream ends with the clause that holds one of these.
@@ -19,7 +19,12 @@ closing: >-
   uyandım, uyanıyorum, uyanmışım, uyanınca, uyandığımda, uyandıktan, uyanır uyanmaz, kalktığımda, sabah kalkmak, alarm çalmak, alarm çalınca,
   rüya bitmek, beni uyandırmak, uykum bölünmek, yataktan fırladım
 
-# A sentence that opens with one of these, late in the telling, ends it too.
+# After that, another dream begins with one of these.
+resuming: >-
+  tekrar uyudum, yine uyudum, geri uyudum, yeniden uyudum, tekrar daldım, yeniden daldım, tekrar yattım, tekrar uyuyunca, uyumuşum, dalmışım,
+  ikinci rüya, ikinci rüyamda, başka rüya, sonraki rüyamda
+
+# A sentence that opens with one of these, late in the telling, ends the dream too.
 morning: sabah, sabahleyin, ertesi, bugün, yarın
 
 # From here to the end of a short sentence she speaks of waking life. It may also trail its statement.

@@ -452,7 +452,7 @@
       themes: [secret, love]
 - id: rezil-olmak
   name: rezil olmak
-  words: [küçük düşmek, alay edilmek, alay etmek, dalga geçmek, aşağılanmak, aşağılamak, herkes bana bakmak, herkes bana gülmek, gülünç duruma düşmek]
+  words: [alay edilmek, alay etmek, dalga geçmek, aşağılanmak, aşağılamak, herkes bana bakmak, herkes bana gülmek, gülünç duruma düşmek]
   weight: 3
   tone: dark
   themes: [exposure, worth]

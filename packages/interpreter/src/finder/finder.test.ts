@@ -149,6 +149,10 @@ describe('waking life is set apart from the dream', () => {
       'Ev denizin ortasındaydı çatıda martılar vardı',
     ],
     ['Biri beni itti, düşerken uyandım', 'Biri beni itti düşerken'],
+    [
+      'Kapıda bir kurt vardı. Uyandım, biraz daha yattım. Sonra kalkıp çayı koydum, annemi aradım, markete ve bankaya gittim.',
+      'Kapıda bir kurt vardı',
+    ],
     ['Biri beni itti, ağlayarak uyandım', 'Biri beni itti'],
     ['Bebek emziriyordum. Bekarım bu arada.', 'Bebek emziriyordum'],
     [

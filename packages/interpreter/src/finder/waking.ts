@@ -13,7 +13,7 @@ export function markWakingLife(markers: Markers, words: Word[]): void {
 
   let start = dreamStart(markers, words);
   wake(0, start);
-  const sleeps = markers('sleeping');
+  const sleeps = markers('resuming');
   for (const { first, last } of closings(markers, words, start)) {
     if (first < start) continue;
     const end = wakingStart(words, first);

@@ -53,6 +53,7 @@ const tellingSchema = z.strictObject({
   sleeping: list,
   night: list,
   closing: list,
+  resuming: list,
   morning: list,
   aside: list,
   asking: list,
