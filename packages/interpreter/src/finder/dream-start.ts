@@ -22,10 +22,12 @@ export function dreamStart(markers: Markers, words: Word[]): number {
   const opening = markers('opening').find(({ last }) => words[last + 1]?.sentence === words[last]?.sentence);
   if (opening) {
     const start = startOf('clause', words, opening.first);
-    const leavesDream = words.length - start >= Math.max(SHORTEST_DREAM, words.length / 10);
+    const isSet = words.slice(0, start).some(setsScene);
+    // "Dün gece denizdeydim, …, rüyamda çok korktum" has told its dream already.
+    const leavesDream = !isSet || words.length - start >= Math.max(SHORTEST_DREAM, words.length / 10);
     // "Çok utanıyorum ama rüyamda…"
     const isApart = words[start]?.afterPause || (start <= SHORTEST_DREAM && words[start]?.spelling === 'ama');
-    const isIntroduced = isApart && start < words.length * LATEST && !words.slice(0, start).some(setsScene);
+    const isIntroduced = isApart && start < words.length * LATEST && !isSet;
     if (start === 0 || (leavesDream && (day < start || isIntroduced))) return start;
   }
   const announcings = markers('announcing');

@@ -153,6 +153,7 @@ describe('waking life is set apart from the dream', () => {
       'Kapıda bir kurt vardı. Uyandım, biraz daha yattım. Sonra kalkıp çayı koydum, annemi aradım, markete ve bankaya gittim.',
       'Kapıda bir kurt vardı',
     ],
+    ['Dün çok yoruldum. Rüyamda yılan gördüm', 'Rüyamda yılan gördüm'],
     ['Biri beni itti, ağlayarak uyandım', 'Biri beni itti'],
     ['Bebek emziriyordum. Bekarım bu arada.', 'Bebek emziriyordum'],
     [
