@@ -84,7 +84,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const changes = new Changes();
   const room = new WaitingRoom({ db, clock, queue, changes, log }, { model: modelSlots(settings) });
   const models = createTextModels(settings, { log, clock, role, samples: () => sampleTasks(interpreter) });
-  queue.define('vacuum', { schedule: '0 4 * * *', retryDelay: 600 }, () => database.vacuum());
+  // No heartbeat can be sent while the embedded database rewrites a table.
+  queue.define('vacuum', { schedule: '0 4 * * *', retryDelay: 600, heartbeatSeconds: 600 }, () =>
+    database.vacuum(),
+  );
   const horoscopes = createHoroscopes({ db, clock, queue, models, content });
   const push = options.push ?? (await createPushSender(settings, log));
   scheduleMorningPush({ db, clock, queue, push, horoscopes });

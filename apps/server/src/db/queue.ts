@@ -99,6 +99,8 @@ export class Queue {
         ...options,
       };
       await this.boss.createQueue(name, queueOptions);
+      // A queue that an earlier release made would keep that release's options.
+      await this.boss.updateQueue(name, queueOptions);
       if (this.#alone) await this.#takeOver(name);
       if (schedule) await this.boss.schedule(name, schedule, {}, { tz: 'Europe/Istanbul', missed: 'once' });
       for (let i = 0; work && i < concurrency; i++) await this.#work(name, handle, traceless, batchSize);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterAll, expect, it, vi } from 'vitest';
 import { allRows } from '../testing/all-rows';
-import { DREAM } from '../testing/client';
+import { DREAM, PROFILE } from '../testing/client';
 import { fillJournal } from '../testing/full-journal';
 import { operationsOf } from '../testing/operations';
 import { startTestServer } from '../testing/test-server';
@@ -73,27 +73,29 @@ it('shows a stranger and a guest nothing of hers, and lets them change nothing',
 }, 180_000);
 
 it('answers generated bad input on every route with an error of its own, and never a 5xx', async () => {
+  const [{ id: testId }] = (await her.get('/tests')).body.items;
   const fillings = {
     id: fc.oneof(fc.constantFrom(...ids), fc.uuid()),
     text: fc.oneof(
-      fc.constantFrom(`${DREAM} ${WORD}`, WORD, 'true'),
-      fc.string({ unit: 'binary' }).map((text) => WORD + text),
+      fc.constantFrom(`${DREAM} ${WORD}`, WORD, 'true', testId),
+      fc.string({ unit: 'binary' }).map((text) => `${DREAM} ${WORD}${text}`),
     ),
   };
-  // Her records and her session must last, so what ends them comes last.
-  const ending = ({ method, path }) =>
-    Number(method === 'DELETE') +
-    2 * Number(/sign-out|\/me$/.test(path) && method !== 'PUT' && method !== 'GET');
-  for (const operation of operations.toSorted((a, b) => ending(a) - ending(b))) {
-    const user = ending(operation) > 1 ? await test.guest.signUp() : her;
-    for (const request of fc.sample(operation.calls(fillings, true), operation.takesInput ? CALLS : 1)) {
+  let seed = 1;
+  const deletes = ({ method }) => Number(method === 'DELETE');
+  for (const operation of operations.toSorted((a, b) => deletes(a) - deletes(b))) {
+    // What takes no input may end a session or an archive, and hers must last.
+    const user = operation.takesInput || operation.method === 'GET' ? her : await test.guest.signUp();
+    const sample = { numRuns: operation.takesInput ? CALLS : 1, seed: seed++, unbiased: true };
+    for (const request of fc.sample(operation.calls(fillings, true), sample)) {
       const { status, text, about } = await call(user, request);
       expect(status, about).toBeLessThan(500);
       if (status >= 400)
         expect(JSON.parse(text), about).toEqual({ code: expect.any(String), message: expect.any(String) });
     }
+    // A generated profile may have withdrawn her consent, and then the next routes would refuse everything.
+    expect((await her.put('/me', PROFILE)).status).toBe(200);
   }
-  expect((await her.get('/me')).status).toBe(200);
 }, 300_000);
 
 it('has logged none of her words, even of a statement that failed on them', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Client } from './client';
-import { inputFor, type Fillings, type JsonSchema } from './generated-input';
+import { spoilt, validInput, type Fillings, type JsonSchema } from './generated-input';
 
 interface Described {
   security: unknown[];
@@ -22,8 +22,11 @@ export interface Operation {
   takesInput: boolean;
   /** Whether its path holds a record's id. */
   namesRecord: boolean;
-  calls(fillings: Fillings, spoilt: boolean): fc.Arbitrary<Call>;
+  /** With `spoil`, two calls in three have one bad part. */
+  calls(fillings: Fillings, spoil: boolean): fc.Arbitrary<Call>;
 }
+
+const BODY = 'the body';
 
 /** Through a buffer, which mends the half characters that no URL can hold. */
 const inUrl = (value: unknown): string =>
@@ -37,24 +40,31 @@ function toOperation(
   { security, parameters = [], requestBody }: Described,
 ): Operation {
   const schema = requestBody?.content['application/json'].schema;
-  function calls(fillings: Fillings, spoilt: boolean): fc.Arbitrary<Call> {
-    const values = fc.record(
-      Object.fromEntries(parameters.map(({ name, schema }) => [name, inputFor(schema, fillings, spoilt)])),
-      { requiredKeys: parameters.filter(({ required }) => required).map(({ name }) => name) },
-    );
-    const bodies = schema ? inputFor(schema, fillings, spoilt) : fc.constant(undefined);
-    return fc.tuple(values, bodies).map(([given, body]) => {
-      const query = parameters
-        .filter((parameter) => parameter.in === 'query' && parameter.name in given)
-        .map(({ name }) => `${name}=${inUrl(given[name])}`);
-      const filled = path.replace(/{(\w+)}/g, (_, name: string) => inUrl(given[name]));
-      return { method, url: `${filled}?${query.join('&')}`, body: JSON.stringify(body) };
-    });
+  const input: JsonSchema = {
+    type: 'object',
+    properties: {
+      ...Object.fromEntries(parameters.map((parameter) => [parameter.name, parameter.schema])),
+      ...(schema && { [BODY]: schema }),
+    },
+    required: [BODY, ...parameters.filter(({ required }) => required).map(({ name }) => name)],
+  };
+  function toCall(given: Record<string, unknown>): Call {
+    const query = parameters
+      .filter((parameter) => parameter.in === 'query' && given[parameter.name] !== undefined)
+      .map(({ name }) => `${name}=${inUrl(given[name])}`);
+    const filled = path.replace(/{(\w+)}/g, (_, name: string) => inUrl(given[name]));
+    return { method, url: `${filled}?${query.join('&')}`, body: JSON.stringify(given[BODY]) };
   }
+  const takesInput = Boolean(schema) || parameters.length > 0;
+  const calls: Operation['calls'] = (fillings, spoil) =>
+    validInput(input, fillings)
+      .chain((valid) =>
+        spoil && takesInput ? fc.oneof(fc.constant(valid), spoilt(valid), spoilt(valid)) : fc.constant(valid),
+      )
+      .map((given) => toCall(given as Record<string, unknown>));
   return {
-    ...{ method, path, calls },
+    ...{ method, path, calls, takesInput },
     isPrivate: security.length > 0,
-    takesInput: Boolean(schema) || parameters.length > 0,
     namesRecord: parameters.some(
       (parameter) => parameter.in === 'path' && parameter.schema.format === 'uuid',
     ),
