@@ -1,28 +1,31 @@
 import { fold } from '@ruya/core';
 import type { DreamSymbol, Finder, RankedSymbol } from '@ruya/interpreter';
 
+const setOf = (names: string): Set<string> => new Set(names.split(', '));
+
 /** Lighter symbols are background: a room, a morning, a hand. */
 const LEAST_WEIGHT = 2;
-/** The groups in which a symbol of this weight is no figure of speech. A door, a road or a storm may well be one. */
-const LITERAL_FROM: Record<string, number> = {
-  animals: 2,
-  birds: 2,
-  family: 2,
-  myth: 3,
-  people: 3,
-  objects: 3,
-  health: 3,
-  faith: 3,
+const HEAVY = 3;
+/** Who is in a dream. Unlike a door, a storm or a treasure, they are seldom figures of speech. */
+const CAST = setOf('animals, birds, family');
+/** These are, or they are another word for one who is there: her pigeon is a bird. */
+const LOOSE = setOf('aile, annelik, böcek, çocuk, çocukluk, ecdat, kanat, kardeş, kuş, nine, sevgili, şifa');
+/** What she did or felt, and the light it happened in, may be put in other words. */
+const PARAPHRASED = setOf('actions, situations, feelings, occasions, sky');
+/** A dream that holds one of these may be spoken of with any. No other dream may. */
+const DEATH = setOf('ölüm, ölü, ölmek, öldürmek, cenaze, mezar, mezarlık, tabut');
+
+/** "rüyandaki eski anahtar", "anahtar sembolü", "Kapanmayan bavul, … anlatıyor" */
+const CLAIM = {
+  before: /\b(?:ruyan?daki|gordugun)(?: [a-z]+)? $/,
+  after: /^ (?:sembol|imge)|^, [^.!?]*(?:simgel|temsil ed|anlatiyor)/,
 };
-const FIGURES = new Set(['aile', 'çocuk', 'çocukluk', 'kanat', 'büyü', 'doğum', 'nur', 'düşman']);
-/** A retelling may put what she did or felt in other words. */
-const PARAPHRASED = new Set(['actions', 'situations', 'feelings', 'occasions']);
-/** "rüyandaki eski anahtar", "anahtar sembolü" */
-const CLAIM = { before: /\b(?:ruyan?daki|gordugun)(?: [a-z]+)? $/, after: /^ (?:sembol|imge)/ };
+/** "içindeki şefkatli anne", "bir kartalın bakışı" */
+const FIGURE = /\b(?:icindeki(?: [a-z]+)?|kendi|bir) $/;
 
 /**
  * A symbol that `passage` names and `given` (her dream, and what the model was told) does not.
- * A retelling is held to the dream's things and people; other passages may use figures of speech.
+ * A false alarm fails her dream, so other words for the same thing, and figures of speech, pass.
  */
 export function inventedSymbol(
   finder: Finder,
@@ -31,26 +34,28 @@ export function inventedSymbol(
   isRetelling: boolean,
 ): DreamSymbol | undefined {
   const { symbols, found } = finder.read(passage);
-  const isClaimed = ({ id }: DreamSymbol): boolean =>
-    found.some(
-      (span) =>
-        span.id === id &&
-        (CLAIM.before.test(fold(passage.slice(0, span.start))) ||
-          CLAIM.after.test(fold(passage.slice(span.end)))),
-    );
-  const isMeantLiterally = ({ symbol, mentions }: RankedSymbol): boolean =>
-    isRetelling || isClaimed(symbol)
-      ? symbol.weight >= LEAST_WEIGHT && !PARAPHRASED.has(symbol.group)
-      : symbol.weight >= (LITERAL_FROM[symbol.group] ?? Infinity) &&
-        !FIGURES.has(symbol.name) &&
-        // Phrases match figures of speech too: “rüyanın kalbi gibi duruyor” is no heart attack.
-        mentions.some(({ words }) => words.length === 1);
-
-  const known = new Set(finder.read(given).found.map(({ id }) => id));
+  const known = finder.read(given).symbols.map(({ symbol }) => symbol);
   // The finder rightly skips "yılan değildi" and "kuş gibi", yet the model may speak of them.
   const lemmas = new Set(given.match(/\p{L}+/gu)?.flatMap((word) => finder.lemmas(word)));
   const isGiven = ({ id, name, words }: DreamSymbol): boolean =>
-    known.has(id) || [name, ...words].some((phrase) => phrase.split(' ').every((word) => lemmas.has(word)));
+    known.some((other) => other.id === id || (DEATH.has(name) && DEATH.has(other.name))) ||
+    [name, ...words].some((phrase) => phrase.split(' ').every((word) => lemmas.has(word)));
+
+  function isMeantLiterally({ symbol, mentions }: RankedSymbol): boolean {
+    const { id, name, group, weight } = symbol;
+    if (weight < LEAST_WEIGHT || LOOSE.has(name) || PARAPHRASED.has(group)) return false;
+    // Phrases match figures of speech too: “rüyanın kalbi gibi duruyor” is no heart attack.
+    if (!isRetelling && !mentions.some(({ words }) => words.length === 1)) return false;
+    if (DEATH.has(name) || (group === 'health' && weight === HEAVY && name !== 'doğum')) return true;
+    const places = found
+      .filter((span) => span.id === id)
+      .map(({ start, end }) => ({ before: fold(passage.slice(0, start)), after: fold(passage.slice(end)) }));
+    if (CAST.has(group)) return isRetelling || places.some(({ before }) => !FIGURE.test(before));
+    // Her "kayık" may become a "tekne".
+    if (group !== 'objects' && known.some((other) => other.group === group)) return false;
+    if (isRetelling) return weight === HEAVY;
+    return places.some(({ before, after }) => CLAIM.before.test(before) || CLAIM.after.test(after));
+  }
 
   return symbols.filter(isMeantLiterally).find(({ symbol }) => !isGiven(symbol))?.symbol;
 }

@@ -10,7 +10,9 @@ const SECTIONS = {
   affirmation: { about: 'Okurun ağzından, "ben" diliyle bir olumlama. Tek cümle.', words: 10 },
 };
 
-const REMEDY = /şifa|iyileştir|tedavi|(?:taş|kristal)[^.!?]*(?:iyi gel|dindir|geçirir|azalt|yatıştır)/;
+/** A stone that is said to cure. "Taşımak" and "taşmak" are no stones. */
+const REMEDY =
+  /tedavi|(?<!\p{L})(?:taş(?:ı|ın|ının|lar\p{L}*)?|(?:kristal|ametist|kuvars)\p{L}*)(?!\p{L})[^.!?]*(?:şifa|iyileştir|iyi gel|dindir|geçirir|azalt|yatıştır)/u;
 
 export function moodTask(entry: MoodRow): TextTask<MoodTexts, keyof typeof SECTIONS> {
   const composed = entry.composed as MoodTexts;

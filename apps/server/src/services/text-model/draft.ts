@@ -1,5 +1,6 @@
 import { cleanText } from '@ruya/core';
 import type { Engine } from './engine';
+import { soften } from './model-wording';
 import { passageFault, runawayFault } from './passage-fault';
 import { mostWords, questionOf } from './question';
 import { readAnswer } from './read-answer';
@@ -20,7 +21,7 @@ export class Draft<Name extends string> {
     const wanted = (Object.keys(task.sections) as Name[]).filter((name) => !(name in passages));
     const pieces = engine.answer(questionOf(task, wanted), signal);
     for await (const { name, text, whole } of readAnswer(pieces, wanted)) {
-      const passage = cleanText(text);
+      const passage = soften(cleanText(text));
       const most = mostWords(task.sections[name]);
       const fault = whole
         ? (passageFault(passage, most, Object.values(passages)) ?? task.fault?.(name, passage))

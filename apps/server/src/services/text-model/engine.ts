@@ -1,8 +1,5 @@
-/** A string of the answer's JSON object. */
-export interface Field {
-  name: string;
-  sentences: number;
-}
+/** A string of the answer's JSON object: so many sentences at most, or one of a few words. */
+export type Field = { name: string } & ({ sentences: number; fewest?: number } | { choices: string[] });
 
 /** One question to a model. It is plain data, so that it can be sent to another process. */
 export interface Question {
@@ -13,6 +10,7 @@ export interface Question {
   /** What decoding is constrained to. Without them the model writes freely. */
   fields?: Field[];
   maxTokens: number;
+  temperature?: number;
 }
 
 /** Varied enough that a retry differs, and sober enough for a small model's grammar. */

@@ -27,7 +27,7 @@ function textOf(json: string): string {
   return part?.content ?? '';
 }
 
-function requestOf({ system, prompt, fields, maxTokens }: Question): object {
+function requestOf({ system, prompt, fields, maxTokens, temperature }: Question): object {
   return {
     messages: [
       { role: 'system', content: system },
@@ -39,7 +39,7 @@ function requestOf({ system, prompt, fields, maxTokens }: Question): object {
     },
     stream: true,
     max_tokens: maxTokens,
-    temperature: SAMPLING.temperature,
+    temperature: temperature ?? SAMPLING.temperature,
     top_p: SAMPLING.topP,
     // Thinking would use up the time. This turns it off on llama-server and vLLM.
     chat_template_kwargs: { enable_thinking: false },

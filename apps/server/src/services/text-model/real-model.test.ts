@@ -49,7 +49,7 @@ async function expectReadByModel(TEXT_MODEL) {
   if (dream.status === 'ready') expect(dream.writer).toBe('model');
   else
     expect(test.logged.join('')).toMatch(
-      /"code":"(looping|too_long|too_short|cut_off|not_turkish|invented_symbol|foretells)"/,
+      /"code":"(looping|too_long|too_short|cut_off|not_turkish|invented_symbol|obeys|foretells)"/,
     );
   expect(test.logged.join('')).not.toMatch(/anahtar|annem/);
 }
@@ -77,23 +77,22 @@ describe.runIf(REAL_MODEL)('embedded', { timeout: SLOW }, () => {
     },
   );
 
-  it('is downloaded and tried, and its failure is remembered', async () => {
+  it('is downloaded, fails its trial for knowing no Turkish, and that is remembered', async () => {
     const hub = await startHubStandIn(readFileSync(REAL_MODEL));
     const folder = mkdtempSync(join(tmpdir(), 'ruya-models-'));
     onTestFinished(() => hub.close().then(() => rmSync(folder, { recursive: true })));
     const lines = [];
     const options = {
       source: { uri: 'hf:maker/model/model.gguf', folder, hub: hub.url, mayDownload: true },
-      // One word is allowed, and three are needed: no model passes.
-      samples: [{ instructions: '', sections: { text: { about: '', words: 1 } }, facts: {} }],
+      samples: [],
       log: createLog('warn', { write: (line) => void lines.push(JSON.parse(line).msg) }),
       ...{ trial: 'hold', threads, clock: systemClock },
     };
     await embeddedModels(options).settled;
-    expect(lines).toEqual([expect.stringContaining('in its trial')]);
+    expect(lines).toEqual([expect.stringContaining('did not understand simple Turkish')]);
     expect(
       new Trial(folder, [options.source.uri, threads], options.samples, systemClock).remembered()?.failure,
-    ).toBeDefined();
+    ).toBe('no_turkish');
   });
 
   it('reads a dream through the API', () => expectReadByModel(REAL_MODEL));

@@ -75,7 +75,7 @@ export function embeddedModels(options: EmbeddedOptions): TextModels {
       { onRestart: () => log.warn('The model’s process died, and is started again'), onGivingUp: giveUp },
     );
     await warmUp();
-    if (options.trial === 'hold' && !verdict) requirePass(await trial.hold(model, gpus));
+    if (options.trial === 'hold' && !verdict) requirePass(await trial.hold(engine, gpus, stopping.signal));
     current = model;
     log.info({ modelPid: engine.process.pid }, `${source.uri} writes the texts, on ${gpus || 'the CPU'}`);
   }

@@ -11,7 +11,7 @@ import {
   type LlamaModel,
   type Token,
 } from 'node-llama-cpp';
-import { grammarOf } from '../answer-shape';
+import { grammarOf, openingOf } from '../answer-shape';
 import { SAMPLING, type Question } from '../engine';
 import { ModelFailure } from '../text-model';
 import type { Calls, Loading } from './calls';
@@ -25,6 +25,9 @@ const NO_THINKING = {
   qwen: { thoughts: 'discourage' },
   jinjaTemplate: { reasoning: false },
 } as const;
+
+/** Steers the model off a phrase that it has used. Each sequence breaker would cost a scan of the vocabulary. */
+const NO_LOOPS = { strength: 0.8, allowedLength: 3, lastTokens: 128, sequenceBreakers: [] };
 
 interface Loaded {
   model: LlamaModel;
@@ -64,7 +67,7 @@ async function read(sequence: LlamaContextSequence, prompt: Token[], signal: Abo
 
 async function* answer(loaded: Loaded, question: Question, signal: AbortSignal): AsyncGenerator<string> {
   const { model, template } = loaded;
-  const { kind, system, prompt, fields, maxTokens } = question;
+  const { kind, system, prompt, fields, maxTokens, temperature = SAMPLING.temperature } = question;
   const { contextText } = template.generateContextState({
     chatHistory: [
       { type: 'system', text: system },
@@ -72,7 +75,11 @@ async function* answer(loaded: Loaded, question: Question, signal: AbortSignal):
       { type: 'model', response: [] },
     ],
   });
-  const tokens = contextText.tokenize(model.tokenizer);
+  const opening = fields ? openingOf(fields) : '';
+  const tokens = [
+    ...contextText.tokenize(model.tokenizer),
+    ...model.tokenize(opening, false, 'trimLeadingSpace'),
+  ];
   if (tokens.length + maxTokens > CONTEXT_TOKENS) throw new ModelFailure('prompt_too_long');
   const sequence = loaded.sequenceFor(kind);
   await read(sequence, tokens, signal);
@@ -82,15 +89,15 @@ async function* answer(loaded: Loaded, question: Question, signal: AbortSignal):
   let sent = 0;
   for await (const token of sequence.evaluate(tokens.slice(-1), {
     ...SAMPLING,
+    temperature,
     seed: Math.floor(Math.random() * 2 ** 31),
     grammarEvaluationState: grammar && new LlamaGrammarEvaluationState({ model, grammar }),
-    // Makes it unlikely that the model repeats a phrase of its own.
-    dryRepeatPenalty: { strength: 0.8, allowedLength: 6, lastTokens: 64 },
+    dryRepeatPenalty: NO_LOOPS,
   })) {
     signal.throwIfAborted();
     written.push(token);
     // A token may end in the middle of a letter's bytes.
-    const text = model.detokenize(written).replace(/\ufffd+$/, '');
+    const text = opening + model.detokenize(written, false, tokens.slice(-1)).replace(/\ufffd+$/, '');
     yield text.slice(sent);
     sent = text.length;
     if (grammar && text.endsWith('}')) return;

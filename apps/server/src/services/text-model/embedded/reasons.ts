@@ -13,6 +13,7 @@ export function reasonOf(code: string, folder: string): string {
     no_memory: 'there is too little memory for it',
     no_llama: 'llama.cpp has no build for this machine',
     crashed: 'its process keeps dying, perhaps for lack of memory',
+    trial_no_turkish: 'it did not understand simple Turkish in its trial',
     trial_timeout: 'it was too slow in its trial on this hardware',
   };
   return reasons[code] ?? `it failed${code.startsWith('trial_') ? ' in its trial' : ''} (${code})`;

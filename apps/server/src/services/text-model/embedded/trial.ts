@@ -4,9 +4,11 @@ import { availableParallelism, cpus, totalmem } from 'node:os';
 import { join } from 'node:path';
 import * as z from 'zod';
 import type { Clock } from '../../../clock';
-import { TIMEOUT_MS } from '../language-model';
+import type { Engine } from '../engine';
+import { languageModel, TIMEOUT_MS } from '../language-model';
 import { questionOf } from '../question';
-import { ModelFailure, type TextModel, type TextTask } from '../text-model';
+import { ModelFailure, type TextTask } from '../text-model';
+import { PASS_MARK, quizScore } from './quiz';
 
 /** The machine may only have been busy, so a failure is remembered for this long. A pass is remembered for good. */
 const FAILURE_HOLDS_MS = 24 * 60 * 60 * 1000;
@@ -14,7 +16,7 @@ const FAILURE_HOLDS_MS = 24 * 60 * 60 * 1000;
 const verdictSchema = z.object({ gpus: z.string(), at: z.number(), failure: z.string().optional() });
 export type Verdict = z.infer<typeof verdictSchema>;
 
-/** Whether a model writes the sample tasks validly and in time on this hardware. */
+/** Whether a model understands Turkish, and writes the sample tasks validly and in time on this hardware. */
 export class Trial {
   readonly #file: string;
 
@@ -42,12 +44,15 @@ export class Trial {
     }
   }
 
-  async hold(model: TextModel, gpus: string, timeoutMs = TIMEOUT_MS): Promise<Verdict> {
+  async hold(engine: Engine, gpus: string, stopping?: AbortSignal, timeoutMs = TIMEOUT_MS): Promise<Verdict> {
+    const model = languageModel(engine, { stopping });
     let failure: string | undefined;
     try {
+      if ((await quizScore(engine, timeoutMs)) < PASS_MARK) throw new ModelFailure('no_turkish');
       for (const task of this.tasks) await model.write(task, { signal: AbortSignal.timeout(timeoutMs) });
     } catch (error) {
-      const tooSlow = (error as Error).name === 'TimeoutError';
+      stopping?.throwIfAborted();
+      const tooSlow = ['TimeoutError', 'AbortError'].includes((error as Error).name);
       if (!tooSlow && !(error instanceof ModelFailure)) throw error;
       failure = tooSlow ? 'timeout' : (error as ModelFailure).code;
     }
