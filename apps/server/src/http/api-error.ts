@@ -15,3 +15,9 @@ export const notFound = (message = 'Aradığın şey bulunamadı.'): ApiError =>
   new ApiError(404, 'not_found', message);
 
 export const invalidInput = (message: string): ApiError => new ApiError(400, 'invalid_input', message);
+
+/** An id that the app made, and that stands for something else already. */
+export const idTaken = (message: string): ApiError => new ApiError(409, 'id_taken', message);
+
+export const limitReached = (message = 'Günlük sınıra ulaştın'): ApiError =>
+  new ApiError(429, 'daily_limit', message);

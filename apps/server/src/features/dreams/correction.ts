@@ -16,8 +16,8 @@ function standingOf(row: DreamRow, blocked: boolean, rewritten: boolean): Partia
     return row.keptReading
       ? { ...row.keptReading, keptReading: null, status: 'ready' }
       : { status: 'failed' };
-  // Why the earlier text failed says nothing of this one.
-  return rewritten ? { errorCode: null } : {};
+  // Why the earlier text failed, and what its symbols were, say nothing of this one.
+  return rewritten && row.status === 'failed' ? { errorCode: null, symbols: [] } : {};
 }
 
 /** The columns that change when she corrects a dream. `reading` is of its text as it is afterwards. */
@@ -26,7 +26,9 @@ export function correctionOf(row: DreamRow, changes: DreamChanges, reading: Drea
   const rewritten = text !== row.text;
   const blocked = rewritten || title !== row.title ? hasCrisisWording(text, title) : row.status === 'blocked';
   return {
-    ...{ text, dreamDate, title: title || null },
+    text,
+    dreamDate,
+    title: title || null,
     ...standingOf(row, blocked, rewritten),
     found: blocked ? [] : reading.found,
     outdated: row.outdated || (rewritten && wholeReadingOf(row) !== null),

@@ -6,7 +6,7 @@ import { only, type Db } from '../../db/database';
 import { invalidInput } from '../../http/api-error';
 import type { Erase } from '../pictures/erasure';
 import { lockUser, profileOf, requireConsent } from '../profile/profiles';
-import type { Lane } from '../waiting/waiting-room';
+import type { Lane, WaitingRoom } from '../waiting/waiting-room';
 import type { AwaitedDreams } from './awaited-dreams';
 import { correctionOf } from './correction';
 import type { Handover } from './handover';
@@ -19,6 +19,7 @@ interface Deps {
   clock: Clock;
   interpreter: Interpreter;
   handover: Handover;
+  room: WaitingRoom;
   awaited: AwaitedDreams;
   erase: Erase;
 }
@@ -41,7 +42,11 @@ export class Journal {
       requireConsent(profile);
       const row: DreamRow = {
         ...BLANK_DREAM,
-        ...{ ...sent, userId, title: sent.title || null, signAtTime: profile.sign, createdAt: clock() },
+        ...sent,
+        userId,
+        title: sent.title || null,
+        signAtTime: profile.sign,
+        createdAt: clock(),
         status: blocked ? 'blocked' : 'pending',
         found: blocked ? [] : reading.found,
       };
@@ -79,7 +84,7 @@ export class Journal {
 
   /** Deletes one dream, or with no id the whole archive. */
   async erase(userId: string, id?: string): Promise<void> {
-    const { erase, awaited } = this.deps;
+    const { erase, awaited, room } = this.deps;
     const chosen = and(eq(dreams.userId, userId), id ? eq(dreams.id, id) : undefined);
     await erase(userId, async (tx) => {
       await lockUser(tx, userId);
@@ -87,7 +92,9 @@ export class Journal {
       await tx
         .insert(deletedDreams)
         .select(tx.select({ userId: dreams.userId, id: dreams.id }).from(dreams).where(chosen));
-      await tx.delete(dreams).where(chosen);
+      const { revision, status } = dreams;
+      const gone = await tx.delete(dreams).where(chosen).returning({ id: dreams.id, revision, status });
+      for (const dream of gone) if (dream.status === 'pending') await room.callOff(tx, dream);
     });
   }
 

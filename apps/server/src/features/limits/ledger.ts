@@ -1,7 +1,7 @@
 import type { PlainDate } from '@ruya/core';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { ApiError } from '../../http/api-error';
+import { limitReached } from '../../http/api-error';
 import { usage } from './tables';
 
 export interface DailyLimit {
@@ -31,7 +31,17 @@ export async function reserve(
       setWhere: and(lt(usage.used, perDay), lt(usage.attempts, ATTEMPTS_PER_DAY)),
     })
     .returning();
-  if (reserved.length === 0) throw new ApiError(429, 'daily_limit', 'Günlük sınıra ulaştın');
+  if (reserved.length === 0) throw limitReached();
+}
+
+/** Counts one more attempt at what is already reserved. */
+export async function reattempt(tx: Db, userId: string, day: PlainDate, { kind }: DailyLimit): Promise<void> {
+  const counted = await tx
+    .update(usage)
+    .set({ attempts: sql`${usage.attempts} + 1` })
+    .where(and(entry(userId, day, kind), lt(usage.attempts, ATTEMPTS_PER_DAY)))
+    .returning();
+  if (counted.length === 0) throw limitReached();
 }
 
 export async function refund(tx: Db, userId: string, day: PlainDate, { kind }: DailyLimit): Promise<void> {

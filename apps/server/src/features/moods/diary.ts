@@ -3,7 +3,7 @@ import { hasCrisisWording, turkeyDay, type NewMood } from '@ruya/core';
 import { and, desc, eq, lte } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
-import { ApiError } from '../../http/api-error';
+import { limitReached } from '../../http/api-error';
 import type { TextModels } from '../../services/text-model';
 import { lockUser, profileOf, requireConsent } from '../profile/profiles';
 import type { Awaited } from '../waiting/awaited';
@@ -25,29 +25,19 @@ export interface DiaryDeps {
   awaited: Awaited<typeof moods>;
 }
 
-/** Stops the model's work on an entry that is blocked or deleted. */
-async function callOff({ room }: DiaryDeps, tx: Db, entry: MoodRow): Promise<void> {
-  await room.line.leave(tx, entry);
-  await room.deps.changes.announce(tx, entry.id);
-}
-
 /** A note that is sent again, as after a lost reply, is kept once. */
-async function addNote(deps: DiaryDeps, tx: Db, entry: MoodRow, note: string): Promise<MoodRow> {
+async function addNote({ awaited }: DiaryDeps, tx: Db, entry: MoodRow, note: string): Promise<MoodRow> {
   if (entry.notes.includes(note)) return entry;
   if (entry.notes.length >= NOTES_PER_ENTRY)
-    throw new ApiError(
-      429,
-      'daily_limit',
-      `Bir ruh hâline günde en fazla ${NOTES_PER_ENTRY} not ekleyebilirsin.`,
-    );
+    throw limitReached(`Bir ruh hâline günde en fazla ${NOTES_PER_ENTRY} not ekleyebilirsin.`);
   const inCrisis = hasCrisisWording(note);
-  if (inCrisis) await callOff(deps, tx, entry);
-  return tx
+  const noted = await tx
     .update(moods)
     .set({ notes: [...entry.notes, note], ...(inCrisis && { status: 'blocked' }) })
     .where(eq(moods.id, entry.id))
     .returning()
     .then(only);
+  return inCrisis ? awaited.withdraw(tx, noted) : noted;
 }
 
 async function openEntry(
@@ -98,7 +88,7 @@ export function logMood(
 export function deleteMood(deps: DiaryDeps, userId: string, id: string): Promise<void> {
   return deps.db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    await callOff(deps, tx, await deps.awaited.read(tx, userId, id));
+    await deps.room.callOff(tx, await deps.awaited.read(tx, userId, id));
     await tx.delete(moods).where(eq(moods.id, id));
   });
 }

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, beforeAll, expect, test } from 'vitest';
 import { STAND_IN_PASSAGES, startModelStandIn } from '../../testing/model-stand-in';
 import { startTestServer } from '../../testing/test-server';
+import { usage } from '../limits/tables';
 import { NOTES_PER_ENTRY } from './diary';
 
 const CRISIS = 'INTIHAR ETMEK ISTIYORUM';
@@ -139,6 +141,8 @@ describe('with a language model', () => {
     expect((await user.settled(`/moods/${(await log(user, 'happy')).id}`)).status).toBe('ready');
     expect((await user.get(`/moods/${id}`)).body).toMatchObject({ status: 'blocked', interpretation: null });
     expect(JSON.stringify(model.requests)).not.toContain(CRISIS);
+    const counted = await running.server.db.select().from(usage).where(eq(usage.userId, user.tokens.userId));
+    expect(counted).toMatchObject([{ kind: 'mood', used: 1 }]);
   });
 
   test('a text that offers a stone as a remedy fails, and she can take the lexicon’s', async () => {

@@ -1,4 +1,5 @@
 import { afterAll, expect, it, vi } from 'vitest';
+import { DREAM } from '../../testing/client';
 import { startModelStandIn } from '../../testing/model-stand-in';
 import { startTestServer } from '../../testing/test-server';
 
@@ -9,6 +10,15 @@ afterAll(() => model.close().then(test.close));
 async function retried(user, id, body?) {
   expect((await user.post(`/dreams/${id}/retry`, body)).body.status).toBe('pending');
   return user.settled(`/dreams/${id}`);
+}
+
+/** A dream that holds the model's one slot until it is called off. */
+async function stalled(user) {
+  const asked = model.requests.length;
+  model.answerNext('stall');
+  const { id } = (await user.sendDream()).body;
+  await vi.waitFor(() => expect(model.requests.length).toBe(asked + 1), 10_000);
+  return id;
 }
 
 it('fails after two outages, and is ready on Retry', async () => {
@@ -42,10 +52,42 @@ it('refunds a failure, but allows only thirty attempts a day', async () => {
 
 it('is finished after a restart that interrupted it', async () => {
   const user = await test.guest.signUp();
-  const asked = model.requests.length;
-  model.answerNext('stall');
-  const { id } = (await user.sendDream()).body;
-  await vi.waitFor(() => expect(model.requests.length).toBe(asked + 1), 10_000);
+  const id = await stalled(user);
   await test.restart();
   expect((await user.settled(`/dreams/${id}`)).status).toBe('ready');
+});
+
+it.each(['/dreams/:id', '/dreams', '/me'])(
+  'stops the model at DELETE %s, and leaves its line',
+  async (path) => {
+    const [user, next] = [await test.guest.signUp(), await test.guest.signUp()];
+    const id = await stalled(user);
+    const asked = model.requests.length;
+    await user.delete(path.replace(':id', id));
+    const { body } = await next.sendDream();
+    expect(body.line?.ahead ?? 0).toBe(0);
+    await vi.waitFor(() => expect(model.requests.length).toBe(asked + 1), 15_000);
+    expect((await next.settled(`/dreams/${body.id}`)).status).toBe('ready');
+  },
+);
+
+it('counts each correction that sends the model back to work among the thirty attempts', async () => {
+  const [ahead, user] = [await test.guest.signUp(), await test.guest.signUp()];
+  const inTheWay = await stalled(ahead);
+  const { id } = (await user.sendDream()).body;
+  const statuses = [];
+  for (let attempt = 2; attempt <= 31; attempt++)
+    statuses.push((await user.send('PATCH', `/dreams/${id}`, { text: `${DREAM} ${attempt}` })).status);
+  await ahead.delete(`/dreams/${inTheWay}`);
+  expect(statuses).toEqual([...Array(29).fill(200), 429]);
+  expect(await user.settled(`/dreams/${id}`)).toMatchObject({ status: 'ready', text: `${DREAM} 30` });
+});
+
+it('drops the symbols of a failed dream once its text is another', async () => {
+  const user = await test.guest.signUp();
+  model.answerNext(503, 503);
+  const { id, symbols } = await user.dream();
+  expect(symbols.map(({ symbol }) => symbol)).toContain('anahtar');
+  const { body } = await user.send('PATCH', `/dreams/${id}`, { text: 'Ormanda bir yılanla karşılaştım.' });
+  expect(body).toMatchObject({ status: 'failed', symbols: [] });
 });

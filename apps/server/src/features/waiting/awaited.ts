@@ -3,13 +3,11 @@ import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { ApiError, notFound } from '../../http/api-error';
-import { refund, reserve } from '../limits/ledger';
+import { reattempt, refund, reserve } from '../limits/ledger';
 import { lockUser } from '../profile/profiles';
 import { Clerk } from './clerk';
 import type { AwaitedTable, Kind, Row, SharedTable } from './kind';
 import type { Lane, WaitingRoom } from './waiting-room';
-
-export type { Attempt } from './attempt';
 
 /** The line moves without any change to her record, so someone who stands in it is answered this soon. */
 const WAIT_IN_LINE_MS = 2000;
@@ -75,9 +73,11 @@ export class Awaited<Table extends AwaitedTable> {
     const { name, limit, atOnce } = this.kind;
     const chargedOn = row.chargedOn ?? turkeyDay(this.room.deps.clock());
     if (limit && !row.chargedOn) await reserve(tx, row.userId, chargedOn, limit);
+    // Or she could keep the model to herself, by correcting a text while it is read.
+    else if (limit && lane === 'model') await reattempt(tx, row.userId, chargedOn, limit);
     const attempt = { status: 'pending', errorCode: null, revision: row.revision + 1, chargedOn };
     const begun = await save({ ...atOnce?.(row, lane), ...attempt });
-    if (row.revision > 0) await this.#dismiss(tx, row);
+    if (row.revision > 0) await this.room.callOff(tx, row);
     if (lane === 'model') await this.room.line.join(tx, begun, row.userId);
     await this.room.enqueue(tx, {
       kind: name,
@@ -92,7 +92,7 @@ export class Awaited<Table extends AwaitedTable> {
   /** Ends the attempt of a record that the caller has taken out of `pending`, and gives back what it cost. */
   async withdraw(tx: Db, row: Row<Table>): Promise<Row<Table>> {
     if (this.kind.limit && row.chargedOn) await refund(tx, row.userId, row.chargedOn, this.kind.limit);
-    await this.#dismiss(tx, row);
+    await this.room.callOff(tx, row);
     return this.#update(tx, row, { chargedOn: null });
   }
 
@@ -115,11 +115,5 @@ export class Awaited<Table extends AwaitedTable> {
     return only(
       await tx.update(this.#table).set(fields).where(eq(this.#table.id, id)).returning(),
     ) as Row<Table>;
-  }
-
-  /** Its earlier attempt may still stand in line, or be under way. */
-  async #dismiss(tx: Db, row: Row<Table>): Promise<void> {
-    await this.room.line.leave(tx, row);
-    await this.room.deps.changes.announce(tx, row.id);
   }
 }

@@ -21,11 +21,11 @@ export class Clerk<Table extends AwaitedTable> {
 
   async serve(ticket: Ticket): Promise<void> {
     const { db, log, changes } = this.room.deps;
-    const row = await this.find(db, this.#stillWanted(ticket));
+    const row = await this.#wanted(db, ticket);
     if (!row) return this.#leaveLine(db, ticket);
     const record = {
       write: (shown: Fields<Table>) => this.#update(db, ticket, shown),
-      isWanted: async () => Boolean(await this.find(db, this.#stillWanted(ticket))),
+      isWanted: async () => Boolean(await this.#wanted(db, ticket)),
       watch: (wake: () => void) => changes.watch(ticket.id, wake),
     };
     const fields = await runAttempt(record, (attempt) =>
@@ -35,10 +35,7 @@ export class Clerk<Table extends AwaitedTable> {
         return { errorCode: this.kind.failureCode };
       }),
     );
-    if (await this.#settle(ticket, fields)) return;
-    // A record that is ready or begun again owns what its attempts leave behind: this may be a duplicate run.
-    const now = await this.find(db, eq(this.#table.id, ticket.id));
-    if (!now || now.status === 'failed') await this.kind.discard?.(row);
+    await this.#settle(ticket, fields);
   }
 
   /** For a job that has crashed or stalled on every try. */
@@ -46,32 +43,33 @@ export class Clerk<Table extends AwaitedTable> {
     await this.#settle(ticket, { errorCode: this.kind.failureCode });
   }
 
-  async find(db: Db, where: SQL | undefined): Promise<Row<Table> | undefined> {
-    const [row] = await db.select().from(this.#table).where(where);
+  async #settle(ticket: Ticket, fields: Fields<Table> | { errorCode: string }): Promise<void> {
+    const { limit, atOnce } = this.kind;
+    const failed = 'errorCode' in fields && Boolean(fields.errorCode);
+    // With no line to leave and nothing to refund, one statement does it.
+    if (!failed && ticket.lane === 'lexicon') {
+      await this.#update(this.room.deps.db, ticket, { ...fields, status: 'ready', chargedOn: null });
+      return;
+    }
+    await this.room.deps.db.transaction(async (tx) => {
+      const row = await this.#wanted(tx, ticket);
+      if (row) await lockUser(tx, row.userId);
+      await this.#leaveLine(tx, ticket, Boolean(row));
+      if (!row) return;
+      const outcome = failed
+        ? { ...atOnce?.(row, ticket.lane), ...fields, status: 'failed' }
+        : { ...fields, status: 'ready' };
+      if (!(await this.#update(tx, ticket, { ...outcome, chargedOn: null }))) return;
+      if (failed && row.chargedOn && limit) await refund(tx, row.userId, row.chargedOn, limit);
+    });
+  }
+
+  async #wanted(db: Db, ticket: Ticket): Promise<Row<Table> | undefined> {
+    const [row] = await db.select().from(this.#table).where(this.#stillWanted(ticket));
     return row as Row<Table> | undefined;
   }
 
   /** Returns false, and writes nothing, if the attempt is no longer wanted. */
-  #settle(ticket: Ticket, fields: Fields<Table> | { errorCode: string }): Promise<boolean> {
-    const { limit, atOnce } = this.kind;
-    const failed = 'errorCode' in fields && Boolean(fields.errorCode);
-    // With no line to leave and nothing to refund, one statement does it.
-    if (!failed && ticket.lane === 'lexicon')
-      return this.#update(this.room.deps.db, ticket, { ...fields, status: 'ready', chargedOn: null });
-    return this.room.deps.db.transaction(async (tx) => {
-      const row = await this.find(tx, this.#stillWanted(ticket));
-      if (row) await lockUser(tx, row.userId);
-      await this.#leaveLine(tx, ticket, Boolean(row));
-      if (!row) return false;
-      const outcome = failed
-        ? { ...atOnce?.(row, ticket.lane), ...fields, status: 'failed' }
-        : { ...fields, status: 'ready' };
-      if (!(await this.#update(tx, ticket, { ...outcome, chargedOn: null }))) return false;
-      if (failed && row.chargedOn && limit) await refund(tx, row.userId, row.chargedOn, limit);
-      return true;
-    });
-  }
-
   async #update(db: Db, ticket: Ticket, fields: object): Promise<boolean> {
     const [updated] = await db
       .update(this.#table)

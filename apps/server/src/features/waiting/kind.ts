@@ -29,6 +29,4 @@ export interface Kind<Table extends AwaitedTable> {
   atOnce?(row: Row<Table>, lane: Lane): Fields<Table>;
   /** Makes the result. The record becomes ready, unless the fields hold an `errorCode`. */
   produce(row: Row<Table>, lane: Lane, attempt: Attempt<Fields<Table>>): Promise<Fields<Table>>;
-  /** Cleans up after a result that came too late: its record was deleted or given up meanwhile. */
-  discard?(row: Row<Table>): Promise<void>;
 }

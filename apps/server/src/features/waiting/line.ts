@@ -9,7 +9,7 @@ const PACE = { first: 12, slowest: 50 };
 /** The newest text's share in the pace. */
 const WEIGHT = 0.3;
 
-interface Entry {
+export interface Entry {
   id: string;
   revision: number;
 }
@@ -35,6 +35,10 @@ export class Line {
     const took = Math.min(Math.max((movedAt.getTime() - since) / 1000, 0), PACE.slowest);
     const next = { movedAt, seconds: pace ? pace.seconds + WEIGHT * (took - pace.seconds) : took };
     await db.insert(linePace).values(next).onConflictDoUpdate({ target: linePace.id, set: next });
+  }
+
+  entriesOf(db: Db, userId: string): Promise<Entry[]> {
+    return db.select().from(line).where(eq(line.userId, userId));
   }
 
   async placeOf(db: Db, id: string): Promise<PlaceInLine | undefined> {

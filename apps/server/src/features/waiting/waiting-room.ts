@@ -3,7 +3,7 @@ import type { Changes } from '../../db/changes';
 import type { Db } from '../../db/database';
 import type { Job, Queue } from '../../db/queue';
 import type { Log } from '../../log';
-import { Line } from './line';
+import { Line, type Entry } from './line';
 
 /** Each lane is a queue of its own, so that quick work never waits behind slow work. The number run at once. */
 const LANES = { lexicon: 1, model: 1, picture: 1 };
@@ -55,6 +55,12 @@ export class WaitingRoom {
 
   enqueue(tx: Db, ticket: Ticket): Promise<void> {
     return this.#lanes[ticket.lane].send(tx, ticket);
+  }
+
+  /** Ends the attempt of a record that is deleted, blocked or begun again: it may stand in line, or be under way. */
+  async callOff(tx: Db, entry: Entry): Promise<void> {
+    await this.line.leave(tx, entry);
+    await this.deps.changes.announce(tx, entry.id);
   }
 
   /** Reads a record; if it is pending, waits for its next change and reads it again. */
