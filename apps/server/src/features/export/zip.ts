@@ -14,8 +14,8 @@ const LEVELS = { text: 6, bytes: 1 };
 export function zipOf(files: AsyncIterable<Zipped>, mtime: Date): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
-  let current: Readable | undefined;
-  output.once('close', () => current?.destroy());
+  let current = Readable.from([]);
+  output.once('close', () => current.destroy());
   zip.on('error', (error: Error) => output.destroy(error));
 
   async function fill(): Promise<void> {
@@ -23,7 +23,8 @@ export function zipOf(files: AsyncIterable<Zipped>, mtime: Date): Readable {
       if (output.destroyed) return;
       current = Readable.from(content, { objectMode: false });
       const compressionLevel = Buffer.isBuffer(content) ? LEVELS.bytes : LEVELS.text;
-      zip.addReadStream(current, name, { mtime, compressionLevel });
+      // yazl holds to the end whatever an entry is given, so it is given only the way to the current stream.
+      zip.addReadStreamLazy(name, { mtime, compressionLevel }, (take) => take(null, current));
       await finished(current);
     }
     zip.end();
