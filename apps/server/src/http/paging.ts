@@ -1,5 +1,5 @@
 import { idSchema, instantSchema, monthBounds, plainDateSchema } from '@ruya/core';
-import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import type { Db } from '../db/database';
@@ -20,8 +20,14 @@ interface PageQuery {
   limit: number;
   cursor?: string;
   month?: string;
-  /** What the list's `kind` column must hold. */
+  /** What the list's `kindColumn` must hold. */
   kind?: string;
+}
+
+interface ListOptions {
+  kindColumn?: PgColumn;
+  /** A wide column that no list shows. Its rows come without it. */
+  unread?: PgColumn;
 }
 
 interface Pager<Row> {
@@ -45,7 +51,7 @@ export function newestFirst<Row>(
   table: PgTable & { userId: PgColumn },
   columns: [day: PgColumn, createdAt: PgColumn, id: PgColumn],
   placeOf: (row: Row) => Place,
-  kindColumn?: PgColumn,
+  { kindColumn, unread }: ListOptions = {},
 ): Pager<Row> {
   const order = columns.map(desc);
   const before = (place: unknown[]): SQL => sql`${columns} < ${place}`;
@@ -53,7 +59,11 @@ export function newestFirst<Row>(
   const select = prepared(
     (db, { userId, rows, first, next, day, at, id, kind }: Slots<'userId' | 'rows', Optional>) =>
       db
-        .select()
+        .select(
+          Object.fromEntries(
+            Object.entries(getTableColumns(table)).filter(([, column]) => column !== unread),
+          ),
+        )
         .from(table)
         .where(
           and(

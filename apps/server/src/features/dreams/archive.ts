@@ -4,7 +4,7 @@ import { and, arrayContains, count, desc, eq, gte, inArray, lt, lte, or, sql, ty
 import type { Db } from '../../db/database';
 import { newestFirst } from '../../http/paging';
 import { moods } from '../moods/tables';
-import { matchesIn, soughtBy, type Sought } from './search-terms';
+import { matcherOf, soughtBy, type Sought } from './search-terms';
 import { toDream } from './sections';
 import { dreams, dreamTraits, type DreamRow } from './tables';
 import { completeTraits } from './traits';
@@ -90,11 +90,9 @@ export async function searchArchive(
     .orderBy(...pager.order)
     .limit(limit + 1);
   const { items, nextCursor } = pager.page(rows, limit);
+  const matchesIn = sought && matcherOf(interpreter.finder, sought);
   return {
-    items: items.map((row) => ({
-      ...toDream(row),
-      matches: sought && matchesIn(interpreter.finder, row.text, sought),
-    })),
+    items: items.map((row) => Object.assign(toDream(row), { matches: matchesIn?.(row.text) })),
     nextCursor,
   };
 }

@@ -56,17 +56,28 @@ export function soughtBy(finder: Finder, query: string): Sought {
   });
 }
 
-/** Where the words that she searched for stand in a text. */
-export function matchesIn(finder: Finder, text: string, sought: Sought): Span[] {
+/** Finds where the words that she searched for stand in a text. It judges each spelling once, over all texts. */
+export function matcherOf(finder: Finder, sought: Sought): (text: string) => Span[] {
   const needles = sought.flat();
   // No suffix changes a first letter, so most words need no parsing.
-  const initials = new Set(needles.map((needle) => needle[1]));
-  const matches: Span[] = [];
-  for (const { text: word, spelling, start, end } of wordsIn(text)) {
-    if (!initials.has(spelling[0])) continue;
-    const terms = spaced(formsOf(spelling, finder.lemmas(word)));
-    if (needles.some((needle) => terms.includes(needle))) matches.push({ start, end });
-    if (matches.length === MOST_MATCHES) break;
-  }
-  return matches;
+  const mayBegin = remembering((letter) => needles.some((needle) => needle[1] === fold(letter)[0]));
+  const isSought = remembering((written) =>
+    wordsIn(written).some(({ spelling }) => {
+      const terms = spaced(formsOf(spelling, finder.lemmas(written)));
+      return needles.some((needle) => terms.includes(needle));
+    }),
+  );
+  return (text) => {
+    const matches: Span[] = [];
+    for (const { 0: word, index: start } of text.matchAll(WORD)) {
+      if (mayBegin(word.charAt(0)) && isSought(word)) matches.push({ start, end: start + word.length });
+      if (matches.length === MOST_MATCHES) break;
+    }
+    return matches;
+  };
+}
+
+function remembering(judge: (text: string) => boolean): (text: string) => boolean {
+  const known = new Map<string, boolean>();
+  return (text) => known.get(text) ?? known.set(text, judge(text)).get(text) === true;
 }

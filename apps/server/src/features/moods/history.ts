@@ -11,17 +11,18 @@ import { prepared, type Slots } from '../../db/prepared';
 import { newestFirst } from '../../http/paging';
 import { moods, type MoodRow } from './tables';
 
-export const toMoodEntry = ({ notes, ...row }: MoodRow): MoodEntry => ({
+export const toMoodEntry = (row: MoodRow): MoodEntry => ({
   ...row,
-  note: notes.join('\n\n') || null,
+  note: row.notes.join('\n\n') || null,
   createdAt: row.createdAt.toISOString(),
 });
 
-const pager = newestFirst<MoodRow>(moods, [moods.moodDate, moods.createdAt, moods.id], (row) => [
-  row.moodDate,
-  row.createdAt,
-  row.id,
-]);
+const pager = newestFirst<MoodRow>(
+  moods,
+  [moods.moodDate, moods.createdAt, moods.id],
+  (row) => [row.moodDate, row.createdAt, row.id],
+  { unread: moods.composed },
+);
 
 export async function moodHistory(db: Db, userId: string, query: MoodListQuery): Promise<MoodPage> {
   const { items, nextCursor } = await pager.read(db, userId, query);

@@ -17,5 +17,6 @@ const newestPictures = prepared((db, { ids }: Slots<'ids'>) =>
 export async function withCovers(db: Db, links: Links, page: DreamPage): Promise<DreamPage> {
   const newest = await newestPictures(db, { ids: page.items.map(({ id }) => id) });
   const covers = new Map(newest.map(({ id, dreamId }) => [dreamId, links.of({ id, status: 'ready' })]));
-  return { ...page, items: page.items.map((dream) => ({ ...dream, cover: covers.get(dream.id) })) };
+  for (const dream of page.items) dream.cover = covers.get(dream.id);
+  return page;
 }

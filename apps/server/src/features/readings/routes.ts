@@ -23,7 +23,7 @@ const pager = newestFirst<ReadingRow>(
   readings,
   [readings.readingDate, readings.createdAt, readings.id],
   (row) => [row.readingDate, row.createdAt, row.id],
-  readings.spread,
+  { kindColumn: readings.spread, unread: readings.composed },
 );
 
 async function history(
