@@ -31,7 +31,10 @@ function fingerprint(folders: string[]): string {
   return hash.digest('hex');
 }
 
-/** The workspaces go into the bundle. The root's dependencies stay outside it, and are installed with the package. */
+/** Plain JavaScript in many small files: Node takes a third of the server's start to find and load them one by one. */
+const BUNDLED = /^(drizzle-orm|zod|jose|yaml|pg-boss|nodemailer|fastify.*|@fastify\/.*)$/;
+
+/** The workspaces go into the bundle. The root's other dependencies stay outside it, and are installed with the package. */
 async function bundleServer(outdir: string): Promise<void> {
   await build({
     entryPoints: ['apps/server/src/entries/*.ts'],
@@ -41,7 +44,9 @@ async function bundleServer(outdir: string): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: Object.keys(manifest.dependencies),
+    external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
+    // For the CommonJS among them.
+    banner: { js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);` },
   });
 }
 
