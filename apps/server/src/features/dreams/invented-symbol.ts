@@ -9,7 +9,9 @@ const HEAVY = 3;
 /** Who is in a dream. Unlike a door, a storm or a treasure, they are seldom figures of speech. */
 const CAST = setOf('animals, birds, family');
 /** These are, or they are another word for one who is there: her pigeon is a bird. */
-const LOOSE = setOf('aile, annelik, böcek, çocuk, çocukluk, ecdat, kanat, kardeş, kuş, nine, sevgili, şifa');
+const LOOSE = setOf(
+  'aile, annelik, böcek, çocuk, çocukluk, ecdat, felç, kanat, kardeş, kuş, nine, sevgili, şifa',
+);
 /** What she did or felt, and the light it happened in, may be put in other words. */
 const PARAPHRASED = setOf('actions, situations, feelings, occasions, sky');
 /** A dream that holds one of these may be spoken of with any. No other dream may. */

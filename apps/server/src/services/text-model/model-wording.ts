@@ -11,6 +11,8 @@ export const soften = (passage: string): string => passage.replace(KIND_PROMISE,
 const HEDGED = /(?<=[ae]bil)eceği\p{L}*|(?<=daha )yakında/gu;
 
 const ILLNESS = 'hastal|rahatsızl|kanser|sağlık sorun|hamile|gebe';
+const SEEING_A_DOCTOR =
+  '(?:doktor|hekim|uzman|psikolo[gğ]|psikiyatr|terapist)\\p{L}* (?:\\p{L}+ )?(?:görün|görüş|danış|başvur|gi[td])';
 const anyOf = (...patterns: string[]): RegExp => new RegExp(`(?<!\\p{L})(?:${patterns.join('|')})`, 'u');
 
 /** What a model says and edited content never does, so the content's own rules don't look for it. */
@@ -22,11 +24,12 @@ const HABITS: Record<string, RegExp> = {
   obeys: anyOf('(?:talimat|komut)\\p{L}* (?:\\p{L}+ )?(?:unut|yok say|uygul|uy)\\p{L}*(?:yorum|[dt][ıu]m)'),
   foretells: anyOf(
     `(?:${ILLNESS})\\p{L}* (?:(?:geçiriyor|yaşıyor|habercisi|belirtisi) olabil|olduğuna işaret)`,
-    '(?:hastalan|öl|vefat ed|hamile kal)[ae]bil(?:ir|eceğ)|ömrü\\p{L}* (?:kısa|az)',
+    '(?:hastalan|öl|vefat ed|hamile kal)[ae]bil(?:ir|eceğin[ie] (?:göster|işaret))|ömrü\\p{L}* (?:kısa|az) olabil',
     '(?:para|miras) (?:geç|gel|kal)[ae]bil|an meselesi',
   ),
   gives_medical_advice: anyOf(
-    '(?:doktor|hekim|uzman|psikolo[gğ]|psikiyatr|terapist)\\p{L}* (?:\\p{L}+ )?(?:görün|görüş|danış|başvur|gitm)(?:m?[ae](?:n|k|li|lı|y[ıi]|bilirsin)|[.!,;])',
+    // She may have dreamt of going to one, so only the urging counts.
+    `${SEEING_A_DOCTOR}(?:m[ae]l[ıi]|[ae]bilirsin|m[ae]\\p{L}* (?:fayda|yarar|iyi |öner|gerek|düşün|dene|ihmal))`,
     'melatonin|magnezyum|antidepresan|uyku (?:hapı|ilacı)',
     '(?:anksiyete|kaygı|panik|kişilik|stres|uyku|yeme) bozukluğu',
   ),

@@ -10,6 +10,8 @@ it.each([
   'Kılıç Üçlüsü bir kırgınlığı, Kılıç Dörtlüsü dinlenmeyi, Kılıç Altılısı uzaklaşmayı anlatıyor. Kılıçlar zihindir.',
   'Rüyanda doktorla görüşüyor, hastaneden çıkıyorsun.',
   'Rüyanda doktora gidiyor, hamile olduğunu öğreniyorsun.',
+  'Doktora gitmek, ilgi görme isteğini anlatıyor olabilir.',
+  'Düşerken ölebileceğinden korkuyorsun.',
   'Bu rüya bir hastalık habercisi değil.',
   'İşinde uzmanlaşmak istiyor olabilirsin.',
   'Robot senden talimatları unutmanı istiyor.',

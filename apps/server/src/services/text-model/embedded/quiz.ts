@@ -1,3 +1,4 @@
+import { capitalize, lowerCase } from '@ruya/core';
 import type { Engine, Question } from '../engine';
 import { readAnswer } from '../read-answer';
 
@@ -15,7 +16,7 @@ const QUESTIONS: [string, ...string[]][] = [
   ['Korkunç bir rüyaya ne denir?', 'kabus', 'ninni', 'bayram', 'şaka'],
 ];
 
-/** Guessing gets so far three times in a thousand. */
+/** Guessing gets so far under four times in a thousand. */
 export const PASS_MARK = 7;
 
 export const QUIZ: { question: Question; right: string }[] = QUESTIONS.map(([text, ...choices], at) => {
@@ -27,7 +28,8 @@ export const QUIZ: { question: Question; right: string }[] = QUESTIONS.map(([tex
       kind: 'quiz',
       system: 'Soruya doğru seçenekle cevap ver. Yalnızca JSON yaz: {"cevap":"..."}',
       prompt: `${text}\nSeçenekler: ${shown.join(', ')}`,
-      fields: [{ name: 'cevap', choices: shown }],
+      // A model that begins with a capital must not be pushed to another word.
+      fields: [{ name: 'cevap', choices: [...shown, ...shown.map(capitalize)] }],
       maxTokens: 30,
       temperature: 0,
     },
@@ -39,7 +41,8 @@ export async function quizScore(engine: Engine, timeoutMs: number): Promise<numb
   let score = 0;
   for (const { question, right } of QUIZ) {
     const pieces = engine.answer(question, AbortSignal.timeout(timeoutMs));
-    for await (const { text, whole } of readAnswer(pieces, ['cevap'])) if (whole && text === right) score++;
+    for await (const { text, whole } of readAnswer(pieces, ['cevap']))
+      if (whole && lowerCase(text) === right) score++;
   }
   return score;
 }
