@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { saveDraft, hasUnsentWriting } from '@/features/dreams/draft';
 import { PROFILE, refusal, serve, signInAs } from '@/testing/app';
 import { disk, tokenVault } from '@/testing/device';
-import { api, currentSession, endSession } from '.';
+import { api, currentSession, endSession, noReply, send } from '.';
 
 const reply = z.object({ ok: z.boolean() });
 const draft = { id: 'a', text: 'Denizdeydim', title: '', dreamDate: '2027-01-05' };
@@ -66,4 +66,11 @@ test('failures are tagged, and the online state follows real requests', async ()
   });
   expect(onlineManager.isOnline()).toBe(true);
   await expect(api.get('/odd', reply)).rejects.toMatchObject({ kind: 'unavailable' });
+});
+
+test('a phone takes no cookie, so the refresh token is only in the keychain', async () => {
+  serve({ 'POST /auth/refresh': () => null });
+  const fetch = jest.spyOn(globalThis, 'fetch');
+  await send({ method: 'POST', path: '/auth/refresh', reply: noReply });
+  expect(fetch.mock.lastCall[1].credentials).toBe('omit');
 });

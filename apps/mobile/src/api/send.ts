@@ -2,6 +2,7 @@ import { errorSchema } from '@ruya/core';
 import { onlineManager } from '@tanstack/react-query';
 import * as z from 'zod';
 import { SERVER_ADDRESS } from '@/device/server-address';
+import { COOKIES } from '@/device/token-vault';
 import { ApiFailure } from './failure';
 
 /** Longer than the 20 s for which the server may hold a `?wait=true` reply. */
@@ -28,6 +29,7 @@ async function exchange(request: Request<unknown>, token?: string): Promise<[sta
         ...(token && { authorization: `Bearer ${token}` }),
       },
       body: JSON.stringify(request.body),
+      credentials: COOKIES,
       signal: timeout.signal,
     });
     const text = await response.text();

@@ -1,7 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- in a build that lacks a module, its import throws */
 import { File, Paths } from 'expo-file-system';
-import type * as Sharing from 'expo-sharing';
 import { DownloadFailure } from './download-failure';
+import { sharing } from './libraries';
 import type { DeviceFiles } from './types';
 
 /** expo-file-system tells a refusal's status only in its message, on both systems. */
@@ -9,7 +8,7 @@ const STATUS = /response has status:? (\d+)/;
 
 export const files: DeviceFiles = {
   async deliverZip(url, name, headers) {
-    const { shareAsync }: typeof Sharing = require('expo-sharing');
+    const { shareAsync } = sharing.load();
     // Another app may still read it after the sheet has closed, so it stays until the next one, or sign-out.
     for (const earlier of Paths.cache.list()) if (/^ruya-.*\.zip$/.test(earlier.name)) earlier.delete();
     const zip = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers }).catch(

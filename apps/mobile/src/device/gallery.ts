@@ -1,6 +1,5 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- in a build that lacks a module, its import throws */
-import type * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
+import { mediaLibrary } from './libraries';
 import { localPicture } from './share';
 import type { DeviceGallery } from './types';
 
@@ -9,7 +8,7 @@ const needsPermission = (): boolean => Platform.OS !== 'android' || Platform.Ver
 
 export const gallery: DeviceGallery = {
   async save(uri) {
-    const { Asset, requestPermissionsAsync }: typeof MediaLibrary = require('expo-media-library');
+    const { Asset, requestPermissionsAsync } = mediaLibrary.load();
     // Only to add: her other photos stay closed to the app.
     if (needsPermission() && !(await requestPermissionsAsync(true, [])).granted) return 'denied';
     await Asset.create(await localPicture(uri));

@@ -1,32 +1,36 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import {
-  allowScreenCaptureAsync,
-  disableAppSwitcherProtectionAsync,
-  enableAppSwitcherProtectionAsync,
-  preventScreenCaptureAsync,
-} from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { biometrics, screenCapture } from './libraries';
 import type { DeviceLock } from './types';
 
 const PROMPT = { promptMessage: 'Rüya Defteri’nin kilidini aç', cancelLabel: 'Vazgeç' };
 const FULL_BLUR = 1;
 
 /** iOS blurs the app's card. Android can only blank it by forbidding screenshots too. */
-function shield(on: boolean): Promise<void> {
+async function shield(on: boolean): Promise<void> {
+  const capture = screenCapture.load();
   if (Platform.OS === 'ios')
-    return on ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
-  return on ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    return on
+      ? capture.enableAppSwitcherProtectionAsync(FULL_BLUR)
+      : capture.disableAppSwitcherProtectionAsync();
+  return on ? capture.preventScreenCaptureAsync() : capture.allowScreenCaptureAsync();
 }
 
-export const lock: DeviceLock = {
-  // `isEnrolledAsync` would leave out a phone that has only a passcode.
-  isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+/** `isEnrolledAsync` would leave out a phone that has only a passcode. */
+async function hasPasscode(): Promise<boolean> {
+  const { getEnrolledLevelAsync, SecurityLevel } = biometrics.load();
+  return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+}
 
-  enrol: async () => ((await authenticateAsync(PROMPT)).success ? 'device' : null),
+const passes = async (): Promise<boolean> => (await biometrics.load().authenticateAsync(PROMPT)).success;
+
+export const lock: DeviceLock = {
+  isAvailable: async () => biometrics.isLinked() && hasPasscode(),
+
+  enrol: async () => ((await passes()) ? 'device' : null),
 
   async verify() {
-    if (!(await lock.isAvailable())) return 'no-passcode';
-    return (await authenticateAsync(PROMPT)).success ? 'passed' : 'failed';
+    if (!(await hasPasscode())) return 'no-passcode';
+    return (await passes()) ? 'passed' : 'failed';
   },
 
   hideFromSwitcher: (on) => void shield(on).catch(() => undefined),

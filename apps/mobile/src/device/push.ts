@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
-import type * as ExpoNotifications from 'expo-notifications';
+import type { NotificationResponse } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { notifications } from './libraries';
 import type { DevicePush } from './types';
 
 /** As `defaultChannel` in app.json. */
@@ -13,18 +14,16 @@ const SHOWN_QUIETLY = {
   shouldSetBadge: false,
 };
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- in Expo Go on Android the import itself throws
-const library = (): typeof ExpoNotifications => require('expo-notifications');
-
 /** On Android `granted` stays true when she has only switched the app's notifications off; `status` does not. */
 const allows = ({ status }: { status: string }): boolean => status === 'granted';
 
 export const push: DevicePush = {
-  isAvailable: () => !(Platform.OS === 'android' && isRunningInExpoGo()),
-  isPermitted: async () => allows(await library().getPermissionsAsync()),
+  // In Expo Go on Android the import itself throws.
+  isAvailable: () => notifications.isLinked() && !(Platform.OS === 'android' && isRunningInExpoGo()),
+  isPermitted: async () => allows(await notifications.load().getPermissionsAsync()),
 
   async askPermission() {
-    const { AndroidImportance, requestPermissionsAsync, setNotificationChannelAsync } = library();
+    const { AndroidImportance, requestPermissionsAsync, setNotificationChannelAsync } = notifications.load();
     // Android 13 asks only once the app has a channel.
     if (Platform.OS === 'android')
       await setNotificationChannelAsync(CHANNEL, {
@@ -35,19 +34,19 @@ export const push: DevicePush = {
     return (await push.isPermitted()) || allows(await requestPermissionsAsync());
   },
 
-  token: async () => (await library().getExpoPushTokenAsync()).data,
+  token: async () => (await notifications.load().getExpoPushTokenAsync()).data,
 
   onTap(open) {
-    const notifications = library();
-    notifications.setNotificationHandler({ handleNotification: async () => SHOWN_QUIETLY });
-    const follow = (response: ExpoNotifications.NotificationResponse | null): void => {
+    const library = notifications.load();
+    library.setNotificationHandler({ handleNotification: async () => SHOWN_QUIETLY });
+    const follow = (response: NotificationResponse | null): void => {
       if (!response) return;
       // Or the next sign-in would follow the same tap again.
-      notifications.clearLastNotificationResponse();
+      library.clearLastNotificationResponse();
       open(response.notification.request.content.data ?? {});
     };
-    follow(notifications.getLastNotificationResponse());
-    const subscription = notifications.addNotificationResponseReceivedListener(follow);
+    follow(library.getLastNotificationResponse());
+    const subscription = library.addNotificationResponseReceivedListener(follow);
     return () => subscription.remove();
   },
 };

@@ -1,27 +1,24 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- in a build that lacks a module, its import throws */
-import type * as FileSystem from 'expo-file-system';
-import type * as Sharing from 'expo-sharing';
-import type * as ViewShot from 'react-native-view-shot';
+import { File, Paths } from 'expo-file-system';
 import { PixelRatio, Platform } from 'react-native';
+import { sharing, viewShot } from './libraries';
 import type { DeviceShare } from './types';
 
 /** The share sheet and the gallery take only local files. One name, so that the cache holds only the last picture. */
 export async function localPicture(uri: string): Promise<string> {
   if (uri.startsWith('file:')) return uri;
-  const { File, Paths }: typeof FileSystem = require('expo-file-system');
   const file = new File(Paths.cache, 'ruya-defteri.jpg');
   return (await File.downloadFileAsync(uri, file, { idempotent: true })).uri;
 }
 
 export const share: DeviceShare = {
   async picture(uri) {
-    const { shareAsync }: typeof Sharing = require('expo-sharing');
+    const { shareAsync } = sharing.load();
     await shareAsync(await localPicture(uri), { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
     return 'offered';
   },
 
   async capture(view, { width, height }) {
-    const { captureRef }: typeof ViewShot = require('react-native-view-shot');
+    const { captureRef } = viewShot.load();
     // view-shot takes points on iOS and pixels on Android, and on iOS answers with a bare path.
     const unit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
     const size = { width: width / unit, height: height / unit };

@@ -8,3 +8,5 @@ export const tokenVault: TokenVault = {
 };
 
 export const leftTokens = tokenVault;
+
+export const COOKIES: RequestCredentials = 'same-origin';

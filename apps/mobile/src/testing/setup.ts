@@ -15,8 +15,12 @@ jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
   setValues: () => undefined,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('@/device/linked', () => ({ isLinked: jest.fn(() => true) }));
 jest.mock('@/device/storage', () => ({ storage: require('./device').storage }));
-jest.mock('@/device/token-vault', () => require('./device'));
+jest.mock('@/device/token-vault', () => ({
+  ...jest.requireActual('@/device/token-vault'),
+  ...require('./device'),
+}));
 
 beforeEach(() => {
   resetDevice();

@@ -31,8 +31,8 @@ export function dictate(place: SpeechPlace, page: Page): Dictating {
   let over = false;
   let quickEnds = 0;
   let utterance: Utterance | undefined;
-  let silence = awaitWords();
   let session = listen();
+  let silence = awaitWords();
 
   function stop(why: Ending): void {
     if (ending) return;
