@@ -1,3 +1,4 @@
+import { redeem } from '@/features/auth/requests';
 import { saveDraft } from '@/features/dreams/draft';
 import { PROFILE, refusal, serve, signInAs } from '@/testing/app';
 import { disk, leftTokens, tokenVault } from '@/testing/device';
@@ -62,4 +63,13 @@ test('a session that had already ended is wiped too, and leaves nothing to finis
   serve({ 'POST /auth/sign-out': over, 'POST /auth/refresh': over });
   await signOut();
   expect([...disk.keys()]).toEqual(['device-key']);
+});
+
+test('a link into another account ends the session that was open, and only that', async () => {
+  const tokens = { userId: 'second', accessToken: 'a', refreshToken: 'refresh-2', deviceKey: 'd' };
+  const sent = serve({ ...SERVER, 'POST /auth/redeem': () => tokens });
+  await redeem({ token: 'from-the-mail' });
+  await finishSignOut();
+  expect(endedBy(sent)).toEqual(['Bearer for refresh-1']);
+  expect([currentSession()?.userId, await tokenVault.read()]).toEqual(['second', 'refresh-2']);
 });

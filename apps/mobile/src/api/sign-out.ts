@@ -1,11 +1,11 @@
-import { refreshedSchema } from '@ruya/core';
+import { refreshedSchema, type Tokens } from '@ruya/core';
 import * as z from 'zod';
 import { kept, wipeAccount } from '@/device/kept';
 import { leftTokens, tokenVault } from '@/device/token-vault';
 import { api } from './client';
 import { failureOf } from './failure';
 import { noReply, send } from './send';
-import { currentSession, endSession } from './session';
+import { currentSession, endSession, startSession } from './session';
 
 /** How long she is kept waiting for a server that may be out of reach. */
 const PATIENCE_MS = 3000;
@@ -77,4 +77,12 @@ export function finishSignOut(): Promise<void> {
     .catch(() => undefined)
     .finally(() => (finishing = undefined));
   return finishing;
+}
+
+/** A mail's link may be followed while another session is open, whose morning push must then stop. */
+export async function switchSession(tokens: Tokens): Promise<void> {
+  const leaver = currentSession()?.userId;
+  if (leaver) await leaveForLater(leaver).catch(() => null);
+  await startSession(tokens);
+  void finishSignOut();
 }

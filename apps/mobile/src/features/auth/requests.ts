@@ -19,6 +19,7 @@ import {
   noReply,
   send,
   startSession,
+  switchSession,
 } from '@/api';
 
 interface Credentials {
@@ -73,7 +74,7 @@ export function attempt({ intent, ...credentials }: Attempt): Promise<boolean> {
 }
 
 export async function redeem(body: Redemption): Promise<void> {
-  await startSession(await enter('/auth/redeem', tokensSchema, body));
+  await switchSession(await enter('/auth/redeem', tokensSchema, body));
 }
 
 export function useMailMode(): MailMode | undefined {
