@@ -1,4 +1,4 @@
-import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { KEEP_OFFLINE } from './cache';
 import { api } from './client';
@@ -30,4 +30,17 @@ export function awaitedRecord<T extends { status: string }>(
         : Math.min(FIRST_POLL_MS * 2 ** state.dataUpdateCount, SLOWEST_POLL_MS);
     },
   };
+}
+
+/** A record that she left while it was pending takes its result from a list, and so has it offline too. */
+export function settleFromList(
+  client: QueryClient,
+  keyOf: (id: string) => QueryKey,
+  listed: { id: string; status: string }[],
+): void {
+  for (const record of listed) {
+    const queryKey = keyOf(record.id);
+    const isPending = client.getQueryData<typeof record>(queryKey)?.status === 'pending';
+    if (isPending) client.setQueriesData({ queryKey, exact: true, type: 'inactive' }, record);
+  }
 }

@@ -3,6 +3,7 @@ export * from './cache';
 export * from './client';
 export * from './failure';
 export * from './online';
+export * from './paged-list';
 export * from './send';
 export * from './session';
 export * from './sign-out';

@@ -2,12 +2,12 @@ import { type Reading, readingPageSchema, readingSchema } from '@ruya/core';
 import {
   type QueryClient,
   type QueryKey,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, awaitedRecord, KEEP_OFFLINE } from '@/api';
+import { api, awaitedRecord, KEEP_OFFLINE, settleFromList, usePagedList } from '@/api';
 import { useToday } from '@/ui';
 
 const HISTORY = ['readings', 'history'];
@@ -15,18 +15,10 @@ const LATEST_DAILY = ['readings', 'daily'];
 const readingKey = (id: string): QueryKey => ['reading', id];
 
 export function useHistory(): UseInfiniteQueryResult<Reading[]> {
-  return useInfiniteQuery({
-    queryKey: HISTORY,
-    queryFn: ({ pageParam }) =>
-      api.get(
-        pageParam ? `/readings?cursor=${encodeURIComponent(pageParam)}` : '/readings',
-        readingPageSchema,
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    meta: KEEP_OFFLINE,
-  });
+  const client = useQueryClient();
+  return usePagedList(HISTORY, '/readings', readingPageSchema, (listed) =>
+    settleFromList(client, readingKey, listed),
+  );
 }
 
 /** Today's card, or null until she has drawn it. */

@@ -22,7 +22,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, awaitedRecord, failureOf, KEEP_OFFLINE } from '@/api';
+import { api, awaitedRecord, failureOf, KEEP_OFFLINE, settleFromList } from '@/api';
 import { dropUnsavedCorrections } from './unsaved-correction';
 
 /** Whatever is computed from her dreams has a key under this one, and is fetched again when one changes. */
@@ -38,9 +38,15 @@ type Pages = InfiniteData<DreamPage>;
 export function useArchive(filter: ArchiveFilter = {}): UseInfiniteQueryResult<Dream[]> {
   return useInfiniteQuery({
     queryKey: [...LISTS.queryKey, filter],
-    // A POST, so that what she searches for never appears in a URL.
-    queryFn: ({ pageParam }) =>
-      api.post('/dreams/search', dreamPageSchema, { ...filter, cursor: pageParam ?? undefined }),
+    async queryFn({ client, pageParam }) {
+      // A POST, so that what she searches for never appears in a URL.
+      const page = await api.post('/dreams/search', dreamPageSchema, {
+        ...filter,
+        cursor: pageParam ?? undefined,
+      });
+      settleFromList(client, dreamKey, page.items);
+      return page;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: dreamsIn,
@@ -63,11 +69,17 @@ export function useDreamMonths(): UseQueryResult<DreamMonths> {
   });
 }
 
-function editLists(client: QueryClient, edit: (dreams: Dream[]) => Dream[]): void {
-  client.setQueriesData<Pages>(
-    LISTS,
-    (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, items: edit(page.items) })) },
-  );
+/** Changes or drops a dream in each list that holds it. `setQueryData` would also make a stale list fresh. */
+function editInLists(client: QueryClient, id: string, edit: (listed: Dream) => Dream[]): void {
+  for (const query of client.getQueryCache().findAll(LISTS)) {
+    const list = query.state.data as Pages | undefined;
+    if (!list || !dreamsIn(list).some((dream) => dream.id === id)) continue;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items.flatMap((dream) => (dream.id === id ? edit(dream) : dream)),
+    }));
+    query.setState({ data: { ...list, pages } });
+  }
 }
 
 /** A dream opens at once from any list that holds it, offline too; and the lists follow what becomes of it. */
@@ -84,11 +96,10 @@ export function useDream(id: string): UseQueryResult<Dream> {
   });
   const dream = query.data;
   useEffect(() => {
-    const updated = (each: Dream): Dream =>
-      each.id === dream?.id
-        ? { ...dream, cover: each.cover, matches: each.text === dream.text ? each.matches : undefined }
-        : each;
-    if (dream) editLists(client, (dreams) => dreams.map(updated));
+    if (!dream) return;
+    editInLists(client, dream.id, ({ cover, text, matches }) => [
+      { ...dream, cover, matches: text === dream.text ? matches : undefined },
+    ]);
   }, [client, dream]);
   const deletedElsewhere = failureOf(query.error).status === 404;
   useEffect(() => {
@@ -120,7 +131,7 @@ export function useDreamChange(id: string): UseMutationResult<Dream, Error, Drea
 /** Her patterns and other dreams' memories quote a dream, so they are dropped, and not only marked as stale. */
 function forgetTraces(client: QueryClient, id: string): void {
   dropUnsavedCorrections(id);
-  editLists(client, (dreams) => dreams.filter((dream) => dream.id !== id));
+  editInLists(client, id, () => []);
   // The very name of a list may be one of its symbols.
   client.removeQueries({
     ...LISTS,

@@ -9,13 +9,12 @@ import {
   type InfiniteData,
   type QueryClient,
   type QueryKey,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, awaitedRecord, KEEP_OFFLINE } from '@/api';
+import { api, awaitedRecord, KEEP_OFFLINE, settleFromList, usePagedList } from '@/api';
 import { JOURNAL } from '@/features/dreams/queries';
 
 const LISTS = ['moods'];
@@ -25,18 +24,10 @@ const entryKey = (id: string): QueryKey => ['mood', id];
 type Pages = InfiniteData<{ items: MoodEntry[] }>;
 
 export function useMoodHistory(month: string): UseInfiniteQueryResult<MoodEntry[]> {
-  return useInfiniteQuery({
-    queryKey: [...HISTORY, month],
-    queryFn: ({ pageParam }) =>
-      api.get(
-        `/moods?month=${month}${pageParam && `&cursor=${encodeURIComponent(pageParam)}`}`,
-        moodPageSchema,
-      ),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    meta: KEEP_OFFLINE,
-  });
+  const client = useQueryClient();
+  return usePagedList([...HISTORY, month], `/moods?month=${month}`, moodPageSchema, (listed) =>
+    settleFromList(client, entryKey, listed),
+  );
 }
 
 export function useMoodCalendar(month: string): UseQueryResult<MoodCalendar> {

@@ -13,7 +13,6 @@ import {
 } from '@ruya/core';
 import {
   type QueryKey,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
@@ -21,7 +20,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, failureOf, KEEP_OFFLINE } from '@/api';
+import { api, failureOf, KEEP_OFFLINE, usePagedList } from '@/api';
 
 const TESTS = ['tests'];
 const RESULTS = ['test-results'];
@@ -46,18 +45,7 @@ export function useTest(id: string): UseQueryResult<Test> {
 }
 
 export function useResults(): UseInfiniteQueryResult<TestResult[]> {
-  return useInfiniteQuery({
-    queryKey: [...RESULTS, 'all'],
-    queryFn: ({ pageParam }) =>
-      api.get(
-        `/test-results${pageParam && `?cursor=${encodeURIComponent(pageParam)}`}`,
-        testResultPageSchema,
-      ),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    meta: KEEP_OFFLINE,
-  });
+  return usePagedList([...RESULTS, 'all'], '/test-results', testResultPageSchema);
 }
 
 /** Her newest result of each test. Empty until it is known. */
