@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { DREAM, PROFILE, refusal, renderSignedIn, serve } from '@/testing/app';
@@ -24,6 +24,19 @@ describe('a new dream', () => {
     send();
     await waitFor(() => expect(router.replace).toHaveBeenCalledWith(`/dream/${DREAM.id}`));
     expect(hasUnsentWriting(PROFILE.id)).toBe(false);
+  });
+
+  test.each([
+    ['blank', '', '2027-02-01'],
+    ['begun', 'Denizdeydim', '2027-01-31'],
+  ])('on a %s page that was left open overnight has the right day', async (_, begun, dreamDate) => {
+    jest.useFakeTimers({ now: new Date('2027-01-31T23:59:30+03:00') });
+    await renderSignedIn(<NewDreamScreen />);
+    type(begun);
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    type(DREAM.text);
+    jest.useRealTimers();
+    expect(openDraft(PROFILE.id, '').dreamDate).toBe(dreamDate);
   });
 
   test('says so when the phone has no room for the draft', async () => {

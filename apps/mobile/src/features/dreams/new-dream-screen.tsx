@@ -2,7 +2,7 @@ import { hasCrisisWording, newDreamSchema } from '@ruya/core';
 import { useForm } from '@tanstack/react-form';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useProfile } from '@/api';
 import { Dictation } from '@/features/dictation/dictation';
 import { Button, CrisisHelp, Screen, Sheet, useToday } from '@/ui';
@@ -38,6 +38,12 @@ export function NewDreamScreen(): ReactNode {
       sending.mutate(value, { onSuccess: (page) => router.replace(page) });
     },
   });
+  useEffect(() => {
+    // A blank page that was left open overnight is for the new day.
+    if (form.getFieldValue('text') || form.getFieldValue('title') || form.getFieldMeta('dreamDate')?.isDirty)
+      return;
+    form.setFieldValue('dreamDate', today, { dontUpdateMeta: true, dontRunListeners: true });
+  }, [form, today]);
   const submit = (): void => void form.handleSubmit();
   const busy = sending.isPending || sending.isSuccess;
 

@@ -31,3 +31,11 @@ export function dropUnsavedCorrections(id?: string): void {
   if (!userId) return;
   for (const each of id ? [id] : namesKeptFor(userId, FOLDER)) unsavedCorrection(userId, each).remove();
 }
+
+/** How many dreams have words of hers that only this device holds. */
+export function countUnsavedCorrections(userId: string): number {
+  return namesKeptFor(userId, FOLDER).filter((id) => {
+    const { text, title } = unsavedCorrection(userId, id).read() ?? {};
+    return text || title;
+  }).length;
+}

@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { api, endSession, signOut, useProfile } from '@/api';
 import { deleteArchive } from '@/features/dreams/queries';
+import { countUnsavedCorrections } from '@/features/dreams/unsaved-correction';
 import { hasUnsentNote } from '@/features/moods/draft';
 import { countUnsent } from '@/features/outbox/outbox';
 import { ConfirmSheet, Notice, TextField } from '@/ui';
@@ -62,7 +63,7 @@ export function DeleteAccountSheet({ onClose, onDeleted }: Closable & { onDelete
 export function SignOutSheet({ onClose }: Closable): ReactNode {
   const userId = useProfile().id;
   const dreams = countUnsent(userId);
-  const unsent = dreams + Number(hasUnsentNote(userId));
+  const unsent = dreams + countUnsavedCorrections(userId) + Number(hasUnsentNote(userId));
   const leaving = useMutation({ mutationFn: () => signOut() });
   return (
     <ConfirmSheet
