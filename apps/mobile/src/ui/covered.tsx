@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { Modal, type ModalProps, Platform, StyleSheet, View } from 'react-native';
 
 /** What stands in front of the journal now, such as the lock screen. */
@@ -22,11 +22,33 @@ export function Covered({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+const DISMISSAL_MS = 150;
+let modalsOpen = 0;
+
+/** iOS refuses to present a modal while it is still dismissing another, and never tries again. */
+function useItsTurn(): boolean {
+  const [waiting, setWaiting] = useState(() => Platform.OS === 'ios' && modalsOpen > 0);
+  useEffect(() => {
+    modalsOpen += 1;
+    const timer = waiting ? setTimeout(() => setWaiting(false), DISMISSAL_MS) : undefined;
+    return () => {
+      modalsOpen -= 1;
+      clearTimeout(timer);
+    };
+  }, [waiting]);
+  return !waiting;
+}
+
 /** The app's `Modal`. A modal is drawn above everything, the lock screen too, so it carries its own copy. */
 export function CoveredModal({ children, ...props }: ModalProps): ReactNode {
   const hidden = Boolean(use(Cover));
+  const visible = useItsTurn();
   return (
-    <Modal {...props} {...(hidden && { 'aria-label': 'Kilit', onRequestClose: () => undefined })}>
+    <Modal
+      visible={visible}
+      {...props}
+      {...(hidden && { 'aria-label': 'Kilit', onRequestClose: () => undefined })}
+    >
       <Covered>{children}</Covered>
     </Modal>
   );

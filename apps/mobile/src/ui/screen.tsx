@@ -8,6 +8,7 @@ import { NightSky } from './art/night-sky';
 import { IconButton } from './button';
 import { Column, pageStyle, Row } from './layout';
 import { OfflineBadge } from './notice';
+import { OwnBack } from './own-back';
 import { Text } from './text';
 import { colors, space } from './tokens';
 
@@ -33,6 +34,7 @@ interface ScreenProps {
 function TopBar({ title, back, actions }: Pick<ScreenProps, 'title' | 'back' | 'actions'>): ReactNode {
   return (
     <Row gap="xs" style={[pageStyle, back ? styles.backBar : styles.tabBar]}>
+      {typeof back === 'function' && <OwnBack onBack={back} />}
       {back && <IconButton icon="back" label="Geri" onPress={back === true ? goBack : back} />}
       <Column grow>{title && <Text variant={back ? 'heading' : 'title'}>{title}</Text>}</Column>
       {actions}

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { leaveApp, useBackButton } from '@/device/back-button';
 import { Cover, Covered } from '@/ui';
 import { useLockKey } from './lock-key';
 import { LockScreen } from './lock-screen';
@@ -12,6 +13,8 @@ import { useLock } from './use-lock';
 export function LockGate({ userId, children }: { userId: string; children: ReactNode }): ReactNode {
   const state = useLock(useLockKey(userId));
   const { locked, away } = state;
+  // Otherwise Android's back button would close her pages behind the lock, one by one.
+  useBackButton(locked ? leaveApp : null);
 
   useEffect(() => {
     if (!locked) return;

@@ -2,12 +2,13 @@ import * as Biometrics from 'expo-local-authentication';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import * as Capture from 'expo-screen-capture';
-import { AppState, Keyboard, Modal, Platform } from 'react-native';
+import { AppState, BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { currentSession } from '@/api';
 import { readDraft, saveDraft } from '@/features/dreams/draft';
 import { JournalLayout } from '@/features/shell/guards';
 import { RootLayout } from '@/features/shell/root-layout';
 import { PROFILE, serve, signInAs } from '@/testing/app';
+import { fitBackButton } from '@/testing/back-button';
 import { Sheet, Text } from '@/ui';
 import { keptLockKey } from './lock-key';
 import { LockToggle } from './lock-toggle';
@@ -167,4 +168,17 @@ test('a prompt that breaks opens nothing; she can sign out instead, and her draf
   expect(currentSession()).toBeNull();
   expect(keptLockKey(PROFILE.id).read()).toBeNull();
   expect(readDraft(PROFILE.id)?.text).toBe('Denizdeydim');
+});
+
+test('behind the lock, the back button leaves the app and not her page', async () => {
+  serve({ 'GET /me': () => PROFILE });
+  const pressBack = fitBackButton();
+  const exit = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+  const app = await start('/', { locked: false });
+  act(() => router.push('/dream'));
+  act(() => void keptLockKey(PROFILE.id).write('device'));
+  await appBecomes('background');
+  await appBecomes('active');
+  await pressBack();
+  expect([exit.mock.calls.length, app.getPathname()]).toEqual([1, '/dream']);
 });

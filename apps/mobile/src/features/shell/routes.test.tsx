@@ -1,5 +1,6 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DREAM, PROFILE, refusal, serve } from '@/testing/app';
+import { fitBackButton } from '@/testing/back-button';
 import { tokenVault } from '@/testing/device';
 
 jest.mock('expo-notifications', () => ({
@@ -15,7 +16,7 @@ const type = async (label: string, text: string) =>
 
 test('the whole app: a link while signed out leads to Welcome, then sign-in, setup, Home and the archive', async () => {
   serve({
-    'GET /auth/options': () => ({ mail: 'off' }),
+    'GET /auth/options': () => ({ mail: 'smtp' }),
     'POST /auth/sign-in': () => ({ userId: PROFILE.id, accessToken: 'a', refreshToken: 'r', deviceKey: 'd' }),
     'GET /me': () => refusal(404, 'profile_missing'),
     'PUT /me': ({ body }) => ({ ...PROFILE, ...body }),
@@ -41,4 +42,18 @@ test('the whole app: a link while signed out leads to Welcome, then sign-in, set
   expect(tokenVault.write).toHaveBeenCalledWith('r');
   await press('Rüyalar', 'tab');
   expect(await screen.findByRole('radio', { name: 'Ocak 2027' })).toBeOnTheScreen();
+});
+
+test('the back button does what the arrow does: from the code, it returns to what she typed', async () => {
+  serve({ 'GET /auth/options': () => ({ mail: 'smtp' }), 'POST /auth/link': () => null });
+  const pressBack = fitBackButton();
+  renderRouter('src/app', { initialUrl: '/welcome' });
+  await press('Başla');
+  await type('E-posta', 'deniz@example.test');
+  await press('E-posta bağlantısıyla gir');
+  await screen.findByLabelText('E-postadaki kod');
+  await pressBack();
+  expect(screen.getByLabelText('E-posta')).toHaveDisplayValue('deniz@example.test');
+  await pressBack();
+  expect(screen.getByRole('button', { name: 'Başla' })).toBeOnTheScreen();
 });

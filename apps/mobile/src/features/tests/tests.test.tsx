@@ -6,7 +6,11 @@ import { ResultScreen } from './result-screen';
 import { useResults } from './queries';
 import { TestScreen } from './test-screen';
 
-jest.mock('expo-router', () => ({ router: { replace: jest.fn() }, useLocalSearchParams: jest.fn() }));
+jest.mock('expo-router', () => ({
+  router: { replace: jest.fn() },
+  useIsFocused: () => true,
+  useLocalSearchParams: jest.fn(),
+}));
 
 const art = { path: 'M10 10h80v80Z', size: 100, backdrop: 'sea' } as const;
 const TEST: Test = {
