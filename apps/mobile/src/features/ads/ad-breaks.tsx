@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 import { getDefaultStore } from 'jotai';
-import { useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { adNetwork } from '@/device/ads';
 import type { AdNetwork } from '@/device/types';
+import { Cover } from '@/ui';
 import { adStateAtom, networkReadyAtom } from './ad-state';
 import { ACTIONS_APART, type AdFormat, mayShow } from './rule';
 
@@ -25,10 +26,13 @@ async function arrive(network: AdNetwork, path: string, isStillHere: () => boole
 /** Mounted with the journal. It starts the ad network where an ad first may show, and shows interstitials. */
 export function AdBreaks(): null {
   const path = usePathname();
+  const cover = use(Cover);
+  // A link may arrive behind the lock. Opening the lock is no arrival: an ad would greet her return.
+  const isCovered = useEffectEvent(() => Boolean(cover));
   useEffect(() => {
     const network = adNetwork();
     let here = true;
-    if (network) void arrive(network, path, () => here);
+    if (network && !isCovered()) void arrive(network, path, () => here && !isCovered());
     return () => {
       here = false;
     };

@@ -5,7 +5,7 @@ import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { DeviceEventEmitter, Platform, TurboModuleRegistry } from 'react-native';
 import { endSession } from '@/api';
 import { renderSignedIn, serve } from '@/testing/app';
-import { CrisisHelp } from '@/ui';
+import { Cover, CrisisHelp } from '@/ui';
 import admob from '../../../admob.json';
 import { AdBanner, AdBreaks, AdRows, countAction } from '.';
 
@@ -122,6 +122,21 @@ describe('with AdMob', () => {
     expect(native.initialize).not.toHaveBeenCalled();
     expect(native.interstitialLoad).not.toHaveBeenCalled();
     expect(screen.queryByTestId(/banner/)).toBeNull();
+  });
+
+  test('nothing opens over the lock when a link arrives behind it, nor when she opens it', async () => {
+    const coverAtom = atom('the lock');
+    const Journal = () => (
+      <Cover value={useAtomValue(coverAtom)}>
+        <AdBreaks />
+      </Cover>
+    );
+    await goTo('/tests');
+    await renderSignedIn(<Journal />);
+    await act(async () => getDefaultStore().set(coverAtom, ''));
+    expect(native.requestInfoUpdate).not.toHaveBeenCalled();
+    await goTo('/results');
+    expect(native.requestInfoUpdate).toHaveBeenCalledTimes(1);
   });
 
   test('a banner is not personalised, and takes room only once it has loaded', async () => {
