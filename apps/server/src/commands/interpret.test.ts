@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { expect, it } from 'vitest';
 import { DREAM } from '../testing/client';
-import { RUYA_SOURCE } from '../testing/server-process';
+import { RUYA } from '../testing/server-process';
 
 const ruya = (args, input?) =>
-  spawnSync(process.execPath, [...RUYA_SOURCE, 'interpret', ...args], {
+  spawnSync(process.execPath, [...RUYA, 'interpret', ...args], {
     input,
     encoding: 'utf8',
     env: { ...process.env, TEXT_MODEL: 'lexicon' },
@@ -31,7 +31,7 @@ it('answers each JSON line with one line, bad ones too', () => {
     `\ufeff${line('🌙 kopegimizi ariyodum')}`,
     '',
     '{"text"',
-    line('İntihar etmek istiyorum'),
+    line('İntihar etmek istiyorum.\u2028Çok yoruldum.'),
     '{"text":7}',
   ];
   const results = ruya(['--jsonl'], input.join('\r\n'))

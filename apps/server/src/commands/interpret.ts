@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import {
   DISCLAIMER,
   DREAM_ERRORS,
@@ -20,6 +19,7 @@ import { OperatorError } from '../operator-error';
 import { createTextModels, type TextModel } from '../services/text-model';
 import { readSettings } from '../settings';
 import { HELP } from './crisis-help';
+import { linesOf } from './lines';
 import { parseSign } from './sign-option';
 
 type Result = Pick<
@@ -33,8 +33,14 @@ type Result = Pick<
 type Interpret = (input: unknown) => Promise<Result>;
 
 const NO_READING = {
-  ...{ summary: null, symbols: [], psychMessage: null, guidance: null, affirmation: null },
-  ...{ found: [], writer: null, errorCode: null },
+  summary: null,
+  symbols: [],
+  psychMessage: null,
+  guidance: null,
+  affirmation: null,
+  found: [],
+  writer: null,
+  errorCode: null,
 };
 
 /** The app's least length is there to draw a fuller telling out of her. The command reads any text. */
@@ -67,7 +73,7 @@ function asText(result: Result): string {
 /** A bad line gets a line of its own, so that the output stays in step with the input. */
 async function interpretLines(interpret: Interpret): Promise<void> {
   let number = 0;
-  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+  for await (const line of linesOf(process.stdin)) {
     number++;
     if (!line.trim()) continue;
     let result: Result;
