@@ -6,8 +6,13 @@ import { drawDream, loadPictureContent, planScene } from '@ruya/illustrator';
 import sharp from 'sharp';
 
 const scene = planScene(loadPictureContent(), {
-  ...{ symbols: ['deniz', 'tekne', 'kelebek'], tone: 'neutral', sign: 'pisces', gender: 'female' },
-  ...{ date: '2027-01-06', seed: 'preview', variant: 0 },
+  symbols: ['deniz', 'tekne', 'kelebek'],
+  tone: 'neutral',
+  sign: 'pisces',
+  gender: 'female',
+  date: '2027-01-06',
+  seed: 'preview',
+  variant: 0,
 });
 
 for (const style of IMAGE_STYLES) {

@@ -24,10 +24,3 @@ export function pickOne<T>(items: readonly T[], random: Random): T {
   if (item === undefined) throw new RangeError('Nothing to pick from');
   return item;
 }
-
-export function shuffled<T>(items: readonly T[], random: Random): T[] {
-  return items
-    .map((item) => ({ item, order: random() }))
-    .sort((a, b) => a.order - b.order)
-    .map(({ item }) => item);
-}

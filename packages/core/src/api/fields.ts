@@ -30,7 +30,6 @@ export const monthSchema = z
   .regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'Ay, YYYY-AA biçiminde olmalı');
 
 export const errorSchema = z.object({ code: z.string(), message: z.string() });
-export type ApiErrorBody = z.infer<typeof errorSchema>;
 
 /** Who wrote a generated text. */
 export const writerSchema = z.enum(['model', 'lexicon']);

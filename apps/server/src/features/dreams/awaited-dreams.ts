@@ -8,7 +8,7 @@ import type { WaitingRoom } from '../waiting/waiting-room';
 import { modelOfLane } from '../waiting/writers';
 import type { Handover } from './handover';
 import { interpretDream } from './interpret-dream';
-import { UNWRITTEN, wholeReadingOf } from './sections';
+import { MISSING_DREAM, UNWRITTEN, wholeReadingOf } from './sections';
 import { dreams } from './tables';
 
 export type AwaitedDreams = Awaited<typeof dreams>;
@@ -43,7 +43,7 @@ export function awaitedDreams({ db, room, interpreter, models, handover }: Deps)
     table: dreams,
     limit: { kind: 'interpretation', perDay: 10 },
     failureCode: 'model_failed',
-    missingMessage: 'Bu rüya bulunamadı.',
+    missingMessage: MISSING_DREAM,
     isOutdated: ({ status, outdated }) => status === 'ready' && outdated,
     atOnce(row, lane) {
       const { text, signAtTime: sign } = row;

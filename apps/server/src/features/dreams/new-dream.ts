@@ -1,7 +1,7 @@
 import type { NewDream } from '@ruya/core';
 import { and, eq, exists, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { ApiError } from '../../http/api-error';
+import { ApiError, idTaken } from '../../http/api-error';
 import { profileOf } from '../profile/profiles';
 import { profiles, type ProfileRow } from '../profile/tables';
 import { digestOf } from './correction';
@@ -9,12 +9,20 @@ import { UNWRITTEN } from './sections';
 import { deletedDreams, dreams, dreamTraits, type DreamRow, type Traits } from './tables';
 
 export const BLANK_DREAM = {
-  ...{ ...UNWRITTEN, symbols: [], writer: null, keptReading: null, outdated: false },
-  ...{ errorCode: null, revision: 0, chargedOn: null },
-  ...{ favorite: false, sentDigest: null, hasTraits: true },
+  ...UNWRITTEN,
+  symbols: [],
+  writer: null,
+  keptReading: null,
+  outdated: false,
+  errorCode: null,
+  revision: 0,
+  chargedOn: null,
+  favorite: false,
+  sentDigest: null,
+  hasTraits: true,
 } satisfies Partial<DreamRow>;
 
-const idTaken = (): ApiError => new ApiError(409, 'id_taken', 'Bu kimlikle başka bir rüya kaydedilmiş.');
+const TAKEN = 'Bu kimlikle başka bir rüya kaydedilmiş.';
 
 const hers = (table: typeof dreams | typeof deletedDreams, userId: string, id: string): SQL | undefined =>
   and(eq(table.userId, userId), eq(table.id, id));
@@ -47,7 +55,7 @@ export async function sentBefore(tx: Db, userId: string, { id, text }: NewDream)
     .from(dreams)
     .where(hers(dreams, userId, id));
   if (!dream) throw new ApiError(410, 'deleted', 'Bu rüya silinmiş.');
-  if (dream.text !== text && dream.sentDigest !== digestOf(text)) throw idTaken();
+  if (dream.text !== text && dream.sentDigest !== digestOf(text)) throw idTaken(TAKEN);
   return dream;
 }
 
@@ -58,6 +66,6 @@ export async function insertDream(tx: Db, row: DreamRow, traits: Traits): Promis
     .values(row)
     .onConflictDoNothing()
     .returning({ id: dreams.id });
-  if (!inserted) throw idTaken();
+  if (!inserted) throw idTaken(TAKEN);
   return row;
 }

@@ -1,6 +1,8 @@
 import type { Dream } from '@ruya/core';
 import type { DreamRow, KeptReading } from './tables';
 
+export const MISSING_DREAM = 'Bu rüya bulunamadı.';
+
 export const UNWRITTEN = { summary: null, psychMessage: null, guidance: null, affirmation: null };
 
 /** The last whole reading that the dream had, if any. */

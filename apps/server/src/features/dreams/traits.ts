@@ -23,7 +23,10 @@ export function traitsOf(
   const feeling = read?.status === 'ready' ? read.feeling : undefined;
   const titles = title ? [{ text: title, words: interpreter.finder.read(title).words }] : [];
   return {
-    ...{ id, userId, dreamDate, createdAt },
+    id,
+    userId,
+    dreamDate,
+    createdAt,
     symbols: [...new Set(found.map((mention) => mention.id))],
     feeling: feeling?.name ?? null,
     tone: feeling?.tone ?? null,

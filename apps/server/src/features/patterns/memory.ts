@@ -3,7 +3,7 @@ import type { DreamSymbol } from '@ruya/interpreter';
 import { and, arrayOverlaps, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { notFound } from '../../http/api-error';
-import { toDream } from '../dreams/sections';
+import { MISSING_DREAM, toDream } from '../dreams/sections';
 import { dreams, dreamTraits as traits, type Traits } from '../dreams/tables';
 import { isTelling, type SymbolsById } from './telling';
 
@@ -93,7 +93,7 @@ export async function memoryOf(db: Db, lexicon: SymbolsById, userId: string, id:
     .select()
     .from(traits)
     .where(and(eq(traits.userId, userId), eq(traits.id, id)));
-  if (!dream) throw notFound('Bu rüya bulunamadı.');
+  if (!dream) throw notFound(MISSING_DREAM);
   const own = dream.symbols
     .flatMap((symbol) => lexicon.get(symbol) ?? [])
     .filter(({ group }) => group !== 'feelings')

@@ -3,7 +3,8 @@ import { IMAGE_LIMITS, turkeyDay, type DreamImages, type NewImage } from '@ruya/
 import { and, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Db } from '../../db/database';
-import { ApiError, notFound } from '../../http/api-error';
+import { ApiError, idTaken, notFound } from '../../http/api-error';
+import { MISSING_DREAM } from '../dreams/sections';
 import { dreams, type DreamRow } from '../dreams/tables';
 import { leftOn } from '../limits/ledger';
 import { lockUser, profileOf, requireConsent } from '../profile/profiles';
@@ -27,7 +28,7 @@ async function picturedDream(
     .leftJoin(dreamImages, eq(dreamImages.dreamId, dreams.id))
     .where(and(eq(dreams.id, id), eq(dreams.userId, userId)))
     .orderBy(dreamImages.createdAt, dreamImages.variant);
-  if (!rows[0]) throw notFound('Bu rüya bulunamadı.');
+  if (!rows[0]) throw notFound(MISSING_DREAM);
   return { status: rows[0].status, images: rows.flatMap(({ image }) => image ?? []) };
 }
 
@@ -76,7 +77,7 @@ export class Easel {
         .values({ id, userId, dreamId, style, variant, status: 'pending', createdAt: clock() })
         .onConflictDoNothing()
         .returning();
-      if (!image) throw new ApiError(409, 'id_taken', 'Bu kimlikle başka bir görsel istenmiş.');
+      if (!image) throw idTaken('Bu kimlikle başka bir görsel istenmiş.');
       return { image: await awaited.begin(tx, image, 'picture'), isNew: true };
     });
   }

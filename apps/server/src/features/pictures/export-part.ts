@@ -18,7 +18,12 @@ export async function pictureFilesOf(db: Db, dreamIds: string[]): Promise<(dream
 
 const read = inBatches(dreamImages, [dreamImages.createdAt], (rows) =>
   rows.map(({ id, dreamId, style, status, maker, createdAt }) => ({
-    ...{ id, dreamId, style, status, maker, createdAt },
+    id,
+    dreamId,
+    style,
+    status,
+    maker,
+    createdAt,
     file: status === 'ready' ? fileOf(id) : null,
   })),
 );

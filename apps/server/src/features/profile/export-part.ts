@@ -2,7 +2,7 @@ import { formatDate, ZODIAC, type Profile } from '@ruya/core';
 import { eq } from 'drizzle-orm';
 import { entry, passage } from '../export/markup';
 import type { Part } from '../export/part';
-import { toProfile } from './routes';
+import { toProfile } from './profiles';
 import { profiles } from './tables';
 
 export const profilePart: Part<Profile> = {

@@ -1,3 +1,4 @@
+import type { Profile } from '@ruya/core';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -28,4 +29,15 @@ export function requireConsent(profile: ProfileRow, since = 1): void {
     'consent_required',
     'Yazdıklarını işleyebilmemiz için Profil’den açık rıza vermen gerekiyor.',
   );
+}
+
+export function toProfile({ userId, consentedAt, consentVersion, createdAt, ...row }: ProfileRow): Profile {
+  return {
+    ...row,
+    id: userId,
+    dataConsent: consentedAt !== null,
+    consentedAt: consentedAt?.toISOString() ?? null,
+    consentVersion: consentedAt && consentVersion,
+    createdAt: createdAt.toISOString(),
+  };
 }

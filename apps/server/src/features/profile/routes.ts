@@ -1,23 +1,9 @@
-import { profileChangeSchema, profileSchema, signOf, turkeyDay, type Profile } from '@ruya/core';
-import { eq } from 'drizzle-orm';
+import { profileChangeSchema, profileSchema } from '@ruya/core';
 import type { Clock } from '../../clock';
-import { only, type Db } from '../../db/database';
-import { invalidInput } from '../../http/api-error';
+import type { Db } from '../../db/database';
 import type { Routes } from '../../http/routes';
-import { consentAfter } from './consent';
-import { lockUser, profileOf } from './profiles';
-import { profiles, type ProfileRow } from './tables';
-
-export function toProfile({ userId, consentedAt, consentVersion, createdAt, ...row }: ProfileRow): Profile {
-  return {
-    ...row,
-    id: userId,
-    dataConsent: consentedAt !== null,
-    consentedAt: consentedAt?.toISOString() ?? null,
-    consentVersion: consentedAt && consentVersion,
-    createdAt: createdAt.toISOString(),
-  };
-}
+import { profileOf, toProfile } from './profiles';
+import { saveProfile } from './save-profile';
 
 export function profileRoutes({ db, clock }: { db: Db; clock: Clock }): Routes {
   return (api) => {
@@ -28,27 +14,7 @@ export function profileRoutes({ db, clock }: { db: Db; clock: Clock }): Routes {
     api.put(
       '/me',
       { schema: { body: profileChangeSchema, response: { 200: profileSchema } } },
-      async ({ caller: { userId }, body }) => {
-        const { dataConsent, consentVersion, signOverride = null, ...given } = body;
-        if (given.birthDate > turkeyDay(clock())) throw invalidInput('Doğum tarihi: Gelecekte olamaz');
-        return db.transaction(async (tx) => {
-          await lockUser(tx, userId);
-          const [before] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
-          const set = {
-            ...given,
-            ...consentAfter(before, { dataConsent, consentVersion }, clock()),
-            signOverride,
-            sign: signOverride ?? signOf(given.birthDate),
-          };
-          return tx
-            .insert(profiles)
-            .values({ ...set, userId, createdAt: clock() })
-            .onConflictDoUpdate({ target: profiles.userId, set })
-            .returning()
-            .then(only)
-            .then(toProfile);
-        });
-      },
+      async ({ caller, body }) => toProfile(await saveProfile({ db, clock }, caller.userId, body)),
     );
   };
 }

@@ -3,7 +3,7 @@ import { turkeyDay, type PlainDate, type Spread } from '@ruya/core';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
-import { ApiError } from '../../http/api-error';
+import { limitReached } from '../../http/api-error';
 import type { TextModels } from '../../services/text-model';
 import { lockUser, profileOf } from '../profile/profiles';
 import type { Awaited } from '../waiting/awaited';
@@ -38,7 +38,7 @@ async function requireRoom(tx: Db, userId: string, day: PlainDate): Promise<void
     and(eq(readings.userId, userId), eq(readings.readingDate, day), ne(readings.spread, 'daily')),
   );
   if (drawn < SPREADS_PER_DAY) return;
-  throw new ApiError(429, 'daily_limit', `Günlük sınıra ulaştın: bugün ${SPREADS_PER_DAY} açılım yaptın.`);
+  throw limitReached(`Günlük sınıra ulaştın: bugün ${SPREADS_PER_DAY} açılım yaptın.`);
 }
 
 /** Draws a spread for her. The daily card, once drawn, is returned as it is for the rest of the day. */
@@ -62,7 +62,13 @@ export function deal(
     const reading = await tx
       .insert(readings)
       .values({
-        ...{ id: randomUUID(), userId, spread, readingDate, createdAt, signAtTime: sign, ...drawn },
+        id: randomUUID(),
+        userId,
+        spread,
+        readingDate,
+        createdAt,
+        signAtTime: sign,
+        ...drawn,
         // The lexicon's text is at hand, so it needs no job.
         ...(lane === 'lexicon'
           ? { status: 'ready', text: drawn.composed, writer: lane }

@@ -7,7 +7,7 @@ import { notFound } from '../../http/api-error';
 import type { CompatibilityRows } from '../compatibility/rows';
 import { toDream } from '../dreams/sections';
 import { dreams } from '../dreams/tables';
-import { horoscopes } from '../horoscopes/tables';
+import { findHoroscope } from '../horoscopes/horoscopes';
 import { toHoroscope } from '../horoscopes/to-horoscope';
 import { moods } from '../moods/tables';
 import { dreamImages } from '../pictures/tables';
@@ -77,17 +77,7 @@ export function evidenceOf(
       return evidence([testId, outcomeKey], [title, motto, text]);
     })
     .with({ kind: 'horoscope' }, async ({ sign, period, periodStart }) => {
-      const [row] = await db
-        .select()
-        .from(horoscopes)
-        .where(
-          and(
-            eq(horoscopes.sign, sign),
-            eq(horoscopes.period, period),
-            eq(horoscopes.periodStart, periodStart),
-          ),
-        );
-      const shown = toHoroscope(row);
+      const shown = toHoroscope(await findHoroscope(db, { sign, period, periodStart }));
       return evidence([sign, period, periodStart, shown?.writer ?? null], [shown?.parts.title, shown?.text]);
     })
     .with({ kind: 'compatibility' }, async ({ signA, signB }) => {

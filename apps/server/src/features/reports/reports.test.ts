@@ -5,10 +5,10 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { DREAM } from '../../testing/client';
-import { RUYA_SOURCE } from '../../testing/server-process';
+import { RUYA } from '../../testing/server-process';
 import { startTestServer } from '../../testing/test-server';
 import { printReport } from './print-report';
-import { REPORTS_PER_DAY } from './routes';
+import { REPORTS_PER_DAY } from './file-report';
 import { reports } from './tables';
 
 const running = await startTestServer();
@@ -100,8 +100,7 @@ test('no text can control the terminal, or pass for a heading', () => {
 
 test('`ruya reports` reads and closes them while the server runs', async () => {
   const env = { ...process.env, DATA_DIR: running.dataDir, DATABASE_URL: running.databaseUrl };
-  const ruya = (...args) =>
-    promisify(execFile)(process.execPath, [...RUYA_SOURCE, 'reports', ...args], { env });
+  const ruya = (...args) => promisify(execFile)(process.execPath, [...RUYA, 'reports', ...args], { env });
   const user = await running.guest.signUp();
   const { body } = await report(
     user,

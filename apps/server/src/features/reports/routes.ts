@@ -1,58 +1,13 @@
-import { newReportSchema, reportReceiptSchema, turkeyDay, type NewReport } from '@ruya/core';
-import { and, eq } from 'drizzle-orm';
-import type { Clock } from '../../clock';
-import { only, type Db } from '../../db/database';
+import { newReportSchema, reportReceiptSchema } from '@ruya/core';
 import type { Routes } from '../../http/routes';
-import type { CompatibilityRows } from '../compatibility/rows';
-import { reserve } from '../limits/ledger';
-import { lockUser } from '../profile/profiles';
-import { evidenceOf } from './evidence';
-import { reports } from './tables';
+import { fileReport, type ReportDeps } from './file-report';
 
-export const REPORTS_PER_DAY = 20;
-
-interface Deps {
-  db: Db;
-  clock: Clock;
-  compatibility: CompatibilityRows;
-}
-
-/** The very same report, as after a lost reply, is filed and counted once. */
-function file({ db, clock, compatibility }: Deps, userId: string, sent: NewReport): Promise<{ id: string }> {
-  return db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    const evidence = await evidenceOf(tx, compatibility, userId, sent.subject);
-    const report = {
-      ...evidence,
-      userId,
-      kind: sent.subject.kind,
-      reason: sent.reason,
-      comment: sent.comment ?? '',
-    };
-    const same = Object.entries(report).map(([name, value]) =>
-      eq(reports[name as keyof typeof report], value as string),
-    );
-    const [earlier] = await tx
-      .select({ id: reports.id })
-      .from(reports)
-      .where(and(...same));
-    if (earlier) return earlier;
-    const createdAt = clock();
-    await reserve(tx, userId, turkeyDay(createdAt), { kind: 'report', perDay: REPORTS_PER_DAY });
-    return tx
-      .insert(reports)
-      .values({ ...report, createdAt })
-      .returning({ id: reports.id })
-      .then(only);
-  });
-}
-
-export function reportRoutes(deps: Deps): Routes {
+export function reportRoutes(deps: ReportDeps): Routes {
   return (api) => {
     api.post(
       '/reports',
       { schema: { body: newReportSchema, response: { 201: reportReceiptSchema } } },
-      async ({ caller, body }, reply) => reply.status(201).send(await file(deps, caller.userId, body)),
+      async ({ caller, body }, reply) => reply.status(201).send(await fileReport(deps, caller.userId, body)),
     );
   };
 }

@@ -8,22 +8,10 @@ import {
   testResultPageSchema,
   testResultSchema,
   testSchema,
-  type TestResult,
 } from '@ruya/core';
-import { and, eq } from 'drizzle-orm';
-import { notFound } from '../../http/api-error';
-import { newestFirst } from '../../http/paging';
 import type { Routes } from '../../http/routes';
-import { testResults, type TestResultRow } from './tables';
+import { latestResults, resultHistory, resultOf, toResult } from './history';
 import { takeTest, testNamed, type TestDeps } from './take-test';
-
-const toResult = (row: TestResultRow): TestResult => ({ ...row, takenAt: row.takenAt.toISOString() });
-
-const pager = newestFirst<TestResultRow>(
-  testResults,
-  [testResults.takenOn, testResults.takenAt, testResults.id],
-  (row) => [row.takenOn, row.takenAt, row.id],
-);
 
 /** The reply schemas leave out the weights and outcomes. */
 export function testRoutes(deps: TestDeps): Routes {
@@ -56,37 +44,19 @@ export function testRoutes(deps: TestDeps): Routes {
     api.get(
       '/test-results',
       { schema: { querystring: pageQuerySchema, response: { 200: testResultPageSchema } } },
-      async ({ caller, query }) => {
-        const page = await pager.read(db, caller.userId, query);
-        return { ...page, items: page.items.map(toResult) };
-      },
+      ({ caller, query }) => resultHistory(db, caller.userId, query),
     );
 
     api.get(
       '/test-results/latest',
       { schema: { response: { 200: latestTestResultsSchema } } },
-      async ({ caller }) => {
-        const { id, testId, title, userId } = testResults;
-        const items = await db
-          .selectDistinctOn([testId], { id, testId, title })
-          .from(testResults)
-          .where(eq(userId, caller.userId))
-          .orderBy(testId, ...pager.order);
-        return { items };
-      },
+      ({ caller }) => latestResults(db, caller.userId),
     );
 
     api.get(
       '/test-results/:id',
       { schema: { params: idParamsSchema, response: { 200: testResultSchema } } },
-      async ({ caller, params }) => {
-        const [row] = await db
-          .select()
-          .from(testResults)
-          .where(and(eq(testResults.userId, caller.userId), eq(testResults.id, params.id)));
-        if (!row) throw notFound('Bu test sonucu bulunamadı.');
-        return toResult(row);
-      },
+      ({ caller, params }) => resultOf(db, caller.userId, params.id),
     );
   };
 }

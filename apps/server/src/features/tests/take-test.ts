@@ -3,7 +3,7 @@ import { turkeyDay, type TestAnswers } from '@ruya/core';
 import { and, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Db } from '../../db/database';
-import { ApiError, invalidInput, notFound } from '../../http/api-error';
+import { ApiError, idTaken, invalidInput, limitReached, notFound } from '../../http/api-error';
 import { lockUser } from '../profile/profiles';
 import type { Catalogue, ScoredTest } from './catalogue';
 import { percentages, ranking, scoresOf } from './scoring';
@@ -19,8 +19,6 @@ export interface TestDeps {
 }
 
 type Verdict = Pick<TestResultRow, 'testTitle' | 'outcomeKey' | 'title' | 'motto' | 'text' | 'art' | 'blend'>;
-
-const idTaken = (): ApiError => new ApiError(409, 'id_taken', 'Bu kimlikle başka bir sonuç kaydedilmiş.');
 
 export function testNamed({ tests }: Catalogue, testId: string): ScoredTest {
   const test = tests.find(({ id }) => id === testId);
@@ -74,13 +72,13 @@ export function takeTest(
     const takenAt = clock();
     const takenOn = turkeyDay(takenAt);
     if ((await tx.$count(testResults, and(hers, eq(testResults.takenOn, takenOn)))) >= RESULTS_PER_DAY)
-      throw new ApiError(429, 'daily_limit', 'Günlük sınıra ulaştın');
+      throw limitReached();
     const [result] = await tx
       .insert(testResults)
       .values({ id, userId, testId, answers, takenOn, takenAt, ...verdict })
       .onConflictDoNothing()
       .returning();
-    if (!result) throw idTaken();
+    if (!result) throw idTaken('Bu kimlikle başka bir sonuç kaydedilmiş.');
     return { result, isNew: true };
   });
 }

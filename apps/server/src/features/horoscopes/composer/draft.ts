@@ -1,7 +1,6 @@
 import type { HoroscopeParts } from '@ruya/core';
 
-export const TOPICS = ['general', 'love', 'work', 'wellbeing'] as const;
-export type Topic = (typeof TOPICS)[number];
+export type Topic = 'general' | 'love' | 'work' | 'wellbeing';
 
 /** `body` is the reading, which a language model may write instead. The sentences around it state the sky. */
 export interface Passage {
