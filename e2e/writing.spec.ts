@@ -123,6 +123,17 @@ for (const text of ['İNTİHAR etmek istiyorum', 'INTIHAR ETMEK ISTIYORUM']) {
   });
 }
 
+test('crisis wording gets help in a text that is too short or too long to send', async ({ page, user }) => {
+  const help = page.getByRole('link', { name: /^112/ });
+  await writeDream(page, 'Ölmek istiyorum');
+  await expect(help).toBeVisible();
+  await field(page, 'Rüyan').fill(`${DREAM} `.repeat(60));
+  await expect(help).toBeHidden();
+  await page.keyboard.insertText('Artık yaşamak istemiyorum.');
+  await expect(help).toBeVisible();
+  expect((await user.get('/dreams')).body.items).toEqual([]);
+});
+
 test('at the daily limit her text is kept', async ({ page, user }) => {
   for (let i = 0; i < 10; i++) await user.dream();
   await writeDream(page, DREAM);

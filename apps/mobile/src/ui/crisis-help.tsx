@@ -1,6 +1,6 @@
-import { CRISIS_HELP } from '@ruya/core';
+import { CRISIS_HELP, hasCrisisWording } from '@ruya/core';
 import { atom, useSetAtom } from 'jotai';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { Card } from './card';
 import { Icon } from './icon';
@@ -8,6 +8,7 @@ import { Column } from './layout';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
 import { Touchable } from './touchable';
+import { useSettled, WRITING_PAUSE_MS } from './use-settled';
 
 /** A tablet may have no dialler; the number is there to read all the same. */
 const dial = (number: string): Promise<unknown> => Linking.openURL(`tel:${number}`).catch(() => null);
@@ -46,6 +47,12 @@ export function CrisisHelp(): ReactNode {
       ))}
     </Card>
   );
+}
+
+/** Under a text that can't be sent as it is: crisis wording gets help all the same, once she pauses. */
+export function HelpForUnsendable({ text }: { text: string }): ReactNode {
+  const paused = useSettled(text, WRITING_PAUSE_MS);
+  return useMemo(() => hasCrisisWording(paused), [paused]) && <CrisisHelp />;
 }
 
 const styles = StyleSheet.create({

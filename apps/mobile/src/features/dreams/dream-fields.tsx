@@ -3,7 +3,7 @@ import type { AnyFieldApi } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { bound, Column, TextField } from '@/ui';
-import { ShortTextNudge } from './writing-hints';
+import { LengthNudge } from './writing-hints';
 
 interface DreamFieldProps {
   field: AnyFieldApi;
@@ -30,7 +30,7 @@ export function DreamTextField({
         style={styles.page}
         {...bound(field)}
       />
-      <ShortTextNudge text={field.state.value} />
+      <LengthNudge text={field.state.value} />
     </Column>
   );
 }

@@ -1,13 +1,12 @@
 import { DREAM_TEXT, hasCrisisWording, newDreamSchema, textLength } from '@ruya/core';
 import type { ReactNode } from 'react';
-import { Column, CrisisHelp, Notice, Row, Text, useSettled } from '@/ui';
+import { Column, CrisisHelp, HelpForUnsendable, Notice, Row, Text, useSettled, WRITING_PAUSE_MS } from '@/ui';
 
-const PAUSE_MS = 700;
-
-/** Under the field, once she pauses on a text too short to send. Crisis wording gets help even then. */
-export function ShortTextNudge({ text }: { text: string }): ReactNode {
-  const paused = useSettled(text, PAUSE_MS);
+/** Under the field, once she pauses on a text too short or long to send. Crisis wording gets help even then. */
+export function LengthNudge({ text }: { text: string }): ReactNode {
+  const paused = useSettled(text, WRITING_PAUSE_MS);
   const isShort = (each: string): boolean => each.trim() !== '' && textLength(each) < DREAM_TEXT.min;
+  if (textLength(text) > DREAM_TEXT.max) return <HelpForUnsendable text={text} />;
   if (!isShort(text) || !isShort(paused)) return null;
   if (hasCrisisWording(paused)) return <CrisisHelp />;
   return (

@@ -12,7 +12,17 @@ import { type ReactNode, useState } from 'react';
 import { api, failureOf, useProfile } from '@/api';
 import { countAction } from '@/features/ads';
 import { ConsentSheet } from '@/features/privacy/consent';
-import { Button, CrisisHelp, FailureNotice, Notice, Screen, Sheet, Text, TextField } from '@/ui';
+import {
+  Button,
+  CrisisHelp,
+  FailureNotice,
+  HelpForUnsendable,
+  Notice,
+  Screen,
+  Sheet,
+  Text,
+  TextField,
+} from '@/ui';
 import { discardMoodDraft, type MoodDraft, openMoodDraft, saveMoodDraft } from './draft';
 import { HistoryButton } from './mood-card';
 import { MoodGrid } from './mood-grid';
@@ -47,6 +57,7 @@ export function MoodScreen(): ReactNode {
   const busy = sending.isPending || sending.isSuccess;
   const failure = sending.error && !helping ? failureOf(sending.error) : null;
   const noteError = newMoodSchema.shape.note.safeParse(draft.note).error?.issues[0]?.message;
+  const unsendable = !draft.mood || Boolean(noteError);
   const count = `${textLength(cleanText(draft.note))} / ${MOOD_NOTE_MAX}`;
 
   const footer = (
@@ -58,13 +69,7 @@ export function MoodScreen(): ReactNode {
       ) : (
         <FailureNotice error={failure} />
       )}
-      <Button
-        icon="sparkle"
-        label="Yorumla"
-        busy={busy}
-        disabled={!draft.mood || Boolean(noteError)}
-        onPress={submit}
-      />
+      <Button icon="sparkle" label="Yorumla" busy={busy} disabled={unsendable} onPress={submit} />
     </>
   );
 
@@ -85,6 +90,7 @@ export function MoodScreen(): ReactNode {
         hint={saved ? count : 'Cihazda yer kalmadığı için taslağın saklanamıyor.'}
         error={noteError && `${noteError} (${count})`}
       />
+      {unsendable && <HelpForUnsendable text={draft.note} />}
       {helping && (
         <Sheet title="Bir dakika" onClose={() => setHelping(false)}>
           <CrisisHelp />

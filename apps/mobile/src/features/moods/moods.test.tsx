@@ -56,6 +56,12 @@ test('a note that is too long is not cut, and cannot be sent', async () => {
   expect(screen.getByRole('button', { name: 'Yorumla' })).toBeDisabled();
 });
 
+test('a crisis note gets help before she has picked a mood', async () => {
+  await renderSignedIn(<MoodScreen />);
+  fireEvent.changeText(screen.getByLabelText(NOTE), 'artık yaşamak istemiyorum');
+  expect(await screen.findByRole('link', { name: /^112/ })).toBeOnTheScreen();
+});
+
 test('signing out warns of an unsent note', async () => {
   saveMoodDraft(PROFILE.id, { mood: null, note: 'Yarım kaldı' });
   await renderSignedIn(<SignOutSheet onClose={jest.fn()} />);
