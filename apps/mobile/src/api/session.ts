@@ -1,4 +1,5 @@
 import { type Profile, profileSchema, type Tokens } from '@ruya/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import * as z from 'zod';
 import { kept, keptFor, type Kept, wipeAccount } from '@/device/kept';
@@ -61,7 +62,8 @@ export function endSession({ keepDrafts }: { keepDrafts: boolean }): void {
 export function setProfile(profile: Profile): void {
   if (profile.id !== currentSession()?.userId) return;
   keptProfile(profile.id).write(profile);
-  store.set(profileAtom, profile);
+  // Every screen reads it, so one that has not changed must stay the same object.
+  store.set(profileAtom, (shown) => replaceEqualDeep(shown, profile));
 }
 
 /** For screens under `app/(journal)`, which open only with a profile. Its `id` is her user id. */

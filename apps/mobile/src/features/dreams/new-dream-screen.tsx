@@ -48,30 +48,26 @@ export function NewDreamScreen(): ReactNode {
   const busy = sending.isPending || sending.isSuccess;
 
   const footer = (
-    <form.Subscribe selector={(state) => state.values}>
-      {(draft) => (
-        <>
-          {sending.error && !helping ? (
-            <SendFailure error={sending.error} onRetry={submit} onClose={sending.reset} />
-          ) : (
-            <TextStatus text={draft.text} saved={saved} />
-          )}
-          <Dictation
-            read={() => form.getFieldValue('text')}
-            write={(text) => form.setFieldValue('text', text)}
-            busy={busy}
-          >
-            <Button
-              icon="sparkle"
-              label="Yorumla"
-              busy={busy}
-              disabled={!newDreamSchema.safeParse(draft).success}
-              onPress={submit}
-            />
-          </Dictation>
-        </>
+    <>
+      {sending.error && !helping ? (
+        <SendFailure error={sending.error} onRetry={submit} onClose={sending.reset} />
+      ) : (
+        <form.Subscribe selector={(state) => state.values.text}>
+          {(text) => <TextStatus text={text} saved={saved} />}
+        </form.Subscribe>
       )}
-    </form.Subscribe>
+      <Dictation
+        read={() => form.getFieldValue('text')}
+        write={(text) => form.setFieldValue('text', text)}
+        busy={busy}
+      >
+        <form.Subscribe selector={(state) => newDreamSchema.safeParse(state.values).success}>
+          {(valid) => (
+            <Button icon="sparkle" label="Yorumla" busy={busy} disabled={!valid} onPress={submit} />
+          )}
+        </form.Subscribe>
+      </Dictation>
+    </>
   );
 
   return (

@@ -6,29 +6,28 @@ import { hasUnsentWriting } from '@/features/dreams/draft';
 import { DreamRow } from '@/features/dreams/dream-row';
 import { useArchive } from '@/features/dreams/queries';
 import {
+  ArtCard,
   Button,
   Card,
   colors,
   Column,
   HarbourScene,
-  Icon,
   JournalScene,
-  Row,
   Section,
   space,
   Text,
 } from '@/ui';
 
 const RECENT_COUNT = 2;
+/** Made once, so that it is not drawn anew whenever she leaves Home or comes back. */
+const HARBOUR = <HarbourScene />;
 
 export function WriteCard(): ReactNode {
   const userId = useProfile().id;
   const unsent = useIsFocused() && hasUnsentWriting(userId);
   return (
     <Card style={styles.hero}>
-      <View style={styles.picture}>
-        <HarbourScene />
-      </View>
+      <View style={styles.picture}>{HARBOUR}</View>
       <Column gap="lg" style={styles.invitation}>
         <Text variant="quote" tone="goldLight" center>
           {unsent ? 'Yarım kalan rüyan seni bekliyor.' : 'Bu gece ne gördün?'}
@@ -56,18 +55,12 @@ export function RecentDreams(): ReactNode {
 
 export function DictionaryCard(): ReactNode {
   return (
-    <Card style={styles.dictionary} onPress={() => router.push('/symbols')}>
-      <Row>
-        <JournalScene width={84} />
-        <Column grow gap="xs">
-          <Text variant="subheading">Rüya Sözlüğü</Text>
-          <Text variant="caption" tone="muted">
-            Yılandan anahtara, her sembolün dili
-          </Text>
-        </Column>
-        <Icon name="forward" size={16} tone="faint" />
-      </Row>
-    </Card>
+    <ArtCard
+      art={<JournalScene width={116} />}
+      title="Rüya Sözlüğü"
+      hint="Yılandan anahtara, her sembolün dili"
+      onPress={() => router.push('/symbols')}
+    />
   );
 }
 
@@ -75,5 +68,4 @@ const styles = StyleSheet.create({
   hero: { padding: 0, gap: 0, borderColor: colors.goldDeep, backgroundColor: colors.well },
   picture: { aspectRatio: 360 / 184 },
   invitation: { padding: space.lg, paddingTop: space.md },
-  dictionary: { padding: space.md },
 });
