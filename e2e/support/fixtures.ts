@@ -4,19 +4,14 @@ import type { Client } from '../../apps/server/src/testing/client';
 import { type Mailbox, startMailbox } from '../../apps/server/src/testing/mailbox';
 import { type ModelStandIn, startModelStandIn } from '../../apps/server/src/testing/model-stand-in';
 import { type Server, startServer } from './server';
+import { plantSession } from './session';
 
 export { newEmail, PASSWORD } from '../../apps/server/src/testing/client';
 export { expect };
 
-/** Leaves the browser as a sign-in does, with the refresh cookie and the user's id, and opens Home. */
+/** Signs her in without the form, and opens Home. */
 export async function openAs(page: Page, server: Server, user: Client): Promise<void> {
-  const { userId, refreshToken } = user.tokens!;
-  const domain = new URL(server.url).hostname;
-  await page
-    .context()
-    .addCookies([{ name: 'ruya_refresh', value: refreshToken, domain, path: '/api/auth', httpOnly: true }]);
-  await page.goto(`${server.url}/api/health`);
-  await page.evaluate((id) => localStorage.setItem('user', JSON.stringify(id)), userId);
+  await plantSession(page, server.url, user);
   await page.goto(server.url);
   await expect(page.getByRole('button', { name: 'Rüyanı yaz' })).toBeVisible();
 }
