@@ -9,7 +9,7 @@ async function pick(page: Page, picker: string, sign: string) {
   await page.getByRole('dialog').getByRole('radio', { name: sign }).click();
 }
 
-test('acceptance 8: compatibility', async ({ page, user }) => {
+test('8. Compatibility', async ({ page, user }) => {
   await openTab(page, 'Burç ve Kart');
   await page.getByTestId('compatibility').click();
   await expect(button(page, 'Senin burcun: Balık')).toBeVisible();

@@ -38,7 +38,7 @@ async function register(user: Client, token = `ExponentPushToken[${randomUUID()}
 }
 const subscriber = (birthDate = '1995-12-01') => app.guest.signUp({ notifyDaily: true, birthDate });
 
-test('acceptance 12: morning notification', async () => {
+test('12. Morning notification', async () => {
   const user = await subscriber();
   const token = await register(user);
   const unwilling = await register(await app.guest.signUp({ notifyDaily: false }));
