@@ -4,7 +4,7 @@ import type { Db } from '../../db/database';
 import type { Queue } from '../../db/queue';
 import type { Log } from '../../log';
 import type { MediaStore } from '../../services/media-store';
-import type { WaitingRoom } from '../waiting/waiting-room';
+import { entriesOf } from '../waiting/line';
 import { dreamImages } from './tables';
 
 /** Runs a transaction that deletes rows of hers, and then removes the files of the pictures that went with them. */
@@ -14,14 +14,13 @@ interface Deps {
   db: Db;
   queue: Queue;
   changes: Changes;
-  room: WaitingRoom;
   media: MediaStore;
   log: Log;
 }
 
 const STUBBORN = { retryLimit: 20, retryBackoff: true, retryDelayMax: 86_400 };
 
-export function createErasure({ db, queue, changes, room, media, log }: Deps): Erase {
+export function createErasure({ db, queue, changes, media, log }: Deps): Erase {
   const hers = (userId: string): ReturnType<typeof eq> => eq(dreamImages.userId, userId);
 
   /** Files are listed first: a row is older than its files, so a picture that is being made is never taken. */
@@ -42,7 +41,7 @@ export function createErasure({ db, queue, changes, room, media, log }: Deps): E
         .select({ id: dreamImages.id })
         .from(dreamImages)
         .where(and(hers(userId), eq(dreamImages.status, 'pending')));
-      const texts = await room.line.entriesOf(tx, userId);
+      const texts = await entriesOf(tx, userId);
       await deleteRows(tx);
       // Each job under way looks whether its record is still there, and stops if it is not.
       for (const { id } of [...drawings, ...texts]) await changes.announce(tx, id);

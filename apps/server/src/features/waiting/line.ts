@@ -14,6 +14,9 @@ export interface Entry {
   revision: number;
 }
 
+export const entriesOf = (db: Db, userId: string): Promise<Entry[]> =>
+  db.select().from(line).where(eq(line.userId, userId));
+
 /** Tells people where they stand in the model's queue. The order itself is the queue's. */
 export class Line {
   constructor(private readonly clock: Clock) {}
@@ -35,10 +38,6 @@ export class Line {
     const took = Math.min(Math.max((movedAt.getTime() - since) / 1000, 0), PACE.slowest);
     const next = { movedAt, seconds: pace ? pace.seconds + WEIGHT * (took - pace.seconds) : took };
     await db.insert(linePace).values(next).onConflictDoUpdate({ target: linePace.id, set: next });
-  }
-
-  entriesOf(db: Db, userId: string): Promise<Entry[]> {
-    return db.select().from(line).where(eq(line.userId, userId));
   }
 
   async placeOf(db: Db, id: string): Promise<PlaceInLine | undefined> {

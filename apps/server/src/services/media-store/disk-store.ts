@@ -1,7 +1,7 @@
 import { mkdir, open, readdir, readFile, rename, rm, rmdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { imageSizeSchema, type ImageSize } from '@ruya/core';
-import type { MediaStore, PictureKey } from './media-store';
+import type { MediaStore, PictureFiles, PictureKey } from './media-store';
 
 /** Under `DATA_DIR`. */
 export const MEDIA_FOLDER = 'dreams';
@@ -44,19 +44,22 @@ export function diskStore(dataDir: string): MediaStore {
     await rmdir(folderOf(userId)).catch(ignoring('ENOENT', 'ENOTEMPTY'));
   }
 
+  async function write(key: PictureKey, files: PictureFiles): Promise<string> {
+    const folder = folderOf(key.userId);
+    const isNew = await mkdir(folder, { recursive: true, mode: 0o700 });
+    try {
+      for (const size of imageSizeSchema.options) await writeWhole(fileOf(key, size), files[size]);
+      await Promise.all((isNew ? [folder, dirname(folder), dataDir] : [folder]).map(flushFolder));
+    } catch (error) {
+      await remove(key.userId, [key.id]);
+      throw error;
+    }
+    return pathOf(key, 'full');
+  }
+
   return {
-    async write(key, files) {
-      const folder = folderOf(key.userId);
-      const isNew = await mkdir(folder, { recursive: true, mode: 0o700 });
-      try {
-        for (const size of imageSizeSchema.options) await writeWhole(fileOf(key, size), files[size]);
-        await Promise.all((isNew ? [folder, dirname(folder), dataDir] : [folder]).map(flushFolder));
-      } catch (error) {
-        await remove(key.userId, [key.id]);
-        throw error;
-      }
-      return pathOf(key, 'full');
-    },
+    // A deletion of hers may take the folder away in the moment that it is still empty.
+    write: async (key, files) => (await write(key, files).catch(ignoring('ENOENT'))) ?? write(key, files),
     read: (key, size) => readFile(fileOf(key, size)).catch(ignoring('ENOENT')),
     async list(userId) {
       const names = (await readdir(folderOf(userId)).catch(ignoring('ENOENT'))) ?? [];
