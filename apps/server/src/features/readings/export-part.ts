@@ -1,7 +1,7 @@
 import { formatDate, readingSchema, SPREAD_NAMES, type Reading } from '@ruya/core';
 import { byline, entry, passage } from '../export/markup';
 import { inBatches, type Part } from '../export/part';
-import { toReading } from './routes';
+import { toReading } from './history';
 import { readings } from './tables';
 
 export const readingsPart: Part<Reading> = {

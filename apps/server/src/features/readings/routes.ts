@@ -6,34 +6,11 @@ import {
   readingSchema,
   retrySchema,
   waitQuerySchema,
-  type Reading,
-  type ReadingListQuery,
-  type ReadingPage,
 } from '@ruya/core';
-import type { Db } from '../../db/database';
-import { newestFirst } from '../../http/paging';
 import type { Routes } from '../../http/routes';
 import { textLane } from '../waiting/writers';
 import { deal, type DealerDeps } from './dealer';
-import { readings, type ReadingRow } from './tables';
-
-export const toReading = (row: ReadingRow): Reading => ({ ...row, createdAt: row.createdAt.toISOString() });
-
-const pager = newestFirst<ReadingRow>(
-  readings,
-  [readings.readingDate, readings.createdAt, readings.id],
-  (row) => [row.readingDate, row.createdAt, row.id],
-  { kindColumn: readings.spread, unread: readings.composed },
-);
-
-async function history(
-  db: Db,
-  userId: string,
-  { spread, cursor, limit }: ReadingListQuery,
-): Promise<ReadingPage> {
-  const { items, nextCursor } = await pager.read(db, userId, { kind: spread, cursor, limit });
-  return { items: items.map(toReading), nextCursor };
-}
+import { readingHistory, toReading } from './history';
 
 export function readingRoutes(deps: DealerDeps): Routes {
   const { db, models, awaited } = deps;
@@ -50,7 +27,7 @@ export function readingRoutes(deps: DealerDeps): Routes {
     api.get(
       '/readings',
       { schema: { querystring: readingListQuerySchema, response: { 200: readingPageSchema } } },
-      ({ caller, query }) => history(db, caller.userId, query),
+      ({ caller, query }) => readingHistory(db, caller.userId, query),
     );
 
     api.get(
