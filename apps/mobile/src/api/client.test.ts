@@ -74,3 +74,13 @@ test('a phone takes no cookie, so the refresh token is only in the keychain', as
   await send({ method: 'POST', path: '/auth/refresh', reply: noReply });
   expect(fetch.mock.lastCall[1].credentials).toBe('omit');
 });
+
+test('a reply that is cut off after its headers ends as a lost connection', async () => {
+  jest.useFakeTimers();
+  globalThis.fetch = async () => ({ status: 200, text: () => new Promise(() => undefined) });
+  const failed = jest.fn();
+  send({ method: 'GET', path: '/health', reply: noReply }).catch(failed);
+  await jest.advanceTimersByTimeAsync(30_000);
+  jest.useRealTimers();
+  expect(failed).toHaveBeenCalledWith(expect.objectContaining({ kind: 'offline' }));
+});

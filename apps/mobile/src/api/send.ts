@@ -1,8 +1,7 @@
 import { errorSchema } from '@ruya/core';
 import { onlineManager } from '@tanstack/react-query';
 import * as z from 'zod';
-import { SERVER_ADDRESS } from '@/device/server-address';
-import { COOKIES } from '@/device/token-vault';
+import { COOKIES, SERVER_ADDRESS } from '@/device/server-address';
 import { ApiFailure } from './failure';
 
 /** Longer than the 20 s for which the server may hold a `?wait=true` reply. */
@@ -18,11 +17,14 @@ export interface Request<T> {
   body?: unknown;
 }
 
-async function exchange(request: Request<unknown>, token?: string): Promise<[status: number, text: string]> {
+type Answer = [status: number, text: string];
+
+async function exchange(request: Request<unknown>, token?: string): Promise<Answer> {
   const timeout = new AbortController();
+  const timedOut = new Promise<never>((_, reject) => timeout.signal.addEventListener('abort', reject));
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
   try {
-    const response = await fetch(`${SERVER_ADDRESS}/api${request.path}`, {
+    const replied = fetch(`${SERVER_ADDRESS}/api${request.path}`, {
       method: request.method,
       headers: {
         ...(request.body !== undefined && { 'content-type': 'application/json' }),
@@ -31,10 +33,11 @@ async function exchange(request: Request<unknown>, token?: string): Promise<[sta
       body: JSON.stringify(request.body),
       credentials: COOKIES,
       signal: timeout.signal,
-    });
-    const text = await response.text();
+    }).then(async (response): Promise<Answer> => [response.status, await response.text()]);
+    // On an iPhone the text of a reply that is cut off never settles, not even when it is aborted.
+    const answer = await Promise.race([replied, timedOut]);
     onlineManager.setOnline(true);
-    return [response.status, text];
+    return answer;
   } catch {
     onlineManager.setOnline(false);
     throw new ApiFailure('offline');

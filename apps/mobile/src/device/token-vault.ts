@@ -11,6 +11,3 @@ export const tokenVault = vault('refresh-token');
 
 /** The tokens of sessions that she left offline, until the server has ended them. */
 export const leftTokens = vault('left-tokens');
-
-/** The phone's cookie jar would hold a second copy of the refresh token, outside the keychain. */
-export const COOKIES: RequestCredentials = 'omit';

@@ -8,5 +8,3 @@ export const tokenVault: TokenVault = {
 };
 
 export const leftTokens = tokenVault;
-
-export const COOKIES: RequestCredentials = 'same-origin';

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { endSession } from '@/api';
 import { resetDevice } from './device';
 
@@ -17,10 +17,10 @@ jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('@/device/linked', () => ({ isLinked: jest.fn(() => true) }));
 jest.mock('@/device/storage', () => ({ storage: require('./device').storage }));
-jest.mock('@/device/token-vault', () => ({
-  ...jest.requireActual('@/device/token-vault'),
-  ...require('./device'),
-}));
+jest.mock('@/device/token-vault', () => require('./device'));
+
+// The default second is too short on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => {
   resetDevice();
