@@ -43,7 +43,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
-      <View style={[fieldStyles.well, focused && fieldStyles.focused, !!error && fieldStyles.invalid]}>
+      <View style={[styles.well, focused && styles.focused, !!error && styles.invalid]}>
         {icon && <Icon name={icon} tone="faint" size={20} />}
         <TextInput
           aria-label={label}
@@ -51,7 +51,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           selectionColor={colors.gold}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
-          style={[fieldStyles.input, input.multiline && fieldStyles.multiline, style]}
+          style={[styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -62,7 +62,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           }}
           {...input}
         />
-        {trailing && <View style={fieldStyles.trailing}>{trailing}</View>}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </Field>
   );
@@ -125,7 +125,7 @@ export function bound(
   };
 }
 
-export const fieldStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   well: {
     minHeight: 52,
     flexDirection: 'row',

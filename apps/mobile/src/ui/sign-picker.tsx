@@ -1,8 +1,7 @@
 import { type Sign, SIGNS, ZODIAC } from '@ruya/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Field, fieldStyles } from './field';
-import { Icon, SignGlyph } from './icon';
+import { SignGlyph } from './icon';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
@@ -12,7 +11,6 @@ interface SignPickerProps {
   label: string;
   value: Sign | null;
   onChange: (sign: Sign) => void;
-  hint?: string;
 }
 
 export function SignGrid({ label, value, onChange }: SignPickerProps): ReactNode {
@@ -51,24 +49,6 @@ export function SignSheet({
   );
 }
 
-/** A field that shows the sign, and opens the twelve in a sheet. */
-export function SignPicker({ label, value, onChange, hint }: SignPickerProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const name = value ? ZODIAC[value].name : 'Burç seç';
-  return (
-    <Field label={label} hint={hint}>
-      <Touchable aria-label={`${label}: ${name}`} onPress={() => setOpen(true)} style={fieldStyles.well}>
-        {value && <SignGlyph sign={value} size={24} />}
-        <Text variant="reading" tone={value ? 'text' : 'faint'} style={styles.name}>
-          {name}
-        </Text>
-        <Icon name="down" size={18} tone="muted" />
-      </Touchable>
-      {open && <SignSheet label={label} value={value} onChange={onChange} onClose={() => setOpen(false)} />}
-    </Field>
-  );
-}
-
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   sign: {
@@ -83,5 +63,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   chosen: { borderColor: colors.gold, backgroundColor: colors.raised },
-  name: { flex: 1 },
 });
