@@ -15,16 +15,24 @@ function hiddenHeight(): number {
   return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
 }
 
-/** A browser has no text size of the phone's kind. This doubles all text, within the caps that the app sets. */
+interface Fiber {
+  memoizedProps?: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
+  return?: Fiber;
+}
+
+/** A browser has no text size of the phone's kind. This doubles all text, within the cap that its React element sets. */
 function enlargeText(): void {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')]
-    .filter((text) => !text.closest('[aria-hidden=true]'))
-    .map((text) => {
-      const { fontSize, lineHeight } = getComputedStyle(text);
-      return { text, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
-    });
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
+  ].map((text) => {
+    const { fontSize, lineHeight } = getComputedStyle(text);
+    return { text, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
+  });
   for (const { text, size, line } of texts) {
-    const scale = text.closest('[data-testid=tab-bar]') ? 1.15 : text.closest('h1') ? 1.5 : 2;
+    let fiber: Fiber | undefined = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    const { allowFontScaling = true, maxFontSizeMultiplier = 2 } = fiber?.memoizedProps ?? {};
+    const scale = allowFontScaling ? maxFontSizeMultiplier : 1;
     Object.assign(text.style, { fontSize: `${size * scale}px`, lineHeight: `${line * scale}px` });
   }
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { chromium, type Page, type Route } from '@playwright/test';
 import { turkeyDay } from '@ruya/core';
 import pLimit from 'p-limit';
-import { type Client, newEmail, PASSWORD } from '../../apps/server/src/testing/client';
+import { type Client, newEmail, PASSWORD, PROFILE } from '../../apps/server/src/testing/client';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
 import { CHROMIUM } from '../support/chromium';
 import { plantSession } from '../support/session';
@@ -18,7 +18,11 @@ assert.ok(folder, 'Name the folder for the screenshots');
 const test = await startTestServer({ WEB_DIR: process.env.WEB_DIR });
 const { url } = test.server;
 const browser = await chromium.launch({ executablePath: CHROMIUM });
-const her = await test.guest.signUp({ displayName: 'Işıl' });
+const enter = async (path: string, email: string): Promise<Client> =>
+  test.guest.as((await test.guest.post(path, { email, password: PASSWORD })).body);
+const EMAIL = 'isil@example.test';
+const her = await enter('/auth/sign-up', EMAIL);
+await her.put('/me', { ...PROFILE, displayName: 'Işıl' });
 const month = await liveAMonth(her, async (day) => {
   const now = new Date();
   test.setTime(
@@ -29,9 +33,7 @@ const month = await liveAMonth(her, async (day) => {
   );
   await her.refresh();
 });
-const enter = async (path: string, email: string): Promise<Client> =>
-  test.guest.as((await test.guest.post(path, { email, password: PASSWORD })).body);
-const asHer = (): Promise<Client> => enter('/auth/sign-in', her.email);
+const asHer = (): Promise<Client> => enter('/auth/sign-in', EMAIL);
 
 type Opening = (page: Page, stop: Stop) => Promise<void>;
 
@@ -40,6 +42,10 @@ const whenRequests =
   (fate: (route: Route) => unknown): Opening =>
   async (page, stop) => {
     await page.unrouteAll();
+    await page.goto('/api/health');
+    await page.evaluate(
+      `Object.keys(localStorage).forEach((key) => key === 'user' || localStorage.removeItem(key))`,
+    );
     await page.route(/\/api\/(?!auth|me$)/, fate);
     await visit(page, stop, false);
     await page.waitForTimeout(1500);
@@ -87,6 +93,7 @@ await pLimit(3).map(TOURS, async ([state, who, stops, open = visit]) => {
   const page = await browser.newPage({
     baseURL: url,
     viewport: { width: 390, height: 844 },
+    deviceScaleFactor: Number(process.env.SCALE ?? 1),
     locale: 'tr-TR',
     reducedMotion: 'reduce',
     serviceWorkers: 'block',

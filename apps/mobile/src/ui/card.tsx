@@ -24,38 +24,6 @@ export function Card({ gilded, style, children, ...props }: CardProps): ReactNod
   );
 }
 
-interface MenuRowProps {
-  icon: IconName;
-  label: string;
-  hint?: string;
-  danger?: boolean;
-  onPress: () => void;
-}
-
-/** A row that leads somewhere. Several stand together in one `Card`. */
-export function MenuRow({ icon, label, hint, danger, onPress }: MenuRowProps): ReactNode {
-  return (
-    <Touchable onPress={onPress} style={styles.menuRow}>
-      <Row>
-        <View style={[styles.badge, danger && styles.dangerBadge]}>
-          <Icon name={icon} tone={danger ? 'danger' : 'gold'} size={20} />
-        </View>
-        <View style={styles.words}>
-          <Text variant="strong" tone={danger ? 'danger' : 'text'}>
-            {label}
-          </Text>
-          {hint && (
-            <Text variant="caption" tone="muted">
-              {hint}
-            </Text>
-          )}
-        </View>
-        <Icon name="forward" tone="faint" size={16} />
-      </Row>
-    </Touchable>
-  );
-}
-
 interface SectionProps {
   title: string;
   icon?: IconName;
@@ -74,7 +42,7 @@ export function Section({ title, icon, action, children }: SectionProps): ReactN
           {title}
         </Text>
         <View style={styles.rule} />
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </Row>
       {children}
     </Column>
@@ -100,10 +68,8 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     pointerEvents: 'none',
   },
-  menuRow: { justifyContent: 'center' },
-  badge: { padding: 9, borderRadius: radius.round, backgroundColor: colors.goldWash },
-  dangerBadge: { backgroundColor: colors.dangerWash },
-  words: { flex: 1 },
   heading: { flexShrink: 1 },
+  // A quiet button's words end where the cards do.
+  action: { marginRight: -space.md },
   rule: { flex: 1, height: 1, marginLeft: space.xs, marginTop: space.xs, backgroundColor: colors.line },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { COLUMN, GUTTER, space } from './tokens';
 
 interface GroupProps extends ViewProps {
@@ -17,6 +17,11 @@ export function Column({ gap = 'md', center, grow, style, ...props }: GroupProps
 
 export function Row({ wrap, center, style, ...props }: GroupProps & { wrap?: boolean }): ReactNode {
   return <Column style={[styles.row, wrap && styles.wrap, center && styles.middle, style]} {...props} />;
+}
+
+/** Whether the phone's text is so large that what stood side by side should stack. */
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.2;
 }
 
 const styles = StyleSheet.create({

@@ -42,7 +42,14 @@ export function MonthCalendar({ month, lastMonth, onMonthChange, renderDay }: Mo
       </Row>
       <View style={styles.grid}>
         {WEEKDAYS.map((name) => (
-          <Text key={name} variant="caption" tone="faint" center style={styles.weekday}>
+          <Text
+            key={name}
+            variant="caption"
+            tone="faint"
+            center
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
             {name}
           </Text>
         ))}

@@ -49,8 +49,14 @@ export function OfflineBadge(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 14, borderRadius: radius.md, backgroundColor: colors.goldWash },
-  danger: { backgroundColor: colors.dangerWash },
+  notice: {
+    padding: 14,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+  danger: { borderColor: colors.dangerWash, backgroundColor: colors.dangerWash },
   top: { alignItems: 'flex-start' },
   offline: { paddingVertical: space.xs, backgroundColor: colors.well },
 });

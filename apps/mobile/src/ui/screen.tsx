@@ -36,7 +36,13 @@ function TopBar({ title, back, actions }: Pick<ScreenProps, 'title' | 'back' | '
     <Row gap="xs" style={[pageStyle, back ? styles.backBar : styles.tabBar]}>
       {typeof back === 'function' && <OwnBack onBack={back} />}
       {back && <IconButton icon="back" label="Geri" onPress={back === true ? goBack : back} />}
-      <Column grow>{title && <Text variant={back ? 'heading' : 'title'}>{title}</Text>}</Column>
+      <Column grow>
+        {title && (
+          <Text variant={back ? 'heading' : 'title'} aria-level={1} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+        )}
+      </Column>
       {actions}
     </Row>
   );
@@ -46,18 +52,25 @@ function TopBar({ title, back, actions }: Pick<ScreenProps, 'title' | 'back' | '
 export function Screen({ footer, scroll = true, children, ...bar }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const online = useOnline();
+  const [scrolled, setScrolled] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <NightSky />
       {!online && <OfflineBadge />}
-      {(bar.title || bar.back) && <TopBar {...bar} />}
+      {(bar.title || bar.back) && (
+        <View style={[styles.top, scrolled && styles.ruled]}>
+          <TopBar {...bar} />
+        </View>
+      )}
       {scroll ? (
         <KeyboardAwareScrollView
           // In a browser, a page of plain text can then be scrolled by keyboard.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           bottomOffset={footerHeight + space.xl}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.md)}
           contentContainerStyle={styles.filled}
         >
           <Column
@@ -90,6 +103,9 @@ export function Screen({ footer, scroll = true, children, ...bar }: ScreenProps)
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.night },
+  top: { borderBottomWidth: 1, borderColor: 'transparent' },
+  // The page slides away under a line, not into thin air.
+  ruled: { borderColor: colors.line },
   backBar: { minHeight: 56, paddingLeft: 6, paddingRight: space.sm },
   tabBar: { minHeight: 68, paddingTop: space.md, paddingRight: space.sm },
   filled: { flexGrow: 1 },

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { failureOf } from '@/api/failure';
 import { Medallion } from './art/ornament';
 import { Button } from './button';
@@ -20,11 +21,13 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon = 'moon', art, children }: EmptyStateProps): ReactNode {
+  // On a short phone the way on must stay in sight.
+  const size = useWindowDimensions().height < 700 ? 104 : 148;
   return (
     <Column center style={styles.state}>
       {art ?? (
-        <Medallion>
-          <Icon name={icon} size={44} />
+        <Medallion size={size}>
+          <Icon name={icon} size={size * 0.3} />
         </Medallion>
       )}
       <Text variant="heading" center>
@@ -58,7 +61,9 @@ export function LoadingState({ label = 'Yükleniyor' }: { label?: string }): Rea
 
 /** A failed load: offline, or the server's reason. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const { kind, message, canRetry } = failureOf(error);
+  const { kind, status, message, canRetry } = failureOf(error);
+  // A load is malformed only when its address is, and the server's word for that means nothing to her.
+  const reason = status === 400 ? 'Bağlantı eskimiş ya da eksik kopyalanmış olabilir.' : message;
   const words =
     kind === 'offline'
       ? ({
@@ -66,10 +71,14 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
           title: 'Bağlantı yok',
           message: 'İnternete bağlanınca burası kendiliğinden açılır.',
         } as const)
-      : ({ icon: 'eyeClosed', title: 'Burayı açamadık', message } as const);
+      : ({ icon: 'eyeClosed', title: 'Burayı açamadık', message: reason } as const);
   return (
     <EmptyState {...words}>
-      {canRetry && <Button variant="outline" icon="retry" label="Tekrar dene" onPress={() => onRetry()} />}
+      {canRetry ? (
+        <Button variant="outline" icon="retry" label="Tekrar dene" onPress={() => onRetry()} />
+      ) : (
+        <Button variant="outline" label="Ana sayfaya dön" onPress={() => router.dismissTo('/')} />
+      )}
     </EmptyState>
   );
 }
@@ -87,6 +96,6 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.lg },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 280 },
   actions: { marginTop: space.sm, minWidth: 220, maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
+import { RowWords } from './menu';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
 import { Touchable } from './touchable';
@@ -8,6 +9,7 @@ import { Touchable } from './touchable';
 interface ToggleProps {
   label: string;
   hint?: string;
+  icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
   /** A `checkbox` gives consent; a `switch` turns something on. */
@@ -15,7 +17,15 @@ interface ToggleProps {
   disabled?: boolean;
 }
 
-export function Toggle({ label, hint, value, onChange, role = 'switch', disabled }: ToggleProps): ReactNode {
+export function Toggle({
+  label,
+  hint,
+  icon,
+  value,
+  onChange,
+  role = 'switch',
+  disabled,
+}: ToggleProps): ReactNode {
   return (
     <Touchable
       role={role}
@@ -29,14 +39,18 @@ export function Toggle({ label, hint, value, onChange, role = 'switch', disabled
           {value && <Icon name="check" tone="onGold" size={18} />}
         </View>
       )}
-      <View style={styles.words}>
-        <Text variant={role === 'switch' ? 'strong' : 'body'}>{label}</Text>
-        {hint && (
-          <Text variant="caption" tone="muted">
-            {hint}
-          </Text>
-        )}
-      </View>
+      {role === 'switch' ? (
+        <RowWords icon={icon} label={label} hint={hint} />
+      ) : (
+        <View style={styles.words}>
+          <Text>{label}</Text>
+          {hint && (
+            <Text variant="caption" tone="muted">
+              {hint}
+            </Text>
+          )}
+        </View>
+      )}
       {role === 'switch' && (
         <View style={[styles.track, value && styles.on, value && styles.slid]}>
           <View style={[styles.knob, value && styles.darkKnob]}>

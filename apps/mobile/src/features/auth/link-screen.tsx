@@ -22,7 +22,11 @@ export function LinkScreen(): ReactNode {
           message="E-postadaki bağlantıya yeniden dokun ya da yenisini iste."
         />
       )}
-      <Button variant="quiet" label="Yeni bağlantı iste" onPress={() => router.replace('/sign-in')} />
+      <Button
+        variant={token ? 'quiet' : 'gold'}
+        label="Yeni bağlantı iste"
+        onPress={() => router.replace('/sign-in')}
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import { api, noReply } from '@/api';
 import { bound, Button, EmptyState, FailureNotice, goBack, PasswordField, Screen } from '@/ui';
+import { AuthHeading } from './auth-parts';
 import { useAccount } from './requests';
 
 export function PasswordScreen(): ReactNode {
@@ -38,7 +39,8 @@ export function PasswordScreen(): ReactNode {
   }
 
   return (
-    <Screen back title="Şifreni değiştir">
+    <Screen back>
+      <AuthHeading icon="key" title="Şifreni değiştir" message="Defterinin anahtarı yalnızca sende olsun." />
       <form.Field name="currentPassword">
         {(field) => <PasswordField label="Şimdiki şifre" autoComplete="current-password" {...bound(field)} />}
       </form.Field>

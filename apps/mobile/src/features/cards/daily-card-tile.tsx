@@ -11,7 +11,7 @@ export function DailyCardTile(): ReactNode {
   return (
     <Card testID="daily-card" onPress={() => router.push('/cards/daily')}>
       <Row gap="lg">
-        <CardPicture cardId={card?.cardId} width={60} />
+        <CardPicture cardId={card?.cardId} width={84} />
         <Column grow gap="xs">
           <Label>{SPREAD_NAMES.daily}</Label>
           <Text variant="subheading">{card?.name ?? 'Kartın seni bekliyor'}</Text>

@@ -1,9 +1,9 @@
 import type { Compatibility, CompatibilityFactor } from '@ruya/core';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { countAction } from '@/features/ads';
 import { ShareStory } from '@/features/story';
-import { Card, colors, Column, Disclaimer, Label, radius, Rise, Row, Section, space, Text } from '@/ui';
+import { Card, Column, Disclaimer, Label, Meter, Rise, Row, Section, space, Text } from '@/ui';
 import { Gauge } from './gauge';
 import { PairStory } from './pair-story';
 
@@ -30,9 +30,7 @@ function FactorCard({ pair, factor }: { pair: Compatibility; factor: Compatibili
           </Text>
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${points}%` }]} />
-      </View>
+      <Meter parts={[{ share: points / 100 }]} />
       <Text>{pair[`${factor}Note`]}</Text>
     </Card>
   );
@@ -69,6 +67,4 @@ export function PairReading({ pair }: { pair: Compatibility }): ReactNode {
 
 const styles = StyleSheet.create({
   reading: { gap: space.xl },
-  track: { height: 3, borderRadius: radius.round, backgroundColor: colors.violet },
-  bar: { height: 3, borderRadius: radius.round, backgroundColor: colors.gold },
 });

@@ -1,7 +1,7 @@
 import { type Dream, formatDate, MONTH_NAMES, upperCase } from '@ruya/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { match } from 'ts-pattern';
 import { Cover } from '@/features/pictures/cover';
@@ -40,6 +40,8 @@ interface DreamRowProps {
 
 export const DreamRow = memo(function DreamRow({ dream, symbol, remark }: DreamRowProps): ReactNode {
   const marks = symbol ? dream.found.filter(({ id }) => id === symbol) : (dream.matches ?? []);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale > 340;
   const excerpt = excerptOf(dream.text, marks);
   const note = match(dream.status)
     .with('pending', () => 'Yorumlanıyor…')
@@ -79,7 +81,7 @@ export const DreamRow = memo(function DreamRow({ dream, symbol, remark }: DreamR
             </Text>
           )}
         </Column>
-        {dream.cover && <Cover image={dream.cover} />}
+        {dream.cover && hasRoom && <Cover image={dream.cover} />}
       </Row>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { type Dream, formatDate, WEEKDAY_NAMES, weekdayOf } from '@ruya/core';
+import type { Dream } from '@ruya/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -6,21 +6,9 @@ import { match } from 'ts-pattern';
 import { failureOf } from '@/api';
 import { Echoes, SimilarDreams } from '@/features/memory/memory';
 import { DreamPictures } from '@/features/pictures/dream-pictures';
-import {
-  Column,
-  ConfirmSheet,
-  CrisisHelp,
-  Disclaimer,
-  goBack,
-  IconButton,
-  Label,
-  Loaded,
-  Ornament,
-  Screen,
-  Text,
-} from '@/ui';
+import { ConfirmSheet, CrisisHelp, Disclaimer, goBack, IconButton, Loaded, Screen } from '@/ui';
+import { DreamHeading } from './dream-heading';
 import { DreamText } from './dream-text';
-import { titleOf } from './dream-title';
 import { FailedDream } from './failed-dream';
 import { FavoriteButton } from './favorite-button';
 import { Interpretation } from './interpretation';
@@ -29,37 +17,26 @@ import { deleteDream, useDream } from './queries';
 import { Reinterpret } from './reinterpret';
 
 function DreamPage({ dream }: { dream: Dream }): ReactNode {
+  const isRead = match(dream.status)
+    .with('ready', () => true)
+    .with('failed', () => Boolean(dream.summary))
+    .with('pending', 'blocked', () => false)
+    .exhaustive();
   return (
     <>
       {dream.status === 'blocked' && <CrisisHelp />}
-      <Column center gap="sm">
-        <Label
-          center
-        >{`${formatDate(dream.dreamDate)} · ${WEEKDAY_NAMES[weekdayOf(dream.dreamDate)]}`}</Label>
-        <Text variant="title" center style={{ maxWidth: '100%' }}>
-          {titleOf(dream)}
-        </Text>
-        <Ornament />
-      </Column>
+      <DreamHeading dream={dream} />
       <DreamText dream={dream} />
-      <Echoes dream={dream} />
       {dream.status === 'ready' && dream.outdated && <Reinterpret dream={dream} />}
       {dream.status === 'failed' &&
         (dream.errorCode ? <FailedDream dream={dream} /> : <Reinterpret dream={dream} />)}
       {/* The wait stands where the next section will appear. */}
       {dream.status === 'pending' && !dream.summary && <Interpreting dream={dream} />}
       {(dream.status === 'pending' || dream.summary) && <Interpretation dream={dream} />}
+      {dream.status === 'pending' && dream.summary && <Interpreting dream={dream} />}
+      {isRead && <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />}
       <DreamPictures dream={dream} />
-      {match(dream.status)
-        .with('pending', () => dream.summary && <Interpreting dream={dream} />)
-        .with(
-          'failed',
-          () =>
-            dream.summary && <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />,
-        )
-        .with('blocked', () => null)
-        .with('ready', () => <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />)
-        .exhaustive()}
+      <Echoes dream={dream} />
       {dream.status !== 'pending' && <SimilarDreams dream={dream} />}
     </>
   );

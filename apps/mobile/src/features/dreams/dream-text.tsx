@@ -2,7 +2,7 @@ import type { Dream } from '@ruya/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, colors, fonts, space, Text } from '@/ui';
+import { Button, Card, colors, space, Text } from '@/ui';
 import { passagesOf } from './passages';
 
 /** A longer dream is folded, so that its reading isn't screens away. */
@@ -48,7 +48,6 @@ export function DreamText({ dream }: { dream: Dream }): ReactNode {
 const styles = StyleSheet.create({
   folded: { gap: 0, paddingBottom: space.xs },
   symbol: {
-    fontFamily: fonts.bold,
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',
     textDecorationColor: colors.gold,

@@ -27,7 +27,7 @@ export function HoroscopeSection(): ReactNode {
           <Text tone="muted" center numberOfLines={3}>
             {text}
           </Text>
-          <Text variant="strong" tone="gold">
+          <Text variant="strong" tone="gold" center>
             Günün yorumunu oku
           </Text>
         </Column>

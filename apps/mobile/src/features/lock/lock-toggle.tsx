@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useProfile } from '@/api';
 import { lock } from '@/device/lock';
-import { Card, Notice, Toggle } from '@/ui';
+import { Notice, Toggle } from '@/ui';
 import { keptLockKey, useLockKey } from './lock-key';
 
 const HINT = `Her dönüşünde parmak izin, yüzün ya da cihazının şifresi sorulur.${Platform.select({
@@ -26,8 +26,9 @@ export function LockToggle(): ReactNode {
   const usable = on || available;
   if (!usable && Platform.OS === 'web') return null;
   return (
-    <Card>
+    <>
       <Toggle
+        icon="lock"
         label="Defteri kilitle"
         hint={available === false ? 'Önce telefonunun ayarlarından bir ekran kilidi kur.' : HINT}
         value={on}
@@ -35,6 +36,6 @@ export function LockToggle(): ReactNode {
         onChange={(wanted) => (wanted ? turningOn.mutate() : keptLockKey(userId).remove())}
       />
       {turningOn.isError && <Notice message="Kilit kurulamadı. İstersen bir daha dene." />}
-    </Card>
+    </>
   );
 }

@@ -13,23 +13,25 @@ export function Echoes({ dream }: { dream: Dream }): ReactNode {
   const echoes = useMemory(dream)?.echoes ?? [];
   if (echoes.length === 0) return null;
   return (
-    <Rise style={styles.margin}>
-      {echoes.map((echo) => (
-        <Touchable key={echo.id} role="link" onPress={() => openSelection({ symbol: echo.id })}>
-          <Row>
-            <Column grow gap="xs">
-              <Text variant="quote" tone="goldLight" style={styles.sentence}>
-                {echoSentence(echo, dream.dreamDate, today)}
-              </Text>
-              <Text variant="caption" tone="muted">
-                {`Bir önceki: ${formatDate(echo.lastSeen)}`}
-              </Text>
-            </Column>
-            <Icon name="forward" size={16} tone="faint" />
-          </Row>
-        </Touchable>
-      ))}
-    </Rise>
+    <Section title="Tanıdık izler" icon="constellation">
+      <Rise style={styles.margin}>
+        {echoes.map((echo) => (
+          <Touchable key={echo.id} role="link" onPress={() => openSelection({ symbol: echo.id })}>
+            <Row>
+              <Column grow gap="xs">
+                <Text variant="quote" tone="goldLight" style={styles.sentence}>
+                  {echoSentence(echo, dream.dreamDate, today)}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {`Bir önceki: ${formatDate(echo.lastSeen)}`}
+                </Text>
+              </Column>
+              <Icon name="forward" size={16} tone="faint" />
+            </Row>
+          </Touchable>
+        ))}
+      </Rise>
+    </Section>
   );
 }
 

@@ -2,7 +2,7 @@ import { type Mood, MOOD_NAMES, MOODS } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { nudge } from '@/device/haptics';
-import { colors, fonts, MoodEmblem, radius, space, Text, Touchable } from '@/ui';
+import { colors, fonts, MoodEmblem, radius, space, Text, Touchable, useLargeText } from '@/ui';
 
 interface MoodGridProps {
   size: number;
@@ -12,7 +12,8 @@ interface MoodGridProps {
 }
 
 export function MoodGrid({ size, value, onPick }: MoodGridProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const largeText = useLargeText();
   const isChoice = value !== undefined;
   return (
     <View
@@ -25,7 +26,7 @@ export function MoodGrid({ size, value, onPick }: MoodGridProps): ReactNode {
           key={mood}
           role={isChoice ? 'radio' : 'button'}
           aria-checked={isChoice ? mood === value : undefined}
-          style={[styles.mood, { width: fontScale > 1.2 ? '50%' : '25%' }, mood === value && styles.chosen]}
+          style={[styles.mood, { width: largeText ? '50%' : '25%' }, mood === value && styles.chosen]}
           onPress={() => {
             nudge();
             onPick(mood);

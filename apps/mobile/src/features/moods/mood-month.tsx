@@ -27,7 +27,7 @@ function Day({ date, moods, selected, onPress }: DayProps): ReactNode {
   const last = moods.at(-1);
   const isToday = date === useToday();
   const number = (
-    <Text variant="caption" tone={isToday ? 'gold' : last ? 'text' : 'faint'}>
+    <Text variant="caption" tone={isToday ? 'gold' : last ? 'text' : 'faint'} maxFontSizeMultiplier={1.3}>
       {Number(date.slice(8))}
     </Text>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { match, P } from 'ts-pattern';
-import { Button, Notice } from '@/ui';
+import { Button, Notice, Text } from '@/ui';
 import { usePushState } from './push-state';
 
 /** Under the switch on Profile: why the notification can't reach this device. */
@@ -17,10 +17,9 @@ export function PushHint(): ReactNode {
       </Notice>
     ))
     .with('unavailable', () => (
-      <Notice
-        icon="bell"
-        message="Bildirim yalnızca telefon uygulamasına gelir. Burada günün yorumu Ana Sayfa’da seni bekler."
-      />
+      <Text variant="caption" tone="faint">
+        Bildirim yalnızca telefon uygulamasına gelir. Burada günün yorumu Ana Sayfa’da seni bekler.
+      </Text>
     ))
     .with('unregistered', () => (
       <Notice

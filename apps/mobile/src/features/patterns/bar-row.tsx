@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, Column, Icon, radius, Row, space, Text, Touchable } from '@/ui';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Meter, Row, space, Text, Touchable } from '@/ui';
 
 interface BarRowProps {
   label: string;
@@ -25,11 +25,7 @@ export function BarRow({ label, figure, emblem, parts, onPress }: BarRowProps): 
           </Text>
           <Icon name="forward" size={12} tone="faint" />
         </Row>
-        <View style={styles.track}>
-          {parts.map(({ color, share }) => (
-            <View key={color} style={{ width: `${share * 100}%`, backgroundColor: color }} />
-          ))}
-        </View>
+        <Meter parts={parts} />
       </Column>
     </Touchable>
   );
@@ -38,11 +34,4 @@ export function BarRow({ label, figure, emblem, parts, onPress }: BarRowProps): 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   figure: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
-  track: {
-    flexDirection: 'row',
-    height: 7,
-    borderRadius: radius.round,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
 });

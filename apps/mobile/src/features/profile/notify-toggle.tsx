@@ -15,6 +15,7 @@ export function NotifyToggle(): ReactNode {
     <>
       <Toggle
         {...NOTIFY_WORDS}
+        icon="bell"
         value={save.isPending ? save.variables.notifyDaily : profile.notifyDaily}
         disabled={save.isPending}
         onChange={(notifyDaily) => save.mutate({ ...profile, notifyDaily })}

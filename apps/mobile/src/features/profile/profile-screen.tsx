@@ -9,7 +9,7 @@ import { LockToggle } from '@/features/lock/lock-toggle';
 import { PushHint } from '@/features/notifications/push-hint';
 import { ConsentRow } from '@/features/privacy/consent';
 import { PrivacySheet } from '@/features/privacy/notice';
-import { Card, Column, Label, MenuRow, Notice, Screen, Section, Sheet, space, Text, ZodiacWheel } from '@/ui';
+import { Column, Label, Menu, MenuRow, Notice, Screen, Sheet, space, Text, ZodiacWheel } from '@/ui';
 import { DeleteAccountSheet, DeleteArchiveSheet, SignOutSheet } from './leaving-sheets';
 import { NotifyToggle } from './notify-toggle';
 
@@ -31,7 +31,14 @@ export function ProfileScreen(): ReactNode {
         <Label center>{`${ZODIAC[profile.sign].name} · ${formatDate(profile.birthDate)}`}</Label>
       </Column>
 
-      <Card>
+      <Menu title="Tercihlerin">
+        <NotifyToggle />
+        <PushHint />
+        <LockToggle />
+        <AdRows />
+      </Menu>
+
+      <Menu title="Hesabın">
         <MenuRow
           icon="person"
           label="Profili düzenle"
@@ -40,31 +47,20 @@ export function ProfileScreen(): ReactNode {
         />
         <MenuRow icon="key" label="Şifreyi değiştir" onPress={() => router.push('/account/password')} />
         <MenuRow icon="leave" label="Çıkış yap" onPress={() => setOpen('sign-out')} />
-      </Card>
+      </Menu>
 
-      <Card>
-        <NotifyToggle />
-        <PushHint />
-      </Card>
-
-      <Section title="Gizlilik">
-        <LockToggle />
-        <Card>
-          <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
-          <MenuRow icon="lock" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />
-          <ConsentRow />
-          <ExportRow />
-          <AdRows />
-          <MenuRow
-            danger
-            icon="journal"
-            label="Rüya arşivini sil"
-            onPress={() => setOpen('delete-archive')}
-          />
-          <MenuRow danger icon="trash" label="Hesabı sil" onPress={() => setOpen('delete-account')} />
-        </Card>
+      <Menu title="Verilerin">
+        <ExportRow />
+        <ConsentRow />
+        <MenuRow danger icon="journal" label="Rüya arşivini sil" onPress={() => setOpen('delete-archive')} />
         {open === 'archive-deleted' && <Notice icon="check" message="Rüya arşivin silindi." />}
-      </Section>
+        <MenuRow danger icon="trash" label="Hesabı sil" onPress={() => setOpen('delete-account')} />
+      </Menu>
+
+      <Menu title="Rüya Defteri">
+        <MenuRow icon="info" label="Yorumlar hakkında" onPress={() => setOpen('disclaimer')} />
+        <MenuRow icon="book" label="Aydınlatma metni" onPress={() => setOpen('privacy')} />
+      </Menu>
 
       {open === 'disclaimer' && (
         <Sheet title="Yorumlar hakkında" onClose={close}>

@@ -17,7 +17,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const current = state.routes[state.index]?.name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" testID="tab-bar" style={styles.tabs}>
+      <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {
           const tone = name === current ? 'goldLight' : 'faint';
           return (

@@ -1,7 +1,6 @@
 import type { TestResult } from '@ruya/core';
 import type { ReactNode } from 'react';
-import { Column, Row, Section, Text } from '@/ui';
-import { Bar } from './bar';
+import { Column, Meter, Row, Section, Text } from '@/ui';
 
 const SHOWN = 5;
 
@@ -18,7 +17,7 @@ export function Blend({ blend }: Pick<TestResult, 'blend'>): ReactNode {
             </Column>
             <Text tone={at === 0 ? 'goldLight' : 'muted'}>{`%${percent}`}</Text>
           </Row>
-          <Bar percent={percent} />
+          <Meter parts={[{ share: percent / 100 }]} />
         </Column>
       ))}
     </Section>

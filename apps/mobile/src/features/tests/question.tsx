@@ -1,8 +1,7 @@
 import type { Test } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, Column, Icon, Label, radius, Rise, Row, space, Text, Touchable } from '@/ui';
-import { Bar } from './bar';
+import { colors, Column, Icon, Label, Meter, radius, Rise, Row, space, Text, Touchable } from '@/ui';
 
 export function Progress({ at, count }: { at: number; count: number }): ReactNode {
   const words = `Soru ${at + 1} / ${count}`;
@@ -17,7 +16,7 @@ export function Progress({ at, count }: { at: number; count: number }): ReactNod
       aria-valuenow={at + 1}
     >
       <Label>{words}</Label>
-      <Bar percent={(100 * (at + 1)) / count} />
+      <Meter parts={[{ share: (at + 1) / count }]} />
     </Column>
   );
 }
