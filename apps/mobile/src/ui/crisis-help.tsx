@@ -5,6 +5,7 @@ import { Linking, StyleSheet } from 'react-native';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Column } from './layout';
+import { Sheet } from './sheet';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
 import { Touchable } from './touchable';
@@ -53,6 +54,15 @@ export function CrisisHelp(): ReactNode {
 export function HelpForUnsendable({ text }: { text: string }): ReactNode {
   const paused = useSettled(text, WRITING_PAUSE_MS);
   return useMemo(() => hasCrisisWording(paused), [paused]) && <CrisisHelp />;
+}
+
+/** Over a page whose text she has just tried to send. */
+export function CrisisSheet({ onClose }: { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title="Bir dakika" onClose={onClose}>
+      <CrisisHelp />
+    </Sheet>
+  );
 }
 
 const styles = StyleSheet.create({

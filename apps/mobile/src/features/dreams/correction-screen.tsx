@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { failureOf } from '@/api';
 import { Dictation } from '@/features/dictation/dictation';
-import { Button, ConfirmSheet, CrisisHelp, FailureNotice, Loaded, Screen, Sheet, Text } from '@/ui';
+import { Button, ConfirmSheet, CrisisSheet, FailureNotice, Loaded, Screen, Text } from '@/ui';
 import { DreamDateField } from './dream-date-field';
 import { DreamTextField, DreamTitleField, TITLE_RULES } from './dream-fields';
 import { useDream, useDreamChange } from './queries';
@@ -92,11 +92,7 @@ function CorrectionForm({ dream }: { dream: Dream }): ReactNode {
           onClose={() => setSheet(null)}
         />
       )}
-      {sheet === 'help' && (
-        <Sheet title="Bir dakika" onClose={() => setSheet(null)}>
-          <CrisisHelp />
-        </Sheet>
-      )}
+      {sheet === 'help' && <CrisisSheet onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useProfile } from '@/api';
 import { Dictation } from '@/features/dictation/dictation';
-import { Button, CrisisHelp, Screen, Sheet, useToday } from '@/ui';
+import { Button, CrisisSheet, Screen, useToday } from '@/ui';
 import { type Draft, openDraft, saveDraft } from './draft';
 import { DreamDateField } from './dream-date-field';
 import { DreamTextField, DreamTitleField, TITLE_RULES } from './dream-fields';
@@ -82,11 +82,7 @@ export function NewDreamScreen(): ReactNode {
         {(field) => <DreamTitleField field={field} busy={busy} />}
       </form.Field>
       <form.Field name="id">{() => null}</form.Field>
-      {helping && (
-        <Sheet title="Bir dakika" onClose={() => setHelping(false)}>
-          <CrisisHelp />
-        </Sheet>
-      )}
+      {helping && <CrisisSheet onClose={() => setHelping(false)} />}
     </Screen>
   );
 }

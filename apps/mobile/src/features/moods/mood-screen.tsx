@@ -12,17 +12,7 @@ import { type ReactNode, useState } from 'react';
 import { api, failureOf, useProfile } from '@/api';
 import { countAction } from '@/features/ads';
 import { ConsentSheet } from '@/features/privacy/consent';
-import {
-  Button,
-  CrisisHelp,
-  FailureNotice,
-  HelpForUnsendable,
-  Notice,
-  Screen,
-  Sheet,
-  Text,
-  TextField,
-} from '@/ui';
+import { Button, CrisisSheet, FailureNotice, HelpForUnsendable, Notice, Screen, Text, TextField } from '@/ui';
 import { discardMoodDraft, type MoodDraft, openMoodDraft, saveMoodDraft } from './draft';
 import { HistoryButton } from './mood-card';
 import { MoodGrid } from './mood-grid';
@@ -91,11 +81,7 @@ export function MoodScreen(): ReactNode {
         error={noteError && `${noteError} (${count})`}
       />
       {unsendable && <HelpForUnsendable text={draft.note} />}
-      {helping && (
-        <Sheet title="Bir dakika" onClose={() => setHelping(false)}>
-          <CrisisHelp />
-        </Sheet>
-      )}
+      {helping && <CrisisSheet onClose={() => setHelping(false)} />}
     </Screen>
   );
 }
