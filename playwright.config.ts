@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM } from './e2e/support/chromium';
+import { LIGHT_CHROMIUM } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
     timezoneId: 'Europe/Istanbul',
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: CHROMIUM },
+    launchOptions: { executablePath: LIGHT_CHROMIUM },
     // A worker would fetch the whole app again for each test. install.spec.ts allows it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

@@ -8,11 +8,11 @@ import { brotliCompressSync, constants } from 'node:zlib';
 import { Client, DREAM } from '../apps/server/src/testing/client';
 import { fillJournal } from '../apps/server/src/testing/full-journal';
 import { startModelStandIn } from '../apps/server/src/testing/model-stand-in';
-import { runRuya, RUYA_SOURCE, spawnServer } from '../apps/server/src/testing/server-process';
+import { runRuya, RUYA, spawnServer } from '../apps/server/src/testing/server-process';
 
 const [name, ...given] = process.argv.slice(2);
 assert.ok(name, 'Name the sample, such as 0.2.0');
-const ruya = given.length > 0 ? given : RUYA_SOURCE;
+const ruya = given.length > 0 ? given : RUYA;
 const folder = join('apps/server/samples', name);
 mkdirSync(folder);
 const model = await startModelStandIn();

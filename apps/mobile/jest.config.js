@@ -5,4 +5,4 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };

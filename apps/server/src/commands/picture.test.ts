@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { afterAll, expect, it } from 'vitest';
 import { DREAM } from '../testing/client';
-import { RUYA_SOURCE } from '../testing/server-process';
+import { RUYA } from '../testing/server-process';
 import { picture } from './picture';
 
 const folder = mkdtempSync(join(tmpdir(), 'ruya-'));
@@ -15,7 +15,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 it('draws a dream as a Story', async () => {
   const out = join(folder, 'x.jpg');
   const options = ['--style', 'Soft Pastel', '--sign', 'Balık', '--gender', 'female', '--out', out];
-  await promisify(execFile)(process.execPath, [...RUYA_SOURCE, 'picture', DREAM, ...options]);
+  await promisify(execFile)(process.execPath, [...RUYA, 'picture', DREAM, ...options]);
   expect(await sharp(out).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1920 });
 });
 

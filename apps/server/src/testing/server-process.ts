@@ -2,14 +2,12 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { projectPath } from '@ruya/content';
 
-/** Node's arguments that run `ruya` from source, and from the bundle. */
-export const RUYA_SOURCE = [
-  '--liftoff-only',
-  '--import',
-  'tsx',
-  projectPath('apps/server/src/entries/ruya.ts'),
-];
+const SOURCE = ['--import', 'tsx', projectPath('apps/server/src/entries/ruya.ts')];
+
+/** Node's arguments that run `ruya` from the bundle. */
 export const RUYA_BUNDLE = [projectPath('apps/server/dist/ruya.js')];
+/** As tests run it: from source, or from the bundle, which starts sooner, where `TEST_BUNDLE` says it is fresh. */
+export const RUYA = ['--liftoff-only', ...(process.env.TEST_BUNDLE ? RUYA_BUNDLE : SOURCE)];
 
 export interface ServerProcess {
   url: string;
@@ -24,7 +22,7 @@ export interface ServerProcess {
 export function runRuya(
   env: NodeJS.ProcessEnv,
   args: string[],
-  ruya = RUYA_SOURCE,
+  ruya = RUYA,
 ): Promise<{ ok: boolean; printed: string }> {
   return new Promise((resolve) =>
     execFile(process.execPath, [...ruya, ...args], { env: { ...process.env, ...env } }, (error, out, err) =>
@@ -36,7 +34,7 @@ export function runRuya(
 /** `ruya serve` as a process of its own. Rejects with what it printed if it ends before it serves. */
 export async function spawnServer(
   env: NodeJS.ProcessEnv,
-  ruya = RUYA_SOURCE,
+  ruya = RUYA,
   args: string[] = [],
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, [...ruya, 'serve', ...args], { env: { ...process.env, ...env } });

@@ -3,6 +3,7 @@ import { createLog } from '../log';
 import { startServer, type Server, type ServerOptions } from '../server';
 import { readSettings } from '../settings';
 import { Client } from './client';
+import { rememberedContent } from './remembered-content';
 import { createScratch } from './scratch';
 
 export interface TestServer {
@@ -35,6 +36,7 @@ export async function startTestServer(
       settings: readSettings({ ...scratch.env, ...env, ...changed }),
       log: createLog('debug', { write: (line) => void logged.push(line) }),
       clock: () => new Date(Date.now() + offset),
+      content: rememberedContent,
       ...options,
     });
 

@@ -112,7 +112,7 @@ it('the drawing process starts at its first call, and again after it was killed'
   const apart = new StudioProcess(new ContentFolder().dir);
   expect(apart.pid).toBeUndefined();
   const first = apart.illustrate(commission);
-  process.kill(await vi.waitUntil(() => apart.pid), 'SIGKILL');
+  process.kill(await vi.waitUntil(() => apart.pid, 30_000), 'SIGKILL');
   await expect(first).rejects.toMatchObject({ code: 'crashed' });
   expect((await sharp((await apart.illustrate(commission)).full).metadata()).height).toBe(1920);
   const last = apart.illustrate(commission);

@@ -92,7 +92,7 @@ it('interrupts background work for people, at no cost to its tries', async () =>
   const model = modelWith();
   server.answerNext('stall', {}, {}, 503);
   const background = model.write(taskAbout('horoscope'), { background: true });
-  await vi.waitFor(() => expect(server.requests).toHaveLength(1));
+  await expect.poll(() => server.requests).toHaveLength(1);
   await Promise.all([model.write(taskAbout('Ayşe')), model.write(taskAbout('Elif')), background]);
   expect(notesAsked()).toEqual(['horoscope', 'Ayşe', 'Elif', 'horoscope', 'horoscope']);
 });
@@ -101,7 +101,7 @@ it('neither retries nor fails when the server stops', async () => {
   const stopping = new AbortController();
   server.answerNext('stall');
   const writing = modelWith({ stopping: stopping.signal }).write(taskAbout());
-  await vi.waitFor(() => expect(server.requests).toHaveLength(1));
+  await expect.poll(() => server.requests).toHaveLength(1);
   stopping.abort(new Interrupted());
   await expect(writing).rejects.toBeInstanceOf(Interrupted);
 });
