@@ -24,6 +24,19 @@ test('Lost writing: the app is killed right after a keystroke', async ({ page, c
   expect((await user.get('/dreams')).body.items).toEqual([]);
 });
 
+test('Lost writing: a page left open in another tab does not overwrite the draft', async ({
+  page,
+  context,
+  user,
+}) => {
+  const forgotten = await context.newPage();
+  await forgotten.goto('/dream/new');
+  await expect(field(forgotten, 'Rüyan')).toHaveValue('');
+  await writeDream(page, DREAM);
+  await expect(field(forgotten, 'Rüyan')).toHaveValue(DREAM);
+  expect((await user.get('/dreams')).body.items).toEqual([]);
+});
+
 test('Lost writing: the session ends mid-draft; the draft is hers alone', async ({ page, server, user }) => {
   await writeDream(page, DREAM);
   await user.post('/auth/sign-out');

@@ -9,7 +9,7 @@ const STATUS = /response has status:? (\d+)/;
 export const files: DeviceFiles = {
   async deliverZip(url, name, headers) {
     const { shareAsync } = sharing.load();
-    // Another app may still read it after the sheet has closed, so it stays until the next one, or sign-out.
+    // Another app may still read it after the sheet has closed, so it stays until the next one, sign-out or the archive's deletion.
     for (const earlier of Paths.cache.list()) if (/^ruya-.*\.zip$/.test(earlier.name)) earlier.delete();
     const zip = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers }).catch(
       (error: Error) =>

@@ -1,6 +1,6 @@
 import type { PlainDate } from '@ruya/core';
 import * as z from 'zod';
-import { type Kept, keptFor } from '@/device/kept';
+import { type Kept, keptFor, watchKeptFor } from '@/device/kept';
 import { newId } from '@/device/new-id';
 
 export const draftSchema = z.object({
@@ -31,6 +31,14 @@ export function saveDraft(userId: string, draft: Draft): boolean {
   if ((draft.text + draft.title).trim()) return keptDraft(userId).write(draft);
   keptDraft(userId).remove();
   return true;
+}
+
+/** Calls back with the draft whenever any page or tab writes it. Returns what stops that. */
+export function watchDraft(userId: string, onWritten: (draft: Draft) => void): () => void {
+  return watchKeptFor(userId, 'draft', () => {
+    const draft = readDraft(userId);
+    if (draft) onWritten(draft);
+  });
 }
 
 export function hasUnsentWriting(userId: string): boolean {

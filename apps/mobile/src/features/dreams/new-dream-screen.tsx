@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useProfile } from '@/api';
 import { Dictation } from '@/features/dictation/dictation';
 import { Button, CrisisSheet, Screen, useToday } from '@/ui';
-import { type Draft, openDraft, saveDraft } from './draft';
+import { type Draft, openDraft, saveDraft, watchDraft } from './draft';
 import { DreamDateField } from './dream-date-field';
 import { DreamTextField, DreamTitleField, TITLE_RULES } from './dream-fields';
 import { SendFailure } from './send-failure';
@@ -44,6 +44,16 @@ export function NewDreamScreen(): ReactNode {
       return;
     form.setFieldValue('dreamDate', today, { dontUpdateMeta: true, dontRunListeners: true });
   }, [form, today]);
+  useEffect(
+    () =>
+      // Every open page shows the one draft, so that none overwrites what she wrote in another.
+      watchDraft(userId, (draft) => {
+        for (const name of ['id', 'text', 'title', 'dreamDate'] as const)
+          if (form.getFieldValue(name) !== draft[name])
+            form.setFieldValue(name, draft[name], { dontRunListeners: true });
+      }),
+    [form, userId],
+  );
   const submit = (): void => void form.handleSubmit();
   const busy = sending.isPending || sending.isSuccess;
 

@@ -23,6 +23,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api, awaitedRecord, failureOf, KEEP_OFFLINE, settleFromList } from '@/api';
+import { pictureStore } from '@/device/picture-store';
 import { dropUnsavedCorrections } from './unsaved-correction';
 
 /** Whatever is computed from her dreams has a key under this one, and is fetched again when one changes. */
@@ -153,4 +154,6 @@ export async function deleteArchive(client: QueryClient): Promise<void> {
   dropUnsavedCorrections();
   client.removeQueries({ queryKey: [DREAM] });
   await client.resetQueries({ queryKey: JOURNAL });
+  // This also takes the last export and the last shared picture, which hold her dreams too.
+  await pictureStore.clear();
 }
