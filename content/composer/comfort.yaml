@@ -23,7 +23,7 @@ nightmare:
   - Böyle bir geceden sonra ağırdan almak en doğal hakkın.
   - Zihnin sana düşman değil; yalnızca derdini biraz gürültülü anlatmış.
   - Bunu tek başına taşıman gerekmiyor; anlatılan rüya hafifler.
-  - En karanlık rüyanın bile bir uyanışı var ve sen oradasın.
+  - En karanlık rüyanın bile bir sabahı var.
   - Rüya geleceği göstermez, olsa olsa bugünün yorgunluğunu gösterir.
   - İçinde kalan çarpıntı, geçmiş bir fırtınanın son dalgası sayılır.
   - Uykuda yaşananlar için kimseye, kendine bile hesap vermen gerekmez.
@@ -35,10 +35,10 @@ nightmare:
   - Hayal gücünün kuvveti bu kez seni yormuş, hepsi bu.
   - Geçmiş olsun; böyle bir uykunun ardından biraz şefkat iyi gelir.
   - Rüyadaki hâline kızma, o koşullarda elinden geleni yapıyordu.
-  - Ne gördüysen gördün; şimdi gün senin tarafında.
+  - Gördüklerin gecede kaldı; önünde koca bir gün var.
   - Böyle bir rüya karakterin hakkında da yarının hakkında da hüküm vermez.
-  - Sabah olmuş olması bile o hikâyenin bittiğini gösteriyor.
-  - Zihin bazen en kötüsünü, başına gelmesin diye değil, sırf yorulduğu için kurar.
+  - Gözünü açtığın anda o hikâye bitti.
+  - Zihin bazen sırf yorulduğu için en kötüsünü kurar.
   - Üstünde bir ağırlık kaldıysa onu hemen atmak zorunda değilsin.
   - Rüyanın içinde seçeneğin azdı; burada çok daha fazlası var.
   - Kötü rüya da hava gibidir, gelir ve geçer.
@@ -46,14 +46,14 @@ nightmare:
   - Bugün aklın oraya kayarsa kendini nazikçe şimdiye çağırabilirsin.
   - Bunu hatırlayıp anlatabiliyorsan, en zor kısmı geride kalmış demektir.
   - Uykuda yaşanan sarsıntı uyanık hayatında hiçbir şeyi kırmadı.
-  - İçin rahat olsun, rüyalar kapıyı çalar ama içeri taşınmaz.
+  - İçin rahat olsun, rüyada olan rüyada kalır.
 mourning:
   - Aramızdan ayrılmış birini rüyada görmek, insanın içini hem ısıtır hem sızlatır.
   - Yitirdiğin birinin rüyana gelmesi, aranızdaki bağın sende yaşadığını gösteriyor.
   - Böyle bir rüyadan uyanmak, küçük bir vedayı yeniden yaşamak gibidir.
   - Artık yanında olmayan birini görmek kolay değil; ne hissettiysen hepsine yer var.
   - Göçüp gidenler, en çok rüyalarda eski yerlerine oturur.
-  - Onu rüyanda görmen kötü bir işaret değil, hatırasının sende sürdüğünün ifadesi.
+  - Onu rüyanda görmen kötü bir işaret değil, hatırası sende yaşıyor demek.
   - Bu rüyayı çözmeye çalışmadan önce, bir karşılaşma olarak saklayabilirsin.
   - Aradan ne kadar zaman geçerse geçsin, bazı insanların yeri kapanmaz.
   - Kaybettiğin birini yeniden görmek, bütün gün insanın üstünde kalabilir.
@@ -78,7 +78,7 @@ peril:
   - İçini rahat tut; yakınlarımız için duyduğumuz kaygı geceleri hep büyür.
   - Gördüğün, onun hâlinin değil, ona verdiğin değerin resmi.
   - Bir yakını için korkarak uyanmak ağırdır, ama rüyanın kimsenin üzerinde hükmü yoktur.
-  - Bu sahneyi görmüş olman kimseye zarar vermez; anlatman da vermez.
+  - Bu sahneyi görmenin de anlatmanın da kimseye bir zararı yok.
 # She is pregnant, and the dream is dark.
 expecting:
   - Bebek beklerken canlı ve sarsıcı rüyalar görmek çok yaygındır; hiçbiri bebeğinden haber getirmez.

@@ -1,197 +1,261 @@
-# Guidance that the three signs of an element share. <gift> is one of the sign's own gifts.
+# Guidance that the three signs of an element share. <gift> is one of the sign's own gifts; the other slots are a theme's aims.
 fire:
-  - <sign>'+(n)In ateşi yakmak kadar ısıtmayı da bilir; <aim> için bugün kısık alev yeter.
-  - Bir ateş burcu olarak hareket ettikçe açılırsın; <aim> için düşünmeyi bekleme, küçük bir yerden başla.
-  - <aim> istediğinde <gift> sana kıvılcım olabilir.
-  - Ateş burçları çabuk parlar, çabuk yorulur; <aim> için gücünü güne yay.
-  - <sign>'+DA cesaret hazır bekler; bu kez onu <aim> için kullan.
-  - İçindeki ocak sönmüş değil; <aim> için <gift> iyi bir çıra.
-  - Ateşin gölgeyi dağıtması gibi, <gift> +dA <aim> için önünü aydınlatabilir.
-  - <sign> yanın hemen sonuç ister, oysa <aim> közde pişen işlerdendir.
-  - Senin elementin ateş ve ateş hava ister; <aim> için kendine biraz boşluk bırak.
-  - Hevesin başkalarını ısıtırken seni unutmasın; bugünün önceliği <aim> olsun.
-  - <aim> sana büyük bir hamle gibi gelebilir, ama <sign> için tek kibrit çoğu zaman yeter.
-  - Ateş burcunun pusulası hevestir; <aim> için içini ısıtan yolu seç.
-  - <sign>'+(y)I ayakta tutan iç sıcaklık, <aim> için de yanında.
-  - Alevin yönü hep yukarıdır; <aim> için <gift> gibi doğal bir gücün var.
-  - Öfkeyle heves aynı ateşten çıkar; o ateşi bugün <aim> için harca.
-  - Bir ateş burcuna beklemek zor gelir; <aim> için bedenini de işin içine kat.
-  - <sign>'+(y)A dolambaç yakışmaz; niyetin <aim> ise bunu kendine açıkça söyle.
-  - Her gün meşale olman gerekmiyor; <aim> için bir mum ışığı kadar gayret de sayılır.
-  - Ateşini dağıtmadan tek yere topladığında <aim> kolaylaşır.
-  - <gift> senin ateşinin en güzel hâli; <aim> için ona yaslan.
-  - Küllerin altında kor saklamayı bilen bir elementtensin; <aim> için o koru hafifçe üfle.
-  - İçinden gelen ilk sıcak “evet”, <aim> için <sign>'+(y)A yol gösterebilir.
-  - Ateş çevresine taş dizilince ocak olur; <aim> için sen de kendine küçük bir çerçeve çiz.
-  - Gün ışığı ateş burçlarına iyi gelir; <aim> için günün en aydınlık saatini seç.
-  - <sign> karanlıkta beklemektense ışık yakar; <aim> için elindeki en küçük feneri kullan.
-  - Ateşin dili dosdoğrudur; <aim> için kendine lafı dolandırmadan seslen.
-  - Harlı ateş yemeği yakar; <aim> için <sign>'+(n)In gayretini biraz kıs.
-  - Soğuyan hevesini suçlama; <aim> için ona yeni bir odun at.
-  - Demir tavında dövülür; <aim> için içinden geldiği anı kaçırma.
-  - <sign>'+(n)In sıcaklığı en çok paylaşınca artar; <aim> için içine kapanma.
-  - Her ocak bir kıvılcımla tutuşur; <aim> için ufak isteğini ciddiye al.
-  - Bir ateş burcu yorulduğunu geç fark eder; <aim> için önce soluklan.
-  - Ateş burçları başlamayı sever; <aim> için bugün yalnızca ilk adımı üstlen.
-  - <sign> yüreğiyle karar verir; <aim> için o yüreğe kısa bir soru sor.
-  - Kamp ateşi çevresine insan toplar; <aim> için yanında rahat ettiklerini düşün.
-  - İçindeki telaş da bir yakıt; <aim> için onu yürüyüşe, işe, harekete çevir.
-  - <sign>'+(n)In inadı doğru yerde güce dönüşür; bugün o yer <aim> olsun.
-  - Güneş her sabah baştan doğar; <aim> için dünkü denemeni hesaba katma.
-  - Bir ateş burcu yarışmadan da parlar; <aim> için kimseyle ölçüşmen gerekmiyor.
-  - Tandır ısısını ağır ağır verir; <aim> için sen de gücünü içinde tutmayı dene.
-  - Ateş, önüne geleni dönüştürür; <aim> için <gift> elindeki en sıcak maya.
-  - <sign>'+(y)A seyirci kalmak dar gelir; <aim> için küçük de olsa bir rol al.
-  - Parlamakla ısınmak aynı şey değil; <aim> için sana gerçekten iyi geleni ara.
-  - Ateş burcunun yarası çabuk kabuk bağlar; <aim> için yine de altına bir bak.
-  - Közü eşeleyen sıcağı bulur; <aim> için <sign>'+(n)In eski bir hevesini yokla.
-  - Atılganlığın seni çok yere taşıdı; <aim> için bu kez bir nefes sonra davran.
-  - Kandil kendi yağıyla yanar; <aim> için önce seni besleyen şeyi tazele.
-  - <sign> içtenliğiyle yol açar; <aim> için olduğundan güçlü görünmeye çalışma.
+  - <sign> her işe koşarak girer; <calm> için bugün yürümek de yeter.
+  - Sobanın başında insan susmayı da sever; <calm> için kendine sessiz bir akşam ayır.
+  - Bir ateş burcu her şeyin hemen olmasını ister; <calm> için “yarın da olur” demeyi dene.
+  - Rüzgâr alevi azdırır; <calm> için bugün seni kışkırtan şeylerden uzak dur.
+  - Gün batarken güneş de yumuşar; <calm> için akşama doğru hızını kes.
+  - Duman çekilince ateşin yeri belli olur; <insight> için ilk tepkinin geçmesini bekle.
+  - <sign> hissettiğini yüzünde taşır; <insight> için bugün yüzünün ne zaman asıldığına dikkat et.
+  - Mum dibine ışık vermez derler; <insight> için bu kez en yakınına, kendine bak.
+  - Bir ateş burcu kendine yalan söyleyemez; <insight> için aklına ilk gelen cevabı yaz.
+  - Herkesi yüreklendiren <sign> +dA yorulur; <kindness> için bugün kendi sırtını sıvazla.
+  - Ocak, bakanı varsa tüter; <kindness> için uykunu ve sofranı ihmal etme.
+  - <gift> başkalarına hep iyi geldi; <kindness> için ondan sen de yararlan.
+  - Kül birikince ocak çekmez; <release> için işi bitmiş olanı süpür gitsin.
+  - <sign> her yangına koşmak ister; <release> için bugün birini başkasına bırak.
+  - Eskiler ateşin üstünden atlayıp derdini geride bırakırmış; <release> için sen de içinden bir eşik atla.
+  - Sıkı tutulan kor eli yakar; <release> için avucunu açmayı dene.
+  - <sign>'+(n)In ateşi yakmak kadar ısıtmayı da bilir; <calm> için bugün kısık alev yeter.
+  - Bir ateş burcu olarak hareket ettikçe açılırsın; <action> için uzun uzun düşünme, küçük bir yerden başla.
+  - <action> istediğinde <gift> sana kıvılcım olabilir.
+  - Ateş burçları çabuk parlar, çabuk yorulur; <calm> için gücünü güne yay.
+  - <sign>'+DA cesaret hazır bekler; bu kez onu <action> için kullan.
+  - İçindeki ocak sönmüş değil; <action> için <gift> çıra yerine geçer.
+  - Bir ateş burcu karanlıkta el yordamını sevmez; <insight> için meseleye dosdoğru bak.
+  - <sign> yanın hemen sonuç ister, oysa <calm> közde pişen işlerdendir.
+  - Ateş bile havasız yanmaz; <release> için kendine biraz boşluk bırak.
+  - Hevesin başkalarını ısıtırken seni unutmasın; bugünün önceliği <kindness> olsun.
+  - <action> sana büyük bir hamle gibi gelebilir, ama <sign> için tek kibrit çoğu zaman yeter.
+  - Ateş burcunun pusulası hevestir; <action> için içini ısıtan yolu seç.
+  - <sign>'+(y)I ayakta tutan iç sıcaklık, <kindness> için de yanında.
+  - Alevin yönü hep yukarıdır; <action> için <gift> gibi doğal bir gücün var.
+  - Öfkeyle heves aynı ateşten çıkar; o ateşi bugün <action> için harca.
+  - Bir ateş burcuna beklemek zor gelir; <action> için bedenini de işin içine kat.
+  - <sign>'+(y)A dolambaç yakışmaz; niyetin <insight> ise bunu kendine açıkça söyle.
+  - Her gün meşale olman gerekmiyor; <kindness> için bir mum ışığı kadar gayret de sayılır.
+  - Ateşini dağıtmadan tek yere topladığında <action> kolaylaşır.
+  - <gift> senin ateşinin en güzel hâli; <kindness> için ona yaslan.
+  - Küllerin altında kor saklamayı bilirsin; <action> için o koru hafifçe üfle.
+  - İçinden gelen ilk sıcak “evet”, <insight> için <sign>'+(y)A yol gösterebilir.
+  - Ateş çevresine taş dizilince ocak olur; <release> için sen de kendine küçük bir çerçeve çiz.
+  - Gün ışığı ateş burçlarına iyi gelir; <insight> için günün en aydınlık saatini seç.
+  - <sign> karanlıkta beklemektense ışık yakar; <insight> için elindeki en küçük feneri kullan.
+  - Ateşin dili dosdoğrudur; <insight> için kendine lafı dolandırmadan seslen.
+  - Harlı ateş yemeği yakar; <calm> için <sign>'+(n)In gayretini biraz kıs.
+  - Soğuyan hevesini suçlama; <action> için ona yeni bir odun at.
+  - Demir tavında dövülür; <action> için içinden geldiği anı kaçırma.
+  - <sign>'+(n)In sıcaklığı en çok paylaşınca artar; <kindness> için içine kapanma.
+  - Her ocak bir kıvılcımla tutuşur; <action> için ufak isteğini ciddiye al.
+  - Bir ateş burcu yorulduğunu geç fark eder; <calm> için önce soluklan.
+  - Ateş burçları başlamayı sever; <action> için bugün yalnızca ilk adımı üstlen.
+  - <sign> yüreğiyle karar verir; <insight> için o yüreğe kısa bir soru sor.
+  - Kamp ateşi çevresine insan toplar; <kindness> için yanında rahat ettiklerini düşün.
+  - İçindeki telaş da bir yakıt; <release> için onu yürüyüşe, işe, harekete çevir.
+  - <sign>'+(n)In inadı doğru yerde güce dönüşür; bugün o yer <release> olsun.
+  - Güneş her sabah baştan doğar; <action> için sen de niyetini tazele.
+  - Bir ateş burcu yarışmadan da parlar; <kindness> için kimseyle ölçüşmen gerekmiyor.
+  - Tandır ısısını ağır ağır verir; <calm> için sen de gücünü idareli kullan.
+  - Ateş demiri bile yumuşatır; <release> için <gift> sana yeter.
+  - <sign>'+(y)A seyirci kalmak dar gelir; <action> için küçük de olsa bir rol al.
+  - Parlamakla ısınmak aynı şey değil; <insight> için sana gerçekten iyi geleni ara.
+  - Ateş burcunun yarası çabuk kabuk bağlar; <insight> için yine de altına bir bak.
+  - Közü eşeleyen sıcağı bulur; <insight> için <sign>'+(n)In eski bir hevesini yokla.
+  - Atılganlığın seni çok yere taşıdı; <calm> için bu kez bir nefes sonra davran.
+  - Kandil kendi yağıyla yanar; <kindness> için önce seni besleyen şeyi tazele.
+  - <sign> içtenliğiyle yol açar; <kindness> için olduğundan güçlü görünmeye çalışma.
 earth:
-  - <sign>'+(n)In toprağı acele sevmez; <aim> için kendine bir mevsim kadar sabır tanı.
-  - Bir toprak burcu olarak elle tutulana güvenirsin; <aim> için somut bir şeyden başla.
-  - <aim> istediğinde <gift> sana sağlam bir zemin olabilir.
-  - Toprak burçları çok taşır, az söyler; <aim> için önce ne taşıdığını fark et.
-  - <sign>'+DA sağduyu hiç eksik olmaz; bu kez onu <aim> için çalıştır.
-  - Tohum karanlıkta da iş görür; <aim> için gösterdiğin çaba hemen görünmese de boşa değil.
-  - Köklerin derinde ve <gift> onlardan biri; <aim> için ona tutun.
-  - <sign> yanın garanti ister, oysa <aim> biraz da denemekle öğrenilir.
-  - Senin elementin toprak ve toprak nadasla güçlenir; <aim> için ara vermekten çekinme.
-  - Bedenin sana çoğu şeyi aklından önce söyler; <aim> için onun işaretlerini izle.
-  - <aim> gözünde büyürse <sign>'+(n)In bildiği usule dön, taşı taş üstüne koy.
-  - Toprak burcunun duası emektir; <aim> için her gün bir avuç yeter.
-  - <sign>'+(y)I güvenilir kılan sebat, <aim> için de işine yarar.
-  - Sert toprak su tutmaz; <aim> için önce kendine karşı biraz yumuşa.
-  - Rüyanın dili bir toprak burcuna fazla uçucu gelebilir; ondan çıkaracağın sade niyet <aim> olsun.
-  - Bir toprak burcu düzeniyle iyileşir; <aim> için gününde sabit bir yer ayır.
-  - <sign>'+(y)A gösteriş gerekmez; <aim> sessizce de yapılabilir.
-  - Dağ rüzgârla tartışmaz; <aim> için sen de yerinde sakin durmayı dene.
-  - Bahçıvan her şeyi aynı gün ekmez; bugünün tek fidesi <aim> olsun.
-  - <gift> senin toprağının bereketi; <aim> için ondan pay al.
-  - Ayağını bastığın yeri bilen bir elementtensin; <aim> için bulunduğun noktadan başla.
-  - Olanı olduğu gibi görmek, <aim> için <sign>'+(y)A yeterli bir başlangıç.
-  - Çömlek yavaş döndükçe biçim alır; <aim> için elini işin üstünde tut, ama bastırma.
-  - Ağaca, taşa, toprağa yakın olmak sana iyi gelir; <aim> için doğadan yardım al.
-  - <sign> yolu ayağıyla yoklayarak yürür; <aim> için emin olduğun yerden ilerle.
-  - Toprak ne ekersen onu saklar; <aim> için kendine iyi bir söz ek.
-  - Kuyu bir günde kazılmaz; <aim> için <sign>'+(n)In sabrı yeter de artar.
-  - Elinin değdiği iş seni sakinleştirir; <aim> için düşünceni bir uğraşa bağla.
-  - Yağmuru emen toprak gibi ol; <aim> için olanın içine işlemesine vakit ver.
-  - <sign>'+(n)In gücü süreklilikte; <aim> için az da olsa her gün bir şey yap.
-  - Patika, üstünden geçildikçe belirir; <aim> için aynı iyi adımı yinele.
-  - Bir toprak burcu yükünü belli etmez; <aim> için hiç değilse kendine belli et.
-  - Toprak burçları işe ölçerek başlar; <aim> için neyin elinde olduğunu bir say.
-  - <sign> sözünün eridir; <aim> için kendine tutabileceğin kadar küçük bir söz ver.
-  - Zeytin geç büyür, uzun yaşar; <aim> için yavaşlığını kusur sayma.
-  - Hamur dinlenince kabarır; <aim> için yoğurmayı bırakıp üstünü ört.
-  - <sign>'+(n)In eli düzen kurmaya yatkındır; <aim> için tek bir köşeyi toparlamak yeter.
-  - Tarla taşından ayıklanınca ekilir; <aim> için önce bir fazlalığı kaldır.
-  - Bir toprak burcu duyularıyla toparlanır; <aim> için sıcak bir tada, tanıdık bir kokuya dön.
-  - Sağlam ev de ara sıra havalandırılır; <aim> için alışkanlıklarından birini gevşet.
-  - Kökü derin olan eğilmekten korkmaz; <aim> için <gift> sana esneme payı bırakıyor.
-  - <sign>'+(y)A belirsizlik ağır gelir; <aim> için bildiğin tek bir şeyden yola çık.
-  - Ambarında sandığından çok erzak var; <aim> için daha önce işe yarayanı hatırla.
-  - Toprak burcu işi bitmeden oturmaz; <aim> için bugün yarım kalana da razı ol.
-  - Bağ, budanınca üzüm verir; <aim> için <sign>'+(n)In listesinden bir madde eksilt.
-  - Gerçekçiliğin sana hep yol gösterdi; <aim> için bu kez gönlünü de hesaba kat.
-  - Harman vaktinde savrulur; <aim> için kendi mevsimine güven.
-  - <sign> emeğin dilinden anlar; <aim> için harcadığın vakti de emekten say.
+  - Toprak kışın da yaşar, yalnız sesi çıkmaz; <calm> için durgunluğa biraz izin ver.
+  - <sign> bildiği sokakta rahat eder; <calm> için bugün tanıdık şeylerle yetin.
+  - Taş yerinde ağırdır; <calm> için bugün hiçbir yere yetişmeye çalışma.
+  - İyi çiftçi toprağı avucunda ufalayıp anlar; <insight> için meseleye yakından bak.
+  - <sign> söze değil, işe bakar; <insight> için son günlerde vaktini neye verdiğine bak.
+  - Ağacın yaşı halkalarından okunur; <insight> için benzerini daha önce ne zaman yaşadığını düşün.
+  - Bir toprak burcu kolay kolay yanılmaz, çünkü acele etmez; <insight> için soruyu birkaç gün yanında gezdir.
+  - Ekilmeyen tarla ürün vermez; <action> için bugün tek bir tohum at.
+  - <sign> kolları sıvayınca rahatlar; <action> için en kolay yerinden tut.
+  - Duvar ilk taşla başlar; <action> için <gift> sana yeter.
+  - Meyve veren dala destek konur; <kindness> için yardım istemekten çekinme.
+  - <sign> herkesin eksiğini tamamlar; <kindness> için bugün kendi eksiğine yetiş.
+  - Saksıdaki çiçek bile ilgi ister; <kindness> için kendine her gün birkaç dakika ayır.
+  - Ağaç kuru yaprağını tutmaz; <release> için vakti dolanı sen de bırak.
+  - Bir toprak burcu “lazım olur” diye her şeyi saklar; <release> için gerçekten lazım olanı ayır.
+  - Küfe ağırlaşınca yol uzar; <release> için <sign>'+(n)In sırtındakileri bir gözden geçir.
+  - <sign>'+(n)In toprağı acele sevmez; <calm> için kendine bir mevsim kadar sabır tanı.
+  - Bir toprak burcu olarak elle tutulana güvenirsin; <action> için somut bir şeyden başla.
+  - <calm> istediğinde <gift> sana sağlam bir zemin olabilir.
+  - Toprak burçları çok taşır, az söyler; <insight> için önce ne taşıdığını fark et.
+  - <sign>'+DA sağduyu hiç eksik olmaz; bu kez onu <insight> için çalıştır.
+  - Tohum karanlıkta da iş görür; <action> için gösterdiğin çaba hemen görünmese de boşa değil.
+  - Ağacı kökü tutar, seni de <gift>; <calm> için buna güven.
+  - <sign> yanın garanti ister, oysa <action> biraz da denemekle öğrenilir.
+  - En verimli toprak da nadas ister; <calm> için ara vermekten çekinme.
+  - Bedenin sana çoğu şeyi aklından önce söyler; <insight> için onun işaretlerini izle.
+  - <action> gözünde büyürse <sign>'+(n)In bildiği usule dön, taşı taş üstüne koy.
+  - Toprak burcunun duası emektir; <action> için her gün bir avuç yeter.
+  - <sign>'+(y)I güvenilir kılan sebat, <action> için de işine yarar.
+  - Sert toprak su tutmaz; <kindness> için önce kendine karşı biraz yumuşa.
+  - Rüyanın dili bir toprak burcuna fazla uçucu gelebilir; ondan çıkaracağın sade niyet <action> olsun.
+  - Bir toprak burcu düzeniyle iyileşir; <kindness> için gününde sabit bir yer ayır.
+  - <sign>'+(y)A gösteriş gerekmez; <kindness> için sessiz bir niyet yeter.
+  - Dağ rüzgârla tartışmaz; <calm> için sen de yerinde sakin durmayı dene.
+  - Bahçıvan her şeyi aynı gün ekmez; bugünün tek fidesi <action> olsun.
+  - <gift> senin toprağının bereketi; <kindness> için ondan kendine de pay ayır.
+  - Ayağını bastığın yeri bilirsin; <action> için bulunduğun noktadan başla.
+  - Olanı olduğu gibi görmek, <insight> için <sign>'+(y)A yeterli bir başlangıç.
+  - Çömlek yavaş döndükçe biçim alır; <calm> için elini işin üstünde tut, ama bastırma.
+  - Ağaca, taşa, toprağa yakın olmak sana iyi gelir; <calm> için doğadan yardım al.
+  - <sign> yolu ayağıyla yoklayarak yürür; <action> için emin olduğun yerden ilerle.
+  - Toprak ne ekersen onu saklar; <kindness> için bugün kendine güzel bir söz söyle.
+  - Kuyu bir günde kazılmaz; <insight> için <sign>'+(n)In sabrı yeter de artar.
+  - Elinin değdiği iş seni sakinleştirir; <calm> için düşünceni bir uğraşa bağla.
+  - Yağmuru emen toprak gibi ol; <insight> için olanın içine işlemesine vakit ver.
+  - <sign>'+(n)In gücü süreklilikte; <action> için az da olsa her gün bir şey yap.
+  - Patika, üstünden geçildikçe belirir; <action> için aynı iyi adımı yinele.
+  - Bir toprak burcu yükünü belli etmez; <insight> için hiç değilse kendine belli et.
+  - Toprak burçları işe ölçerek başlar; <insight> için neyin elinde olduğunu bir say.
+  - <sign> sözünde durur; <action> için kendine tutabileceğin kadar küçük bir söz ver.
+  - Zeytin geç büyür, uzun yaşar; <kindness> için yavaşlığını kusur sayma.
+  - Hamur dinlenince kabarır; <calm> için sen de her şeyi biraz oluruna bırak.
+  - <sign>'+(n)In eli düzen kurmaya yatkındır; <release> için tek bir köşeyi toparlamak yeter.
+  - Tarla taşından ayıklanınca ekilir; <release> için önce bir fazlalığı kaldır.
+  - Bir toprak burcu duyularıyla toparlanır; <calm> için sıcak bir tada, tanıdık bir kokuya dön.
+  - Sağlam ev de ara sıra havalandırılır; <release> için alışkanlıklarından birini gevşet.
+  - Kökü derin olan eğilmekten korkmaz; <release> için <gift> sana esneme payı bırakıyor.
+  - <sign>'+(y)A belirsizlik ağır gelir; <insight> için bildiğin tek bir şeyden yola çık.
+  - Ambarında sandığından çok erzak var; <calm> için daha önce işe yarayanı hatırla.
+  - Toprak burcu işi bitmeden oturmaz; <release> için bugün yarım kalana da razı ol.
+  - Bağ, budanınca üzüm verir; <release> için <sign>'+(n)In listesinden bir madde eksilt.
+  - Gerçekçiliğin sana hep yol gösterdi; <insight> için bu kez gönlünü de hesaba kat.
+  - Harman vaktinde savrulur; <calm> için kendi mevsimine güven.
+  - <sign> emeğin dilinden anlar; <kindness> için harcadığın vakti de emekten say.
 air:
-  - <sign>'+(n)In havası kelimelerle açılır; <aim> için önce olanın adını koy.
-  - Bir hava burcu olarak anlayınca rahatlarsın; yine de <aim> için her şeyi çözmen şart değil.
-  - <aim> istediğinde <gift> yelkenine rüzgâr olabilir.
-  - Hava burçları duyguyu düşünceye çevirmekte ustadır; <aim> için bu kez biraz da hissetmeyi dene.
-  - <sign>'+DA fikir tükenmez; içlerinden birini <aim> için ayır.
-  - Zihnin kalabalıklaşınca bir pencere aç; <aim> için <gift> o pencere olabilir.
-  - Bulutlar geçer, gök kalır; <aim> için düşüncelerini biraz uzaktan izle.
-  - <sign> yanın açıklama ister, oysa <aim> bazen yalnızca bir nefes meselesidir.
-  - Senin elementin hava ve hava kapalı yerde ağırlaşır; <aim> için içindekini dolaşıma çıkar.
-  - Başka açıdan bakmak senin doğal yeteneğin; <aim> için sandalyeni biraz çevir.
-  - <aim> karmaşık görünüyorsa <sign>'+(n)In yaptığını yap, meseleyi tek cümleye indir.
-  - Hava burcunun anahtarı iyi bir sorudur; <aim> için “neden” yerine “nasıl” diye sor.
-  - <sign>'+(y)I hafif tutan esneklik, <aim> için de elinin altında.
-  - Uçurtma ipi sayesinde yükselir; <aim> için fikirlerini küçük bir eyleme bağla.
-  - Aklın senden birkaç adım önde yürüyor olabilir; <aim> için onu şimdiye çağır.
-  - Bir hava burcu anlatırken anlar; <aim> için defterini sohbet arkadaşı say.
-  - <sign>'+(y)A ağırlık yakışmaz; <aim> için en hafif yolu seçmende sakınca yok.
-  - Esinti de yön değiştirir, fırtına şart değil; <aim> için ufak bir değişiklik dene.
-  - Dışarıdaki sesleri biraz kıstığında <aim> sana daha kolay gelebilir.
-  - <gift> senin göğünün açık yanı; <aim> için oraya bak.
-  - Görünmeden iş gören bir elementtensin; <aim> için bakışındaki küçük bir kayma yetebilir.
-  - Merakı yargının önüne koymak, <aim> için <sign>'+(y)A iyi bir yol açar.
-  - Düşünceler de misafirdir, hepsini yatıya bırakma; <aim> için zihninde yer aç.
-  - Açık hava senin burcuna iyi gelir; <aim> için yürürken düşünmeyi dene.
-  - <sign> olaylara tepeden bakabilir; <aim> için önce bütünü gör.
-  - Rüzgârı değiştiremezsin, yelkeni değiştirebilirsin; <aim> için elindekine odaklan.
-  - Sis, hava kımıldayınca dağılır; <aim> için <sign>'+(n)In ufak bir hareketi yeter.
-  - Düşünceyle gerçek arasında bir boşluk var; <aim> için orada biraz dur.
-  - Nefes senin en yakın elementin; <aim> için ona dönmen yeterli bir başlangıç.
-  - <sign>'+(n)In aklı tartışmayı sever; <aim> için bu kez kendi avukatın ol.
-  - Kuş her dala yuva yapmaz; <aim> için hangi fikirde kalacağını seç.
-  - Bir hava burcu sözle hafifler; <aim> için içindekine bir cümle bul.
-  - Hava burçları bağlantı kurarak öğrenir; <aim> için bu rüyanın sana neyi hatırlattığına bak.
-  - <sign> iki tarafı da dinler; <aim> için bu kez kendi tarafına biraz fazla söz ver.
-  - Kâğıda dökülen düşünce küçülür; <aim> için aklındakini üç satıra sığdır.
-  - Yel değirmeni her esintiden un çıkarır; <aim> için dağınık fikirlerinden birini işe koş.
-  - <sign>'+(n)In merakı en iyi rehberidir; <aim> için kendine yeni tanıştığın biri gibi yaklaş.
-  - Göçmen kuşlar da mola verir; <aim> için zihnine konacak bir dal göster.
-  - Bir hava burcu seçenekler arasında yorulur; <aim> için ikisini bırak, biriyle kal.
-  - Sabah serinliği kafanı açar; <aim> için günün ilk dakikalarını kendine sakla.
-  - Ney, içi boş olduğu için ses verir; <aim> için <gift> kadar biraz sessizlik de gerek.
-  - <sign>'+(y)A dar kalıplar yaramaz; <aim> için kendi yöntemini uydurabilirsin.
-  - Her duygunun gerekçesi olmak zorunda değil; <aim> için savunma hazırlamayı bırak.
-  - Hava burcu mesafeyle görür; <aim> için bir adım geri çekil, ama uzaklaşma.
-  - Doğru kelime bulununca düğüm gevşer; <aim> için <sign>'+(n)In diline güven.
-  - Zekân seni çok kez düzlüğe çıkardı; <aim> için bu kez bedenine de danış.
-  - Rüzgâr tohumu uzağa taşır; <aim> için iyi bir fikrini sesli söyle.
-  - <sign> değişen havaya çabuk uyar; <aim> için dünkü kararına bağlı kalman şart değil.
+  - Lodos da bir yerde diner; <calm> için düşüncelerinin yorulmasını bekle.
+  - <sign> aynı konuyu kırk kez düşünür; <calm> için kırk birinciyi yarına bırak.
+  - Bir hava burcunun aklı sessizlikte dinlenir; <calm> için bir saatliğine telefonu uzağa koy.
+  - Perde, rüzgârın yönünü ele verir; <insight> için gün içindeki küçük tepkilerini izle.
+  - <sign> başkasının derdini bir bakışta çözer; <insight> için kendi hikâyeni bir dostununmuş gibi dinle.
+  - Kuş uçmayı dalda düşünerek öğrenmez; <action> için hazır olmayı bekleme.
+  - <sign>'+(n)In aklına gelen çoğu zaman işe yarar; <action> için o fikri bugün dene.
+  - Yelken açılmadan rüzgârın faydası olmaz; <action> için ilk hareketi sen yap.
+  - Bir hava burcu konuşarak yol açar; <action> için niyetini güvendiğin birine anlat.
+  - Meltem kimseyi hırpalamadan serinletir; <kindness> için kendinle de öyle konuş.
+  - <sign> herkesin hâlinden anlar; <kindness> için aynı anlayışı kendinden esirgeme.
+  - Her şeyi bilmen gerekmiyor; <kindness> için <gift> kadar kalbine de güven.
+  - Balon, kum torbasını atınca yükselir; <release> için aklındaki bir “acaba”dan vazgeç.
+  - Rüzgâr harmanda samanı alır, taneyi bırakır; <release> için duyduklarının hepsini taşıma.
+  - Bir hava burcu eski konuşmaları kafasında sürdürür; <release> için birine bugün nokta koy.
+  - Havalanan odada koku kalmaz; <release> için <sign>'+(y)A küçük bir değişiklik yeter.
+  - <sign>'+(n)In havası kelimelerle açılır; <insight> için önce olanın adını koy.
+  - Bir hava burcu olarak anlayınca rahatlarsın; yine de <calm> için her şeyi çözmen şart değil.
+  - <action> istediğinde <gift> yelkenine rüzgâr olabilir.
+  - Hava burçları duyguyu düşünceye çevirmekte ustadır; <insight> için bu kez biraz da hissetmeyi dene.
+  - <sign>'+DA fikir tükenmez; içlerinden birini <action> için ayır.
+  - Zihnin kalabalıklaşınca bir pencere aç; <calm> için <gift> o pencere olabilir.
+  - Bulutlar geçer, gök kalır; <calm> için düşüncelerini biraz uzaktan izle.
+  - <sign> yanın açıklama ister, oysa <calm> bazen yalnızca bir nefes meselesidir.
+  - Hava kapalı yerde ağırlaşır; <release> için aklındakini dışarı dök.
+  - Başka açıdan bakmak senin doğal yeteneğin; <insight> için meseleye bir de öbür yanından bak.
+  - <insight> karmaşık görünüyorsa <sign>'+(n)In yaptığını yap, meseleyi tek cümleye indir.
+  - Hava burcunun anahtarı iyi bir sorudur; <action> için “neden” yerine “nasıl” diye sor.
+  - <sign>'+(y)I hafif tutan esneklik, <release> için de elinin altında.
+  - Uçurtma ipi sayesinde yükselir; <action> için fikirlerini küçük bir eyleme bağla.
+  - Aklın senden birkaç adım önde yürüyor olabilir; <calm> için onu şimdiye çağır.
+  - Bir hava burcu anlatırken anlar; <insight> için defterini sohbet arkadaşı say.
+  - <sign>'+(y)A ağırlık yakışmaz; <kindness> için en hafif yolu seçmende sakınca yok.
+  - Esinti de yön değiştirir, fırtına şart değil; <action> için ufak bir değişiklik dene.
+  - Dışarıdaki sesleri biraz kıstığında <insight> sana daha kolay gelebilir.
+  - <gift> en kapalı havada bile yol gösterir; <insight> için ona güven.
+  - Hava görünmeden iş görür; <release> için bakışını azıcık değiştirmen yetebilir.
+  - Merakı yargının önüne koymak, <insight> için <sign>'+(y)A iyi bir yol açar.
+  - Düşünceler de misafirdir, hepsini yatıya bırakma; <release> için zihninde yer aç.
+  - Açık hava senin burcuna iyi gelir; <calm> için yürürken düşünmeyi dene.
+  - <sign> olaylara tepeden bakabilir; <insight> için önce bütünü gör.
+  - Rüzgârı değiştiremezsin, yelkeni değiştirebilirsin; <action> için elindekine odaklan.
+  - Sis, hava kımıldayınca dağılır; <action> için <sign>'+(n)In ufak bir hareketi yeter.
+  - Aklından geçen her şey gerçek değildir; <calm> için düşüncene inanmadan önce biraz dur.
+  - Bir hava burcunu en çabuk kendi nefesi toparlar; <calm> için ona dönmen yeterli bir başlangıç.
+  - <sign>'+(n)In aklı tartışmayı sever; <kindness> için bu kez kendi avukatın ol.
+  - Kuş her dala yuva yapmaz; <action> için hangi fikirde kalacağını seç.
+  - Bir hava burcu sözle hafifler; <insight> için içindekine bir cümle bul.
+  - Hava burçları bağlantı kurarak öğrenir; <insight> için bu rüyanın sana neyi hatırlattığına bak.
+  - <sign> iki tarafı da dinler; <kindness> için bu kez kendi tarafına biraz fazla söz ver.
+  - Kâğıda dökülen düşünce küçülür; <release> için aklındakini üç satıra sığdır.
+  - Yel değirmeni her esintiden un çıkarır; <action> için dağınık fikirlerinden birini işe koş.
+  - <sign>'+(n)In merakı en iyi rehberidir; <kindness> için kendine yeni tanıştığın biri gibi yaklaş.
+  - Göçmen kuşlar da mola verir; <calm> için zihnine konacak bir dal göster.
+  - Bir hava burcu seçenekler arasında yorulur; <release> için ikisini bırak, biriyle kal.
+  - Sabah serinliği kafanı açar; <kindness> için günün ilk dakikalarını kendine sakla.
+  - Ney, içi boş olduğu için ses verir; <insight> için <gift> kadar biraz sessizlik de gerek.
+  - <sign>'+(y)A dar kalıplar yaramaz; <action> için kendi yöntemini uydurabilirsin.
+  - Her duygunun gerekçesi olmak zorunda değil; <kindness> için savunma hazırlamayı bırak.
+  - Bir hava burcu uzaktan daha iyi görür; <insight> için bir adım geri çekil, ama uzaklaşma.
+  - Doğru kelime bulununca düğüm gevşer; <insight> için <sign>'+(n)In diline güven.
+  - Zekân seni çok kez düzlüğe çıkardı; <insight> için bu kez bedenine de danış.
+  - Rüzgâr tohumu uzağa taşır; <action> için niyetini bir kez sesli söyle.
+  - <sign> değişen havaya çabuk uyar; <release> için dünkü kararına bağlı kalman şart değil.
 water:
-  - <sign>'+(n)In suyu zorlamadan yol bulur; <aim> için sen de en yumuşak geçidi ara.
-  - Bir su burcu olarak rüyaları derinden yaşarsın; <aim> için duygunun durulmasını bekle.
-  - <aim> istediğinde <gift> seni taşıyan akıntı olabilir.
-  - Su burçları çevresindekilerin duygusunu da içine çeker; <aim> için hangisinin sana ait olduğunu ayır.
-  - <sign>'+DA sezgi akıldan önce uyanır; <aim> için ilk hissine kulak ver.
-  - Bulanık su karıştırılmayınca berraklaşır; <aim> için biraz sessizlik yeterli olabilir.
-  - Derinliğin bir yük değil, kaynak; <aim> için <gift> sana yardım edebilir.
-  - <sign> yanın içine çekilmek ister; <aim> için çekil, ama kapıyı aralık bırak.
-  - Senin elementin su ve su aktıkça temiz kalır; <aim> için hissettiklerine bir çıkış ver.
-  - Duyguların da gelgiti var; <aim> için suların çekildiği sakin saati kolla.
-  - <aim> zor görünüyorsa <sign>'+(n)In bildiğini hatırla, damla taşı sabırla deler.
-  - Su burcunun pusulası kalbidir; <aim> için içini yumuşatan seçeneğe yönel.
-  - <sign>'+(y)I bu kadar duyarlı yapan şey, <aim> için de en büyük yardımcın.
-  - Irmağı ırmak yapan kıyılarıdır; <aim> için kendi sınırını nazikçe belirle.
-  - Başkalarına gösterdiğin anlayışın bir tasını kendine ayır; <aim> böyle başlar.
-  - Bir su burcu her şeyi söze dökmek zorunda değil; <aim> için müzik ya da sessizlik de olur.
-  - <sign>'+(y)A sertlik iyi gelmez; <aim> için kendini itme, davet et.
-  - Dalga yüzeyde olur, dip sakindir; <aim> için içindeki o sakin yere in.
-  - Hissettiğinle savaşmayı bıraktığında <aim> kendiliğinden kolaylaşır.
-  - <gift> senin suyunun en duru yeri; <aim> için oradan iç.
-  - Girdiği kabın biçimini alan bir elementtensin; <aim> için sana iyi gelen ortamı seç.
-  - Duyduğunu ciddiye almak, <aim> için <sign>'+(y)A yeterli bir ilk adım.
-  - Yağmurdan sonra hava nasıl açılırsa insan da içini dökünce açılır; <aim> için kendini tutma.
-  - Su sesi senin burcuna iyi gelir; <aim> için bir kıyıyı, hiç değilse hayalini yanına al.
-  - <sign> söylenmeyeni de duyar; <aim> için kendi sessizliğini dinle.
-  - Dere taşın çevresinden dolanır; <aim> için her engeli yerinden oynatman gerekmiyor.
-  - İnci sabırla olur; <aim> için <sign>'+(n)In içindeki zamana güven.
-  - Duygu da su gibi seviyesini bulur; <aim> için ona karışmadan biraz bekle.
-  - Kaynak, gözü açılınca akar; <aim> için içini tıkayan küçük taşı bul.
-  - <sign>'+(n)In kalbi geniş bir liman; <aim> için kendi teknene de yer ayır.
-  - Göl durulunca göğü gösterir; <aim> için kendine sakin bir an yarat.
-  - Bir su burcu hissederek karar verir; <aim> için bu usulünden utanma.
-  - Su burçları hatırlayarak sever; <aim> için sana güç veren bir anıyı yanına al.
-  - <sign> odanın havasını kapıdan girerken sezer; <aim> için aynı dikkati kendine çevir.
-  - Çeşme kendi suyundan da içer; <aim> için verdiğin ilginin birazını sakla.
-  - Buz da sudur, vakti gelince çözülür; <aim> için donuk kalan yanına yüklenme.
-  - <sign>'+(n)In hayal gücü geniştir; <aim> için onu bu kez iyi ihtimale çalıştır.
-  - Kuyunun suyu derinde serin kalır; <aim> için yüzeydeki gürültüye aldanma.
-  - Bir su burcu güvendiği yerde açılır; <aim> için önce kendine korunaklı bir köşe bul.
-  - Akşamın sessizliği sana yarar; <aim> için günün son dakikalarını kendine bırak.
-  - Çiy, gürültü etmeden bahçeyi sular; <aim> için <gift> sessizce iş görebilir.
-  - <sign>'+(y)A yarım duygu yetmez; <aim> için hissettiğini küçültmeden kabul et.
-  - Her dalgayı göğüslemen gerekmiyor; <aim> için bazılarının altından geç.
-  - Su burcu kırgınlığını dibe çöktürür; <aim> için onu usulca yüzeye çağır.
-  - Irmak denizi görmeden de yönünü bilir; <aim> için <sign>'+(n)In iç sesi yeter.
-  - Şefkatin çok kişiye liman oldu; <aim> için bu kez sıra sende.
-  - Sarnıç yağmurlu günde dolar; <aim> için iyi anlarını biriktir.
-  - <sign> duygusunu saklasa da unutmaz; <aim> için ona küçük bir yer göster.
+  - Deniz en çok sabaha karşı durulur; <calm> için güne sessiz başla.
+  - <sign> her şeyi derinden duyar; <calm> için bugün gürültüden biraz uzak dur.
+  - Durgun suda insan yüzünü görür; <insight> için bir süre hiçbir şeyle oyalanmadan otur.
+  - Bir su burcu cevabı çoğu kez baştan bilir; <insight> için içine ilk doğanı hatırla.
+  - Su akar, yolunu bulur; <action> için bütün yolu baştan bilmen gerekmiyor.
+  - <sign> suya ayağını sokmadan girmez; <action> için sığ yerden başla.
+  - Damlaya damlaya göl olur; <action> için küçük adımlarını küçümseme.
+  - Kayık kıyıda beklemek için yapılmaz; <action> için <gift> sana kürek olsun.
+  - Bir su burcu gönlü razı olunca dağları aşar; <action> için önce gönlünü ikna et.
+  - <sign> herkesin gözyaşına mendil uzatır; <kindness> için bir tane de kendine sakla.
+  - Susuz kalan çiçeğe kızılmaz, su verilir; <kindness> için kendine de öyle davran.
+  - Irmak taşıdığı kumu denize varınca bırakır; <release> için sen de her şeyi sonuna kadar taşıma.
+  - <sign> başkasının derdini kendi derdi bilir; <release> için emanetleri sahibine bırak.
+  - Dolu testi su almaz; <release> için önce içindekini biraz boşalt.
+  - Kumdaki izi ilk dalga siler; <release> için bazı şeylerin silinmesine izin ver.
+  - Bir su burcu vedayı ağırdan alır; <release> için azar azar bırakman da olur.
+  - <sign>'+(n)In suyu zorlamadan yol bulur; <action> için sen de en yumuşak geçidi ara.
+  - Bir su burcu olarak rüyaları derinden yaşarsın; <calm> için duygunun durulmasını bekle.
+  - <action> istediğinde <gift> seni taşıyan akıntı olabilir.
+  - Su burçları çevresindekilerin duygusunu da içine çeker; <release> için hangisinin sana ait olduğunu ayır.
+  - <sign>'+DA sezgi akıldan önce uyanır; <insight> için ilk hissine kulak ver.
+  - Bulanık su karıştırılmayınca berraklaşır; <calm> için biraz sessizlik yeterli olabilir.
+  - Derinliğin bir yük değil, kaynak; <insight> için <gift> sana yardım edebilir.
+  - <sign> yanın içine çekilmek ister; <calm> için çekil, ama kapıyı aralık bırak.
+  - Akan su yosun tutmaz; <release> için hissettiklerine bir çıkış ver.
+  - Duyguların da gelgiti var; <insight> için suların çekildiği sakin saati kolla.
+  - <action> zor görünüyorsa <sign>'+(n)In bildiğini hatırla, damla taşı sabırla deler.
+  - Su burcunun pusulası kalbidir; <action> için içini yumuşatan seçeneğe yönel.
+  - <sign>'+(y)I bu kadar duyarlı yapan şey, <insight> için de en büyük yardımcın.
+  - Irmağı ırmak yapan kıyılarıdır; <release> için kendi sınırını nazikçe belirle.
+  - Başkalarına gösterdiğin anlayışın bir tasını kendine ayır; <kindness> böyle başlar.
+  - Bir su burcu her şeyi söze dökmek zorunda değil; <insight> için müzik ya da sessizlik de olur.
+  - <sign>'+(y)A sertlik iyi gelmez; <kindness> için kendini itme, davet et.
+  - Dalga yüzeyde olur, dip sakindir; <calm> için içindeki o sakin yere in.
+  - Hissettiğinle savaşmayı bıraktığında <calm> kendiliğinden kolaylaşır.
+  - <gift> hiç kurumayan bir pınar; <kindness> için ondan kendin de iç.
+  - Su, girdiği kabın biçimini alır; <kindness> için sana iyi gelen ortamı seç.
+  - Duyduğunu ciddiye almak, <insight> için <sign>'+(y)A yeterli bir ilk adım.
+  - Yağmurdan sonra hava nasıl açılırsa insan da içini dökünce açılır; <release> için kendini tutma.
+  - Su sesi senin burcuna iyi gelir; <calm> için bir kıyıyı, hiç değilse hayalini yanına al.
+  - <sign> söylenmeyeni de duyar; <insight> için kendi sessizliğini dinle.
+  - Dere taşın çevresinden dolanır; <action> için her engeli yerinden oynatman gerekmiyor.
+  - İnci sabırla olur; <calm> için <sign>'+(n)In içindeki zamana güven.
+  - Duygu da su gibi seviyesini bulur; <calm> için ona karışmadan biraz bekle.
+  - Pınar ancak gözü açılınca akar; <insight> için içini tıkayan küçük taşı bul.
+  - <sign>'+(n)In kalbi geniş bir liman; <kindness> için kendi teknene de yer ayır.
+  - Göl durulunca göğü gösterir; <insight> için kendine sakin bir an yarat.
+  - Bir su burcu hissederek karar verir; <action> için bu usulünden utanma.
+  - Su burçları hatırlayarak sever; <action> için sana güç veren bir anıyı yanına al.
+  - <sign> odanın havasını kapıdan girerken sezer; <insight> için aynı dikkati kendine çevir.
+  - Çeşme kendi suyundan da içer; <kindness> için verdiğin ilginin birazını sakla.
+  - Buz da sudur, vakti gelince çözülür; <kindness> için donuk kalan yanına yüklenme.
+  - <sign>'+(n)In hayal gücü geniştir; <calm> için onu bu kez iyi ihtimale çalıştır.
+  - Kuyunun suyu derinde serin kalır; <calm> için yüzeydeki gürültüye aldanma.
+  - Bir su burcu güvendiği yerde açılır; <kindness> için önce kendine korunaklı bir köşe bul.
+  - Akşamın sessizliği sana yarar; <calm> için günün son dakikalarını kendine bırak.
+  - Çiy, gürültü etmeden bahçeyi sular; <kindness> için <gift> sessizce iş görebilir.
+  - <sign>'+(y)A yarım duygu yetmez; <kindness> için hissettiğini küçültmeden kabul et.
+  - Her dalgayı göğüslemen gerekmiyor; <calm> için bazılarının altından geç.
+  - Su burcu kırgınlığını dibe çöktürür; <insight> için onu usulca yüzeye çağır.
+  - Irmak denizi görmeden de yönünü bilir; <action> için <sign>'+(n)In iç sesi yeter.
+  - Şefkatin çok kişiye liman oldu; <kindness> için bu kez sıra sende.
+  - Sarnıç yağmurlu günde dolar; <kindness> için iyi anlarını biriktir.
+  - <sign> duygusunu saklasa da unutmaz; <insight> için sakladığın o duyguya bir bak.

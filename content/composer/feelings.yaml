@@ -6,7 +6,7 @@ fear:
   claims: [kork, ürk, ürper, tedirgin, kayg, dehşet, alarm]
   openings:
     - Bu rüyaya rengini korku vermiş.
-    - Anlattıklarında en yüksek ses korkunun sesi.
+    - Anlattıklarında en ağır basan duygu korku.
     - Sahne hayal olsa da duyduğun korku gerçekti.
     - Korkunu saklamadan yazmışsın; onu anlamak da buradan başlar.
     - Gece seni ürküten bir yerden geçmişsin.
@@ -28,7 +28,7 @@ fear:
     - Anlatırken bile o korkunun izi seziliyor.
     - Rüyanın kapısını açan anahtar, duyduğun korku olabilir.
     - Korkun, rüyanın hangi noktada sana dokunduğunu gösteriyor.
-    - Uykuna korku karışmış ve kendini duyurmayı başarmış.
+    - Korku bu gece uykunu sana dar etmiş.
     - İnsan rüyada olduğunu bilmeyince korkuyu da bütün ağırlığıyla yaşar.
     - Bu gece payına ürkütücü bir hikâye düşmüş.
 anxiety:
@@ -38,8 +38,8 @@ anxiety:
   words: [telaş, telaşlanmak, panik, paniklemek, kaygı, kaygılanmak, endişe, endişelenmek, tedirgin, huzursuz, stres, gergin, gerilmek, içim daralmak, içim sıkılmak, bunalmak, elim ayağım dolaşmak]
   claims: [telaş, kayg, tedirgin, endişe, huzursuz]
   openings:
-    - Rüyanın içinden ince bir kaygı teli geçiyor.
-    - Anlattıklarında içi rahat etmeyen birinin nabzı duyuluyor.
+    - Rüyan boyunca bir kaygı peşini bırakmamış.
+    - Anlattıklarında bir türlü rahat edemeyen bir hâlin var.
     - Bu rüyada sana gerginlik eşlik etmiş.
     - Uykuda bile içinin pır pır etmesi yorucu olmalı.
     - Olaylardan çok, sende uyandırdıkları tedirginlik öne çıkıyor.
@@ -48,7 +48,7 @@ anxiety:
     - İçindeki huzursuzluk bu sahnede kendine bir sebep bulmuş.
     - Satırlarında, bir şeyler ters gitmesin diye çırpınan bir dikkat var.
     - Duyduğun endişe, bir şeyi ne kadar önemsediğini ele veriyor.
-    - Bu gece zihnin dinlenmek yerine alarmda kalmış.
+    - Bu gece zihnin dinlenmek yerine tetikte kalmış.
     - Rüyanın havasında insanın göğsünü daraltan bir sıkıntı var.
     - Telaşın karıştığı rüyalarda her şey olduğundan acil görünür.
     - Gerildiğin o an, rüyanın asıl konusuna en yakın yer olabilir.
@@ -81,7 +81,7 @@ sadness:
     - Satırlarından kalbinin ağırlaştığı anlaşılıyor.
     - Uyku bazen insanın içini dökebildiği tek tenha yerdir.
     - Bu sahne sende bir burukluk bırakmış.
-    - Rüyanın sesi kısık, duygusu derin.
+    - Bu rüya seni sahiden üzmüş.
     - İçinde biriken bir şey bu gece taşacak yer aramış.
     - Hüzün bu rüyada aceleye getirilmek istemeyen bir misafir gibi.
     - Gördüklerin yüreğine işlemiş.
@@ -95,7 +95,7 @@ anger:
   words: [öfkelendim, öfkeliydim, öfkeyle, sinirlendim, sinirleniyorum, sinirleniyordum, sinirliydim, sinirden, sinir olmak, kızdım, kızıyordum, kızgındım, sinirim bozulmak, deliye dönmek, çıldırmak]
   claims: [öfke, kızgın]
   openings:
-    - Bu rüyanın ateşini öfke yakmış.
+    - Bu rüyada olanlar seni epey kızdırmış.
     - Anlattıklarında “bu kadarı fazla” diyen bir ses var.
     - Rüyada kızabilmen, içinde hakkını gözeten bir yan olduğunu gösteriyor.
     - Bir şey damarına basmış ve rüya bunu saklamamış.
@@ -146,7 +146,7 @@ loneliness:
   words: [yalnız hissetmek, yapayalnız, yalnızlık, kimsesiz, dışlanmak]
   claims: [yalnızlı]
   openings:
-    - Bu rüyanın içinde geniş bir tenhalık var.
+    - Bu rüyada kendini yalnız hissetmişsin.
     - Anlattıklarında yanında birini arayan bir ses duyuluyor.
     - Rüyada duyulan yalnızlık, yakınlığa verdiğin değeri gösterir.
     - Bu sahneyi tek başına taşımak sana ağır gelmiş.
@@ -162,7 +162,7 @@ disgust:
     - Tiksinti, bedenin “bunu istemiyorum” deme biçimidir.
     - Gördüklerin sende uzaklaşma isteği uyandırmış.
     - Rüya, sana iyi gelmeyeni epey açık bir dille göstermiş.
-    - Anlattıklarında üstünden atmak istediğin bir his kalmış.
+    - Bu sahneden, üstünden atmak istediğin bir his kalmış.
 surprise:
   noun: şaşkınlık
   tone: neutral
@@ -171,7 +171,7 @@ surprise:
   claims: [şaş]
   openings:
     - Bu rüya seni biraz şaşırtmış.
-    - Anlattıklarında yerine oturmayan bir şeyin merakı var.
+    - Anlattıklarında sana da tuhaf gelen bir şey var.
     - Rüyanın sana tuhaf gelen yeri, çoğu zaman en çok şey söyleyen yeridir.
     - Alıştığın düzen bu sahnede küçük bir oyun oynamış.
     - Beklemediğin bir şeyle karşılaşmış ve duraksamışsın.
@@ -206,13 +206,13 @@ joy:
     - Anlattıklarında yüzü gülen bir hâlin var.
     - Gece sana güzel bir duygu armağan etmiş.
     - Rüyada duyduğun mutluluk, sana neyin iyi geldiğini gösteriyor.
-    - Satırlarına bile bir aydınlık vurmuş.
+    - Mutluluğun, anlatışına da yansımış.
     - İçinin kıpır kıpır olduğu bir sahne görmüşsün.
     - Bu rüyayı anlamanın en kısa yolu, verdiği sevinci izlemek.
-    - Uykunda kalbin genişlemiş.
-    - Görüntüler geçse de o sevinç senin içinden çıktı.
+    - Bu rüya yüzünü güldürmüş.
+    - Sahne bir rüyaydı, ama duyduğun sevinç sahiciydi.
     - Rüyanın tadı damağında kalmış gibi.
-    - Keyifli bir rüya da en az zor olanı kadar dinlenmeyi hak eder.
+    - Keyifli bir rüya da en az zor olanı kadar kulak verilmeyi hak eder.
     - Bu gece içindeki neşe kendine geniş bir yer bulmuş.
     - Mutlu olduğun o an, rüyanın pusulası gibi duruyor.
     - İnsanın içini ısıtan rüyalardan birini görmüşsün.
@@ -229,7 +229,7 @@ calm:
     - Rüyada duyduğun huzur, içinde böyle bir yerin olduğunu gösteriyor.
     - Satırlarından içinin yatıştığı anlaşılıyor.
     - Olanlardan çok, sende bıraktıkları ferahlık önemli.
-    - Uykunda omuzların inmiş, için durulmuş.
+    - Uykunda içine bir rahatlık yayılmış.
     - Bu sahnede kendini bırakabilmişsin.
     - Rüya sesini hiç yükseltmeden içine işlemiş.
     - İçinin rahat ettiği o an, akılda tutmaya değer.

@@ -1,86 +1,86 @@
 # <a> and <b> are the two most central symbols; their essences take no suffix.
 pair:
   - 'Rüyanda <a> ile <b> yan yana gelmiş: bir yanda “<essenceA>”, öbür yanda “<essenceB>”.'
-  - <a> burada “<essenceA>” demek olabilir; <b> ise buna “<essenceB>” ekliyor.
+  - <a> denince akla “<essenceA>” gelir; <b> +dA yanına “<essenceB>” gibi bir anlam katıyor.
   - Sahnenin merkezinde <a>, yani “<essenceA>” var; hemen yanında da <b>, yani “<essenceB>”.
   - 'İki şey öne çıkıyor: <a> (<essenceA>) ve <b> (<essenceB>).'
   - <a> deyince akla “<essenceA>” geliyor, <b> deyince “<essenceB>”; rüyan ikisini aynı hikâyeye koymuş.
-  - Rüyanın bir ucunda “<essenceA>”, öbür ucunda “<essenceB>” duruyor; bunları <a> ile <b> temsil ediyor.
-  - <a> insana “<essenceA>” konusunu, <b> ise “<essenceB>” konusunu düşündürüyor.
+  - Rüyanda <a> öne çıkıyor ve ardında “<essenceA>” seziliyor; <b> ise daha çok “<essenceB>” ile ilgili.
+  - <a> rüyalarda çoğu kez “<essenceA>” anlamı taşır, <b> ise “<essenceB>” diye okunur.
   - Rüya dilinde <a> için “<essenceA>”, <b> için “<essenceB>” denebilir.
   - '<a> ile <b> birlikte okununca iki konu beliriyor: önce “<essenceA>”, sonra “<essenceB>”.'
   - Hikâyeyi <a> taşıyor ve altında “<essenceA>” yatıyor; <b> +dA işin içine “<essenceB>” katıyor.
-  - Zihnin iki konuyu aynı anda tartıyor olabilir; <a> “<essenceA>”, <b> “<essenceB>” için.
+  - Bu rüyada <a>, “<essenceA>” diye okunabilir; öte yandan <b> +dA “<essenceB>” ile ilgili olabilir.
   - Ön planda <a> ile gelen “<essenceA>”, arka planda <b> ile gelen “<essenceB>” var.
-  - <a> sana “<essenceA>” konusunu hatırlatıyor olabilir, <b> ise “<essenceB>” konusunu.
+  - Aklında kalan iki şeyden <a> için “<essenceA>”, <b> için “<essenceB>” diyebiliriz.
   - Bu gece “<essenceA>” karşına <a> olarak, “<essenceB>” ise <b> olarak çıkmış gibi.
-  - İlk ipucu <a>, konusu “<essenceA>”; ikincisi <b>, konusu “<essenceB>”.
-  - <a> sana “<essenceA>” üzerine, <b> ise “<essenceB>” üzerine bir şey söylüyor olabilir.
+  - Anlattıklarının ortasında <a> duruyor, yani “<essenceA>”; ona <b>, yani “<essenceB>” eşlik ediyor.
+  - Rüyanın izini <a> ile sürersek “<essenceA>”, <b> ile sürersek “<essenceB>” beliriyor.
   - Terazinin bir kefesinde <a> (<essenceA>), ötekinde <b> (<essenceB>) duruyor.
   - <a> ile <b> aynı rüyaya girdiğine göre, “<essenceA>” sende “<essenceB>” ile bir yerde kesişiyor olabilir.
-  - Gördüklerini sadeleştirirsek <a> yerine “<essenceA>”, <b> yerine “<essenceB>” koyabiliriz.
-  - Rüyanın ana ipliği <a>, yani “<essenceA>”; ona dolanan ikinci iplik <b>, yani “<essenceB>”.
-  - <a> gündeme “<essenceA>” konusunu getiriyor, <b> +dA “<essenceB>” konusunu.
-  - Bu hikâyede <a> tek başına olsa konu yalnızca “<essenceA>” olurdu; <b> eklenince “<essenceB>” +dA söze karışıyor.
-  - <a> içinde “<essenceA>” saklıyor olabilir, <b> ise “<essenceB>”.
-  - 'Rüyan iki sesle konuşuyor: <a> “<essenceA>” diyor, <b> ise “<essenceB>”.'
-  - Yakından bakınca <a> biraz “<essenceA>”, <b> biraz “<essenceB>” demek.
-  - Başrolü <a> üstlenmiş ve rolü “<essenceA>”; ona eşlik eden <b> ise sahneye “<essenceB>” getiriyor.
-  - <a> ve <b> ayrı şeyler gibi dursa da ilkindeki “<essenceA>”, ikincisindeki “<essenceB>” ile akraba olabilir.
+  - Bu sahnede <a> en çok “<essenceA>” ile ilgili gibi; <b> +dA “<essenceB>” olarak yorumlanabilir.
+  - <a> ile <b> aklında boşuna kalmamış; biri “<essenceA>”, diğeri “<essenceB>” üzerine bir şey söylüyor.
+  - <a> “<essenceA>” ile, <b> “<essenceB>” ile anılır; senin rüyanda ikisi yan yana.
+  - Bu hikâyede <a> öncelikle “<essenceA>” demek; işin içinde <b> +dA olunca “<essenceB>” akla geliyor.
+  - <a> görüntüsünün altında “<essenceA>” yatıyor olabilir; <b> ise akla “<essenceB>” gibi bir şey getiriyor.
+  - Senin hikâyende <a> belki de “<essenceA>” demek; <b> işe karışınca “<essenceB>” +dA gündeme geliyor.
+  - <a> ile <b> aynı sahnede buluşmuş; ilkinde “<essenceA>”, ikincisinde “<essenceB>” saklı olabilir.
+  - Olan bitenin odağındaki <a>, “<essenceA>” ile ilgili olabilir; <b> ise “<essenceB>” anlamına gelebilir.
+  - <a> insana “<essenceA>” gibi şeyler çağrıştırır; <b> +dA eklenince resme “<essenceB>” giriyor.
   - Gecenin sözlüğünde <a> maddesinin karşısında “<essenceA>”, <b> maddesinin karşısında “<essenceB>” yazıyor.
   - Bir katmanda <a> ve onunla gelen “<essenceA>” var; biraz altında <b> ve “<essenceB>”.
-  - <a> rüyaya “<essenceA>” konusunu taşımış, <b> +dA “<essenceB>” konusunu.
-  - Aklında kalanlardan <a>, “<essenceA>” ile ilgili olabilir; <b> ise “<essenceB>” ile.
-  - Rüyanın düğümü <a> ile <b> arasında, başka bir deyişle “<essenceA>” ile “<essenceB>” arasında atılmış.
-  - <a> seni “<essenceA>” konusuna götürüyor, <b> ise “<essenceB>” konusuna.
-  - Tabloya ana rengini <a> veriyor (<essenceA>), ikinci rengi <b> (<essenceB>).
-  - Burada <a> büyük ihtimalle “<essenceA>”, <b> +dA “<essenceB>” anlamına geliyor.
+  - Bu gece zihnini “<essenceA>” ile “<essenceB>” meşgul etmiş olabilir; <a> ve <b> bunu düşündürüyor.
+  - <a> ile <b> bir arada görülünce “<essenceA>” kadar “<essenceB>” +dA akla geliyor.
+  - Rüyanda hem “<essenceA>” hem “<essenceB>” seziliyor; ilkini <a>, ikincisini <b> anlatıyor.
+  - Rüya dilinde <a> aşağı yukarı “<essenceA>” demektir; <b> +dA “<essenceB>” sayılır.
+  - Yazdıklarında <a> başı çekiyor, ardından <b> geliyor; biri “<essenceA>”, öteki “<essenceB>” ile ilgili.
+  - <a> burada “<essenceA>” anlamına gelebilir; <b> ise işin içinde “<essenceB>” +dA olduğunu düşündürüyor.
   - Uykun <a> ile <b> arasında bir köprü kurmuş; bir yakada “<essenceA>”, karşı yakada “<essenceB>” var.
   - <a> çoğu zaman “<essenceA>” ile anılır; senin rüyanda yanına <b>, yani “<essenceB>” gelmiş.
-  - Bu rüyaya iki başlık atılabilirdi; <a> için “<essenceA>”, <b> için “<essenceB>”.
-  - Sözü <a> açıyor ve konu “<essenceA>”; <b> +dA yanına “<essenceB>” konusunu koyuyor.
+  - Şu sıralar aklında “<essenceA>” varsa rüyandaki <a> ondan olabilir; <b> +dA “<essenceB>” ile ilgili görünüyor.
+  - Söze <a> ile başlayalım, çünkü onda “<essenceA>” var; <b> ise “<essenceB>” diye yorumlanabilir.
   - Görünen yüzde <a> ve <b> duruyor; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
-  - <a> bu rüyada “<essenceA>” anlamını, <b> ise “<essenceB>” anlamını üstlenmiş gibi.
-  - Rüyanın en belirgin izi <a> ve işaret ettiği “<essenceA>”; <b> +dA “<essenceB>” ile resmi tamamlıyor.
-  - Gündüz aklından geçen “<essenceA>” gece <a> olmuş, “<essenceB>” +dA <b> olmuş gibi.
-  - Parçaları birleştirince iki şey kalıyor elde; <a> ile “<essenceA>”, <b> ile “<essenceB>”.
+  - Gördüklerin arasında <a> ile <b> ayrı bir yer tutuyor; birinde “<essenceA>”, öbüründe “<essenceB>” okunuyor.
+  - <a> rüyana girdiğine göre konu “<essenceA>” olabilir; <b> +dA buna “<essenceB>” diye bir not düşüyor.
+  - Sahnede <a> varsa çoğu zaman “<essenceA>” +dA vardır; <b> ise “<essenceB>” ile birlikte gelir.
+  - <a> ve <b>, sırasıyla “<essenceA>” ve “<essenceB>” olarak okunabilir.
   - <a> bu rüyada “<essenceA>” gibi okunabilir, <b> +dA “<essenceB>” gibi.
   - Aynı geceye hem <a> hem <b> sığmış; demek ki gündeminde hem “<essenceA>” hem “<essenceB>” olabilir.
-  - Önce <a> göze çarpıyor, özünde “<essenceA>” var; ardından <b>, özünde “<essenceB>”.
+  - Önce <a> üzerinde duralım, onun özü “<essenceA>”; <b> ise bu rüyada “<essenceB>” gibi duruyor.
   - <a> için anahtar söz “<essenceA>”, <b> için “<essenceB>”; rüyan bu ikisinin buluştuğu yerde geçiyor.
-  - Sahneyi kuranlardan <a> daha çok “<essenceA>” ile, <b> ise “<essenceB>” ile ilgili.
+  - Bu sahne <a> üzerinden “<essenceA>”, <b> üzerinden “<essenceB>” hakkında konuşuyor gibi.
   - Bu rüyanın harcında <a> ile <b>, dolayısıyla biraz “<essenceA>”, biraz da “<essenceB>” var.
-  - <a> hangi konuya dokunuyor dersen cevap “<essenceA>” olabilir; <b> için de “<essenceB>”.
-  - Rüya iki konu açıyor; <a> ile “<essenceA>”, <b> ile “<essenceB>”.
-  - Rüyan <a> diyerek “<essenceA>” konusuna, <b> diyerek “<essenceB>” konusuna değiniyor olabilir.
-  - Gece sana iki not bırakmış; birincisi <a>, yani “<essenceA>”, ikincisi <b>, yani “<essenceB>”.
+  - <a> sende “<essenceA>” ile ilgili bir yere değiyor olabilir; <b> için de akla “<essenceB>” geliyor.
+  - Geceden kalan en belirgin iki iz <a> ile <b>; ilki “<essenceA>”, öteki “<essenceB>” anlamına gelebilir.
+  - <a> için akla ilk gelen yorum “<essenceA>”; <b> +dA hesaba katılınca yanına “<essenceB>” ekleniyor.
+  - Anlattığın sahnede <a> daha çok “<essenceA>” gibi okunuyor; <b> ise “<essenceB>” anlamına geliyor olabilir.
   - <a> ile <b> birbirini aydınlatıyor; ilki “<essenceA>”, ikincisi “<essenceB>” hakkında.
-  - Rüyandaki <a> bir benzetmeyse anlattığı “<essenceA>” olabilir; <b> +dA “<essenceB>” için seçilmiş gibi.
-  - Rüyada en çok yeri <a> tutuyor, anlamı “<essenceA>” olabilir; hemen ardından <b>, yani “<essenceB>” geliyor.
+  - <a> çoğu rüyada “<essenceA>” ile ilgilidir; seninkinde <b> +dA olduğu için “<essenceB>” ile birlikte düşünmek gerek.
+  - Rüyandaki <a> bir simgeyse karşılığı “<essenceA>” olabilir; <b> için de “<essenceB>” demek yanlış olmaz.
   - Bu sahnede “<essenceA>” ile “<essenceB>” iç içe; birini <a>, ötekini <b> görünür kılıyor.
   - <a> ile <b> tesadüfen bir araya gelmemiş olabilir; biri “<essenceA>”, öbürü “<essenceB>” demek.
   - Rüyanın bir yüzü <a>, yani “<essenceA>”; öteki yüzü <b>, yani “<essenceB>”.
-  - Hikâyenin ağırlık merkezi <a>, yani “<essenceA>”; ama <b> ile gelen “<essenceB>” +dA gözden kaçmamalı.
-  - <a> ve <b> aynı cümlenin iki yarısı gibi; ilk yarıda “<essenceA>”, ikincide “<essenceB>” geçiyor.
+  - Dikkati ilk çeken <a> oluyor, onda “<essenceA>” seziliyor; <b> +dA “<essenceB>” ile yakından ilgili.
+  - <a> ile <b> üzerinde biraz durunca ardından “<essenceA>” ve “<essenceB>” çıkıyor.
   - Uykunda <a> olarak beliren şey uyanıkken “<essenceA>”, <b> olarak beliren ise “<essenceB>” olabilir.
-  - Sürülecek iki iz var; biri <a>, yani “<essenceA>”, öteki <b>, yani “<essenceB>”.
-  - <a> rüyanın “<essenceA>” deme yolu olabilir, <b> +dA “<essenceB>” deme yolu.
-  - Burada <a> ile <b> buluşurken “<essenceA>” ile “<essenceB>” +dA buluşmuş oluyor.
-  - Rüyanın ana fikri <a>, yani “<essenceA>”; kenarına düşülmüş not ise <b>, yani “<essenceB>”.
+  - Bu gecenin iki konusu var gibi; <a> “<essenceA>” ile, <b> ise “<essenceB>” ile bağlantılı.
+  - Uyanık hayatında <a> “<essenceA>” olarak, <b> +dA “<essenceB>” olarak karşılık buluyor olabilir.
+  - <a> göründüğünden fazlasını, belki “<essenceA>” gibi bir şeyi anlatıyor; <b> için de “<essenceB>” düşünülebilir.
+  - Zihnin “<essenceA>” demek için <a> imgesini, “<essenceB>” demek için de <b> imgesini seçmiş olabilir.
   - Anlattıklarında <a> ağır basıyor ve akla “<essenceA>” geliyor; <b> ile birlikte “<essenceB>” +dA beliriyor.
-  - Rüyanın çekirdeğinde <a> ile simgelenen “<essenceA>”, kabuğunda <b> ile simgelenen “<essenceB>” var.
-  - <a> bir soruysa konusu “<essenceA>”; cevabın bir parçası da <b>, yani “<essenceB>” olabilir.
-  - Rüyanın gövdesi <a>, yani “<essenceA>”; ondan uzanan dal <b>, yani “<essenceB>”.
+  - Hikâyen <a> çevresinde dönüyor, bu da “<essenceA>” demek; <b> ise “<essenceB>” tarafını tamamlıyor.
+  - Bu rüyayı <a> ile <b> üzerinden okursak karşımıza “<essenceA>” ile “<essenceB>” çıkıyor.
+  - <a> simge olarak “<essenceA>” anlamına gelir; aynı rüyadaki <b> +dA “<essenceB>” diye anlaşılabilir.
   - <a> genellikle “<essenceA>” diye okunur; yanında <b> olunca işe “<essenceB>” +dA karışıyor.
-  - Aklında <a> ve <b> kalmış; ilkinin karşılığı “<essenceA>”, ikincisinin “<essenceB>” olabilir.
-  - Bu gece iki konu birbirine değmiş; <a> için “<essenceA>”, <b> için “<essenceB>” diyebiliriz.
-  - <a> sende “<essenceA>” konusuna, <b> ise “<essenceB>” meselesine dokunuyor olabilir.
-  - Kendi hayatına uyarlarsan <a> belki “<essenceA>”, <b> belki “<essenceB>” demektir.
-  - Sahneyi iki direk tutuyor; biri <a> (<essenceA>), öbürü <b> (<essenceB>).
-  - <a> tek başına “<essenceA>” demektir; <b> ile birlikte buna “<essenceB>” +dA ekleniyor.
+  - Rüyana yön veren <a>, “<essenceA>” ile ilgili görünüyor; <b> +dA “<essenceB>” üzerine düşündürüyor.
+  - Burada <a> kadar <b> +dA önemli; birinin ardında “<essenceA>”, ötekinin ardında “<essenceB>” olabilir.
+  - <a> ile <b>, birbirine değen iki konuyu açıyor; biri “<essenceA>”, öteki “<essenceB>”.
+  - Gördüklerinden <a>, “<essenceA>” üzerine düşünmeye çağırıyor; <b> +dA “<essenceB>” ile ilgili bir ipucu veriyor.
+  - İç dünyanda <a> “<essenceA>” yerine, <b> ise “<essenceB>” yerine geçiyor olabilir.
+  - <a> bu hikâyeye “<essenceA>” gibi bir anlam veriyor; <b> sayesinde “<essenceB>” +dA görünür oluyor.
 single:
   - Rüyanın merkezinde <a> duruyor; akla ilk gelen anlamı “<essenceA>”.
-  - Sahnenin ekseni <a>; demek ki konu “<essenceA>” olabilir.
+  - Sahnenin odağında <a> olduğuna göre konu “<essenceA>” olabilir.
   - 'En çok öne çıkan belli: <a>, yani “<essenceA>”.'
   - <a> burada “<essenceA>” üzerine bir şey söylüyor gibi.
   - Zihnin “<essenceA>” konusunu <a> ile anlatmış olabilir.
@@ -98,22 +98,48 @@ single:
   - Anlattıklarında en çok <a> dikkat çekiyor; altında “<essenceA>” yatıyor olabilir.
   - Rüyanın anahtarı <a> gibi duruyor ve “<essenceA>” konusunu açıyor.
   - <a> bir benzetmeyse, anlatmak istediği “<essenceA>” olabilir.
-  - Uykunda <a> olarak beliren şeyin gündüzki adı belki de “<essenceA>”.
+  - Uykunda <a> olarak beliren şey, uyanık hayatında belki de “<essenceA>”.
   - Bu rüyadan tek bir şey saklayacaksan <a> olsun, çünkü “<essenceA>” ile ilgili.
   - Rüyaların dilinde <a> çoğu zaman “<essenceA>” demektir.
   - Gecenin altını çizdiği şey <a>, başka bir deyişle “<essenceA>”.
   - <a> sana “<essenceA>” konusunu hatırlatmak için gelmiş olabilir.
   - Ayrıntıları bir yana bırakınca geriye <a> kalıyor, yani “<essenceA>”.
   - Rüyanın kalbinde <a> duruyor; onu “<essenceA>” diye okuyabilirsin.
-  - Burada asıl söz sahibi <a> ve söylediği “<essenceA>” üzerine.
+  - Burada asıl mesele <a>, daha doğrusu onun anlattığı “<essenceA>” olabilir.
   - <a> boşuna karşına çıkmamış olabilir; ucu “<essenceA>” konusuna dokunuyor.
-  - Her şeyin dönüp dolaşıp geldiği yer <a>, yani “<essenceA>”.
+  - Söz dönüp dolaşıp <a> ile onun anlattığı “<essenceA>” konusuna geliyor.
   - Kendi hayatına çevirirsen <a>, “<essenceA>” gibi bir şeye karşılık geliyor.
-  - Rüyaya rengini <a> veriyor; o renkte “<essenceA>” var.
-  - Düğümün ucu <a> olabilir; çekince arkasından “<essenceA>” geliyor.
-  - İlk bakışta <a> görünüyor, biraz derinde ise “<essenceA>”.
+  - Rüyaya rengini veren <a>, “<essenceA>” diye yorumlanabilir.
+  - Rüyanda <a> ayrı bir yer tutuyor; bu, “<essenceA>” ile ilgili olabilir.
+  - İlk bakışta göze <a> çarpıyor; biraz derinde ise “<essenceA>” seziliyor.
   - Bu sahnede <a> kendinden büyük bir şeyi, “<essenceA>” konusunu anlatıyor.
   - Zihnin lafı uzatmadan <a> demiş; kastı “<essenceA>” olabilir.
   - Sabaha kalan iz <a>; sürersen “<essenceA>” konusuna çıkıyor.
   - <a> ile başlayan düşünce seni “<essenceA>” konusuna götürebilir.
-  - Rüyanın sana uzattığı ipucu <a>, üstünde de “<essenceA>” yazıyor.
+  - Rüyandaki <a>, “<essenceA>” üzerine düşünmek için iyi bir vesile.
+# <moment> is her own statement of what went wrong, retold.
+mishap:
+  - 'Asıl düğüm ise şurada: “<moment>”.'
+  - 'Hikâyenin döndüğü an şu: “<moment>”.'
+  - 'Bir ayrıntı var ki üstünden atlanmıyor: “<moment>”.'
+  - 'İşlerin aksadığı yere de bakmak gerek: “<moment>”.'
+  - 'Sahnenin pürüzü şu cümlede: “<moment>”.'
+  - 'En çok şey söyleyen yer belki de burası: “<moment>”.'
+  - 'Yolunda gitmeyen bir şey de var: “<moment>”.'
+  - 'Yoruma yön veren ayrıntı şu: “<moment>”.'
+  - 'Şunun üstünde durmaya değer: “<moment>”.'
+  - 'Anlattıklarının can alıcı yeri şu: “<moment>”.'
+  - 'Gözden kaçmaması gereken bir aksilik var: “<moment>”.'
+  - 'Sahnenin havasını şu ayrıntı belirliyor: “<moment>”.'
+  - 'İpin ucu şu ayrıntıda olabilir: “<moment>”.'
+  - 'Bir yerde işler sarpa sarıyor: “<moment>”.'
+  - 'Hikâyeye gölgesini düşüren şu: “<moment>”.'
+  - 'Meselenin özü şu birkaç kelimede: “<moment>”.'
+  - 'İnsanın aklı en çok şuraya takılıyor: “<moment>”.'
+  - 'Ne var ki her şey rast gitmiyor: “<moment>”.'
+  - 'Bütün bunlara bir de terslik ekleniyor: “<moment>”.'
+  - 'Altını çizmeye değer yer şurası: “<moment>”.'
+  - 'Gecenin asıl derdi şurada saklı gibi: “<moment>”.'
+  - 'Resmi değiştiren ayrıntı şu: “<moment>”.'
+  - 'Düzen tam şurada bozuluyor: “<moment>”.'
+  - 'Kulak verilmesi gereken cümle şu: “<moment>”.'

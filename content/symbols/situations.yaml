@@ -526,7 +526,7 @@
   words: [fren patlamak, fren boşalmak, arabayı durduramamak, kontrolü kaybetmek, kontrolden çıkmak, direksiyon hâkimiyetini kaybetmek, fren çalışmamak]
   weight: 3
   tone: dark
-  themes: [control]
+  themes: [control, threat]
   essence: durmak isteyip duramama
   tradition: Eski dilde bunun adı atın gemi azıya almasıdır; dizgin eldedir ama söz geçmez.
   inner: Başlamış bir gidişi yavaşlatmakta zorlanıyor gibisin. Dur demek gündüz zor geldiğinde gece pedal boşa basar.

@@ -1,42 +1,42 @@
 gifts: [özgün bakışın, bağımsız aklın, dost canlısı yanın]
 guidance:
-  - Kova kalıpların dışında düşünür; <aim> için kimsenin önermediği yolu dene.
-  - Yöneticin Uranüs ani uyanışları sever; <aim> için aklına düşen ilk tuhaf fikri ciddiye al.
-  - Duygularına uzaktan bakmayı bilirsin; <aim> için bu kez bir adım yaklaş.
-  - Kova herkese su taşır; <aim> için testiden kendin de iç.
-  - Farklı olman bir arıza değil; <aim> için kendi kullanım kılavuzunu yaz.
-  - Aklın çoğu zaman yarındadır; <aim> için bugüne kısa bir ziyaret yap.
-  - Kova deney yapmayı sever; <aim> bu haftanın deneyi olabilir.
-  - Mesafe sana nefes aldırır; <aim> için alan iste, ama köprüyü yıkma.
-  - Dünyanın derdini dert edersin; <aim> için ölçeği bir kişiye, kendine indir.
-  - Kova dostlukta cömerttir; <aim> için kendine en yakın dostun gibi davran.
-  - Her hissin mantıklı olması gerekmez; <aim> için açıklayamadığına da yer ver.
-  - Eski yöneticin Satürn fikre iskelet verir; <aim> için düşünceni bir alışkanlığa bağla.
-  - Kova “böyle gelmiş” sözüne inanmaz; <aim> için kendi ezberini de sorgula.
-  - Kışın ortasında baharı düşünen burçsun; <aim> için o ileri görüşüne güven.
-  - Emir almayı sevmezsin; <aim> için kendine de buyurma, öner.
-  - Kova örüntüleri hemen görür; <aim> için bu duygunun ne zamanlar geldiğine bak.
-  - Bağımsızlık kimseye ihtiyaç duymamak değildir; <aim> için bunu hatırla.
-  - Uranüs yan yatarak döner; <aim> için senin yolunun da kimseninkine benzemesi gerekmiyor.
-  - Sabit bir burçsun, fikrinden zor dönersin; <aim> için bir ihtimale daha kapı aç.
-  - Kova'nın zihni yüksek gerilim hattı gibidir; <aim> için arada fişi çek.
-  - Kalabalıkta bile ayrı durduğun olur; <aim> için seni anlayan küçük çevreyi düşün.
-  - İnsanları oldukları gibi kabul edersin; <aim> için kendi tuhaflıklarını da kucakla.
-  - Kova sistemi değiştirmek ister; <aim> için gününün tek bir ayarıyla başla.
-  - Bedenin yalnızca başını taşımıyor; <aim> için boynundan aşağısına da kulak ver.
-  - Kuşbakışı görmek Kova'nın hüneri; <aim> için haritada kendi yerini işaretle.
-  - İlkelerin sana yön verir; <aim> için hangisinin bugün geçerli olduğunu seç.
-  - Kova'nın testisi döküldükçe tazelenir; <aim> için içindekini tutma.
-  - Serin görünmen hissetmediğin anlamına gelmez; <aim> için bunu önce kendin kabul et.
-  - Bir şey icat eder gibi yaklaş; <aim> için ilk denemenin tutması şart değil.
-  - Kova itiraz etmeyi bilir; <aim> için içindeki haksız eleştiriye de itiraz et.
-  - Şimşek gibi gelen kavrayışların var; <aim> için onları kaçmadan not et.
-  - Ait olmak özgürlüğünü eksiltmek zorunda değil; <aim> için ikisini birlikte düşün.
-  - Kova büyük hayaller kurar; <aim> o hayalin bugüne düşen payı olsun.
-  - Anlaşılmamaya alışmış olabilirsin; <aim> için yine de bir kez daha anlat.
-  - Uranüs rutini sarsar; <aim> için bir işi tersinden yapmayı dene.
-  - Kova tarafsız bir gözlemcidir; <aim> için kendini yargılamadan izle.
-  - Ekranlar zihnini besler, ama doyurmaz; <aim> için biraz çevrim dışı kal.
-  - Eşitliğe inanırsın; <aim> için kendi ihtiyacını da başkalarınınkiyle eşit say.
-  - Kova yıldızlara bakarak yön bulur; <aim> için uzak hedefini hatırla, yakın adımını at.
-  - Umudun akıllı bir umuttur; <aim> için ona küçük bir kanıt topla.
+  - Kova kalıpların dışında düşünür; <action> için kimsenin önermediği yolu dene.
+  - Gezegenin Uranüs ani uyanışları sever; <action> için aklına düşen ilk tuhaf fikri ciddiye al.
+  - Duygularına uzaktan bakmayı bilirsin; <insight> için bu kez bir adım yaklaş.
+  - Kova herkese su taşır; <kindness> için testiden kendin de iç.
+  - Farklı olman bir kusur değil; <kindness> için kendine başkasının ölçüsüyle bakma.
+  - Aklın çoğu zaman yarındadır; <calm> için bugüne kısa bir ziyaret yap.
+  - Kova deney yapmayı sever; <action> bu haftanın deneyi olabilir.
+  - Mesafe sana nefes aldırır; <release> için alan iste, ama köprüyü yıkma.
+  - Dünyanın derdini dert edersin; <kindness> için bugün yalnızca kendi derdine bak.
+  - Kova dostlukta cömerttir; <kindness> için kendine en yakın dostun gibi davran.
+  - Her hissin mantıklı olması gerekmez; <insight> için açıklayamadığına da yer ver.
+  - Burcunun eski yöneticisi Satürn fikre iskelet verir; <action> için düşünceni bir alışkanlığa bağla.
+  - Kova “böyle gelmiş” sözüne inanmaz; <release> için kendi ezberini de sorgula.
+  - Kışın ortasında baharı düşünen burçsun; <action> için o ileri görüşüne güven.
+  - Emir almayı sevmezsin; <kindness> için kendine de buyurma, öner.
+  - Kova tekrar eden şeyi hemen fark eder; <insight> için bu duygunun ne zamanlar geldiğine bak.
+  - Bağımsızlık kimseye ihtiyaç duymamak değildir; <kindness> için bunu hatırla.
+  - Uranüs yan yatarak döner; <action> için senin yolunun da kimseninkine benzemesi gerekmiyor.
+  - Aklına yatan fikirden zor dönersin; <release> için bir ihtimale daha kapı aç.
+  - Kova'nın zihni yüksek gerilim hattı gibidir; <calm> için arada fişi çek.
+  - Kalabalıkta bile ayrı durduğun olur; <kindness> için seni anlayan küçük çevreyi düşün.
+  - İnsanları oldukları gibi kabul edersin; <kindness> için kendi tuhaflıklarını da kucakla.
+  - Kova sistemi değiştirmek ister; <action> için gününün tek bir ayarıyla başla.
+  - Bedenin yalnızca başını taşımıyor; <insight> için onun söylediklerine de kulak ver.
+  - Kuşbakışı görmek Kova'nın hüneri; <insight> için kendi hayatına da oradan bak.
+  - İlkelerin sana yön verir; <action> için hangisinin bugün geçerli olduğunu seç.
+  - Kova'nın testisi döküldükçe tazelenir; <release> için içindekini tutma.
+  - Serin görünmen hissetmediğin anlamına gelmez; <insight> için bunu önce kendin kabul et.
+  - Bir şey icat eder gibi yaklaş; <action> için ilk denemenin tutması şart değil.
+  - Kova itiraz etmeyi bilir; <kindness> için içindeki haksız eleştiriye de itiraz et.
+  - Şimşek gibi gelen kavrayışların var; <insight> için onları kaçmadan not et.
+  - Ait olmak özgürlüğünü eksiltmek zorunda değil; <kindness> için yakınlıktan kaçma.
+  - Kova büyük hayaller kurar; <action> o hayalin bugüne düşen payı olsun.
+  - Anlaşılmamaya alışmış olabilirsin; <insight> için yine de bir kez daha anlat.
+  - Uranüs rutini sarsar; <action> için bir işi tersinden yapmayı dene.
+  - Kova tarafsız bir gözlemcidir; <insight> için kendini yargılamadan izle.
+  - Ekranlar zihnini besler, ama doyurmaz; <calm> için biraz çevrim dışı kal.
+  - Eşitliğe inanırsın; <kindness> için kendi ihtiyacını da başkalarınınkiyle eşit say.
+  - Kova yıldızlara bakarak yön bulur; <action> için uzak hedefini hatırla, yakın adımını at.
+  - Umut ederken bile aklına danışırsın; <calm> için yolunda gidenleri bir say.

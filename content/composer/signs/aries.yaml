@@ -1,42 +1,42 @@
 gifts: [gözü pekliğin, açık sözlülüğün, ilk adımı atma cesaretin]
 guidance:
-  - Koç kapıyı çalmadan açmaya alışkındır; <aim> için bu kez eşikte bir nefes dur.
-  - Yöneticin Mars sana atılganlık verir; onu bugün <aim> için kullan.
-  - Zodyağın ilk burcu olarak başlamak senin işin; <aim> için mükemmel anı bekleme.
-  - Koç için en zor cesaret yavaşlamaktır ve <aim> biraz bunu istiyor.
-  - Her şeyi yarışa çevirmen gerekmez; <aim> için rakibe değil, niyete ihtiyacın var.
-  - Koç'un dobralığını kendine çevir; <aim> için önce ne hissettiğini dosdoğru söyle.
-  - Baharı başlatan burçsun; <aim> için toprağı delen filizin inadı sende var.
-  - Çabuk parlayıp çabuk unutman bir armağan; <aim> için dünü dünde bırak.
-  - Koç yanın “ben hallederim” der, ama <aim> tek başına kazanılacak bir savaş değil.
-  - İçindeki savaşçı bugün kalkanını indirebilir; <aim> için güç değil, dikkat gerekiyor.
-  - Koç düşünerek değil, deneyerek öğrenir; <aim> için küçük bir deneme yap.
-  - Sabırsızlığın aslında canlılığındır; <aim> için ona kısa ve net bir görev ver.
-  - Duvara boynuz vurmadan önce yanına bak; <aim> için açık bir kapı olabilir.
-  - Başkalarını savunurken gösterdiğin Koç yüreğini, <aim> için kendine de göster.
-  - Mars'ın çocuğu bedeniyle düşünür; <aim> için önce biraz hareket et.
-  - Koç başladığı işin ortasında sıkılabilir; <aim> için ikinci adımı da ilki kadar önemse.
-  - Ne istediğini çabuk bilirsin; <aim> için o ilk dürüst cevabı ciddiye al.
-  - Öncü olmak, yolu bilmeden yürümeyi göze almaktır; <aim> için bu Koç huyuna güven.
-  - Tepkinle kararın arasına on saniye koyarsan <aim> Koç için çok kolaylaşır.
-  - Koç'un içinde hiç yaşlanmayan bir çocuk var; <aim> için onun saflığından yardım al.
-  - Düşünce hemen kalkmaya alışkınsın; <aim> için bu kez dizine de bir bak.
-  - Kısa mesafede kimse sana yetişemez; <aim> için hedefi bu akşama kadar koy.
-  - Koç'un kırmızısı bugün sana şunu hatırlatsın; <aim> +dA bir cesaret işidir.
-  - Hangi mücadeleye gireceğini seçmek Koç'un olgunluğudur; bugün seçimin <aim> olsun.
-  - İzin beklemek sana göre değil; <aim> için gereken onayı kendine sen ver.
-  - Koç kırıldığını çoğu zaman kızarak belli eder; <aim> için sertliğin altına bak.
-  - Bağımsızlığına düşkünsün; <aim> için kendi usulünü bulman en doğrusu.
-  - Mars keskin bir bıçak gibidir; <aim> için onunla yalnızca fazlalığı kes.
-  - Koç'un sabahı güçlüdür; <aim> için günün ilk saatini değerlendir.
-  - Lafı uzatmayı sevmezsin; bugünün parolası kısaca <aim> olsun.
-  - Önden koşarken kalbin geride kalmasın; <aim> için onun yetişmesini bekle.
-  - Koç meydan okumayı sever; <aim> bu haftanın meydan okuması olabilir.
-  - Yenilgiyi uzun taşımayan bir burçsun; <aim> için yeniden denemekten çekinme.
-  - Güçlü görünmediğin anlarda da Koç'sun; <aim> için yumuşamana izin ver.
-  - İçindeki acele bir şeyi önemsediğini söylüyor; <aim> için o enerjiyi tek adıma indir.
-  - Koç patikayı yürüyerek açar; <aim> için hazır bir tarif arama.
-  - Kendini ortaya koymaktan çekinmezsin; <aim> için aynı açıklıkla içine dön.
-  - Mars sana “hayır” deme gücü de verir; <aim> için bir şeyi geri çevirmen gerekebilir.
-  - Koç'un hevesi bulaşıcıdır; <aim> için önce kendini heveslendir.
-  - Mola, Koç için geri çekilmek değil hız almaktır; <aim> için bir adım geriye açıl.
+  - Koç kapıyı çalmadan açmaya alışkındır; <calm> için bu kez eşikte bir nefes dur.
+  - Gezegenin Mars sana atılganlık verir; onu bugün <action> için kullan.
+  - Zodyağın ilk burcu olarak başlamak senin işin; <action> için mükemmel anı bekleme.
+  - Koç için en zor cesaret yavaşlamaktır ve <calm> biraz bunu istiyor.
+  - Her şeyi yarışa çevirmen gerekmez; <action> için rakibe değil, niyete ihtiyacın var.
+  - Koç'un dobralığını kendine çevir; <insight> için önce ne hissettiğini dosdoğru söyle.
+  - Baharı başlatan burçsun; <action> için toprağı delen filizin inadı sende var.
+  - Çabuk parlayıp çabuk unutman bir armağan; <release> için dünü dünde bırak.
+  - Koç yanın “ben hallederim” der, ama <calm> tek başına kazanılacak bir savaş değil.
+  - İçindeki savaşçı bugün kalkanını indirebilir; <insight> için güç değil, dikkat gerekiyor.
+  - Koç düşünerek değil, deneyerek öğrenir; <action> için küçük bir deneme yap.
+  - Sabırsızlığın aslında canlılığındır; <action> için ona kısa ve net bir görev ver.
+  - Duvara boynuz vurmadan önce yanına bak; <action> için açık bir kapı olabilir.
+  - Başkalarını savunurken gösterdiğin Koç yüreğini, <kindness> için kendine de göster.
+  - Mars'ın çocuğu bedeniyle düşünür; <calm> için önce biraz hareket et.
+  - Koç başladığı işin ortasında sıkılabilir; <action> için ikinci adımı da ilki kadar önemse.
+  - Ne istediğini çabuk bilirsin; <insight> için o ilk dürüst cevabı ciddiye al.
+  - Öncü olmak, yolu bilmeden yürümeyi göze almaktır; <action> için bu Koç huyuna güven.
+  - Tepkinle kararın arasına on saniye koyarsan <calm> Koç için çok kolaylaşır.
+  - Koç'un içinde hiç yaşlanmayan bir çocuk var; <kindness> için onun saflığından yardım al.
+  - Düştüğün yerden hemen kalkmaya alışkınsın; <kindness> için bu kez dizine de bir bak.
+  - Kısa mesafede kimse sana yetişemez; <action> için hedefi bu akşama kadar koy.
+  - Koç cesareti hep atılmakta arar, oysa <kindness> +dA bir cesaret işidir.
+  - Hangi mücadeleye gireceğini seçmek Koç'un olgunluğudur; bugün seçimin <action> olsun.
+  - İzin beklemek sana göre değil; <action> için gereken onayı kendine sen ver.
+  - Koç kırıldığını çoğu zaman kızarak belli eder; <insight> için sertliğin altına bak.
+  - Bağımsızlığına düşkünsün; <action> için kendi usulünü bulman en doğrusu.
+  - Mars keskin bir bıçak gibidir; <release> için onunla yalnızca fazlalığı kes.
+  - Koç'un sabahı güçlüdür; <action> için günün ilk saatini değerlendir.
+  - Lafı uzatmayı sevmezsin; bugünün parolası kısaca <action> olsun.
+  - Önden koşarken kalbin geride kalmasın; <insight> için onun yetişmesini bekle.
+  - Koç meydan okumayı sever; <action> bu haftanın meydan okuması olabilir.
+  - Yenilgiyi uzun taşımayan bir burçsun; <action> için yeniden denemekten çekinme.
+  - Güçlü görünmediğin anlarda da Koç'sun; <kindness> için yumuşamana izin ver.
+  - İçindeki acele bir şeyi önemsediğini söylüyor; <action> için o enerjiyi tek adıma indir.
+  - Koç patikayı yürüyerek açar; <action> için hazır bir tarif arama.
+  - Kendini ortaya koymaktan çekinmezsin; <insight> için aynı açıklıkla içine dön.
+  - Mars sana “hayır” deme gücü de verir; <release> için bir şeyi geri çevirmen gerekebilir.
+  - Koç'un hevesi bulaşıcıdır; <action> için önce kendini heveslendir.
+  - Mola, Koç için geri çekilmek değil hız almaktır; <calm> için bir adım geri çekil.

@@ -1,42 +1,42 @@
 gifts: [şefkatin, güçlü hafızan, koruyup kollayan yanın]
 guidance:
-  - Yengeç kabuğuna çekilerek toparlanır; <aim> için kendine o kuytuyu tanı.
-  - Yöneticin Ay her gece başka görünür; <aim> için senin de her gün aynı olman gerekmiyor.
-  - Herkese yuva olursun; <aim> için bu kez kendi kapını çal.
-  - Yengeç hedefe yan yan yürür; <aim> için dolaylı bir yol da yoldur.
-  - Hafızan duyguları taptaze saklar; <aim> için bugünü dünden ayırmayı dene.
-  - Kabuğun sert, için yumuşak; <aim> için ikisine de ihtiyacın var.
-  - Yengeç için mutfak bir sığınaktır; <aim> için sıcak bir şeyin başından başla.
-  - Sevdiklerinin hâlini sormadan anlarsın; <aim> için aynı dikkati içine çevir.
-  - Ay küçülürken de bütündür; <aim> için gücünün az olduğu günleri kusur sayma.
-  - Yengeç tuttuğunu kolay bırakmaz; <aim> için kıskacında ne olduğuna bir bak.
-  - Anlaşılmayı beklemek yerine ihtiyacını söylemek, <aim> için Yengeç'e kestirme bir yol.
-  - Yazı başlatan burçsun; <aim> için sandığından daha girişken olabilirsin.
-  - Yengeç evini sırtında taşır; <aim> için gereken güven gittiğin her yerde seninle.
-  - Alınganlık dediğin şey ince bir anten; <aim> için onu kapatma, ayarını yap.
-  - Gözyaşı Yengeç'in ana dilidir; <aim> için duygunu çevirmeden yaşa.
-  - Başkalarını doyurmadan oturmazsın; <aim> için kendi tabağını da doldur.
-  - Ay'ın çocuğu geceyi iyi tanır; <aim> için akşamın sakin saatini seç.
-  - Yengeç büyürken kabuk değiştirir; <aim> için bir süre korunmasız hissetmen doğal.
-  - Köklerin sana güç verir; <aim> için büyüklerinden kalan iyi bir sözü hatırla.
-  - İçine attığın şey kaybolmaz, demlenir; <aim> için demliği zamanında ocaktan al.
-  - Yengeç kıyıda yaşar, hem suyu hem karayı bilir; <aim> için duygunla aklını birlikte kullan.
-  - Karnında beliren o ilk his çoğu zaman bir şey bilir; <aim> için ona danış.
-  - Birini korurken ne kadar cesur olduğunu düşün; <aim> için o cesaret senin de hakkın.
-  - Yengeç'e kalabalık değil, yakınlık iyi gelir; <aim> için çemberini küçük tut.
-  - Eşyalara hatıra yüklersin; <aim> için sana iyi geleni göz önüne çıkar.
-  - Ruh hâlin hava gibi döner; <aim> için bir anlık bulutu bütün gün sanma.
-  - Yengeç her şeyi önceden dert ederek sever; <aim> için sevgini endişeden ayır.
-  - Bir çocuğu nasıl avutursan <aim> için kendine de öyle yaklaş.
-  - Ay ışığını aldığı için parlar; <aim> için sen de almaya izin ver.
-  - Yengeç güvenmeden açılmaz; <aim> için önce ortamını yumuşat.
-  - Evindeki hava içine işler; <aim> için bir odanın havasını değiştirmek bile işe yarar.
-  - Geçmiş senin hazinen, ama adresin değil; <aim> için bugüne yerleş.
-  - Yengeç'in sessizliği çok şey söyler; <aim> için onu önce sen dinle.
-  - Herkesin derdine yer açan kalbinde <aim> için de bir köşe vardır.
-  - Gelgit Yengeç'i şaşırtmaz; <aim> için çekilen suyun geri geldiğini hatırla.
-  - Küçük âdetler seni ayakta tutar; <aim> için akşamına bir tane ekle.
-  - Yumuşaklığın zaaf değil, Yengeç'in asıl kuvveti; <aim> için onu saklama.
-  - Hayır demek sevgini azaltmaz; <aim> için kapını bazen kapalı tutabilirsin.
-  - Yengeç rüyalarını gün boyu üstünde taşır; <aim> için bu gecekini deftere emanet et.
-  - Ay gibi evre evre ilerle; <aim> için bugün ince bir hilal kadar yol yeter.
+  - Yengeç kabuğuna çekilerek toparlanır; <calm> için kendine o kuytuyu tanı.
+  - Gezegenin Ay her gece başka görünür; <kindness> için senin de her gün aynı olman gerekmiyor.
+  - Herkese yuva olursun; <kindness> için bu kez kendi kapını çal.
+  - Yengeç hedefe yan yan yürür; <action> için dolaylı bir yol da yoldur.
+  - Hafızan duyguları taptaze saklar; <release> için bugünü dünden ayırmayı dene.
+  - Kabuğun sert, için yumuşak; <action> için ikisine de ihtiyacın var.
+  - Yengeç için mutfak bir sığınaktır; <calm> için önce ocağa bir çay koy.
+  - Sevdiklerinin hâlini sormadan anlarsın; <insight> için aynı dikkati içine çevir.
+  - Ay küçülürken de bütündür; <kindness> için gücünün az olduğu günleri kusur sayma.
+  - Yengeç tuttuğunu kolay bırakmaz; <release> için kıskacında ne olduğuna bir bak.
+  - Anlaşılmayı beklemek yerine ihtiyacını söylemek, <kindness> için Yengeç'e kestirme bir yol.
+  - Yazı başlatan burçsun; <action> için sandığından daha girişken olabilirsin.
+  - Yengeç evini sırtında taşır; <action> için gereken güven gittiğin her yerde seninle.
+  - Alınganlık dediğin şey ince bir anten; <insight> için onu kapatma, ayarını yap.
+  - Gözyaşı Yengeç'in ana dilidir; <insight> için duygunu bastırmadan yaşa.
+  - Başkalarını doyurmadan oturmazsın; <kindness> için kendi tabağını da doldur.
+  - Ay'ın çocuğu geceyi iyi tanır; <calm> için akşamın sakin saatini seç.
+  - Yengeç büyürken kabuk değiştirir; <action> için bir süre korunmasız hissetmen doğal.
+  - Köklerin sana güç verir; <action> için büyüklerinden kalan iyi bir sözü hatırla.
+  - İçine attığın şey kaybolmaz, demlenir; <release> için demliği zamanında ocaktan al.
+  - Yengeç kıyıda yaşar, hem suyu hem karayı bilir; <insight> için duygunla aklını birlikte kullan.
+  - İçine doğan o ilk his çoğu zaman bir şey bilir; <insight> için ona danış.
+  - Birini korurken ne kadar cesur olduğunu düşün; <action> için o cesaret senin de hakkın.
+  - Yengeç'e kalabalık değil, yakınlık iyi gelir; <calm> için çemberini küçük tut.
+  - Eşyalara hatıra yüklersin; <calm> için sana iyi geleni göz önüne çıkar.
+  - Ruh hâlin hava gibi döner; <calm> için bir anlık bulutu bütün gün sanma.
+  - Yengeç her şeyi önceden dert ederek sever; <release> için sevgini endişeden ayır.
+  - Bir çocuğu nasıl avutursan <kindness> için kendine de öyle yaklaş.
+  - Ay da ışığını Güneş'ten alır; <kindness> için sana uzatılan eli geri çevirme.
+  - Yengeç güvenmeden açılmaz; <calm> için önce rahat ettiğin bir köşeye geç.
+  - Evindeki hava içine işler; <calm> için bir odanın havasını değiştirmek bile işe yarar.
+  - Geçmiş senin hazinen, ama adresin değil; <release> için bugüne yerleş.
+  - Yengeç'in sessizliği çok şey söyler; <insight> için onu önce sen dinle.
+  - Herkesin derdine yer açan kalbinde <kindness> için de bir köşe vardır.
+  - Gelgit Yengeç'i şaşırtmaz; <calm> için çekilen suyun geri geldiğini hatırla.
+  - Küçük âdetler seni ayakta tutar; <calm> için akşamına bir tane ekle.
+  - Yumuşaklığın zaaf değil, Yengeç'in asıl kuvveti; <kindness> için onu saklama.
+  - Hayır demek sevgini azaltmaz; <release> için kapını bazen kapalı tutabilirsin.
+  - Yengeç rüyalarını gün boyu üstünde taşır; <calm> için bu gecekini deftere emanet et.
+  - Ay gibi evre evre ilerle; <action> için bugün ince bir hilal kadar yol yeter.

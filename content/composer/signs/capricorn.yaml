@@ -1,42 +1,42 @@
 gifts: [azmin, sorumluluk duygun, uzun soluklu sabrın]
 guidance:
-  - Oğlak dağı adım adım çıkar; <aim> için yalnızca sıradaki taşa bak.
-  - Yöneticin Satürn zamanın ustasıdır; <aim> için süreyi kendinden esirgeme.
-  - Herkes sana yaslanır; <aim> için sen de bir yere yaslanabilirsin.
-  - Oğlak duygularını iş bitince açmak üzere kaldırır; <aim> için o dosyayı bugün aç.
-  - Ciddiye aldığın işin peşini bırakmazsın; <aim> +dA o ciddiyeti hak ediyor.
-  - Zirveye bakmaktan çıktığın yolu unutursun; <aim> için bir kez arkana dön.
-  - Oğlak plan yapınca rahatlar; <aim> için takviminde gerçek bir yer aç.
-  - İçindeki sert öğretmen seni buraya getirdi; <aim> için artık daha yumuşak bir ses lazım.
-  - En uzun gecede başlayan burçsun; <aim> için ışığın azar azar arttığını hatırla.
-  - Satürn sınır çizmeyi öğretir; <aim> için nerede duracağını belirle.
-  - Oğlak değerini işiyle ölçmeye yatkındır; <aim> için cetveli bir kenara bırak.
-  - Erken büyümüş bir yanın var; <aim> için ona biraz çocukluk borçlusun.
-  - Dayanmak senin için kolay, istemek zor; <aim> için zor olanı dene.
-  - Oğlak sağlam temel sever; <aim> için en alttaki ihtiyacından başla.
-  - Gerçekçiliğin bir armağan; <aim> için iyi ihtimalleri de hesaba kat.
-  - Dağ keçisi dar yerde bile basacak yer bulur; <aim> için küçük bir çıkıntı yeter.
-  - Oğlak'ın simgesinde bir de balık kuyruğu vardır; <aim> için o duygulu yanını unutma.
-  - Mola da planın bir maddesidir; <aim> için onu silme.
-  - Her sorumluluk senin adına yazılmadı; <aim> için listeni gözden geçir.
-  - Oğlak kestirmeye inanmaz; <aim> için düzenli küçük emeğine güven.
-  - Kuru mizahın zor günlerin ilacı; <aim> için onu yanında tut.
-  - Satürn'ün çocuğu yıllar geçtikçe gençleşir derler; <aim> için hafiflemeye bugünden başla.
-  - Güçlü durmadığın bir gün hiçbir şey yıkılmaz; <aim> için bunu sınayabilirsin.
-  - Oğlak sözünü tutar; <aim> için kendinle yaptığın randevuya da sadık kal.
-  - Tecrübene güvenirsin; <aim> için daha önce neyin işe yaradığını hatırla.
-  - Çıktığın dağın senin dağın olup olmadığını sormak, <aim> için Oğlak'a iyi gelir.
-  - Sonuç almadan sevinmezsin; <aim> için çabayı da sonuçtan say.
-  - Oğlak az konuşur, çok yapar; <aim> için bu kez iki cümle fazla söyle.
-  - Kış toprağı boş durmaz, dinlenir; <aim> için durgun günlerini küçümseme.
-  - Öncü bir burç olarak yapı kurarsın; <aim> için kendine basit bir iskele kur.
-  - Oğlak hatasını uzun süre defterde tutar; <aim> için eski bir hesabı kapat.
-  - Kendi işinin yöneticisisin; <aim> için iyi bir yöneticinin çalışanına davrandığı gibi davran.
-  - Satürn özü bırakır, fazlayı alır; <aim> için gerçekten gerekeni seç.
-  - Yalnız tırmanmaya alışkınsın; <aim> için ipin öbür ucunu birine verebilirsin.
-  - Oğlak için rüya verimsiz bir iş gibi durabilir; oysa <aim> gibi somut bir iş çıkarıyor.
-  - Sabrını hep hedeflerine harcarsın; <aim> için birazını kalbine ayır.
-  - Saygı görmek senin için önemli; <aim> için önce kendi yorgunluğuna saygı göster.
-  - Oğlak uzun vadeyi düşünür; <aim> için bugün attığın adım da o hesaba yazılır.
-  - Yamaçta durup manzaraya bakmak vakit kaybı değil; <aim> için bunu yap.
-  - Disiplinin şefkatle birleşince <aim> Oğlak için sıradan bir işe dönüşür.
+  - Oğlak dağı adım adım çıkar; <action> için yalnızca sıradaki taşa bak.
+  - Gezegenin Satürn zamanın ustasıdır; <calm> için süreyi kendinden esirgeme.
+  - Herkes sana yaslanır; <kindness> için sen de bir yere yaslanabilirsin.
+  - Oğlak duygularını iş bitince açmak üzere kaldırır; <insight> için o dosyayı bugün aç.
+  - Ciddiye aldığın işin peşini bırakmazsın; <kindness> +dA o ciddiyeti hak ediyor.
+  - Zirveye bakmaktan çıktığın yolu unutursun; <kindness> için bir kez arkana dön.
+  - Oğlak plan yapınca rahatlar; <action> için takviminde gerçek bir yer aç.
+  - İçindeki sert öğretmen seni buraya getirdi; <kindness> için artık daha yumuşak bir ses lazım.
+  - En uzun gecede başlayan burçsun; <calm> için ışığın azar azar arttığını hatırla.
+  - Satürn sınır çizmeyi öğretir; <release> için nerede duracağını belirle.
+  - Oğlak değerini işiyle ölçmeye yatkındır; <kindness> için cetveli bir kenara bırak.
+  - Erken büyümüş bir yanın var; <kindness> için ona biraz çocukluk borçlusun.
+  - Dayanmak senin için kolay, istemek zor; <kindness> için zor olanı dene.
+  - Oğlak sağlam temel sever; <kindness> için en alttaki ihtiyacından başla.
+  - Gerçekçiliğin bir armağan; <calm> için iyi ihtimalleri de hesaba kat.
+  - Dağ keçisi dar yerde bile basacak yer bulur; <action> için küçük bir çıkıntı yeter.
+  - Oğlak'ın simgesinde bir de balık kuyruğu vardır; <insight> için o duygulu yanını unutma.
+  - Mola da planın bir maddesidir; <calm> için onu silme.
+  - Her sorumluluk senin adına yazılmadı; <release> için listeni gözden geçir.
+  - Oğlak kestirmeye inanmaz; <action> için düzenli küçük emeğine güven.
+  - İnce mizahın zor günlerin ilacı; <calm> için onu yanında tut.
+  - Satürn'ün çocuğu yıllar geçtikçe gençleşir derler; <release> için hafiflemeye bugünden başla.
+  - Güçlü durmadığın bir gün hiçbir şey yıkılmaz; <calm> için bunu sınayabilirsin.
+  - Oğlak sözünü tutar; <action> için kendinle yaptığın randevuya da sadık kal.
+  - Tecrübene güvenirsin; <action> için daha önce neyin işe yaradığını hatırla.
+  - Çıktığın dağın senin dağın olup olmadığını sormak, <insight> için Oğlak'a iyi gelir.
+  - Sonuç almadan sevinmezsin; <kindness> için çabayı da sonuçtan say.
+  - Oğlak az konuşur, çok yapar; <insight> için bu kez iki cümle fazla söyle.
+  - Kış toprağı boş durmaz, dinlenir; <calm> için durgun günlerini küçümseme.
+  - Dağınık işi düzene sokmakta üstüne yoktur; <action> için kendine basit bir plan yap.
+  - Oğlak hatasını uzun süre defterde tutar; <release> için eski bir hesabı kapat.
+  - Emeği geçenin hakkını gözetirsin; <kindness> için kendi hakkını da gözet.
+  - Satürn özü bırakır, fazlayı alır; <release> için gerçekten gerekeni seç.
+  - Yalnız tırmanmaya alışkınsın; <kindness> için ipin öbür ucunu birine verebilirsin.
+  - Oğlak rüyadan bile bir iş çıkarır; bugünün işi <action> olsun.
+  - Sabrını hep hedeflerine harcarsın; <kindness> için birazını kalbine ayır.
+  - Saygı görmek senin için önemli; <kindness> için önce kendi yorgunluğuna saygı göster.
+  - Oğlak uzun vadeyi düşünür; <action> için bugün attığın adım da o hesaba yazılır.
+  - Yamaçta durup manzaraya bakmak vakit kaybı değil; <calm> için arada soluklan.
+  - Disiplinin şefkatle birleşince <kindness> bir Oğlak'a hiç de zor gelmez.

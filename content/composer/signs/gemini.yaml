@@ -1,42 +1,42 @@
 gifts: [merakın, kıvrak zekân, söze hâkimiyetin]
 guidance:
-  - İkizler konuşurken düşünür; <aim> için içindekini sesli anlatmayı dene.
-  - Yöneticin Merkür habercidir; <aim> için bu kez haberi kendinden al.
-  - İçindeki iki ses birbirinin düşmanı değil; <aim> için ikisini de masaya çağır.
-  - İkizler'in zihninde çok sekme açıktır; <aim> için birkaçını kapat.
-  - Merakın her duygudan hızlı koşar; <aim> için olana bir araştırmacı gibi yaklaş.
-  - Her şeyi şakaya vurabilirsin; <aim> için esprinin altındaki cümleyi de duy.
-  - İkizler için doğru kelime yarı çözümdür; <aim> için o kelimeyi ara.
-  - Çabuk sıkılman canlılığından; <aim> için kısa ve değişik yollar dene.
-  - Merkür kanatlı ayaklarıyla her yere yetişir, ama <aim> bir yerde durmayı istiyor.
-  - Fikir değiştirmek İkizler'in hakkı; <aim> için dünkü görüşüne bağlı kalma.
-  - Bilgi toplamak seni rahatlatır; <aim> için bildiklerin şimdilik yeterli olabilir.
-  - İkizler iyi hikâye anlatır; <aim> için kendi hikâyeni daha şefkatli bir dille anlat.
-  - Aklın daldan dala konarken <aim> tek bir dalda biraz oturmanı bekliyor.
-  - Kalem senin ikinci dilin; <aim> için düşünceni kâğıtta gezdir.
-  - İkizler her konunun öbür yüzünü görür; <aim> için bu rüyanın da öbür yüzünü çevir.
-  - Herkesin dilinden anlarsın; <aim> için bedeninin dilini de çevirmeyi dene.
-  - Baharı yaza bağlayan burçsun; <aim> için geçişlerdeki ustalığına güven.
-  - İkizler'in hafifliği yüzeysellik değil; <aim> için ağır konuyu küçük parçalara böl.
-  - Sorular sende cevaplardan çok yaşar; <aim> için bugün tek bir soruyla dolaş.
-  - Merkür kısa yolları sever; <aim> için uzağa gitme, yakın çevrene bak.
-  - İkizler sessizlikten çabuk kaçar; <aim> için ona iki dakika şans ver.
-  - Bağlantı kurmak senin işin; <aim> için bu rüyayla dünün arasındaki ipi bul.
-  - Aynı anda iki şey hissetmen tutarsızlık değil; <aim> için ikisine de yer aç.
-  - İkizler öğrenirken tazelenir; <aim> bu haftanın ders konusu olabilir.
-  - Duygunu açıklamakla yaşamak aynı şey değil; <aim> için açıklamayı biraz geciktir.
-  - Ellerin de zihnin kadar kıpır kıpır; <aim> için onları oyalarken içini dinle.
-  - İkizler'in içindeki öğrenci yanılmaktan gocunmaz; <aim> için onu öne çıkar.
-  - Gün boyu çok ses duyarsın; <aim> için hangisinin seninki olduğunu ayıkla.
-  - Bir arkadaşına vereceğin parlak öğüt, <aim> için sana da uyar.
-  - İkizler oyunla ciddileşir; <aim> için kendine küçük bir oyun kur.
-  - Seçenek çokluğu seni hem besler hem dağıtır; <aim> için ikiye indir.
-  - Merkür sınırlar arasında gezer; <aim> için aklınla kalbin arasında elçi ol.
-  - Hızlı kavrarsın, ama için aynı hızda alışmayabilir; <aim> için ona süre ver.
-  - İkizler'e hava değişikliği iyi gelir; <aim> için oturduğun yeri bile değiştirmen yeter.
-  - Kendinle konuşurken seçtiğin sözcükler önemli; <aim> için en naziklerini kullan.
-  - Yarım bıraktıkların başarısızlık değil, merakının izi; <aim> için birine geri dönebilirsin.
-  - İkizler ikizini hep dışarıda arar; <aim> için o can yoldaşını içinde de bul.
-  - Gülmek senin nefes alma biçimin; <aim> için mizahını yanından ayırma.
-  - Zihnin gece de gevezelik ediyorsa <aim> için ona akşamdan bir sayfa ver.
-  - İkizler başlık atmayı sever; bugünün manşeti <aim> olsun.
+  - İkizler konuşurken düşünür; <insight> için içindekini sesli anlatmayı dene.
+  - Gezegenin Merkür habercidir; <insight> için bu kez haberi kendinden al.
+  - İçindeki iki ses birbirinin düşmanı değil; <insight> için ikisini de masaya çağır.
+  - İkizler'in zihninde çok sekme açıktır; <calm> için birkaçını kapat.
+  - Merak ettiğin şeyden çekinmezsin; <insight> için olana bir araştırmacı gibi yaklaş.
+  - Her şeyi şakaya vurabilirsin; <insight> için esprinin altındaki cümleyi de duy.
+  - İkizler için doğru kelime yarı çözümdür; <insight> için o kelimeyi ara.
+  - Çabuk sıkılman canlılığından; <action> için kısa ve değişik yollar dene.
+  - Merkür kanatlı ayaklarıyla her yere yetişir, ama <calm> bir yerde durmayı istiyor.
+  - Fikir değiştirmek İkizler'in hakkı; <release> için dünkü görüşüne bağlı kalma.
+  - Bilgi toplamak seni rahatlatır; <calm> için bildiklerin şimdilik yeterli olabilir.
+  - İkizler iyi hikâye anlatır; <kindness> için kendi hikâyeni daha şefkatli bir dille anlat.
+  - Aklın daldan dala konarken <calm> tek bir dalda biraz oturmanı bekliyor.
+  - Kalem senin ikinci dilin; <insight> için düşünceni kâğıtta gezdir.
+  - İkizler her konunun öbür yüzünü görür; <insight> için bu rüyanın da öbür yüzünü çevir.
+  - Herkesin dilinden anlarsın; <insight> için bedeninin dilini de sökmeyi dene.
+  - Baharı yaza bağlayan burçsun; <action> için geçişlerdeki ustalığına güven.
+  - İkizler'in hafifliği yüzeysellik değil; <action> için ağır konuyu küçük parçalara böl.
+  - Soruları cevaplardan çok seversin; <insight> için bugün tek bir soruyla dolaş.
+  - Merkür kısa yolları sever; <action> için uzağa gitme, yakın çevrene bak.
+  - İkizler sessizlikten çabuk kaçar; <calm> için ona iki dakika şans ver.
+  - Bağlantı kurmak senin işin; <insight> için bu rüyayla dünün arasındaki ipi bul.
+  - Aynı anda iki şey hissetmen tutarsızlık değil; <kindness> için ikisine de yer aç.
+  - İkizler öğrenirken tazelenir; <insight> bu haftanın ders konusu olabilir.
+  - Duygunu açıklamakla yaşamak aynı şey değil; <insight> için açıklamayı biraz geciktir.
+  - Ellerin de zihnin kadar kıpır kıpır; <insight> için onları oyalarken içini dinle.
+  - İkizler'in içindeki öğrenci yanılmaktan gocunmaz; <action> için onu öne çıkar.
+  - Gün boyu çok ses duyarsın; <insight> için hangisinin seninki olduğunu ayıkla.
+  - Bir arkadaşına vereceğin parlak öğüt, <kindness> için sana da uyar.
+  - İkizler en zor işi oyuna çevirerek yapar; <action> için kendine küçük bir oyun kur.
+  - Seçenek çokluğu seni hem besler hem dağıtır; <release> için ikiye indir.
+  - Merkür sınırlar arasında gezer; <insight> için aklınla kalbin arasında elçi ol.
+  - Hızlı kavrarsın, ama kalbin aynı hızda alışmayabilir; <calm> için ona süre ver.
+  - İkizler'e hava değişikliği iyi gelir; <action> için oturduğun yeri bile değiştirmen yeter.
+  - Kendinle konuşurken seçtiğin sözcükler önemli; <kindness> için en naziklerini kullan.
+  - Yarım bıraktıkların başarısızlık değil, merakının izi; <action> için birine geri dönebilirsin.
+  - İkizler ikizini hep dışarıda arar; <kindness> için o can yoldaşını içinde de bul.
+  - Gülmek senin nefes alma biçimin; <calm> için mizahını yanından ayırma.
+  - Zihnin gece de gevezelik ediyorsa <calm> için ona akşamdan bir sayfa ver.
+  - İkizler başlık atmayı sever; bugünün manşeti <action> olsun.

@@ -1,42 +1,42 @@
 gifts: [koca yüreğin, cömertliğin, yaratıcılığın]
 guidance:
-  - Aslan gücünü yüreğinden alır; <aim> için aklından önce ona sor.
-  - Yöneticin Güneş bulutun ardında da yanar; <aim> için parlak görünmen şart değil.
-  - Aslan başını dik tutmaya alışkındır; <aim> için tacını bir süre kenara koyabilirsin.
-  - Herkese cömertsin; <aim> için o bolluktan kendine de ver.
-  - Seyirci yokken de değerlisin; <aim> için kimsenin görmediği bir adım at.
-  - Aslan günün çoğunu gölgede dinlenerek geçirir; <aim> için sen de gücünü sakla.
-  - Gururun seni korur, bazen de yalnız bırakır; <aim> için ona kısa bir izin ver.
-  - Yaratmak Aslan'ın nefesidir; <aim> için içindekini bir renge, bir sese dönüştür.
-  - Yazın ortasının burcusun; <aim> için sıcaklığını içeri de çevir.
-  - Aslan'ın kükremesi kadar mırıltısı da var; <aim> için yumuşak sesini kullan.
-  - Beklediğin takdiri önce kendin verirsen <aim> kolaylaşır.
-  - Sevdiklerinin önüne siper olursun; <aim> için bu kez kendi tarafını tut.
-  - Güneş her sabah izin almadan doğar; <aim> için sen de onay bekleme.
-  - Aslan duygularını büyük yaşar; <aim> için sahnenin ışığını biraz kısıp yakından bak.
-  - Oyun oynamayı unutmayan bir yanın var; <aim> için onu işe çağır.
-  - Kırıldığını söylemek Aslan'ı küçültmez; <aim> için içtenliğine güven.
-  - Kendi hikâyenin başrolündesin; sıradaki sahnenin konusu <aim> olabilir.
-  - Aslan sözünün eridir; <aim> için kendine bir söz ver.
-  - Ortamı ısıtma görevi her gün sende olmak zorunda değil; <aim> için bugün arkaya yaslan.
-  - Sabit ateşsin, kolay sönmezsin; <aim> için o sürekliliğe dayan.
-  - Aslan sürüsüyle güçlüdür; <aim> için desteği geri çevirme.
-  - Yaptığın işe kalbini koyarsın; <aim> için de yarım gönülle değil, bütün gönlünle niyet et.
-  - Güneş gölgeyi de görünür kılar; <aim> için az sevdiğin yanına da sıcak bak.
-  - Aslan'a özen yakışır; <aim> için kendini bugün şeref konuğu gibi ağırla.
-  - Cesaret sende gösterişli sanılır, oysa <aim> sessiz bir cesaret istiyor.
-  - Başkalarını yüreklendirmeyi iyi bilirsin; <aim> için aynı sözleri kendine söyle.
-  - Aslan küçük hesaplarla uğraşmaz; <aim> için gönlünün genişliğini kullan.
-  - Her rolü kusursuz oynaman gerekmiyor; <aim> için provaya da hakkın var.
-  - İçindeki çocuk alkıştan çok ilgi ister; <aim> için önce ona eğil.
-  - Aslan kendi alanını bilir; <aim> için nerede söz sahibi olduğunu hatırla.
-  - Güneş de her akşam batar; <aim> için geri çekilmeyi yenilgi sayma.
-  - Neşen çevrene yayılır; <aim> için onun kaynağını kurutma.
-  - Aslan'ın asaleti kendine nasıl davrandığında belli olur; <aim> için nazik ol.
-  - Seni sen yapan şeyi kısmadan da <aim> mümkün.
-  - Omurgan dik, göğsün açıkken başka düşünürsün; <aim> için duruşundan başla.
-  - Aslan kutlamayı bilir; <aim> için attığın en ufak adımı da kutla.
-  - Kimin ne dediği yelende rüzgâr gibi kalsın; senin işin <aim> olsun.
-  - Liderlik bazen kendine yol göstermektir; <aim> için içindeki Aslan'a danış.
-  - Sevgini saklamazsın; <aim> için aynı açık yüreklilikle kendine bak.
-  - Güneş'in çocuğu gün ışığında toparlanır; <aim> için perdeleri açarak başla.
+  - Aslan gücünü yüreğinden alır; <insight> için aklından önce ona sor.
+  - Gezegenin Güneş bulutun ardında da yanar; <kindness> için parlak görünmen şart değil.
+  - Aslan başını dik tutmaya alışkındır; <release> için tacını bir süre kenara koyabilirsin.
+  - Herkese cömertsin; <kindness> için o bolluktan kendine de ver.
+  - Seyirci yokken de değerlisin; <action> için kimsenin görmediği bir adım at.
+  - Aslan günün çoğunu gölgede dinlenerek geçirir; <calm> için sen de gücünü sakla.
+  - Gururun seni korur, bazen de yalnız bırakır; <kindness> için ona kısa bir izin ver.
+  - Yaratmak Aslan'ın nefesidir; <insight> için içindekini bir renge, bir sese dönüştür.
+  - Yazın ortasının burcusun; <kindness> için sıcaklığını içeri de çevir.
+  - Aslan'ın kükremesi kadar mırıltısı da var; <kindness> için yumuşak sesini kullan.
+  - Beklediğin takdiri önce kendin verirsen <kindness> kolaylaşır.
+  - Sevdiklerinin önüne siper olursun; <kindness> için bu kez kendi tarafını tut.
+  - Güneş her sabah izin almadan doğar; <action> için sen de onay bekleme.
+  - Aslan duygularını büyük yaşar; <insight> için sahnenin ışığını biraz kısıp yakından bak.
+  - Oyun oynamayı unutmayan bir yanın var; <action> için onu işe çağır.
+  - Kırıldığını söylemek Aslan'ı küçültmez; <insight> için içtenliğine güven.
+  - Kendi hikâyenin başrolündesin; sıradaki sahnenin konusu <action> olabilir.
+  - Aslan verdiği sözden dönmez; <action> için kendine bir söz ver.
+  - Ortamı ısıtma görevi her gün sende olmak zorunda değil; <calm> için bugün arkaya yaslan.
+  - Senin ateşin kolay sönmez; <action> için o sürekliliğe dayan.
+  - Aslan sürüsüyle güçlüdür; <kindness> için desteği geri çevirme.
+  - Yaptığın işe kalbini koyarsın; <action> için de yarım gönülle değil, bütün gönlünle niyet et.
+  - Güneş gölgeyi de görünür kılar; <kindness> için az sevdiğin yanına da sıcak bak.
+  - Aslan'a özen yakışır; <kindness> için kendini bugün şeref konuğu gibi ağırla.
+  - Cesaret sende gösterişli sanılır, oysa <release> sessiz bir cesaret istiyor.
+  - Başkalarını yüreklendirmeyi iyi bilirsin; <kindness> için aynı sözleri kendine söyle.
+  - Aslan küçük hesaplarla uğraşmaz; <release> için gönlünün genişliğini kullan.
+  - Her rolü kusursuz oynaman gerekmiyor; <action> için provaya da hakkın var.
+  - İçindeki çocuk alkıştan çok ilgi ister; <kindness> için önce ona eğil.
+  - Aslan kendi alanını bilir; <release> için nerede söz sahibi olduğunu hatırla.
+  - Güneş de her akşam batar; <calm> için geri çekilmeyi yenilgi sayma.
+  - Neşen çevrene yayılır; <kindness> için onun kaynağını kurutma.
+  - Aslan'ın asaleti kendine nasıl davrandığında belli olur; <kindness> için nazik ol.
+  - Aslan gibi parlamaktan vazgeçmeden de <action> mümkün.
+  - Başını dik tuttuğunda kendine güvenin de gelir; <action> için duruşundan başla.
+  - Aslan kutlamayı bilir; <action> için attığın en ufak adımı da kutla.
+  - Kimin ne dediği yelende rüzgâr gibi kalsın; senin işin <action> olsun.
+  - Liderlik bazen kendine yol göstermektir; <action> için içindeki Aslan'a danış.
+  - Sevgini saklamazsın; <insight> için aynı açık yüreklilikle kendine bak.
+  - Güneş'in çocuğu gün ışığında toparlanır; <calm> için perdeleri açarak başla.

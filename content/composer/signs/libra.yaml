@@ -1,42 +1,42 @@
 gifts: [zarafetin, adalet duygun, orta yolu bulma becerin]
 guidance:
-  - Terazi herkesi tartıya koyar, kendini unutur; <aim> için bir kefeyi kendine ayır.
-  - Yöneticin Venüs uyumu sever; <aim> için önce kendi içinde anlaş.
-  - Denge kıpırdamamak değildir; <aim> için biraz sallanmayı göze al.
-  - Terazi iki tarafı da haklı bulur; <aim> için bu kez kendi tarafını dinle.
-  - Nezaketin bir güç; <aim> için onu açık sözlülükle yan yana kullan.
-  - Kusursuz kararı aramak Terazi'yi yorar; <aim> için içine en çok sineni seç.
-  - Güzellik seni toparlar; <aim> için çevrende gözünü dinlendiren bir şey bulundur.
-  - Geceyle gündüzün eşitlendiği mevsimin burcusun; <aim> için gölgene de ışığın kadar yer ver.
-  - Terazi tatsızlık çıkmasın diye çok şey yutar; <aim> için küçük bir pürüze razı ol.
-  - Başkalarının aynasında kendini iyi görürsün; <aim> için bir de tek başına bak.
-  - Adil olmayı önemsersin; <aim> için kendine de adil davran.
-  - Terazi “biz” demeye yatkındır; <aim> için bir cümleni “ben” diye başlat.
-  - Venüs sana ölçüyü öğretti; <aim> için neyin fazla, neyin eksik geldiğine bak.
-  - Herkesin fikrini aldıktan sonra son sözü kendine bırakırsan <aim> kolaylaşır.
-  - Terazi iyi bir arabulucudur; <aim> için isteklerinle görevlerini uzlaştır.
-  - Sevilmek için hep uyumlu olman gerekmiyor; <aim> için rengini belli et.
-  - Öncü bir burçsun, zarifçe başlatırsın; <aim> için ilk adımı sen at.
-  - Terazi'nin ibresi en ufak esintiyi duyar; <aim> için durulmasını bekle.
-  - Müzik senin içini akort eder; <aim> için doğru şarkıdan yardım al.
-  - Verdiklerinle aldıklarını yan yana koymak, <aim> için Terazi'ye çok şey söyler.
-  - “Fark etmez” dediğin yerde çoğu zaman fark eder; <aim> için tercihini duy.
-  - Terazi kabalıktan çabuk yorulur; <aim> için bugün yumuşak ortamları seç.
-  - Görünüşü kurtarmak zorunda değilsin; <aim> için olanı olduğu gibi kabul et.
-  - Karşındakini dinlediğin incelikle kendini dinlemek, <aim> için iyi bir başlangıç.
-  - Terazi'de her “evet”in bir ağırlığı var; <aim> için onları tartarak ver.
-  - İyi bir sohbet zihnini yerine getirir; <aim> için içindeki iki görüşü konuştur.
-  - Venüs'ün çocuğu zorlanarak değil, hoşlanarak değişir; <aim> için sevdiğin bir yol bul.
-  - Kararsızlığın, her ihtimale saygı duymandan; <aim> için birine şans tanı.
-  - Terazi barışı sever, ama gerçek barışta senin de sesin olur; <aim> için onu kısma.
-  - Bir tabloya bakar gibi biraz uzaklaş; <aim> için neyin yerini değiştirmen gerektiği görünür.
-  - Yalnız kalmak Terazi'ye ilk başta yabancı gelir; <aim> için kendi arkadaşlığını dene.
-  - Ortamın havasını düzeltmek hep senin görevin değil; <aim> için o işi bugün bırak.
-  - Zevkine güvenirsin; <aim> için sezgine de o kadar güven.
-  - Terazi ağırlığı iki kola böler; <aim> için yükünü paylaştır.
-  - Sonbahar yaprağını zarafetle bırakır; <aim> için sen de bir fazlalıktan vazgeç.
-  - Kimseyi kırmamaya çalışırken kendini de o kimselerden say; <aim> böyle başlar.
-  - Terazi ince ayarın ustasıdır; <aim> için büyük değişiklik değil, bir gram yeter.
-  - Hükmü hemen vermemen bir erdem; <aim> için kendini de peşinen yargılama.
-  - Uyum, herkesin aynı notayı çalması değildir; <aim> için kendi notanı bul.
-  - Venüs sana gönül almayı öğretti; <aim> için bugün kendi gönlünü al.
+  - Terazi herkesin hakkını gözetir, kendini unutur; <kindness> için bir kefeyi kendine ayır.
+  - Gezegenin Venüs uyumu sever; <calm> için önce kendi içinde anlaş.
+  - Denge kıpırdamamak değildir; <action> için biraz sallanmayı göze al.
+  - Terazi iki tarafı da haklı bulur; <insight> için bu kez kendi tarafını dinle.
+  - Nezaketin bir güç; <release> için onu açık sözlülükle yan yana kullan.
+  - Kusursuz kararı aramak Terazi'yi yorar; <action> için içine en çok sineni seç.
+  - Güzellik seni toparlar; <calm> için çevrende gözünü dinlendiren bir şey bulundur.
+  - Geceyle gündüzün eşitlendiği mevsimin burcusun; <insight> için gölgene de ışığın kadar yer ver.
+  - Terazi tatsızlık çıkmasın diye çok şey yutar; <release> için küçük bir pürüze razı ol.
+  - Başkalarının aynasında kendini iyi görürsün; <insight> için bir de tek başına bak.
+  - Adil olmayı önemsersin; <kindness> için kendine de adil davran.
+  - Terazi “biz” demeye yatkındır; <kindness> için bir cümleni “ben” diye başlat.
+  - Venüs sana ölçüyü öğretti; <release> için neyin fazla, neyin eksik geldiğine bak.
+  - Herkesin fikrini aldıktan sonra son sözü kendine bırakırsan <action> kolaylaşır.
+  - Terazi iyi bir arabulucudur; <calm> için isteklerinle görevlerini uzlaştır.
+  - Sevilmek için hep uyumlu olman gerekmiyor; <action> için rengini belli et.
+  - Kimseyi ürkütmeden işe koyulmayı bilirsin; <action> için ilk adımı sen at.
+  - Terazi'nin ibresi en ufak esintiyi duyar; <insight> için durulmasını bekle.
+  - Müzik senin içini akort eder; <calm> için doğru şarkıdan yardım al.
+  - Verdiklerinle aldıklarını yan yana koymak, <insight> için Terazi'ye çok şey söyler.
+  - “Fark etmez” dediğin yerde çoğu zaman fark eder; <insight> için tercihini duy.
+  - Terazi kabalıktan çabuk yorulur; <calm> için bugün yumuşak ortamları seç.
+  - Görünüşü kurtarmak zorunda değilsin; <calm> için olanı olduğu gibi kabul et.
+  - Karşındakini dinlediğin incelikle kendini dinlemek, <insight> için iyi bir başlangıç.
+  - Terazi'de her “evet”in bir ağırlığı var; <release> için onları tartarak ver.
+  - İyi bir sohbet zihnini yerine getirir; <insight> için içindeki iki görüşü konuştur.
+  - Venüs'ün çocuğu zorlanarak değil, hoşlanarak değişir; <action> için sevdiğin bir yol bul.
+  - Kararsızlığın, her ihtimale saygı duymandan; <action> için ihtimallerden birine şans tanı.
+  - Terazi barışı sever, ama gerçek barışta senin de sesin olur; <kindness> için sözünü yutma.
+  - Bir tabloya bakar gibi biraz uzaklaş; <insight> için neyin yerini değiştirmen gerektiği görünür.
+  - Yalnız kalmak Terazi'ye ilk başta yabancı gelir; <kindness> için biraz kendinle baş başa kal.
+  - Ortamın havasını düzeltmek hep senin görevin değil; <release> için o işi bugün bırak.
+  - Zevkine güvenirsin; <insight> için sezgine de o kadar güven.
+  - Terazi ağırlığı iki kola böler; <release> için yükünü paylaştır.
+  - Sonbahar yaprağını zarafetle bırakır; <release> için sen de bir fazlalıktan vazgeç.
+  - Kimseyi kırmamaya çalışırken kendini de o kimselerden say; <kindness> böyle başlar.
+  - Terazi ince ayarın ustasıdır; <action> için büyük değişiklik değil, bir gram yeter.
+  - Hükmü hemen vermemen bir erdem; <kindness> için kendini de peşinen yargılama.
+  - Uyum, herkesin aynı notayı çalması değildir; <insight> için kendi notanı bul.
+  - Venüs sana gönül almayı öğretti; <kindness> için bugün kendi gönlünü al.

@@ -1,42 +1,42 @@
 gifts: [hayal gücün, merhametin, ince sezişin]
 guidance:
-  - Balık rüyaların yerlisidir; <aim> için bu gecenin dilini en iyi sen çözersin.
-  - Yöneticin Neptün sınırları eritir; <aim> için nerede bittiğini, başkasının nerede başladığını hatırla.
-  - Sünger gibi her duyguyu çekersin; <aim> için senin olmayanı usulca sık.
-  - Balık'ın iki balığı ayrı yönlere yüzer; <aim> için bugün birini izle.
-  - Hayal gücün sahneyi büyütebildiği gibi onarabilir de; onu <aim> için çalıştır.
-  - Herkese merhametin var; <aim> için sıraya kendini de koy.
-  - Balık akıntıyla kavga etmez; <aim> için seni zaten taşıyan şeyi bul.
-  - Söze sığmayanı müzik anlar; <aim> için bir ezgiden yardım al.
-  - Zodyağın son burcu olarak bırakmayı bilirsin; <aim> için o bilgeliğe dön.
-  - Balık zorlanınca hayale dalar; <aim> için dal, ama kıyıya bir inciyle çık.
-  - Neptün'ün sisi dağılınca yol görünür; <aim> için acele karar verme.
-  - Sezgin çoğu zaman senden önce varır; <aim> için ona küçük, somut bir adım ekle.
-  - Balık kurtarmak ister; <aim> için can simidini bu kez kendine at.
-  - Hassasiyetin kusur değil, algı; <aim> için ona sessiz bir ortam sağla.
-  - Kışın bahara çözüldüğü günlerin burcusun; <aim> için içindeki buzun erimesine izin ver.
-  - Balık'a tenhalık şifa gibi gelir; <aim> için kalabalıktan biraz uzaklaş.
-  - Hayır demek seni katı biri yapmaz; <aim> için kıyını belli et.
-  - Eski yöneticin Jüpiter sana güvenmeyi öğretir; <aim> için gönlünü geniş tut.
-  - Balık imgelerle düşünür; <aim> için gözünde bir resim canlandır.
-  - Uyanınca rüyadan hemen çıkamazsın; <aim> için önce ayaklarını yerde hisset.
-  - İnsanların en iyi hâlini görürsün; <aim> için kendine de o gözle bak.
-  - Balık ağdan sıyrılmayı bilir; <aim> için zorlamak yerine süzül.
-  - Duygun okyanus kadar geniş olabilir; <aim> için bugün bir bardağıyla ilgilen.
-  - Neptün ilham verir; <aim> için hissettiğini bir dizeye ya da çizgiye dök.
-  - Balık saate sığmaz; <aim> için kendine ucu açık bir vakit bırak.
-  - Fedakârlık sende kendiliğinden olur; <aim> için neyi kendine saklayacağını seç.
-  - Olmasını dilediğinle olanı yan yana koymak, <aim> için Balık'a berraklık verir.
-  - Yumuşaksın, ama su gibi aşındırırsın; <aim> için nazik ısrarına güven.
-  - Balık küçük işaretleri okur; <aim> için iyiye yorulacak olanları da topla.
-  - Kolay bağışlarsın; <aim> için aynı kapıyı kendine de aç.
-  - Değişken su burcusun, her ortama uyarsın; <aim> için kendi rengini hatırla.
-  - Balık'ın çapası basit alışkanlıklardır; <aim> için birine tutun.
-  - İçinden geleni kanıtlaman gerekmiyor; <aim> için hissetmiş olman yeterli bir sebep.
-  - Başkasının hüznü sana misafir gelir; <aim> için onu kapıya kadar geçir.
-  - Balık derinde de yolunu bulur; <aim> için iç akıntına güven.
-  - Dağıldığını hissettiğinde tek bir işe dön; <aim> için bu kadarı yeter.
-  - Neptün'ün çocuğu uykuyla yenilenir; <aim> için gecene özen göster.
-  - Şefkatin sınırla birleşince <aim> Balık için çok daha kolay olur.
-  - Masal anlatır gibi düşün; kahramanın bugünkü görevi <aim> olsun.
-  - Balık damlada denizi görür; <aim> için küçücük bir iyiliği hafife alma.
+  - Balık rüyalara hiç yabancı değildir; <insight> için bu gecenin dilini en iyi sen çözersin.
+  - Gezegenin Neptün sınırları eritir; <release> için hangi derdin senin, hangisinin başkasının olduğunu ayır.
+  - Sünger gibi her duyguyu çekersin; <release> için sana ait olmayanı usulca bırak.
+  - Burcunun simgesindeki iki balık ayrı yönlere yüzer; <action> için bugün birini izle.
+  - Hayal gücün sahneyi büyütebildiği gibi onarabilir de; onu <calm> için çalıştır.
+  - Herkese merhametin var; <kindness> için sıraya kendini de koy.
+  - Balık akıntıyla kavga etmez; <calm> için seni zaten taşıyan şeyi bul.
+  - Söze sığmayanı müzik anlar; <insight> için bir ezgiden yardım al.
+  - Zodyağın son burcu olarak bırakmayı bilirsin; <release> için o bilgeliğe dön.
+  - Balık zorlanınca hayale dalar; <insight> için dal, ama kıyıya bir inciyle çık.
+  - Neptün'ün sisi dağılınca yol görünür; <insight> için acele karar verme.
+  - Sezgin çoğu zaman senden önce varır; <action> için ona küçük, somut bir adım ekle.
+  - Balık herkesin imdadına koşar; <kindness> için can simidini bu kez kendine at.
+  - Hassasiyetin bir kusur değil, incelik; <calm> için ona sessiz bir ortam sağla.
+  - Kışın bahara çözüldüğü günlerin burcusun; <release> için içindeki buzun erimesine izin ver.
+  - Balık'a tenhalık şifa gibi gelir; <calm> için kalabalıktan biraz uzaklaş.
+  - Hayır demek seni katı biri yapmaz; <release> için sınırını belli et.
+  - Burcunun eski yöneticisi Jüpiter sana güvenmeyi öğretir; <calm> için gönlünü geniş tut.
+  - Balık imgelerle düşünür; <action> için gözünde bir resim canlandır.
+  - Uyanınca rüyadan hemen çıkamazsın; <calm> için önce ayaklarını yerde hisset.
+  - İnsanların en iyi hâlini görürsün; <kindness> için kendine de o gözle bak.
+  - Balık ağdan sıyrılmayı bilir; <action> için zorlamak yerine süzül.
+  - Duyguların bazen deniz gibi kabarır; <calm> için bugün yalnızca biriyle ilgilen.
+  - Neptün ilham verir; <insight> için hissettiğini bir dizeye ya da çizgiye dök.
+  - Balık saate sığmaz; <insight> için kendine ucu açık bir vakit bırak.
+  - Fedakârlık sende kendiliğinden olur; <release> için neyi kendine saklayacağını seç.
+  - Olmasını dilediğinle olanı yan yana koymak, <insight> için Balık'ın önünü açar.
+  - Su yumuşaktır, ama taşa biçim verir; <action> için nazik ısrarına güven.
+  - Balık küçük işaretleri okur; <calm> için iyiye yorulacak olanları da topla.
+  - Kolay bağışlarsın; <kindness> için aynı kapıyı kendine de aç.
+  - Girdiğin her ortamın rengini alırsın; <insight> için kendi rengini hatırla.
+  - Balık'ın çapası basit alışkanlıklardır; <calm> için birine tutun.
+  - İçinden geleni kanıtlaman gerekmiyor; <action> için hissetmiş olman yeterli bir sebep.
+  - Başkasının hüznü sana misafir gelir; <release> için onu kapıya kadar geçir.
+  - Balık derinde de yolunu bulur; <insight> için iç akıntına güven.
+  - Dağıldığını hissettiğinde tek bir işe dön; <calm> için bu kadarı yeter.
+  - Neptün'ün çocuğu uykuyla yenilenir; <calm> için gecene özen göster.
+  - Şefkatin sınırla birleşince <release> Balık için çok daha kolay olur.
+  - Masal anlatır gibi düşün; kahramanın bugünkü görevi <action> olsun.
+  - Balık damlada denizi görür; <kindness> için küçücük bir iyiliği hafife alma.

@@ -1,42 +1,42 @@
 gifts: [iyimserliğin, geniş ufkun, özgür ruhun]
 guidance:
-  - Yay'ın gözü hep ufuktadır; <aim> için bu kez ayağının dibine de bak.
-  - Yöneticin Jüpiter her şeyi büyütür; <aim> için büyütmeye değer olanı seç.
-  - Ok ileri gitmeden önce geri çekilir; <aim> için bir adım gerilemekten çekinme.
-  - Yay anlam bulunca her yolu yürür; <aim> için kendi nedenini hatırla.
-  - Daraldığında gitmek istersin; <aim> için kaldığın yerde de bir pencere açılabilir.
-  - Dürüstlüğün meşhurdur; <aim> için onu kendine karşı, ama yumuşakça kullan.
-  - Yay her şeye bir yolculuk gibi bakar; <aim> +dA yolun bugünkü konağı olsun.
-  - Hep neşeli olman gerekmiyor; <aim> için ağır duyguya da yanında yer ver.
-  - Jüpiter'in çocuğu öğrenerek ferahlar; <aim> için bu rüyayı bir öğretmen say.
-  - Aynı anda çok hedefe nişan alırsın; bugünün tek oku <aim> olsun.
-  - Yay açık havada kendine gelir; <aim> için dört duvarın dışına çık.
-  - Büyük resmi görmek senin işin; <aim> için bugünü o resmin içine yerleştir.
-  - “Bir yolu bulunur” demen boşuna değil; <aim> için o inancı küçük bir adımla destekle.
-  - Yay'ın yarısı at, yarısı bilgedir; <aim> için bedenini de aklın kadar dinle.
-  - Mizahın yükü hafifletir; <aim> için gül, ama konuyu değiştirme.
-  - Kışa girerken ateş taşıyan burçsun; <aim> için umudunu yanına al.
-  - Yay söz verirken cömerttir; <aim> için kendine tutabileceğin kadarını vaat et.
-  - Özgürlük senin için nefes gibi; <aim> için kendi seçtiğin bir yol bul.
-  - Dersini hemen çıkarmak istersin; <aim> için önce yaşadığını hisset.
-  - Yay yabancı yerlerde rahat eder; <aim> için kendi içini de bir gezgin gibi dolaş.
-  - Sürekli gergin duran yay yorulur; <aim> için kirişi gevşet.
-  - Iskalamak okçuluğun parçasıdır; <aim> için bir ok daha çek.
-  - Jüpiter hoşgörüyü sever; <aim> için kendine geniş davran.
-  - Yay'a ayrıntı sıkıcı gelir, ama <aim> küçük bir ayrıntıda saklı olabilir.
-  - Başkalarına verdiğin cesaret, <aim> için senin heybende de var.
-  - Yürürken düşüncelerin açılır; <aim> için adımlarını işe kat.
-  - Yay hafif yükle yol alır; <aim> için heybenden bir şey eksilt.
-  - Cevap uzak bir diyarda olmayabilir; <aim> için bildiğin sokaktan başla.
-  - Değişken ateşsin, rüzgâra göre yön bulursun; <aim> için planını esnet.
-  - Yay inandığı şey için yaşar; <aim> için neye inandığını tazele.
-  - Macera bazen bir duygunun içinde kalabilmektir; <aim> için bunu dene.
-  - Hevesin çabuk yola çıkar; <aim> için ona bir de azık hazırla.
-  - Yay kural sevmez, ilke sever; <aim> için kendine tek bir ilke seç.
-  - Beş yıl sonradan bugüne bakmak, <aim> için Yay'a iyi bir dürbün olur.
-  - Bilmediğini söylemek de bilgeliktir; <aim> için soruyu açık bırak.
-  - Yay'ın ateşi kamp ateşi gibidir, başında anlatılır; <aim> için hikâyeni dile getir.
-  - Sıkıntı sana hep “başka yere” der; <aim> için bir kez de “biraz daha burada” de.
-  - Jüpiter şükranla çoğalır; <aim> için yolunda gideni de gör.
-  - Yay oku bıraktıktan sonra ardından koşmaz; <aim> için elinden geleni yap ve bırak.
-  - Ufuk çizgisi yürüdükçe açılır; <aim> için her şeyi baştan görmen gerekmiyor.
+  - Yay'ın gözü hep ufuktadır; <insight> için bu kez ayağının dibine de bak.
+  - Gezegenin Jüpiter her şeyi büyütür; <release> için büyütmeye değer olanı seç.
+  - Ok ileri gitmeden önce geri çekilir; <action> için bir adım gerilemekten çekinme.
+  - Yay anlam bulunca her yolu yürür; <action> için bunu neden istediğini hatırla.
+  - Daraldığında gitmek istersin; <calm> için kaldığın yerde de bir pencere açılabilir.
+  - Dürüstlüğün meşhurdur; <insight> için onu kendine karşı, ama yumuşakça kullan.
+  - Yay her şeye bir yolculuk gibi bakar; <action> +dA yolun bugünkü konağı olsun.
+  - Hep neşeli olman gerekmiyor; <kindness> için ağır duyguya da yanında yer ver.
+  - Jüpiter'in çocuğu öğrenerek ferahlar; <insight> için bu rüyayı bir öğretmen say.
+  - Aynı anda çok hedefe nişan alırsın; bugünün tek oku <action> olsun.
+  - Yay açık havada kendine gelir; <calm> için dört duvarın dışına çık.
+  - Büyük resmi görmek senin işin; <calm> için bugünü o resmin içine yerleştir.
+  - “Bir yolu bulunur” demen boşuna değil; <action> için o inancı küçük bir adımla destekle.
+  - Yay'ın yarısı at, yarısı bilgedir; <insight> için bedenini de aklın kadar dinle.
+  - Mizahın yükü hafifletir; <insight> için gülüp geçmeden önce bir dur.
+  - Kışa girerken ateş taşıyan burçsun; <action> için umudunu yanına al.
+  - Yay söz verirken cömerttir; <action> için kendine tutabileceğin kadarını vaat et.
+  - Özgürlük senin için nefes gibi; <action> için kendi seçtiğin bir yol bul.
+  - Dersini hemen çıkarmak istersin; <insight> için önce yaşadığını hisset.
+  - Yay yabancı yerlerde rahat eder; <insight> için kendi içini de bir gezgin gibi dolaş.
+  - Sürekli gergin duran yay yorulur; <calm> için kirişi gevşet.
+  - Iskalamak okçuluğun parçasıdır; <action> için bir ok daha çek.
+  - Jüpiter hoşgörüyü sever; <kindness> için kendine karşı da hoşgörülü ol.
+  - Yay'a ayrıntı sıkıcı gelir, ama <insight> küçük bir ayrıntıda saklı olabilir.
+  - Başkalarına verdiğin cesaret, <action> için senin heybende de var.
+  - Yürürken düşüncelerin açılır; <insight> için adımlarını işe kat.
+  - Yay hafif yükle yol alır; <release> için heybenden bir şey eksilt.
+  - Cevap uzak bir diyarda olmayabilir; <insight> için bildiğin sokaktan başla.
+  - Yol değişince yön değiştirmeyi bilirsin; <release> için planını esnet.
+  - Yay inandığı şey için yaşar; <action> için neye inandığını tazele.
+  - Macera bazen bir duygunun içinde kalabilmektir; <insight> için bunu dene.
+  - Hevesin çabuk yola çıkar; <action> için ona bir de azık hazırla.
+  - Yay kural sevmez, ilke sever; <release> için kendine tek bir ilke seç.
+  - Beş yıl sonradan bugüne bakmak, <calm> için Yay'a iyi bir dürbün olur.
+  - Bilmediğini söylemek de bilgeliktir; <insight> için soruyu açık bırak.
+  - Yay'ın ateşi kamp ateşi gibidir, başında anlatılır; <insight> için hikâyeni dile getir.
+  - Sıkıntı sana hep “başka yere” der; <insight> için bir kez de “biraz daha burada” de.
+  - Jüpiter sana bardağın dolu yanını gösterir; <calm> için yolunda gideni de gör.
+  - Yay oku bıraktıktan sonra ardından koşmaz; <release> için elinden geleni yap ve bırak.
+  - Ufuk çizgisi yürüdükçe açılır; <action> için her şeyi baştan görmen gerekmiyor.

@@ -1,42 +1,42 @@
 gifts: [derin sezgin, küllerinden doğma gücün, gerçeğe bakma cesaretin]
 guidance:
-  - Akrep yüzeyle yetinmez; <aim> için derine in, ama nefes almaya çıkmayı unutma.
-  - Yöneticin Plüton dönüşümün gezegenidir; <aim> için eskiyen bir şeyi bırakabilirsin.
-  - Herkesin içini okursun; <aim> için o bakışı şefkatle kendine çevir.
-  - Akrep ya hep ya hiç der; <aim> için bu kez “biraz” da bir cevap.
-  - Karanlıkta görmeyi bilen bir burçsun; <aim> için bu rüyadan gözünü kaçırma.
-  - İğneni kendine batırma; <aim> için keskinliğe değil, anlayışa ihtiyacın var.
-  - Akrep sırrını iyi saklar; <aim> için hiç değilse defterine açıl.
-  - Kaç kez yeniden doğduğunu hatırla; <aim> için o tecrübe sende duruyor.
-  - Denetimi bırakmak Akrep'e zor gelir; <aim> için küçük bir konuda dene.
-  - Duyguların yoğun akar; <aim> için onlara set değil, yatak aç.
-  - Akrep unutmaz; <aim> için hatırladığın şeyin bugün sana ne kattığına bak.
-  - Sezginle şüphen aynı sesle konuşabilir; <aim> için sakin olanını dinle.
-  - Eski yöneticin Mars sana direnç verir; <aim> için onu sessiz bir kararlılığa çevir.
-  - Akrep'in zırhı sağlamdır, ama ağırdır; <aim> için güvendiğin yerde çıkar.
-  - Yarım gerçekler seni doyurmaz; <aim> için kendine tam olanı söyle.
-  - Yaprakların toprağa karıştığı mevsimin burcusun; <aim> için bitenin de besleyebildiğini hatırla.
-  - Akrep bir şeye odaklandı mı dağ dayanmaz; bugünün odağı <aim> olsun.
-  - Her şeyin altında gizli bir anlam olmayabilir; <aim> için sade açıklamaya da şans ver.
-  - Kırılganlığını göstermek Akrep'in en büyük cesaretidir; <aim> biraz bunu istiyor.
-  - Yalnızlık seni onarır; <aim> için kendine kapalı bir oda kadar zaman ayır.
-  - Akrep güveni sınayarak verir; <aim> için kendini sınamayı bugün bırak.
-  - Zor anlarda herkesten soğukkanlısın; <aim> için o gücü sıradan bir güne de taşı.
-  - Plüton hazinesini yerin altında saklar; <aim> için en az baktığın yanına bak.
-  - Tutkun doğru yere akınca iyileştirir; onu <aim> için kullan.
-  - Akrep durgun görünen derin sudur; <aim> için dipte ne olduğunu adlandır.
-  - Bağışlamak unutmak değildir; <aim> için yalnızca yükünü azaltmayı düşün.
-  - İyi bir dedektifsin; <aim> için bu kez sana iyi gelenin izini sür.
-  - Akrep'in simgelerinden biri de kartaldır; <aim> için meseleye yukarıdan bak.
-  - Susarak çok şey taşırsın; <aim> için tek bir cümleyi dışarı bırak.
-  - Bağlılığın derindir; <aim> için kendine de öyle bağlı kal.
-  - Akrep kabuğunu gizlice değiştirir; <aim> için kimseye haber vermen gerekmiyor.
-  - Yarayı yoklamakla sarmak ayrı işler; <aim> için ikincisine geç.
-  - Hafiflik derinliğine ihanet değildir; <aim> için biraz gülmeye izin ver.
-  - Akrep kökü bulmadan rahat etmez; <aim> için “asıl mesele ne” diye bir kez sor.
-  - Gücünü kanıtlaman gerekmiyor; <aim> için onu bilmen yeter.
-  - Sabit su burcusun, duyguyu uzun tutarsın; <aim> için bir pencere aralık kalsın.
-  - Akrep gölgesiyle tanışıktır; <aim> için ışıklı yanını da o kadar iyi tanı.
-  - Başkalarının zor gerçeğine yer açabiliyorsun; <aim> için kendininkine de aç.
-  - Her şeyi kesip atmak tek yol değil; <aim> için düğümü gevşetmeyi dene.
-  - Plüton yavaş döner, kalıcı değiştirir; <aim> için içindeki ağır saate güven.
+  - Akrep yüzeyle yetinmez; <insight> için derine in, ama nefes almaya çıkmayı unutma.
+  - Gezegenin Plüton dönüşümün gezegenidir; <release> için eskiyen bir şeyi bırakabilirsin.
+  - Herkesin içini okursun; <kindness> için o bakışı şefkatle kendine çevir.
+  - Akrep ya hep ya hiç der; <action> için bu kez “biraz” da bir cevap.
+  - Karanlıkta görmeyi bilen bir burçsun; <insight> için bu rüyadan gözünü kaçırma.
+  - İğneni kendine batırma; <kindness> için keskinliğe değil, anlayışa ihtiyacın var.
+  - Akrep sırrını iyi saklar; <insight> için hiç değilse defterine açıl.
+  - Kaç kez yeniden doğduğunu hatırla; <action> için o tecrübe sende duruyor.
+  - Denetimi bırakmak Akrep'e zor gelir; <release> için küçük bir konuda dene.
+  - Duyguların yoğun akar; <release> için onlara set değil, yatak aç.
+  - Akrep unutmaz; <release> için hatırladığın şeyin bugün sana ne kattığına bak.
+  - Sezginle şüphen aynı sesle konuşabilir; <insight> için sakin olanını dinle.
+  - Burcunun eski yöneticisi Mars sana direnç verir; <action> için onu sessiz bir kararlılığa çevir.
+  - Akrep'in zırhı sağlamdır, ama ağırdır; <calm> için güvendiğin yerde çıkar.
+  - Yarım gerçekler seni doyurmaz; <insight> için kendine gerçeğin tamamını söyle.
+  - Yaprakların toprağa karıştığı mevsimin burcusun; <release> için bitenin de besleyebildiğini hatırla.
+  - Akrep bir şeye odaklandı mı dağ dayanmaz; bugünün odağı <action> olsun.
+  - Her şeyin altında gizli bir anlam olmayabilir; <calm> için sade açıklamaya da şans ver.
+  - Kırılganlığını göstermek Akrep'in en büyük cesaretidir; <kindness> biraz bunu istiyor.
+  - Yalnızlık seni onarır; <calm> için kapını kapatıp biraz kendinle kal.
+  - Akrep güveni sınayarak verir; <kindness> için kendini sınamayı bugün bırak.
+  - Zor anlarda herkesten soğukkanlısın; <action> için o gücü sıradan bir güne de taşı.
+  - Plüton hazinesini yerin altında saklar; <insight> için en az baktığın yanına bak.
+  - Tutkun doğru yere akınca iyileştirir; onu <action> için kullan.
+  - Akrep durgun görünen derin sudur; <insight> için dipte ne olduğunu adlandır.
+  - Bağışlamak unutmak değildir; <release> için yalnızca yükünü azaltmayı düşün.
+  - İyi bir dedektifsin; <kindness> için bu kez sana iyi gelenin izini sür.
+  - Akrep'in simgelerinden biri de kartaldır; <insight> için meseleye yukarıdan bak.
+  - Susarak çok şey taşırsın; <release> için tek bir cümleyi dışarı bırak.
+  - Bağlılığın derindir; <kindness> için kendine de öyle bağlı kal.
+  - Akrep kabuğunu gizlice değiştirir; <action> için kimseye haber vermen gerekmiyor.
+  - Yarayı yoklamakla sarmak ayrı işler; <kindness> için ikincisine geç.
+  - Hafiflik derinliğine ihanet değildir; <calm> için biraz gülmeye izin ver.
+  - Akrep kökü bulmadan rahat etmez; <insight> için “asıl mesele ne” diye bir kez sor.
+  - Gücünü kanıtlaman gerekmiyor; <calm> için onu bilmen yeter.
+  - Bir duyguyu yıllarca içinde saklayabilirsin; <release> için bir pencere aralık kalsın.
+  - Akrep gölgesiyle tanışıktır; <kindness> için ışıklı yanını da o kadar iyi tanı.
+  - Başkalarının zor gerçeğine yer açabiliyorsun; <insight> için kendininkine de aç.
+  - Her şeyi kesip atmak tek yol değil; <release> için düğümü gevşetmeyi dene.
+  - Plüton yavaş döner, kalıcı değiştirir; <calm> için kendi yavaşlığına güven.

@@ -1,42 +1,42 @@
 gifts: [sabrın, sarsılmaz sakinliğin, küçük zevkleri bilmen]
 guidance:
-  - Boğa acele ettirilmeyi sevmez; <aim> için kendi temponu savun.
-  - Yöneticin Venüs rahatlığı küçümsemez; <aim> için önce bedenini rahat ettir.
-  - Boğa dünyayı duyularıyla anlar; <aim> için bir kokudan, bir dokudan yardım al.
-  - İnadın doğru yere bağlanınca sebat olur; onu bugün <aim> için kullan.
-  - Alıştığını bırakmak Boğa'ya zor gelir; <aim> için her şeyi değil, tek bir şeyi değiştir.
-  - Baharın en yeşil günlerinin burcusun; <aim> için büyümenin sessiz hızına güven.
-  - Boğa'nın güveni yavaş kurulur, sağlam olur; <aim> için de aynı yol geçerli.
-  - Çok şeyi sineye çekersin; <aim> için bardağın dolmasını bekleme.
-  - Konfor alanın bir kusur değil, üssün; <aim> için oradan yola çık.
-  - Venüs güzelliği bir ihtiyaç sayar; <aim> için gözünün değdiği yeri güzelleştir.
-  - Boğa bir kez karar verdi mi dönmez; bugünün kararı <aim> olsun.
-  - İyi yemek gibi <aim> +dA kısık ateş ister, bunu en iyi Boğa bilir.
-  - Başkalarına liman olan sakinliğin, <aim> için sana da açık.
-  - Boğa sıkı tutar; <aim> için parmaklarını azıcık aralaman yetebilir.
-  - Neyin kıymetli olduğunu sezersin; <aim> için o teraziyi kendi ihtiyaçlarına da kur.
-  - Sürprizler seni yorar; <aim> için tanıdık bir alışkanlığa tutun.
-  - Boğa'nın gerginliği boynunda birikir derler; <aim> için önce orayı gevşet.
-  - Söz sana yetmez, görmek istersin; <aim> için gözle görülür küçük bir iş yap.
-  - Çayırdaki boğa kimseye bir şey kanıtlamaz; <aim> için sen de olduğun yerde genişle.
-  - Yavaşlığın tembellik değil, sindirme biçimin; <aim> için bu rüyayı da ağır ağır sindir.
-  - Boğa sadıktır; <aim> için bu sadakatin birazını kendine göster.
-  - Yerinden kalkmak zor, yürümek kolay gelir sana; <aim> için yalnızca ilk dakikayı göze al.
-  - Venüs'ün çocuğu zorla değil, tatlılıkla yol alır; <aim> için kendine küçük bir ödül koy.
-  - Sabit bir burç olarak fırtınada yerini korursun; <aim> için o ağırlığına güven.
-  - Boğa biriktirmeyi bilir; <aim> için iyi anları da biriktir.
-  - Ellerin çalışırken için durulur; <aim> için onlara bir iş ver.
-  - Huzurun bozulmasın diye sustuğun olur; <aim> için o sessizliğin altına bir bak.
-  - Boğa'ya az ama has olan yakışır; <aim> için tek bir sahici adım yeter.
-  - Güvenceyi dışarıda aradığında hatırla, <aim> için en sağlam zemin kendi sebatın.
-  - Meyvenin dalında olgunlaşmasını bekleyebilen bir Boğa için <aim> uzak bir hedef değil.
-  - Tekrar seni sıkmaz, güçlendirir; <aim> için aynı küçük şeyi birkaç gün sürdür.
-  - Boğa karnı tok, uykusu tamken başka biridir; <aim> için temel ihtiyaçlarından başla.
-  - Kolay kolay sarsılmazsın, sarsılınca da belli etmezsin; <aim> için hâlini kendinden saklama.
-  - Sesinde yatıştıran bir ton var; <aim> için kendinle de o tonda konuş.
-  - Boğa bahçesinin çitini bilir; <aim> için neyin içeride kalacağını sen seç.
-  - Karmaşık açıklamalara ihtiyacın yok; <aim> için en yalın olanı yap.
-  - Köklü ağaç da dalını rüzgâra verir; <aim> için Boğa'nın biraz esnemesi yeter.
-  - Keyif senin için lüks değil, yakıt; <aim> için onu günün sonuna bırakma.
-  - Boğa başladığını bitirir; <aim> için başlangıcı küçük tut ki yolu sevesin.
-  - Venüs sana tadına varmayı öğretti; <aim> için bugünü lokma lokma yaşa.
+  - Boğa acele ettirilmeyi sevmez; <calm> için kendi temponu savun.
+  - Gezegenin Venüs rahatlığı küçümsemez; <calm> için önce bedenini rahat ettir.
+  - Boğa dünyayı duyularıyla anlar; <calm> için bir kokudan, bir dokudan yardım al.
+  - İnadın doğru yere bağlanınca sebat olur; onu bugün <action> için kullan.
+  - Alıştığını bırakmak Boğa'ya zor gelir; <action> için her şeyi değil, tek bir şeyi değiştir.
+  - Baharın en yeşil günlerinin burcusun; <calm> için büyümenin sessiz hızına güven.
+  - Boğa'nın güveni yavaş kurulur, sağlam olur; <action> için de aynı yol geçerli.
+  - Çok şeyi sineye çekersin; <release> için bardağın dolmasını bekleme.
+  - Alıştığın düzen senin limanın; <action> için oradan yola çık.
+  - Venüs güzelliği bir ihtiyaç sayar; <kindness> için gözünün değdiği yeri güzelleştir.
+  - Boğa bir kez karar verdi mi dönmez; bugünün kararı <action> olsun.
+  - İyi yemek gibi <calm> +dA kısık ateş ister, bunu en iyi Boğa bilir.
+  - Başkalarına liman olan sakinliğin, <kindness> için sana da açık.
+  - Boğa sıkı tutar; <release> için parmaklarını azıcık aralaman yetebilir.
+  - Neyin kıymetli olduğunu sezersin; <insight> için o teraziyi kendi ihtiyaçlarına da kur.
+  - Sürprizler seni yorar; <calm> için tanıdık bir alışkanlığa tutun.
+  - Boğa'nın gerginliği boynunda birikir derler; <calm> için önce orayı gevşet.
+  - Söz sana yetmez, görmek istersin; <action> için gözle görülür küçük bir iş yap.
+  - Çayırdaki boğa kimseye bir şey kanıtlamaz; <kindness> için sen de olduğun gibi kal.
+  - Yavaşlığın tembellik değil, sindirme biçimin; <insight> için bu rüyayı da ağır ağır sindir.
+  - Boğa sadıktır; <kindness> için bu sadakatin birazını kendine göster.
+  - Yerinden kalkmak zor, yürümek kolay gelir sana; <action> için yalnızca ilk dakikayı göze al.
+  - Venüs'ün çocuğu zorla değil, tatlılıkla yol alır; <action> için kendine küçük bir ödül koy.
+  - Sen fırtınada bile yerini korursun; <calm> için o ağırlığına güven.
+  - Boğa biriktirmeyi bilir; <kindness> için iyi anları da biriktir.
+  - Ellerin çalışırken aklın durulur; <calm> için onlara bir iş ver.
+  - Huzurun bozulmasın diye sustuğun olur; <insight> için o sessizliğin altına bir bak.
+  - Boğa'ya az ama has olan yakışır; <action> için tek bir sahici adım yeter.
+  - Güvenceyi dışarıda aradığında hatırla, <calm> için en sağlam zemin kendi sebatın.
+  - Meyvenin dalında olgunlaşmasını bekleyebilen bir Boğa için <action> uzak bir hedef değil.
+  - Tekrar seni sıkmaz, güçlendirir; <action> için aynı küçük şeyi birkaç gün sürdür.
+  - Boğa karnı tok, uykusu tamken başka biridir; <kindness> için temel ihtiyaçlarından başla.
+  - Kolay kolay sarsılmazsın, sarsılınca da belli etmezsin; <insight> için hâlini kendinden saklama.
+  - Sesinde yatıştıran bir ton var; <calm> için kendinle de o tonda konuş.
+  - Boğa bahçesinin çitini bilir; <release> için neyin içeride kalacağını sen seç.
+  - Karmaşık açıklamalara ihtiyacın yok; <action> için en yalın olanı yap.
+  - Köklü ağaç da dalını rüzgâra verir; <release> için Boğa'nın biraz esnemesi yeter.
+  - Keyif senin için lüks değil, yakıt; <kindness> için onu günün sonuna bırakma.
+  - Boğa başladığını bitirir; <action> için başlangıcı küçük tut ki yolu sevesin.
+  - Venüs sana tadına varmayı öğretti; <calm> için bugünü lokma lokma yaşa.

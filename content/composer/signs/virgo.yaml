@@ -1,42 +1,42 @@
 gifts: [ince dikkatin, çalışkan ellerin, ayıklama becerin]
 guidance:
-  - Başak sapla samanı ayırmayı bilir; <aim> için önce neyin önemli olduğunu ayıkla.
-  - Yöneticin Merkür her ayrıntıyı kaydeder; <aim> için hepsini düzeltmen gerekmiyor.
-  - Eksiği hemen görürsün; <aim> için bugün tamam olanı da say.
-  - Başak listelerle rahatlar; en üste <aim> yaz, altını boş bırak.
-  - İçindeki düzeltmen iyi niyetli ama yorgun; <aim> için ona bir gün izin ver.
-  - Hasat mevsiminin burcusun; <aim> için şimdiye kadar topladıklarına güven.
-  - Başak sevgisini işe yarayarak gösterir; <aim> için bu kez kendi işine yara.
-  - Kusursuz planı beklersen <aim> hep yarına kalır; taslakla başla.
-  - Küçük alışkanlıklar Başak'ın büyüsüdür; <aim> için beş dakikalık bir tane yeter.
-  - Her duygu çözülecek bir sorun değil; <aim> için bazısını yalnızca fark et.
-  - Başak'ın aklı karışınca eli toplamaya gider; <aim> için bu huyundan yararlan.
-  - Başkasında hoş gördüğün hatayı kendinde de hoş görürsen <aim> kolaylaşır.
-  - Dolu başak eğik durur, ama tevazu kendini yok saymak değildir; <aim> için hakkını teslim et.
-  - Merkür sana çözümleme gücü verir; <aim> için onu kuruntuya değil, ilk adıma harca.
-  - Ayrıntıya fazla yaklaşınca resim kaybolur; <aim> için iki adım geri çekil.
-  - Başak bedeninin küçük işaretlerini iyi okur; <aim> için yorgunluğunu da ciddiye al.
-  - Ustalık tekrarla gelir; <aim> için kendine çıraklık süresi tanı.
-  - Her ihtimale hazırlanmak seni yorar; <aim> için yalnızca en olası olanı düşün.
-  - Başak sadelikte nefes alır; <aim> için eklemek yerine bir şey çıkar.
-  - Yardım etmeye alışkınsın; <aim> için yardım almayı da bir beceri say.
-  - Tarlada birkaç yabani ot kalsa da ekin büyür; <aim> için biraz dağınıklığa göz yum.
-  - Başak onarmayı sever; <aim> için kendine bozuk bir şey gibi değil, canlı bir şey gibi bak.
-  - Not tutmak zihnini boşaltır; <aim> için aklındakini kâğıda devret.
-  - Değişken toprak burcusun, koşula göre yöntem bulursun; <aim> için de bir usul çıkar.
-  - Başak'ın “oldu” demesi zordur; <aim> için bitiş çizgisini baştan belirle.
-  - Özenin en küçük işte bile belli olur; <aim> için o özeni iç sesine de göster.
-  - Gerçeklerle aran iyidir; <aim> için varsayımı olgudan ayır.
-  - Başak dinlenmeyi iş bitince hak ettiğini sanır; <aim> için sırayı değiştir.
-  - Rüyanın her parçası yerine oturmayabilir; <aim> için işine yarayanı al, gerisini bırak.
-  - Elek senin aletin; <aim> için duyduğun sözleri de elekten geçir.
-  - Başak perde arkasında çok iş görür; <aim> için kendi emeğine tanık ol.
-  - Büyük laflar sana göre değil; <aim> için ölçülebilir, ufak bir şey seç.
-  - Endişen dikkatinin fazla mesaisidir; <aim> için ona paydos saati koy.
-  - Başak'ın eli şifalı derler; <aim> için o eli kendi omzuna koy.
-  - Doğru yapmak kadar içinden geldiği gibi yapmak da var; <aim> için ikincisini dene.
-  - Tek seferde tek sıra çapalanır; <aim> için bütün tarlaya bakma.
-  - Başak ince farkları sezer; <aim> için dünden bugüne değişen küçük iyiliği bul.
-  - Kendine sorduğun “neyi yanlış yaptım” sorusunu, <aim> için “neye ihtiyacım var” diye değiştir.
-  - Düzen sana hizmet ettiği sürece güzel; <aim> için bir kuralını gevşetebilirsin.
-  - Merkür'ün titiz çocuğu için “yeterince iyi” büyük bir keşiftir; <aim> oradan geçiyor.
+  - Başak sapla samanı ayırmayı bilir; <insight> için önce neyin önemli olduğunu ayıkla.
+  - Gezegenin Merkür her ayrıntıyı kaydeder; <calm> için hepsini düzeltmen gerekmiyor.
+  - Eksiği hemen görürsün; <kindness> için bugün tamam olanı da say.
+  - Başak listelerle rahatlar; bugünün ilk maddesi <kindness> olsun.
+  - İçindeki düzeltmen iyi niyetli ama yorgun; <kindness> için ona bir gün izin ver.
+  - Hasat mevsiminin burcusun; <calm> için şimdiye kadar topladıklarına güven.
+  - Başak sevgisini işe yarayarak gösterir; <kindness> için bu kez kendi yardımına koş.
+  - Kusursuz planı beklersen <action> hep yarına kalır; taslakla başla.
+  - Küçük alışkanlıklar Başak'ın büyüsüdür; <action> için beş dakikalık bir tane yeter.
+  - Her duygu çözülecek bir sorun değil; <insight> için bazısını yalnızca fark et.
+  - Başak'ın aklı karışınca eli toplamaya gider; <calm> için bu huyundan yararlan.
+  - Başkasında hoş gördüğün hatayı kendinde de hoş görürsen <kindness> kolaylaşır.
+  - Dolu başak eğik durur, ama tevazu kendini yok saymak değildir; <kindness> için kendi hakkını teslim et.
+  - Merkür sana çözümleme gücü verir; <action> için onu kuruntuya değil, ilk adıma harca.
+  - Ayrıntıya fazla yaklaşınca resim kaybolur; <insight> için iki adım geri çekil.
+  - Başak bedeninin küçük işaretlerini iyi okur; <kindness> için yorgunluğunu da ciddiye al.
+  - Ustalık tekrarla gelir; <action> için kendine çıraklık süresi tanı.
+  - Her ihtimale hazırlanmak seni yorar; <calm> için yalnızca en olası olanı düşün.
+  - Başak sadelikte nefes alır; <release> için eklemek yerine bir şey çıkar.
+  - Yardım etmeye alışkınsın; <kindness> için yardım almayı da bir beceri say.
+  - Tarlada birkaç yabani ot kalsa da ekin büyür; <release> için biraz dağınıklığa göz yum.
+  - Başak onarmayı sever; <kindness> için kendini tamir etmeye değil, anlamaya çalış.
+  - Not tutmak zihnini boşaltır; <release> için aklındakini kâğıda devret.
+  - Her işin bir kolayını bulursun; <action> için de kendine göre bir usul geliştir.
+  - Başak'ın “oldu” demesi zordur; <release> için bitiş çizgisini baştan belirle.
+  - Özenin en küçük işte bile belli olur; <kindness> için o özeni iç sesine de göster.
+  - Gerçeklerle aran iyidir; <insight> için bildiğini sandığından ayır.
+  - Başak dinlenmeyi iş bitince hak ettiğini sanır; <calm> için sırayı değiştir.
+  - Rüyanın her parçası yerine oturmayabilir; <insight> için işine yarayanı al, gerisini bırak.
+  - İnce eleyip sık dokursun; <release> için duyduğun sözleri de elekten geçir.
+  - Başak perde arkasında çok iş görür; <kindness> için kendi emeğine tanık ol.
+  - Büyük laflar sana göre değil; <action> için ölçülebilir, ufak bir şey seç.
+  - Endişen dikkatinin fazla mesaisidir; <calm> için ona paydos saati koy.
+  - Başak'ın eli şifalı derler; <kindness> için o eli kendi omzuna koy.
+  - Doğru yapmak kadar içinden geldiği gibi yapmak da var; <action> için ikincisini dene.
+  - Tek seferde tek sıra çapalanır; <action> için bütün tarlaya bakma.
+  - Başak ince farkları sezer; <insight> için dünden bugüne değişen küçük iyiliği bul.
+  - Kendine sorduğun “neyi yanlış yaptım” sorusunu, <insight> için “neye ihtiyacım var” diye değiştir.
+  - Düzen sana hizmet ettiği sürece güzel; <release> için bir kuralını gevşetebilirsin.
+  - Merkür'ün titiz çocuğu için “yeterince iyi” büyük bir keşiftir; <kindness> oradan geçiyor.

@@ -1,4 +1,9 @@
-aims: [elindekinin bereketini görmek, seni gerçekten neyin doyurduğunu bulmak, almakla vermeyi dengelemek]
+aims:
+  calm: elindekinin tadına varmak
+  insight: seni gerçekten neyin doyurduğunu bulmak
+  action: birikimini değerlendirmek
+  kindness: kendine de cömert davranmak
+  release: hep eksik kalıyormuş hissinden kurtulmak
 meanings:
   - Rüya, seni neyin beslediği ve neyin doyurduğuyla ilgileniyor.
   - Rüyadaki bolluk çoğu zaman cüzdanı değil, gönlün tokluğunu anlatır.

@@ -1,4 +1,9 @@
-aims: [içinde filizlenene yer açmak, ilk adımı küçük tutmak, acemiliğine izin vermek]
+aims:
+  calm: yeniye telaşsız alışmak
+  insight: neye başlamak istediğini anlamak
+  action: yeni bir sayfa açmak
+  kindness: acemiliğini hoş görmek
+  release: yeniye yer açmak
 meanings:
   - Rüya, içinde henüz adı konmamış bir başlangıcı anlatıyor olabilir.
   - Yeni olan her şey gibi, sendeki taze istek de hem heves hem özen istiyor olabilir.
@@ -19,7 +24,7 @@ steps:
   - Masanda yeni uğraşın için bir karış yer aç.
   - Hiç bilmediğin bir konuda küçük bir şey öğren.
   - Fikrine bir ad ver ve onu defterinin başına yaz.
-  - Bugün bir şeyi ilk kez dene, kötü yapmana da izin ver.
+  - Bugün bir şeyi ilk kez dene, beceremesen de dert etme.
   - Nevresimini değiştir, odanı havalandır ve bunu bir başlangıç say.
   - Bir hafta sürdürebileceğin kadar küçük bir alışkanlık seç.
   - Daha önce sıfırdan başladığın bir işi ve ilk gününü hatırla.

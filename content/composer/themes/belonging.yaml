@@ -1,4 +1,9 @@
-aims: [yakınlarının arasında kendin olarak kalmak, seni besleyen bağlara özen göstermek, kendini evinde hissetmek, yakınlıkla mesafenin ayarını bulmak]
+aims:
+  calm: kendini evinde hissetmek
+  insight: yakınlarından ne beklediğini anlamak
+  action: seni besleyen bağları güçlendirmek
+  kindness: yakınlarının arasında kendini unutmamak
+  release: yakınlıkla mesafenin ayarını bulmak
 meanings:
   - Rüya, kimlerin yanında ve nerede kendini evinde hissettiğinle ilgileniyor.
   - Tanıdık yüzler ve yerler, rüyada çoğu kez kendi içimizdeki parçaları canlandırır.
@@ -11,7 +16,7 @@ meanings:
   - Bir yere ait olmakla kendin kalmak arasındaki denge, aklının bir köşesinde duruyor olabilir.
   - Yuva bazen bir adres değil, yanında susabildiğin birkaç insandır.
   - Çevrendeki küçük bir değişiklik, kimin nerede durduğunu sana yeniden düşündürmüş olabilir.
-  - Rüyanın kadrosu, kalbinde kimlere ve nelere yer ayırdığını gösteriyor.
+  - Rüyana girenler, kalbinde kimlere ve nelere yer ayırdığını gösteriyor.
   - Sana aktarılan alışkanlıklardan hangilerini sürdürmek istediğini seçiyor olabilirsin.
   - Hayatını paylaşma, olan biteni birine anlatma isteğin bu sahneye karışmış olabilir.
   - En yakın ilişkiler, söylenmeden kalanların da en çok biriktiği yerlerdir.
@@ -24,7 +29,7 @@ questions:
   - Hangi bağın biraz ilgiye, hangisinin biraz mesafeye ihtiyacı var?
   - Sevdiklerinin senin hakkında neyi bilmesini isterdin?
   - Kendini en son ne zaman bir bütünün parçası gibi hissettin?
-  - Rüyadakilerin hangi huyu sende de var?
+  - Yakınlarının hangi huyu sende de var?
   - Sana sevildiğini en çok ne hissettirir?
   - Kendi sofranı kursan kimlere yer ayırırdın?
 steps:
@@ -36,8 +41,8 @@ steps:
   - Akşam sofrasını, tek kişilik bile olsa özenle kur.
   - Sürdürmek istediğin bir aile alışkanlığını ve sende bitsin istediğin bir tanesini not et.
   - Sevdiğin bir fotoğrafı telefonundan çıkarıp göz önüne al.
-  - Bir komşuna ya da mahallenin esnafına bugün iki cümle fazladan selam ver.
-  - Rüyadakilerden birini üç sıfatla anlat, sonra bu sıfatları kendinde ara.
+  - Bir komşuna ya da mahallenin esnafına bugün selam verip hatırını sor.
+  - Yakınlarından birini üç sıfatla anlat, sonra bu sıfatları kendinde ara.
   - Bugün bir sohbette telefonu başka odada bırak.
   - Eve girerken kapıda bir an dur ve günün gürültüsünü dışarıda bırak.
   - Gün içinde gördüğün küçük bir iyiliğe açıkça teşekkür et.

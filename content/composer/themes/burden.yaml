@@ -1,4 +1,9 @@
-aims: [omuzlarındaki yükü hafifletmek, dinlenmeye yer açmak, sana ait olmayanı yere bırakmak]
+aims:
+  calm: gerçekten dinlenmek
+  insight: seni asıl neyin yorduğunu anlamak
+  action: işleri yeniden bölüşmek
+  kindness: tükenmeden yola devam etmek
+  release: omuzlarındaki yükü hafifletmek
 meanings:
   - Gündüzün işi uykuya taştıysa, dinlenmeye ayrılan yer daralmış olabilir.
   - Rüya, alıştığın için artık ağırlığını fark etmediğin bir yükü tartıyor gibi.
@@ -26,7 +31,7 @@ steps:
   - Çantandan gereksiz üç şeyi çıkar.
   - Ayaklarını uzat ve on dakika boyunca kimseye faydalı olma.
   - Bugün tek bir konuda, açık bir cümleyle yardım iste.
-  - Akşam yemeğini en kolay hâliyle geçiştirmene izin ver.
+  - Akşam yemeğini bugün en kolayından hazırla.
   - Güne bir paydos saati koy ve o saat gelince işi olduğu yerde bırak.
   - Ilık bir duşta suyun omuzlarından akışına dikkat et.
 affirmations:
@@ -40,4 +45,4 @@ affirmations:
   - Kimse görmese de emeğimi ben görüyorum.
   - Kendi ihtiyaçlarımı da listeye yazıyorum.
   - Bugüne yalnızca bugünün yükünü alıyorum.
-  - Hafiflemeye izin veriyorum.
+  - Yükümü azalttıkça hafifliyorum.

@@ -1,4 +1,9 @@
-aims: [değişime kendi hızında alışmak, eskiyle yeni arasında yerini bulmak, sana dar geleni geride bırakmak]
+aims:
+  calm: değişime kendi hızında alışmak
+  insight: sende neyin değiştiğini anlamak
+  action: yeni düzenini kurmak
+  kindness: bu geçişte kendini hırpalamamak
+  release: sana dar geleni geride bırakmak
 meanings:
   - Rüya bir eşikte geçiyor gibi; eski hâlin tam bitmemiş, yenisi tam yerleşmemiş.
   - İçeride başlayan değişimler, dışarıdan görünmeden önce rüyalara uğrar.

@@ -1,4 +1,9 @@
-aims: [içinde birikeni akıtmak, kendini bağışlamak, eskiyen yükten arınmak]
+aims:
+  calm: biraz ferahlamak
+  insight: sende neyin biriktiğini görmek
+  action: temiz bir sayfa açmak
+  kindness: kendini bağışlamak
+  release: eski bir yükten arınmak
 meanings:
   - Rüya, içinde biriken bir şeyi dışarı atma ihtiyacını anlatıyor olabilir.
   - Zihin de ev gibi arada bir dip köşe temizlik ister.

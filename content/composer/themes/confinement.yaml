@@ -1,4 +1,9 @@
-aims: [kendine nefes alacak yer açmak, sıkıştığın yerde küçük bir aralık bulmak, yeniden kıpırdayabildiğini hissetmek]
+aims:
+  calm: yeniden rahat nefes almak
+  insight: seni neyin sıkıştırdığını anlamak
+  action: bir çıkış yolu bulmak
+  kindness: bu darlıkta gücünü korumak
+  release: kendine hareket alanı açmak
 meanings:
   - Rüya, hareket alanının daraldığını hissettiğin bir konuyu anlatıyor olabilir.
   - İstemekle yapabilmek arasındaki mesafe açıldığında, uyku bunu bedende duyurur.
@@ -37,11 +42,11 @@ affirmations:
   - Kendime nefes alacak yer açıyorum.
   - Bana dar gelen kalıplardan çıkabilirim.
   - Küçük bir kıpırtıyı da ilerleme sayıyorum.
-  - Bulunduğum durum, benim tamamım değil.
-  - Yer kaplamaya hakkım var.
+  - Ben bu darlıktan ibaret değilim.
+  - Rahat bir nefes benim de hakkım.
   - Bir kapı açılmıyorsa başkasını deneyebilirim.
   - İçimdeki genişliği kimse daraltamaz.
   - Beklerken de kendime iyi bakıyorum.
-  - Zorlandığımda el uzatmaktan çekinmiyorum.
+  - Zorlandığımda yardım istemekten çekinmiyorum.
   - Düğümleri sabırla, birer birer çözüyorum.
   - Kendi isteklerime de sıra veriyorum.

@@ -1,4 +1,9 @@
-aims: [sınırını kırmadan çizmek, içindeki itirazı duymak, içindeki çekişmeyi yatıştırmak]
+aims:
+  calm: gerginliği yatıştırmak
+  insight: neye itiraz ettiğini anlamak
+  action: kırmadan hakkını aramak
+  kindness: kırgınlığını onarmak
+  release: bu çekişmenin yükünden kurtulmak
 meanings:
   - Gündüz yutulan sözler, gece kendine bir meydan bulur.
   - Rüyadaki gerilim, içinde ayrı şeyler isteyen iki yanın çekişmesi olabilir.

@@ -1,9 +1,14 @@
-aims: [dengeni yeniden bulmak, elinde olanla olmayanı ayırmak, ipleri biraz gevşetmek, dümeni yeniden eline almak]
+aims:
+  calm: dengeni yeniden bulmak
+  insight: elinde olanla olmayanı ayırmak
+  action: dümeni yeniden eline almak
+  kindness: sendelediğinde çabuk toparlanmak
+  release: ipleri biraz gevşetmek
 meanings:
   - Rüya, işlerin ne kadarının senin elinde olduğu sorusunun çevresinde dönüyor.
   - Her şeyi ayakta tutmaya çalışan insanın uykusunda zemin kolay oynar.
   - Hayatının bir alanında olaylar, senin karar verme hızından daha çabuk ilerliyor olabilir.
-  - Gündüz sıkı tutulan dizginler, gece elden kayınca ne olacağını merak eder.
+  - Dizginleri gündüz sıkı tutan insan, elinden kayarlarsa ne olacağını gece merak eder.
   - Başkalarının kararlarına bağlı kaldığın bir konu, içten içe dengeni zorluyor olabilir.
   - Bu sahne, güvenmekle denetlemek arasındaki o ince çizgiyi yokluyor gibi.
   - Planların sık değiştiği dönemlerde zihin, tutunacak sabit bir nokta arar.
@@ -12,7 +17,7 @@ meanings:
   - Bazen insanı sarsan olayın kendisi değil, ona hazırlıksız yakalanma düşüncesidir.
   - Aynı anda çok şeyi idare ediyorsan, rüya hangisinin gerçekten sana ait olduğunu soruyor olabilir.
   - Denge bir kez kurulup bitmez; küçük düzeltmelerle her gün yeniden bulunur.
-  - İçinde bir yan yavaşlamak isterken öbürü hâlâ bastırıyor olabilir.
+  - İçinde bir yan yavaşlamak isterken öbürü hâlâ acele ediyor olabilir.
   - Sonucunu bekleyip de etkileyemediğin bir iş, uykuna böyle yansımış olabilir.
   - Güçlü görünmeye alışanlar, sendelemeyi en çok rüyalarında yaşar.
   - Alıştığın dayanaklardan biri yer değiştirdiyse, ağırlığını nereye vereceğini arıyor olabilirsin.

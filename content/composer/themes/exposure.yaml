@@ -1,7 +1,12 @@
-aims: [başkalarının bakışını daha az dert etmek, olduğun gibi görünmek, mahremiyetine sahip çıkmak]
+aims:
+  calm: başkalarının yanında rahat etmek
+  insight: kimin bakışından çekindiğini anlamak
+  action: olduğun gibi görünmek
+  kindness: kusurlarınla barışmak
+  release: el âlemin sözünü daha az dert etmek
 meanings:
   - Rüya, başkalarının gözünde nasıl göründüğün sorusuna dokunuyor.
-  - Herkesin bize baktığını sandığımız anlarda en dikkatli seyirci çoğu zaman kendimizizdir.
+  - Herkesin bize baktığını sandığımız anlarda bize en dikkatli bakan yine kendi gözümüzdür.
   - Saklamaya alıştığın bir yanın, görülmekle gizli kalmak arasında gidip geliyor olabilir.
   - Yeni bir ortam ya da rol, kendini korunaksız hissettirmiş olabilir.
   - “El âlem ne der” sesi gündüz sussa da gece sahneye çıkmayı bilir.
@@ -16,7 +21,7 @@ questions:
   - Kusur saydığın şeyi sevdiğin birinde görsen ne düşünürdün?
   - Neyin yalnızca sana ait kalmasını istiyorsun?
   - En doğal hâlini kimler biliyor?
-  - Başkalarının küçük gaflarını sen kaç gün hatırlıyorsun?
+  - Başkalarının küçük gaflarını sen kaç gün aklında tutuyorsun?
 steps:
   - Aynaya bak ve kusur aramadan, sevdiğin tek bir ayrıntıyı söyle.
   - Bugün yalnızca içinde rahat ettiğin için bir şey giy.
@@ -36,8 +41,8 @@ affirmations:
   - Başkalarının bakışı beni tanımlamıyor.
   - Kendime dost gözüyle bakıyorum.
   - Yüzümün kızarması insan olduğumu gösterir, o kadar.
-  - Kendi tenimde rahat etmeyi öğreniyorum.
+  - Kendim gibiyken rahat etmeyi öğreniyorum.
   - Herkesin beğenisine ihtiyacım yok.
-  - Açık olmak benim cesaretim.
+  - Olduğum gibi görünmeye cesaretim var.
   - Kendi hâlime sevgiyle gülebiliyorum.
   - Saklanmadan da var olabilirim.

@@ -1,4 +1,9 @@
-aims: [içindeki sessiz sesi duymak, gönlünü ferah tutmak, değerlerinle aynı hizada yürümek]
+aims:
+  calm: gönlünü ferah tutmak
+  insight: gönlünden geçeni duymak
+  action: inandığın gibi yaşamak
+  kindness: ruhunu beslemek
+  release: gönlünü yoran şeylerden arınmak
 meanings:
   - Rüya, gündelik işlerin ötesinde bir anlam arayan yanına sesleniyor.
   - Kendinden büyük bir şeye yaslanma ihtiyacı bu sahneye yansımış olabilir.
@@ -18,7 +23,7 @@ steps:
   - Akşam gökyüzüne birkaç dakika bak.
   - Şükran duyduğun üç şeyi içinden say.
   - Sana huzur veren bir metinden birkaç satır oku.
-  - En önem verdiğin değeri seç ve bugün bir davranışını ona göre yap.
+  - En çok önem verdiğin değeri seç ve bugün bir kararını ona göre ver.
   - Çözemediğin bir konuyu bir günlüğüne zamana emanet et.
   - Güne başlamadan önce tek cümlelik bir niyet et.
   - İçini dinlendiren bir mekâna uğra ve biraz otur.

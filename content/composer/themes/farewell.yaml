@@ -1,4 +1,9 @@
-aims: [içindeki sarsıntıyı yatıştırmak, sevginin kaygıya dönmesine izin vermemek, bağlarının kıymetini sakince duymak]
+aims:
+  calm: bu sarsıntıyı atlatmak
+  insight: bu rüyanın sana neden dokunduğunu anlamak
+  action: gününe yeniden karışmak
+  kindness: yüreğini avutmak
+  release: o sahneyi gecede bırakmak
 meanings:
   - Zihin, birinin hayatındaki yerini bazen yokluğunu göstererek ölçer.
   - Aranızdaki ilişki ya da roller değişiyorsa, rüya eski hâlin bitişini böyle anlatmış olabilir.

@@ -1,4 +1,9 @@
-aims: [kendine daha geniş bir alan tanımak, içinden geleni izin beklemeden yapmak, hafifliği gününe taşımak]
+aims:
+  calm: hafifliğini korumak
+  insight: nerede özgür olduğunu anlamak
+  action: kendi kanatlarını denemek
+  kindness: kendine daha geniş bir alan tanımak
+  release: seni bağlayan şeylerden sıyrılmak
 meanings:
   - Rüya, kuralların ve beklentilerin ötesinde kim olduğunu hatırlatıyor gibi.
   - İçinde daha geniş bir alan, daha az açıklama isteyen bir yan var.
@@ -39,5 +44,5 @@ affirmations:
   - Beni aşağı çeken düşünceleri bırakabiliyorum.
   - İçimden gelene güveniyorum.
   - Olaylara geniş bir yerden bakabiliyorum.
-  - Nefesim kadar serbestim.
-  - Kendi gökyüzümde bana yer var.
+  - İçim kuş gibi hafif.
+  - Önümde geniş bir gökyüzü var.

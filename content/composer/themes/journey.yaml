@@ -1,4 +1,9 @@
-aims: [sıradaki adımını seçmek, kendi yolunda kendi hızınla ilerlemek, geldiğin yolun hakkını vermek]
+aims:
+  calm: kendi hızınla ilerlemek
+  insight: nereye gitmek istediğini anlamak
+  action: yola koyulmak
+  kindness: yolda gücünü korumak
+  release: yoluna daha hafif devam etmek
 meanings:
   - Rüya, hayatının hangi yöne ve hangi hızla aktığını yokluyor gibi.
   - Yol rüyaları, insanın nereden gelip nereye gittiğini tarttığı dönemlerde çoğalır.

@@ -1,4 +1,9 @@
-aims: [neşeye gününde yer açmak, içindeki oyuncu yanı serbest bırakmak, güzel anın tadını uzatmak]
+aims:
+  calm: güzel anların tadını çıkarmak
+  insight: seni neyin sevindirdiğini hatırlamak
+  action: gününe biraz renk katmak
+  kindness: neşeni beslemek
+  release: keyfe yer açmak
 meanings:
   - Rüya, hayatın yalnızca görevlerden oluşmadığını hatırlatıyor.
   - İçinde oynamak, üretmek ve kutlamak isteyen bir yan kıpırdıyor olabilir.
@@ -8,7 +13,7 @@ meanings:
   - Hayal gücün, gündüz bulamadığı oyun alanını uykuda kurmuş olabilir.
   - Sevincini paylaşma isteği bu rüyaya karışmış olabilir.
   - Bir işe yaraması gerekmeyen şeyler de insanı besler.
-  - Ciddiyetin arasına biraz renk katma vaktin geldiğini seziyor olabilirsin.
+  - Ciddiyetin arasına biraz renk katmanın vakti geldiğini seziyor olabilirsin.
   - Çocukken kolayca bulduğun bir heves hâlâ yerinde duruyor olabilir.
 questions: [En son neye katıla katıla güldün?, Ne yaparken saati unutuyorsun?, Kutlamayı atladığın ne var?, Sırf keyif için bugün ne yapabilirsin?, Neşen kimlerin yanında çoğalıyor?, Çocukken en sevdiğin oyun neydi?]
 steps:

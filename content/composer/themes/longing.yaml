@@ -1,4 +1,9 @@
-aims: [geçmişle bugünü barıştırmak, özlediğin duyguya bugünde yer açmak, hatıralarını incinmeden taşımak]
+aims:
+  calm: geçmişle bugünü barıştırmak
+  insight: asıl neyi özlediğini anlamak
+  action: özlediğin duyguyu bugüne taşımak
+  kindness: hatıralarını incinmeden taşımak
+  release: geçmişin yükünü hafifletmek
 meanings:
   - Geçmiş rüyaya girdiğinde çoğu zaman bugünde eksik kalan bir duyguyu getirir.
   - İnsan bazen bir yeri ya da kişiyi değil, o günlerdeki kendini özler.
@@ -23,4 +28,4 @@ steps:
   - Şimdiki hayatından, yıllar sonra özleyebileceğin bir anı seç ve tadını çıkar.
   - O dönemin bir şarkısını dinle, sonra bu yıl sevdiğin bir şarkıyı aç.
   - Hatıra kutundan tek bir parça çıkar ve hikâyesini kendine anlat.
-affirmations: [Geçmişimi sevgiyle anıyor ve bugünde yaşıyorum., Özlemek kalbimin genişliğini gösteriyor., Yaşadığım her dönem bende bir iz bıraktı ve ben büyüdüm., Hatırlayabilir ve yine de yoluma devam edebilirim., Eski hâlime şefkatle bakıyorum., Güzel günler yalnız geride değil., Hatıralarım benim hazinem., O günlerin sıcaklığını içimde taşıyorum., Yarım kalanlarla da tamamım., Bugünüm de hatırlanmaya değer., Hikâyemin kalemi hâlâ bende.]
+affirmations: [Geçmişimi sevgiyle anıyor ve bugünde yaşıyorum., Özlemek kalbimin genişliğini gösteriyor., Yaşadığım her dönem bende bir iz bıraktı ve ben büyüdüm., Hatırlayabilir ve yine de yoluma devam edebilirim., Eski hâlime şefkatle bakıyorum., Güzel günler yalnız geride değil., Hatıralarım benim hazinem., O günlerin sıcaklığını içimde taşıyorum., Yarım kalanlarla barışıyorum., Bugünüm de hatırlanmaya değer., Hikâyemin kalemi hâlâ bende.]

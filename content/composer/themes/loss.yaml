@@ -1,4 +1,9 @@
-aims: [eksilenin bıraktığı boşluğa alışmak, elinde kalanların kıymetini görmek, gidene gönül rahatlığıyla veda etmek, içindeki sızıya yer açmak]
+aims:
+  calm: eksilenin yokluğuna alışmak
+  insight: neyi yitirmekten çekindiğini anlamak
+  action: elinde kalanlarla yola devam etmek
+  kindness: sızlayan yerini sarmak
+  release: gidenle vedalaşmak
 meanings:
   - Rüyada bir şeyin eksilmesi, çoğu zaman ona ne kadar bağlı olduğunu anlatır.
   - Kapanan bir dönemin vedası gündüz aceleye geldiyse, gece kaldığı yerden sürer.

@@ -1,7 +1,12 @@
-aims: [kalbinin ne istediğini duymak, yakınlığa kendin kalarak yer açmak, sevgiyi önce kendine göstermek]
+aims:
+  calm: sevgiyi telaşsız yaşamak
+  insight: kalbinin ne istediğini duymak
+  action: kalbini açmak
+  kindness: severken kendini unutmamak
+  release: yakınlığa yer açmak
 meanings:
   - Rüya, yakınlık ve seçilme isteğinin çevresinde dolaşıyor.
-  - Rüyadaki kişi çoğu zaman kendisinden çok, sende uyandırdığı duyguyu temsil eder.
+  - Gönül rüyalarında kimi gördüğünden çok, ne hissettiğin önemlidir.
   - Kalbin, bir bağdan ne beklediğini kendi diliyle tarif ediyor olabilir.
   - Birine yaklaşmakla kendini korumak arasındaki mesafeyi ayarlıyor olabilirsin.
   - Bağlanmak yalnız insanlara olmaz; bir işe, bir karara da gönül verilir.
@@ -10,7 +15,7 @@ meanings:
   - Bu sahne, sevginin sana hangi biçimde ulaştığını yokluyor gibi.
   - İlgi görmek ve ilgi göstermek arasındaki denge aklını meşgul ediyor olabilir.
   - Gönül işlerinde söylenmeyenler, rüyada kendine bir hikâye bulur.
-questions: [Sevildiğini en çok hangi küçük davranıştan anlarsın?, Bir bağda vazgeçemeyeceğin şey ne?, Kalbin şu sıralar yaklaşmak mı istiyor dinlenmek mi?, Başkasından beklediğin ilgiyi kendine ne kadar gösteriyorsun?, Rüyadaki duyguyu uyanıkken en son ne zaman yaşadın?, Severken hangi yanın ortaya çıkıyor?, Gönlünden geçen ama diline gelmeyen ne var?]
+questions: [Sevildiğini en çok hangi küçük davranıştan anlarsın?, Bir bağda vazgeçemeyeceğin şey ne?, Kalbin şu sıralar yaklaşmaktan mı yoksa dinlenmekten mi yana?, Başkasından beklediğin ilgiyi kendine ne kadar gösteriyorsun?, Rüyadaki duyguyu uyanıkken en son ne zaman yaşadın?, Severken hangi yanın ortaya çıkıyor?, Gönlünden geçen ama diline gelmeyen ne var?]
 steps:
   - Bir ilişkide sana iyi gelen üç şeyi defterine yaz.
   - Bugün kendine, sevdiğin birine alacağın türden küçük bir şey al.

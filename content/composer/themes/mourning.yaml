@@ -1,4 +1,9 @@
-aims: [özlemini incitmeden taşımak, onun hatırasına içinde yer açmak, yasını kendi hızında yaşamak]
+aims:
+  calm: yasını kendi hızında yaşamak
+  insight: ondan sana ne kaldığını görmek
+  action: hatırasını yaşatmak
+  kindness: özlemini incinmeden taşımak
+  release: yüreğindeki ağırlığı hafifletmek
 meanings:
   - Yas düz bir yol değildir; bazen yıllar sonra bir gece yeniden uğrar.
   - Ondan öğrendiklerin, bugün verdiğin kararlarda seninle konuşuyor olabilir.

@@ -1,4 +1,9 @@
-aims: [içindeki sükûneti korumak, gününü biraz yavaşlatmak, durup dinlenmeye izin vermek]
+aims:
+  calm: sükûnetini korumak
+  insight: seni neyin dinlendirdiğini bulmak
+  action: bu dinginliği gününe taşımak
+  kindness: gönül rahatlığıyla dinlenmek
+  release: gününü sadeleştirmek
 meanings:
   - Rüya, yavaşlamaya ve durulmaya duyduğun ihtiyacı anlatıyor olabilir.
   - İçinde, dışarıdaki gürültüden etkilenmeyen sakin bir yer var.
@@ -13,7 +18,7 @@ meanings:
 questions: [Gününün en sakin anı hangisi?, Neyi eksiltsen hayatın sadeleşirdi?, Huzur senin için neye benziyor?, Hangi konuyu artık kendi akışına bırakabilirsin?, En son ne zaman hiçbir şey yapmadan oturdun?, Seni hangi ses dinlendirir?]
 steps:
   - Bugün bir fincanı pencere önünde, başka hiçbir şey yapmadan bitir.
-  - Rüyanın en sakin anını seç ve gün içinde gözlerini kapatıp oraya dön.
+  - Hatırladığın en sakin anı seç ve gün içinde gözlerini kapatıp oraya dön.
   - Akşam yarım saat bütün ekranları kapat.
   - Su ya da ağaç gören bir yerde biraz otur.
   - Bir işi bugün bilerek ağır ağır yap.
@@ -23,4 +28,4 @@ steps:
   - Bu hafta bir akşamı boş bırak.
   - Beklemen gereken bir anda telefona değil, çevrene bak.
   - Yatmadan önce ışığı kıs ve birkaç sayfa oku.
-affirmations: [Huzur benim içimde de var., Yavaşlamaya izin veriyorum., Şu an hiçbir şeyi düzeltmem gerekmiyor., Sade olan bana yetiyor., Kendi ritmime güveniyorum., Sakinliğimi yanımda taşıyorum., Beklemeyi de biliyorum., Dinlendikçe kendime geliyorum., Akışla kavga etmiyorum., İçimde durgun bir göl var., Olanla barış içindeyim.]
+affirmations: [Huzur benim içimde de var., Gönül rahatlığıyla yavaşlıyorum., Şu an hiçbir şeyi düzeltmem gerekmiyor., Sade olan bana yetiyor., Kendi ritmime güveniyorum., Sakinliğimi yanımda taşıyorum., Beklemeyi de biliyorum., Dinlendikçe kendime geliyorum., İşleri oluruna bırakabiliyorum., İçimde durgun bir göl var., Olanla barış içindeyim.]

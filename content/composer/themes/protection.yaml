@@ -1,4 +1,9 @@
-aims: [dayanaklarını hatırlamak, desteğe kapını açmak, kendi gücüne yaslanmak]
+aims:
+  calm: kendini güvende hissetmek
+  insight: dayanaklarını tanımak
+  action: kendi gücünü ortaya koymak
+  kindness: kollandığını hissetmek
+  release: her şeyi tek başına göğüslemekten kurtulmak
 meanings:
   - Rüya, sırtını neye yasladığını ve seni neyin koruduğunu yokluyor.
   - Rüyada güç veren ne varsa, bir parçası senin içinde de bulunur.
@@ -14,7 +19,7 @@ questions: [Zorlandığında ilk neye yaslanırsın?, Senin sığınağın neres
 steps:
   - Sana dayanak olan üç kişiyi, yeri ya da alışkanlığı yaz.
   - Güç veren küçük bir eşyayı bugün yanında taşı.
-  - Sırtını bir ağaca ya da koltuğa tam yasla ve taşındığını hisset.
+  - Sırtını bir ağaca ya da koltuğa tam yasla ve ağırlığını ona bırak.
   - Zor günlerde işine yarayan bir sözü kâğıda yazıp cüzdanına koy.
   - Evinde bir köşeyi yastık ve yumuşak bir ışıkla sığınağa çevir.
   - Kendi başına üstesinden geldiğin bir günü üç cümleyle anlat.
@@ -23,4 +28,4 @@ steps:
   - Günün bir saatini kimsenin bölemeyeceği biçimde kendine ayır.
   - Ayakta dik dur, ayaklarını aç ve beş derin nefes al.
   - Bugün sen de birine küçük bir konuda omuz ver.
-affirmations: [Dayanacak yerlerim var., İçimde sağlam bir güç taşıyorum., Desteği kabul edebilirim., Kendime güvenli bir yer olabiliyorum., Yalnız başıma göğüslemek zorunda değilim., Değer verdiklerimi koruyabilirim., Bana verilen emek içimde yaşıyor., Hem güçlü hem yumuşak olabilirim., Kapımı kime açacağımı biliyorum., Kendi arkamda duruyorum., Kollanmayı hak ediyorum.]
+affirmations: [Dayanacak yerlerim var., İçimde sağlam bir güç taşıyorum., Desteği kabul edebilirim., Kendi kendime sığınak olabiliyorum., Zorlukları yalnız başıma göğüslemek zorunda değilim., Değer verdiklerimi koruyabilirim., Bana verilen emek içimde yaşıyor., Hem güçlü hem yumuşak olabilirim., Kapımı kime açacağımı biliyorum., Kendi arkamda duruyorum., Kollanmayı hak ediyorum.]

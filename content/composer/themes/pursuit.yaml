@@ -1,4 +1,9 @@
-aims: [koşmayı bırakıp soluklanmak, ertelediğin şeye dönüp bakmak, üstündeki baskıyı azaltmak, kendi hızına dönmek]
+aims:
+  calm: koşmayı bırakıp soluklanmak
+  insight: neden kaçtığını anlamak
+  action: ertelediğin şeyle yüzleşmek
+  kindness: bu koşunun yorgunluğunu atmak
+  release: üstündeki baskıyı azaltmak
 meanings:
   - Gündüz “sonra bakarım” denen ne varsa, gece insanın peşine düşmeyi sever.
   - Rüyanın merkezinde bir mesafe meselesi var; bir şey sana istediğinden fazla yaklaşmış olabilir.
@@ -14,7 +19,7 @@ meanings:
   - Hayır demenin zor geldiği yerlerde, uzaklaşma işini rüyalar üstlenir.
   - Hep bir adım önde olma çabası, uykuda bile ayaklarını durdurmuyor olabilir.
   - Bu sahnede baskı kadar, kendini kollamaktan vazgeçmeyen bir yanın da görünüyor.
-  - Geride bıraktığını sandığın bir mesele, son bir kez dinlenmek istiyor olabilir.
+  - Geride bıraktığını sandığın bir mesele, son bir kez ele alınmak istiyor olabilir.
   - Yüzleşmekle uzak durmak arasında gidip geldiğin bir konu, rüyana bu kılıkta girmiş olabilir.
 questions:
   - Hangi işi ya da konuşmayı haftadan haftaya devrediyorsun?

@@ -1,4 +1,9 @@
-aims: [ne aradığını netleştirmek, kendi yönünü bulmak, kararsızlığın içinde sakin kalmak, içindeki pusulayı duymak]
+aims:
+  calm: belirsizlikte sakin kalmak
+  insight: ne aradığını netleştirmek
+  action: kendi yönünü bulmak
+  kindness: ararken kendini yıpratmamak
+  release: kafa karışıklığından sıyrılmak
 meanings:
   - Rüyada aranan şey çoğu zaman bir eşya ya da adres değil, bir cevaptır.
   - Eski yolun artık yetmediği, yenisinin de henüz seçilmediği bir aralıkta olabilirsin.

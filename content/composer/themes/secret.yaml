@@ -1,4 +1,9 @@
-aims: [içinde saklı kalanı tanımak, sezdiğin şeye yakından bakmak, bilmediklerinle barışık kalmak]
+aims:
+  calm: bilmediklerinle barışık kalmak
+  insight: saklı kalanı tanımak
+  action: merakının peşinden gitmek
+  kindness: gölgede kalan yanınla barışmak
+  release: sakladıklarının yükünü hafifletmek
 meanings:
   - Rüya, kendinde henüz tam tanımadığın bir köşeye ışık tutuyor olabilir.
   - Bildiğin ama kendine henüz söylemediğin bir şey, yüzeye yaklaşmış olabilir.

@@ -1,8 +1,13 @@
-aims: [kendini yeniden güvende hissetmek, içindeki alarmı yatıştırmak, kaygını gerçek boyuna indirmek, ayağını sağlam yere basmak]
+aims:
+  calm: kendini yeniden güvende hissetmek
+  insight: seni neyin tedirgin ettiğini anlamak
+  action: cesaretini toplamak
+  kindness: bu gecenin ardından toparlanmak
+  release: hep tetikte durmaktan kurtulmak
 meanings:
   - Böyle rüyalar çoğu zaman gündüz tetikte geçen saatlerin geceye kalan tortusudur.
   - İçinde nöbet tutan bir yan var; seni korumak isterken sesini biraz fazla yükseltmiş olabilir.
-  - Zihin, adını koyamadığı bir kaygıya rüyada gövde verir ki ona dışarıdan bakabilsin.
+  - Zihin, adını koyamadığı bir kaygıya rüyada bir kılık verir ki ona dışarıdan bakabilsin.
   - Rüyadaki tehlike, uyanıkken küçümseyip geçtiğin bir huzursuzluğun büyütülmüş resmi olabilir.
   - Burada asıl konu tehlikenin kendisinden çok, kendini ne kadar korunaklı hissettiğin.
   - İnsan en çok değer verdiği şeylerin üstüne titrer; bu rüya da neyi sakındığını gösteriyor olabilir.
@@ -15,7 +20,7 @@ meanings:
   - Tehlike sahneleri, bedenin gevşemeye fırsat bulamadığı dönemlerde sıklaşır.
   - Eskiden kalma bir ürküntü, bugünkü küçük bir olayla yeniden kıpırdamış olabilir.
   - Sana büyük görünen bir mesele karşısında gücünü tartıyor olabilirsin.
-  - Rüyanın altında sade bir ihtiyaç yatıyor olabilir, o da sırtını güvenle bir yere yaslamak.
+  - Rüyanın altında, sırtını güvenle bir yere yaslama ihtiyacı yatıyor olabilir.
   - Her ihtimali önceden düşünmeye alışmış bir zihin, mesaisini gece de sürdürür.
   - Seni rahatsız eden bir şeyi idare edip duruyorsan, rüya buna senin yerine itiraz ediyor olabilir.
   - Dışarıdan gelen tehdit, rüya dilinde bazen içeride bastırılmış güçlü bir duygunun karşılığıdır.
@@ -69,7 +74,7 @@ affirmations:
   - İhtiyaç duyduğumda yardım isteyebilirim.
   - Sınırlarımı biliyor ve onlara sahip çıkıyorum.
   - Dikkatimi olabileceklerden alıp olana veriyorum.
-  - Ben, beni tedirgin eden şeylerden daha genişim.
+  - Beni tedirgin eden şeylerden daha güçlüyüm.
   - Gevşemek de benim hakkım.
   - Ürken yanımın elinden tutuyorum.
   - Belirsizliğin içinde de dik durabiliyorum.

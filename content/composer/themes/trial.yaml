@@ -1,4 +1,9 @@
-aims: [kendine daha insaflı not vermek, yetişme telaşını dindirmek, emeğine güvenmek, çıtayı insani bir yere indirmek]
+aims:
+  calm: yetişme telaşını dindirmek
+  insight: kendinden ne beklediğini anlamak
+  action: gözünde büyüyen işe girişmek
+  kindness: kendine daha insaflı not vermek
+  release: kusursuz olma baskısından kurtulmak
 meanings:
   - Rüya, kendini sınanıyor gibi hissettiğin bir döneme ayna tutuyor olabilir.
   - Yetişememe ve yetememe sahnelerini en çok, işini ciddiye alan insanlar görür.

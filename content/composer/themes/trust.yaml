@@ -1,4 +1,9 @@
-aims: [kuruntuyla sezgiyi birbirinden ayırmak, güvenini kendi ölçünle vermek, içindeki şüpheyi sakince dinlemek]
+aims:
+  calm: kuşkularını yatıştırmak
+  insight: kuruntuyla sezgiyi ayırmak
+  action: güvenini yeniden kurmak
+  kindness: kendi değerinden emin olmak
+  release: şüphenin yükünden kurtulmak
 meanings:
   - Rüya, kime ve neye ne kadar güvenebildiğini tartıyor gibi.
   - Rüyada yaşananlar kimse hakkında kanıt değildir; daha çok senin hassas yerini gösterir.
@@ -23,4 +28,4 @@ steps:
   - Bugün küçük bir konuda iyi niyet varsaymayı dene.
   - Kimseye bağlı olmayan, yalnız sana ait bir keyfe yarım saat ayır.
   - Aklından geçen senaryonun en sıradan açıklamasını da yaz.
-affirmations: [Önce kendime güveniyorum., Dürüstlüğü ve açıklığı hak ediyorum., Güvenimi adım adım verebilirim., Değerim kimsenin seçimine bağlı değil., Tahmin etmek yerine sormayı seçiyorum., Eski yaralarım bugünümü yönetmiyor., Kendime verdiğim sözlere sadığım., Hem açık kalpli hem dikkatli olabilirim., Şüphemi dinliyor ama ona teslim olmuyorum., Ne olursa olsun kendi yanımda dururum., Yerimi kıyasla ölçmüyorum.]
+affirmations: [Önce kendime güveniyorum., Dürüstlüğü ve açıklığı hak ediyorum., Güvenimi adım adım verebilirim., Değerim kimsenin seçimine bağlı değil., Tahmin etmek yerine sormayı seçiyorum., Eski yaralarım bugünümü yönetmiyor., Kendime verdiğim sözlere sadığım., Hem açık kalpli hem dikkatli olabilirim., Şüphemi dinliyor ama ona teslim olmuyorum., Ne olursa olsun kendi yanımda dururum., Kendimi kimseyle kıyaslamıyorum.]

@@ -1,5 +1,10 @@
 # For a dream with no known symbol. Nothing here may invent one.
-aims: [rüyanın sende bıraktığı izi anlamak, kendi çağrışımlarını dinlemek, içindeki duyguya bir ad bulmak]
+aims:
+  calm: güne sakin başlamak
+  insight: rüyanın sende bıraktığı izi anlamak
+  action: rüyalarınla daha yakından tanışmak
+  kindness: kendine biraz daha yaklaşmak
+  release: zihnini hafifletmek
 meanings:
   - Anlattıklarında sözlüğümüzün anlam yükleyebileceği belirgin bir imge yok; bu yüzden en iyi rehber, sende kalan duygu.
   - Burada tanıdık bir sembol seçemedik ve uydurmak istemeyiz; rüyanın anahtarı senin çağrışımlarında.

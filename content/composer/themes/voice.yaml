@@ -1,4 +1,9 @@
-aims: [içindekini söze dökmek, sesini duyurmanın yolunu bulmak, söylenmeyeni önce kendine söylemek]
+aims:
+  calm: derdini sakince anlatmak
+  insight: asıl söylemek istediğini bulmak
+  action: sesini duyurmak
+  kindness: kendi sözüne değer vermek
+  release: söyleyemediklerinin yükünden kurtulmak
 meanings:
   - Rüya, söylemek ve duyulmak meselesine dokunuyor.
   - Dilinin ucunda bekleyen bir cümle, gece kendine yol arıyor olabilir.
@@ -7,10 +12,10 @@ meanings:
   - Bazen ulaşmaya çalıştığımız kişi, kendi içimizde sesi kısılmış biridir.
   - Doğru kelimeyi ararken susmayı seçtiğin anlar birikmiş olabilir.
   - Bu sahne, sözünün bir ağırlığı olduğunu bilme isteğini taşıyor gibi.
-  - Çok dinleyip az anlatanların rüyaları konuşkan olur.
+  - Şu sıralar hesaba katılmaya, sözüne kulak verilmesine ihtiyaç duyuyor olabilirsin.
   - Gün içinde duyduğun bir söz, sandığından uzun süre seninle kalmış olabilir.
   - İçinde ifade bekleyen bir fikir, biçimini arıyor olabilir.
-questions: [Sözünün kesilmeyeceğini bilsen ne anlatırdın?, Hangi cümleyi duymayı bekliyorsun?, En son ne zaman gerçekten dinlendiğini hissettin?, Susmak seni nerede koruyor ve nerede yoruyor?, İçindeki hangi sesi hep sonraya bırakıyorsun?, Derdini tek cümleye sığdırsan ne derdin?]
+questions: [Sözünün kesilmeyeceğini bilsen ne anlatırdın?, Hangi cümleyi duymayı bekliyorsun?, En son ne zaman birinin seni can kulağıyla dinlediğini hissettin?, Susmak seni nerede koruyor ve nerede yoruyor?, İçindeki hangi sesi hep sonraya bırakıyorsun?, Derdini tek cümleye sığdırsan ne derdin?]
 steps:
   - Söylemek istediğin şeyi boş bir odada yüksek sesle söyle.
   - Kendine bir dakikalık ses kaydı bırak ve akşam dinle.

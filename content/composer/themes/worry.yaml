@@ -1,5 +1,10 @@
 # Harm comes to someone dear in the dream, or she has a dark dream while pregnant.
-aims: [kaygını yatıştırmak, yüreğini ferah tutmak, elinden gelenin yeterli olduğunu hatırlamak, bugüne sakin bir kalple dönmek]
+aims:
+  calm: kaygını yatıştırmak
+  insight: kaygıyla gerçeği ayırmak
+  action: gününe yeniden karışmak
+  kindness: yorgun yüreğini dinlendirmek
+  release: kötü ihtimalleri aklından uzaklaştırmak
 meanings:
   - İnsan birini ne kadar çok sakınırsa, zihni de en kötü ihtimali o kadar sık yoklar.
   - Gündüz “aklıma getirmeyeyim” dediğin şeyler, gece kendine yer bulmuş olabilir.
@@ -31,7 +36,7 @@ steps:
   - Kendine sıcak bir içecek hazırla ve bitene kadar başka bir işe bakma.
   - Kaygını tek cümleyle yaz, altına da bugün bildiğin gerçeği ekle.
 affirmations:
-  - Sevgim, korkumdan daha geniş.
+  - Sevgim korkuma ağır basıyor.
   - Elimden geleni yapıyorum ve bu yeterli.
   - Her ihtimali taşımak zorunda değilim.
   - Düşüncelerim birer haber değil.
@@ -41,4 +46,4 @@ affirmations:
   - Korktuğumda da kendime iyi davranıyorum.
   - Kalbimi yatıştırmayı biliyorum.
   - Destek istemek benim de hakkım.
-  - Yüreğimi güne emanet ediyorum.
+  - Yüreğimi ferah tutuyorum.

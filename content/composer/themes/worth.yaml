@@ -1,4 +1,9 @@
-aims: [kendi değerini kendi ölçünle tartmak, emeğinin hakkını kendine vermek, kim olduğunu hatırlamak]
+aims:
+  calm: kendinle barışık olmak
+  insight: kendi değerini görmek
+  action: yeteneklerine sahip çıkmak
+  kindness: emeğinin hakkını vermek
+  release: başkalarının ölçüsünden kurtulmak
 meanings:
   - Rüya, kendine biçtiğin değerle ilgileniyor gibi.
   - Emeğinin görülmesini istemek, bu sahnenin altındaki sade dilek olabilir.
@@ -23,4 +28,4 @@ steps:
   - Aynada gözlerine bak ve adını sevgiyle söyle.
   - Bugün bir cümleni “bence” diye başlat ve geri alma.
   - Gurur duyduğun bir anı ayrıntılarıyla bir dakika hatırla.
-affirmations: [Değerim kimsenin onayına bağlı değil., Olduğum kişiyle gurur duyuyorum., Emeğimin hakkını önce ben veriyorum., Kendimi küçültmeden var olabilirim., Yeteneklerime sahip çıkıyorum., İyi şeyleri hak ediyorum., Ben rollerimden daha fazlasıyım., Kendi ölçümü kendim koyuyorum., Işığımı kısmak zorunda değilim., Kimseye benzemem gerekmiyor., Kendime saygıyla davranıyorum.]
+affirmations: [Değerim kimsenin onayına bağlı değil., Olduğum kişiyle gurur duyuyorum., Emeğimin hakkını önce ben veriyorum., Kendimi küçültmeden var olabilirim., Yeteneklerime sahip çıkıyorum., İyi şeyleri hak ediyorum., Üstlendiğim rollerden ibaret değilim., Kendi ölçümü kendim koyuyorum., Işığımı kısmak zorunda değilim., Kimseye benzemem gerekmiyor., Kendime saygıyla davranıyorum.]

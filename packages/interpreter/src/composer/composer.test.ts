@@ -43,6 +43,13 @@ describe('the summary', () => {
     ['istanbulda vapura bindim', "İstanbul'da vapura bindin."],
     ['Yedi kuzu vardı, biri çiçekleri yedi', 'Yedi kuzu vardı, biri çiçekleri yedi.'],
     ['kaynanam börek getiriyo ye kızım diyo', 'Kaynanan börek getiriyor.'],
+    [
+      'çay demliyorum misafirler gelmiş bardakların hepsi çatlak',
+      'Çay demliyorsun, misafirler gelmiş, bardakların hepsi çatlak.',
+    ],
+    ['Bankadaydım, şifremi hatırlamıyordum.', 'Bankadaydın, şifreni hatırlamıyordun.'],
+    ['Bankadaydım, gerisini hatırlamıyorum.', 'Bankadaydın.'],
+    ['fırın kapalı herkes ekmek arıyor', 'Fırın kapalı, herkes ekmek arıyor.'],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
 
   test('of a diary entry tells the dream alone, and so do its symbols', () => {
@@ -52,6 +59,14 @@ describe('the summary', () => {
     );
     expect(summary).toBe('Eski bir trendeydin. Omzuna bir güvercin kondu.');
     expect(symbols.map(({ symbol }) => symbol).sort()).toEqual(['güvercin', 'omuz', 'tren']);
+  });
+
+  test('of a long dream tells how it ends', () => {
+    const middle =
+      'Büyük bir yılan ağaca tırmanıyordu. Köpekler köprüden geçiyordu. Bebek beşikte uyuyordu. Gemiler denizde yüzüyordu. Atlar dağa doğru koşuyordu. Aslan mağaranın önünde yatıyordu. Yağmur ormanın üstüne yağıyordu. Uçak bulutların arasından geçiyordu. Kedi kapının önünde oturuyordu. Balıklar gölün içinde yüzüyordu. ';
+    expect(read(`Köydeydim. ${middle}Sandalyeyi pencereye çektim.`).summary).toMatch(
+      /andalyeyi pencereye çektin.$/,
+    );
   });
 
   test('quotes her where it cannot retell', () => {
@@ -117,6 +132,23 @@ describe('the message', () => {
     expect(feeling).toMatchObject({ before: 'fear', name: 'calm', tone: 'bright' });
   });
 
+  test('begins with the leading symbol where she names no feeling, and spells a proper name', () => {
+    expect(sentencesOf(read('kabeyi gördüm').psychMessage)[0]).toContain('Kâbe');
+  });
+
+  test('reads pleasant things that go wrong by what goes wrong', () => {
+    const { feeling, psychMessage } = read('Bahçede kiraz topluyordum ama hepsi çürüktü.');
+    expect(feeling.tone).not.toBe('bright');
+    expect(psychMessage).toContain('“hepsi çürüktü”');
+    expect(holdsOneOf(psychMessage, book.themes.loss.meanings)).toBe(true);
+  });
+
+  test('names a phrase without its part', () => {
+    const names = read('Fren tutmuyordu, frene basıyordum').symbols.map(({ symbol }) => symbol);
+    expect(names).toContain('fren tutmamak');
+    expect(names).not.toContain('fren');
+  });
+
   test('invents no symbol', () => {
     const { symbols, psychMessage } = read('Bir şeyler oluyordu ama ne olduğu belli değildi');
     expect(symbols).toEqual([]);
@@ -136,6 +168,7 @@ describe('variety', () => {
         const text = [summary, psychMessage, guidance, affirmation].join(' ');
         expect(wordingFault(text)).toBeNull();
         expect(text).not.toMatch(/[<>+]/);
+        expect(psychMessage).not.toMatch(/(?:^|\. )(\p{L}+) [^.]*\. \1 /u);
       }
     },
   );

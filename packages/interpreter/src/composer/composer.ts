@@ -4,8 +4,10 @@ import type { RankedSymbol } from '../finder/ranking';
 import type { Theme } from '../lexicon/symbol';
 import { centralSymbols, meaningOf } from './central-symbols';
 import { feelingOf, isGrave, type DreamFeeling } from './feeling';
+import { leadingTheme } from './focus';
 import { writeGuidance } from './guidance';
 import { writeMessage, type Understanding } from './message';
+import { goesWrong, mishapsOf } from './mishap';
 import { Pen, type EarlierReading } from './pen';
 import { FEELINGS, type FeelingName, type Phrasebook, type Subject } from './phrasebook';
 import { createReteller } from './retelling/retell';
@@ -43,9 +45,10 @@ const FRIGHTENING = {
 
 export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDream) => Composition {
   // One list, so that her words are parsed once more and not twice.
-  const cues = finder.cues<FeelingName | SituationCue>({
+  const cues = finder.cues<FeelingName | SituationCue | Theme>({
     ...Object.fromEntries(FEELINGS.map((name) => [name, book.feelings[name].words])),
     ...book.situations,
+    ...book.mishaps,
   });
   const retell = createReteller(book.retelling);
 
@@ -53,17 +56,29 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
     const central = centralSymbols(reading.symbols);
     const images = central.filter(({ symbol }) => symbol.group !== FEELINGS_GROUP);
     const matches = cues.match(reading.words);
-    const feeling = feelingOf(matches, reading.words, images, book.feelings);
-    const themes = themesOf(images, feeling.tone, feeling.name ? book.feelings[feeling.name].themes : []);
+    const mishaps = mishapsOf(matches, reading.words, book.mishaps);
+    const { summary, momentAt } = retell(
+      text,
+      reading,
+      mishaps.map(({ at }) => at),
+    );
+    const isAmiss = goesWrong(mishaps, reading.words);
+    const feeling = feelingOf(matches, reading.words, images, book.feelings, isAmiss);
+    // What ends in joy or relief was only a turn of the story.
+    const mishap = feeling.tone === 'bright' ? undefined : mishaps.find(({ at }) => momentAt(at));
+    const felt = feeling.name ? book.feelings[feeling.name].themes : [];
+    const themes = themesOf(images, feeling.tone, felt, { mishap: mishap?.theme, goesWrong: isAmiss });
     const situation = situationOf(matches, reading.words, feeling.tone, isNightmare(feeling, themes, images));
     const tender = situation && TENDER_SUBJECTS[situation];
-    const subject = tender ?? ((central.length > 0 && themes[0]) || 'unnamed');
-    const dream: Understanding = { images, feeling, subject, situation };
+    const theme = leadingTheme(themes, images, mishap ? [...felt, mishap.theme] : felt);
+    const subject = tender ?? ((central.length > 0 && theme) || 'unnamed');
+    const moment = mishap?.theme === subject ? momentAt(mishap.at) : undefined;
+    const dream: Understanding = { images, feeling, subject, situation, moment };
 
     const denials = feeling.denied.flatMap((name) => book.feelings[name].claims);
     const pen = new Pen(sign + text, recent, tender ? [...denials, ...book.address.levity] : denials);
     const interpretation = {
-      summary: retell(text, reading),
+      summary,
       symbols: central.map(meaningOf),
       psychMessage: writeMessage(dream, book, pen),
       guidance: writeGuidance(dream, sign, book, pen),

@@ -56,6 +56,7 @@ export function feelingOf(
   words: Word[],
   symbols: RankedSymbol[],
   feelings: Phrasebook['feelings'],
+  goesWrong: boolean,
 ): DreamFeeling {
   const matches = ofTheDream(everyMatch, words);
   const cues = matches.filter(
@@ -63,7 +64,15 @@ export function feelingOf(
   );
   const felt = cues.filter(({ negated }) => !negated).map(({ key }) => key);
   const cried = matches.some((cue) => cue.key === 'tears' && !cue.negated && isHerOwn(cue, words));
-  if (cried && !felt.some((name) => name !== 'surprise') && !cues.some(({ key }) => key === 'sadness'))
+  const tone = toneOfSymbols(symbols);
+  // Before the Kaaba or a newborn, tears need not be sorrow.
+  const mayBeMoved = tone === 'bright';
+  if (
+    cried &&
+    !mayBeMoved &&
+    !felt.some((name) => name !== 'surprise') &&
+    !cues.some(({ key }) => key === 'sadness')
+  )
     felt.push('sadness');
   const denied = [...new Set(cues.map(({ key }) => key))].filter((name) => !felt.includes(name));
   const leanOf = (name: FeelingName): number => LEAN[feelings[name].tone];
@@ -75,12 +84,9 @@ export function feelingOf(
 
   const name = commonest(felt.filter((each) => each !== 'surprise')) ?? felt[0] ?? null;
   if (name && leanOf(name) !== 0) return { name, tone: feelings[name].tone, before: null, denied };
-  const tone = toneOfSymbols(symbols);
   const isContradicted = denied.some((each) => feelings[each].tone === tone);
   // Pleasant symbols make no pleasant dream where something fails to happen.
-  const isThwarted =
-    tone === 'bright' &&
-    words.some(({ parses: [parse], isDreamt }) => isDreamt && parse?.kind === 'verb' && parse.negated);
+  const isThwarted = tone === 'bright' && (goesWrong || cried);
   return {
     // Surprise is too small a word for a dark dream.
     name: name === 'surprise' && tone === 'dark' ? null : name,

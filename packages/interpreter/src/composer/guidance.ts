@@ -9,7 +9,7 @@ export function writeGuidance({ subject }: Understanding, sign: Sign, book: Phra
   const { aims, steps } = book.themes[subject];
   const { gifts, guidance } = book.signs[sign];
   const { name, element } = ZODIAC[sign];
-  const words = { sign: name, aim: pickOne(aims, pen.random), gift: pickOne(gifts, pen.random) };
+  const words = { ...aims, sign: name, gift: pickOne(gifts, pen.random) };
   const counsel = pen.write('guidance', [...guidance, ...book.elements[element]], words);
 
   const namesHer = counsel

@@ -3,9 +3,13 @@ import { fill, fixedPartsOf } from './slots';
 
 export type EarlierReading = Pick<Interpretation, 'psychMessage' | 'guidance' | 'affirmation'>;
 
+/** Short enough that "Rüya" and "Rüyanın" count as one word. */
+const beginningOf = (sentence: string): string => sentence.slice(0, 4).replace(/ .*/, '');
+
 /** Chooses the sentences of one interpretation. */
 export class Pen {
   readonly random: Random;
+  #lastBeginning = '';
 
   /** `unsayable` holds word beginnings that would claim a feeling which she denied, or jar with her grief. */
   constructor(
@@ -16,16 +20,29 @@ export class Pen {
     this.random = seededRandom(seed);
   }
 
-  /** A sentence that she has not read lately in this section, or else the one that she read longest ago. */
+  /**
+   * A sentence that she has not read lately in this section, or else the one that she read longest ago.
+   * Where there is a choice, it does not begin as the sentence before it does.
+   */
   write(section: keyof EarlierReading, pool: readonly string[], words: Record<string, string> = {}): string {
-    const start = Math.floor(this.random() * pool.length);
+    const untried = [...pool];
     let best = { sentence: '', age: -Infinity };
-    for (let step = 0; step < pool.length && best.age < Infinity; step++) {
-      const sentence = pool[(start + step) % pool.length] as string;
-      const age = this.#isUnsayable(sentence) ? -1 : this.#ageOf(section, sentence);
+    while (untried.length > 0 && best.age < Infinity) {
+      const [frame = ''] = untried.splice(Math.floor(this.random() * untried.length), 1);
+      const sentence = fill(frame, words);
+      const echoes = beginningOf(sentence) === this.#lastBeginning;
+      const age = this.#isUnsayable(frame)
+        ? -1
+        : Math.min(this.#ageOf(section, frame), echoes ? this.recent.length : Infinity);
       if (age > best.age) best = { sentence, age };
     }
-    return fill(best.sentence, words);
+    this.#lastBeginning = beginningOf(best.sentence);
+    return best.sentence;
+  }
+
+  /** Whether the sentence may be said, and she has not read it lately. */
+  isFresh(section: keyof EarlierReading, sentence: string): boolean {
+    return !this.#isUnsayable(sentence) && this.#ageOf(section, sentence) === Infinity;
   }
 
   #isUnsayable(sentence: string): boolean {

@@ -29,6 +29,9 @@ export type FeelingName = (typeof FEELINGS)[number];
 export const SUBJECTS = [...THEMES, 'mourning', 'farewell', 'worry', 'unnamed'] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
+/** What a piece of counsel serves. It names its kind as a slot, and each theme has an aim of every kind. */
+const AIMS = ['calm', 'insight', 'action', 'kindness', 'release'] as const;
+
 /** Sentences that may hold the given slots and no others. */
 const pool = (...slots: string[]): z.ZodArray<z.ZodString> =>
   z
@@ -42,13 +45,13 @@ const pool = (...slots: string[]): z.ZodArray<z.ZodString> =>
 const phrases = z.array(phraseSchema).min(1);
 
 const themeSchema = z.strictObject({
-  aims: pool(),
+  aims: z.record(z.enum(AIMS), proseSchema),
   meanings: pool(),
   questions: pool(),
   steps: pool(),
   affirmations: pool(),
 });
-const signSchema = z.strictObject({ gifts: pool(), guidance: pool('aim') });
+const signSchema = z.strictObject({ gifts: pool(), guidance: pool(...AIMS) });
 
 const feelingSchema = z.strictObject({
   noun: proseSchema,
@@ -63,12 +66,17 @@ const feelingSchema = z.strictObject({
 const SCHEMAS = {
   feelings: z.record(z.enum(FEELINGS), feelingSchema),
   openings: z.strictObject({
-    unstated: z.record(z.enum(TONES), pool()),
     eased: pool('from', 'to'),
     darkened: pool('from', 'to'),
     denied: pool('feeling'),
   }),
-  ties: z.strictObject({ pair: pool('a', 'b', 'essenceA', 'essenceB'), single: pool('a', 'essenceA') }),
+  ties: z.strictObject({
+    pair: pool('a', 'b', 'essenceA', 'essenceB'),
+    single: pool('a', 'essenceA'),
+    mishap: pool('moment'),
+  }),
+  mishaps: z.partialRecord(z.enum(THEMES), phrases),
+  names: z.record(z.string(), z.string()),
   comfort: z.strictObject({
     nightmare: pool(),
     mourning: pool(),
@@ -78,7 +86,7 @@ const SCHEMAS = {
     expecting: pool(),
   }),
   groundings: z.record(z.enum(TONES), pool()),
-  elements: z.record(z.enum(['fire', 'earth', 'air', 'water']), pool('aim', 'sign', 'gift')),
+  elements: z.record(z.enum(['fire', 'earth', 'air', 'water']), pool(...AIMS, 'sign', 'gift')),
   address: z.strictObject({ opening: proseSchema, rulers: z.array(z.string()), levity: phrases }),
   situations: z.strictObject({
     loved: phrases,

@@ -6,6 +6,8 @@ const SECOND_THEME = 0.45;
 /** A scene's themes come before its symbol's own, which still count. */
 const BEHIND_SCENE = 0.4;
 const FROM_FEELING = 14;
+/** Enough to outweigh a pleasant symbol, but not a dark one that tells of the trouble itself. */
+const FROM_MISHAP = 24;
 /** A symbol that feels like the dream says more about it than one that goes against it. */
 const IN_TUNE = 1.4;
 const OUT_OF_TUNE = 0.4;
@@ -21,17 +23,26 @@ const UNFIT: Record<Tone, Theme[]> = {
   neutral: [],
 };
 
+/** They fit a dream in which something is amiss only if little else does. */
+const MILD = { themes: [...UNFIT.dark, 'belonging', 'protection', 'beginning'], share: 0.35 };
+
 /** What the dream is about, the strongest theme first. `felt` holds the themes of the feeling that she names. */
-export function themesOf(symbols: RankedSymbol[], tone: Tone, felt: readonly Theme[]): Theme[] {
+export function themesOf(
+  symbols: RankedSymbol[],
+  tone: Tone,
+  felt: readonly Theme[],
+  { mishap, goesWrong }: { mishap: Theme | undefined; goesWrong: boolean },
+): Theme[] {
   const scores = new Map<Theme, number>();
   const add = (themes: readonly Theme[], weight: number): void =>
     themes.forEach((theme, at) =>
       scores.set(theme, (scores.get(theme) ?? 0) + weight * (at === 0 ? 1 : SECOND_THEME)),
     );
+  const mood = mishap ? 'dark' : tone;
   for (const ranked of symbols) {
     const { symbol, scene, score } = ranked;
     const own = toneOf(ranked);
-    const tune = own === 'neutral' || tone === 'neutral' ? 1 : own === tone ? IN_TUNE : OUT_OF_TUNE;
+    const tune = own === 'neutral' || mood === 'neutral' ? 1 : own === mood ? IN_TUNE : OUT_OF_TUNE;
     const themes = scene?.themes ?? symbol.themes;
     const isCast = CAST.groups.includes(symbol.group) && CAST.themes.includes(themes[0] ?? '');
     const role = isCast ? CAST.share : ranked === symbols[0] ? LEAD : 1;
@@ -39,8 +50,13 @@ export function themesOf(symbols: RankedSymbol[], tone: Tone, felt: readonly The
     if (scene?.themes) add(symbol.themes, score ** 2 * tune * role * BEHIND_SCENE);
   }
   add(felt, FROM_FEELING);
+  if (mishap) add([mishap], FROM_MISHAP);
+  const isAmiss =
+    tone === 'dark' || (tone === 'neutral' && (goesWrong || symbols.some((each) => toneOf(each) === 'dark')));
+  const weightOf = ([theme, score]: [Theme, number]): number =>
+    isAmiss && MILD.themes.includes(theme) ? score * MILD.share : score;
   return [...scores]
     .filter(([theme]) => !UNFIT[tone].includes(theme))
-    .sort((a, b) => b[1] - a[1])
+    .sort((a, b) => weightOf(b) - weightOf(a))
     .map(([theme]) => theme);
 }

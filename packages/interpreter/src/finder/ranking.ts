@@ -52,9 +52,8 @@ export function rankSymbols(
   const carried = carriedOver(mentions, words, start);
 
   return Array.from(bySymbol, ([symbol, own]) => {
-    const dreamt = own.filter(
-      (mention) => mention === carried || words[mention.words.at(-1) as number]?.isDreamt,
-    );
+    const inDream = own.filter((mention) => words[mention.words.at(-1) as number]?.isDreamt);
+    const dreamt = inDream.length > 0 ? inDream : own.filter((mention) => mention === carried);
     const isDreamt = dreamt.length > 0;
     const counted = isDreamt ? dreamt : own;
     // That her father has died is told before the dream, and colours it. That they quarrelled yesterday does not.

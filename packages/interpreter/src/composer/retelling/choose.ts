@@ -1,20 +1,26 @@
 import type { RankedSymbol } from '../../finder/ranking';
 import type { Clause } from './clause';
-import type { Statement } from './statements';
+import { sentenceOf, type Statement } from './statements';
 
-const MOST = { words: 36, passages: 4, tries: 12, leaning: 4 };
+const MOST = { words: 40, passages: 4, tries: 12, leaning: 4 };
 /** Beside its symbols' scores, squared. A statement that goes on from a chosen one reads better than a scrap. */
-const BONUS = { ending: 3, adjoining: 2, toldSymbol: 0.3 };
+const BONUS = { ending: 40, mishap: 10, adjoining: 2, toldSymbol: 0.3 };
 
 /** The statement that brings a symbol in is worth more than those that go on about it. */
 const LATER_MENTION = 0.4;
 
 export type ClauseAt = (at: number) => Clause | undefined;
 
+/** For each word, the index of its statement. */
+export const statementOfEachWord = (statements: Statement[]): number[] =>
+  statements.flatMap(({ terms }, at) => terms.map(() => at));
+
 /** For each statement, the symbols that it names. */
-export function symbolsIn(statements: Statement[], symbols: RankedSymbol[]): RankedSymbol[][] {
-  const statementOfWord: number[] = [];
-  statements.forEach(({ terms }, at) => terms.forEach(() => statementOfWord.push(at)));
+export function symbolsIn(
+  statements: Statement[],
+  statementOfWord: number[],
+  symbols: RankedSymbol[],
+): RankedSymbol[][] {
   const named = statements.map((): RankedSymbol[] => []);
   for (const ranked of symbols) {
     for (const { words } of ranked.mentions) {
@@ -26,20 +32,27 @@ export function symbolsIn(statements: Statement[], symbols: RankedSymbol[]): Ran
 }
 
 /** The indexes of the statements that tell the most of the dream in a few lines, in her order. */
-export function mostTelling(statements: Statement[], named: RankedSymbol[][], clauseAt: ClauseAt): number[] {
+export function mostTelling(
+  statements: Statement[],
+  named: RankedSymbol[][],
+  mishaps: ReadonlySet<number | undefined>,
+  clauseAt: ClauseAt,
+): number[] {
   const narration = statements.flatMap(({ isNarration }, at) => (isNarration ? [at] : []));
   const opening = narration.slice(0, 3).find(clauseAt) ?? -1;
+  // A last statement with no symbol in it is often a remark on the dream.
+  const ending = narration.slice(-3).findLast((at) => named[at]?.length && clauseAt(at));
   const [open, chosen, told] = [new Set(narration), new Set<number>(), new Set<RankedSymbol>()];
   const entrances = new Map(
     narration.toReversed().flatMap((at) => (named[at] ?? []).map((each) => [each, at])),
   );
   const worthOf = (at: number): number => {
-    let worth = at === opening ? Infinity : at === narration.at(-1) && named[at]?.length ? BONUS.ending : 0;
+    let worth = at === opening ? Infinity : at === ending ? BONUS.ending : 0;
+    if (mishaps.has(at)) worth += BONUS.mishap;
     if (chosen.has(at - 1) || chosen.has(at + 1)) worth += BONUS.adjoining;
     for (const ranked of named[at] ?? [])
-      worth += told.has(ranked)
-        ? BONUS.toldSymbol
-        : ranked.score ** 2 * (entrances.get(ranked) === at ? 1 : LATER_MENTION);
+      if (entrances.get(ranked) === at) worth += ranked.score ** 2;
+      else worth += told.has(ranked) ? BONUS.toldSymbol : ranked.score ** 2 * LATER_MENTION;
     return worth;
   };
 
@@ -66,7 +79,15 @@ export function mostTelling(statements: Statement[], named: RankedSymbol[][], cl
       for (const ranked of named[at] ?? []) told.add(ranked);
     }
   }
-  return [...chosen].filter((at) => chosen.has(at + 1) || !clauseAt(at)?.leadsOn).sort((a, b) => a - b);
+  // A lone verb that begins her next sentence is a scrap without the rest of it.
+  const isScrap = (at: number): boolean =>
+    at !== opening &&
+    statements[at]?.terms.length === 1 &&
+    sentenceOf(statements, at) === sentenceOf(statements, at + 1) &&
+    sentenceOf(statements, at) !== sentenceOf(statements, at - 1);
+  return [...chosen]
+    .filter((at) => chosen.has(at + 1) || !(clauseAt(at)?.leadsOn || isScrap(at)))
+    .sort((a, b) => a - b);
 }
 
 /** A statement with the earlier ones that it leans on; none where one of those can't be retold. */

@@ -2,7 +2,7 @@ import { capitalize } from '@ruya/core';
 import type { Phrasebook } from '../phrasebook';
 import type { ClauseAt } from './choose';
 import type { Clause } from './clause';
-import type { Statement } from './statements';
+import { sentenceOf, type Statement } from './statements';
 
 /** A sentence ends at the first clause past these that stands alone, and at twice these in any case. */
 const FULL = { clauses: 2.5, words: 11 };
@@ -51,6 +51,3 @@ export function joined(
 
 export const punctuated = (sentences: string[]): string =>
   sentences.map((sentence) => `${capitalize(sentence)}.`).join(' ');
-
-const sentenceOf = (statements: Statement[], at: number): number | undefined =>
-  statements[at]?.terms[0]?.word.sentence;

@@ -21,9 +21,13 @@ export function leansBack(told: Term[], predicate: Term, rules: Rules): boolean 
   if (first.parse?.possessive === '3sg' && !rules.times.has(first.lemma)) return true;
   const pointsBack = told.some(({ plain }, at) => rules.pointers.has(plain) && !isOwned(told, at));
   if (pointsBack || (told.length === 1 && predicate.parse?.kind === 'verb')) return true;
-  if (predicate.parse?.person && predicate.parse.person !== '3sg') return false;
+  // "bir köpek olmuştu" does not say who.
+  if (predicate.lemma === 'olmak' && first.plain === 'bir') return true;
   const takesObject =
     predicate.parse?.kind === 'verb' && !predicate.parse.passive && !isIn(rules.intransitives, predicate);
+  // "masaya bıraktım" does not say what.
+  if (predicate.parse?.person && predicate.parse.person !== '3sg')
+    return takesObject && told.length === 2 && ['dative', 'instrumental'].includes(first.parse?.case ?? '');
   return !told.some((term, at) => term !== predicate && isSubject(told, at, takesObject, rules));
 }
 

@@ -3,7 +3,7 @@ import type { DreamReading } from '../../finder/finder';
 import { wordingFault } from '../../wording';
 import type { Phrasebook } from '../phrasebook';
 import { fill } from '../slots';
-import { mostTelling, symbolsIn, type ClauseAt } from './choose';
+import { mostTelling, statementOfEachWord, symbolsIn, type ClauseAt } from './choose';
 import { clauseOf, type Clause } from './clause';
 import { joined, punctuated } from './join';
 import { quotationOf } from './quotation';
@@ -15,12 +15,21 @@ import { termOf } from './term';
 /** A retelling that misses the leading symbols must be longer to be worth more than a quotation. */
 const FEWEST_WORDS = { telling: 1, otherwise: 10 };
 
+/** A statement that is set apart must be a whole thought, and short. */
+const MOMENT_WORDS = { fewest: 2, most: 10 };
+
+export interface Retelling {
+  summary: string;
+  /** The statement that holds a word, retold, if it can stand by itself. */
+  momentAt: (word: number) => string | undefined;
+}
+
 /** The summary: her most telling statements in the second person, or else a quotation, which is always grammatical. */
 export function createReteller(
   retelling: Phrasebook['retelling'],
-): (text: string, reading: DreamReading) => string {
+): (text: string, reading: DreamReading, mishaps: number[]) => Retelling {
   const rules = rulesOf(retelling);
-  return (text, { words, symbols }) => {
+  return (text, { words, symbols }, mishaps) => {
     const statements = statementsOf(
       words.map((word) => termOf(word, rules)),
       rules,
@@ -40,8 +49,19 @@ export function createReteller(
       return clauses.get(at);
     };
 
-    const named = symbolsIn(statements, symbols);
-    const chosen = mostTelling(statements, named, clauseAt);
+    const statementOfWord = statementOfEachWord(statements);
+    const momentAt = (word: number): string | undefined => {
+      const moment = clauseAt(statementOfWord[word] ?? 0)?.text;
+      const length = moment?.split(' ').length ?? 0;
+      return length >= MOMENT_WORDS.fewest && length <= MOMENT_WORDS.most ? moment : undefined;
+    };
+    const named = symbolsIn(statements, statementOfWord, symbols);
+    const chosen = mostTelling(
+      statements,
+      named,
+      new Set(mishaps.map((word) => statementOfWord[word])),
+      clauseAt,
+    );
     const sentences = joined(chosen, statements, clauseAt, retelling.bridges);
     const leading = symbols.slice(0, 3);
     const [lead] = leading;
@@ -59,12 +79,14 @@ export function createReteller(
         );
       if (isGrave || verb?.lemma === 'gormek' || verb?.parse?.tense === 'reported')
         sentences[0] = `${retelling.bridges.opening} ${sentences[0]}`;
-      return punctuated(sentences);
+      return { summary: punctuated(sentences), momentAt };
     }
 
     const quotation = quotationOf(text, words, lead?.mentions[0]?.words[0] ?? 0);
-    return quotation && !wordingFault(quotation)
-      ? fill(pickOne(retelling.quoting, seededRandom(text)), { words: quotation })
-      : retelling.untold;
+    const summary =
+      quotation && !wordingFault(quotation)
+        ? fill(pickOne(retelling.quoting, seededRandom(text)), { words: quotation })
+        : retelling.untold;
+    return { summary, momentAt };
   };
 }

@@ -20,6 +20,8 @@ export const WORD_LISTS = [
   'proper',
   'owned',
   'plain',
+  'recalling',
+  'starters',
 ] as const;
 type ListName = (typeof WORD_LISTS)[number];
 

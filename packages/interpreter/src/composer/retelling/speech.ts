@@ -19,7 +19,10 @@ export function dropSpeech(text: string, statements: Statement[], rules: Rules):
 
     const verb = terms.findIndex(
       (term, index) =>
-        isIn(rules.speech, term) && !/^de(rken)?$/.test(term.plain) && !isIn(rules.sounds, terms[index - 1]),
+        isIn(rules.speech, term) &&
+        !/^de(rken)?$/.test(term.plain) &&
+        !isIn(rules.sounds, terms[index - 1]) &&
+        !isSilence(term, terms[index - 1]),
     );
     if (verb < 0) return;
     statement.isNarration = false;
@@ -29,6 +32,10 @@ export function dropSpeech(text: string, statements: Statement[], rules: Rules):
     if (next && (last.plain === 'ki' || text[last.word.end] === ':')) next.isNarration = false;
   });
 }
+
+/** "hiçbir şey diyemedim" quotes nobody. */
+const isSilence = ({ parse }: Term, before: Term | undefined): boolean =>
+  !!parse?.negated && !!before?.plain.endsWith('sey');
 
 /** Goes back from "dedi" as far as the statements sound like talk. The one right before it always does. */
 function dropSpoken(statements: Statement[], from: number, followsSpeech: boolean): void {

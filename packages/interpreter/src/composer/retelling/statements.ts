@@ -22,7 +22,9 @@ export function statementsOf(terms: Term[], rules: Rules): Statement[] {
     run.push(term);
     const closes = next?.sentence !== term.word.sentence || next.isDreamt !== term.word.isDreamt;
     const pauses = closes || next.afterPause;
-    const isWhole = endsWithVerb(run, terms[at + 1], rules) || (pauses && isVerbless(run, closes, rules));
+    const isWhole =
+      endsWithVerb(run, terms[at + 1], rules) ||
+      (pauses ? isVerbless(run, closes, rules) : endsUnmarked(run, terms[at + 1], rules));
     if (!isWhole && !pauses) return;
 
     const previous = statements.at(-1);
@@ -67,7 +69,7 @@ function describesNext(run: Term[], next: Term, rules: Rules): boolean {
   if (next.parse?.kind === 'other') return next.plain === 'bi';
   const hasOwnNoun =
     previous?.kind === 'noun' &&
-    (!!previous.case || previous.possessive === '1sg' || isIn(rules.subjects, run.at(-2)));
+    (!!previous.case || previous.plural || previous.possessive === '1sg' || isIn(rules.subjects, run.at(-2)));
   return !hasOwnNoun || next.plain === 'bir' || previous.case === 'locative';
 }
 
@@ -87,6 +89,18 @@ function isVerbless(run: Term[], closes: boolean, rules: Rules): boolean {
   const place = before.findIndex(({ parse }) => parse?.case === 'locative');
   const isShown = place >= 0 && before.slice(place).some(({ plain }) => /^(bir?|tane)$/.test(plain));
   return closes && isShown && last.parse?.kind === 'noun' && !last.parse.case;
+}
+
+/** "salıncak boş her yere koştum": with no comma, only the next word shows that the statement is over. */
+function endsUnmarked(run: Term[], next: Term | undefined, rules: Rules): boolean {
+  const [subject, { plain }] = [run.at(-2)?.parse, run.at(-1) as Term];
+  return (
+    rules.starters.has(next?.plain ?? '') &&
+    (rules.states.has(plain) || rules.qualities.has(plain)) &&
+    subject?.kind === 'noun' &&
+    !subject.case &&
+    !rules.qualities.has(run.at(-2)?.plain ?? '')
+  );
 }
 
 /** Spoken Turkish puts a subject, an object or a place after the verb. */
@@ -110,7 +124,11 @@ function isAside(run: Term[], rules: Rules): boolean {
   return run.some(
     (term, at) =>
       isIn(rules.asides, term) ||
+      (isIn(rules.recalling, term) && !/d[iu][mk]$/.test(term.plain)) ||
       rules.asides.has(`${term.plain} ${run[at + 1]?.plain}`) ||
       (term.lemma === 'ruya' && term.parse?.case !== 'locative'),
   );
 }
+
+export const sentenceOf = (statements: Statement[], at: number): number | undefined =>
+  statements[at]?.terms[0]?.word.sentence;

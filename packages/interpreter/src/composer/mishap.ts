@@ -1,0 +1,33 @@
+import type { CueMatch } from '../finder/cues';
+import type { Theme } from '../lexicon/symbol';
+import type { Word } from '../words/word-reader';
+import type { Phrasebook } from './phrasebook';
+
+/** Something that goes wrong in the dream: a cracked glass, a passport that she can't find. */
+export interface Mishap {
+  theme: Theme;
+  /** The index of the word that tells of it. */
+  at: number;
+}
+
+export function mishapsOf(
+  matches: CueMatch<string>[],
+  words: Word[],
+  mishaps: Phrasebook['mishaps'],
+): Mishap[] {
+  return matches
+    .filter(({ key, negated }) => key in mishaps && !negated)
+    .map((match) => ({ theme: match.key as Theme, at: match.words.at(-1) as number }))
+    .filter(({ at }) => words[at]?.isDreamt);
+}
+
+/** Whether something goes wrong in the dream, or fails to happen. */
+export function goesWrong(mishaps: Mishap[], words: Word[]): boolean {
+  return (
+    mishaps.length > 0 ||
+    words.some(
+      ({ parses: [parse], isDreamt }) =>
+        isDreamt && parse?.kind === 'verb' && parse.negated && parse.form === 'finite',
+    )
+  );
+}
