@@ -53,7 +53,8 @@ export function CrisisHelp(): ReactNode {
 /** Under a text that can't be sent as it is: crisis wording gets help all the same, once she pauses. */
 export function HelpForUnsendable({ text }: { text: string }): ReactNode {
   const paused = useSettled(text, WRITING_PAUSE_MS);
-  return useMemo(() => hasCrisisWording(paused), [paused]) && <CrisisHelp />;
+  const inCrisis = useMemo(() => hasCrisisWording(paused), [paused]);
+  return inCrisis && <CrisisHelp />;
 }
 
 /** Over a page whose text she has just tried to send. */
