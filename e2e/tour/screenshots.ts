@@ -37,6 +37,11 @@ const asHer = (): Promise<Client> => enter('/auth/sign-in', EMAIL);
 
 type Opening = (page: Page, stop: Stop) => Promise<void>;
 
+const whenQuiet: Opening = async (page, stop) => {
+  await visit(page, stop);
+  await page.waitForLoadState('networkidle');
+};
+
 /** Opens a stop while all but her profile meets this fate. */
 const whenRequests =
   (fate: (route: Route) => unknown): Opening =>
@@ -87,7 +92,7 @@ const TOURS: [state: string, who: (() => Promise<Client>) | null, stops: Stops, 
   ['error', asHer, { failed: [''] }, afterWriting({ status: 'failed', errorCode: 'model_failed' })],
 ];
 
-await pLimit(3).map(TOURS, async ([state, who, stops, open = visit]) => {
+await pLimit(3).map(TOURS, async ([state, who, stops, open = whenQuiet]) => {
   const wanted = Object.entries(stops).filter(([name]) => new RegExp(pattern).test(`${state}-${name}`));
   if (wanted.length === 0) return;
   const page = await browser.newPage({

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER, space } from './tokens';
 
@@ -38,10 +38,12 @@ export function List<T>(props: FlashListProps<T>): ReactNode {
 
 /** A row of chips that scrolls sideways, out to the edges of the screen. */
 export function ChipRail({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  // A mouse can't swipe, so a wide browser keeps the bar.
+  const isWide = useWindowDimensions().width > COLUMN;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.rail}
     >

@@ -7,7 +7,7 @@ import { CardPicture } from './card-picture';
 import { DailyCardTile } from './daily-card-tile';
 import { lookOf } from './spreads';
 
-const MINIATURE = 40;
+const MINIATURE = 36;
 
 /** The backs of its cards, laid as the spread lays them. */
 function SpreadTile({ spread }: { spread: Spread }): ReactNode {

@@ -23,12 +23,12 @@ export function Frontispiece({ dreamId }: { dreamId: string }): ReactNode {
 const styles = StyleSheet.create({
   place: { alignSelf: 'stretch', marginBottom: space.md },
   window: {
-    aspectRatio: 1.1,
+    aspectRatio: 0.95,
     overflow: 'hidden',
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.goldDeep,
   },
   // Wider than the window, so that the picture's own title and frame stay outside it.
-  picture: { position: 'absolute', left: '-6%', top: '-62%', width: '112%', aspectRatio: STORY_RATIO },
+  picture: { position: 'absolute', left: '-6%', top: '-52%', width: '112%', aspectRatio: STORY_RATIO },
 });

@@ -2,7 +2,7 @@ import type { DreamImage, ImageStyle } from '@ruya/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radius, space, Text, Touchable, type TouchableProps } from '@/ui';
+import { colors, radius, space, Text, Touchable, type TouchableProps, useLargeText } from '@/ui';
 import { PREVIEWS } from './previews';
 
 export const STORY_RATIO = 9 / 16;
@@ -26,10 +26,11 @@ export function Preview({ of, veiled }: { of: ImageStyle; veiled?: boolean }): R
   );
 }
 
-/** A third of a row: a `Frame` with its name under it. */
+/** A third of a row, or half under large text: a `Frame` with its name under it. */
 export function Tile({ name, children, ...props }: TouchableProps & { name: string }): ReactNode {
+  const largeText = useLargeText();
   return (
-    <Touchable style={styles.tile} {...props}>
+    <Touchable style={[styles.tile, largeText && styles.half]} {...props}>
       <Frame>{children}</Frame>
       <Text variant="caption" tone="goldLight" center>
         {name}
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', width: '100%', height: '100%' },
   veiled: { opacity: 0.3 },
   tile: { width: '31%', gap: space.xs },
+  half: { width: '48%' },
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
