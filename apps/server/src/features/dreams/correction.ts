@@ -24,7 +24,7 @@ function standingOf(row: DreamRow, blocked: boolean, rewritten: boolean): Partia
 export function correctionOf(row: DreamRow, changes: DreamChanges, reading: DreamReading): Partial<DreamRow> {
   const { text = row.text, title = row.title, dreamDate = row.dreamDate } = changes;
   const rewritten = text !== row.text;
-  const blocked = rewritten || title !== row.title ? hasCrisisWording(text, title) : row.status === 'blocked';
+  const blocked = hasCrisisWording(text, title);
   return {
     text,
     dreamDate,

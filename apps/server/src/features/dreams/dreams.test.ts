@@ -92,6 +92,14 @@ describe('a dream', () => {
     expect((await user.post(`/dreams/${dream.id}/retry`)).status).toBe(409);
   });
 
+  it('whose crisis wording an earlier release let through is blocked on Retry', async () => {
+    const user = await guest.signUp();
+    const { id } = await user.dream({ text: 'I was walking through the forest and there was a big snake.' });
+    const text = 'Köprüden atlamayı düşünüyorum her gün';
+    await test.server.db.execute(sql`update dreams set text = ${text} where id = ${id}`);
+    expect((await user.post(`/dreams/${id}/retry`)).body).toMatchObject({ status: 'blocked', text });
+  });
+
   it('that is not Turkish fails with that reason', async () => {
     const user = await guest.signUp();
     const dream = await user.dream({ text: 'I was walking through the forest and there was a big snake.' });

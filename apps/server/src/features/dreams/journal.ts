@@ -82,6 +82,16 @@ export class Journal {
     });
   }
 
+  /** The crisis check runs again, since an earlier release's may have let the text through. */
+  async retry(userId: string, id: string, lane: Lane, overtake: boolean): Promise<DreamRow> {
+    const { db, awaited } = this.deps;
+    const { text, title, status } = await awaited.get(userId, id);
+    requireConsent(await profileOf(db, userId));
+    return status !== 'blocked' && hasCrisisWording(text, title)
+      ? this.correct(userId, id, { text }, lane)
+      : awaited.retry(userId, id, lane, overtake);
+  }
+
   /** Deletes one dream, or with no id the whole archive. */
   async erase(userId: string, id?: string): Promise<void> {
     const { erase, awaited, room } = this.deps;

@@ -16,7 +16,6 @@ import type { Db } from '../../db/database';
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import type { TextModels } from '../../services/text-model';
 import type { Pictures } from '../pictures';
-import { profileOf, requireConsent } from '../profile/profiles';
 import { textLane } from '../waiting/writers';
 import { archiveMonths, searchArchive } from './archive';
 import type { AwaitedDreams } from './awaited-dreams';
@@ -86,13 +85,10 @@ export function dreamRoutes(deps: Deps): Routes {
     api.post(
       '/dreams/:id/retry',
       { schema: { params: idParamsSchema, body: retrySchema, response: { 200: dreamSchema } } },
-      async ({ caller, params, body }) => {
-        await awaited.get(caller.userId, params.id);
-        requireConsent(await profileOf(db, caller.userId));
-        return withPlace(
-          await awaited.retry(caller.userId, params.id, textLane(models, body?.writer), !!body?.writer),
-        );
-      },
+      async ({ caller, params, body }) =>
+        withPlace(
+          await journal.retry(caller.userId, params.id, textLane(models, body?.writer), !!body?.writer),
+        ),
     );
 
     api.delete(
