@@ -16,7 +16,7 @@ export interface Understanding {
   moment: string | undefined;
 }
 
-type Choice = [pool: readonly string[], words?: Record<string, string>];
+type Choice = [pool: readonly string[], words?: Record<string, string>, preferred?: string];
 
 /** How often the question is a named symbol's own, and not the theme's. */
 const OWN_QUESTION = 0.5;
@@ -50,18 +50,15 @@ function explaining(
 ): (Choice | undefined)[] {
   const { meanings, questions } = book.themes[subject];
   const focus = focusOf(images, subject);
-  const own = focus
-    .filter((each) => speaksOf(each, subject) && !each.scene?.themes)
-    .map(({ symbol }) => symbol.question);
-  const asksOwn =
-    own.length > 0 && pen.random() < OWN_QUESTION && own.every((each) => pen.isFresh('psychMessage', each));
+  const asker = focus.find((each) => speaksOf(each, subject) && !each.scene?.themes);
+  const own = pen.random() < OWN_QUESTION ? asker?.symbol.question : undefined;
   return [
     openingOf(feeling, book),
     tieOf(focus, book),
     moment ? [book.ties.mishap, { moment }] : undefined,
     [meanings],
     situation && [book.comfort[situation]],
-    [asksOwn ? own : questions],
+    [questions, {}, own],
   ];
 }
 

@@ -22,13 +22,19 @@ export class Pen {
 
   /**
    * A sentence that she has not read lately in this section, or else the one that she read longest ago.
-   * Where there is a choice, it does not begin as the sentence before it does.
+   * Where there is a choice, it does not begin as the sentence before it does. `preferred` is tried first.
    */
-  write(section: keyof EarlierReading, pool: readonly string[], words: Record<string, string> = {}): string {
+  write(
+    section: keyof EarlierReading,
+    pool: readonly string[],
+    words: Record<string, string> = {},
+    preferred?: string,
+  ): string {
     const untried = [...pool];
+    const draw = (): string => untried.splice(Math.floor(this.random() * untried.length), 1)[0] as string;
     let best = { sentence: '', age: -Infinity };
-    while (untried.length > 0 && best.age < Infinity) {
-      const [frame = ''] = untried.splice(Math.floor(this.random() * untried.length), 1);
+    for (let tries = 0; untried.length > 0 && best.age < Infinity; tries++) {
+      const frame = (tries === 0 && preferred) || draw();
       const sentence = fill(frame, words);
       const echoes = beginningOf(sentence) === this.#lastBeginning;
       const age = this.#isUnsayable(frame)
@@ -38,11 +44,6 @@ export class Pen {
     }
     this.#lastBeginning = beginningOf(best.sentence);
     return best.sentence;
-  }
-
-  /** Whether the sentence may be said, and she has not read it lately. */
-  isFresh(section: keyof EarlierReading, sentence: string): boolean {
-    return !this.#isUnsayable(sentence) && this.#ageOf(section, sentence) === Infinity;
   }
 
   #isUnsayable(sentence: string): boolean {
