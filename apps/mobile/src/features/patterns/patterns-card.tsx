@@ -10,7 +10,7 @@ export function PatternsCard(): ReactNode {
     <ArtCard
       art={<StarMapScene width={108} />}
       title="Rüya haritan"
-      hint="Tekrar eden sembollerin ve duyguların"
+      hint="Dönüp dönüp gördüklerin"
       onPress={() => router.push('/patterns')}
     />
   );
