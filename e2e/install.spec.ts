@@ -66,9 +66,10 @@ test('the web app installs, takes a new release, and opens with her journal when
 
     const index = join(webDir, 'index.html');
     writeFileSync(index, readFileSync(index, 'utf8').replace('<title>', '<title>Yeni '));
-    await addServiceWorker(webDir);
-    await page.reload();
+    await page.reload({ waitUntil: 'networkidle' });
     await expect(page).toHaveTitle(/^Yeni /);
+    // Only once the page is quiet: a request during the handover keeps the old worker alive for minutes.
+    await addServiceWorker(webDir);
     await page.evaluate(async () => {
       const replaced = new Promise((done) =>
         navigator.serviceWorker.addEventListener('controllerchange', done),

@@ -40,7 +40,8 @@ test('Lost writing: a page left open in another tab does not overwrite the draft
 test('Lost writing: the session ends mid-draft; the draft is hers alone', async ({ page, server, user }) => {
   await writeDream(page, DREAM);
   await user.post('/auth/sign-out');
-  await button(page, 'Yorumla').click();
+  // A request in the background may find out before her tap does.
+  await button(page, 'Yorumla').evaluateAll((found: HTMLElement[]) => found[0]?.click());
   await expect(button(page, 'Başla')).toBeVisible();
 
   const other = await server.api.signUp();

@@ -13,7 +13,7 @@ export { expect };
 export async function openAs(page: Page, server: Server, user: Client): Promise<void> {
   await plantSession(page, server.url, user);
   await page.goto(server.url);
-  await expect(page.getByRole('button', { name: 'Rüyanı yaz' })).toBeVisible();
+  await expect(page.getByTestId('today-horoscope')).toBeVisible();
 }
 
 interface Fixtures {
