@@ -23,7 +23,7 @@ fire:
   - <sign>'+DA cesaret hazır bekler; bu kez onu <action> için kullan.
   - İçindeki ocak sönmüş değil; <action> için <gift> çıra yerine geçer.
   - Bir ateş burcu karanlıkta el yordamını sevmez; <insight> için meseleye dosdoğru bak.
-  - <sign> yanın hemen sonuç ister, oysa <calm> közde pişen işlerdendir.
+  - <sign> hemen sonuç ister, oysa <calm> közde pişen işlerdendir.
   - Ateş bile havasız yanmaz; <release> için kendine biraz boşluk bırak.
   - Hevesin başkalarını ısıtırken seni unutmasın; bugünün önceliği <kindness> olsun.
   - <action> sana büyük bir hamle gibi gelebilir, ama <sign> için tek kibrit çoğu zaman yeter.
@@ -88,7 +88,7 @@ earth:
   - <sign>'+DA sağduyu hiç eksik olmaz; bu kez onu <insight> için çalıştır.
   - Tohum karanlıkta da iş görür; <action> için gösterdiğin çaba hemen görünmese de boşa değil.
   - Ağacı kökü tutar, seni de <gift>; <calm> için buna güven.
-  - <sign> yanın garanti ister, oysa <action> biraz da denemekle öğrenilir.
+  - <sign> garanti ister, oysa <action> biraz da denemekle öğrenilir.
   - En verimli toprak da nadas ister; <calm> için ara vermekten çekinme.
   - Bedenin sana çoğu şeyi aklından önce söyler; <insight> için onun işaretlerini izle.
   - <action> gözünde büyürse <sign>'+(n)In bildiği usule dön, taşı taş üstüne koy.
@@ -153,7 +153,7 @@ air:
   - <sign>'+DA fikir tükenmez; içlerinden birini <action> için ayır.
   - Zihnin kalabalıklaşınca bir pencere aç; <calm> için <gift> o pencere olabilir.
   - Bulutlar geçer, gök kalır; <calm> için düşüncelerini biraz uzaktan izle.
-  - <sign> yanın açıklama ister, oysa <calm> bazen yalnızca bir nefes meselesidir.
+  - <sign> açıklama ister, oysa <calm> bazen yalnızca bir nefes meselesidir.
   - Hava kapalı yerde ağırlaşır; <release> için aklındakini dışarı dök.
   - Başka açıdan bakmak senin doğal yeteneğin; <insight> için meseleye bir de öbür yanından bak.
   - <insight> karmaşık görünüyorsa <sign>'+(n)In yaptığını yap, meseleyi tek cümleye indir.
@@ -218,7 +218,7 @@ water:
   - <sign>'+DA sezgi akıldan önce uyanır; <insight> için ilk hissine kulak ver.
   - Bulanık su karıştırılmayınca berraklaşır; <calm> için biraz sessizlik yeterli olabilir.
   - Derinliğin bir yük değil, kaynak; <insight> için <gift> sana yardım edebilir.
-  - <sign> yanın içine çekilmek ister; <calm> için çekil, ama kapıyı aralık bırak.
+  - <sign> zorlanınca kabuğuna çekilir; <calm> için çekil, ama kapıyı aralık bırak.
   - Akan su yosun tutmaz; <release> için hissettiklerine bir çıkış ver.
   - Duyguların da gelgiti var; <insight> için suların çekildiği sakin saati kolla.
   - <action> zor görünüyorsa <sign>'+(n)In bildiğini hatırla, damla taşı sabırla deler.

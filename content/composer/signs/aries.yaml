@@ -8,7 +8,7 @@ guidance:
   - Koç'un dobralığını kendine çevir; <insight> için önce ne hissettiğini dosdoğru söyle.
   - Baharı başlatan burçsun; <action> için toprağı delen filizin inadı sende var.
   - Çabuk parlayıp çabuk unutman bir armağan; <release> için dünü dünde bırak.
-  - Koç yanın “ben hallederim” der, ama <calm> tek başına kazanılacak bir savaş değil.
+  - Koç hep “ben hallederim” der, ama <calm> tek başına kazanılacak bir savaş değil.
   - İçindeki savaşçı bugün kalkanını indirebilir; <insight> için güç değil, dikkat gerekiyor.
   - Koç düşünerek değil, deneyerek öğrenir; <action> için küçük bir deneme yap.
   - Sabırsızlığın aslında canlılığındır; <action> için ona kısa ve net bir görev ver.
