@@ -66,8 +66,9 @@ export function ProfileScreen(): ReactNode {
         <Sheet title="Yorumlar hakkında" onClose={close}>
           <Text variant="reading">{DISCLAIMER}</Text>
           <Text tone="muted">
-            Uygulamadaki bazı çizimler game-icons.net (Lorc, Delapouite ve diğer çizerler; CC BY 3.0)
-            kaynağından uyarlanmıştır.
+            Uygulamadaki bazı çizimler game-icons.net (Lorc, Delapouite ve diğer çizerler; CC BY 3.0) ve
+            Material Design Icons (Apache-2.0) kaynaklarından uyarlandı. Takımyıldız çizgileri Olaf Frohn’un
+            d3-celestial verisinden (BSD-3-Clause) alındı.
           </Text>
         </Sheet>
       )}
