@@ -1,6 +1,7 @@
 import { type Profile, profileSchema, type Tokens } from '@ruya/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { atom, getDefaultStore } from 'jotai';
+import { createContext, use } from 'react';
 import * as z from 'zod';
 import { kept, keptFor, type Kept, wipeAccount } from '@/device/kept';
 import { storage } from '@/device/storage';
@@ -66,9 +67,12 @@ export function setProfile(profile: Profile): void {
   store.set(profileAtom, (shown) => replaceEqualDeep(shown, profile));
 }
 
+/** Handed down by the journal's layout: a screen that React is still drawing as her session ends keeps its profile. */
+export const ProfileContext = createContext<Profile | null>(null);
+
 /** For screens under `app/(journal)`, which open only with a profile. Its `id` is her user id. */
 export function useProfile(): Profile {
-  const profile = useAtomValue(profileAtom);
-  if (!profile || profile === 'missing') throw new Error('useProfile is for routes under app/(journal)');
+  const profile = use(ProfileContext);
+  if (!profile) throw new Error('useProfile is for routes under app/(journal)');
   return profile;
 }

@@ -1,8 +1,9 @@
 import type { Dream, Profile } from '@ruya/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { currentSession, setProfile, startSession } from '@/api';
+import { currentSession, profileAtom, ProfileContext, setProfile, startSession } from '@/api';
 
 export const PROFILE: Profile = {
   id: 'deniz',
@@ -71,9 +72,22 @@ export async function signInAs(profile: Profile = PROFILE): Promise<void> {
   setProfile(profile);
 }
 
+function WithProfile({ children }: { children: ReactNode }): ReactNode {
+  const profile = useAtomValue(profileAtom);
+  return profile && profile !== 'missing' && <ProfileContext value={profile}>{children}</ProfileContext>;
+}
+
 /** Renders a screen or a part as the journal does: signed in, with a profile and her cache. */
 export async function renderSignedIn(ui: ReactNode): Promise<ReturnType<typeof render>> {
   if (!currentSession()) await signInAs();
   const client = currentSession()?.cache.client;
-  return render(<>{client && <QueryClientProvider client={client}>{ui}</QueryClientProvider>}</>);
+  return render(
+    <>
+      {client && (
+        <QueryClientProvider client={client}>
+          <WithProfile>{ui}</WithProfile>
+        </QueryClientProvider>
+      )}
+    </>,
+  );
 }

@@ -1,7 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { profileAtom, sessionAtom } from '@/api';
+import { profileAtom, ProfileContext, sessionAtom } from '@/api';
 import { AdBreaks } from '@/features/ads';
 import { LockGate } from '@/features/lock/lock-gate';
 import { MorningPush } from '@/features/notifications/morning-push';
@@ -22,12 +22,12 @@ function Journal(): ReactNode {
   if (profile === 'missing') return <Redirect href="/setup" />;
   if (profile)
     return (
-      <>
+      <ProfileContext value={profile}>
         <Stack screenOptions={NO_HEADER} />
         <MorningPush />
         <AdBreaks />
         <OutboxSender />
-      </>
+      </ProfileContext>
     );
   return (
     <Screen>
