@@ -5,6 +5,7 @@ import { jsonSchemaTransform, type FastifyPluginAsyncZod } from 'fastify-type-pr
 import { notFound } from './api-error';
 import { healthRoutes } from './health';
 import { PUBLIC, type Caller, type Routes } from './routes';
+import { sendAsBytes } from './serializer';
 
 export interface ApiOptions {
   routes: Routes[];
@@ -46,6 +47,7 @@ export const apiPlugin: FastifyPluginAsyncZod<ApiPluginOptions> = async (
     if (request.is404 || request.routeOptions.config.public) return;
     request.caller = await identify(request.headers.authorization);
   });
+  api.addHook('onSend', sendAsBytes);
   api.setNotFoundHandler(() => {
     throw notFound('Böyle bir adres yok.');
   });

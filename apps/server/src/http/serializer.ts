@@ -1,3 +1,5 @@
+import { transcode } from 'node:buffer';
+import type { onSendHookHandler } from 'fastify';
 import { ResponseSerializationError } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
@@ -27,3 +29,7 @@ export function serializerOf({ schema, method, url }: Route): (reply: unknown) =
     return json;
   };
 }
+
+/** Node 20 takes four times as long to measure and encode Turkish text that it is given as a string. */
+export const sendAsBytes: onSendHookHandler = (_request, _reply, json, done) =>
+  done(null, typeof json === 'string' ? transcode(Buffer.from(json, 'utf16le'), 'utf16le', 'utf8') : json);

@@ -9,7 +9,7 @@ import {
   type Writer,
 } from '@ruya/core';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/database';
 import { owner } from '../auth/tables';
 import { awaitedColumns } from '../waiting/columns';
@@ -27,17 +27,17 @@ export const dreams = pgTable(
     text: text().notNull(),
     dreamDate: date().notNull(),
     signAtTime: text({ enum: SIGNS }).notNull(),
-    found: jsonb().$type<FoundSymbol[]>().notNull().default([]),
+    found: json().$type<FoundSymbol[]>().notNull().default([]),
     writer: text().$type<Writer>(),
     summary: text(),
-    symbols: jsonb().$type<SymbolMeaning[]>().notNull().default([]),
+    symbols: json().$type<SymbolMeaning[]>().notNull().default([]),
     psychMessage: text(),
     guidance: text(),
     affirmation: text(),
     favorite: boolean().notNull().default(false),
     outdated: boolean().notNull().default(false),
     /** The last whole reading, while the dream is blocked or until a new one is written. */
-    keptReading: jsonb().$type<KeptReading>(),
+    keptReading: json().$type<KeptReading>(),
     /** Of the text as first sent, once she has corrected it, so that a late resend is still known. */
     sentDigest: text(),
     /** A migration that clears this has the traits made again, when she next needs them. */

@@ -1,5 +1,5 @@
 import { MOODS, SIGNS, type CrystalLook, type Writer } from '@ruya/core';
-import { date, index, integer, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { date, index, integer, json, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { awaitedColumns } from '../waiting/columns';
 
 export interface MoodTexts {
@@ -15,17 +15,17 @@ export const moods = pgTable(
     moodDate: date().notNull(),
     signAtTime: text({ enum: SIGNS }).notNull(),
     /** In the order in which she wrote them. A later one never replaces an earlier one. */
-    notes: jsonb().$type<string[]>().notNull(),
+    notes: json().$type<string[]>().notNull(),
     /** Which of this mood's readings it is. Her next entry takes the one after it. */
     turn: integer(),
     /** The lexicon's texts, kept so that a retry needs nothing of content that may have changed. */
-    composed: jsonb().$type<MoodTexts>(),
+    composed: json().$type<MoodTexts>(),
     interpretation: text(),
     affirmation: text(),
     writer: text().$type<Writer>(),
     crystal: text(),
     crystalMeaning: text(),
-    crystalLook: jsonb().$type<CrystalLook>(),
+    crystalLook: json().$type<CrystalLook>(),
   },
   (table) => [
     index().on(table.userId, table.moodDate, table.createdAt, table.id),

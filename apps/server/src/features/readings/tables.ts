@@ -1,6 +1,6 @@
 import { SIGNS, SPREADS, type DrawnCard, type Writer } from '@ruya/core';
 import { sql } from 'drizzle-orm';
-import { date, index, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { date, index, json, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { awaitedColumns } from '../waiting/columns';
 
 export const readings = pgTable(
@@ -10,7 +10,7 @@ export const readings = pgTable(
     spread: text({ enum: SPREADS }).notNull(),
     readingDate: date().notNull(),
     signAtTime: text({ enum: SIGNS }).notNull(),
-    cards: jsonb().$type<DrawnCard[]>().notNull(),
+    cards: json().$type<DrawnCard[]>().notNull(),
     question: text().notNull(),
     /** The lexicon's text, kept so that a retry needs nothing of a deck that may have changed. */
     composed: text().notNull(),
