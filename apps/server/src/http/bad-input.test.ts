@@ -47,6 +47,8 @@ it.each([
   ['NUL in a search', 'POST /dreams/search', { query: 'a\0b' }, 400, 'Arama: Geçersiz'],
   ['a future birth date', 'PUT /me', { ...PROFILE, birthDate: '2999-01-01' }, 400, 'Doğum tarihi: Gelecekte'],
   ['a blank name', 'PUT /me', { ...PROFILE, displayName: '  ' }, 400, 'Ad: Boş bırakılamaz'],
+  ['an invisible name', 'PUT /me', { ...PROFILE, displayName: '\u200b \u3164' }, 400, 'Ad: Boş bırakılamaz'],
+  ['a search in the address', 'GET /dreams?query=deniz', undefined, 400, 'POST /api/dreams/search'],
   ['a word for a boolean', 'PUT /me', { ...PROFILE, notifyDaily: 'evet' }, 400, 'Bildirim tercihi: Geçersiz'],
   [
     'a header in an address',

@@ -21,7 +21,10 @@ export const archiveFilterSchema = z.object({
   mood: moodSchema.optional(),
 });
 
-export const dreamListQuerySchema = pageQuerySchema.extend({ month: monthSchema.optional() });
+export const dreamListQuerySchema = pageQuerySchema.extend({
+  month: monthSchema.optional(),
+  query: z.never('Adreste gönderilemez; POST /api/dreams/search kullan').optional(),
+});
 export const dreamSearchSchema = pageQuerySchema.extend(archiveFilterSchema.shape);
 export const dreamPageSchema = z.object({ items: z.array(dreamSchema), nextCursor: z.string().nullable() });
 

@@ -7,10 +7,10 @@ import { SIGNS } from '../zodiac';
 const NOT_TEXT = /[\u0000-\u0008\u000e-\u001f\ud800-\udfff]/u;
 
 /** Text that she writes, cleaned, and counted alike on the phone and the server. */
-export function writtenText(min: number, max: number): z.ZodString {
+export function writtenText(min: number, max: number, tidy = (text: string): string => text): z.ZodString {
   return z
     .string('Metin olmalı')
-    .overwrite(cleanText)
+    .overwrite((text) => cleanText(tidy(text)))
     .refine((text) => !NOT_TEXT.test(text), 'Geçersiz bir karakter içeriyor')
     .refine((text) => textLength(text) >= min, min === 1 ? 'Boş bırakılamaz' : `En az ${min} karakter`)
     .refine((text) => textLength(text) <= max, `En fazla ${max} karakter`);

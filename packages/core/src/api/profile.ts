@@ -5,8 +5,16 @@ import { CONSENT } from './privacy';
 export const GENDERS = ['female', 'male', 'unspecified'] as const;
 export type Gender = (typeof GENDERS)[number];
 
+/** Spaces, fillers and zero-width characters. */
+const INVISIBLE = /^[\s\u00ad\u115f\u1160\u200b-\u200f\u2060-\u2064\u2800\u3164\uffa0]+$/;
+/** These would turn the text around her name backwards. */
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+const onOneLine = (name: string): string =>
+  name.replace(DIRECTION_CONTROLS, '').replace(/\s+/g, ' ').replace(INVISIBLE, '');
+
 export const profileInputSchema = z.object({
-  displayName: writtenText(1, 30),
+  displayName: writtenText(1, 30, onOneLine),
   birthDate: plainDateSchema,
   gender: z.enum(GENDERS, 'Bir seçenek işaretle'),
   notifyDaily: z.boolean(),
@@ -27,6 +35,8 @@ export const profileSchema = z.object({
   consentedAt: instantSchema.nullish(),
   consentVersion: z.int().nullish(),
   id: z.string(),
+  /** As stored: a name that an earlier release accepted may not pass today's rule. */
+  displayName: z.string(),
   signOverride: signSchema.nullable(),
   sign: signSchema,
   createdAt: instantSchema,

@@ -27,6 +27,11 @@ describe('a profile', () => {
     expect((await user.get(`/dreams/${id}`)).body.signAtTime).toBe('aries');
   });
 
+  it('keeps her name on one line, and in its direction', async () => {
+    const user = await guest.signUp({ displayName: '\u202eAyşe\r\n  Nur 🌙' });
+    expect((await user.get('/me')).body.displayName).toBe('Ayşe Nur 🌙');
+  });
+
   it('accepts no dream without her consent', async () => {
     const user = await guest.signUp({ dataConsent: false });
     expect((await user.sendDream()).body.code).toBe('consent_required');
@@ -90,6 +95,13 @@ describe('a dream', () => {
     const dream = await user.dream(fields);
     expect(dream).toMatchObject({ ...fields, status: 'blocked', summary: null, symbols: [] });
     expect((await user.post(`/dreams/${dream.id}/retry`)).status).toBe(409);
+  });
+
+  it('with crisis wording is stored 30 times a day at most, and uses no interpretation', async () => {
+    const user = await guest.signUp();
+    const sent = await times(32, () => user.sendDream({ title: 'Kendimi öldürmek istiyorum' }));
+    expect(statuses(sent)).toEqual([...Array(30).fill(201), 429, 429]);
+    expect(statuses(await times(10, () => user.sendDream()))).toEqual(Array(10).fill(201));
   });
 
   it('whose crisis wording an earlier release let through is blocked on Retry', async () => {

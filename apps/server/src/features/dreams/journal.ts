@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
 import { invalidInput } from '../../http/api-error';
+import { reserve, type DailyLimit } from '../limits/ledger';
 import type { Erase } from '../pictures/erasure';
 import { lockUser, profileOf, requireConsent } from '../profile/profiles';
 import type { Lane, WaitingRoom } from '../waiting/waiting-room';
@@ -24,6 +25,9 @@ interface Deps {
   erase: Erase;
 }
 
+/** A blocked dream uses no interpretation, so this is what bounds how many are stored. */
+const BLOCKED_LIMIT: DailyLimit = { kind: 'blocked_dream', perDay: 30 };
+
 /** Adds dreams to her journal, corrects them and removes them. */
 export class Journal {
   constructor(private readonly deps: Deps) {}
@@ -40,6 +44,7 @@ export class Journal {
       const { profile, isSpent } = await writerOf(tx, userId, sent.id);
       if (isSpent) return { dream: await sentBefore(tx, userId, sent), isNew: false };
       requireConsent(profile);
+      if (blocked) await reserve(tx, userId, turkeyDay(clock()), BLOCKED_LIMIT);
       const row: DreamRow = {
         ...BLANK_DREAM,
         ...sent,
