@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays, formatDate, mondayOf, monthBounds, turkeyDay, turkeyInstant, weekdayOf } from './calendar';
+import { inTurn } from './in-turn';
 import { capitalize, cleanText, fold, lowerCase, textLength, upperCase } from './text';
 import { signOf, SIGNS } from './zodiac';
 
@@ -74,4 +75,9 @@ describe('Turkish text', () => {
       }),
     );
   });
+});
+
+it('takes a pool’s items in turn, and refuses an empty pool', () => {
+  expect([-1, 0, 1, 2, 3].map((turn) => inTurn(['a', 'b', 'c'], turn))).toEqual(['c', 'a', 'b', 'c', 'a']);
+  expect(() => inTurn([], 0)).toThrow(RangeError);
 });

@@ -1,5 +1,6 @@
 export * from './api/archive';
 export * from './api/auth';
+export * from './api/awaited';
 export * from './api/compatibility';
 export * from './api/dreams';
 export * from './api/export';
@@ -19,6 +20,7 @@ export * from './calendar';
 export * from './crisis';
 export * from './disclaimer';
 export * from './feelings';
+export * from './in-turn';
 export * from './moon';
 export * from './random';
 export * from './text';

@@ -16,8 +16,12 @@ export const SIGNS = [
 ] as const;
 
 export type Sign = (typeof SIGNS)[number];
-export type Element = 'fire' | 'earth' | 'air' | 'water';
-export type Modality = 'cardinal' | 'fixed' | 'mutable';
+
+export const ELEMENTS = ['fire', 'earth', 'air', 'water'] as const;
+export type Element = (typeof ELEMENTS)[number];
+
+export const MODALITIES = ['cardinal', 'fixed', 'mutable'] as const;
+export type Modality = (typeof MODALITIES)[number];
 
 interface SignFacts {
   name: string;

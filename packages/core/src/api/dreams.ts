@@ -1,13 +1,6 @@
 import * as z from 'zod';
-import {
-  idSchema,
-  instantSchema,
-  placeInLineSchema,
-  plainDateSchema,
-  signSchema,
-  writerSchema,
-  writtenText,
-} from './fields';
+import { awaitedSchema } from './awaited';
+import { idSchema, instantSchema, plainDateSchema, signSchema, writerSchema, writtenText } from './fields';
 import { imageLinksSchema } from './images';
 
 export const DREAM_TEXT = { min: 20, max: 3000 } as const;
@@ -49,7 +42,7 @@ export const dreamSchema = z.object({
   title: z.string().nullable(),
   text: z.string(),
   dreamDate: z.string(),
-  status: z.enum(['pending', 'ready', 'failed', 'blocked']),
+  ...awaitedSchema.shape,
   summary: z.string().nullable(),
   symbols: z.array(symbolMeaningSchema),
   psychMessage: z.string().nullable(),
@@ -67,8 +60,6 @@ export const dreamSchema = z.object({
   matches: z.array(spanSchema).optional(),
   /** Only in lists: its newest picture. */
   cover: imageLinksSchema.optional(),
-  /** Only while it waits for the language model, and not in lists. */
-  line: placeInLineSchema.optional(),
 });
 
 export const pageQuerySchema = z.object({

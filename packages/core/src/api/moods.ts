@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { awaitedSchema } from './awaited';
 import { pageQuerySchema } from './dreams';
 import { instantSchema, monthSchema, signSchema, writerSchema, writtenText } from './fields';
 
@@ -50,7 +51,7 @@ export const moodEntrySchema = z.object({
   crystalMeaning: z.string().nullable(),
   crystalLook: crystalLookSchema.nullable(),
   moodDate: z.string(),
-  status: z.enum(['pending', 'ready', 'failed', 'blocked']),
+  ...awaitedSchema.shape,
   writer: writerSchema.nullable(),
   signAtTime: signSchema,
   createdAt: instantSchema,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { awaitedSchema } from './awaited';
 import { pageQuerySchema } from './dreams';
 import { instantSchema, signSchema, writerSchema } from './fields';
 
@@ -36,7 +37,7 @@ export const readingSchema = z.object({
   /** Something to reflect on. */
   question: z.string(),
   readingDate: z.string(),
-  status: z.enum(['pending', 'ready', 'failed', 'blocked']),
+  ...awaitedSchema.shape,
   writer: writerSchema.nullable(),
   signAtTime: signSchema,
   createdAt: instantSchema,

@@ -1,8 +1,8 @@
 import { failOn, gather, type ContentFolder } from '@ruya/content';
-import { SIGNS, type Sign } from '@ruya/core';
+import { ELEMENTS, MODALITIES, SIGNS, type Sign } from '@ruya/core';
 import { proseSchema, sentencesOf } from '@ruya/interpreter';
 import * as z from 'zod';
-import { ASPECTS, ELEMENTS, MODALITIES, pairKeys, RULERS } from './pairing';
+import { ASPECTS, pairKeys, RULERS } from './pairing';
 
 const WORDS = { min: 50, max: 80 };
 /** What fits on a Story picture in two lines. */

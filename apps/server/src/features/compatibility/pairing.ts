@@ -1,8 +1,6 @@
 // What two signs are to each other. Nothing here depends on which of them comes first.
 import { SIGNS, type CompatibilityFactor, type Sign } from '@ruya/core';
 
-export const ELEMENTS = ['fire', 'earth', 'air', 'water'] as const;
-export const MODALITIES = ['cardinal', 'fixed', 'mutable'] as const;
 export const RULERS = ['sun', 'moon', 'mercury', 'venus', 'mars', 'jupiter', 'saturn'] as const;
 
 /** The classical rulers. */

@@ -1,7 +1,7 @@
 import type { ContentFolder } from '@ruya/content';
-import { SIGNS, ZODIAC, type Compatibility, type Sign } from '@ruya/core';
+import { ELEMENTS, MODALITIES, SIGNS, ZODIAC, type Compatibility, type Sign } from '@ruya/core';
 import { loadCompatibilityContent, type LoveTexts, type Notes } from './content';
-import { aspectOf, ELEMENTS, MODALITIES, pairKey, RULER_OF, RULERS, scoreOf } from './pairing';
+import { aspectOf, pairKey, RULER_OF, RULERS, scoreOf } from './pairing';
 
 export type CompatibilityRows = Record<Sign, Record<Sign, Compatibility>>;
 

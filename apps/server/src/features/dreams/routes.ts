@@ -34,10 +34,7 @@ interface Deps {
 
 export function dreamRoutes(deps: Deps): Routes {
   const { db, models, journal, awaited } = deps;
-  const withPlace = async (row: DreamRow): Promise<Dream> => ({
-    ...toDream(row),
-    line: await awaited.placeOf(row),
-  });
+  const withPlace = (row: DreamRow): Promise<Dream> => awaited.withPlace(row, toDream);
 
   return (api) => {
     api.post(

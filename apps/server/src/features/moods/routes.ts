@@ -8,22 +8,26 @@ import {
   newMoodSchema,
   retrySchema,
   waitQuerySchema,
+  type MoodEntry,
 } from '@ruya/core';
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import { profileOf, requireConsent } from '../profile/profiles';
 import { textLane } from '../waiting/writers';
 import { deleteMood, logMood, type DiaryDeps } from './diary';
 import { moodCalendar, moodHistory, toMoodEntry } from './history';
+import type { MoodRow } from './tables';
 
 export function moodRoutes(deps: DiaryDeps): Routes {
   const { db, models, awaited } = deps;
+  const withPlace = (row: MoodRow): Promise<MoodEntry> => awaited.withPlace(row, toMoodEntry);
+
   return (api) => {
     api.post(
       '/moods',
       { schema: { body: newMoodSchema, response: { 200: moodEntrySchema, 201: moodEntrySchema } } },
       async ({ caller, body }, reply) => {
         const { entry, isNew } = await logMood(deps, caller.userId, body);
-        return reply.status(isNew ? 201 : 200).send(toMoodEntry(entry));
+        return reply.status(isNew ? 201 : 200).send(await withPlace(entry));
       },
     );
 
@@ -44,8 +48,7 @@ export function moodRoutes(deps: DiaryDeps): Routes {
       {
         schema: { params: idParamsSchema, querystring: waitQuerySchema, response: { 200: moodEntrySchema } },
       },
-      async ({ caller, params, query }) =>
-        toMoodEntry(await awaited.get(caller.userId, params.id, query.wait)),
+      async ({ caller, params, query }) => withPlace(await awaited.get(caller.userId, params.id, query.wait)),
     );
 
     api.post(
@@ -55,7 +58,7 @@ export function moodRoutes(deps: DiaryDeps): Routes {
         const lane = textLane(models, body?.writer);
         const { notes } = await awaited.read(db, userId, params.id);
         if (lane === 'model' && notes.length > 0) requireConsent(await profileOf(db, userId));
-        return toMoodEntry(await awaited.retry(userId, params.id, lane, !!body?.writer));
+        return withPlace(await awaited.retry(userId, params.id, lane, !!body?.writer));
       },
     );
 

@@ -1,4 +1,4 @@
-import { turkeyDay, type PlaceInLine } from '@ruya/core';
+import { turkeyDay, type AwaitedState, type PlaceInLine } from '@ruya/core';
 import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -41,12 +41,15 @@ export class Awaited<Table extends AwaitedTable> {
   get(userId: string, id: string, wait = false): Promise<Row<Table>> {
     const read = (): Promise<Row<Table>> => this.read(this.room.deps.db, userId, id);
     if (!wait) return read();
-    return this.room.afterChange(id, read, async (row) => (await this.placeOf(row)) && WAIT_IN_LINE_MS);
+    return this.room.afterChange(id, read, async (row) => (await this.#placeOf(row)) && WAIT_IN_LINE_MS);
   }
 
-  /** Where a pending record stands, if it waits for the language model. */
-  async placeOf({ id, status }: Row<Table>): Promise<PlaceInLine | undefined> {
-    return status === 'pending' ? this.room.line.placeOf(this.room.deps.db, id) : undefined;
+  /** The reply for a record, with its place if it waits for the language model. */
+  async withPlace<Reply>(
+    row: Row<Table>,
+    toReply: (row: Row<Table>) => Reply,
+  ): Promise<Reply & Pick<AwaitedState, 'line'>> {
+    return { ...toReply(row), line: await this.#placeOf(row) };
   }
 
   /** As `read`, and no job writes to it until `tx` ends. */
@@ -109,6 +112,10 @@ export class Awaited<Table extends AwaitedTable> {
         ? this.begin(tx, row, lane)
         : row;
     });
+  }
+
+  async #placeOf({ id, status }: Row<Table>): Promise<PlaceInLine | undefined> {
+    return status === 'pending' ? this.room.line.placeOf(this.room.deps.db, id) : undefined;
   }
 
   async #update(tx: Db, { id }: Row<Table>, fields: object): Promise<Row<Table>> {

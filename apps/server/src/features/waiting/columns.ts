@@ -1,3 +1,4 @@
+import { AWAITED_STATUSES } from '@ruya/core';
 import { date, integer, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/database';
 import { owner } from '../auth/tables';
@@ -7,7 +8,7 @@ import { owner } from '../auth/tables';
 export const awaitedColumns = <ErrorCode extends string>() => ({
   id: uuid().primaryKey(),
   userId: owner(),
-  status: text({ enum: ['pending', 'ready', 'failed', 'blocked'] }).notNull(),
+  status: text({ enum: AWAITED_STATUSES }).notNull(),
   errorCode: text().$type<ErrorCode>(),
   /** Rises with each attempt. A job writes only at the revision that it was sent for. */
   revision: integer().notNull().default(0),

@@ -60,6 +60,29 @@ it('stops the model, and lets the next one in, when she turns to the lexicon', a
   expect(model.requests).toHaveLength(asked + 2);
 });
 
+it.each([
+  ['/readings', { spread: 'three' }],
+  ['/moods', { mood: 'tired' }],
+])('tells her place in line at %s too, until she turns to the lexicon', async (route, sent) => {
+  const user = await test.guest.signUp();
+  const asked = model.requests.length;
+  const release = hold('summary');
+  const dream = (await user.sendDream()).body;
+  await until(() => expect(model.requests).toHaveLength(asked + 1));
+
+  const { body } = await user.post(route, sent);
+  const path = `${route}/${body.id}`;
+  const waiting = { status: 'pending', line: { ahead: 1, seconds: expect.any(Number) } };
+  expect(body).toMatchObject(waiting);
+  expect((await user.get(path)).body).toMatchObject(waiting);
+  expect((await user.post(`${path}/retry`, {})).body).toMatchObject(waiting);
+
+  expect((await user.post(`${path}/retry`, { writer: 'lexicon' })).body.line).toBeUndefined();
+  expect(await user.settled(path)).toMatchObject({ status: 'ready', writer: 'lexicon' });
+  release();
+  await user.settled(`/dreams/${dream.id}`);
+});
+
 it('takes 100 dreams during background work, tells each its place, and writes them in order', async () => {
   const users = await Promise.all(Array.from({ length: 10 }, () => test.guest.signUp()));
   const asked = model.requests.length;

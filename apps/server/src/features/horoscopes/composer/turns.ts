@@ -10,12 +10,6 @@ const NEW_MOON = 10962.6;
 /** The Moon stays in a sign for three days at most. */
 const LONGEST_STAY = 3;
 
-export function inTurn<T>(pool: readonly T[], turn: number): T {
-  const item = pool.at(turn % pool.length);
-  if (item === undefined) throw new RangeError('An empty pool');
-  return item;
-}
-
 /** Counts the Moon's stays in `sign`. */
 export function stayNumber(date: PlainDate, sign: Sign): number {
   return Math.round((dayNumber(date) - MOON_IN_ARIES) / SIDEREAL_MONTH - SIGNS.indexOf(sign) / 12);

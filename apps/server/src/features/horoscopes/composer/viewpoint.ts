@@ -1,7 +1,6 @@
-import { houseOf, PLANET_NAMES, SIGNS, ZODIAC, type Planet, type Sign } from '@ruya/core';
+import { houseOf, inTurn, PLANET_NAMES, SIGNS, ZODIAC, type Planet, type Sign } from '@ruya/core';
 import { fill } from '@ruya/interpreter';
 import type { Almanac, House } from './almanac';
-import { inTurn } from './turns';
 
 /** The almanac, as read for one sign. */
 export class Viewpoint {

@@ -1,10 +1,10 @@
-import { houseOf, PLANETS, type HoroscopeParts } from '@ruya/core';
+import { houseOf, inTurn, PLANETS, type HoroscopeParts } from '@ruya/core';
 import type { SkyEvent } from '../sky/events';
 import type { PeriodSky } from '../sky/period-sky';
 import type { Position } from '../sky/positions';
 import type { Draft, Passage, Topic } from './draft';
 import { eventName, eventSentence } from './event-words';
-import { inTurn, weekTurn } from './turns';
+import { weekTurn } from './turns';
 import type { Viewpoint } from './viewpoint';
 
 const TURNING_DAYS = 3;
