@@ -12,7 +12,7 @@ namaz: { en: a distant mosque, element: mosque, emblem: prayer-beads, color: tea
 secde: { pose: sitting, emblem: prayer-beads, color: teal, devout: true }
 mevlit: { emblem: prayer-beads, color: teal, devout: true }
 dua: { en: prayer beads, emblem: prayer-beads, color: teal }
-kabe: { en: the Kaaba, near: desert, element: kaaba, emblem: 'mdi:star-crescent', color: yellow, devout: true }
+kabe: { en: the Kaaba, near: desert, pose: walking, element: kaaba, emblem: 'mdi:star-crescent', color: yellow, devout: true }
 abdest: { en: a fountain, element: fountain }
 ezan: { en: minarets, element: mosque, emblem: 'mdi:mosque' }
 hac: { en: a pilgrim's road, near: desert, pose: walking, emblem: 'mdi:star-crescent', color: yellow, devout: true }

@@ -15,6 +15,8 @@ import type { Scene, SceneFigure, Tone, Viewpoint } from './scene';
 export interface DreamBrief {
   /** Lexicon ids, the most central first. */
   symbols: readonly string[];
+  /** Those of them that are acts of others. They give the figure no pose. */
+  watched?: readonly string[];
   tone: Tone;
   sign: Sign;
   gender: Gender;
@@ -47,7 +49,10 @@ function arrange(
 
 export function planScene(content: PictureContent, brief: DreamBrief): Scene {
   const { sign, tone, variant } = brief;
-  const pictures = brief.symbols.flatMap((id) => content.symbols.get(id) ?? []);
+  const pictures = brief.symbols.flatMap((id) => {
+    const picture = content.symbols.get(id);
+    return !picture || (picture.pose && brief.watched?.includes(id)) ? [] : picture;
+  });
   const mood = moodOf(pictures, brief, seededRandom(brief.seed));
   const { setting, pose, time, weather } = mood;
   const seed = `${hashOf(brief.seed)}/${variant}`;
