@@ -1,9 +1,10 @@
-import { type Profile, profileSchema } from '@ruya/core';
+import type { Profile } from '@ruya/core';
 import { useQuery } from '@tanstack/react-query';
 import * as z from 'zod';
-import { api, noReply, setProfile, useProfile } from '@/api';
+import { api, noReply, useProfile } from '@/api';
 import { type Kept, keptFor } from '@/device/kept';
 import { push } from '@/device/push';
+import { changeProfile } from '@/features/profile/queries';
 
 export type PushState = 'off' | 'registered' | 'refused' | 'unavailable' | 'unregistered';
 
@@ -18,9 +19,7 @@ async function synchronise(profile: Profile): Promise<PushState> {
   const permitted = await push.askPermission();
   refusal.write(!permitted);
   if (!permitted) {
-    // Read afresh: the device's copy may be older than what she saved elsewhere.
-    const latest = await api.get('/me', profileSchema);
-    setProfile(await api.put('/me', profileSchema, { ...latest, notifyDaily: false }));
+    await changeProfile({ notifyDaily: false });
     return 'refused';
   }
   await api.put('/me/push-token', noReply, { token: await push.token() });

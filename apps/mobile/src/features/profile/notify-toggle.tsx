@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/api';
 import { FailureNotice, Toggle } from '@/ui';
-import { useSaveProfile } from './queries';
+import { changeProfile } from './queries';
 
 export const NOTIFY_WORDS = {
   label: 'Sabah bildirimi',
@@ -10,15 +11,15 @@ export const NOTIFY_WORDS = {
 
 export function NotifyToggle(): ReactNode {
   const profile = useProfile();
-  const save = useSaveProfile();
+  const save = useMutation({ mutationFn: (notifyDaily: boolean) => changeProfile({ notifyDaily }) });
   return (
     <>
       <Toggle
         {...NOTIFY_WORDS}
         icon="bell"
-        value={save.isPending ? save.variables.notifyDaily : profile.notifyDaily}
+        value={save.isPending ? save.variables : profile.notifyDaily}
         disabled={save.isPending}
-        onChange={(notifyDaily) => save.mutate({ ...profile, notifyDaily })}
+        onChange={(notifyDaily) => save.mutate(notifyDaily)}
       />
       <FailureNotice error={save.error} />
     </>

@@ -3,11 +3,13 @@ import {
   type Gender,
   plainDateSchema,
   type Profile,
+  type ProfileInput,
   profileInputSchema,
   signSchema,
   turkeyDay,
 } from '@ruya/core';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { PrivacyLink } from '@/features/privacy/notice';
@@ -26,7 +28,7 @@ import {
 } from '@/ui';
 import { BirthDateField } from './birth-date-field';
 import { NOTIFY_WORDS } from './notify-toggle';
-import { useSaveProfile } from './queries';
+import { changeProfile, createProfile } from './queries';
 import { SignCard } from './sign-card';
 
 const GENDER_OPTIONS: { value: Gender; label: string }[] = [
@@ -58,13 +60,21 @@ const BLANK: z.input<typeof formSchema> = {
 
 /** Sets a profile up, or edits `profile`. */
 export function ProfileForm({ profile, onSaved }: { profile?: Profile; onSaved?: () => void }): ReactNode {
-  const save = useSaveProfile();
+  const save = useMutation({
+    mutationFn: (input: ProfileInput): Promise<Profile> =>
+      profile ? changeProfile(editedOf(input)) : createProfile(input),
+  });
   const form = useForm({
     defaultValues: (profile ?? BLANK) as typeof BLANK,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
-    onSubmit: ({ value }) => save.mutate(formSchema.parse(value), { onSuccess: onSaved }),
+    onSubmit: ({ value }): void => save.mutate(formSchema.parse(value), { onSuccess: onSaved }),
   });
+  // A field that she left alone may have changed on another device.
+  const editedOf = (input: ProfileInput): Partial<ProfileInput> =>
+    Object.fromEntries(
+      Object.entries(input).filter(([name]) => form.getFieldMeta(name as keyof ProfileInput)?.isDirty),
+    );
 
   return (
     <Column gap="xl">

@@ -1,7 +1,7 @@
-import { CONSENT, type Profile, type ProfileInput, profileSchema } from '@ruya/core';
+import { CONSENT, type Profile, type ProfileChange, type ProfileInput, profileSchema } from '@ruya/core';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useAtomValue, useSetAtom } from 'jotai';
-import { api, failureOf, profileAtom, setProfile, useProfile } from '@/api';
+import { useSetAtom } from 'jotai';
+import { api, failureOf, profileAtom, setProfile } from '@/api';
 
 /** Keeps `profileAtom` in step with the server. */
 export function useProfileSync(): UseQueryResult<null> {
@@ -20,24 +20,26 @@ export function useProfileSync(): UseQueryResult<null> {
   });
 }
 
+async function putProfile(whole: ProfileChange): Promise<Profile> {
+  const saved = await api.put('/me', profileSchema, whole);
+  setProfile(saved);
+  return saved;
+}
+
+export const createProfile = (input: ProfileInput): Promise<Profile> =>
+  putProfile({ ...input, consentVersion: CONSENT.version });
+
 /**
- * Send the whole profile: `save.mutate({ ...profile, notifyDaily })`. Her consent goes only with the first one:
- * this device's copy may be older than a withdrawal on another.
+ * The server takes a whole profile, and this device's copy may be older than what she saved on another. So the rest
+ * is read afresh, and her consent is sent only when it is what she changes.
  */
-export function useSaveProfile(): UseMutationResult<Profile, Error, ProfileInput> {
-  const isFirst = useAtomValue(profileAtom) === 'missing';
-  const consent = isFirst ? { consentVersion: CONSENT.version } : { dataConsent: undefined };
-  return useMutation({
-    mutationFn: (input) => api.put('/me', profileSchema, { ...input, ...consent }),
-    onSuccess: setProfile,
-  });
+export async function changeProfile(changes: Partial<ProfileChange>): Promise<Profile> {
+  const latest = await api.get('/me', profileSchema);
+  return putProfile({ ...latest, dataConsent: undefined, consentVersion: undefined, ...changes });
 }
 
 export function useSaveConsent(): UseMutationResult<Profile, Error, boolean> {
-  const profile = useProfile();
   return useMutation({
-    mutationFn: (dataConsent) =>
-      api.put('/me', profileSchema, { ...profile, dataConsent, consentVersion: CONSENT.version }),
-    onSuccess: setProfile,
+    mutationFn: (dataConsent) => changeProfile({ dataConsent, consentVersion: CONSENT.version }),
   });
 }
