@@ -139,3 +139,9 @@ export interface DeviceFiles {
   /** Fetches a zip from the server, and hands it to her. Rejects with a `DownloadFailure` where it did not come. */
   deliverZip(url: string, name: string, headers: Record<string, string>): Promise<'offered' | 'downloaded'>;
 }
+
+/** The phone app, as a phone's browser reaches it. A page can't tell whether it is installed. */
+export interface PhoneApp {
+  /** `path` is a route with no leading slash, and its query. */
+  open(path: string): void;
+}

@@ -13,11 +13,17 @@ interface RedeemFormProps {
   /** A link's token; or her address, with the password if she has just typed it. */
   known: Redemption;
   newPassword?: boolean;
+  label?: string;
   onSignedIn?: () => void;
 }
 
 /** Asks for what `known` lacks: the mail's code, and a password where the server wants one. */
-export function RedeemForm({ known, newPassword = false, onSignedIn }: RedeemFormProps): ReactNode {
+export function RedeemForm({
+  known,
+  newPassword = false,
+  label = 'Defterimi aç',
+  onSignedIn,
+}: RedeemFormProps): ReactNode {
   const [passwordRequest, setPasswordRequest] = useState<string | null>(null);
   const asksCode = !known.token;
   const asksPassword = newPassword || passwordRequest !== null;
@@ -75,7 +81,7 @@ export function RedeemForm({ known, newPassword = false, onSignedIn }: RedeemFor
           )}
         </form.Field>
       )}
-      <Button label="Defterimi aç" busy={entry.isPending} onPress={submit} />
+      <Button label={label} busy={entry.isPending} onPress={submit} />
     </Column>
   );
 }
