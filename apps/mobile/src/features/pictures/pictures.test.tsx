@@ -2,7 +2,10 @@ import type { DreamImage } from '@ruya/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { router } from 'expo-router';
+import { getDefaultStore } from 'jotai';
 import { Linking, Platform } from 'react-native';
+import { adStateAtom } from '@/features/ads/ad-state';
+import { FRESH } from '@/features/ads/rule';
 import { DREAM, renderSignedIn, serve } from '@/testing/app';
 import { DreamPictures } from './dream-pictures';
 import { PictureScreen } from './picture-screen';
@@ -82,6 +85,18 @@ test('a style chosen again after a lost reply asks for the same picture', async 
   const [first, second] = post.mock.calls.map(([{ body }]) => body);
   expect(first).toEqual({ id: expect.any(String), style: 'watercolor' });
   expect(second).toEqual(first);
+});
+
+test('a dream’s picture brings no ad nearer', async () => {
+  serve({
+    [`GET ${IMAGES}`]: () => ({ items: [], left: { dream: 3, today: 5 } }),
+    [`POST ${IMAGES}`]: () => PENDING,
+  });
+  await renderSignedIn(<DreamPictures dream={DREAM} />);
+  await press('Görsel oluştur');
+  await press('Suluboya');
+  await waitFor(() => expect(router.push).toHaveBeenCalled());
+  expect(getDefaultStore().get(adStateAtom)).toEqual(FRESH);
 });
 
 test('at the day’s limit no style is offered', async () => {

@@ -1,7 +1,6 @@
 import { IMAGE_LIMITS, IMAGE_STYLES, type ImageStyle, STYLE_NAMES } from '@ruya/core';
 import { type ReactNode, useState } from 'react';
 import { newId } from '@/device/new-id';
-import { countAction } from '@/features/ads';
 import { EmptyState, FailureNotice, Icon, Sheet, Text, Turning } from '@/ui';
 import { useDreamImages, useNewImage } from './queries';
 import { openPicture, Preview, Tile, Tiles } from './tile';
@@ -18,7 +17,6 @@ export function StylePicker({ dreamId, onClose }: { dreamId: string; onClose: ()
       { id: ids.get(style), style },
       {
         onSuccess(image) {
-          countAction();
           onClose();
           openPicture(image);
         },
