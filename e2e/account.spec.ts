@@ -1,6 +1,8 @@
+import { devices } from '@playwright/test';
 import { expect, mailTest, newEmail, PASSWORD, test } from './support/fixtures';
 import {
   button,
+  expectAccessible,
   field,
   heading,
   openTab,
@@ -140,6 +142,7 @@ mailTest(
       await expect(button(page, 'Defterimi aç')).toBeVisible();
     };
     for (let visit = 0; visit < 3; visit++) await open();
+    await expect(button(page, 'Uygulamada aç')).toHaveCount(0);
     await button(page, 'Defterimi aç').click();
     await expect(heading(page, 'Seni tanıyalım')).toBeVisible();
 
@@ -148,3 +151,41 @@ mailTest(
     await expect(shown(page, /geçersiz, kullanılmış/)).toBeVisible();
   },
 );
+
+mailTest.describe('in a phone’s browser', () => {
+  mailTest.use({ userAgent: devices['Pixel 7'].userAgent });
+
+  mailTest('the link is handed to the app unused', async ({ page, context, server, standIn }) => {
+    const email = newEmail();
+    await server.api.post('/auth/link', { email });
+    const link = standIn.lastTo(email)!.link!;
+    const token = link.split('#token=')[1];
+    await page.goto(link);
+    await expect(button(page, 'Tarayıcıda aç')).toBeVisible();
+    await expectAccessible(page);
+
+    const browser = await context.newCDPSession(page);
+    await browser.send('Page.enable');
+    const opened: string[] = [];
+    browser.on('Page.frameRequestedNavigation', ({ url }) => opened.push(url));
+    await button(page, 'Uygulamada aç').click();
+    await expect.poll(() => opened).toEqual([`ruyadefteri://link?token=${token}`]);
+    expect((await server.api.post('/auth/redeem', { token })).status).toBe(200);
+  });
+});
+
+test('a deletion whose reply is lost still wipes the device', async ({ page, context, user }) => {
+  await writeDream(page, 'Yarım kalan bir rüya');
+  await page.goto('/delete-account');
+  await expect(shown(page, user.email)).toBeVisible();
+  await context.route('**/api/me', (route) =>
+    route.request().method() === 'DELETE' ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+  await button(page, 'Hesabı sil').click();
+  await field(page, 'Onaylamak için SİL yaz').fill('sil');
+  await button(page, 'Hesabı kalıcı olarak sil').click();
+  await expect(page.getByRole('alert').getByText(/Bağlantı yok/)).toBeVisible();
+  await button(page, 'Hesabı kalıcı olarak sil').click();
+  await expect(heading(page, 'Hesabın silindi')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});

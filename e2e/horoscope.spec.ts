@@ -1,4 +1,4 @@
-import { DAY_MS, formatDate, type Horoscope } from '@ruya/core';
+import { DAY_MS, DISCLAIMER, formatDate, type Horoscope } from '@ruya/core';
 import { expect, test } from './support/fixtures';
 import { button, expectAccessible, heading, openTab, shown } from './support/steps';
 
@@ -41,4 +41,13 @@ test('a browser says that the notification goes to phones, and keeps her wish', 
   await expect(shown(page, 'yalnızca telefon uygulamasına gelir')).toBeVisible();
   await page.getByRole('switch', { name: 'Sabah bildirimi' }).click();
   await expect.poll(async () => (await user.get('/me')).body.notifyDaily).toBe(true);
+});
+
+test('the teasers on Home and on "Burç ve Kart" have the disclaimer, once', async ({ page, user }) => {
+  const { parts } = (await user.get('/horoscopes/pisces/daily')).body as Horoscope;
+  await expect(shown(page, parts.title)).toBeVisible();
+  await expect(shown(page, DISCLAIMER)).toHaveCount(1);
+  await openTab(page, 'Burç ve Kart');
+  await expect(page.getByTestId('daily-horoscope')).toBeVisible();
+  await expect(shown(page, DISCLAIMER)).toHaveCount(1);
 });

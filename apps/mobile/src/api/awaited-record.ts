@@ -1,7 +1,16 @@
-import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type * as z from 'zod';
 import { KEEP_OFFLINE } from './cache';
 import { api } from './client';
+import { isGone } from './failure';
 
 const FIRST_POLL_MS = 30;
 /** A section that is finished between two requests waits for the next, so the pause stays short. */
@@ -30,6 +39,30 @@ export function awaitedRecord<T extends { status: string }>(
         : Math.min(FIRST_POLL_MS * 2 ** state.dataUpdateCount, SLOWEST_POLL_MS);
     },
   };
+}
+
+/** What a screen shows of a record's query. Once the record is deleted, the device's copy must not stand in for it. */
+export function unlessGone<T>({
+  data,
+  error,
+  refetch,
+}: UseQueryResult<T>): Pick<UseQueryResult<T>, 'data' | 'error' | 'refetch'> {
+  return { data: isGone(error) ? undefined : data, error, refetch };
+}
+
+export type Retry = UseMutationResult<unknown, Error, { writer?: 'lexicon' }>;
+
+/** Asks for the text of the record at `path` again, or for the lexicon's instead of the model's. */
+export function useRetry<T>(
+  path: string,
+  schema: z.ZodType<T>,
+  show: (client: QueryClient, record: T) => void,
+): Retry {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.post(`${path}/retry`, schema, body),
+    onSuccess: (retried: T) => show(client, retried),
+  });
 }
 
 /** A record that she left while it was pending takes its result from a list, and so has it offline too. */

@@ -1,9 +1,9 @@
 import { refreshedSchema } from '@ruya/core';
 import type * as z from 'zod';
 import { tokenVault } from '@/device/token-vault';
-import { ApiFailure, failureOf } from './failure';
+import { ApiFailure, failureOf, isGone } from './failure';
 import { noReply, type Request, send } from './send';
-import { currentSession, endSession, type Session } from './session';
+import { currentSession, endDeletedSession, endSession, keptDeletion, type Session } from './session';
 
 const renewals = new WeakMap<Session, Promise<string>>();
 
@@ -17,18 +17,21 @@ async function refresh(session: Session): Promise<string> {
     },
   );
   if (session !== currentSession()) throw new ApiFailure('signed-out');
+  const deletion = keptDeletion(session.userId);
   // A browser's cookie may by now be another account's, and her writing must never go there.
   if (tokens?.userId !== session.userId) {
-    endSession({ keepDrafts: true });
+    if (!tokens && deletion.read()) endDeletedSession();
+    else endSession({ keepDrafts: true });
     throw new ApiFailure('signed-out');
   }
+  deletion.remove();
   if (tokens.refreshToken) await tokenVault.write(tokens.refreshToken);
   session.accessToken = tokens.accessToken;
   return tokens.accessToken;
 }
 
 /** Requests that need a new token at the same time share one refresh. */
-function renew(session: Session): Promise<string> {
+export function renew(session: Session): Promise<string> {
   const renewal = renewals.get(session) ?? refresh(session).finally(() => renewals.delete(session));
   renewals.set(session, renewal);
   return renewal;
@@ -62,5 +65,9 @@ export const api = {
   post: withBody('POST'),
   put: withBody('PUT'),
   patch: withBody('PATCH'),
-  delete: (path: string): Promise<unknown> => sendAsHer({ method: 'DELETE', path, reply: noReply }),
+  /** Safe to repeat after a lost reply: what is already gone counts as deleted. */
+  delete: (path: string): Promise<unknown> =>
+    sendAsHer({ method: 'DELETE', path, reply: noReply }).catch((error: unknown) => {
+      if (!isGone(error)) throw error;
+    }),
 };

@@ -29,6 +29,9 @@ export class ApiFailure extends Error {
   }
 }
 
+/** Whether the server has no such record: she has deleted it, here or on another device. */
+export const isGone = (error: unknown): boolean => failureOf(error).status === 404;
+
 export function failureOf(error: unknown): ApiFailure {
   return error instanceof ApiFailure ? error : new ApiFailure('unavailable');
 }

@@ -1,6 +1,7 @@
 export * from './awaited-record';
 export * from './cache';
 export * from './client';
+export * from './delete-account';
 export * from './failure';
 export * from './online';
 export * from './paged-list';

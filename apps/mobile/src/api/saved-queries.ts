@@ -1,5 +1,5 @@
 import { dehydrate, type DehydratedState, type InfiniteData, type QueryClient } from '@tanstack/react-query';
-import { failureOf } from './failure';
+import { isGone } from './failure';
 
 /** Browsers give an origin about 2.5 million characters, and drafts must always find room. */
 const MAX_CHARACTERS = 2_000_000;
@@ -40,8 +40,7 @@ function toSave(query: SavedQuery): SavedQuery {
 export function queriesToSave(client: QueryClient): SavedQuery[] {
   const { queries } = dehydrate(client, {
     shouldDehydrateQuery: ({ meta, state }) =>
-      // A 404 means that she has deleted it on another device.
-      meta?.keepOffline === true && state.data !== undefined && failureOf(state.error).status !== 404,
+      meta?.keepOffline === true && state.data !== undefined && !isGone(state.error),
   });
   let room = MAX_CHARACTERS;
   return queries

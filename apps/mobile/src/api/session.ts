@@ -19,6 +19,9 @@ const USER_KEY = 'user';
 const keptUser = kept(USER_KEY, z.string());
 const keptProfile = (userId: string): Kept<Profile> => keptFor(userId, 'profile', profileSchema);
 
+/** Set while a request to delete her account is unanswered, until a refresh shows that the account is still there. */
+export const keptDeletion = (userId: string): Kept<boolean> => keptFor(userId, 'deletion-sent', z.boolean());
+
 /** It outlives sign-out: with it, strangers' guesses don't lock her out on this device. */
 export const keptDeviceKey = kept('device-key', z.string());
 
@@ -26,6 +29,8 @@ const store = getDefaultStore();
 export const sessionAtom = atom<Session | null>(null);
 /** `missing` before profile setup; `null` while the server has not said. */
 export const profileAtom = atom<Profile | 'missing' | null>(null);
+/** Counts the accounts that were deleted from here since the app started. */
+export const deletionsAtom = atom(0);
 
 export const currentSession = (): Session | null => store.get(sessionAtom);
 
@@ -56,8 +61,15 @@ export function endSession({ keepDrafts }: { keepDrafts: boolean }): void {
   enter(null);
   keptUser.remove();
   keptProfile(session.userId).remove();
+  keptDeletion(session.userId).remove();
   if (!keepDrafts) wipeAccount(session.userId);
   void tokenVault.clear();
+}
+
+/** Her account is gone, so no sign-in is left for her drafts to wait for. */
+export function endDeletedSession(): void {
+  endSession({ keepDrafts: false });
+  store.set(deletionsAtom, (count) => count + 1);
 }
 
 export function setProfile(profile: Profile): void {

@@ -1,19 +1,27 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/ui';
 import { CodeStep } from './code-step';
 import { CredentialsStep } from './credentials-step';
 import type { Attempt } from './requests';
 
-/** Signing in as part of another page, for someone who has an account. */
-export function SignInSteps(): ReactNode {
-  const [mail, setMail] = useState<Attempt | null>(null);
+interface SignInStepsProps {
+  /** The attempt whose mail she is waiting for. */
+  mail: Attempt | null;
+  onMail: (mail: Attempt | null) => void;
+  /** As part of another page, for someone who has an account. */
+  bare?: boolean;
+}
+
+/** Her address and password, and then the mail's code if one was sent. */
+export function SignInSteps({ mail, onMail, bare }: SignInStepsProps): ReactNode {
   return (
     <>
       {mail && <CodeStep mail={mail} />}
-      {mail && <Button variant="quiet" label="Adresi değiştir" onPress={() => setMail(null)} />}
+      {mail && bare && <Button variant="quiet" label="Adresi değiştir" onPress={() => onMail(null)} />}
+      {/* Hidden, not removed: coming back to mend the address, she finds what she typed. */}
       <View style={mail && { display: 'none' }}>
-        <CredentialsStep bare onMailSent={setMail} />
+        <CredentialsStep bare={bare} onMailSent={onMail} />
       </View>
     </>
   );

@@ -50,3 +50,14 @@ test('the tile shows a card on its own day only', async () => {
   expect(screen.getByText('Kartın seni bekliyor')).toBeTruthy();
   jest.useRealTimers();
 });
+
+test.each([
+  [30, false],
+  [31, true],
+])('with %i seconds to wait she sees her place; the lexicon is offered: %s', async (seconds, offered) => {
+  const waiting: Reading = { ...READING, status: 'pending', text: null, line: { ahead: 2, seconds } };
+  serve({ 'GET /readings/first?wait=true': () => waiting });
+  await renderSignedIn(<ReadingView known={waiting} />);
+  expect(screen.getByText(/^Önünde 2 yorum var/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Sözlüğe göre yorumla' }) !== null).toBe(offered);
+});

@@ -3,20 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AdBanner } from '@/features/ads';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  Label,
-  List,
-  Loaded,
-  LoadingState,
-  Row,
-  Screen,
-  space,
-  Text,
-} from '@/ui';
+import { Button, Card, Column, EmptyState, Label, PagedList, Row, Screen, space, Text } from '@/ui';
 import { CardFan } from './card-fan';
 import { useHistory } from './queries';
 
@@ -43,27 +30,16 @@ export function HistoryScreen(): ReactNode {
   const history = useHistory();
   return (
     <Screen back title="Açılımların" scroll={false}>
-      <List
-        data={history.data ?? []}
+      <PagedList
+        pages={history}
+        rows={history.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReadingRow reading={item} />}
-        onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
-        onEndReachedThreshold={1}
-        ListFooterComponent={
-          history.isFetchingNextPage ? (
-            <LoadingState />
-          ) : (
-            <AdBanner place="/cards/history" rows={history.data?.length} />
-          )
-        }
-        ListEmptyComponent={
-          <Loaded query={history}>
-            {() => (
-              <EmptyState icon="cards" title="Henüz açılım yok" message="Çektiğin her kart burada saklanır.">
-                <Button label="Günün kartını çek" onPress={() => router.push('/cards/daily')} />
-              </EmptyState>
-            )}
-          </Loaded>
+        footer={<AdBanner place="/cards/history" rows={history.data?.length} />}
+        empty={
+          <EmptyState icon="cards" title="Henüz açılım yok" message="Çektiğin her kart burada saklanır.">
+            <Button label="Günün kartını çek" onPress={() => router.push('/cards/daily')} />
+          </EmptyState>
         }
       />
     </Screen>

@@ -3,11 +3,14 @@ import * as z from 'zod';
 import { type Kept, keptFor, watchKeptFor } from '@/device/kept';
 import { newId } from '@/device/new-id';
 
+const detailsSchema = z.object({ title: z.string(), dreamDate: z.string() });
+
 export const draftSchema = z.object({
   id: z.string(),
   text: z.string(),
-  title: z.string(),
-  dreamDate: z.string(),
+  ...detailsSchema.shape,
+  /** As they were at her first "Yorumla", which the server may have stored without her learning of it. */
+  firstSent: detailsSchema.optional(),
 });
 
 /** The dream that she is writing. Its id is made once, so sending it twice makes one dream. */

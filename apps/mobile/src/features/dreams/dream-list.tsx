@@ -2,7 +2,7 @@ import { type Dream, formatMonth } from '@ruya/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Label, List, Loaded, LoadingState, space } from '@/ui';
+import { Label, PagedList, space } from '@/ui';
 import { DreamRow } from './dream-row';
 
 interface Entry {
@@ -11,7 +11,7 @@ interface Entry {
   symbol?: string;
 }
 
-function entriesOf(dreams: Dream[] = [], symbol?: string): Entry[] {
+function entriesOf(dreams: Dream[], symbol?: string): Entry[] {
   return dreams.map((dream, i) => ({
     dream,
     symbol,
@@ -39,17 +39,15 @@ interface DreamListProps {
 
 /** Dreams under their months, fetched as she scrolls. */
 export function DreamList({ archive, symbol, header, empty }: DreamListProps): ReactNode {
-  const entries = useMemo(() => entriesOf(archive.data, symbol), [archive.data, symbol]);
+  const entries = useMemo(() => archive.data && entriesOf(archive.data, symbol), [archive.data, symbol]);
   return (
-    <List
-      data={entries}
+    <PagedList
+      pages={archive}
+      rows={entries}
       keyExtractor={({ dream }) => dream.id}
       renderItem={renderEntry}
-      onEndReached={() => archive.hasNextPage && archive.fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={header}
-      ListFooterComponent={archive.isFetchingNextPage ? <LoadingState /> : null}
-      ListEmptyComponent={<Loaded query={archive}>{() => empty}</Loaded>}
+      header={header}
+      empty={empty}
     />
   );
 }

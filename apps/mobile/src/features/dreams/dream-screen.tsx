@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { match } from 'ts-pattern';
-import { failureOf } from '@/api';
+import { unlessGone } from '@/api';
 import { Echoes, SimilarDreams } from '@/features/memory/memory';
 import { DreamPictures } from '@/features/pictures/dream-pictures';
 import { ConfirmSheet, CrisisHelp, Disclaimer, goBack, IconButton, Loaded, Screen } from '@/ui';
@@ -22,6 +22,8 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
     .with('failed', () => Boolean(dream.summary))
     .with('pending', 'blocked', () => false)
     .exhaustive();
+  // Who wrote it, and a way to report it, come only with the whole reading.
+  const isBegun = dream.status === 'pending' && (Boolean(dream.summary) || dream.symbols.length > 0);
   return (
     <>
       {dream.status === 'blocked' && <CrisisHelp />}
@@ -35,6 +37,7 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
       {(dream.status === 'pending' || dream.summary) && <Interpretation dream={dream} />}
       {dream.status === 'pending' && dream.summary && <Interpreting dream={dream} />}
       {isRead && <Disclaimer writer={dream.writer} subject={{ kind: 'dream', id: dream.id }} />}
+      {isBegun && <Disclaimer />}
       <DreamPictures dream={dream} />
       <Echoes dream={dream} />
       {dream.status !== 'pending' && <SimilarDreams dream={dream} />}
@@ -45,11 +48,10 @@ function DreamPage({ dream }: { dream: Dream }): ReactNode {
 export function DreamScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const client = useQueryClient();
-  const { data, error, refetch } = useDream(id);
+  const query = unlessGone(useDream(id));
+  const dream = query.data;
   const [confirming, setConfirming] = useState(false);
   const deletion = useMutation({ mutationFn: () => deleteDream(client, id), onSuccess: goBack });
-  // Deleted on another device: the copy here must not stand in for it.
-  const dream = error && failureOf(error).status === 404 ? undefined : data;
 
   return (
     <Screen
@@ -69,7 +71,7 @@ export function DreamScreen(): ReactNode {
         )
       }
     >
-      <Loaded query={{ data: dream, error, refetch }}>{(loaded) => <DreamPage dream={loaded} />}</Loaded>
+      <Loaded query={query}>{(loaded) => <DreamPage dream={loaded} />}</Loaded>
       {confirming && !deletion.isSuccess && (
         <ConfirmSheet
           title="Bu rüya silinsin mi?"

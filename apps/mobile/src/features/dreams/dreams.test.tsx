@@ -1,3 +1,4 @@
+import { DISCLAIMER } from '@ruya/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
@@ -6,9 +7,10 @@ import { storage } from '@/testing/device';
 import { hasUnsentWriting, openDraft } from './draft';
 import { DreamScreen } from './dream-screen';
 import { NewDreamScreen } from './new-dream-screen';
+import { countUnsavedCorrections, unsavedCorrection } from './unsaved-correction';
 
 jest.mock('expo-router', () => ({
-  router: { push: jest.fn(), replace: jest.fn() },
+  router: { push: jest.fn(), replace: jest.fn(), canGoBack: () => true, back: jest.fn() },
   useLocalSearchParams: () => ({ id: 'one' }),
 }));
 
@@ -60,6 +62,23 @@ describe('a new dream', () => {
     expect(openDraft(PROFILE.id, '2027-01-05')).toMatchObject({ id: second, text: DREAM.text });
   });
 
+  test('that was stored unanswered takes the title that she has given it since', async () => {
+    const post = jest
+      .fn()
+      .mockReturnValueOnce(refusal(504, 'timeout', 'Yanıt gecikti'))
+      .mockReturnValue(DREAM);
+    const patch = jest.fn(({ body }) => ({ ...DREAM, ...body }));
+    serve({ 'POST /dreams': post, [`PATCH /dreams/${DREAM.id}`]: patch });
+    await renderSignedIn(<NewDreamScreen />);
+    type(DREAM.text);
+    send();
+    await screen.findByText('Yanıt gecikti');
+    fireEvent.changeText(screen.getByLabelText(/^Başlık/), 'Bahçedeki yılan');
+    send();
+    await waitFor(() => expect(hasUnsentWriting(PROFILE.id)).toBe(false));
+    expect(patch.mock.calls.map(([{ body }]) => body)).toEqual([{ title: 'Bahçedeki yılan' }]);
+  });
+
   test('offers help for crisis wording that is too short to send', async () => {
     await renderSignedIn(<NewDreamScreen />);
     jest.mocked(Linking.openURL).mockResolvedValue(true);
@@ -90,4 +109,28 @@ test('a pending dream has its symbols lit, and is followed until it is ready', a
   finish(DREAM);
   expect(await screen.findByText(DREAM.affirmation)).toBeOnTheScreen();
   expect(screen.getByText('Sözlük yorumu')).toBeOnTheScreen();
+});
+
+test('the sections that show before the reading is whole have the disclaimer', async () => {
+  const begun = { ...DREAM, status: 'pending', guidance: null, affirmation: null };
+  serve({ 'GET /dreams/one': () => begun });
+  await renderSignedIn(<DreamScreen />);
+  await screen.findByText(DREAM.summary);
+  expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
+});
+
+test('a deletion that is tried again after a lost reply succeeds, and leaves no trace', async () => {
+  unsavedCorrection(PROFILE.id, 'one').write({ text: 'Bahçede iki yılan vardı, biri beyazdı.' });
+  const deletion = jest
+    .fn()
+    .mockRejectedValueOnce(new TypeError())
+    .mockReturnValue(refusal(404, 'not_found'));
+  serve({ 'GET /dreams/one': () => DREAM, 'DELETE /dreams/one': deletion });
+  await renderSignedIn(<DreamScreen />);
+  fireEvent.press(await screen.findByRole('button', { name: 'Rüyayı sil' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Evet, sil' }));
+  await screen.findByText(/İnternetini kontrol edip/);
+  fireEvent.press(screen.getByRole('button', { name: 'Evet, sil' }));
+  await waitFor(() => expect(router.back).toHaveBeenCalled());
+  expect(countUnsavedCorrections(PROFILE.id)).toBe(0);
 });

@@ -1,13 +1,12 @@
 import { type Dream, DREAM_ERRORS } from '@ruya/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, FailureNotice } from '@/ui';
-import { useRetry } from './use-retry';
+import { Button, EmptyState, RetryButtons } from '@/ui';
+import { useDreamRetry } from './queries';
 
 export function FailedDream({ dream }: { dream: Dream }): ReactNode {
-  const retry = useRetry(dream);
+  const retry = useDreamRetry(dream);
   const cause = dream.errorCode ?? 'model_failed';
-  const asking = retry.isPending ? (retry.variables.writer ?? 'model') : null;
 
   if (cause !== 'model_failed') {
     return (
@@ -18,15 +17,7 @@ export function FailedDream({ dream }: { dream: Dream }): ReactNode {
   }
   return (
     <EmptyState icon="eyeClosed" title="Ay buluta girdi" message={DREAM_ERRORS[cause]}>
-      <FailureNotice error={retry.error} />
-      <Button icon="retry" label="Tekrar dene" busy={asking === 'model'} onPress={() => retry.mutate({})} />
-      <Button
-        variant="outline"
-        icon="book"
-        label="Sözlüğe göre yorumla"
-        busy={asking === 'lexicon'}
-        onPress={() => retry.mutate({ writer: 'lexicon' })}
-      />
+      <RetryButtons retry={retry} />
     </EmptyState>
   );
 }

@@ -2,9 +2,9 @@ import type { Dream } from '@ruya/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useOnline } from '@/api';
 import { Lottie } from '@/device/lottie';
-import { Column, Icon, Medallion, Text, useReducedMotion } from '@/ui';
+import { Column, Icon, Medallion, PlaceInLine, Text, useReducedMotion } from '@/ui';
 import { INTERPRETING } from './interpreting-animation';
-import { PlaceInLine } from './place-in-line';
+import { useDreamRetry } from './queries';
 
 const SIZE = 168;
 /** The lexicon answers sooner than this, and then the web player is never fetched. */
@@ -12,6 +12,7 @@ const ANIMATE_AFTER_MS = 600;
 
 export function Interpreting({ dream }: { dream: Dream }): ReactNode {
   const online = useOnline();
+  const retry = useDreamRetry(dream);
   const reducedMotion = useReducedMotion();
   const [waiting, setWaiting] = useState(false);
   useEffect(() => {
@@ -30,7 +31,7 @@ export function Interpreting({ dream }: { dream: Dream }): ReactNode {
       <Text variant="quote" tone="goldLight" center>
         {dream.line?.ahead ? 'Rüyan sırasını bekliyor' : 'Rüyan yorumlanıyor'}
       </Text>
-      {online && <PlaceInLine dream={dream} />}
+      <PlaceInLine line={dream.line} retry={retry} />
       <Text tone="muted" center>
         {online
           ? 'Beklemen gerekmez; hazır olunca defterinde bulursun.'

@@ -35,7 +35,9 @@ export function NewDreamScreen(): ReactNode {
       // Taps can come faster than the button turns busy.
       if (client.isMutating(SENDING)) return;
       setHelping(hasCrisisWording(value.text, value.title));
-      sending.mutate(value, { onSuccess: (page) => router.replace(page) });
+      const { title, dreamDate, firstSent = { title, dreamDate } } = value;
+      if (!value.firstSent) form.setFieldValue('firstSent', firstSent);
+      sending.mutate({ ...value, firstSent }, { onSuccess: (page) => router.replace(page) });
     },
   });
   useEffect(() => {
@@ -48,7 +50,7 @@ export function NewDreamScreen(): ReactNode {
     () =>
       // Every open page shows the one draft, so that none overwrites what she wrote in another.
       watchDraft(userId, (draft) => {
-        for (const name of ['id', 'text', 'title', 'dreamDate'] as const)
+        for (const name of ['id', 'text', 'title', 'dreamDate', 'firstSent'] as const)
           if (form.getFieldValue(name) !== draft[name])
             form.setFieldValue(name, draft[name], { dontRunListeners: true });
       }),
@@ -92,6 +94,7 @@ export function NewDreamScreen(): ReactNode {
         {(field) => <DreamTitleField field={field} busy={busy} />}
       </form.Field>
       <form.Field name="id">{() => null}</form.Field>
+      <form.Field name="firstSent">{() => null}</form.Field>
       {helping && <CrisisSheet onClose={() => setHelping(false)} />}
     </Screen>
   );

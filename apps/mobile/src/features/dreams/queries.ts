@@ -22,7 +22,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, awaitedRecord, failureOf, KEEP_OFFLINE, settleFromList } from '@/api';
+import { api, awaitedRecord, isGone, KEEP_OFFLINE, type Retry, settleFromList, useRetry } from '@/api';
 import { pictureStore } from '@/device/picture-store';
 import { dropUnsavedCorrections } from './unsaved-correction';
 
@@ -102,7 +102,7 @@ export function useDream(id: string): UseQueryResult<Dream> {
       { ...dream, cover, matches: text === dream.text ? matches : undefined },
     ]);
   }, [client, dream]);
-  const deletedElsewhere = failureOf(query.error).status === 404;
+  const deletedElsewhere = isGone(query.error);
   useEffect(() => {
     if (deletedElsewhere) forgetTraces(client, id);
   }, [client, id, deletedElsewhere]);
@@ -114,6 +114,8 @@ export function showDream(client: QueryClient, dream: Dream): void {
   client.setQueryData(dreamKey(dream.id), dream);
   void client.invalidateQueries({ queryKey: JOURNAL });
 }
+
+export const useDreamRetry = ({ id }: Dream): Retry => useRetry(`/dreams/${id}`, dreamSchema, showDream);
 
 /** Corrects a dream, or marks it as a favourite. Changes are sent in the order in which she makes them. */
 export function useDreamChange(id: string): UseMutationResult<Dream, Error, DreamChanges> {

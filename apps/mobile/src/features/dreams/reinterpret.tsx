@@ -1,11 +1,11 @@
 import type { Dream } from '@ruya/core';
 import type { ReactNode } from 'react';
 import { Button, FailureNotice, Notice, Text } from '@/ui';
-import { useRetry } from './use-retry';
+import { useDreamRetry } from './queries';
 
 /** Offered once she has corrected the text. Nothing is interpreted again unless she asks. */
 export function Reinterpret({ dream }: { dream: Dream }): ReactNode {
-  const retry = useRetry(dream);
+  const retry = useDreamRetry(dream);
   return (
     <Notice
       icon="quill"

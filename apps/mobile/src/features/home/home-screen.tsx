@@ -4,7 +4,7 @@ import { TodayCard } from '@/features/horoscope/today-card';
 import { MoodCard } from '@/features/moods/mood-card';
 import { UnsentDreams } from '@/features/outbox/unsent-dreams';
 import { PatternsCard } from '@/features/patterns/patterns-card';
-import { ArtCards, Screen, Section } from '@/ui';
+import { ArtCards, Disclaimer, Screen, Section } from '@/ui';
 import { Greeting } from './greeting';
 import { DictionaryCard, RecentDreams, WriteCard } from './journal-cards';
 
@@ -30,6 +30,7 @@ export function HomeScreen(): ReactNode {
               <DictionaryCard />
             </ArtCards>
           </Section>
+          <Disclaimer />
         </>
       )}
     </Screen>

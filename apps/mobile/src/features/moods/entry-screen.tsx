@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { unlessGone } from '@/api';
 import { ConfirmSheet, goBack, IconButton, Loaded, Screen } from '@/ui';
 import { EntryView } from './entry-view';
 import { deleteMood, useMoodEntry } from './queries';
@@ -8,7 +9,7 @@ import { deleteMood, useMoodEntry } from './queries';
 export function EntryScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const client = useQueryClient();
-  const query = useMoodEntry(id);
+  const query = unlessGone(useMoodEntry(id));
   const [deleting, setDeleting] = useState(false);
   const deletion = useMutation({ mutationFn: () => deleteMood(client, id), onSuccess: goBack });
   const actions = query.data && (

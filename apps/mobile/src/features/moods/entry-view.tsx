@@ -1,54 +1,32 @@
-import { formatDate, MOOD_NAMES, type MoodEntry, moodEntrySchema, ZODIAC } from '@ruya/core';
-import { useQueryClient } from '@tanstack/react-query';
+import { formatDate, MOOD_NAMES, type MoodEntry, moodEntrySchema } from '@ruya/core';
 import type { ReactNode } from 'react';
-import { match } from 'ts-pattern';
-import { api, useOnline } from '@/api';
+import { useRetry } from '@/api';
 import {
   Affirmation,
+  AwaitedText,
   Card,
   Column,
   CrisisHelp,
   Disclaimer,
   Label,
-  LoadingState,
   Medallion,
   MoodEmblem,
   Rise,
   Section,
   Text,
-  Unwritten,
 } from '@/ui';
 import { Crystal } from './crystal';
 import { showMood } from './queries';
 
-function Interpretation({
-  entry: { id, status, interpretation, signAtTime },
-}: {
-  entry: MoodEntry;
-}): ReactNode {
-  const client = useQueryClient();
-  const online = useOnline();
-  const retry = async (writer?: 'lexicon'): Promise<void> =>
-    showMood(client, await api.post(`/moods/${id}/retry`, moodEntrySchema, { writer }));
+function Interpretation({ entry }: { entry: MoodEntry }): ReactNode {
+  const retry = useRetry(`/moods/${entry.id}`, moodEntrySchema, showMood);
   return (
-    <Section icon="sparkle" title={`${ZODIAC[signAtTime].name} için yorum`}>
-      {match(status)
-        .with('pending', () => <LoadingState label={online ? 'Yorumun yazılıyor' : 'Bağlantı yok'} />)
-        .with('failed', () => (
-          <Unwritten
-            message="Yorum bu kez hazırlanamadı. Kaydın duruyor; yeniden deneyebilirsin."
-            retry={retry}
-          />
-        ))
-        .with('ready', 'blocked', () =>
-          interpretation?.split('\n\n').map((paragraph) => (
-            <Text key={paragraph} variant="reading" selectable>
-              {paragraph}
-            </Text>
-          )),
-        )
-        .exhaustive()}
-    </Section>
+    <AwaitedText
+      record={entry}
+      text={entry.interpretation}
+      failure="Yorum bu kez hazırlanamadı. Kaydın duruyor; yeniden deneyebilirsin."
+      retry={retry}
+    />
   );
 }
 

@@ -9,10 +9,8 @@ import {
   Column,
   EmptyState,
   Label,
-  List,
-  Loaded,
-  LoadingState,
   MoodEmblem,
+  PagedList,
   Row,
   Screen,
   space,
@@ -42,47 +40,36 @@ function EntryRow({ entry: { id, mood, moodDate, note, affirmation } }: { entry:
 export function HistoryScreen(): ReactNode {
   const thisMonth = useToday().slice(0, 7);
   const [{ month, day }, setShown] = useState({ month: thisMonth, day: null as PlainDate | null });
-  const { data = [], hasNextPage, isFetching, isError, fetchNextPage, ...query } = useMoodHistory(month);
+  const history = useMoodHistory(month);
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = history;
 
   // The day that she tapped may lie in a page that has not been fetched yet.
-  const seeking = day !== null && hasNextPage && (data.at(-1)?.moodDate ?? day) >= day;
+  const seeking = day !== null && hasNextPage && (data?.at(-1)?.moodDate ?? day) >= day;
   useEffect(() => {
     if (seeking && !isFetching && !isError) void fetchNextPage();
   }, [seeking, isFetching, isError, fetchNextPage]);
 
-  const ofDay = data.filter(({ moodDate }) => moodDate === day);
-  const entries = ofDay.length > 0 || seeking ? ofDay : data;
-  const isKnown = query.dataUpdatedAt > 0 && !seeking;
+  const ofDay = data?.filter(({ moodDate }) => moodDate === day) ?? [];
+  const otherwise = seeking ? undefined : data;
+  const entries = ofDay.length > 0 ? ofDay : otherwise;
   return (
     <Screen back title="Ruh hâli geçmişin" scroll={false}>
-      <List
-        data={entries}
+      <PagedList
+        // One day's entries have no next page.
+        pages={{ ...history, hasNextPage: hasNextPage && !day }}
+        rows={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryRow entry={item} />}
-        onEndReached={() => hasNextPage && !day && fetchNextPage({ cancelRefetch: false })}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={
-          <MoodMonth month={month} day={day} onChange={(month, day) => setShown({ month, day })} />
-        }
-        ListFooterComponent={
-          query.isFetchingNextPage && !seeking ? (
-            <LoadingState />
-          ) : (
-            <AdBanner place="/mood/history" rows={entries.length} />
-          )
-        }
-        ListEmptyComponent={
-          <Loaded query={{ ...query, data: isKnown ? data : undefined }}>
-            {() => (
-              <EmptyState
-                art={<MoodEmblem mood="peaceful" size={72} />}
-                title="Bu ayda kayıt yok"
-                message="Seçtiğin her ruh hâli takvimde kendi gününe yerleşir."
-              >
-                <Button label="Bugün nasılsın?" onPress={() => router.navigate('/mood')} />
-              </EmptyState>
-            )}
-          </Loaded>
+        header={<MoodMonth month={month} day={day} onChange={(month, day) => setShown({ month, day })} />}
+        footer={<AdBanner place="/mood/history" rows={entries?.length} />}
+        empty={
+          <EmptyState
+            art={<MoodEmblem mood="peaceful" size={72} />}
+            title="Bu ayda kayıt yok"
+            message="Seçtiğin her ruh hâli takvimde kendi gününe yerleşir."
+          >
+            <Button label="Bugün nasılsın?" onPress={() => router.navigate('/mood')} />
+          </EmptyState>
         }
       />
     </Screen>

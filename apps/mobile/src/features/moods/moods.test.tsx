@@ -1,13 +1,18 @@
 import type { MoodEntry } from '@ruya/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { currentSession } from '@/api';
 import { SignOutSheet } from '@/features/profile/leaving-sheets';
-import { PROFILE, renderSignedIn, serve } from '@/testing/app';
+import { PROFILE, refusal, renderSignedIn, serve, signInAs } from '@/testing/app';
 import { hasUnsentNote, saveMoodDraft } from './draft';
+import { EntryScreen } from './entry-screen';
 import { EntryView } from './entry-view';
 import { MoodScreen } from './mood-screen';
 
-jest.mock('expo-router', () => ({ router: { replace: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  router: { replace: jest.fn(), canGoBack: () => true, back: jest.fn() },
+  useLocalSearchParams: () => ({ id: 'first' }),
+}));
 jest.mock('expo-haptics', () => ({ impactAsync: async () => undefined, ImpactFeedbackStyle: {} }));
 
 const NOTE = 'Notun (isteğe bağlı)';
@@ -78,4 +83,42 @@ test('the crystal shows while the model writes, and after it has failed', async 
   expect(screen.getByText('Ametist')).toBeOnTheScreen();
   press('Sözlüğe göre yorumla');
   await waitFor(() => expect(sent[0]?.body).toEqual({ writer: 'lexicon' }));
+});
+
+test('in a long line she sees her place, and can take the lexicon’s text', async () => {
+  const sent = serve({ 'POST /moods/first/retry': () => ENTRY });
+  await renderSignedIn(<EntryView entry={{ ...ENTRY, line: { ahead: 4, seconds: 60 } }} />);
+  expect(screen.getByText('Önünde 4 yorum var · yaklaşık 1 dakika')).toBeOnTheScreen();
+  press('Sözlüğe göre yorumla');
+  await waitFor(() => expect(sent[0]?.body).toEqual({ writer: 'lexicon' }));
+});
+
+describe('an entry that the server no longer has', () => {
+  const noted = { ...ENTRY, status: 'ready', note: 'Yarın sunum var.' };
+  const gone = () => refusal(404, 'not_found', 'Bu ruh hâli kaydı bulunamadı.');
+  const history = ['moods', 'history', '2027-01'];
+  const listed = () => currentSession().cache.client.getQueryData(history).pages[0].items;
+
+  beforeEach(async () => {
+    await signInAs();
+    const pages = [{ items: [noted], nextCursor: null }];
+    currentSession().cache.client.setQueryData(history, { pages, pageParams: [''] });
+  });
+
+  test('is not shown from the device’s copy, and leaves her history', async () => {
+    serve({ 'GET /moods/first': gone });
+    await renderSignedIn(<EntryScreen />);
+    await screen.findByText('Bu ruh hâli kaydı bulunamadı.');
+    expect(screen.queryByText(noted.note)).toBeNull();
+    expect(listed()).toEqual([]);
+  });
+
+  test('counts as deleted when she deletes it', async () => {
+    serve({ 'DELETE /moods/first': gone });
+    await renderSignedIn(<EntryScreen />);
+    press('Kaydı sil');
+    press('Evet, sil');
+    await waitFor(() => expect(router.back).toHaveBeenCalled());
+    expect(listed()).toEqual([]);
+  });
 });

@@ -14,7 +14,8 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, awaitedRecord, KEEP_OFFLINE, settleFromList, usePagedList } from '@/api';
+import { useEffect } from 'react';
+import { api, awaitedRecord, isGone, KEEP_OFFLINE, settleFromList, usePagedList } from '@/api';
 import { JOURNAL } from '@/features/dreams/queries';
 
 const LISTS = ['moods'];
@@ -41,7 +42,7 @@ export function useMoodCalendar(month: string): UseQueryResult<MoodCalendar> {
 /** Follows an entry until its text is written. What a list already holds shows meanwhile, and offline. */
 export function useMoodEntry(id: string): UseQueryResult<MoodEntry> {
   const client = useQueryClient();
-  return useQuery({
+  const query = useQuery({
     ...awaitedRecord(entryKey(id), `/moods/${encodeURIComponent(id)}`, moodEntrySchema),
     initialData: () =>
       client
@@ -50,6 +51,11 @@ export function useMoodEntry(id: string): UseQueryResult<MoodEntry> {
         .find((entry) => entry.id === id),
     initialDataUpdatedAt: 0,
   });
+  const deletedElsewhere = isGone(query.error);
+  useEffect(() => {
+    if (deletedElsewhere) dropFromLists(client, id);
+  }, [client, id, deletedElsewhere]);
+  return query;
 }
 
 /** Her patterns draw moods beside dreams. */
@@ -64,9 +70,7 @@ export function showMood(client: QueryClient, entry: MoodEntry): void {
 }
 
 /** The saved lists lose it at once, so that her note is not left on the device. */
-export async function deleteMood(client: QueryClient, id: string): Promise<void> {
-  await api.delete(`/moods/${id}`);
-  client.removeQueries({ queryKey: entryKey(id) });
+function dropFromLists(client: QueryClient, id: string): void {
   client.setQueriesData<Pages>(
     { queryKey: HISTORY },
     (data) =>
@@ -76,4 +80,10 @@ export async function deleteMood(client: QueryClient, id: string): Promise<void>
       },
   );
   refreshLists(client);
+}
+
+export async function deleteMood(client: QueryClient, id: string): Promise<void> {
+  await api.delete(`/moods/${id}`);
+  client.removeQueries({ queryKey: entryKey(id) });
+  dropFromLists(client, id);
 }

@@ -100,6 +100,20 @@ test('on reconnect they go in order; a refusal or an error holds up no other', a
   expect(again.map(({ body }) => body.id)).toEqual([draft(3).id]);
 });
 
+test('a resend brings the date that she changed here, and spares the title that she gave it elsewhere', async () => {
+  const { title, dreamDate } = draft(1);
+  setAside(PROFILE.id, { ...draft(1), dreamDate: '2027-01-03', firstSent: { title, dreamDate } });
+  const stored = { ...DREAM, title: 'Eski ev' };
+  const patch = jest.fn().mockRejectedValueOnce(new TypeError()).mockReturnValue(stored);
+  serve({ 'POST /dreams': () => stored, [`PATCH /dreams/${DREAM.id}`]: patch });
+  await renderSignedIn(journal);
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
+  expect(left()).toHaveLength(1);
+  await reconnect();
+  await waitFor(() => expect(left()).toEqual([]));
+  expect(patch.mock.lastCall[0].body).toEqual({ dreamDate: '2027-01-03' });
+});
+
 test('they outlast her session, never go to another account, and go when she is back', async () => {
   queue(1, 2);
   const over = () => refusal(401, 'unauthorized');

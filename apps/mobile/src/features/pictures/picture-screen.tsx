@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { match } from 'ts-pattern';
-import { failureOf, useOnline } from '@/api';
+import { unlessGone, useOnline } from '@/api';
 import {
   Button,
   Column,
@@ -91,15 +91,15 @@ function Ready({ image }: { image: DreamImage }): ReactNode {
 
 export function PictureScreen(): ReactNode {
   const { dream, id } = useLocalSearchParams<{ dream: string; id: string }>();
-  const { data, error, refetch } = useImage(dream, id);
-  const image = error && failureOf(error).status === 404 ? undefined : data;
+  const query = unlessGone(useImage(dream, id));
+  const image = query.data;
   return (
     <Screen
       back
       title={image && STYLE_NAMES[image.style]}
       footer={image?.status === 'ready' && <PictureActions image={image} />}
     >
-      <Loaded query={{ data: image, error, refetch }}>
+      <Loaded query={query}>
         {(loaded) =>
           match(loaded.status)
             .with('pending', () => <Drawing image={loaded} />)

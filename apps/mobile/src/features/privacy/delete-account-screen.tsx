@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { sessionAtom } from '@/api';
-import { useAccount } from '@/features/auth/requests';
+import { deletionsAtom, sessionAtom } from '@/api';
+import { type Attempt, useAccount } from '@/features/auth/requests';
 import { SignInSteps } from '@/features/auth/sign-in-steps';
 import { LockGate } from '@/features/lock/lock-gate';
 import { DeleteAccountSheet } from '@/features/profile/leaving-sheets';
@@ -17,14 +17,23 @@ const DELETED = [
   'Bildirdiğin içerikler, oturumların ve bildirim ayarların',
 ];
 
-function Confirmation({ onDeleted }: { onDeleted: () => void }): ReactNode {
+function SignIn(): ReactNode {
+  const [mail, setMail] = useState<Attempt | null>(null);
+  return (
+    <Section title="Önce giriş yap">
+      <SignInSteps bare mail={mail} onMail={setMail} />
+    </Section>
+  );
+}
+
+function Confirmation(): ReactNode {
   const account = useAccount();
   const [open, setOpen] = useState(false);
   return (
     <Section title="Silinecek hesap">
       <Text variant="strong">{account?.email}</Text>
       <Button variant="danger" icon="trash" label="Hesabı sil" onPress={() => setOpen(true)} />
-      {open && <DeleteAccountSheet onDeleted={onDeleted} onClose={() => setOpen(false)} />}
+      {open && <DeleteAccountSheet onClose={() => setOpen(false)} />}
     </Section>
   );
 }
@@ -32,8 +41,9 @@ function Confirmation({ onDeleted }: { onDeleted: () => void }): ReactNode {
 /** At `/delete-account`, which store listings name. It needs neither the app nor a profile. */
 export function DeleteAccountScreen(): ReactNode {
   const session = useAtomValue(sessionAtom);
-  const [deleted, setDeleted] = useState(false);
-  if (deleted)
+  const deletions = useAtomValue(deletionsAtom);
+  const [deletionsAtOpening] = useState(deletions);
+  if (deletions > deletionsAtOpening)
     return (
       <Screen back>
         <EmptyState
@@ -61,13 +71,7 @@ export function DeleteAccountScreen(): ReactNode {
         ))}
         <Text tone="muted">{AFTER_DELETION}</Text>
       </Section>
-      {session ? (
-        <Confirmation onDeleted={() => setDeleted(true)} />
-      ) : (
-        <Section title="Önce giriş yap">
-          <SignInSteps />
-        </Section>
-      )}
+      {session ? <Confirmation /> : <SignIn />}
       <Column>
         <Text tone="muted">
           Hesabına giremiyorsan, kayıtlı e-posta adresinden veri sorumlusuna yazabilirsin.

@@ -1,7 +1,7 @@
 import { fold } from '@ruya/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { api, endSession, signOut, useProfile } from '@/api';
+import { deleteAccount, signOut, useProfile } from '@/api';
 import { deleteArchive } from '@/features/dreams/queries';
 import { countUnsavedCorrections } from '@/features/dreams/unsaved-correction';
 import { hasUnsentNote } from '@/features/moods/draft';
@@ -41,14 +41,8 @@ export function DeleteArchiveSheet({ onClose, onDeleted }: Closable & { onDelete
   );
 }
 
-export function DeleteAccountSheet({ onClose, onDeleted }: Closable & { onDeleted?: () => void }): ReactNode {
-  const deletion = useMutation({
-    mutationFn: () => api.delete('/me'),
-    onSuccess: () => {
-      onDeleted?.();
-      endSession({ keepDrafts: false });
-    },
-  });
+export function DeleteAccountSheet({ onClose }: Closable): ReactNode {
+  const deletion = useMutation({ mutationFn: deleteAccount });
   return (
     <TypedConfirmSheet
       title="Hesabın silinsin mi?"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { CardsSection } from '@/features/cards/spread-choice';
 import { CompatibilitySection } from '@/features/compatibility/compatibility-section';
 import { HoroscopeSection } from '@/features/horoscope/horoscope-section';
-import { Screen } from '@/ui';
+import { Disclaimer, Screen } from '@/ui';
 
 /** One section for each feature: horoscope, cards, compatibility. */
 export function ReadingsScreen(): ReactNode {
@@ -11,6 +11,7 @@ export function ReadingsScreen(): ReactNode {
       <HoroscopeSection />
       <CardsSection />
       <CompatibilitySection />
+      <Disclaimer />
     </Screen>
   );
 }

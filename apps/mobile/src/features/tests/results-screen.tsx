@@ -3,20 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AdBanner } from '@/features/ads';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  Label,
-  List,
-  Loaded,
-  LoadingState,
-  Row,
-  Screen,
-  space,
-  Text,
-} from '@/ui';
+import { Button, Card, Column, EmptyState, Label, PagedList, Row, Screen, space, Text } from '@/ui';
 import { Artwork } from './artwork';
 import { useResults } from './queries';
 import { dateOf } from './result-screen';
@@ -40,26 +27,23 @@ function ResultRow({ result }: { result: TestResult }): ReactNode {
 
 export function ResultsScreen(): ReactNode {
   const results = useResults();
-  const none = (): ReactNode => (
-    <EmptyState icon="crystal" title="Henüz sonuç yok" message="Çözdüğün her testin sonucu burada saklanır.">
-      <Button label="Bir test seç" onPress={() => router.dismissTo('/tests')} />
-    </EmptyState>
-  );
   return (
     <Screen back title="Sonuçların" scroll={false}>
-      <List
-        data={results.data ?? []}
-        renderItem={({ item }) => <ResultRow result={item} />}
+      <PagedList
+        pages={results}
+        rows={results.data}
         keyExtractor={({ id }) => id}
-        ListEmptyComponent={<Loaded query={results}>{none}</Loaded>}
-        ListFooterComponent={
-          results.isFetchingNextPage ? (
-            <LoadingState />
-          ) : (
-            <AdBanner place="/results" rows={results.data?.length} />
-          )
+        renderItem={({ item }) => <ResultRow result={item} />}
+        footer={<AdBanner place="/results" rows={results.data?.length} />}
+        empty={
+          <EmptyState
+            icon="crystal"
+            title="Henüz sonuç yok"
+            message="Çözdüğün her testin sonucu burada saklanır."
+          >
+            <Button label="Bir test seç" onPress={() => router.dismissTo('/tests')} />
+          </EmptyState>
         }
-        onEndReached={() => results.hasNextPage && results.fetchNextPage({ cancelRefetch: false })}
       />
     </Screen>
   );

@@ -1,7 +1,11 @@
-import type { Dream } from '@ruya/core';
+import type { AwaitedState } from '@ruya/core';
 import type { ReactNode } from 'react';
-import { Button, Column, FailureNotice, Text } from '@/ui';
-import { useRetry } from './use-retry';
+import type { Retry } from '@/api/awaited-record';
+import { useOnline } from '@/api/online';
+import { Column } from './layout';
+import { FailureNotice } from './notice';
+import { LexiconButton } from './retry-buttons';
+import { Text } from './text';
 
 const LONG_WAIT_SECONDS = 30;
 
@@ -9,11 +13,11 @@ function roughly(seconds: number): string {
   return seconds <= 50 ? `${Math.ceil(seconds / 10) * 10} saniye` : `${Math.round(seconds / 60)} dakika`;
 }
 
-/** Where her dream stands in the model's line, and a way round a long one. */
-export function PlaceInLine({ dream }: { dream: Dream }): ReactNode {
-  const retry = useRetry(dream);
-  if (!dream.line) return null;
-  const { ahead, seconds } = dream.line;
+/** Where her text stands in the model's line, and a way round a long one. Offline the place is not known. */
+export function PlaceInLine({ line, retry }: { line: AwaitedState['line']; retry: Retry }): ReactNode {
+  const online = useOnline();
+  if (!line || !online) return null;
+  const { ahead, seconds } = line;
   return (
     <>
       {ahead > 0 && (
@@ -27,13 +31,7 @@ export function PlaceInLine({ dream }: { dream: Dream }): ReactNode {
             İstersen sözlüğün yorumunu hemen okuyabilirsin.
           </Text>
           <FailureNotice error={retry.error} />
-          <Button
-            variant="outline"
-            icon="book"
-            label="Sözlüğe göre yorumla"
-            busy={retry.isPending}
-            onPress={() => retry.mutate({ writer: 'lexicon' })}
-          />
+          <LexiconButton retry={retry} />
         </Column>
       )}
     </>
