@@ -14,7 +14,7 @@ nightmare:
   - Bugün kendine her zamankinden biraz daha yumuşak davranmayı hak ediyorsun.
   - Her ayrıntıyı çözmek zorunda değilsin; bazı rüyaların geçip gitmesi yeter.
   - Bu bir uyarı ya da işaret değil, yorgun bir zihnin hikâyesi.
-  - Rüyada olanların hiçbiri uyanık hayatına hükmedemez.
+  - Rüyada olanların gündüzün üzerinde hiçbir hükmü yok.
   - Sarsıldıysan bu zayıflık değil, insanlık hâli.
   - Kâbuslar abartarak konuşur; söylediklerini kelimesi kelimesine almak gerekmez.
   - Gece zor geçmiş olabilir, ama günün geri kalanı ona ait değil.
@@ -40,9 +40,9 @@ nightmare:
   - Gözünü açtığın anda o hikâye bitti.
   - Zihin bazen sırf yorulduğu için en kötüsünü kurar.
   - Üstünde bir ağırlık kaldıysa onu hemen atmak zorunda değilsin.
-  - Rüyanın içinde seçeneğin azdı; burada çok daha fazlası var.
+  - Rüyada olanları sen seçmedin; bugünün nasıl geçeceğinde ise sözün var.
   - Kötü rüya da hava gibidir, gelir ve geçer.
-  - O görüntüler sana ait bir kader değil, bir gecelik misafir.
+  - O görüntüler kaderin değil, bir gecelik misafirin.
   - Bugün aklın oraya kayarsa kendini nazikçe şimdiye çağırabilirsin.
   - Bunu hatırlayıp anlatabiliyorsan, en zor kısmı geride kalmış demektir.
   - Uykuda yaşanan sarsıntı uyanık hayatında hiçbir şeyi kırmadı.
@@ -74,7 +74,7 @@ peril:
   - Sevdiğin birini rüyada zor durumda görmek, onunla ilgili bir işaret değildir.
   - Zihin en çok kimi önemsiyorsa korkusunu da onun üzerinden anlatır; bu bir haber değil.
   - Böyle sahneler önseziden değil, sevginin uykuda da nöbet tutmasından doğar.
-  - Rüyada ona yetişememiş olsan bile bu, uyanıkken gösterdiğin özeni eksiltmez.
+  - Rüyada olanlar, uyanıkken ona gösterdiğin özeni eksiltmez.
   - İçini rahat tut; yakınlarımız için duyduğumuz kaygı geceleri hep büyür.
   - Gördüğün, onun hâlinin değil, ona verdiğin değerin resmi.
   - Bir yakını için korkarak uyanmak ağırdır, ama rüyanın kimsenin üzerinde hükmü yoktur.

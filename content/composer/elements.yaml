@@ -1,5 +1,21 @@
 # Guidance that the three signs of an element share. <gift> is one of the sign's own gifts; the other slots are a theme's aims.
 fire:
+  - <sign> durunca düşünmeye başlar; <insight> için bugün kısa bir mola ver.
+  - Yüreğin çabuk ısınır, çabuk da kırılır; <kindness> için kendine karşı sesini yükseltme.
+  - Bir ateş burcu terleyince ferahlar; <release> için tempolu bir yürüyüşe çık.
+  - <sign> ertelemeyi sevmez; <action> için öğleni bekleme.
+  - Her şeye yetişmek zorunda değilsin; <calm> için bugün bir daveti geri çevirebilirsin.
+  - <sign> lafını esirgemez; <insight> için aynı açık sözlülüğü kendine göster.
+  - Coşkun da yorgunluğun da büyük olur; <calm> için ikisinin arasında bir orta yol bul.
+  - <sign> kin tutmayı beceremez; <release> için bu huyuna güven.
+  - Güçlü görünmeye alışkınsın; <kindness> için bugün “yoruldum” demeyi dene.
+  - Bir ateş burcu hedefi görünce canlanır; <action> için akşama kadar bitecek bir hedef seç.
+  - <sign> düştüğü yerden çabuk kalkar; <kindness> için kalkmadan önce bir soluklan.
+  - Çay bile demini bekler; <insight> için ilk aklına gelenle yetinme.
+  - <gift> seni bugüne kadar yolda bırakmadı; <action> için yine ondan güç al.
+  - Tartışmayı kazanmak her zaman iç rahatlatmaz; <release> için son sözü söylemekten vazgeç.
+  - <sign> gülünce toparlanır; <calm> için seni neşelendiren bir şeye vakit ayır.
+  - Hızlı yaşayan, ayrıntıyı sonra fark eder; <insight> için dünü bir kez ağır ağır düşün.
   - <sign> her işe koşarak girer; <calm> için bugün yürümek de yeter.
   - Sobanın başında insan susmayı da sever; <calm> için kendine sessiz bir akşam ayır.
   - Bir ateş burcu her şeyin hemen olmasını ister; <calm> için “yarın da olur” demeyi dene.
@@ -23,13 +39,13 @@ fire:
   - <sign>'+DA cesaret hazır bekler; bu kez onu <action> için kullan.
   - İçindeki ocak sönmüş değil; <action> için <gift> çıra yerine geçer.
   - Bir ateş burcu karanlıkta el yordamını sevmez; <insight> için meseleye dosdoğru bak.
-  - <sign> hemen sonuç ister, oysa <calm> közde pişen işlerdendir.
+  - <sign> hemen sonuç ister, oysa <calm> biraz zaman alır.
   - Ateş bile havasız yanmaz; <release> için kendine biraz boşluk bırak.
   - Hevesin başkalarını ısıtırken seni unutmasın; bugünün önceliği <kindness> olsun.
   - <action> sana büyük bir hamle gibi gelebilir, ama <sign> için tek kibrit çoğu zaman yeter.
   - Ateş burcunun pusulası hevestir; <action> için içini ısıtan yolu seç.
   - <sign>'+(y)I ayakta tutan iç sıcaklık, <kindness> için de yanında.
-  - Alevin yönü hep yukarıdır; <action> için <gift> gibi doğal bir gücün var.
+  - Alevin yönü hep yukarıdır; <action> için <gift> sana güç verir.
   - Öfkeyle heves aynı ateşten çıkar; o ateşi bugün <action> için harca.
   - Bir ateş burcuna beklemek zor gelir; <action> için bedenini de işin içine kat.
   - <sign>'+(y)A dolambaç yakışmaz; niyetin <insight> ise bunu kendine açıkça söyle.
@@ -49,7 +65,7 @@ fire:
   - Her ocak bir kıvılcımla tutuşur; <action> için ufak isteğini ciddiye al.
   - Bir ateş burcu yorulduğunu geç fark eder; <calm> için önce soluklan.
   - Ateş burçları başlamayı sever; <action> için bugün yalnızca ilk adımı üstlen.
-  - <sign> yüreğiyle karar verir; <insight> için o yüreğe kısa bir soru sor.
+  - <sign> yüreğiyle karar verir; <insight> için önce içinden geçene kulak ver.
   - Kamp ateşi çevresine insan toplar; <kindness> için yanında rahat ettiklerini düşün.
   - İçindeki telaş da bir yakıt; <release> için onu yürüyüşe, işe, harekete çevir.
   - <sign>'+(n)In inadı doğru yerde güce dönüşür; bugün o yer <release> olsun.
@@ -65,6 +81,22 @@ fire:
   - Kandil kendi yağıyla yanar; <kindness> için önce seni besleyen şeyi tazele.
   - <sign> içtenliğiyle yol açar; <kindness> için olduğundan güçlü görünmeye çalışma.
 earth:
+  - <sign> liste yapınca rahatlar; <insight> için aklındakileri alt alta yaz.
+  - Kimseye yük olmak istemezsin; <kindness> için bugün bir ricada bulun.
+  - Bir toprak burcu sofrada dinlenir; <calm> için akşam yemeğini aceleye getirme.
+  - <sign> başladığını bitirir; <action> için yalnızca başlaman yeter.
+  - Her şeyin yedeğini düşünmek yorar; <release> için bugün tek planla yetin.
+  - <sign> değişikliğe yavaş ısınır; <kindness> için kendine alışma payı bırak.
+  - Evini toplarken aklını da toplarsın; <insight> için bir çekmeceden başla.
+  - <sign> ayağını yorganına göre uzatır; <action> için gücünün yettiği kadarını üstlen.
+  - Sağlam durmak hiç eğilmemek değildir; <release> için bir kuralını bugünlük esnet.
+  - Bir toprak burcu duygusunu işiyle gösterir; <kindness> için kendine de elle tutulur bir iyilik yap.
+  - <sign> gürültüde kendini duyamaz; <calm> için tenha bir köşe bul.
+  - Tecrübene güvenirsin; <insight> için geçen sefer neyin işe yaradığını hatırla.
+  - <gift> zor günde hep işine yaradı; <action> için yine ona başvur.
+  - Dinlenmek de işin bir parçası; <calm> için molanı takvime yaz.
+  - <sign> eskiyi kolay atmaz; <release> için atmak yerine rafa kaldırmayı dene.
+  - Kusuru herkesten önce sen görürsün; <kindness> için bugün iyi yaptığını da gör.
   - Toprak kışın da yaşar, yalnız sesi çıkmaz; <calm> için durgunluğa biraz izin ver.
   - <sign> bildiği sokakta rahat eder; <calm> için bugün tanıdık şeylerle yetin.
   - Taş yerinde ağırdır; <calm> için bugün hiçbir yere yetişmeye çalışma.
@@ -92,21 +124,21 @@ earth:
   - En verimli toprak da nadas ister; <calm> için ara vermekten çekinme.
   - Bedenin sana çoğu şeyi aklından önce söyler; <insight> için onun işaretlerini izle.
   - <action> gözünde büyürse <sign>'+(n)In bildiği usule dön, taşı taş üstüne koy.
-  - Toprak burcunun duası emektir; <action> için her gün bir avuç yeter.
+  - Toprak burcu emeğe inanır; <action> için her gün birkaç dakika ayırman yeter.
   - <sign>'+(y)I güvenilir kılan sebat, <action> için de işine yarar.
   - Sert toprak su tutmaz; <kindness> için önce kendine karşı biraz yumuşa.
   - Rüyanın dili bir toprak burcuna fazla uçucu gelebilir; ondan çıkaracağın sade niyet <action> olsun.
   - Bir toprak burcu düzeniyle iyileşir; <kindness> için gününde sabit bir yer ayır.
   - <sign>'+(y)A gösteriş gerekmez; <kindness> için sessiz bir niyet yeter.
   - Dağ rüzgârla tartışmaz; <calm> için sen de yerinde sakin durmayı dene.
-  - Bahçıvan her şeyi aynı gün ekmez; bugünün tek fidesi <action> olsun.
-  - <gift> senin toprağının bereketi; <kindness> için ondan kendine de pay ayır.
+  - Bahçıvan her şeyi aynı gün ekmez; bugün senin de tek işin <action> olsun.
+  - <gift> çevrene hep bereket getirdi; <kindness> için ondan kendine de pay ayır.
   - Ayağını bastığın yeri bilirsin; <action> için bulunduğun noktadan başla.
   - Olanı olduğu gibi görmek, <insight> için <sign>'+(y)A yeterli bir başlangıç.
   - Çömlek yavaş döndükçe biçim alır; <calm> için elini işin üstünde tut, ama bastırma.
   - Ağaca, taşa, toprağa yakın olmak sana iyi gelir; <calm> için doğadan yardım al.
   - <sign> yolu ayağıyla yoklayarak yürür; <action> için emin olduğun yerden ilerle.
-  - Toprak ne ekersen onu saklar; <kindness> için bugün kendine güzel bir söz söyle.
+  - İnsan kendine ne ekerse onu biçer; <kindness> için bugün kendine güzel bir söz söyle.
   - Kuyu bir günde kazılmaz; <insight> için <sign>'+(n)In sabrı yeter de artar.
   - Elinin değdiği iş seni sakinleştirir; <calm> için düşünceni bir uğraşa bağla.
   - Yağmuru emen toprak gibi ol; <insight> için olanın içine işlemesine vakit ver.
@@ -130,6 +162,22 @@ earth:
   - Harman vaktinde savrulur; <calm> için kendi mevsimine güven.
   - <sign> emeğin dilinden anlar; <kindness> için harcadığın vakti de emekten say.
 air:
+  - <sign> okuyunca sakinleşir; <calm> için sevdiğin bir kitaptan birkaç sayfa aç.
+  - Herkesin fikrini sorarsın; <insight> için bu kez önce kendi fikrini yaz.
+  - Bir hava burcu tekdüzelikten sıkılır; <action> için işe yeni bir yerinden başla.
+  - <sign> kırıldığını şakaya vurur; <kindness> için bu kez geçiştirme.
+  - Aynı anda çok şey düşünürsün; <calm> için bugün işleri sırayla yap.
+  - <sign> sohbette açılır; <release> için seni sözünü kesmeden dinleyen birini seç.
+  - Plan yapmak sana kolay gelir; <action> için planın ilk satırını bugün uygula.
+  - Her mesaja hemen dönmen gerekmiyor; <calm> için bildirimleri bir süre sustur.
+  - <sign> sebebini bilince rahat eder; <insight> için bu duygunun ne zaman başladığını düşün.
+  - Bir hava burcu mekân değişince tazelenir; <release> için bugün başka bir yoldan yürü.
+  - <gift> sana hep bir çıkış buldurdu; <action> için yine ona kulak ver.
+  - Kendini eleştirirken çok ikna edicisin; <kindness> için karşı tarafı da dinle.
+  - <sign> ihtimalleri saymayı sever; <release> için bugün yalnızca olanla ilgilen.
+  - Aklın hızlı, kalbin biraz daha yavaş; <insight> için onun da yetişmesini bekle.
+  - <sign> öğrendikçe cesaretlenir; <action> için merakını yanına al.
+  - Herkesle iyi geçinmek yorabilir; <kindness> için bugün kendinle iyi geçin.
   - Lodos da bir yerde diner; <calm> için düşüncelerinin yorulmasını bekle.
   - <sign> aynı konuyu kırk kez düşünür; <calm> için kırk birinciyi yarına bırak.
   - Bir hava burcunun aklı sessizlikte dinlenir; <calm> için bir saatliğine telefonu uzağa koy.
@@ -153,7 +201,7 @@ air:
   - <sign>'+DA fikir tükenmez; içlerinden birini <action> için ayır.
   - Zihnin kalabalıklaşınca bir pencere aç; <calm> için <gift> o pencere olabilir.
   - Bulutlar geçer, gök kalır; <calm> için düşüncelerini biraz uzaktan izle.
-  - <sign> açıklama ister, oysa <calm> bazen yalnızca bir nefes meselesidir.
+  - <sign> her şeye bir açıklama arar, oysa <calm> için bazen derin bir nefes yeter.
   - Hava kapalı yerde ağırlaşır; <release> için aklındakini dışarı dök.
   - Başka açıdan bakmak senin doğal yeteneğin; <insight> için meseleye bir de öbür yanından bak.
   - <insight> karmaşık görünüyorsa <sign>'+(n)In yaptığını yap, meseleyi tek cümleye indir.
@@ -195,12 +243,28 @@ air:
   - Rüzgâr tohumu uzağa taşır; <action> için niyetini bir kez sesli söyle.
   - <sign> değişen havaya çabuk uyar; <release> için dünkü kararına bağlı kalman şart değil.
 water:
+  - <sign> evinde toparlanır; <calm> için bu akşamı kendine ayır.
+  - Küçük bir sözü günlerce taşıyabilirsin; <release> için onu bir kâğıda bırak.
+  - Bir su burcu ağlayınca hafifler; <kindness> için gözlerin dolarsa utanma.
+  - <sign> içine sinmeyen işe girişemez; <action> için içine sinen kısmından başla.
+  - Herkesin hâlini sorarsın; <insight> için aynı soruyu bir de kendine sor.
+  - <sign> kalabalıkta çabuk yorulur; <calm> için günün ortasında biraz yalnız kal.
+  - Hayır demek sana zor gelir; <release> için “şimdi olmaz” demekle başla.
+  - Bir su burcu sevdiği için her şeyi yapar; <action> için aynı gayreti kendine de göster.
+  - <sign> eski günlere sık uğrar; <insight> için orada neyi aradığına bak.
+  - Ilık bir duş bile içini değiştirir; <calm> için suyun başında biraz oyalan.
+  - <gift> en zor gününde de yanındaydı; <kindness> için ona yaslan.
+  - <sign> kırılınca susar; <insight> için o suskunluğun ne dediğini dinle.
+  - Doğru anı beklemeye yatkınsın; <action> için bugünü yeterince doğru say.
+  - Herkesi sen teselli edemezsin; <release> için bugün yalnızca kendi payını taşı.
+  - <sign> güzel bir şarkıyla kendine gelir; <calm> için en sevdiğini aç.
+  - Hassas olman bir kusur değil; <kindness> için kendini sertleşmeye zorlama.
   - Deniz en çok sabaha karşı durulur; <calm> için güne sessiz başla.
   - <sign> her şeyi derinden duyar; <calm> için bugün gürültüden biraz uzak dur.
   - Durgun suda insan yüzünü görür; <insight> için bir süre hiçbir şeyle oyalanmadan otur.
   - Bir su burcu cevabı çoğu kez baştan bilir; <insight> için içine ilk doğanı hatırla.
   - Su akar, yolunu bulur; <action> için bütün yolu baştan bilmen gerekmiyor.
-  - <sign> suya ayağını sokmadan girmez; <action> için sığ yerden başla.
+  - <sign> suyu yoklamadan dalmaz; <action> için sığ yerden başla.
   - Damlaya damlaya göl olur; <action> için küçük adımlarını küçümseme.
   - Kayık kıyıda beklemek için yapılmaz; <action> için <gift> sana kürek olsun.
   - Bir su burcu gönlü razı olunca dağları aşar; <action> için önce gönlünü ikna et.
@@ -243,7 +307,7 @@ water:
   - <sign>'+(n)In kalbi geniş bir liman; <kindness> için kendi teknene de yer ayır.
   - Göl durulunca göğü gösterir; <insight> için kendine sakin bir an yarat.
   - Bir su burcu hissederek karar verir; <action> için bu usulünden utanma.
-  - Su burçları hatırlayarak sever; <action> için sana güç veren bir anıyı yanına al.
+  - Su burçları gücünü hatıralarından alır; <action> için sana güç veren bir anıyı yanına al.
   - <sign> odanın havasını kapıdan girerken sezer; <insight> için aynı dikkati kendine çevir.
   - Çeşme kendi suyundan da içer; <kindness> için verdiğin ilginin birazını sakla.
   - Buz da sudur, vakti gelince çözülür; <kindness> için donuk kalan yanına yüklenme.

@@ -2,7 +2,7 @@ fear:
   noun: korku
   tone: dark
   themes: [threat]
-  words: [korkmak, korku, korkunç, korkutmak, korkutucu, ürkmek, ürkütücü, ürpermek, dehşet, tırsmak, ödüm kopmak, ödüm patlamak, tüyler diken diken]
+  words: [korkmak, korku, korkunç, korkutmak, korkutucu, ürkmek, ürkütücü, ürpermek, dehşet, tırsmak, ödüm kopmak, yüreğim ağzıma gelmek, kanım donmak, ödüm patlamak, tüyler diken diken]
   claims: [kork, ürk, ürper, tedirgin, kayg, dehşet, alarm]
   openings:
     - Bu rüyaya rengini korku vermiş.
@@ -35,7 +35,7 @@ anxiety:
   noun: telaş
   tone: dark
   themes: [trial, control]
-  words: [telaş, telaşlanmak, panik, paniklemek, kaygı, kaygılanmak, endişe, endişelenmek, tedirgin, huzursuz, stres, gergin, gerilmek, içim daralmak, içim sıkılmak, bunalmak, elim ayağım dolaşmak]
+  words: [telaş, telaşlanmak, panik, paniklemek, kaygı, kaygılanmak, endişe, endişelenmek, tedirgin, huzursuz, stres, gergin, gerilmek, içim daralmak, sıkıntı basmak, içime sıkıntı çökmek, göğsüm sıkışmak, ne yapacağımı bilememek, içim sıkılmak, bunalmak, elim ayağım dolaşmak]
   claims: [telaş, kayg, tedirgin, endişe, huzursuz]
   openings:
     - Rüyan boyunca bir kaygı peşini bırakmamış.
@@ -71,7 +71,7 @@ sadness:
   noun: hüzün
   tone: dark
   themes: [loss]
-  words: [üzülmek, üzgün, üzüntü, hüzün, hüzünlenmek, keder, mutsuz, içim acımak, içim burkulmak, kalbim kırılmak, kahrolmak, içim yanmak, hayal kırıklığı]
+  words: [üzülmek, üzgün, üzüntü, hüzün, hüzünlenmek, keder, mutsuz, içim acımak, içim burkulmak, kalbim kırılmak, kahrolmak, içim yanmak, içim parçalanmak, içim cız etmek, kötü oldum, kötü oluyorum, zoruma gitmek, ağrıma gitmek, boğazım düğümlenmek, buruk, hayal kırıklığı]
   claims: [üzül, üzün, üzgün, hüz, keder]
   openings:
     - Bu rüya içinde hassas bir yere dokunmuş.
@@ -199,7 +199,7 @@ joy:
   noun: sevinç
   tone: bright
   themes: [joy]
-  words: [mutlu, mutluluk, sevinmek, sevinç, neşe, keyif, eğlenmek, eğlenceli, heyecanlanmak, heyecanlıydım, harikaydı, muhteşemdi, güzel his, güzel duygu, gurur duymak, gururlanmak, hoşuma gitmek]
+  words: [mutlu, mutluluk, sevinmek, sevinç, neşe, keyif, eğlenmek, eğlenceli, heyecanlanmak, heyecanlıydım, harikaydı, muhteşemdi, inanılmaz güzeldi, müthişti, güzel his, güzel duygu, gurur duymak, gururlanmak, hoşuma gitmek]
   claims: [sevinç, sevinc, mutlu, neşe]
   openings:
     - Bu rüyanın içinden sevinç taşıyor.
@@ -220,7 +220,7 @@ calm:
   noun: huzur
   tone: bright
   themes: [peace]
-  words: [huzur, sakindim, sakinim, sakinleşmek, rahatlamak, rahattım, ferahlamak, ferahlık, hafiflemek, güvende, içim rahat, içim açılmak, özgür hissetmek]
+  words: [huzur, sakindim, sakinim, sakinleşmek, rahatlamak, rahattım, ferahlamak, ferahlık, hafiflemek, güvende, içim rahat, içim ferahlamak, içim rahatlamak, hafif hissetmek, içim açılmak, özgür hissetmek]
   claims: [huzur, dingin, ferah]
   openings:
     - Bu rüyaya bir dinginlik yayılmış.

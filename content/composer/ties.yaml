@@ -9,75 +9,101 @@ pair:
   - <a> rüyalarda çoğu kez “<essenceA>” anlamı taşır, <b> ise “<essenceB>” diye okunur.
   - Rüya dilinde <a> için “<essenceA>”, <b> için “<essenceB>” denebilir.
   - '<a> ile <b> birlikte okununca iki konu beliriyor: önce “<essenceA>”, sonra “<essenceB>”.'
-  - Hikâyeyi <a> taşıyor ve altında “<essenceA>” yatıyor; <b> +dA işin içine “<essenceB>” katıyor.
   - Bu rüyada <a>, “<essenceA>” diye okunabilir; öte yandan <b> +dA “<essenceB>” ile ilgili olabilir.
   - Ön planda <a> ile gelen “<essenceA>”, arka planda <b> ile gelen “<essenceB>” var.
   - Aklında kalan iki şeyden <a> için “<essenceA>”, <b> için “<essenceB>” diyebiliriz.
   - Bu gece “<essenceA>” karşına <a> olarak, “<essenceB>” ise <b> olarak çıkmış gibi.
   - Anlattıklarının ortasında <a> duruyor, yani “<essenceA>”; ona <b>, yani “<essenceB>” eşlik ediyor.
-  - Rüyanın izini <a> ile sürersek “<essenceA>”, <b> ile sürersek “<essenceB>” beliriyor.
-  - Terazinin bir kefesinde <a> (<essenceA>), ötekinde <b> (<essenceB>) duruyor.
   - <a> ile <b> aynı rüyaya girdiğine göre, “<essenceA>” sende “<essenceB>” ile bir yerde kesişiyor olabilir.
   - Bu sahnede <a> en çok “<essenceA>” ile ilgili gibi; <b> +dA “<essenceB>” olarak yorumlanabilir.
   - <a> ile <b> aklında boşuna kalmamış; biri “<essenceA>”, diğeri “<essenceB>” üzerine bir şey söylüyor.
   - <a> “<essenceA>” ile, <b> “<essenceB>” ile anılır; senin rüyanda ikisi yan yana.
-  - Bu hikâyede <a> öncelikle “<essenceA>” demek; işin içinde <b> +dA olunca “<essenceB>” akla geliyor.
-  - <a> görüntüsünün altında “<essenceA>” yatıyor olabilir; <b> ise akla “<essenceB>” gibi bir şey getiriyor.
-  - Senin hikâyende <a> belki de “<essenceA>” demek; <b> işe karışınca “<essenceB>” +dA gündeme geliyor.
   - <a> ile <b> aynı sahnede buluşmuş; ilkinde “<essenceA>”, ikincisinde “<essenceB>” saklı olabilir.
-  - Olan bitenin odağındaki <a>, “<essenceA>” ile ilgili olabilir; <b> ise “<essenceB>” anlamına gelebilir.
-  - <a> insana “<essenceA>” gibi şeyler çağrıştırır; <b> +dA eklenince resme “<essenceB>” giriyor.
-  - Gecenin sözlüğünde <a> maddesinin karşısında “<essenceA>”, <b> maddesinin karşısında “<essenceB>” yazıyor.
-  - Bir katmanda <a> ve onunla gelen “<essenceA>” var; biraz altında <b> ve “<essenceB>”.
   - Bu gece zihnini “<essenceA>” ile “<essenceB>” meşgul etmiş olabilir; <a> ve <b> bunu düşündürüyor.
   - <a> ile <b> bir arada görülünce “<essenceA>” kadar “<essenceB>” +dA akla geliyor.
   - Rüyanda hem “<essenceA>” hem “<essenceB>” seziliyor; ilkini <a>, ikincisini <b> anlatıyor.
   - Rüya dilinde <a> aşağı yukarı “<essenceA>” demektir; <b> +dA “<essenceB>” sayılır.
   - Yazdıklarında <a> başı çekiyor, ardından <b> geliyor; biri “<essenceA>”, öteki “<essenceB>” ile ilgili.
   - <a> burada “<essenceA>” anlamına gelebilir; <b> ise işin içinde “<essenceB>” +dA olduğunu düşündürüyor.
-  - Uykun <a> ile <b> arasında bir köprü kurmuş; bir yakada “<essenceA>”, karşı yakada “<essenceB>” var.
   - <a> çoğu zaman “<essenceA>” ile anılır; senin rüyanda yanına <b>, yani “<essenceB>” gelmiş.
-  - Şu sıralar aklında “<essenceA>” varsa rüyandaki <a> ondan olabilir; <b> +dA “<essenceB>” ile ilgili görünüyor.
   - Söze <a> ile başlayalım, çünkü onda “<essenceA>” var; <b> ise “<essenceB>” diye yorumlanabilir.
   - Görünen yüzde <a> ve <b> duruyor; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
   - Gördüklerin arasında <a> ile <b> ayrı bir yer tutuyor; birinde “<essenceA>”, öbüründe “<essenceB>” okunuyor.
-  - <a> rüyana girdiğine göre konu “<essenceA>” olabilir; <b> +dA buna “<essenceB>” diye bir not düşüyor.
-  - Sahnede <a> varsa çoğu zaman “<essenceA>” +dA vardır; <b> ise “<essenceB>” ile birlikte gelir.
   - <a> ve <b>, sırasıyla “<essenceA>” ve “<essenceB>” olarak okunabilir.
   - <a> bu rüyada “<essenceA>” gibi okunabilir, <b> +dA “<essenceB>” gibi.
   - Aynı geceye hem <a> hem <b> sığmış; demek ki gündeminde hem “<essenceA>” hem “<essenceB>” olabilir.
   - Önce <a> üzerinde duralım, onun özü “<essenceA>”; <b> ise bu rüyada “<essenceB>” gibi duruyor.
   - <a> için anahtar söz “<essenceA>”, <b> için “<essenceB>”; rüyan bu ikisinin buluştuğu yerde geçiyor.
-  - Bu sahne <a> üzerinden “<essenceA>”, <b> üzerinden “<essenceB>” hakkında konuşuyor gibi.
   - Bu rüyanın harcında <a> ile <b>, dolayısıyla biraz “<essenceA>”, biraz da “<essenceB>” var.
-  - <a> sende “<essenceA>” ile ilgili bir yere değiyor olabilir; <b> için de akla “<essenceB>” geliyor.
   - Geceden kalan en belirgin iki iz <a> ile <b>; ilki “<essenceA>”, öteki “<essenceB>” anlamına gelebilir.
-  - <a> için akla ilk gelen yorum “<essenceA>”; <b> +dA hesaba katılınca yanına “<essenceB>” ekleniyor.
   - Anlattığın sahnede <a> daha çok “<essenceA>” gibi okunuyor; <b> ise “<essenceB>” anlamına geliyor olabilir.
-  - <a> ile <b> birbirini aydınlatıyor; ilki “<essenceA>”, ikincisi “<essenceB>” hakkında.
-  - <a> çoğu rüyada “<essenceA>” ile ilgilidir; seninkinde <b> +dA olduğu için “<essenceB>” ile birlikte düşünmek gerek.
-  - Rüyandaki <a> bir simgeyse karşılığı “<essenceA>” olabilir; <b> için de “<essenceB>” demek yanlış olmaz.
   - Bu sahnede “<essenceA>” ile “<essenceB>” iç içe; birini <a>, ötekini <b> görünür kılıyor.
   - <a> ile <b> tesadüfen bir araya gelmemiş olabilir; biri “<essenceA>”, öbürü “<essenceB>” demek.
   - Rüyanın bir yüzü <a>, yani “<essenceA>”; öteki yüzü <b>, yani “<essenceB>”.
   - Dikkati ilk çeken <a> oluyor, onda “<essenceA>” seziliyor; <b> +dA “<essenceB>” ile yakından ilgili.
   - <a> ile <b> üzerinde biraz durunca ardından “<essenceA>” ve “<essenceB>” çıkıyor.
-  - Uykunda <a> olarak beliren şey uyanıkken “<essenceA>”, <b> olarak beliren ise “<essenceB>” olabilir.
   - Bu gecenin iki konusu var gibi; <a> “<essenceA>” ile, <b> ise “<essenceB>” ile bağlantılı.
   - Uyanık hayatında <a> “<essenceA>” olarak, <b> +dA “<essenceB>” olarak karşılık buluyor olabilir.
-  - <a> göründüğünden fazlasını, belki “<essenceA>” gibi bir şeyi anlatıyor; <b> için de “<essenceB>” düşünülebilir.
   - Zihnin “<essenceA>” demek için <a> imgesini, “<essenceB>” demek için de <b> imgesini seçmiş olabilir.
   - Anlattıklarında <a> ağır basıyor ve akla “<essenceA>” geliyor; <b> ile birlikte “<essenceB>” +dA beliriyor.
-  - Hikâyen <a> çevresinde dönüyor, bu da “<essenceA>” demek; <b> ise “<essenceB>” tarafını tamamlıyor.
   - Bu rüyayı <a> ile <b> üzerinden okursak karşımıza “<essenceA>” ile “<essenceB>” çıkıyor.
   - <a> simge olarak “<essenceA>” anlamına gelir; aynı rüyadaki <b> +dA “<essenceB>” diye anlaşılabilir.
   - <a> genellikle “<essenceA>” diye okunur; yanında <b> olunca işe “<essenceB>” +dA karışıyor.
-  - Rüyana yön veren <a>, “<essenceA>” ile ilgili görünüyor; <b> +dA “<essenceB>” üzerine düşündürüyor.
   - Burada <a> kadar <b> +dA önemli; birinin ardında “<essenceA>”, ötekinin ardında “<essenceB>” olabilir.
   - <a> ile <b>, birbirine değen iki konuyu açıyor; biri “<essenceA>”, öteki “<essenceB>”.
-  - Gördüklerinden <a>, “<essenceA>” üzerine düşünmeye çağırıyor; <b> +dA “<essenceB>” ile ilgili bir ipucu veriyor.
-  - İç dünyanda <a> “<essenceA>” yerine, <b> ise “<essenceB>” yerine geçiyor olabilir.
-  - <a> bu hikâyeye “<essenceA>” gibi bir anlam veriyor; <b> sayesinde “<essenceB>” +dA görünür oluyor.
+  - <a>, “<essenceA>” demektir; <b> ise işin “<essenceB>” tarafını gösteriyor.
+  - Bu rüyanın dili <a> ile <b>; anlattığı ise “<essenceA>” ile “<essenceB>” olabilir.
+  - İlk ipucu <a>, yani “<essenceA>”; ikincisi <b>, yani “<essenceB>”.
+  - 'Yorumu iki şey belirliyor: “<essenceA>” anlamına gelen <a> ve “<essenceB>” anlamına gelen <b>.'
+  - Anlattıklarından en çok <a> ile <b> akılda kalıyor; biri “<essenceA>”, öteki “<essenceB>” demek.
+  - <a> ile <b> aynı geceye denk gelmişse içinde “<essenceA>” ile “<essenceB>” birbirine karışmış olabilir.
+  - Rüyan “<essenceA>” konusunu <a> ile, “<essenceB>” konusunu <b> ile açıyor.
+  - Bence işin özü “<essenceA>” ile “<essenceB>” arasında; <a> ve <b> bunu düşündürüyor.
+  - <a> çoğu zaman “<essenceA>” demektir; buna <b> eklenince “<essenceB>” +dA düşünmeye değer.
+  - Rüya tabirinde <a> “<essenceA>”, <b> ise “<essenceB>” olarak anlaşılır.
+  - 'Burada iki ayrı ses var: <a> “<essenceA>” diyor, <b> ise “<essenceB>”.'
+  - Gündelik hayatında “<essenceA>” ya da “<essenceB>” sana tanıdık geliyorsa, <a> ile <b> oradan çıkmış olabilir.
+  - Ağırlık <a> tarafında, o da “<essenceA>” demek; <b> ise “<essenceB>” ile ilgili.
+  - 'Bu gece aklın iki şeyin çevresinde dolaşmış: “<essenceA>” (<a>) ve “<essenceB>” (<b>).'
+  - Sözü uzatmadan söylersek <a> “<essenceA>”, <b> +dA “<essenceB>” demek.
+  - <a> için “<essenceA>” denir; <b> ise daha çok “<essenceB>” konusuna değinir.
+  - Rüyanı çözerken <a> ile <b> yol gösteriyor; ilkinin ardında “<essenceA>”, ikincisinin ardında “<essenceB>” var.
+  - <a> ile anlatılan “<essenceA>”, <b> ile anlatılan ise “<essenceB>” olabilir.
+  - Dikkat edersen <a> ile <b> aynı hikâyede; yani “<essenceA>” varken “<essenceB>” +dA uzakta değil.
+  - <a> akla “<essenceA>” konusunu getiriyor, <b> +dA “<essenceB>” konusunu.
+  - Rüyanın omurgası <a>, yani “<essenceA>”; ayrıntıda ise <b>, yani “<essenceB>” saklı.
+  - Sana tanıdık gelir mi bilmem, ama <a> “<essenceA>”, <b> +dA “<essenceB>” diye yorumlanır.
+  - “<essenceA>” ile “<essenceB>” gündüz pek konuşulmaz; gece <a> ve <b> olup karşına çıkmışlar.
+  - Bu rüyada asıl söz <a> ile söylenmiş, konusu da “<essenceA>”; <b> ise “<essenceB>” ile ilgili bir ek gibi.
+  - Önce <a> göze çarpıyor ve “<essenceA>” diye okunuyor; ardından <b>, yani “<essenceB>” geliyor.
+  - 'Hem <a> hem <b> bir şeyin yerini tutuyor olabilir: biri “<essenceA>”, diğeri “<essenceB>”.'
+  - Yorumlarda <a> ile “<essenceA>”, <b> ile de “<essenceB>” hep yan yana anılır.
+  - 'Kendi hayatına bakarken iki şeyi aklında tut: <a> “<essenceA>” demek, <b> ise “<essenceB>”.'
+  - Rüyan <a> ile “<essenceA>” konusuna dokunuyor, <b> ile de “<essenceB>” konusuna.
+  - <a> burada “<essenceA>” için bir benzetme olabilir; <b> +dA “<essenceB>” için.
+  - Ayrıntılar bir yana, geriye <a> ile <b> kalıyor; yani “<essenceA>” ile “<essenceB>”.
+  - Bu hikâyenin altında “<essenceA>” yatıyor olabilir, çünkü <a> öne çıkıyor; <b> +dA “<essenceB>” ile ilgili.
+  - İçinde “<essenceA>” ile ilgili bir kıpırtı varsa <a> onu anlatıyordur; <b> ise “<essenceB>” demek.
+  - '<a> ve <b> bir araya gelince ortaya şu çıkıyor: biraz “<essenceA>”, biraz “<essenceB>”.'
+  - Gecenin sana bıraktığı iki kelime <a> ile <b>; biri “<essenceA>”, öbürü “<essenceB>” anlamında.
+  - <a> neyi anlatıyor dersen “<essenceA>” derim; <b> için de “<essenceB>”.
+  - Rüyanın yönünü <a> belirliyor, o da “<essenceA>” ile ilgili; <b> ise “<essenceB>” konusunu açıyor.
+  - İpin bir ucunda <a> ve “<essenceA>”, öbür ucunda <b> ve “<essenceB>” var.
+  - <a> kimi zaman “<essenceA>” anlamına gelir; <b> +dA “<essenceB>” ile birlikte düşünülür.
+  - Olayların ardına bakınca <a> “<essenceA>”, <b> ise “<essenceB>” olarak beliriyor.
+  - Bu rüyada <a> rastgele değil, “<essenceA>” ile ilgili gibi; aynı şekilde <b> +dA “<essenceB>” ile.
+  - Anlamı en yüklü iki ayrıntı <a> ile <b>; ilki “<essenceA>”, sonraki “<essenceB>” diye okunur.
+  - Uyku dolaylı konuşur; “<essenceA>” yerine <a>, “<essenceB>” yerine <b> der.
+  - <a> bize “<essenceA>” hakkında, <b> ise “<essenceB>” hakkında bir şey söylüyor.
+  - Yazdıklarında <a> ile <b> öne çıktığına göre, konu “<essenceA>” ile “<essenceB>” çevresinde dönüyor.
+  - Rüyanı bir cümleye indirsek içinde “<essenceA>” ile “<essenceB>” geçerdi; <a> ve <b> bunu söylüyor.
+  - <a> ile <b> üst üste gelmiş; “<essenceA>” ile “<essenceB>” sende aynı günlere rastlamış olabilir.
+  - Bu sahnede en çok <a> konuşuyor ve “<essenceA>” diyor; <b> ise alçak sesle “<essenceB>”.
+  - Hatırında <a> kalmışsa sebebi “<essenceA>” olabilir; <b> için de “<essenceB>” akla yakın.
+  - Bu rüyada <a> büyük ihtimalle “<essenceA>” demek; <b> için en yakın anlam ise “<essenceB>”.
+  - Asıl ağırlığı <a> taşıyor ve “<essenceA>” ile ilgili; <b> ise “<essenceB>” konusunu hatırlatıyor.
+  - Rüyanı okurken <a> için “<essenceA>”, <b> için “<essenceB>” anlamını düşünebilirsin.
+  - Görünürde <a> ile <b> var; konuşulan ise “<essenceA>” ile “<essenceB>” gibi.
 single:
   - Rüyanın merkezinde <a> duruyor; akla ilk gelen anlamı “<essenceA>”.
   - Sahnenin odağında <a> olduğuna göre konu “<essenceA>” olabilir.
@@ -89,9 +115,7 @@ single:
   - Rüya sözü dağıtmamış; <a> derken kastettiği “<essenceA>” olabilir.
   - Bu gece “<essenceA>”, karşına <a> olarak çıkmış gibi.
   - <a> rüya dilinde çoğu kez “<essenceA>” ile birlikte anılır.
-  - Hikâyenin yükünü <a> taşıyor; özünde “<essenceA>” var.
   - Gördüğünü gündüz diline çevirirsek <a> yerine “<essenceA>” diyebiliriz.
-  - Sahnede ışığı en çok <a> topluyor, yani “<essenceA>”.
   - Bu rüyanın başlığı <a> ise alt başlığı “<essenceA>” olabilir.
   - Aklında <a> kaldığına göre, “<essenceA>” bugünlerde sana yakın bir konu olabilir.
   - <a> üzerinde biraz durunca ortaya “<essenceA>” çıkıyor.
@@ -99,7 +123,6 @@ single:
   - Rüyanın anahtarı <a> gibi duruyor ve “<essenceA>” konusunu açıyor.
   - <a> bir benzetmeyse, anlatmak istediği “<essenceA>” olabilir.
   - Uykunda <a> olarak beliren şey, uyanık hayatında belki de “<essenceA>”.
-  - Bu rüyadan tek bir şey saklayacaksan <a> olsun, çünkü “<essenceA>” ile ilgili.
   - Rüyaların dilinde <a> çoğu zaman “<essenceA>” demektir.
   - Gecenin altını çizdiği şey <a>, başka bir deyişle “<essenceA>”.
   - <a> sana “<essenceA>” konusunu hatırlatmak için gelmiş olabilir.
@@ -109,14 +132,26 @@ single:
   - <a> boşuna karşına çıkmamış olabilir; ucu “<essenceA>” konusuna dokunuyor.
   - Söz dönüp dolaşıp <a> ile onun anlattığı “<essenceA>” konusuna geliyor.
   - Kendi hayatına çevirirsen <a>, “<essenceA>” gibi bir şeye karşılık geliyor.
-  - Rüyaya rengini veren <a>, “<essenceA>” diye yorumlanabilir.
   - Rüyanda <a> ayrı bir yer tutuyor; bu, “<essenceA>” ile ilgili olabilir.
   - İlk bakışta göze <a> çarpıyor; biraz derinde ise “<essenceA>” seziliyor.
   - Bu sahnede <a> kendinden büyük bir şeyi, “<essenceA>” konusunu anlatıyor.
-  - Zihnin lafı uzatmadan <a> demiş; kastı “<essenceA>” olabilir.
-  - Sabaha kalan iz <a>; sürersen “<essenceA>” konusuna çıkıyor.
   - <a> ile başlayan düşünce seni “<essenceA>” konusuna götürebilir.
-  - Rüyandaki <a>, “<essenceA>” üzerine düşünmek için iyi bir vesile.
+  - Bu rüyada söz <a> üzerine, o da “<essenceA>” demek.
+  - Yorumun çıkış noktası <a>; genellikle “<essenceA>” diye anlaşılır.
+  - <a> deyince ilk akla gelen “<essenceA>” oluyor.
+  - Rüyan “<essenceA>” konusunu <a> ile açmış.
+  - Anlattıklarının özü <a>, onun da özü “<essenceA>”.
+  - Gündelik hayatında “<essenceA>” sana tanıdık geliyorsa, <a> oradan çıkmış olabilir.
+  - Uyku dolaylı konuşur; burada “<essenceA>” yerine <a> demiş olabilir.
+  - Rüya tabirinde <a>, “<essenceA>” ile bir tutulur.
+  - Geri kalan her şey <a> çevresinde dönüyor; o da çoğu zaman “<essenceA>” demek.
+  - 'Şöyle düşünebilirsin: <a>, “<essenceA>” için bir benzetme.'
+  - <a> neyi anlatıyor dersen, en yakın cevap “<essenceA>”.
+  - Yazdıklarında <a> ağır bastığına göre, aklının bir köşesinde “<essenceA>” olabilir.
+  - Olayların ardına bakınca <a>, “<essenceA>” olarak beliriyor.
+  - Bu gecenin konusu “<essenceA>” gibi; <a> bunu düşündürüyor.
+  - İlk ipucu <a>, çünkü çoğu rüyada “<essenceA>” ile ilgilidir.
+  - Hatırında en çok <a> kalmışsa sebebi “<essenceA>” olabilir.
 # <moment> is her own statement of what went wrong, retold.
 mishap:
   - 'Asıl düğüm ise şurada: “<moment>”.'
@@ -143,3 +178,29 @@ mishap:
   - 'Resmi değiştiren ayrıntı şu: “<moment>”.'
   - 'Düzen tam şurada bozuluyor: “<moment>”.'
   - 'Kulak verilmesi gereken cümle şu: “<moment>”.'
+# <who> is someone of hers who has died: "baban".
+departed:
+  - <who> hayatından eksilmiş olsa da iç dünyandaki yerini koruyor.
+  - Belli ki <who> hâlâ aklının ve gönlünün bir köşesinde.
+  - <who> ile paylaştıkların, bir rüya kuracak kadar canlı kalmış.
+  - Zihnin <who>+(n)In sesini, duruşunu, küçük hâllerini özenle saklamış.
+  - <who> sende öyle bir iz bırakmış ki uykun bile onu tanıyor.
+  - Bu gece <who> için içinde ayırdığın yer kendini hatırlatmış.
+  - <who>+(y)I böyle yakından görmek, insanda türlü duygular uyandırır.
+  - <who>+(y)A söylemek isteyip de içinde tuttukların varsa, bu rüya onlara dokunmuş olabilir.
+  - Rüyanın ayrıntıları solsa da <who> ile aranızdaki bağ yerinde duruyor.
+  - <who> senin hikâyenin bir parçası; rüyalarına uğraması da bundan.
+  - Gündüz telaşında <who>+(y)I anmaya fırsat bulamadıysan, gece o fırsatı yaratmış.
+  - Hayatın değiştikçe <who>+(n)In hatırası da sana yeni yüzleriyle görünür.
+# <who> is someone of hers who dies or comes to harm in the dream.
+dear:
+  - Bu rüya en çok, <who>+(n)In senin için ne kadar kıymetli olduğunu söylüyor.
+  - Söz konusu <who> olunca yüreğinin uykuda bile tetikte durması doğal.
+  - <who>+(y)I öyle görmek, rüya da olsa insanın içini yakar.
+  - <who> hayatında büyük bir yer tutuyor; rüya da gücünü buradan alıyor.
+  - Zihnin kaygısını anlatmak için en hassas yerini, <who>+(y)I seçmiş.
+  - <who>+(y)A duyduğun bağlılık, bu gece korku kılığında karşına çıkmış.
+  - Sahnede <who> var, ama anlatılan senin onu koruma isteğin.
+  - <who>+(n)In üstüne ne kadar titrediğin bu rüyadan belli oluyor.
+  - Gördüklerin <who>+(n)In hayatından değil, senin yüreğinden geliyor.
+  - <who> ile aranızdaki bağ bu kadar güçlü olmasa rüya da bu kadar ağır gelmezdi.

@@ -20,7 +20,10 @@ fixed: >-
   usulca, yavaşça, sessizce, hafifçe, hızla, zorla, boşuna, yanlışlıkla, mahsus, bilhassa, mesela, nitekim, çoktan, sonradan, önceden, birazdan, şimdilik, eskiden,
   kendiliğinden, apar, topar, paldır, küldür, fıldır, ışıl, kımıl, kıpır, mışıl, tıklım, çatır, şırıl, gürül, harıl, tir, küt, lapa, cayır, zangır,
   toptan, yürekten, gençten, şakacıktan, yalancıktan, tabiatıyla, harbi, sularında,
-  zarfında, allahtan, ölümüne, yalandan, nazarında, şudur, budur, odur, nedir, şakadan
+  zarfında, allahtan, ölümüne, yalandan, nazarında, şudur, budur, odur, nedir, şakadan,
+  bunca, onca, sizce, tekrardan, aleyküm, selamün, merhabalar,
+  elhamdülillah, hemde, yinede, yada,
+  böyleydi, öyleydi, şöyleydi
 
 # Nouns, adjectives, numbers and the pronouns that take suffixes.
 nouns: >-
@@ -88,7 +91,10 @@ nouns: >-
   moral, keyif, zevk, dert, bahane, mesele, fırsat, engel, yardımcı, görevli, yetkili, sorumlu, başkası, başkaları, hepiniz, ikimiz, ikisi, üçümüz, birileri, kimisi, öbürü, diğeri,
   adres, işaret, iz, tarif, kayıp, malzeme, alet, düzenek, tuş, pedal, şerit, kabin, bölme, tezgah, reklam, ilan, afiş, fiş, kart, form, rapor, hesap, fiyat, ücret,
   tatbikat, teneffüs, not, puan, seçenek, sonuçta, bildirim, paylaşım, mevsim, iklim, asır, saniyelik, anlık, ömürlük,
-  kuzey, güney, doğu, batı, türk, türkçe, almanca, ingilizce, arapça, türkiye, ankara, izmir, antalya, konya, bursa, pist, saha, tribün, kaleci
+  kuzey, güney, doğu, batı, türk, türkçe, almanca, ingilizce, arapça, türkiye, ankara, izmir, antalya, konya, bursa, pist, saha, tribün, kaleci,
+  sevgi, bakiye, lig, buruk, ortak, kentsel, trip, çarpım, perişan, tenha, harap,
+  veli, ahşap, yorucu, uykusuzluk,
+  hiçbişey
 
 verbs: >-
   olmak, etmek, yapmak, demek, yemek, gelmek, gitmek, görmek, bakmak, almak, vermek, atmak, uyumak, uyanmak, uyandırmak,
@@ -133,7 +139,9 @@ verbs: >-
   sarsmak, sarsılmak, savuşturmak, sayıklamak, serinlemek, serpmek, sezmek, sığdırmak, sıkıştırmak, sıralamak, sıralanmak, sırıtmak, sıvamak, sıyırmak, sızmak, sızlamak, silinmek, silkelemek, silkmek,
   sindirmek, somurtmak, sökülmek, sürtmek, sürtünmek, süzmek, şişirmek, tamamlamak, tanıtmak, taramak, tartmak, taşırmak, tekrarlamak, tıkmak, tıkamak, tıklamak, tıslamak, tutturmak, tükenmek, tütmek,
   uçurmak, uçuşmak, ufalamak, ulumak, umursamak, umutlanmak, uydurmak, uyutmak, ürkütmek, üstlenmek, yağdırmak, yağlamak, yakınmak, yalamak, yamulmak, yapıştırmak, yaşatmak, yavaşlamak, yeltenmek, yenilemek,
-  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, buyurmak, kazınmak, keselemek, zıplatmak, yumruklamak
+  yeşermek, yetiştirmek, yığmak, yığılmak, yoklamak, yumuşamak, yummak, yuvarlamak, yuvarlanmak, yüklenmek, yükseltmek, yüzleşmek, buyurmak, kazınmak, keselemek, zıplatmak, yumruklamak,
+  kodlamak, tuşlamak, okutmak, eğirmek, şükretmek, oflamak, puflamak, genişlemek,
+  berraklaşmak
 
 # Real words, but so seldom meant that any ordinary reading of the same letters wins.
 rare: >-

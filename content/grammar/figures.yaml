@@ -48,7 +48,11 @@ idioms: >-
   hava kararmak, kan ter içinde, kalp atmak, kurşun gibi, çarşaf gibi, kuş gibi hafif, baş döndürücü, içim yanmak, yüzüm yanmak, başından aşağı, can havliyle, top gibi,
   kafasına göre, gözüme batmak, bir kulağından, kulaktan kulağa, ağızdan ağıza, dilden dile, kapı kapı, yol yordam, kılı kırk, kıl payı, kıl olmak,
   ayak basmak, ayak diremek, ayağına gitmek, eli boş, eli kolu, el üstünde, baş köşe, başı boş, baş belası, başı derde girmek, yüz bulmak, yüzü gülmek, yüzüne vurmak,
-  kır saçlı, kır sakallı, direksiyonu kırmak, dümeni kırmak
+  kır saçlı, kır sakallı, direksiyonu kırmak, dümeni kırmak,
+  çil çil, kökünden, ilaç sıkmak, güneş almak, yanıp sönmek, ışıklar yanıp sönmek, şeker istemeye gelmek, borç istemeye gelmek, para istemeye gelmek,
+  yardım istemeye gelmek, parmak ucunda, kafasını iki yana, avuç içi kadar, yolumu kesmek, yolunu kesmek, yolumuzu kesmek, boydan boya,
+  sesim kısılana kadar, peşime takılmak, içi içini yemek, içim içimi yemek,
+  deniz manzaralı, denize bakan, denize nazır, tövbe tövbe, tövbe estağfurullah, şaşkın şaşkın
 
 # How people begin and end the telling of a dream.
 framing: >-

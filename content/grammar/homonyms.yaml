@@ -527,6 +527,7 @@
   rivals: yedi
   usually: other
   for:
+    forms: yedim, yedik, yediler, yedin, yediğim, yediğimi
     before: nesne, yalın
   against:
     before: saat, on, yirmi, otuz, kırk, elli, altı, tam
@@ -950,3 +951,31 @@
   usually: word
   against:
     near: televizyon, kumanda, tedavi, diş, youtube, haber
+- word: patlamak
+  usually: word
+  against:
+    before: fişek, fermuar, balon, ampul, dikiş, sivilce, dudak, kulak, boru, mısır, poşet, flaş, top, lamba
+- word: motor
+  usually: word
+  otherwise: makine
+  against:
+    near: tekne, kayık, araba, uçak, gemi, kaput, kürek, vapur
+- word: korkuluk
+  usually: word
+  otherwise: tırabzan
+  against:
+    near: çatı, balkon, merdiven, köprü, teras, tutunmak, yaslanmak, güverte, kenar, iskele
+- word: tüy
+  usually: word
+  against:
+    near: kedi, köpek, okşamak, mırlamak, tavşan, kuzu, at
+- word: zil
+  usually: word
+  otherwise: okul
+  against:
+    near: okul, sınıf, ders, teneffüs, lise, öğretmen
+- word: iskele
+  usually: word
+  otherwise: inşaat
+  against:
+    near: inşaat, şantiye, kat, tuğla, sıva, usta

@@ -2,7 +2,7 @@
 
 # The last p, ç, t or k softens before a vowel. Nouns of several syllables in p, ç and k do so without being listed.
 softening: >-
-  gitmek, etmek, tatmak, gütmek, ditmek,
+  gitmek, etmek, şükretmek, tatmak, gütmek, ditmek,
   felç, kap, dip, cep, kalp, harp, gök, çok, renk, denk, cenk, uç, taç, güç, genç, borç, burç, tunç, harç, hınç, öç, dinç,
   dert, yurt, kurt, dört, tat, art, but, cilt, bant,
   kağıt, kanat, kilit, yoğurt, armut, ceset, simit, söğüt, geçit, umut, ümit, öğüt, ağıt, yiğit, vücut, şehit, senet,
@@ -115,3 +115,5 @@ misspellings:
   değil: diil, deil, deyil
   şey: şiy
   dakika: dakka
+  kilitlemek: kitlemek
+  kilitlenmek: kitlenmek

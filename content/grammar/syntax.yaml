@@ -24,6 +24,8 @@ absence: yok
 # What is absent after one of these was looked for, and so belongs to the dream.
 noticing: bakmak, aramak, dönmek, açmak
 # They tell much when she does them, and little when a bird or a leaf does.
-motions: uçmak, yüzmek, kaçmak, kaçışmak, düşmek, koşmak, atlamak, sıçramak, gezmek
+motions: uçmak, yüzmek, kaçmak, kaçışmak, düşmek, koşmak, atlamak, sıçramak, gezmek, kaybolmak, taşınmak
 # The clause before one of these is what somebody says.
 speech: demek, diye
+# Before any other verb, an "oda" that opens its clause is "o da".
+roomVerbs: daralmak, küçülmek, büyümek, genişlemek, kararmak, aydınlanmak, yanmak, sallanmak, sarsılmak, dönmek, dolmak, kokmak, çökmek, soğumak, ısınmak, dağılmak, değişmek, benzemek, kesmek

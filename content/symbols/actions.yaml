@@ -92,7 +92,7 @@
       themes: [protection, pursuit]
 - id: kovalanmak
   name: kovalanmak
-  words: [kovalamak, peşinden koşmak, peşimden koşmak, arkamdan koşmak, peşine düşmek, peşime düşmek, peşime takılmak]
+  words: [kovalamak, peşinden koşmak, peşimden koşmak, arkamdan koşmak, peşine düşmek, peşime düşmek]
   weight: 3
   tone: dark
   themes: [pursuit, threat]
@@ -249,7 +249,7 @@
     - when: [yanlışlıkla, istemeden, pişman, saklamak, gömmek]
       reading: İşin içine pişmanlık ya da gizleme girmesi, vicdanının ne kadar uyanık olduğunu gösterir. Kendini gereğinden sert yargılıyor olabilirsin.
       themes: [secret, burden]
-    - when: [çalışmak, istemek, kaçmak, kovalamak]
+    - when: [kaçmak, kovalamak, öldürmeye çalışmak, öldürmek istemek]
       reading: Ölüm kalım meselesine dönen bir sahne, üzerindeki baskının büyüklüğünü anlatır. Bugün kendini güvende hissettiğin yerlere yakın dur.
       themes: [threat, pursuit]
 - id: bogulmak
@@ -350,14 +350,14 @@
   inner: Gülüş, insanlar arasındaki mesafeyi ele verir. Rüyadakinin sende bıraktığı his, şu sıra ne kadar rahat olabildiğini anlatıyor.
   question: En son neye içinden gelerek güldün?
   scenes:
-    - when: [alay, dalga geçmek, herkes, utanmak]
+    - when: [alay, dalga geçmek, herkes, utanmak, sınıf, bana gülmek]
       reading: Dışında kalınan bir gülüş, başkalarının gözündeki yerini fazlaca tarttığını düşündürüyor. O bakışlar sandığın kadar sert olmayabilir.
       themes: [exposure]
       tone: dark
     - when: [rahmetli, ölmüş, merhum]
       reading: Yitirdiğin birini güler yüzle görmek gönle su serper. Hatırasında acının yanında sıcaklığa da yer açılıyor.
       themes: [longing, peace]
-    - when: [birlikte, beraber, arkadaş, aile]
+    - when: [birlikte, beraber, gülüşmek]
       reading: Paylaşılan gülüş, yanında kendin olabildiğin insanları hatırlatıyor. Böyle bir hafifliğe günlerinde de yer açabilirsin.
       themes: [belonging, joy]
 - id: bagirmak
@@ -437,7 +437,7 @@
       reading: Bitmeyen temizlik, yapılınca görünmeyen, yapılmayınca göze batan emeği anlatıyor. Her şeyin kusursuz olması senin borcun değil.
       themes: [burden]
       tone: dark
-    - when: [misafir, başkası, komşu, kayınvalide]
+    - when: [başkası, komşu, kayınvalide, misafir gelmek]
       reading: Başkaları için yapılan temizlik, beklentilerin senden ne kadar emek aldığını düşündürüyor. Kendi payına da vakit kalsın.
       themes: [care, burden]
       tone: neutral
@@ -1175,7 +1175,7 @@
   question: Hangi kırışıklık olduğu gibi kalabilir?
 - id: ortaligi-toplamak
   name: ortalığı toplamak
-  words: [ev toplamak, oda toplamak, dolap düzenlemek, dağınıklık, darmadağın]
+  words: [ev toplamak, oda toplamak, dolap düzenlemek, dağınıklık, darmadağın, darmadağınık]
   weight: 1
   tone: neutral
   themes: [control, cleansing]
@@ -1305,7 +1305,7 @@
   question: Neyi, kimden sakınıyorsun?
 - id: balik-tutmak
   name: balık tutmak
-  words: [olta atmak, balık avlamak, ağ atmak, balık yakalamak]
+  words: [olta atmak, balık avlamak, ağ atmak, balık yakalamak, balığa çıkmak]
   weight: 2
   tone: bright
   themes: [abundance, search]
@@ -1314,7 +1314,7 @@
   inner: Görünmeyen bir derinlikten bir fikir ya da fırsat çıkarmaya çalışıyorsun. Emek senden, zamanlama sudan.
   question: Hangi konuda oltayı atıp sakince bekleyebilirsin?
   scenes:
-    - when: [büyük, kocaman, dolu, çok]
+    - when: [büyük, kocaman, dolu]
       reading: Bereketli av, sezgilerinin boş olmadığını hissettiğini gösteriyor. Derinden gelen fikirlerini ciddiye al.
       themes: [abundance]
     - when: [kaçmak, kaçırmak, tutamamak, boş, kopmak]
@@ -1616,7 +1616,7 @@
   question: Şakaya vurarak söylediğin hangi şey aslında ciddi?
 - id: flort-etmek
   name: flört etmek
-  words: [cilve, kur yapmak, göz kırpmak, bakışmak, göz göze gelmek]
+  words: [cilve, kur yapmak, göz kırpmak, bakışmak]
   weight: 2
   tone: bright
   themes: [love, joy]
@@ -1801,3 +1801,23 @@
   tradition: Kazanç tabirde çoğu kez maldan çok gönül rahatlığıyla ölçülür.
   inner: Uğraştığın bir konuda artık iyi bir sonuç görmeye ihtiyaç duyuyor olabilirsin.
   question: Senin için kazanmak tam olarak ne demek?
+
+- id: el-sallamak
+  name: el sallamak
+  weight: 1
+  tone: neutral
+  themes: [longing, voice]
+  essence: uzaktan uzağa kurulan bağ
+  tradition: Sallanan el bizde hem uğurlamanın hem karşılamanın işaretidir; tabirde gönlün birinde kaldığına yorulur.
+  inner: Aranızda mesafe olan birine kendini duyurmak ya da onun seni gördüğünü bilmek istiyor olabilirsin.
+  question: Uzaktan selamlaşmakla yetindiğin ne var?
+
+- id: goz-goze-gelmek
+  name: göz göze gelmek
+  weight: 1
+  tone: neutral
+  themes: [exposure, trust]
+  essence: kaçmadan karşılaşma anı
+  tradition: Eskiler gözü gönlün penceresi sayar; iki bakışın buluşmasını da niyetlerin ortaya çıkmasına yorar.
+  inner: Bir süredir etrafından dolandığın bir şeye dosdoğru bakmaya hazırlanıyor olabilirsin.
+  question: Gözünü kaçırmadan baksan neyi görürdün?

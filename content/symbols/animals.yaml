@@ -22,6 +22,10 @@
     - when: [dolanmak, sarılmak, sarmak, sıkmak]
       reading: Dolanan yılan, yakınlıkla baskının birbirine karıştığı bir bağı andırıyor. Biraz nefes payı istemek hakkın.
       themes: [confinement]
+    - when: [deri değiştirmek, deri bırakmak, gömlek değiştirmek]
+      reading: Derisini bırakan yılan, sana dar gelmiş bir dönemden sıyrıldığını düşündürüyor. Geride kalan kabuk da bir zamanlar seni korumuştu.
+      themes: [change]
+      tone: neutral
 
 - id: kopek
   name: köpek
@@ -41,6 +45,10 @@
     - when: [kovalamak, saldırmak, peş, havlamak, hırlamak]
       reading: Diş gösteren köpek, üstüne gelen bir öfkeyi ya da baskıyı andırıyor. Sınırını nerede çizmek istediğini düşünebilirsin.
       themes: [pursuit, threat]
+      tone: dark
+    - when: [kaybolmak, köpeğim kaçmak, köpeğimi aramak, köpeğimi kaybetmek]
+      reading: Gözden yiten köpek, sana karşılıksız bağlı olan birini ya da bir şeyi yeterince kollayamama kaygısını anlatır.
+      themes: [care, loss]
       tone: dark
     - when: [yavru, minik, beslemek]
       reading: İlgi bekleyen köpek, emek verdikçe büyüyen bir bağlılığı anlatır. Karşılık hesabı yapmadan sevmek sana iyi geliyor belki.
@@ -65,6 +73,10 @@
     - when: [tırmalamak, ısırmak, saldırmak, tıslamak, cırmalamak]
       reading: Kedinin tırnak göstermesi, yakın bir ilişkideki küçük ama yakıcı sürtüşmeleri andırıyor. Çizik ufak diye acısını yok sayma.
       themes: [conflict]
+      tone: dark
+    - when: [kaybolmak, kedim kaçmak, kedimi aramak, kedimi kaybetmek]
+      reading: Ortadan yok olan kedi, sevdiğini hem yanında tutmak hem serbest bırakmak arasındaki tedirginliği taşır.
+      themes: [care, loss]
       tone: dark
     - when: [yavru, minik, doğurmak, beslemek]
       reading: Bakım isteyen kedi, içindeki narin bir yanı hatırlatıyor. Başkalarına kolayca gösterdiğin şefkatte senin de payın var.
@@ -630,6 +642,10 @@
       reading: Örümcekten kurtulmak, uzun süredir el değmemiş bir köşeyi havalandırmaya benziyor. Eski bir kuruntuyu bırakmaya hazırsın belki.
       themes: [cleansing]
       tone: neutral
+    - when: [yüz, ağız, saç, vücut, üstüme]
+      reading: Tenine kadar gelen örümcek, uzak tutmak istediğin bir huzursuzluğun fazla yaklaştığını düşündürüyor. İrkilmen, sınırının nerede olduğunu gösterir.
+      themes: [threat]
+      tone: dark
     - when: [örmek, ağ, dokumak]
       reading: Örümcek ağını kendi içinden çıkan iple kurar. Sen de sabırla, kimseye göstermeden bir düzen örüyor olabilirsin.
       themes: [protection]
@@ -796,15 +812,15 @@
   inner: Kapandı sandığın hâlde yeniden beliren bir konu canını sıkıyor olabilir. Böyle şeyler en çok ışıktan ve havadan çekinir.
   question: Hangi köşeye bakmayı sürekli erteliyorsun?
   scenes:
+    - when: [vücut, saç, ağız, uçmak]
+      reading: Fazla yaklaşan böcek, sınırlarının çiğnendiği bir anın ürpertisini taşıyor. İrkilmen, neyi istemediğini açıkça söylüyor.
+      themes: [threat]
     - when: [öldürmek, ezmek, ilaçlamak, temizlemek]
       reading: Hamam böceğiyle baş etmek, tiksindiğin bir işe nihayet el atmaya benziyor. Hoşlanmadan da üstesinden gelebilirsin.
       themes: [cleansing]
       tone: neutral
     - when: [ev, mutfak, banyo, yatak]
       reading: Evde dolaşan hamam böceği, kendi alanında rahat edemediğini düşündürüyor. Bu senin kusurun değil, bir ihtiyacının işareti.
-    - when: [vücut, saç, ağız, uçmak]
-      reading: Fazla yaklaşan böcek, sınırlarının çiğnendiği bir anın ürpertisini taşıyor. İrkilmen, neyi istemediğini açıkça söylüyor.
-      themes: [threat]
 
 - id: kertenkele
   name: kertenkele

@@ -19,6 +19,11 @@
   tradition: Her türkünün bir hikâyesi vardır; söylenemeyen dert bizde türkü yakılarak anlatılır.
   inner: Bir şarkı çoğu zaman bir dönemi ya da bir insanı içinde saklar. Sende bıraktığı duygu, sözlerinden daha çok şey söyler.
   question: Diline dolanan söz sana neyi hatırlatıyor?
+  scenes:
+    - when: [unutmak, söyleyememek, sesim çıkmamak]
+      reading: Sözleri gelmeyen şarkı, içinden geçeni tam gerektiği anda dile getirememe kaygısını taşır. Ezgi hâlâ sende; kelimeler ardından gelir.
+      themes: [voice, exposure]
+      tone: dark
 
 - id: ninni
   name: ninni
@@ -204,6 +209,11 @@
   tradition: Sahne tozunu yutan bir daha bırakamaz denir; ustaların bile perde öncesi titrediği anlatılır.
   inner: Görülme isteğiyle yanılma korkusu aynı ışığın altında duruyor. Heyecanın, ortaya koyduğun şeyi önemsediğini gösterir.
   question: Hazır olmayı beklemeden neyi gösterebilirsin?
+  scenes:
+    - when: [unutmak, donmak, şaşırmak, rezil olmak]
+      reading: Sahnede tutulup kalmak, gözler üstündeyken hata yapma çekincesini anlatır. Seyirci çoğu zaman insanın kendisinden daha insaflıdır.
+      themes: [exposure, trial]
+      tone: dark
 
 - id: film
   name: film

@@ -108,7 +108,7 @@
 
 - id: ayak
   name: ayak
-  words: [ayak bileği, yalınayak, yalın ayak, çıplak ayak, ayaklarım çıplak, topuk]
+  words: [ayak bileği, yalınayak, yalın ayak, çıplak ayak, ayaklarım çıplak, topuk, ayakları çıplak]
   weight: 1
   tone: neutral
   themes: [journey, protection]
@@ -187,7 +187,7 @@
   inner: Duyduğun bir söz içinde yankılanmayı sürdürüyor gibi. Başkalarını dinlerken kendi iç sesine sıra gelmemiş olabilir.
   question: Hangi söz hâlâ kulağında?
   scenes:
-    - when: [fısıldamak, söylemek, çınlamak]
+    - when: [fısıldamak, çınlamak]
       reading: Kulağına gelen ses, gündüzün gürültüsünde kaçırdığın bir sezgiyi andırıyor. Alçak sesle söylenen de önemli olabilir.
       themes: [secret, voice]
       tone: neutral
@@ -211,7 +211,7 @@
   inner: Dışarıya gösterdiğin ifadeyle içeride hissettiğin arasındaki farkı yokluyorsun. Tanınmak, olduğun gibi görülmek istiyorsun.
   question: Kimse bakmıyorken yüzün ne anlatıyor?
   scenes:
-    - when: [görememek, görünmemek, bulanık, seçememek, hatırlamamak]
+    - when: [görememek, görünmemek, bulanık, seçememek, hatırlamamak, yüzü yok, yüzü olmamak]
       reading: Seçilemeyen yüz, kişiden çok bir duygunun öne çıktığını gösterir. Kim olduğundan önce sana ne hissettirdiğine bak.
       themes: [secret]
       tone: neutral
@@ -347,7 +347,7 @@
       reading: Çıplakken rahat olmak, kendinle barışmaya başladığını gösteriyor. Saklanmaya harcadığın güç sana geri dönüyor.
       themes: [freedom, worth]
       tone: bright
-    - when: [sokak, okul, kalabalık, herkes, iş]
+    - when: [sokak, okul, kalabalık, herkes]
       reading: Herkesin içinde örtüsüz kalmak, hazırlıksız yakalanma korkusunun en eski resmidir. Kusur sandığını çoğu kişi fark etmez bile.
       themes: [exposure, trial]
       tone: dark
@@ -571,7 +571,7 @@
   weight: 1
   tone: neutral
   themes: [burden, trust]
-  essence: arkanda kalan ve seni tutan
+  essence: arkanda kalan yük ve dayanak
   tradition: Güvendiği biri olana sırtı pek denir; tabirlerde sırt, insanın dayandığı kişidir.
   inner: Göremediğin bir yükü epeydir taşıyor olabilirsin. Arkanı rahatça dönebileceğin insanları ayırt ediyorsun.
   question: Sırtını kime ya da neye dayıyorsun?
@@ -788,7 +788,7 @@
   weight: 2
   tone: neutral
   themes: [burden, worth]
-  essence: biriktirilen ve yer kaplayan
+  essence: birikip yer kaplayan şeyler
   tradition: Bir dirhem et bin ayıp örter denirdi; eski tabirler semizliği bolluğa ve itibara yorar.
   inner: Rüyadaki ağırlık tartıyla ilgili olmayabilir. Üstüne aldığın duyguları ya da kendine ördüğün koruyucu katı anlatır.
   question: Taşıdıklarının hangisi sana ait değil?

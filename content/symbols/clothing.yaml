@@ -1,6 +1,6 @@
 - id: ayakkabi
   name: ayakkabı
-  words: [pabuç, kundura, spor ayakkabı, topuklu ayakkabı, potin, ayak kabı, topuklu, krampon]
+  words: [pabuç, kundura, spor ayakkabı, topuklu ayakkabı, potin, ayak kabı, topuklu, krampon, lastik ayakkabı]
   weight: 2
   tone: neutral
   themes: [journey, worth]
@@ -13,13 +13,13 @@
       reading: Ayakkabını bulamamak, yola çıkmak isteyip de kendini hazır ya da destekli hissetmediğini düşündürüyor.
       themes: [search, loss]
       tone: dark
-    - when: [dar, sıkmak, küçük, büyük, vurmak, uymamak]
+    - when: [dar, sıkmak, vurmak, uymamak, büyük gelmek, küçük gelmek]
       reading: Ayağına uymayan ayakkabı, başkasının ölçüsüne göre seçilmiş bir role benziyor. Zamanla açılır demek her zaman işe yaramaz.
       themes: [confinement]
     - when: [eski, yırtık, delik, çamurlu, yırtılmak]
       reading: Yıpranmış ayakkabı, ne çok yol yürüdüğünün kanıtıdır. Seni buraya getiren alışkanlıklar biraz bakım istiyor olabilir.
       themes: [burden]
-    - when: [yeni, almak, denemek]
+    - when: [yeni, denemek, satın almak]
       reading: Yeni ayakkabı, başka türlü yürümeyi denemek istediğini anlatır. İlk günlerin acemiliği yanlış seçim demek değildir.
       themes: [beginning]
       tone: bright
@@ -43,7 +43,7 @@
       reading: Beyaz elbise gelenekte gönül temizliğidir. Kendini sade, açık ve yüklerinden arınmış hissetme isteğini taşır.
       themes: [cleansing]
       tone: bright
-    - when: [kırmızı, al]
+    - when: [kırmızı]
       reading: Kırmızı elbise, kenarda durmaktan sıkılan canlı bir yanını gösterir. Fark edilmeyi istemekte utanılacak bir şey yok.
       themes: [love, worth]
       tone: bright
@@ -65,7 +65,7 @@
       reading: Hayal edildiği gibi olmayan gelinlik, kusursuz olması beklenen bir şeye dair kuşkunu gösteriyor. O kuşku dinlenmeyi hak ediyor.
       themes: [trust, exposure]
       tone: dark
-    - when: [dar, olmamak, büyük, istememek, bulamamak]
+    - when: [dar, büyük, istememek, bulamamak, üstüme olmamak]
       reading: İçine yerleşemediğin gelinlik, başkalarının senin için biçtiği bir hayale benziyor. Kendi ölçünü söyleyebilirsin.
       themes: [confinement, trial]
       tone: neutral
@@ -91,7 +91,7 @@
     - when: [ağır, dolu, taşımak]
       reading: Dolu çanta, belki lazım olur diye üstlendiğin işlerin omzunda biriktiğini düşündürüyor. Arada içini boşaltmak iyi gelir.
       themes: [burden]
-    - when: [yeni, almak, hediye]
+    - when: [yeni, hediye, satın almak]
       reading: Yeni çanta, hayatını başka türlü düzenleme hevesidir. Eskisinden neyi aktaracağını seçmek sana kalmış.
       themes: [beginning]
       tone: bright

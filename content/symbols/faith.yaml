@@ -57,6 +57,10 @@
   inner: Üstünü örttüğün bir duygu ya da hatıra anılmak istiyor. Ona içinde bir yer vermek, unutmaya çalışmaktan daha çok dinlendirir.
   question: Gömdüğünü sandığın ne hâlâ aklına geliyor?
   scenes:
+    - when: [kendi adım, adım yazmak, kendi mezarım, benim mezarım]
+      reading: Mezar taşında kendini görmek ömürle ilgili bir haber değildir. İnsan geride ne bıraktığını, bundan sonrasını nasıl yaşamak istediğini düşünürken böyle rüyalar görür.
+      themes: [change]
+      tone: neutral
     - when: [ziyaret, dua, çiçek, sulamak, fatiha]
       reading: Mezar başında durmak, vefanın sessiz hâlidir. Sevgin gidecek bir yer arıyor ve hatırlamakta buluyor.
       themes: [longing, peace]
@@ -65,7 +69,7 @@
       reading: Açılan mezar, kapanmış bir konuyu yeniden yokladığını düşündürüyor. Orada bir son değil, anlaşılmayı bekleyen bir şey var.
       themes: [secret]
       tone: dark
-    - when: [girmek, yatmak, gömülmek, kendi, düşmek]
+    - when: [girmek, yatmak, gömülmek, düşmek]
       reading: Mezarın içinde olmak ömürle ilgili değildir. Sana dar gelen, sesini dışarı duyuramadığın bir hâli anlatır.
       themes: [confinement]
       tone: dark
@@ -458,7 +462,7 @@
   weight: 3
   tone: dark
   themes: [change, faith]
-  essence: vaktin kıymetini hatırlatan
+  essence: vaktin kıymetini hatırlamak
   tradition: Dede Korkut'ta Deli Dumrul Azrail'le karşılaşır; hikâye, sevgi sayesinde bağışlanan uzun bir ömürle biter.
   inner: Bu rüya ömür biçmez. Ertelediklerini ve sevdiklerini ne kadar önemsediğini en sarsıcı yoldan hatırlatır.
   question: Sonraya bırakmak istemediğin ne var?
@@ -911,3 +915,14 @@
   tradition: Tabirnameler dirilmeyi, umut kesilmiş bir işin yeniden hatırlanmasıyla açıklar.
   inner: Kapandığını düşündüğün bir duygu hâlâ canlı olabilir. Özlem de uykuda en çok bu yolu seçer.
   question: İçinde yeniden kıpırdayan ne var?
+
+- id: istihare
+  name: istihare
+  words: [istihareye yatmak]
+  weight: 1
+  tone: neutral
+  themes: [faith, search]
+  essence: bir karar öncesinde gönle danışmak
+  tradition: Gelenekte istihare, hayırlı olanı dilemektir; büyükler rüyadan çok gönlün meyline bakmayı, bir de danışmayı öğütler.
+  inner: Önünde, aklın kadar içinin de razı olmasını istediğin bir karar olabilir.
+  question: Cevabı sana bıraksalar gönlün hangi yana kayardı?

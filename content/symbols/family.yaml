@@ -13,7 +13,7 @@
       reading: Annenle arandaki bağ, hiçbir ayrılığın eksiltemediği bir yerde duruyor. Ondan sana geçen ne varsa elinde, sesinde, huyunda yaşıyor.
       themes: [longing]
       tone: neutral
-    - when: [ölmek, hasta, hastalanmak, cenaze, bayılmak]
+    - when: [ölmek, hasta, hastalanmak, cenaze, bayılmak, yoğun bakım, hastanedeydi]
       reading: Bu rüya bir haber taşımaz; annenin sendeki yerinin ne kadar büyük olduğunu, onsuzluk düşüncesinin içini nasıl titrettiğini gösterir.
       themes: [loss, care]
       tone: dark
@@ -41,11 +41,11 @@
       reading: Babanın sendeki yeri kimseyle dolmaz; rüya da o yeri saklı tutuyor. Ondan öğrendiklerin hâlâ sırtını dayayabileceğin kadar sağlam.
       themes: [longing]
       tone: neutral
-    - when: [ölmek, hasta, hastalanmak, cenaze, kriz]
+    - when: [ölmek, hasta, hastalanmak, cenaze, kriz, yoğun bakım, hastanedeydi]
       reading: Dayanaksız kalma korkusu uykuda böyle ağır sahnelere bürünür. Gördüğün, olacakların değil, babana verdiğin değerin resmidir.
       themes: [loss, protection]
       tone: dark
-    - when: [kavga, tartışmak, kızmak, bağırmak, dövmek, azarlamak, sinirli]
+    - when: [kavga, tartışmak, kızmak, bağırmak, azarlamak, sinirli]
       reading: Babanla çatışma, kendi kararını verme isteğinin eski bir kurala çarptığını düşündürüyor. Hayatının sözü sende olsun istiyorsun.
       themes: [conflict, control]
       tone: dark
@@ -69,7 +69,7 @@
       reading: Kardeşinle paylaştıklarını kimse senden alamaz. Rüya, ikinizin bildiği o ortak dünyanın sende sapasağlam durduğunu söylüyor.
       themes: [longing]
       tone: neutral
-    - when: [kaybolmak, ölmek, düşmek, boğulmak, kurtarmak, hasta, ağlamak]
+    - when: [kaybolmak, ölmek, düşmek, boğulmak, kurtarmak, hasta]
       reading: Kardeşin için duyduğun telaş, koruyup kollamaya ne kadar alıştığını gösteriyor. Bu bir uyarı değil, sevginin tetikte duran hâli.
       themes: [care, threat]
       tone: dark
@@ -117,7 +117,7 @@
       reading: Abine duyduğun özlem uykuda kendine yer açmış. Birlikte yaşadıklarınız, bugün de arkanda duran bir güç olarak seninle.
       themes: [longing]
       tone: neutral
-    - when: [kavga, tartışmak, kızmak, dövmek, bağırmak, küsmek]
+    - when: [kavga, tartışmak, kızmak, bağırmak, küsmek]
       reading: Abinle karşı karşıya gelmek, kendi sınırını çizme isteğini gösteriyor. Sözünün eşit ağırlıkta sayılmasını bekliyorsun.
       themes: [conflict]
       tone: dark
@@ -145,11 +145,11 @@
       reading: Böyle bir rüya hiçbir şeyin kanıtı değildir. Çoğu zaman ilgiyi başka şeylerle paylaşmaktan yorulan, seçildiğini duymak isteyen yanın konuşur.
       themes: [trust, worth]
       tone: dark
-    - when: [kavga, tartışmak, bağırmak, küsmek, boşanmak, ayrılmak, terk]
+    - when: [kavga, tartışmak, küsmek, boşanmak, ayrılmak, terk, bana bağırmak]
       reading: Eşinle rüyada açılan mesafe, gündüz içine attığın bir kırgınlığın sesi olabilir. Öfkenin altında çoğu kez anlaşılma isteği yatar.
       themes: [conflict, love]
       tone: dark
-    - when: [sarılmak, öpmek, öpüşmek, gülmek, dans]
+    - when: [sarılmak, öpmek, öpüşmek, dans, gülüşmek]
       reading: Eşinle yaşadığın sıcak an, yakınlığın seni nasıl beslediğini hatırlatıyor. Gönlün işten güçten arınmış bir beraberlik istiyor.
       themes: [love]
       tone: bright
@@ -221,7 +221,7 @@
   inner: Uzun bir alışkanlık, bittikten sonra da zihinde dolaşır. Bu, geri dönmek istediğini değil, yaşananları hâlâ yerine koyduğunu gösterir.
   question: O yıllar sana kendin hakkında ne öğretti?
   scenes:
-    - when: [barışmak, evlenmek, dönmek, sarılmak]
+    - when: [barışmak, dönmek, sarılmak, benimle evlenmek]
       reading: Yeniden bir arada olmak, tanıdık bir düzenin rahatlığını özlediğini düşündürüyor. Özlenen şey kişiden çok yuva duygusu olabilir.
       themes: [longing, belonging]
       tone: neutral
@@ -229,7 +229,7 @@
       reading: Eski gerginlik uykuda yeniden canlanmış. O günlerden çıkıp gelen sensin; kendini koruma isteğin son derece yerinde.
       themes: [conflict, protection]
       tone: dark
-    - when: [başkası, kıskanmak, aldatmak]
+    - when: [başkası, kıskanmak, aldatmak, evleniyordu, evlenmiş, evleniyor]
       reading: Yerinin doldurulduğu düşüncesi, biten bir evlilikte bile sızlatır. Verdiğin emeğin değeri onun seçimlerine bağlı değil.
       themes: [worth, loss]
       tone: dark
@@ -285,7 +285,7 @@
       reading: Teselli bekleyen çocuk, zamanında yeterince avutulmamış bir duygunu temsil ediyor olabilir. Şimdi ona sen eğilebilirsin.
       themes: [care, longing]
       tone: neutral
-    - when: [oynamak, gülmek, koşmak, oyun]
+    - when: [oynamak, gülmek, oyun]
       reading: Çocuğun neşesi, hayatında ciddiyetin fazla yer kapladığını fısıldıyor. Hiçbir işe yaramayan keyiflere de hakkın var.
       themes: [joy, freedom]
       tone: bright
@@ -315,11 +315,11 @@
 
 - id: kiz-evlat
   name: kız evlat
-  words: [kızım, kızımız]
+  words: [kızım, kızımız, küçük kızım]
   weight: 2
   tone: bright
   themes: [care, love]
-  essence: senden filizlenen ve sana benzeyen
+  essence: kendinden bir parçayı sakınma isteği
   tradition: Anasına bak kızını al sözü benzerliği anlatır; tabirlerde kız evlat, evin ferahlığı ve bereketidir.
   inner: Kızın, hem sakındığın bir can hem de kendi küçüklüğünün aynasıdır. Onun için dilediklerinde kendi dileklerin de saklı.
   question: Onun için dilediğin neyi kendine de dileyebilirsin?
@@ -879,7 +879,7 @@
 
 - id: cocukluk
   name: çocukluk
-  words: [çocukluk hâli, küçüklük, küçüklüğüm]
+  words: [çocukluk hâli, küçüklük, küçüklüğüm, bebeklik, yaşındaki hâlim, küçük hâlim, çocuk hâlim]
   weight: 2
   tone: neutral
   themes: [longing, care]
@@ -923,7 +923,7 @@
 
 - id: eski-arkadas
   name: eski arkadaş
-  words: [eski dost]
+  words: [eski dost, çocukluk arkadaşı]
   weight: 2
   tone: neutral
   themes: [longing, trust]

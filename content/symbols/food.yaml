@@ -58,7 +58,7 @@
       reading: Tadı kaçmış incir, küçük bir aksilikle her şeyi berbat etme korkusunu andırıyor. Bir tanesi bütün çuval değildir.
       themes: [trial]
       tone: neutral
-    - when: [toplamak, ağaç, koparmak]
+    - when: [toplamak, koparmak]
       reading: İncir dalında uzun beklemez. Olgunlaşmış bir isteğini ertelemek yerine bugün ona yer açabilirsin.
     - when: [yemek, tatlı, ballı]
       reading: İncirin balı, hayatın sade hazlarını hatırlatıyor. Keyif almak için önce hak etmen gerekmez.
@@ -471,6 +471,7 @@
 
 - id: sarap
   name: şarap
+  words: [şampanya]
   weight: 2
   tone: neutral
   themes: [love, freedom]

@@ -124,7 +124,7 @@
 
 - id: ameliyat
   name: ameliyat
-  words: [ameliyat olmak, ameliyathane, neşter]
+  words: [ameliyat olmak, ameliyathane, neşter, narkoz, ameliyat masası]
   weight: 3
   tone: dark
   themes: [cleansing, control]
@@ -211,7 +211,7 @@
 
 - id: felc
   name: felç
-  words: [felçli, inme inmek, kötürüm, yatalak]
+  words: [felçli, kötürüm, yatalak]
   weight: 3
   tone: dark
   themes: [confinement, control]
@@ -386,7 +386,7 @@
 
 - id: koma
   name: koma
-  words: [bitkisel hayat, narkoz]
+  words: [bitkisel hayat]
   weight: 3
   tone: dark
   themes: [confinement, loss]

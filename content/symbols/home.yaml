@@ -17,10 +17,14 @@
       reading: Yıkılan ev, güvendiğin bir düzenin sarsıldığı duygusunu taşır. Böyle zamanlarda hangi dayanağının yerinde durduğuna bakmak iyi gelir.
       themes: [loss, change]
       tone: dark
+    - when: [damlamak, su akmak, su sızmak]
+      reading: Su alan ev, küçük küçük içeri işleyen bir kaygıyı andırıyor. Her damlaya kap koymak yerine kaynağını aramak isteyebilirsin.
+      themes: [burden]
+      tone: dark
     - when: [dağınık, kirli, pis, dağılmak]
       reading: Evin dağınıklığı, zihninde yerini bulamamış işlere benziyor. Hepsini birden değil, tek bir köşeyi toplamak da ferahlatır.
       themes: [burden]
-    - when: [büyük, kocaman, geniş, ferah, aydınlık]
+    - when: [büyük, kocaman, geniş, ferah]
       reading: Ferah bir ev, içinde sandığından daha çok yer olduğunu hatırlatıyor; isteklerini küçültmeden de hayatına sığabilirsin.
       themes: [freedom]
       tone: bright
@@ -70,7 +74,7 @@
 
 - id: kapi
   name: kapı
-  words: [dış kapı, sokak kapısı]
+  words: [dış kapı, sokak kapısı, kapı kolu]
   weight: 2
   tone: neutral
   themes: [change, search]
@@ -79,7 +83,7 @@
   inner: Kapı hem davet hem sınırdır. Hayatına kimi, neyi alacağını ve neyi dışarıda bırakacağını sana sorar.
   question: Hangi kapının önünde gereğinden uzun bekledin?
   scenes:
-    - when: [kilitli, açılmamak, açamamak, kapalı, kilitlenmek]
+    - when: [kilitli, açılmamak, açamamak, kapalı, kilitlenmek, açmamak]
       reading: Açılmayan kapı, emek verdiğin hâlde yol alamadığın bir konuyu andırıyor. Daha çok zorlamadan önce başka bir giriş aramaya değer.
       themes: [confinement]
       tone: dark
@@ -110,7 +114,7 @@
       reading: Merdivende ayağının boşa gelmesi, vardığın yeri koruyamama kaygısını yansıtır. Tırabzana tutunur gibi destek istemekte ayıp yok.
       themes: [control]
       tone: dark
-    - when: [bitmemek, sonsuz, çıkamamak, dik, yorulmak]
+    - when: [bitmemek, sonsuz, çıkamamak, dik, yorulmak, bitmek bilmemek]
       reading: Seni zorlayan basamaklar, karşılığını henüz göremediğin bir çabayı andırıyor. Sahanlıkta soluklanmak da çıkışın bir parçasıdır.
       themes: [burden, trial]
     - when: [inmek, aşağı]
@@ -207,6 +211,10 @@
       reading: İki kat arasında kalmak, eskisinden çıkıp yenisine varamadığın bir bekleyişe benziyor. Böyle yerlerde ses vermek işe yarar.
       themes: [confinement]
       tone: dark
+    - when: [durmamak, yan gitmek, hızlanmak]
+      reading: İstediğin katta durmayan asansör, hızını senin belirlemediğin bir gidişatı andırıyor. Nerede inmek istediğini bilmek de bir başlangıçtır.
+      themes: [control]
+      tone: dark
     - when: [çıkmak, yükselmek, yukarı]
       reading: Yükselen asansör, hızlı gelişen bir şeyin hem hevesini hem baş dönmesini taşır. Alışmak için kendine zaman tanı.
       themes: [change, worth]
@@ -275,7 +283,7 @@
       reading: Çatının kenarındaki boşluk, hata payının azaldığını hissettiğin bir durumu andırır. Ayağını sağlam basacağın bir yere ihtiyacın var.
       themes: [control]
       tone: dark
-    - when: [çıkmak, oturmak, bakmak, yürümek]
+    - when: [çıkmak, oturmak, yürümek]
       reading: Çatıya çıkmak, ev içi telaşın üstüne yükselip hayatına bütünüyle bakma isteğidir. Oradan bazı dertler daha küçük görünür.
       themes: [freedom]
       tone: bright
@@ -318,7 +326,7 @@
       reading: Kırık ayna uğursuzluk diye korkutur ama rüyada çoğu kez sana artık uymayan bir görüntünün dağılmasını anlatır.
       themes: [change, worth]
       tone: dark
-    - when: [başka, farklı, tanıyamamak, görememek, yabancı]
+    - when: [başka, farklı, tanıyamamak, görememek, yabancı, aynadaki ben]
       reading: Aynada bildiğin yüzü bulamamak, içten içe değiştiğini ve bu yeni hâlinle henüz tanışmadığını düşündürüyor.
       themes: [change, search]
     - when: [buğulu, kirli, bulanık, silmek]
@@ -360,7 +368,7 @@
   inner: İçinde yavaş yavaş pişen bir şey var gibi. Mutfak, başkalarını beslerken kendi payını ayırıp ayırmadığını da sorar.
   question: Bugünlerde seni ne doyuruyor?
   scenes:
-    - when: [dağınık, kirli, pis, bulaşık]
+    - when: [dağınık, kirli, pis, bulaşık yığılmak]
       reading: Dağılmış mutfak, hiç bitmeyen ve pek fark edilmeyen emeği anlatır. Yükün bir ucunu başkasına vermeyi düşünebilirsin.
       themes: [burden]
       tone: dark
@@ -382,11 +390,11 @@
   inner: Her oda, kişiliğinin başka bir yanına benzer. Dikkatin bugünlerde hayatının tek bir bölümünde toplanmış olabilir.
   question: Yalnız sana ait bir odan olsa içine ilk neyi koyardın?
   scenes:
-    - when: [gizli, bilmemek, keşfetmek, yeni]
+    - when: [gizli, bilmemek, keşfetmek, yeni, görmediğim, fark etmemek]
       reading: Varlığından habersiz olduğun oda, henüz kullanmadığın bir yeteneği ya da isteği düşündürüyor. İçinde sandığından fazlası var.
       themes: [secret, beginning]
       tone: bright
-    - when: [kilitli, çıkamamak, dar, daralmak, penceresiz]
+    - when: [çıkamamak, dar, daralmak, penceresiz, kapı kilitlenmek]
       reading: Seni sıkıştıran oda, seçeneklerinin azaldığını hissettiğin bir durumu andırıyor. Küçük bir aralık bile havayı değiştirebilir.
       themes: [confinement]
       tone: dark
@@ -408,7 +416,7 @@
     - when: [bulamamak, aramak, sıra, dolu]
       reading: Uygun bir tuvalet bulamamak, herkese yetişirken kendi ihtiyacına yer ve vakit kalmadığını düşündürüyor.
       themes: [search, burden]
-    - when: [kapısız, kapı, açık, herkes, bakmak]
+    - when: [kapısız, açık, kapısı yok, kapı kapanmamak, herkes görmek]
       reading: Mahremiyeti olmayan tuvalet, özel kalmasını istediğin şeylerin fazla göz önünde olduğu duygusunu taşır. Sınır çizmek hakkın.
       themes: [exposure]
       tone: dark
@@ -419,6 +427,7 @@
 
 - id: duvar
   name: duvar
+  words: [duvar kağıdı, sıva]
   weight: 2
   tone: neutral
   themes: [confinement, protection]
@@ -456,7 +465,7 @@
       reading: Halıdaki iz, özenle kurduğun düzende gözüne batan bir şeyi andırıyor. Tek bir kusur bütün deseni silmez.
       themes: [exposure]
       tone: neutral
-    - when: [sermek, yeni, almak, dokumak]
+    - when: [sermek, yeni, dokumak, satın almak]
       reading: Yere serilen halı, bir yeri benimsemenin ilk işaretidir. Bulunduğun hayata biraz daha yerleşmek istiyor olabilirsin.
       themes: [beginning, belonging]
 
@@ -712,6 +721,10 @@
   tradition: Sandık tabirde sır ve emanettir; Anadolu'da yılların el emeği lavantayla onun içinde bekletilir.
   inner: Kullanmaya kıyamadığın bir yeteneğin ya da ailenden devraldığın bir hikâye olabilir. Çok bekleyen şeyde sandık lekesi kalır.
   question: Özel bir güne sakladığın neyi bugün çıkarabilirsin?
+  scenes:
+    - when: [kilitli, açamamak, açılmamak]
+      reading: Açılmayan sandık, ailende ya da kendi geçmişinde merak ettiğin bir şeyi düşündürüyor. Her kapak zorlanarak açılmaz; bazısı vaktini bekler.
+      themes: [secret]
 
 - id: besik
   name: beşik
@@ -723,6 +736,11 @@
   tradition: Beşik ninniyle ve duayla sallanır; boşken sallanmasını ise büyükler hoş görmez.
   inner: Henüz çok taze bir niyetin ilgi bekliyor olabilir. Belki de avutulmak, usulca sallanmak isteyen sensin.
   question: İçindeki hangi yeni şey ninni kadar yumuşak bir ses istiyor?
+  scenes:
+    - when: [boş, bomboş]
+      reading: Boş beşik bir haber taşımaz; gözünü bir an ayırmaktan bile çekinen yanının yorgunluğunu anlatır.
+      themes: [care]
+      tone: dark
 
 - id: yastik
   name: yastık
@@ -849,7 +867,7 @@
 
 - id: badana
   name: badana
-  words: [duvar boyası, duvar kağıdı]
+  words: [duvar boyası]
   weight: 1
   tone: bright
   themes: [cleansing, beginning]
@@ -917,7 +935,7 @@
     - when: [kırılmak, eski, kırık]
       reading: Yıpranmış süpürge, aynı işi aynı yolla yapmaktan yorulduğunu düşündürüyor. Yardım istemenin sırası gelmiş olabilir.
       themes: [burden]
-    - when: [yeni, almak]
+    - when: [yeni, satın almak]
       reading: Yeni süpürge, hayatına çekidüzen verme hevesidir. Başlamak için tek bir köşe seçmen yeter.
       themes: [beginning]
       tone: bright

@@ -96,7 +96,7 @@
     - when: [inmek, iniş]
       reading: Dağdan inmek, zorlu bir dönemin ardından gündelik hayata karışmaya benzer. İniş de kendi dikkatini ister.
       themes: [change]
-    - when: [karlı, kar, dumanlı, sisli]
+    - when: [karlı, dumanlı, sisli]
       reading: Başı karlı, dumanlı dağ türkülerde hasretle anılır. Uzakta kalan bir şey gönlünü çekiyor olabilir.
       themes: [longing]
 
@@ -992,3 +992,13 @@
   tradition: Köylü gübreye burun kıvırmaz; tarlanın gücü ondan bilinir.
   inner: Tatsız bir deneyim, fark etmeden seni besleyen toprağa dönüşüyor olabilir.
   question: Zor bir dönemden sana ne kaldı?
+
+- id: yakamoz
+  name: yakamoz
+  weight: 2
+  tone: bright
+  themes: [peace, secret]
+  essence: karanlıkta kendiliğinden beliren ışıltı
+  tradition: Balıkçılar yakamozu denizin geceye verdiği selam bilir; sudaki ışık tabirlerde gönül aydınlığına yorulur.
+  inner: Belirsiz bir dönemin içinde bile seni sevindiren küçük şeyleri seçebildiğini gösteriyor olabilir.
+  question: Ancak ortalık sakinleşince fark ettiğin güzellik ne?

@@ -43,7 +43,7 @@
       reading: Kalemini aramak, söz sırası geldiğinde hazırlıksız kalma kaygısını taşır. Söyleyeceklerin kalemde değil, sende duruyor.
       themes: [trial, search]
       tone: neutral
-    - when: [vermek, hediye, almak]
+    - when: [vermek, hediye]
       reading: Elden ele geçen kalem, söz hakkının tanınmasıdır. Fikrinin sorulmasını ve ciddiye alınmasını istiyor olabilirsin.
       themes: [worth]
 
@@ -103,7 +103,7 @@
   inner: Kesip atmak istediğin ya da seni inciten bir şey olabilir. Aynı keskinlik, yerinde kullanılınca net bir sınıra dönüşür.
   question: Nerede kırmadan ama kesin konuşman gerekiyor?
   scenes:
-    - when: [saplamak, saplanmak, sırt, yaralamak, batmak]
+    - when: [saplamak, saplanmak, sırt, yaralamak]
       reading: Saplanan bıçak, beklemediğin yerden gelmiş bir kırgınlığın acısını taşır. Önemsiz deyip geçtiğin şey içinde yer etmiş olabilir.
       themes: [trust, conflict]
     - when: [kovalamak, saldırmak, tehdit, çekmek]
@@ -129,7 +129,7 @@
       reading: Direnen kilit, uzun süredir dokunulmamış bir konuyu andırıyor. Pas zorla değil, azar azar çözülür.
       themes: [confinement]
       tone: dark
-    - when: [kırılmak, bozuk, kırık, tutmamak]
+    - when: [kırılmak, bozuk, kırık, tutmamak, boşa dönmek]
       reading: Tutmayan kilit, özel alanının yeterince korunmadığı hissini verir. Kime ne anlattığını yeniden ayarlamak isteyebilirsin.
       themes: [threat, trust]
       tone: dark
@@ -149,7 +149,7 @@
   inner: Yüz yüze söylenemeyen, düşünüle düşünüle olgunlaşmış bir söz var sanki. Belki duymayı bekliyorsun, belki söylemeyi.
   question: Göndermeyeceğin bir mektup yazsan kime yazardın?
   scenes:
-    - when: [okuyamamak, açamamak, boş, yırtmak, kaybolmak]
+    - when: [okuyamamak, açamamak, boş, yırtmak, kaybolmak, okunmamak]
       reading: Okunamadan kalan mektup, açıklamasını alamadığın bir meseleyi hatırlatıyor. Bazen son cümleyi insanın kendi yazması gerekir.
       themes: [secret, loss]
     - when: [yazmak, göndermek, yollamak]
@@ -497,6 +497,11 @@
   tradition: Eskiden yola mürur tezkeresiyle çıkılırdı; tabirde böyle izin kâğıtları engelin kalkmasıyla anılır.
   inner: Pasaport, alıştığın sınırların ötesine geçme hakkını simgeler. İlk izin insanın kendinden çıkar.
   question: Kendine neyin iznini vermedin?
+  scenes:
+    - when: [unutmak, kaybetmek, bulamamak, kaybolmak]
+      reading: Yanında olmayan pasaport, yeni bir aşamaya geçmeye hakkın ya da hazırlığın olup olmadığını tarttığını düşündürüyor.
+      themes: [trial]
+      tone: dark
 
 - id: bilet
   name: bilet
@@ -1436,3 +1441,14 @@
   tradition: Bostan korkuluğu, yerinde durup sözü geçmeyen için söylenir; köprüdeki korkuluk ise tedbirin adıdır.
   inner: Seni koruduğunu düşündüğün bir şeyin gerçekten sağlam olup olmadığını yokluyor olabilirsin.
   question: Sana sahiden ne güven veriyor?
+
+- id: kablo
+  name: kablo
+  words: [uzatma kablosu]
+  weight: 1
+  tone: neutral
+  themes: [voice, control]
+  essence: görünmeden taşıyan bağlantı
+  tradition: Eski tabirlerde kablo geçmez; ona en yakın olan ip ve tel, insanı bir yere bağlayan şeylere yorulur.
+  inner: Gücünü nereden aldığını, nelere bağlı yaşadığını yokluyor olabilirsin.
+  question: Seni ayakta tutan bağlantılardan hangisi bakım istiyor?

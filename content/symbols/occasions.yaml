@@ -9,7 +9,11 @@
   inner: Hayatında iki ayrı şeyin bir araya gelişini anlatıyor olabilir. Düğün, sevinci de el âlemin bakışını da birlikte getirir.
   question: Hayatında kutlanmayı hak eden ne var?
   scenes:
-    - when: [hazır olmamak, yetişmemek, eksik, unutmak, bulamamak, telaş]
+    - when: [davetli değil, davet edilmemek, beni çağırmamak]
+      reading: Dışında kaldığın düğün, sevdiklerinin hayatı değişirken sana yer kalıp kalmayacağını sorduğunu düşündürüyor.
+      themes: [belonging, worth]
+      tone: dark
+    - when: [hazır olmamak, yetişmemek, eksik, unutmak, telaş]
       reading: Aksayan düğün hazırlığı, önemli bir adımda her şeyi kusursuz yapma baskısını gösteriyor. Eksikle de eşikten geçilir.
       themes: [trial, exposure]
       tone: dark
@@ -198,7 +202,7 @@
   question: Yeniye geçerken neyle vedalaşmak istersin?
 - id: kiz-isteme
   name: kız isteme
-  words: [istemeye gelmek, istemeye gitmek, görücü, görücü gelmek, dünür gitmek, tuzlu kahve]
+  words: [istemeye gelmek, görücü, görücü gelmek, dünür gitmek, tuzlu kahve, kız istemeye gitmek]
   weight: 3
   tone: neutral
   themes: [worth, belonging]
@@ -308,7 +312,7 @@
   question: Hangi konuda hazır olmadan büyümen beklendi?
 - id: veda
   name: veda
-  words: [vedalaşmak, veda etmek, uğurlamak, helalleşmek, el sallamak, yolcu etmek]
+  words: [vedalaşmak, veda etmek, uğurlamak, helalleşmek, yolcu etmek]
   weight: 2
   tone: neutral
   themes: [loss, change]

@@ -13,7 +13,7 @@
       reading: Dostluğunuzun hatırası içinde yaşamaya devam ediyor. Onun yanında olduğun kişi de hâlâ sende; özlemin ikisine birden.
       themes: [longing]
       tone: neutral
-    - when: [kavga, küsmek, tartışmak, ihanet, dışlamak, yalan]
+    - when: [kavga, küsmek, tartışmak, ihanet, dışlamak, yalan, küs, dargın]
       reading: Arkadaşınla aranın açılması, verdiğinle aldığının denk olup olmadığını tarttığını düşündürüyor. Küçük bir kırgınlık fark edilmek istiyor.
       themes: [trust, conflict]
       tone: dark
@@ -21,7 +21,7 @@
       reading: Geçmişten gelen arkadaş, o yıllardaki hâlini de yanında getirir. O zamanki heveslerinden biri seni yokluyor.
       themes: [longing]
       tone: neutral
-    - when: [gülmek, gezmek, eğlenmek, sarılmak, sohbet]
+    - when: [eğlenmek, sarılmak, sohbet, gülüşmek, beraber gülmek]
       reading: Kendini açıklamak zorunda kalmadığın bir yakınlık sana iyi geliyor. Rüya, yan yana olmanın hafifliğini hatırlatıyor.
       themes: [belonging, joy]
       tone: bright
@@ -52,7 +52,7 @@
 
 - id: ogretmen
   name: öğretmen
-  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci, danışman, gözetmen]
+  words: [öğretmenlik, muallim, profesör, matematikçi, edebiyatçı, fizikçi, tarihçi, bedenci, danışman]
   weight: 2
   tone: neutral
   themes: [trial, worth]
@@ -109,7 +109,7 @@
   inner: Duygularını bir kenara koyup görevini yapan yanın öne çıkmış. Disiplin seni ayakta tutuyor, ama izin günü de gerek.
   question: Hangi nöbeti artık devretmek isterdin?
   scenes:
-    - when: [tekrar, yeniden, çağrılmak, gitmek, uğurlamak]
+    - when: [çağrılmak, uğurlamak, askere gitmek]
       reading: Askere gidiş, kendi seçmediğin bir yükümlülüğü hatırlatıyor. Zamanının başkalarının elinde olduğu duygusu ağır gelmiş olabilir.
       themes: [burden, confinement]
       tone: neutral
@@ -133,7 +133,7 @@
   inner: Birinin seni dikkatle dinleyip neyin olduğunu anlamasını istiyorsun. İlgi bekleyen, bedeninden çok gönlün olabilir.
   question: Biri içtenlikle neyin var diye sorsa ne derdin?
   scenes:
-    - when: [muayene, kontrol, tahlil, bakmak]
+    - when: [muayene, kontrol, tahlil]
       reading: Muayene, kendine dikkatle bakmaya razı olduğunu gösteriyor. İyi olduğunu güvendiğin bir ağızdan duymak istiyorsun.
       themes: [care, trust]
       tone: neutral
@@ -141,7 +141,7 @@
       reading: Rüyadaki doktorun sözü bir teşhis değildir. Belirsiz kalan bir konuda net bir cevap bekleyen zihnin konuşuyor.
       themes: [voice, search]
       tone: neutral
-    - when: [bulamamak, beklemek, aramak, gelmemek]
+    - when: [beklemek, aramak, gelmemek, doktor bulamamak]
       reading: Doktora ulaşma çaban, yardım beklerken sıranın sana bir türlü gelmediği duygusunu taşıyor. Senin derdin de önemli.
       themes: [search, care]
       tone: dark
@@ -181,7 +181,7 @@
   inner: Çok sesin arasında kendi sesini seçmeye çalışıyorsun. Hem bir bütüne katılmak hem de içinde erimemek istiyorsun.
   question: Herkes sussa sen ne isterdin?
   scenes:
-    - when: [bakmak, izlemek, gülmek, alay]
+    - when: [izlemek, gülmek, alay, bana bakmak]
       reading: Üzerindeki gözler, başkalarının yargısını içinde büyüttüğünü düşündürüyor. Çoğu insan aslında kendi derdiyle meşgul.
       themes: [exposure]
       tone: dark
@@ -209,7 +209,7 @@
       reading: Komşuyla sürtüşme, ayıp olmasın diye katlandığın küçük rahatsızlıkların biriktiğini gösteriyor. Nezaketle sınır bir arada durabilir.
       themes: [conflict]
       tone: dark
-    - when: [getirmek, vermek, ikram, yardım, tabak]
+    - when: [getirmek, vermek, ikram, tabak, yardım etmek]
       reading: Komşuyla alıp vermek, desteğin bazen bir kapı kadar yakın olduğunu hatırlatır. Kabul etmek de cömertliktir.
       themes: [belonging, abundance]
       tone: bright
@@ -268,7 +268,7 @@
 
 - id: unlu
   name: ünlü
-  words: [ünlü biri, meşhur biri, şöhret, fenomen]
+  words: [ünlü biri, meşhur biri, şöhret, fenomen, ünlü şarkıcı, ünlü oyuncu]
   weight: 2
   tone: bright
   themes: [worth, joy]
@@ -393,7 +393,7 @@
 
 - id: sinif-arkadasi
   name: sınıf arkadaşı
-  words: [okul arkadaşı, lise arkadaşı, sıra arkadaşı, çocukluk arkadaşı]
+  words: [okul arkadaşı, lise arkadaşı, sıra arkadaşı]
   weight: 2
   tone: neutral
   themes: [longing, worth]
@@ -447,7 +447,7 @@
 
 - id: psikolog
   name: psikolog
-  words: [terapist, psikiyatrist, psikiyatr]
+  words: [terapist, psikiyatrist, psikiyatr, terapi]
   weight: 2
   tone: neutral
   themes: [voice, cleansing]
@@ -812,7 +812,7 @@
 
 - id: pilot
   name: pilot
-  words: [hostes, kabin memuru]
+  words: [hostes, kabin memuru, kokpit]
   weight: 2
   tone: bright
   themes: [control, freedom]
@@ -931,7 +931,7 @@
 
 - id: usta
   name: usta
-  words: [marangoz, tamirci, demirci, tesisatçı, zanaatkâr, elektrikçi, boyacı]
+  words: [marangoz, tamirci, demirci, tesisatçı, zanaatkâr, elektrikçi, boyacı, ustabaşı]
   weight: 1
   tone: bright
   themes: [cleansing, worth]
@@ -1232,6 +1232,11 @@
   tradition: Saça el değdirmek eskiden beri yeni bir döneme girmenin işareti sayılır; gelin başı da bu yüzden törenle yapılır.
   inner: Değişmek istiyor, ama sonucun içine sinmemesinden çekiniyor olabilirsin.
   question: Kendinde neyi tazelemek isterdin?
+  scenes:
+    - when: [kökünden, kısacık, yanlış, mahvetmek]
+      reading: İstemediğin bir kesim, sözünün dinlenmediği ve sonucuna senin katlandığın bir durumu hatırlatıyor olabilir.
+      themes: [control]
+      tone: dark
 
 - id: manav
   name: manav
@@ -1295,3 +1300,14 @@
   tradition: Göğe çıkmak bizde eski bir hevestir; Hezarfen'in kanatları hâlâ anlatılır.
   inner: Alıştığın her şeyden uzaklaşmak seni hem çekiyor hem ürkütüyor olabilir.
   question: Uzaktan bakınca hayatında ne küçülüyor?
+
+- id: ortak
+  name: iş ortağı
+  words: [ortağım, ortağımız]
+  weight: 2
+  tone: neutral
+  themes: [trust, burden]
+  essence: paylaşılan emek ve karşılıklı güven
+  tradition: Eskiler ortağı insanın öbür eli sayar, rüyadaki hâlini de aradaki hakka ve hukuka yorar.
+  inner: Bir yükü ya da sorumluluğu paylaşırken payların denk olup olmadığını tartıyor olabilirsin.
+  question: Birlikte yürüttüğün işlerde neyin açıkça konuşulmasını isterdin?

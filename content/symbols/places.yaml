@@ -9,7 +9,7 @@
   inner: İnsan nereden gelip nereye gittiğini tartarken rüyasına yollar girer. Yol, varılacak yerden çok gidişin sana uyup uymadığını sorar.
   question: Yürüdüğün yolu bugün yeniden seçer miydin?
   scenes:
-    - when: [ayrılmak, çatallanmak, ayrım, seçmek]
+    - when: [çatallanmak, ayrım, seçmek, ikiye ayrılmak]
       reading: Ayrılan yol, birini seçince ötekinden vazgeçmen gereken bir kararı andırıyor. Hangisine bakınca nefesinin genişlediğini yokla.
       themes: [search]
     - when: [kapalı, kapanmak, çökmek, bozuk, çamurlu, taşlı]
@@ -86,7 +86,7 @@
     - when: [ziyaret, refakat, refakatçi, götürmek]
       reading: Hastanede birine eşlik etmek, sevdiklerinin yükünü ne kadar üstlendiğini gösteriyor. Başında beklenmeyi sen de hak ediyorsun.
       themes: [care]
-    - when: [çıkmak, taburcu, iyileşmek]
+    - when: [taburcu, iyileşmek, hastaneden çıkmak]
       reading: Hastaneden çıkmak, zor bir dönemin ardından yeniden kendi ayaklarına güvenme isteğidir. İlk günlerde kendine yumuşak davran.
       themes: [cleansing, beginning]
       tone: bright
@@ -96,7 +96,7 @@
 
 - id: hapishane
   name: hapishane
-  words: [cezaevi, hapis, zindan, mahpushane, koğuş, nezarethane]
+  words: [cezaevi, hapis, zindan, mahpushane, koğuş, nezarethane, müebbet]
   weight: 3
   tone: dark
   themes: [confinement]
@@ -118,7 +118,7 @@
 
 - id: otel
   name: otel
-  words: [pansiyon, otel odası, motel]
+  words: [pansiyon, otel odası, motel, resepsiyon]
   weight: 2
   tone: neutral
   themes: [change, journey]
@@ -247,7 +247,7 @@
     - when: [kalabalık, kaybolmak, gürültü]
       reading: Çarşının kalabalığı, herkesin bir şey önerdiği yerde kendi sesini duymanın zorluğunu anlatıyor.
       themes: [search, burden]
-    - when: [gezmek, dolaşmak, bakmak]
+    - when: [gezmek, dolaşmak]
       reading: Çarşıda dolaşmak, karar vermeden önce ihtimalleri yoklamaktır. Bakmak seni hiçbir şeye mecbur etmez.
       themes: [search, joy]
       tone: bright
@@ -367,7 +367,7 @@
     - when: [kasa, ödeyememek, sıra, kuyruk]
       reading: Kasadaki bekleyiş, seçtiklerinin bedelini tarttığın andır. Bazı şeyleri sepetten çıkarmakta utanılacak bir yan yok.
       themes: [trial, worth]
-    - when: [doldurmak, sepet, almak]
+    - when: [doldurmak, sepet]
       reading: Dolan sepet, hazırlıklı olma ve sevdiklerinin eksiğini giderme isteğini anlatıyor.
       themes: [abundance, care]
       tone: bright
@@ -498,6 +498,11 @@
   tradition: Ahiler dükkânı sabah duayla açar, siftahı komşuyla paylaşırdı; tabirde de geçim kapısı sayılır.
   inner: Herkesin insanlara sunduğu bir yanı, bir de tezgâh altında tuttuğu vardır. Her dükkânın bir kapanış saati de vardır.
   question: Kendini başkalarına günde kaç saat açık tutuyorsun?
+  scenes:
+    - when: [boş, bomboş, kapalı, açılmamak]
+      reading: Boşalmış ya da açılmayan dükkân, emeğinin karşılık bulmamasından duyduğun kaygıyı anlatır. Bu bir hesap dökümü değil, gündüzki tasanın resmi.
+      themes: [loss, worth]
+      tone: dark
 
 - id: vitrin
   name: vitrin

@@ -13,7 +13,7 @@
       reading: Solan çiçek, ilgisiz kalmış bir sevinci düşündürüyor. Su mu istiyor, yoksa mevsimi mi geçti, bir yokla.
       themes: [loss]
       tone: dark
-    - when: [vermek, almak, hediye, getirmek, uzatmak]
+    - when: [vermek, hediye, getirmek, uzatmak]
       reading: El değiştiren çiçek, sözle anlatılamayan bir kıymeti taşır. Takdir edilmeyi ya da etmeyi özlemiş olabilirsin.
       themes: [love, worth]
     - when: [toplamak, koparmak, dermek]
@@ -68,7 +68,7 @@
       reading: Gülün dikeni, sevdiğin yerden gelen bir sızıyı düşündürüyor. Sevmek, her acıya katlanmak demek değil.
       themes: [love, conflict]
       tone: neutral
-    - when: [kırmızı, kıpkırmızı, al]
+    - when: [kırmızı, kıpkırmızı]
       reading: Kırmızı gül lafı dolandırmaz. Açıkça sevilmek ya da sevdiğini açıkça söylemek istiyor olabilirsin.
       themes: [love]
     - when: [beyaz, bembeyaz, pembe]
@@ -566,7 +566,7 @@
   weight: 1
   tone: dark
   themes: [trust, threat]
-  essence: güzel görünüp acı veren
+  essence: güzel görünüp acı veren şey
   tradition: Zakkum, gelenekte acılığın adıdır; yol kenarında pembe pembe açsa da çocuklara elletilmez.
   inner: Çekici bulduğun ama sana iyi gelmediğini bildiğin bir şey olabilir. Bazı güzellikler uzaktan sevilir.
   question: Neyi uzaktan sevmek sana daha iyi geliyor?

@@ -275,6 +275,10 @@
   inner: Adımların izleniyor, tartılıyor gibi hissediyor olabilirsin. Bu bakış bazen çevreden, bazen içindeki titiz denetçiden gelir.
   question: Kimse hesap sormasa neyi daha rahat yapardın?
   scenes:
+    - when: [civciv, kuzu, yavru, kelebek, ördek, annesi sanmak]
+      reading: Peşinden ayrılmayan küçük bir can, sana güvenen ve ilgini bekleyen bir şeyi hatırlatıyor.
+      themes: [care]
+      tone: bright
     - when: [gece, karanlık, sokak, ıssız]
       reading: Tenhada duyulan ayak sesi, hep tetikte olmanın yorgunluğunu taşıyor. Güvende hissetme ihtiyacın abartı değil.
       themes: [threat, pursuit]
@@ -287,7 +291,7 @@
       tone: neutral
 - id: kosamamak
   name: koşamamak
-  words: [yürüyememek, adım atamamak, ilerleyememek, yerinde saymak, bacakları tutmamak, bacaklarım tutmamak, ayaklarım gitmemek, ağır çekim, bacaklarım gitmemek, bacaklarım ilerlememek, ayaklarım tutmamak]
+  words: [yürüyememek, adım atamamak, ilerleyememek, yerinde saymak, bacakları tutmamak, bacaklarım tutmamak, ayaklarım gitmemek, ağır çekim, bacaklarım gitmemek, bacaklarım ilerlememek, ayaklarım tutmamak, olduğum yerde saymak]
   weight: 3
   tone: dark
   themes: [confinement, control]
@@ -452,7 +456,7 @@
       themes: [secret, love]
 - id: rezil-olmak
   name: rezil olmak
-  words: [alay edilmek, alay etmek, dalga geçmek, aşağılanmak, aşağılamak, herkes bana bakmak, herkes bana gülmek, gülünç duruma düşmek]
+  words: [alay edilmek, alay etmek, dalga geçmek, aşağılanmak, aşağılamak, herkes bana gülmek, gülünç duruma düşmek]
   weight: 3
   tone: dark
   themes: [exposure, worth]
@@ -462,7 +466,7 @@
   question: Kimsenin gülmeyeceğini bilsen neyi denerdin?
 - id: dislanmak
   name: dışlanmak
-  words: [dışlamak, yok sayılmak, görmezden gelmek, görmezden gelinmek, yüzüme bakmamak, istenmemek, aralarına almamak]
+  words: [dışlamak, yok sayılmak, görmezden gelmek, görmezden gelinmek, yüzüme bakmamak, istenmemek, aralarına almamak, davet edilmemek, davetli değil]
   weight: 2
   tone: dark
   themes: [belonging, worth]
@@ -623,7 +627,7 @@
       themes: [cleansing, love]
 - id: kusmek
   name: küsmek
-  words: [darılmak, küslük, dargın, surat asmak]
+  words: [darılmak, küslük, dargın, surat asmak, küs olmak]
   weight: 2
   tone: dark
   themes: [conflict, voice]
@@ -751,18 +755,18 @@
   inner: Güvendiğin bir düzenin değişmesi içini sarsmış olabilir. Yaşanmış ya da izlenmiş yıkımlar da rüyada uzun süre yankılanır.
   question: Her şey değişse de ayakta kalan dayanağın ne?
   scenes:
-    - when: [kurtulmak, kurtarmak, sağ, çıkmak]
-      reading: Yıkıntının içinden çıkan hayat, asıl yuvanın duvarlardan ibaret olmadığını hatırlatıyor. Dayanma gücün de rüyada yerini almış.
-      themes: [protection]
     - when: [eski, çocukluk, köy]
       reading: Geçmişten bir evin yıkılması, bir dönemin artık yalnız hatırada durduğunu kabul etmenin hüznünü taşıyor.
       themes: [longing, change]
+    - when: [kurtulmak, kurtarmak, sağ, çıkmak]
+      reading: Yıkıntının içinden çıkan hayat, asıl yuvanın duvarlardan ibaret olmadığını hatırlatıyor. Dayanma gücün de rüyada yerini almış.
+      themes: [protection]
     - when: [aile, anne, çocuk, baba, kardeş]
       reading: Yıkımın ortasında sevdiklerini düşünmek, güvenliklerini ne kadar önemsediğini gösterir. Bu bir haber değil, sevginin kaygılı yüzü.
       themes: [care, threat]
 - id: ucak-dusmesi
   name: uçak düşmesi
-  words: [uçak düşmek, uçak kazası, uçak çakılmak, acil iniş, türbülans]
+  words: [uçak düşmek, uçak kazası, uçak çakılmak, acil iniş]
   weight: 3
   tone: dark
   themes: [control, loss]
@@ -982,7 +986,7 @@
   question: Göremediğinde neye güvenerek ilerliyorsun?
 - id: odeyememek
   name: ödeyememek
-  words: [para yetmemek, parasız kalmak, param yetmemek, hesabı ödeyememek, kart geçmemek]
+  words: [para yetmemek, parasız kalmak, param yetmemek, hesabı ödeyememek, kart geçmemek, yetersiz bakiye]
   weight: 2
   tone: dark
   themes: [worth, exposure]

@@ -32,6 +32,10 @@
   inner: Güneş, saklanmadan var olabildiğin hâlindir. Seni canlandıran insanlara ve işlere yüzünü dönmek istiyor olabilirsin.
   question: Ne yaparken yüzün kendiliğinden aydınlanıyor?
   scenes:
+    - when: [batıdan]
+      reading: Yönünü şaşıran güneş, değişmez bildiğin bir düzenin sarsılmasından duyduğun ürpertiyi anlatır. İçini yoklamak için kıyameti beklemen gerekmiyor.
+      themes: [change]
+      tone: dark
     - when: [kararmak, sönmek, kaybolmak, siyah]
       reading: Işığı kesilen güneş, neşenin üstüne düşen bir gölgeyi andırıyor. Görünmemesi, yerinde olmadığı anlamına gelmez.
       themes: [loss]
@@ -59,9 +63,13 @@
   inner: Uzak da olsa yönünü belirleyen bir dileğin var gibi. Yıldıza varılmaz belki, ama ona bakarak yol bulunur.
   question: Kararsız kaldığında hangi değerine bakıp yön buluyorsun?
   scenes:
-    - when: [kaymak, düşmek, dilek]
+    - when: [kaymak, dilek]
       reading: Kayan yıldız, düşünmeye vakit bırakmadan dilek tutturur. Aklına ilk gelen şey, gönlünün önceliği olabilir.
       themes: [longing]
+    - when: [düşmek, dökülmek, yağmak]
+      reading: Yerinden kopan yıldızlar, yönünü bulurken baktığın şeylerin oynadığı duygusunu taşır. Böyle zamanlarda yakındaki küçük ışıklar da yol gösterir.
+      themes: [control]
+      tone: dark
     - when: [sönmek, kaybolmak, kararmak]
       reading: Sönen yıldız, eski çekimini yitiren bir hayali andırıyor. Gözünü göğün başka bir köşesine çevirebilirsin.
       themes: [loss]
@@ -445,7 +453,7 @@
 
 - id: yaz-mevsimi
   name: yaz mevsimi
-  words: [yaz günü, yaz sıcağı, yaz akşamı, yaz]
+  words: [yaz günü, yaz sıcağı, yaz akşamı, yaz, mevsim yazdı]
   weight: 1
   tone: bright
   themes: [joy, abundance]

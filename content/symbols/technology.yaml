@@ -190,7 +190,7 @@
 
 - id: elektrik
   name: elektrik
-  words: [priz, kablo, elektrik direği]
+  words: [priz, elektrik direği]
   weight: 2
   tone: neutral
   themes: [control, love]

@@ -20,7 +20,7 @@
     - when: [bulmak, toplamak, kazmak]
       reading: Altın bulmak, sıradan sandığın bir yerde kendi cevherine rastlamaktır. Kolayca yaptığın için küçümsediğin şeylere bak.
       themes: [worth, secret]
-    - when: [takmak, hediye, vermek, takılmak]
+    - when: [takmak, hediye, takılmak]
       reading: Takılan altın, bizde yanındayım demenin yoludur. Takdirin ve desteğin elle tutulur hâlini özlüyor olabilirsin.
       themes: [worth, belonging]
 
@@ -163,7 +163,7 @@
       reading: Bileği sıkan bilezik, güvence diye kabul ettiğin bir şeyin hareketini kısıtladığını düşündürüyor.
       themes: [confinement]
       tone: neutral
-    - when: [takmak, hediye, takılmak, vermek]
+    - when: [takmak, hediye, takılmak]
       reading: Kola takılan bilezik, emeğinin görülmesini ve arkanda birilerinin durmasını istediğini gösterir.
       themes: [worth, belonging]
 
@@ -302,7 +302,7 @@
 
 - id: fatura
   name: fatura
-  words: [makbuz, dekont]
+  words: [makbuz, dekont, doğalgaz faturası, elektrik faturası, su faturası]
   weight: 1
   tone: dark
   themes: [burden]
@@ -486,7 +486,7 @@
 
 - id: maas
   name: maaş
-  words: [maaş almak, harçlık, bahşiş]
+  words: [maaş almak, bahşiş]
   weight: 1
   tone: neutral
   themes: [worth, abundance]
@@ -527,3 +527,14 @@
   tradition: Dimyat'a pirince giderken evdeki bulgurdan olmak sözü, eldekini ortaya sürmenin bedelini anlatır.
   inner: Sonunu kestiremediğin bir konuda çok şey ortaya koymuş gibi hissediyor olabilirsin.
   question: Neyi şansa bırakmak istemezsin?
+
+- id: harclik
+  name: harçlık
+  words: [bayram harçlığı]
+  weight: 1
+  tone: bright
+  themes: [belonging, abundance]
+  essence: karşılık beklemeden gözetilmek
+  tradition: Büyüğün avuca sıkıştırdığı harçlık bizde paradan çok hayır dua sayılır.
+  inner: Birinin seni sormadan düşünmesini, küçükken olduğu gibi kollamasını özlüyor olabilirsin.
+  question: En son kim sen istemeden sana bir iyilik yaptı?

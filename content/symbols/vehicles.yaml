@@ -21,7 +21,7 @@
       reading: Söz dinlemeyen araba, olayların senden hızlı gittiğini düşündürüyor. Yavaşlatabileceğin tek bir şey bile fark yaratır.
       themes: [control, threat]
       tone: dark
-    - when: [yeni, sıfır, almak, lüks]
+    - when: [yeni, sıfır, lüks, satın almak]
       reading: Yeni araba, kendi yoluna kendi imkânınla gitme hevesini anlatır. İçinde daha bağımsız bir hâlin kıpırdıyor.
       themes: [beginning, freedom]
       tone: bright
@@ -123,7 +123,7 @@
 
 - id: otobus
   name: otobüs
-  words: [belediye otobüsü, metrobüs]
+  words: [belediye otobüsü, metrobüs, akbil]
   weight: 2
   tone: neutral
   themes: [journey, belonging]
@@ -618,3 +618,14 @@
   tradition: Gelin alayında kimse geride bırakılmaz; birlikte gitmek sevinci duyurmanın yoludur.
   inner: Çevrenin temposuna uymaya çalışırken kendi yolunu gözden kaçırmaktan çekiniyor olabilirsin.
   question: Kimin peşinden, neden gidiyorsun?
+
+- id: turbulans
+  name: türbülans
+  words: [hava boşluğu]
+  weight: 2
+  tone: dark
+  themes: [control, journey]
+  essence: yolun ortasında gelen geçici sarsıntı
+  tradition: Eski tabirler uçağı bilmez, ama yolda sarsılmayı insanın sabrının denenmesine yorar.
+  inner: İlerleyen bir işte, senin elinde olmayan iniş çıkışlar yaşıyor olabilirsin. Sarsılmak, yoldan çıkmakla aynı şey değildir.
+  question: Sarsıntı sürerken neye tutunuyorsun?

@@ -1,6 +1,6 @@
 - id: sinav
   name: sınav
-  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales, yazılı, optik form, deneme sınavı]
+  words: [sınava girmek, imtihan, yazılı sınav, sözlü sınav, final sınavı, sınav kâğıdı, yks, kpss, lgs, öss, vize sınavı, tyt, ayt, ales, yazılı, optik form, deneme sınavı, gözetmen]
   weight: 3
   tone: dark
   themes: [trial, worth]
@@ -40,7 +40,7 @@
     - when: [tekrar, yeniden, dönmek, eski]
       reading: Eski sıralara dönmek, kapandı sandığın bir konuyu bugünkü aklınla yeniden okuduğunu düşündürüyor. Artık o yaşta değilsin.
       themes: [longing, trial]
-    - when: [arkadaş, teneffüs, oynamak, gülmek]
+    - when: [arkadaş, teneffüs, oynamak]
       reading: Okulun arkadaşlı yüzü, hesapsız kurulan yakınlıklara özlemini anlatıyor. Hayatında teneffüse de yer olsun.
       themes: [belonging, longing]
       tone: bright
@@ -254,7 +254,7 @@
   question: Nöbeti bir geceliğine kime devredebilirsin?
 - id: sunum
   name: sunum
-  words: [sunum yapmak, konuşma yapmak, kürsü, nutuk, konferans, seminer]
+  words: [sunum yapmak, konuşma yapmak, kürsü, nutuk, konferans, seminer, slayt]
   weight: 2
   tone: neutral
   themes: [exposure, voice]
@@ -404,7 +404,7 @@
   question: Hiç konuşmadan kabul ettiğin hangi şart var?
 - id: is-kurmak
   name: iş kurmak
-  words: [dükkân açmak, dükkan açmak, ticaret, iş açmak, ortaklık, siftah]
+  words: [ticaret, iş açmak, ortaklık, siftah, yeni dükkan açmak, kendime dükkan açmak]
   weight: 2
   tone: bright
   themes: [beginning, abundance]
@@ -504,7 +504,7 @@
   question: Aklındaki işin en küçük ilk adımı ne?
 - id: matematik
   name: matematik
-  words: [hesap yapmak, denklem, hesaplamak, cebir, problem çözmek]
+  words: [hesap yapmak, denklem, hesaplamak, cebir, problem çözmek, çarpım tablosu]
   weight: 1
   tone: neutral
   themes: [control, search]

@@ -1,7 +1,7 @@
 aims:
   calm: elindekinin tadına varmak
   insight: seni gerçekten neyin doyurduğunu bulmak
-  action: birikimini değerlendirmek
+  action: elindeki güzellikleri çoğaltmak
   kindness: kendine de cömert davranmak
   release: hep eksik kalıyormuş hissinden kurtulmak
 meanings:

@@ -18,10 +18,13 @@ meanings:
 questions:
   - Taşıdıklarından hangisi aslında senin değil?
   - Bir gün hiçbir işe el sürmesen ne olurdu?
-  - Yardım istemeni zorlaştıran ne?
+  - Sırtındakilerden hangisini seve seve taşıyorsun?
   - En son ne zaman suçluluk duymadan dinlendin?
   - Hangi işi yalnızca alışkanlıktan üstleniyorsun?
   - Seni gerçekten ne dinlendiriyor?
+  - Bu hafta hangi işi yapmasan kimse fark etmezdi?
+  - Yorulduğunu en son kime söyledin?
+  - Yardım istemeni zorlaştıran ne?
 steps:
   - Bugünkü işlerinden birini bilerek yarına bırak.
   - Üstlendiğin işleri yaz ve paylaşılabilecek olanın yanına bir yıldız koy.

@@ -15,7 +15,7 @@ meanings:
   - Sevmekle her şeyi üstlenmek arasındaki çizgiyi yokluyor olabilirsin.
   - İçinde, biraz nazlanmak ve ilgi görmek isteyen bir yan olabilir.
   - Değer verdiğin şeyin kırılganlığı, dikkatini gece de üstünde tutuyor olabilir.
-questions: [Sen herkesle ilgilenirken seninle kim ilgileniyor?, Hayatında şu an en çok ne özen istiyor?, Hangi ihtiyacını hep sona bırakıyorsun?, İçindeki çocuk bugün ne isterdi?, Neyi biraz kendi hâline bıraksan da büyür?, Sana bakılmasına izin vermek neden zor?, Şefkatin en kolay kime akıyor?]
+questions: [Sen herkesle ilgilenirken seninle kim ilgileniyor?, Hayatında şu an en çok ne özen istiyor?, Hangi ihtiyacını hep sona bırakıyorsun?, İçindeki çocuk bugün ne isterdi?, Neyi biraz kendi hâline bıraksan da büyür?, Sana bakılmasına izin vermek neden zor?, Şefkatin en kolay kime akıyor?, Üstüne titrediğin şey senden gerçekte ne istiyor?, Kendine de aynı özeni göstersen bugün ne değişirdi?]
 steps:
   - Bugün kendine “bir şeye ihtiyacın var mı” diye sor ve gereğini yap.
   - Bir bitkiye su ver ya da sokaktaki hayvanlar için bir kap su bırak.

@@ -24,6 +24,10 @@ questions:
   - Değişimin hangi yanı seni çekiyor, hangisi duraksatıyor?
   - Bu döneme bir ad versen ne derdin?
   - Daha önceki bir geçişte sana ne iyi gelmişti?
+  - Değişmesine sevindiğin ama henüz alışamadığın ne var?
+  - Sana artık dar gelen alışkanlık hangisi?
+  - Yeni hâlinin en çok nesini merak ediyorsun?
+  - Bu geçişte kendinden neyi fazla bekliyorsun?
 steps:
   - Artık seni anlatmayan bir eşyayı ayır ve vermek üzere kapının yanına koy.
   - “Eskiden” ve “artık” diye başlayan üçer cümle yaz.

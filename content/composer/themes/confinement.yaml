@@ -2,7 +2,7 @@ aims:
   calm: yeniden rahat nefes almak
   insight: seni neyin sıkıştırdığını anlamak
   action: bir çıkış yolu bulmak
-  kindness: bu darlıkta gücünü korumak
+  kindness: sıkıştığında kendini hırpalamamak
   release: kendine hareket alanı açmak
 meanings:
   - Rüya, hareket alanının daraldığını hissettiğin bir konuyu anlatıyor olabilir.
@@ -24,6 +24,9 @@ questions:
   - Kapı açık olsa ilk nereye giderdin?
   - Hangi yükümlülük sana eskisinden dar geliyor?
   - Tek başına açamadığın şeyi kiminle açabilirdin?
+  - Sana biraz nefes aldıracak en küçük değişiklik ne olurdu?
+  - Elinin kolunun bağlı olmadığı alan hangisi?
+  - Beklemekten başka yapabileceğin ne var?
 steps:
   - Pencereleri aç, kollarını iki yana uzat ve bir dakika gerin.
   - “Mecburum” dediğin bir cümleyi “seçiyorum” diye yeniden kur ve nasıl geldiğine bak.

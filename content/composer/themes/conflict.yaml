@@ -24,6 +24,9 @@ questions:
   - İçindeki iki ses hangi konuda anlaşamıyor?
   - Çevrendeki gerginliklerin ne kadarı gerçekten senin?
   - Barışmak senin için neye benzerdi?
+  - Öfkenin altında hangi kırgınlık yatıyor?
+  - Karşındakinin neyi anlamasını isterdin?
+  - Sınırının aşıldığını nereden anlıyorsun?
 steps:
   - Söyleyemediklerini sansürsüz bir kâğıda yaz, sonra kâğıdı yırt.
   - On dakika tempolu yürü ve içindeki harareti adımlarına ver.

@@ -32,6 +32,9 @@ questions:
   - Söz hakkını geri almak istediğin konu hangisi?
   - “Yeterince iyi” senin için neye benziyor?
   - Ağırlığını gönül rahatlığıyla neye verebiliyorsun?
+  - Oluruna bıraksan en çok neyden çekinirsin?
+  - Bugün yalnızca sana bağlı olan tek şey ne?
+  - İpleri biraz gevşetsen seni kim tutardı?
 steps:
   - Bir daire çiz; içine elinde olanları, dışına olmayanları yaz.
   - Bugün küçük bir işi başkasına bırak ve nasıl yaptığına karışma.

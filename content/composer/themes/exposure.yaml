@@ -22,6 +22,8 @@ questions:
   - Neyin yalnızca sana ait kalmasını istiyorsun?
   - En doğal hâlini kimler biliyor?
   - Başkalarının küçük gaflarını sen kaç gün aklında tutuyorsun?
+  - Aynı şey bir dostunun başına gelse ona ne derdin?
+  - Kimin yanında kusurunu saklama gereği duymuyorsun?
 steps:
   - Aynaya bak ve kusur aramadan, sevdiğin tek bir ayrıntıyı söyle.
   - Bugün yalnızca içinde rahat ettiğin için bir şey giy.

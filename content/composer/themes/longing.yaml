@@ -15,7 +15,7 @@ meanings:
   - Bir zamanlar sana ait olan bir heves, hatırlanmak istiyor olabilir.
   - Hatıralar yerinde durmaz; sen değiştikçe onlar da yeni anlamlar kazanır.
   - Geride kalan bir dönemin hem tadı hem dersi hâlâ seninle olabilir.
-questions: [O günlerden en çok hangi hâlini özlüyorsun?, Geçmişteki sen bugünkü sana ne derdi?, Özlediğin duygunun küçük bir parçası bugün nerede bulunabilir?, Hangi hikâyenin son cümlesini hâlâ yazmadın?, Bu hatırayı tam da şimdi ne uyandırmış olabilir?, O zamandan beri neyi daha iyi biliyorsun?, Eskiden kalan neyi saklamak istersin?]
+questions: [O günlerden en çok hangi hâlini özlüyorsun?, Geçmişteki sen bugünkü sana ne derdi?, Özlediğin duygunun küçük bir parçası bugün nerede bulunabilir?, Hangi hikâyenin son cümlesini hâlâ yazmadın?, Bu hatırayı tam da şimdi ne uyandırmış olabilir?, O zamandan beri neyi daha iyi biliyorsun?, Eskiden kalan neyi saklamak istersin?, 'Özlediğin bir insan mı, yoksa o zamanki sen mi?', O günlerden bugüne hangi alışkanlığı taşımak isterdin?, Bugünün nesini ileride özleyeceğini düşünüyorsun?]
 steps:
   - Aklına gelen eski bir anıyı kokusu ve sesiyle birlikte beş cümlede yaz.
   - O yıllardaki hâline bugünden kısa bir not yaz.

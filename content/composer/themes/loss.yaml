@@ -1,9 +1,9 @@
 aims:
-  calm: eksilenin yokluğuna alışmak
+  calm: içindeki sızıyı dindirmek
   insight: neyi yitirmekten çekindiğini anlamak
   action: elinde kalanlarla yola devam etmek
-  kindness: sızlayan yerini sarmak
-  release: gidenle vedalaşmak
+  kindness: kendini avutmak
+  release: kaybetme korkusunu hafifletmek
 meanings:
   - Rüyada bir şeyin eksilmesi, çoğu zaman ona ne kadar bağlı olduğunu anlatır.
   - Kapanan bir dönemin vedası gündüz aceleye geldiyse, gece kaldığı yerden sürer.
@@ -28,6 +28,11 @@ questions:
   - Hangi eksikliği “önemli değil” diye geçiştirdin?
   - Açılan boşluğa zamanla neyin yerleşmesini isterdin?
   - Üzüldüğünde kendine ne kadar süre tanıyorsun?
+  - Elinden çıkmasından çekindiğin şeye bugün nasıl özen gösterebilirsin?
+  - Biten bir şeyden sana ne kaldı?
+  - Hangi vedayı aceleye getirdin?
+  - Eksikliğini en çok günün hangi saatinde duyuyorsun?
+  - Yerine koyamadığın şeyin sana öğrettiği ne oldu?
 steps:
   - Bugün hâlâ hayatında olan ve iyi ki var dediğin üç şeyi yaz.
   - Geride kalan bir şeye, göndermemek üzere üç satırlık bir teşekkür notu yaz.

@@ -15,7 +15,7 @@ meanings:
   - Rüyadaki hâli ondan bir haber değil, senin içindeki hatırasının bir yüzüdür.
   - Kalp, aklın çoktan bildiği bir yokluğu kendi hızında öğrenir.
   - Onu düşünürken birbirine zıt duygular yaşaman da bu bağın bir parçası.
-questions: [Ondan sana kalan en değerli şey ne?, Bugünkü hâlini görse sana ne derdi?, Hangi huyu sende yaşıyor?, Onu hangi anıyla hatırlamak istersin?, İçinde ona dair hangi cümle kaldı?, Onu anmak sana en çok nerede iyi geliyor?, Bugün özlemine nasıl bir yer açabilirsin?]
+questions: [Ondan sana kalan en değerli şey ne?, Bugünkü hâlini görse sana ne derdi?, Hangi huyu sende yaşıyor?, Onu hangi anıyla hatırlamak istersin?, İçinde ona dair hangi cümle kaldı?, Onu anmak sana en çok nerede iyi geliyor?, Bugün özlemine nasıl bir yer açabilirsin?, Ondan duymayı en çok özlediğin söz hangisi?, Bugün ona bir şey anlatabilseydin ne anlatırdın?, Onunla geçen hangi sıradan gün şimdi kıymetli geliyor?, Onu seninle birlikte kim özlüyor?]
 steps:
   - Onunla ilgili sevdiğin bir anıyı defterine yaz.
   - Sevdiği bir yemeği ya da içeceği bugün onun anısına hazırla.

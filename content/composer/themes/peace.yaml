@@ -15,7 +15,7 @@ meanings:
   - Zihnin, gündüz bulamadığı molayı gece kendine vermiş olabilir.
   - Duygularınla aranda daha yumuşak bir ilişki kuruluyor olabilir.
   - Hayatının hangi ritimde akmasını istediğine dair bir ipucu burada saklı olabilir.
-questions: [Gününün en sakin anı hangisi?, Neyi eksiltsen hayatın sadeleşirdi?, Huzur senin için neye benziyor?, Hangi konuyu artık kendi akışına bırakabilirsin?, En son ne zaman hiçbir şey yapmadan oturdun?, Seni hangi ses dinlendirir?]
+questions: [Gününün en sakin anı hangisi?, Neyi eksiltsen hayatın sadeleşirdi?, Huzur senin için neye benziyor?, Hangi konuyu artık kendi akışına bırakabilirsin?, En son ne zaman hiçbir şey yapmadan oturdun?, Seni hangi ses dinlendirir?, Gününün en sakin dakikası hangisi?, Dinlenmek için kimden izin bekliyorsun?, Bu ferahlığı gündüz en çok ne hatırlatır?]
 steps:
   - Bugün bir fincanı pencere önünde, başka hiçbir şey yapmadan bitir.
   - Hatırladığın en sakin anı seç ve gün içinde gözlerini kapatıp oraya dön.

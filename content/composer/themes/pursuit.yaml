@@ -1,6 +1,6 @@
 aims:
   calm: koşmayı bırakıp soluklanmak
-  insight: neden kaçtığını anlamak
+  insight: neyden kaçındığını anlamak
   action: ertelediğin şeyle yüzleşmek
   kindness: bu koşunun yorgunluğunu atmak
   release: üstündeki baskıyı azaltmak

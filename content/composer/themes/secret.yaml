@@ -24,6 +24,11 @@ questions:
   - Rüya bir dakika daha sürseydi ne görürdün?
   - Son günlerde merakını en çok ne çekiyor?
   - Hangi hevesini kimseye göstermeden büyütüyorsun?
+  - Kendinde yeni yeni fark ettiğin ne var?
+  - Hangi merakını hep sonraya bırakıyorsun?
+  - Anlatsan hafifleyecek ne var içinde?
+  - Bildiğin hâlde bilmezden geldiğin bir şey var mı?
+  - Yalnız kaldığında aklın en çok nereye gidiyor?
 steps:
   - Kimseye göstermemek üzere, aklından geçenlerle bir sayfa doldur.
   - Uzun zamandır açmadığın bir kutuyu ya da çekmeceyi aç.

@@ -38,6 +38,12 @@ questions:
   - Aynı rüyayı sevdiğin biri anlatsa ona ne derdin?
   - Gününün hangi saatinde için daralmaya başlıyor?
   - Seni rahatlatmak için hangi cümleyi duyman yeterdi?
+  - Kendini en son nerede tam anlamıyla güvende hissettin?
+  - Tedirginliğin konuşabilseydi senden ne isterdi?
+  - Bugün içini rahatlatacak en küçük önlem ne?
+  - Zor bir anda kimin sesini duymak sana iyi gelir?
+  - Daha önce gözünü korkutup da atlattığın ne var?
+  - Tetikte durmayı hangi saatlerde bırakabiliyorsun?
 steps:
   - Bugün ayaklarını yere bas ve çevrende gördüğün beş şeyin adını yavaşça say.
   - Aklını kurcalayan kaygıyı tek cümleyle yaz, altına da elinden gelen en küçük şeyi ekle.

@@ -28,6 +28,10 @@ questions:
   - Kimse puan vermeseydi neyi farklı yapardın?
   - Emeğinin hangi kısmını görmezden geliyorsun?
   - Bu hafta gerçekten yetişmesi gereken tek şey ne?
+  - Yapamasan ne olurdu, gerçekten?
+  - Kendine en son ne zaman “bu kadarı yeter” dedin?
+  - Gözünde büyüyen işin en kolay parçası hangisi?
+  - Başarını senden başka kim ölçüyor?
 steps:
   - Bu hafta üstesinden geldiğin üç işi, küçük demeden yaz.
   - Yarının çantasını akşamdan hazırla, sonra konuyu kapat.

@@ -15,7 +15,7 @@ meanings:
   - Bir takdir ya da eleştiri, içinde sandığından uzun yankılanmış olabilir.
   - Kendine bakışın değişirken rüyalar da aynayı farklı açılardan tutar.
   - Neyi hak ettiğine dair eski bir inanç, gözden geçirilmek istiyor olabilir.
-questions: [Kimse alkışlamasa da neyinle gurur duyardın?, Kimin onayını hâlâ bekliyorsun?, Unvanlarını çıkarınca kendini nasıl anlatırsın?, Hangi yeteneğini “herkes yapar” diye küçümsüyorsun?, Nerede hak ettiğinden azına razı oluyorsun?, Seni sevenler sende ne görüyor?, Kendini en çok ne yaparken kendin gibi hissediyorsun?]
+questions: [Kimse alkışlamasa da neyinle gurur duyardın?, Kimin onayını hâlâ bekliyorsun?, Unvanlarını çıkarınca kendini nasıl anlatırsın?, Hangi yeteneğini “herkes yapar” diye küçümsüyorsun?, Nerede hak ettiğinden azına razı oluyorsun?, Seni sevenler sende ne görüyor?, Kendini en çok ne yaparken kendin gibi hissediyorsun?, Kendinde en çok neyi takdir ediyorsun?, Hiçbir şey başarmadığın bir günde de değerli olduğuna inanıyor musun?, Kimin onayını beklemekten yoruldun?, Sana emanet edilse gönül rahatlığıyla üstleneceğin iş ne?]
 steps:
   - Kendinde sevdiğin, başarıyla ilgisi olmayan üç özelliği yaz.
   - Bugün bir övgü alırsan yalnızca teşekkür et, küçültme.

@@ -21,7 +21,7 @@ const holdsOneOf = (text: string, pool: string[]) => pool.some((sentence) => tex
 describe('the summary', () => {
   test.each([
     ['Dün gece rüyamda annemle denize gidiyorduk.', 'Annenle denize gidiyordunuz.'],
-    ['kopegimizi ariyodum', 'Köpeğinizi arıyordun.'],
+    ['kopegimizi ariyodum', 'Rüyanda köpeğinizi arıyordun.'],
     ['DEPREM OLUYODU DUVARLAR ÇATLADI ÇIKAMADIM', 'Rüyanda deprem oluyordu, duvarlar çatladı, çıkamadın.'],
     ['Evimdeydim, bir adam bana anahtar verdi. Sonra uyandım.', 'Evindeydin, bir adam sana anahtar verdi.'],
     ['Ormanda yalnızım, bir kurt bana bakıyor.', 'Rüyanda ormanda yalnızsın, bir kurt sana bakıyor.'],
@@ -50,6 +50,22 @@ describe('the summary', () => {
     ['Bankadaydım, şifremi hatırlamıyordum.', 'Bankadaydın, şifreni hatırlamıyordun.'],
     ['Bankadaydım, gerisini hatırlamıyorum.', 'Bankadaydın.'],
     ['fırın kapalı herkes ekmek arıyor', 'Fırın kapalı, herkes ekmek arıyor.'],
+    ['eşime bakıyorum oda gülüyo bende güldüm', 'Eşine bakıyorsun, o da gülüyor, sen de güldün.'],
+    ['Bahçeyi kazdım, kimse görmesin diye örttüm.', 'Bahçeyi kazdın, kimse görmesin diye örttün.'],
+    ['atlıyorum arkasından ama su bulanık', 'Rüyanda atlıyorsun arkasından ama su bulanık.'],
+    ['sayfalar bomboş annem bakıyo', 'Sayfalar bomboş, annen bakıyor.'],
+    ['fermuar sıkışmış makasla kesiyorlar', 'Rüyanda fermuar sıkışmış, makasla kesiyorlar.'],
+    ['Vapurda hem ağladım hem güldüm.', 'Vapurda hem ağladın hem güldün.'],
+    ['Asansörde 5. kata basıyorum.', 'Asansörde 5. kata basıyorsun.'],
+    [
+      'Dayım geldi, oturdu. Annem balkondan yemek hazırlandı eve gel diye seslendi, duydum.',
+      'Dayın geldi, oturdu.',
+    ],
+    ['Annem hastanedeydi, camdan bakıyordum.', 'Rüyanda annen hastanedeydi, camdan bakıyordun.'],
+    [
+      'Babam vefat edeli üç sene oldu. Rüyamda incir ağacının altında oturuyordu.',
+      'Rüyana baban girmiş. İncir ağacının altında oturuyordu.',
+    ],
   ])('retells "%s"', (text, summary) => expect(read(text).summary).toBe(summary));
 
   test('of a diary entry tells the dream alone, and so do its symbols', () => {
@@ -92,11 +108,38 @@ describe('the message', () => {
   test.each([
     'Rahmetli annem bana sarıldı, çok özlemişim',
     'Ölmüş dedem bahçede oturuyordu',
+    "Abim şehit oldu 2016'da. Rüyamda üniformasıyla kapıdan girdi.",
     'babam üç sene önce vefat etti, rüyamda bana simit aldı',
+    'Eşimi iki yıl önce kalp krizinden kaybettim. Rüyamda mutfakta oturuyordu.',
+    'Annemi geçen kış kaybettik. Rüyamda çiçek suluyordu, iyiyim kızım dedi.',
+    "Dedem çok üşüyordu. Kendisi 2019'da vefat etti. Montumu ona giydirdim.",
   ])('comforts her mourning in "%s"', (text) => {
     const { psychMessage, guidance } = read(text);
     expect(holdsOneOf(psychMessage, book.comfort.mourning)).toBe(true);
     expect(holdsOneOf(guidance, book.themes.mourning.steps)).toBe(true);
+  });
+
+  test('speaks of whom she mourns, and of no symbol beside them', () => {
+    const { psychMessage } = read('Rahmetli annemle pazardaydık, domates seçiyordu.');
+    expect(psychMessage).toMatch(/annen/i);
+    expect(psychMessage).not.toMatch(/domates/i);
+  });
+
+  test('is about what is at stake, not about the setting or the meal', () => {
+    const { symbols, psychMessage } = read('Evde çay içiyorduk, birden deprem oldu.');
+    expect(symbols[0]!.symbol).toBe('deprem');
+    expect(psychMessage).not.toMatch(/(?<!\p{L})ev(?!\p{L})/iu);
+  });
+
+  test('follows a feeling that says what the dream is about', () => {
+    expect(read('Okulda pantolonum kan olmuş, yerin dibine girdim.').themes[0]).toBe('exposure');
+  });
+
+  test('does not dwell on trouble that the dream outgrows', () => {
+    const { feeling } = read(
+      'Kurumuş bir ağacımız vardı. Baktım bembeyaz çiçek açmış, dalında arılar kovan yapmış, bal damlıyor. Parmağımla alıp tadına baktım. Sonra güneş doğdu, gökkuşağı çıktı, güvercinler uçtu.',
+    );
+    expect(feeling.tone).toBe('bright');
   });
 
   test('reassures her when someone dear dies in the dream', () => {
@@ -106,6 +149,8 @@ describe('the message', () => {
 
   test.each([
     ['peril', 'Kardeşim kaza geçirmiş, hastaneye koşuyordum'],
+    ['peril', 'Kızım balkona çıkmıştı, koşup tutmaya çalıştım, aşağı düştü'],
+    ['peril', 'Oğlum havuzun kenarında oynuyordu. Birden suya düştü.'],
     ['expecting', 'Beş aylık hamileyim. Rüyamda her yer kan içindeydi, çok korktum.'],
     ['violation', 'Otobüste bir adam beni taciz ediyordu'],
   ] as const)('meets %s with its own comfort', (situation, text) => {
@@ -124,7 +169,13 @@ describe('the message', () => {
         /kork|ürk|tedirgin/i,
       );
     }
+    expect(read('Balina geçiyor, korkmam lazım ama korkmuyorum').feeling.denied).toEqual(['fear']);
     expect(read('Kardeşim köpekten çok korktu').feeling.name).toBeNull();
+  });
+
+  test('hears a feeling in "never so much", and none in what is said to her', () => {
+    expect(read('Kuyuya indim, hiç bu kadar korkmamıştım').feeling.name).toBe('fear');
+    expect(read('Babam seninle gurur duyuyorum dedi').feeling.name).toBeNull();
   });
 
   test('follows a feeling that changes', () => {

@@ -11,7 +11,7 @@ import { goesWrong, mishapsOf } from './mishap';
 import { Pen, type EarlierReading } from './pen';
 import { FEELINGS, type FeelingName, type Phrasebook, type Subject } from './phrasebook';
 import { createReteller } from './retelling/retell';
-import { situationOf, type Situation, type SituationCue } from './situation';
+import { concernOf, type Situation, type SituationCue } from './situation';
 import { themesOf } from './themes';
 
 export interface ReadDream {
@@ -53,11 +53,11 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
   const retell = createReteller(book.retelling);
 
   return ({ text, reading, sign, recent }) => {
-    const central = centralSymbols(reading.symbols);
+    const central = centralSymbols(reading);
     const images = central.filter(({ symbol }) => symbol.group !== FEELINGS_GROUP);
     const matches = cues.match(reading.words);
     const mishaps = mishapsOf(matches, reading.words, book.mishaps);
-    const { summary, momentAt } = retell(
+    const { summarize, kinAt, momentAt } = retell(
       text,
       reading,
       mishaps.map(({ at }) => at),
@@ -67,18 +67,20 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
     // What ends in joy or relief was only a turn of the story.
     const mishap = feeling.tone === 'bright' ? undefined : mishaps.find(({ at }) => momentAt(at));
     const felt = feeling.name ? book.feelings[feeling.name].themes : [];
-    const themes = themesOf(images, feeling.tone, felt, { mishap: mishap?.theme, goesWrong: isAmiss });
-    const situation = situationOf(matches, reading.words, feeling.tone, isNightmare(feeling, themes, images));
+    const themes = themesOf(images, feeling, felt, { mishap: mishap?.theme, goesWrong: isAmiss });
+    const { situation, person } =
+      concernOf(matches, reading, feeling, isNightmare(feeling, themes, images)) ?? {};
     const tender = situation && TENDER_SUBJECTS[situation];
     const theme = leadingTheme(themes, images, mishap ? [...felt, mishap.theme] : felt);
     const subject = tender ?? ((central.length > 0 && theme) || 'unnamed');
     const moment = mishap?.theme === subject ? momentAt(mishap.at) : undefined;
-    const dream: Understanding = { images, feeling, subject, situation, moment };
+    const who = person && kinAt(reading.words.indexOf(person));
+    const dream: Understanding = { images, feeling, subject, situation, who, moment };
 
     const denials = feeling.denied.flatMap((name) => book.feelings[name].claims);
     const pen = new Pen(sign + text, recent, tender ? [...denials, ...book.address.levity] : denials);
     const interpretation = {
-      summary,
+      summary: summarize(!!tender),
       symbols: central.map(meaningOf),
       psychMessage: writeMessage(dream, book, pen),
       guidance: writeGuidance(dream, sign, book, pen),

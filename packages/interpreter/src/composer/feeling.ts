@@ -1,6 +1,7 @@
 import type { CueMatch } from '../finder/cues';
 import type { RankedSymbol } from '../finder/ranking';
 import type { Tone } from '../lexicon/symbol';
+import type { Parse } from '../words/parse';
 import type { Word } from '../words/word-reader';
 import type { FeelingName, Phrasebook } from './phrasebook';
 
@@ -46,9 +47,19 @@ const AFTERTASTE = 12;
 function ofTheDream(matches: CueMatch<string>[], words: Word[]): CueMatch<string>[] {
   const end = words.findLastIndex(({ isDreamt }) => isDreamt);
   return matches.filter(({ words: [at = 0], parse }) => {
-    const isAftertaste = at > end && at <= end + AFTERTASTE && parse.tense !== 'aorist';
+    const isAftertaste = at > end && at <= end + AFTERTASTE && !isHabit(parse);
     return words[at]?.isDreamt || isAftertaste;
   });
+}
+
+/** "korkarım" and "evliyim ve mutluyum" tell of her life. */
+const isHabit = ({ kind, tense }: Parse): boolean =>
+  tense === 'aorist' || (kind === 'noun' && tense === 'present');
+
+/** "korkmam lazım" and "gurur duyuyorum dedi" name a feeling that she doesn't have. */
+function isOnlyNamed({ parse, words: own }: CueMatch<string>, words: Word[]): boolean {
+  const next = words[(own.at(-1) ?? 0) + 1]?.parses[0];
+  return (parse.form === 'infinitive' && !parse.case) || (next?.lemma === 'demek' && next.person === '3sg');
 }
 
 export function feelingOf(
@@ -60,7 +71,8 @@ export function feelingOf(
 ): DreamFeeling {
   const matches = ofTheDream(everyMatch, words);
   const cues = matches.filter(
-    (cue): cue is CueMatch<FeelingName> => cue.key in feelings && isHerOwn(cue, words),
+    (cue): cue is CueMatch<FeelingName> =>
+      cue.key in feelings && isHerOwn(cue, words) && !isOnlyNamed(cue, words),
   );
   const felt = cues.filter(({ negated }) => !negated).map(({ key }) => key);
   const cried = matches.some((cue) => cue.key === 'tears' && !cue.negated && isHerOwn(cue, words));

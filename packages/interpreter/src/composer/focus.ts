@@ -1,5 +1,6 @@
 import type { RankedSymbol } from '../finder/ranking';
 import type { Theme } from '../lexicon/symbol';
+import { SETTINGS } from './central-symbols';
 
 /** The share of the leading symbol's score that a second one needs to be named beside it. */
 const PARTNER = 0.5;
@@ -10,8 +11,8 @@ export const speaksOf = ({ symbol, scene }: RankedSymbol, theme: string): boolea
 /** The leading symbol, and those that may be named beside it. A colour or a piece of furniture may not. */
 export function nameable([lead, ...others]: RankedSymbol[]): RankedSymbol[] {
   if (!lead) return [];
-  const isPartner = ({ symbol, score }: RankedSymbol): boolean =>
-    symbol.weight > 1 && score >= lead.score * PARTNER;
+  const isPartner = ({ symbol, score, mentions }: RankedSymbol): boolean =>
+    symbol.weight > 1 && !mentions.every(({ isEcho }) => isEcho) && score >= lead.score * PARTNER;
   return [lead, ...others.filter(isPartner)];
 }
 
@@ -23,9 +24,17 @@ export function leadingTheme(themes: Theme[], images: RankedSymbol[], told: Them
   );
 }
 
-/** The one or two symbols that the message names: the leading one, and one that shares its theme if any does. */
+/**
+ * The one or two symbols that the message names. Those that share its theme come first, so that what follows is
+ * about them. Another is named beside them only if it is more than the setting.
+ */
 export function focusOf(images: RankedSymbol[], theme: string): RankedSymbol[] {
-  const [lead, ...partners] = nameable(images);
-  const partner = partners.find((each) => speaksOf(each, theme)) ?? partners[0];
-  return [lead, partner].filter((each) => each !== undefined);
+  const named = nameable(images);
+  const isTelling = (ranked: RankedSymbol): boolean =>
+    ranked === named[0] || ranked.symbol.weight === 3 || !SETTINGS.includes(ranked.symbol.group);
+  const sharing = named.filter((each) => speaksOf(each, theme));
+  const chosen = [...new Set([sharing[0], named[0], ...sharing, ...named.filter(isTelling)])]
+    .filter((each) => each !== undefined)
+    .slice(0, 2);
+  return named.filter((each) => chosen.includes(each));
 }

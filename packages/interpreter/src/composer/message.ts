@@ -12,6 +12,8 @@ export interface Understanding {
   feeling: DreamFeeling;
   subject: Subject;
   situation: Situation | undefined;
+  /** Whom the situation is about: "baban". */
+  who: string | undefined;
   /** Her statement of what went wrong, retold, where the subject comes from it. */
   moment: string | undefined;
 }
@@ -29,18 +31,18 @@ export function writeMessage(dream: Understanding, book: Phrasebook, pen: Pen): 
   return choices.flatMap((choice) => (choice ? pen.write('psychMessage', ...choice) : [])).join(' ');
 }
 
-/** Grief and fear for someone are met first, and neither the person nor the harm is explained as a symbol. */
+/** Grief and fear for someone are met first, and nothing in such a dream is explained as a symbol. */
 function consoling(
-  { images, feeling, subject }: Understanding,
+  { feeling, subject, who }: Understanding,
   situation: Situation,
   book: Phrasebook,
 ): (Choice | undefined)[] {
   const { meanings, questions } = book.themes[subject];
-  const around = images.filter(
-    ({ symbol }) => symbol.group !== 'family' && symbol.tone === 'bright' && symbol.weight > 1,
-  );
+  const bond: Choice | undefined = who
+    ? [situation === 'mourning' ? book.ties.departed : book.ties.dear, { who }]
+    : undefined;
   const opening = feeling.name ? openingOf(feeling, book) : undefined;
-  return [[book.comfort[situation]], opening, tieOf(around.slice(0, 1), book), [meanings], [questions]];
+  return [[book.comfort[situation]], opening, bond, [meanings], [questions]];
 }
 
 function explaining(

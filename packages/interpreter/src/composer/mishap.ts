@@ -21,13 +21,15 @@ export function mishapsOf(
     .filter(({ at }) => words[at]?.isDreamt);
 }
 
-/** Whether something goes wrong in the dream, or fails to happen. */
+/** Trouble that so many words outlast was only where the story began. */
+const OUTLASTED = 22;
+
+/** Whether something goes wrong in the dream, or fails to happen, and stays so. */
 export function goesWrong(mishaps: Mishap[], words: Word[]): boolean {
-  return (
-    mishaps.length > 0 ||
-    words.some(
-      ({ parses: [parse], isDreamt }) =>
-        isDreamt && parse?.kind === 'verb' && parse.negated && parse.form === 'finite',
-    )
+  const failure = words.findLastIndex(
+    ({ parses: [parse], isDreamt }) =>
+      isDreamt && parse?.kind === 'verb' && parse.negated && parse.form === 'finite',
   );
+  const last = Math.max(failure, mishaps.at(-1)?.at ?? -1);
+  return last >= 0 && words.findLastIndex(({ isDreamt }) => isDreamt) - last < OUTLASTED;
 }

@@ -1,6 +1,7 @@
 import type { CueMatch } from '../finder/cues';
-import type { Tone } from '../lexicon/symbol';
+import type { DreamReading } from '../finder/finder';
 import type { Word } from '../words/word-reader';
+import type { DreamFeeling } from './feeling';
 import type { Phrasebook } from './phrasebook';
 
 export type SituationCue = keyof Phrasebook['situations'];
@@ -13,48 +14,97 @@ export type Situation = keyof Phrasebook['comfort'];
 
 /** How many words may lie between a person and what is said of her. */
 const REACH = 5;
+const SUBJECT_REACH = 12;
 
 /** The indexes of the words that end a cue. */
 type Places = (key: SituationCue) => number[];
 
+/** What calls for comfort, and the word for the person whom it is about. */
+export interface Concern {
+  situation: Situation;
+  person?: Word;
+}
+
 /** What in a dream calls for comfort, whatever its symbols are. */
-export function situationOf(
+export function concernOf(
   cues: CueMatch<string>[],
-  words: Word[],
-  tone: Tone,
+  { words, symbols }: DreamReading,
+  { name, tone }: DreamFeeling,
   isNightmare: boolean,
-): Situation | undefined {
+): Concern | undefined {
   const places: Places = (key) =>
     cues.filter((cue) => cue.key === key && !cue.negated).map((cue) => cue.words.at(-1) as number);
   const loved = new Set(places('loved'));
-  const grief = griefOf(places, loved, words);
+  const introduced = symbols.flatMap(({ introduction }) => introduction?.words ?? []);
+  // "gel kızım dedi" shows no daughter.
+  const isShown = (at: number): boolean =>
+    !!words[at]?.isDreamt && words[at + 1]?.parses[0]?.lemma !== 'demek';
+  const dreamt = [...loved]
+    .filter((at) => isShown(at) || introduced.includes(at))
+    .map((at) => words[at] as Word);
+  const grief = griefOf(places, loved, dreamt, words);
   if (grief) return grief;
-  if (places('violation').some((at) => words[at]?.isDreamt)) return 'violation';
-  if (tone === 'dark' && places('expecting').some((at) => !words[at]?.isDreamt)) return 'expecting';
-  const isHarmed = (at: number): boolean => {
-    const person = words[at]?.isDreamt ? lovedNear(loved, words, at, -1, 3)?.parses[0] : undefined;
-    const roles = words[at]?.parses[0]?.lemma === 'kaybetmek' ? ['accusative'] : [undefined, 'genitive'];
-    return !!person && roles.includes(person.case);
-  };
-  if (tone !== 'bright' && places('harm').some(isHarmed)) return 'peril';
-  return isNightmare || places('nightmare').length > 0 ? 'nightmare' : undefined;
+  if (places('violation').some((at) => words[at]?.isDreamt)) return { situation: 'violation' };
+  if (tone === 'dark' && places('expecting').some((at) => !words[at]?.isDreamt))
+    return { situation: 'expecting' };
+  for (const at of name && tone === 'bright' ? [] : places('harm')) {
+    const person = words[at]?.isDreamt ? harmedAt(at, loved, words) : undefined;
+    if (person) return { situation: 'peril', person };
+  }
+  return isNightmare || places('nightmare').length > 0 ? { situation: 'nightmare' } : undefined;
 }
 
-function griefOf(places: Places, loved: Set<number>, words: Word[]): Situation | undefined {
-  const dreamt = new Set([...loved].flatMap((at) => (words[at]?.isDreamt ? words[at].parses[0]?.lemma : [])));
+function harmedAt(at: number, loved: Set<number>, words: Word[]): Word | undefined {
+  const { parses, clause } = words[at] as Word;
+  const near = lovedNear(loved, words, at, -1, 3);
+  const roles = parses[0]?.lemma === 'kaybetmek' ? ['accusative'] : [undefined, 'genitive'];
+  if (near && roles.includes(near.parses[0]?.case) && (near.clause === clause || parses[0]?.person !== '1sg'))
+    return near;
+  if (parses[0]?.person !== '3sg') return undefined;
+  // "Kızım balkona çıktı, koştum, aşağı düştü": a verb with no subject goes on about the last one.
+  for (let index = at - 1; index >= Math.max(0, at - SUBJECT_REACH); index--) {
+    const word = words[index] as Word;
+    const [parse] = word.parses;
+    if (!word.isDreamt) break;
+    if (parse?.kind !== 'noun' || parse.case || parse.form || index === at - 1) continue;
+    if (loved.has(index)) return word;
+    const next = words[index + 1]?.parses[0];
+    if (
+      parse.possessive ||
+      parse.plural ||
+      (word.clause >= clause - 1 && next?.possessive !== '3sg' && next?.kind === 'verb')
+    )
+      break;
+  }
+  return undefined;
+}
+
+function griefOf(places: Places, loved: Set<number>, dreamt: Word[], words: Word[]): Concern | undefined {
   // A death that she mentions beforehand is not this dream's subject if the dream is about other people.
   const isInDream = (person: Word | undefined): boolean =>
-    !person || dreamt.size === 0 || dreamt.has(person.parses[0]?.lemma);
+    !person ||
+    dreamt.length === 0 ||
+    dreamt.some(({ parses }) => parses[0]?.lemma === person.parses[0]?.lemma);
   const personAt = (at: number): Word | undefined =>
     lovedNear(loved, words, at, 1, 2) ?? lovedNear(loved, words, at, -1, REACH);
   // "Rahmetli" needs nobody beside it, but "geçen yıl kaybettim" may be said of a ring.
   const isDeparted = (at: number): boolean =>
     (!!personAt(at) || words[at]?.parses[0]?.lemma !== 'kaybetmek') &&
     (!!words[at]?.isDreamt || isInDream(personAt(at)));
-  if (places('departed').some(isDeparted)) return 'mourning';
+  const departed = places('departed').find(isDeparted);
+  if (departed !== undefined) return { situation: 'mourning', person: personAt(departed) };
+
+  // "Eşimi iki yıl önce kalp krizinden kaybettim", said awake.
+  for (const at of places('harm')) {
+    const { parses, isDreamt } = words[at] as Word;
+    if (isDreamt || parses[0]?.lemma !== 'kaybetmek' || parses[0].tense !== 'past') continue;
+    const person = lovedNear(loved, words, at, -1, SUBJECT_REACH);
+    if (person?.parses[0]?.case === 'accusative' && isInDream(person))
+      return { situation: 'mourning', person };
+  }
 
   const ago = new Set(places('ago'));
-  let grief: Situation | undefined;
+  let grief: Concern | undefined;
   for (const at of places('dying')) {
     const { parses, isDreamt } = words[at] as Word;
     const [parse] = parses;
@@ -66,12 +116,15 @@ function griefOf(places: Places, loved: Set<number>, words: Word[]): Situation |
     const subject = lovedNear(loved, words, at, -1, REACH);
     const dies =
       subject && (parse?.form !== 'finite' || [undefined, 'genitive'].includes(subject.parses[0]?.case));
-    const hasDied = dies && (!isDreamt || [1, 2, 3].some((back) => ago.has(at - back)));
+    const isPast = !isDreamt || [1, 2, 3].some((back) => ago.has(at - back));
     if (described && !(dies && (parse?.form === 'finite' || loved.has(at - 1)))) {
-      if (isInDream(described)) return 'mourning';
-    } else if (hasDied) {
-      if (isInDream(subject)) return 'mourning';
-    } else if (dies) grief = 'farewell';
+      if (isInDream(described)) return { situation: 'mourning', person: described };
+    } else if (dies && isPast) {
+      if (isInDream(subject)) return { situation: 'mourning', person: subject };
+    } else if (dies) grief = { situation: 'farewell', person: subject };
+    // "Dedem üşüyordu. Kendisi 2019'da vefat etti."
+    else if (isPast && !subject && parse?.tense === 'past' && dreamt.length > 0)
+      return { situation: 'mourning' };
   }
   return grief;
 }

@@ -41,10 +41,10 @@ export function compileCues<Key extends string>(
         const more =
           word.parses.length > 0 ? parser.parse(word.spelling) : parseForgivingly(parser, word.spelling);
         if (more.length === 0) return word;
-        return {
-          ...word,
-          parses: byCost([...word.parses, ...likelyParses(more, habit)]),
-        };
+        const parses = byCost(word.parses.concat(likelyParses(more, habit)));
+        // Spelt out, since a spread gives the copy another shape, and slows every function that reads words.
+        const { text, spelling, start, end, sentence, afterPause, clause, isDreamt } = word;
+        return { text, spelling, start, end, sentence, afterPause, clause, isDreamt, parses };
       });
       return withoutOverlaps(
         index.match(reread).filter((match) => isLikely(match, reread, CUE_LEEWAY)),

@@ -112,6 +112,19 @@ cases('names, idioms, similes, denials and the frame of the telling', [
   ['Dün gece rüyamda kedi gördüm, sabah uyandım', ['kedi'], ['gece', 'sabah']],
 ]);
 
+cases('words that only look like a symbol', [
+  ['eşime baktım oda güldü', ['eş'], ['oda']],
+  ['içeri girdim oda karardı', ['oda']],
+  ['yurttayız oda arkadaşım uyuyor', ['arkadaş']],
+  ['İşler bu ara durgun', [], ['iş görüşmesi']],
+  ['Merdivenden indikçe iniyorduk', ['merdiven'], ['felç']],
+  ['Bakkal Hüseyin amca oradaydı', ['bakkal'], ['amca']],
+  ['Çocukken olduğu gibi yıkadı', [], ['çocuk']],
+  ['Kedinin tüylerini okşadım, pençeleri bıçak gibiydi', ['kedi'], ['tüy', 'bıçak']],
+  ['Teknenin motoru durdu', ['tekne'], ['motosiklet']],
+  ['Bavulun fermuarı patladı', ['bavul'], ['patlama']],
+]);
+
 describe('spans', () => {
   test('count UTF-16 units of the given text', () => {
     expect(marked('🌙 İki KÖPEĞİMİZ, eski sevgilim')).toEqual([
@@ -159,6 +172,18 @@ describe('waking life is set apart from the dream', () => {
     [
       'Kapıda bir kurt vardı. Uyandım, sonra tekrar uyudum. Bu kez aynı kurt bahçede durmuş, uzun uzun bana bakıyordu.',
       'Kapıda bir kurt vardı Bu kez aynı kurt bahçede durmuş uzun uzun bana bakıyordu',
+    ],
+    [
+      'Oğlum havuzun kenarında top oynuyor. Ben de yanına gidip ona sarılıyorum, birlikte gülüyoruz. Oğlum şimdi 23 yaşında, askerde.',
+      'Oğlum havuzun kenarında top oynuyor Ben de yanına gidip ona sarılıyorum birlikte gülüyoruz',
+    ],
+    [
+      'kocam valizini toplayıp gitti arkasından koştum yollar cam kırığı doluydu ayaklarım kanadı 6 yıllık evliyiz hiç şüphem olmadı',
+      'kocam valizini toplayıp gitti arkasından koştum yollar cam kırığı doluydu ayaklarım kanadı',
+    ],
+    [
+      'araba sürüyodum normalde ehliyetim yok yokuştan iniyorum fren tutmuyo arkada kardeşim bağırıyo viraja giriyorum',
+      'araba sürüyodum yokuştan iniyorum fren tutmuyo arkada kardeşim bağırıyo viraja giriyorum',
     ],
   ])('in "%s"', (text, dream) => expect(dreamOf(text)).toBe(dream));
 
@@ -208,6 +233,16 @@ describe('ranking and scenes', () => {
     expect(sceneOf('yılan', 'Yılan uyuyordu, köpek beni ısırdı')).not.toContain('ısırmak');
     expect(sceneOf('köpek', 'Köpeği kovaladım')).not.toContain('kovalamak');
   });
+
+  test.each([
+    ['ayakkabı', 'Ayakkabımı çıkardım, ileride dar bir patika vardı'],
+    ['otobüs', 'Veliler otobüsün yanında bekliyor'],
+    ['ölmek', 'Ölmüşüm, başımda annem ağlıyor'],
+    ['komşu', 'Komşular seyrediyor, kimse yardım etmiyor'],
+    ['kapı', 'Kapıda durdum, kavanozu açtım'],
+  ])('what is said of something else is no scene of %s', (name, text) =>
+    expect(sceneOf(name, text)).toEqual([]),
+  );
 });
 
 describe('further phrases', () => {

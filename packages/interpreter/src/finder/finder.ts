@@ -1,5 +1,6 @@
 import type { FoundSymbol } from '@ruya/core';
 import type { Lexicon } from '../lexicon/load-lexicon';
+import { partJoinedDe } from '../words/joined-de';
 import { numberClauses, readWords, type Word } from '../words/word-reader';
 import { compileCues, type Cues } from './cues';
 import { Homonyms } from './homonyms';
@@ -57,6 +58,7 @@ export function createFinder(lexicon: Lexicon): Finder {
   return {
     read(text) {
       const words = readWords(vocabulary, text);
+      partJoinedDe(words, syntax.roomVerbs);
       const unmeant = homonyms.settle(words);
       for (const index of names.find(words)) unmeant.add(index);
       numberClauses(words, syntax.clauseOpeners);

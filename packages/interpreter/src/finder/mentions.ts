@@ -1,5 +1,6 @@
 import type { FoundSymbol } from '@ruya/core';
 import type { DreamSymbol } from '../lexicon/symbol';
+import type { Parse } from '../words/parse';
 import { isAnyOf, type Word } from '../words/word-reader';
 import { isLikely, withoutOverlaps } from './overlaps';
 import type { PhraseMatch } from './phrase-index';
@@ -40,7 +41,8 @@ export function affirmedMentions(
     const { key, negated, words: indexes } = match;
     if ((typeof key === 'string' && key !== 'figure') || !isLikely(match, words)) return false;
     // An order tells of nothing that happened: "kaç dedi".
-    if (indexes.length === 1) return !unmeant.has(indexes[0] as number) && match.parse.tense !== 'imperative';
+    if (match.parse.tense === 'imperative' && key !== 'figure') return false;
+    if (indexes.length === 1) return !unmeant.has(indexes[0] as number) && !isTime(match.parse);
     // "dişim dökülmedi" still speaks of a tooth, but "dans etmedim" of no dance.
     return (
       key === 'figure' || !negated || match.parse.kind !== 'verb' || syntax.lightVerbs.has(match.parse.lemma)
@@ -88,11 +90,17 @@ export function affirmedMentions(
   return mentions.sort((a, b) => (a.words[0] as number) - (b.words[0] as number));
 }
 
+/** "çocukken" says when, and shows no child. */
+const isTime = ({ kind, form, case: nounCase, lemma }: Parse): boolean =>
+  kind === 'noun' && form === 'converb' && !nounCase && /^(?:çocuk|genç|bebek)$/.test(lemma);
+
 /** "kuş gibi uçuyordum" has no bird in it, but "mağara gibi bir yer" is how dreams show a cave. */
 function isSimile(words: Word[], last: number, syntax: Syntax): boolean {
   const [noun, like] = [words[last]?.parses[0], words[last + 1]];
-  if (!like || like.afterPause || !isAnyOf(like, syntax.likeness) || noun?.case || like.parses[0]?.form)
-    return false;
+  if (!like || like.afterPause || !isAnyOf(like, syntax.likeness) || noun?.case) return false;
+  // "gözleri zümrüt gibiydi" has named its thing already.
+  if (like.parses[0]?.form)
+    return !!words[last - 1]?.parses.some((each) => each.possessive && !each.case && !each.form);
   const described = words[isAnyOf(words[last + 2], syntax.articles) ? last + 3 : last + 2];
   return described !== undefined && !described.afterPause && !isAnyOf(described, syntax.vagueNouns);
 }

@@ -1,4 +1,5 @@
 import type { Grammar } from '../lexicon/grammar';
+import { indexesWhere } from '../words/indexes';
 import { isAnyOf, isBareNoun, type Word } from '../words/word-reader';
 import type { Syntax } from './syntax';
 
@@ -26,10 +27,23 @@ export class Names {
 
   /** The indexes of the words that are someone's name, or what she is fondly called. */
   find(words: Word[]): number[] {
-    const others = [...words.keys()].filter(
-      (at) => isOtherName(words[at] as Word) || this.#isEndearment(words, at),
+    const others = indexesWhere(
+      words,
+      (at) => isOtherName(words[at] as Word) || this.#isEndearment(words, at) || this.#isTitle(words, at),
     );
     return [...this.#listedNames(words), ...others];
+  }
+
+  /** "Hüseyin amca" is a neighbour, and no uncle of hers. */
+  #isTitle(words: Word[], at: number): boolean {
+    const [name, word] = [words[at - 1], words[at] as Word];
+    return (
+      name?.parses.length === 0 &&
+      isAnyOf(word, this.#after) &&
+      !word.afterPause &&
+      !word.parses[0]?.possessive &&
+      CAPITALISED.test(name.text)
+    );
   }
 
   #isEndearment(words: Word[], at: number): boolean {
@@ -44,7 +58,7 @@ export class Names {
   }
 
   #listedNames(words: Word[]): number[] {
-    const candidates = words.flatMap((word, index) => (this.#couldBeName(word) ? [index] : []));
+    const candidates = indexesWhere(words, (at) => this.#couldBeName(words[at] as Word));
     if (candidates.length === 0) return [];
     // Some people capitalise every word.
     const capitalsTell = words.filter(({ text }) => LOWER_CASE.test(text)).length > words.length / 4;
@@ -86,10 +100,8 @@ export class Names {
 
 /** The apostrophe of "Tuzla'da" shows a name that is longer than the salt in it. */
 function isOtherName({ text, parses: [parse] }: Word): boolean {
-  const length = text.search(APOSTROPHE);
-  return (
-    !!parse && length > parse.lemma.length && !parse.possessive && !parse.plural && CAPITALISED.test(text)
-  );
+  if (!parse || parse.possessive || parse.plural || text.length < parse.lemma.length + 3) return false;
+  return text.search(APOSTROPHE) > parse.lemma.length && CAPITALISED.test(text);
 }
 
 /** With a capital inside a sentence, or a capital and an apostrophe. */

@@ -19,6 +19,7 @@ export interface PhraseMatch<Key> {
 interface Listed<Key> {
   key: Key;
   phrase: Phrase;
+  last: Parse;
   tight: boolean;
 }
 
@@ -35,16 +36,16 @@ export class PhraseIndex<Key> {
   constructor(readonly syntax: Syntax) {}
 
   add(key: Key, phrase: Phrase, tight = false): void {
-    const last = (phrase.at(-1) as Parse).lemma;
-    const shelf = this.#shelves.get(last) ?? { single: [], byPrevious: undefined };
-    this.#shelves.set(last, shelf);
+    const last = phrase[phrase.length - 1] as Parse;
+    let shelf = this.#shelves.get(last.lemma);
+    if (!shelf) this.#shelves.set(last.lemma, (shelf = { single: [], byPrevious: undefined }));
     let list = shelf.single;
     if (phrase.length > 1) {
       const previous = (phrase.at(-2) as Parse).lemma;
       shelf.byPrevious ??= new Map();
       shelf.byPrevious.set(previous, (list = shelf.byPrevious.get(previous) ?? []));
     }
-    list.push({ key, phrase, tight });
+    list.push({ key, phrase, last, tight });
   }
 
   /** Every match whose last word lies in `[from, to)`, overlapping ones too. */
@@ -77,8 +78,7 @@ export class PhraseIndex<Key> {
     head: number,
     parse: Parse,
   ): void {
-    for (const { key, phrase, tight } of listed) {
-      const part = phrase[phrase.length - 1] as Parse;
+    for (const { key, phrase, last: part, tight } of listed) {
       if (!fits(part, parse, tight && phrase.length === 1) || isMatched(matches, phrase, key, head)) continue;
       const indexes = matchPhrase(phrase, { words, head, parse, tight, syntax: this.syntax });
       if (!indexes) continue;

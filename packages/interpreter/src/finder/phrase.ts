@@ -9,11 +9,9 @@ const INFLECTED_INFINITIVE = /(?:mamak|memek|[ae]bilmek)$/;
 
 /** A word known only from a phrase gives way where a listed word fits as well. */
 const PHRASE_ONLY = 0.3;
-const LAST_BREAK = /[ -][^ -]*$/;
 /** "yıldır", "yaşındayım", "rüyaydı". */
 const PREDICATE = /.{2}(?:[dt][ıiuü]r|y[ıiuü]m|yd[ıiuü]m?)$/;
 const TIE = 0.55;
-const KINDS = ['noun', 'verb', 'other'] as const;
 
 /** Teaches the vocabulary the verbs of a phrase, which other phrases may hold in inflected form. */
 export function learnVerbs(vocabulary: Vocabulary, text: string): void {
@@ -29,7 +27,7 @@ export function learnHeadword(vocabulary: Vocabulary, text: string): void {
 
 /** Teaches the vocabulary what it lacks of a phrase that is compiled only when a dream needs it. */
 export function learnWords(vocabulary: Vocabulary, text: string): void {
-  if (!vocabulary.has(text, 'noun') && !vocabulary.has(text, 'verb')) compilePhrase(vocabulary, text);
+  if (!vocabulary.listingOf(text)) compilePhrase(vocabulary, text);
 }
 
 /**
@@ -39,9 +37,14 @@ export function learnWords(vocabulary: Vocabulary, text: string): void {
 export function compilePhrase(vocabulary: Vocabulary, text: string): Phrase[] {
   let phrases = vocabulary.compiled.get(text);
   if (phrases) return phrases;
-  const cut = text.search(LAST_BREAK);
-  const heads = cut < 0 ? [[]] : compileHead(vocabulary, text.slice(0, cut));
-  phrases = extend(heads, partsOf(vocabulary, spellingOf(text.slice(cut + 1)), cut >= 0));
+  const cut = Math.max(text.lastIndexOf(' '), text.lastIndexOf('-'));
+  phrases =
+    cut < 0
+      ? partsOf(vocabulary, spellingOf(text), false).map((part) => [part])
+      : extend(
+          compileHead(vocabulary, text.slice(0, cut)),
+          partsOf(vocabulary, spellingOf(text.slice(cut + 1)), true),
+        );
   vocabulary.compiled.set(text, phrases);
   return phrases;
 }
@@ -58,18 +61,18 @@ function compileHead(vocabulary: Vocabulary, text: string): Phrase[] {
 
 function extend(heads: Phrase[], parts: Parse[]): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const head of heads) for (const part of parts) phrases.push([...head, part]);
+  for (const head of heads) for (const part of parts) phrases.push(head.concat(part));
   return phrases;
 }
 
 function partsOf(vocabulary: Vocabulary, word: string, endsPhrase: boolean): Parse[] {
-  const kind = vocabulary.kindOf(word);
-  const listed: Parse[] = [];
-  for (const each of KINDS) if (vocabulary.has(word, each)) listed.push(bareParse(word, each));
+  const listing = vocabulary.listingOf(word);
+  const listed = listing?.kinds.map((each) => bareParse(listing.lemma, each)) ?? [];
   // A listed word may be another's inflection too: "ata" in "ata binmek", "dişi" in "süt dişi".
   const mayBeInflected = vocabulary.isRare(word) || (endsPhrase && /[ıiuü]$/.test(word));
   if (listed.length > 0 && !mayBeInflected) return listed;
 
+  const kind = vocabulary.kindOf(word);
   const parses = vocabulary
     .parseExact(word)
     .filter((parse) => parse.lemma !== word && isDictionaryLike(parse, word, kind));

@@ -14,6 +14,8 @@ export interface RankedSymbol {
   isDreamt: boolean;
   mentions: Mention[];
   scene?: Scene;
+  /** Where she names it before a dream that goes on about it without a name. */
+  introduction?: Mention;
 }
 
 const BONUS = { repeated: 0.6, opening: 0.7, scene: 0.35 };
@@ -49,11 +51,12 @@ export function rankSymbols(
   }
   const start = words.findIndex(({ isDreamt }) => isDreamt);
   const length = words.findLastIndex(({ isDreamt }) => isDreamt) - start + 1;
-  const carried = carriedOver(mentions, words, start);
+  const carried = carriedOver(mentions, telling, start);
 
   return Array.from(bySymbol, ([symbol, own]) => {
-    const inDream = own.filter((mention) => words[mention.words.at(-1) as number]?.isDreamt);
-    const dreamt = inDream.length > 0 ? inDream : own.filter((mention) => mention === carried);
+    const dreamt = own.filter(
+      (mention) => mention === carried || words[mention.words.at(-1) as number]?.isDreamt,
+    );
     const isDreamt = dreamt.length > 0;
     const counted = isDreamt ? dreamt : own;
     // That her father has died is told before the dream, and colours it. That they quarrelled yesterday does not.
@@ -74,6 +77,7 @@ export function rankSymbols(
       isDreamt,
       mentions: own,
       scene,
+      introduction: carried?.symbol === symbol ? carried : undefined,
     };
   }).sort((a, b) => Number(b.isDreamt) - Number(a.isDreamt) || b.score - a.score);
 }

@@ -12,6 +12,10 @@ export interface Telling {
   unmeant: ReadonlySet<number>;
 }
 
+/** Only an attack is still the symbol's after more clauses: "köpek kovaladı, kaçtım, kaçtım, ısırdı". */
+const NEAR_CLAUSES = 2;
+const LANDMARK = /^(?:yan|ön|arka|alt|karşı)$/;
+
 /** Whether a scene's cue tells of this mention, and not of something else nearby. */
 export function isSaidOf(
   mention: Mention,
@@ -33,29 +37,44 @@ export function isSaidOf(
       : undefined;
   };
 
-  // An adjective belongs to the noun that follows it: "siyah bir köpek ve kedi".
-  const next = isAnyOf(words[at + 1], syntax.articles) ? at + 2 : at + 1;
-  const describesAnother =
-    isBareNoun(cue.parse) && !words[at + 1]?.afterPause && rivalAt(next) && next + 1 !== start;
-  if (describesAnother && !mention.isVerb) return false;
-
   const [word, anchor] = [words[at] as Word, words[at < start ? start : end] as Word];
-  if (word.clause === anchor.clause || (at > start && at < end))
-    return mention.isVerb || !isVictim(anchor, cue.parse, syntax);
+  const isApart = word.clause !== anchor.clause && (at < start || at > end);
+  if (word.isDreamt !== anchor.isDreamt) return false;
+  // An adjective belongs to the noun that follows it: "siyah bir köpek ve kedi".
+  if (isBareNoun(cue.parse) && !words[at + 1]?.afterPause && !mention.isVerb) {
+    const next = isAnyOf(words[at + 1], syntax.articles) ? at + 2 : at + 1;
+    const noun = words[next]?.parses[0];
+    if (rivalAt(next) && next + 1 !== start) return false;
+    if (isApart && !mentionAt[at] && (next > at + 1 || (noun?.kind === 'noun' && !noun.form))) return false;
+  }
+
+  // In "veliler otobüsün yanında bekliyor" the bus only says where.
+  const isLandmark =
+    anchor.parses[0]?.case === 'genitive' && LANDMARK.test(words[end + 1]?.parses[0]?.lemma ?? '');
+  if (isLandmark && cue.parse.kind === 'verb' && cue.parse.person?.startsWith('3')) return false;
+  if (!isApart) return mention.isVerb || !isVictim(anchor, cue.parse, syntax);
   if (at < start)
     return word.sentence === anchor.sentence && (mention.isVerb || cue.parse.form === 'converb');
   if (word.sentence - anchor.sentence > 1) return false;
-  if (mention.isVerb) return true;
+  // Who comes in later is not who died, or who was lost.
+  if (cue.parse.kind === 'noun' && cue.parse.possessive?.startsWith('1') && !cue.parse.case) return false;
+  if (mention.isVerb) return word.clause - anchor.clause <= NEAR_CLAUSES;
 
   // A later clause goes on about the symbol until another subject, or another object of the cue, takes its place.
+  const isAttack = syntax.attacks.has(cue.parse.lemma);
   for (let index = end + 1; index < at; index++) {
-    const { clause, parses } = words[index] as Word;
-    const rival = clause > anchor.clause && !parses[0]?.derived ? rivalAt(index) : undefined;
-    if (!rival || rival.symbol.weight === 1) continue;
-    if (!parses[0]?.case || (clause === word.clause && parses[0].case === 'accusative' && isHers(cue.parse)))
-      return false;
+    const other = words[index] as Word;
+    const [parse] = other.parses;
+    if (other.clause === anchor.clause || cue.words.includes(index)) continue;
+    if (isAnyOf(other, syntax.subjects) && other.spelling.length > 3) return false;
+    const rival = parse?.derived ? undefined : rivalAt(index);
+    const isOwn = other.clause === word.clause && cue.parse.kind === 'verb';
+    if (!rival || (rival.symbol.weight === 1 && (isAttack || !isOwn))) continue;
+    const isObject = parse?.case === 'accusative' || (parse?.case === 'dative' && isHers(cue.parse));
+    if (!parse?.case || (isOwn && isObject && !isAttack)) return false;
   }
-  return !isHers(cue.parse) || (!syntax.attacks.has(cue.parse.lemma) && word.clause - anchor.clause <= 2);
+  const isNear = word.clause - anchor.clause <= NEAR_CLAUSES;
+  return isHers(cue.parse) ? !isAttack && isNear : isAttack || isNear;
 }
 
 const isHers = (verb: Parse): boolean => verb.person?.startsWith('1') === true && !verb.passive;

@@ -4,6 +4,10 @@ import { startOf, type Markers, type Span } from './markers';
 
 /** An aside runs to the end of its sentence only if that is near: many people type no full stop. */
 const LONGEST_ASIDE = 10;
+/** How many words she may add after a dream that ends with no waking. */
+const LONGEST_REMARKS = 20;
+/** "2019'da": dreams have no dates. */
+const IN_A_YEAR = /^(?:19|20)\d\d[dt][ae]$/;
 
 /** Clears `isDreamt` on what she says before the dream, after it, and in asides. */
 export function markWakingLife(markers: Markers, words: Word[]): void {
@@ -30,6 +34,9 @@ export function markWakingLife(markers: Markers, words: Word[]): void {
     const trailsVerb = first > 0 && !words[first]?.afterPause && words[last + 1]?.afterPause !== false;
     wake(startOf('clause', words, trailsVerb ? first - 1 : first), asideEnd(words, last));
   }
+  words.forEach(({ spelling }, at) => {
+    if (IN_A_YEAR.test(spelling)) wake(startOf('clause', words, at), asideEnd(words, at));
+  });
   for (const { first, last } of markers('asking'))
     wake(startOf('clause', words, first), asideEnd(words, last));
   for (const { first, last } of markers('greetings')) if (first <= 1) wake(0, last + 1);
@@ -40,20 +47,37 @@ function closings(markers: Markers, words: Word[], start: number): Span[] {
   const isLate = ({ first }: Span): boolean => first > start + 3 * SHORTEST_DREAM;
   // "uyandım sandım" is still the dream, and so is "Sabah olunca baktık".
   const wakings = markers('closing').filter(({ last }) => words[last + 1]?.parses[0]?.lemma !== 'sanmak');
-  const mornings = markers('morning').filter(
-    ({ first }) =>
-      words[first - 1]?.sentence !== words[first]?.sentence && words[first + 1]?.parses[0]?.kind !== 'verb',
+  const mornings = markers('morning').filter(({ first }) => opensMorning(words, first));
+  return [...wakings, ...mornings.filter(isLate), ...lastRemark(markers, words, start)].sort(
+    (a, b) => a.first - b.first,
   );
-  const lastSentence = startOf('sentence', words, words.length - 1);
-  const isRemark =
-    markers('daytime').some(({ first }) => first >= lastSentence) &&
-    !words.slice(lastSentence).some(setsScene);
-  const remarks =
-    isRemark && words.length - lastSentence <= LONGEST_ASIDE
-      ? [{ first: lastSentence, last: lastSentence }]
-      : [];
-  return [...wakings, ...[...mornings, ...remarks].filter(isLate)].sort((a, b) => a.first - b.first);
 }
+
+/** With no full stop before it, the morning must be near the end, and told in the plain past. */
+function opensMorning(words: Word[], at: number): boolean {
+  const [previous, next] = [words[at - 1], words[at + 1]?.parses[0]];
+  if (!previous || next?.kind === 'verb') return false;
+  if (previous.sentence !== words[at]?.sentence) return true;
+  if (!isFinite(previous) || words.length - at > LONGEST_REMARKS || next?.possessive === '3sg') return false;
+  return setsScene(previous) && words.slice(at).find(isFinite)?.parses[0]?.tense === 'past';
+}
+
+/** "Oğlum şimdi 23 yaşında, askerde": late words on her own life, after which the dream shows nothing more. */
+function lastRemark(markers: Markers, words: Word[], start: number): Span[] {
+  const from = Math.max(start + 3 * SHORTEST_DREAM, words.length - LONGEST_REMARKS);
+  for (const marker of markers('daytime', 'remarking')) {
+    if (marker.first < from) continue;
+    const sentence = startOf('sentence', words, marker.first);
+    const isShort = sentence >= from && marker.first - sentence <= LONGEST_ASIDE;
+    const first = isShort ? sentence : startOf('clause', words, marker.first);
+    const isSpoken = words.slice(marker.last, marker.last + LONGEST_ASIDE).some(isQuoting);
+    if (!isSpoken && !words.slice(first).some(setsScene)) return [{ first, last: first }];
+  }
+  return [];
+}
+
+const isQuoting = ({ parses: [parse] }: Word): boolean =>
+  parse?.lemma === 'demek' && parse.form === 'finite' && parse.tense !== 'aorist';
 
 /** In "ağlayarak uyandım" she cries awake, but in "düşerken uyandım" she falls in the dream. */
 function wakingStart(words: Word[], at: number): number {

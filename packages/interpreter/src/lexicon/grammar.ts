@@ -59,6 +59,7 @@ const tellingSchema = z.strictObject({
   asking: list,
   daytime: list,
   introducing: list,
+  remarking: list,
   greetings: list,
 });
 const namesSchema = z.strictObject({ names: list, before: list, after: list, endearments: list });
@@ -81,6 +82,7 @@ const syntaxSchema = z.strictObject({
   noticing: list,
   motions: list,
   speech: list,
+  roomVerbs: list,
 });
 
 export type StemFacts = z.infer<typeof stemsSchema>;

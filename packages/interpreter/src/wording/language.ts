@@ -24,11 +24,19 @@ const KEYBOARD_MASH =
   /^[^aeiouy]{3,}$|[^aeiouy]{5}|asd|sdf|dfg|fgh|ghj|hjk|jkl|qwe|zxc|xcv|jd|dj|sj|jf|kj|^(.{1,3})\1{2,}.?$|^.{30,}$/;
 const LONGEST_WORD = 30;
 
+/** A few of these endings settle most dreams within a line or two. */
+const TURKISH_VERB = /[ıiuü]yor?(?:du|um|uz|m| )|(?:[dt][ıü]|di)m[ ,.]|m[ıiuü]ş|d[ıü][ ,.]/g;
+const OPENING = { characters: 200, verbs: 3 };
+
+const opensInTurkish = (text: string): boolean =>
+  (text.slice(0, OPENING.characters).match(TURKISH_VERB)?.length ?? 0) >= OPENING.verbs;
+
 /**
  * Whether a text can be read as a Turkish dream. It leans towards Turkish: missing diacritics, slang,
  * typos and a few foreign words never count against it.
  */
 export function languageOf(text: string): Language {
+  if (opensInTurkish(text)) return 'turkish';
   const written =
     fold(text)
       .replace(/['’](?=\p{L})/gu, '')

@@ -27,7 +27,7 @@ export interface Parse extends Features {
   /** The dictionary form: "köpek", "uçmak". */
   lemma: string;
   /** Her own word's dictionary form, where context has put another in `lemma`: "hoca" for "öğretmen". */
-  writtenAs?: string;
+  writtenAs?: string | undefined;
   /** Adjectives count as nouns. `other` takes no suffix: "ama", "şu", "bana". */
   kind: 'noun' | 'verb' | 'other';
   /** How unlikely this reading is; 0 for a bare stem. */
@@ -39,6 +39,7 @@ export interface Parse extends Features {
 export function bareParse(lemma: string, kind: Parse['kind']): Parse {
   return {
     lemma,
+    writtenAs: undefined,
     kind,
     cost: 0,
     unmarked: 0,
@@ -70,6 +71,7 @@ export function addFeatures(parse: Parse, says: Features): void {
 
 /** Sorts in place, the cheapest first. A word has few parses, and they are mostly in order already. */
 export function byCost(parses: Parse[]): Parse[] {
+  if (parses.length < 2) return parses;
   const isSorted = parses.every(({ cost }, at) => at === 0 || (parses[at - 1] as Parse).cost <= cost);
   return isSorted ? parses : parses.sort((a, b) => a.cost - b.cost);
 }

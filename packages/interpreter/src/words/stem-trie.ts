@@ -6,7 +6,7 @@ import type { Stem } from './stems';
  * One flat table builds several times faster than an object a node, and the server waits for it at start.
  */
 export class StemTrie {
-  #children = new Int32Array(LETTERS * 256);
+  #children = new Int32Array(LETTERS * 4096);
   readonly #stems: (Stem[] | undefined)[] = [undefined];
 
   add(stem: Stem): void {
@@ -33,7 +33,7 @@ export class StemTrie {
   #grow(slot: number): number {
     const node = this.#stems.push(undefined) - 1;
     if (node * LETTERS >= this.#children.length) {
-      const larger = new Int32Array(this.#children.length * 2);
+      const larger = new Int32Array(this.#children.length * 4);
       larger.set(this.#children);
       this.#children = larger;
     }

@@ -31,6 +31,10 @@ export function spellingOf(word: string, dotsCapitals = true): string {
   );
 }
 
+/** The full stop of "5. kata" ends nothing. */
+export const isOrdinal = (text: string, stop: number): boolean =>
+  /^\d\. ?(?:kat|s[ıi]n[ıi]f|s[ıi]ra|kez|defa|ay|g[üu]n|ya[şs]|y[ıi]l)/.test(text.slice(stop - 1, stop + 8));
+
 export function tokenize(text: string): Token[] {
   const dotsCapitals = /İ|I\u0307/.test(text);
   const tokens: Token[] = [];
@@ -39,6 +43,7 @@ export function tokenize(text: string): Token[] {
   WORD_OR_STOP.lastIndex = 0;
   for (let match; (match = WORD_OR_STOP.exec(text));) {
     const word = match[0];
+    if (word === '.' && isOrdinal(text, match.index)) continue;
     if (match[1] ?? match[2]) {
       if (match[1] && tokens.at(-1)?.sentence === sentence) sentence++;
       afterPause = true;

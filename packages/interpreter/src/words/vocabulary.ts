@@ -7,13 +7,23 @@ import { WordParser } from './word-parser';
 /** What a rare word must overcome to be read where a commoner one fits too. */
 const RARITY = 1.3;
 
+const KINDS = ['noun', 'verb', 'other'] as const;
+const NO_KINDS: Listing['kinds'] = [];
+
+/** A lemma, and the kinds of word that it is known as. */
+interface Listing {
+  lemma: string;
+  kinds: readonly Parse['kind'][];
+}
+
 /** The lemmas that words are parsed against. */
 export class Vocabulary {
   readonly parser = new WordParser();
   readonly rules: StemRules;
   /** The phrases compiled against it so far: scenes repeat each other's words many times. */
   readonly compiled = new Map<string, Parse[][]>();
-  readonly #known = { noun: new Set<string>(), verb: new Set<string>(), other: new Set<string>() };
+  /** One string stands for a lemma everywhere, so that comparing two lemmas seldom reads their letters. */
+  readonly #known = new Map<string, Listing>();
   readonly #rare: Set<string>;
 
   /** With a `base`, it holds only the lemmas that the base lacks. */
@@ -26,7 +36,11 @@ export class Vocabulary {
   }
 
   has(lemma: string, kind: Parse['kind']): boolean {
-    return this.#known[kind].has(lemma) || (this.base?.has(lemma, kind) ?? false);
+    return this.listingOf(lemma)?.kinds.includes(kind) ?? false;
+  }
+
+  listingOf(lemma: string): Listing | undefined {
+    return this.#known.get(lemma) ?? this.base?.listingOf(lemma);
   }
 
   isRare(lemma: string): boolean {
@@ -34,12 +48,14 @@ export class Vocabulary {
   }
 
   kindOf(lemma: string): 'noun' | 'verb' {
-    return /..m[ae]k$/.test(lemma) && !this.rules.nounsInMak.has(lemma) ? 'verb' : 'noun';
+    const isInfinitive = lemma.length > 4 && (lemma.endsWith('mak') || lemma.endsWith('mek'));
+    return isInfinitive && !this.rules.nounsInMak.has(lemma) ? 'verb' : 'noun';
   }
 
-  add(lemma: string, kind: Parse['kind'] = this.kindOf(lemma), doubt = 0): void {
-    if (this.has(lemma, kind)) return;
-    this.#known[kind].add(lemma);
+  add(word: string, kind: Parse['kind'] = this.kindOf(word), doubt = 0): void {
+    const { lemma, kinds } = this.listingOf(word) ?? { lemma: word, kinds: NO_KINDS };
+    if (kinds.includes(kind)) return;
+    this.#known.set(lemma, { lemma, kinds: KINDS.filter((each) => each === kind || kinds.includes(each)) });
     const { misspellings } = this.grammar.stems;
     const rarity = this.#rare.has(lemma) ? RARITY : doubt;
     for (const spelling of [

@@ -37,7 +37,8 @@ export function isBareNoun(parse: Parse | undefined): boolean {
   return parse?.kind === 'noun' && !parse.case && !parse.possessive && !parse.form;
 }
 
-function endsClause({ parses: [parse], spelling }: Word): boolean {
+function endsClause({ parses: [parse], spelling }: Word, next: Word): boolean {
+  if (spelling === 'var' || spelling === 'yok') return next.parses[0]?.kind !== 'verb';
   return parse ? parse.form === 'finite' || parse.form === 'converb' : LOOKS_LIKE_A_VERB.test(spelling);
 }
 
@@ -47,7 +48,9 @@ export function numberClauses(words: Word[], openers: ReadonlySet<string>): void
     const previous = words[index - 1];
     if (!previous) return;
     const opens =
-      word.afterPause || endsClause(previous) || (isAnyOf(word, openers) && !isAnyOf(previous, openers));
+      word.afterPause ||
+      endsClause(previous, word) ||
+      (isAnyOf(word, openers) && !isAnyOf(previous, openers));
     word.clause = previous.clause + (opens ? 1 : 0);
   });
 }

@@ -1,4 +1,5 @@
 import type { RankedSymbol } from '../../finder/ranking';
+import { indexesWhere } from '../../words/indexes';
 import type { Clause } from './clause';
 import { sentenceOf, type Statement } from './statements';
 
@@ -12,8 +13,11 @@ const LATER_MENTION = 0.4;
 export type ClauseAt = (at: number) => Clause | undefined;
 
 /** For each word, the index of its statement. */
-export const statementOfEachWord = (statements: Statement[]): number[] =>
-  statements.flatMap(({ terms }, at) => terms.map(() => at));
+export function statementOfEachWord(statements: Statement[]): number[] {
+  const owners: number[] = [];
+  statements.forEach(({ terms }, at) => terms.forEach(() => owners.push(at)));
+  return owners;
+}
 
 /** For each statement, the symbols that it names. */
 export function symbolsIn(
@@ -38,14 +42,14 @@ export function mostTelling(
   mishaps: ReadonlySet<number | undefined>,
   clauseAt: ClauseAt,
 ): number[] {
-  const narration = statements.flatMap(({ isNarration }, at) => (isNarration ? [at] : []));
+  const narration = indexesWhere(statements, (at) => !!statements[at]?.isNarration);
   const opening = narration.slice(0, 3).find(clauseAt) ?? -1;
   // A last statement with no symbol in it is often a remark on the dream.
   const ending = narration.slice(-3).findLast((at) => named[at]?.length && clauseAt(at));
   const [open, chosen, told] = [new Set(narration), new Set<number>(), new Set<RankedSymbol>()];
-  const entrances = new Map(
-    narration.toReversed().flatMap((at) => (named[at] ?? []).map((each) => [each, at])),
-  );
+  const entrances = new Map<RankedSymbol, number>();
+  for (const at of narration)
+    for (const ranked of named[at] ?? []) if (!entrances.has(ranked)) entrances.set(ranked, at);
   const worthOf = (at: number): number => {
     let worth = at === opening ? Infinity : at === ending ? BONUS.ending : 0;
     if (mishaps.has(at)) worth += BONUS.mishap;
@@ -101,7 +105,7 @@ function withSupport(
   const chain: number[] = [];
   for (let at = from; at >= from - MOST.leaning; at--) {
     if (chosen.has(at)) return chain;
-    // What she says or asks in between brings in nobody new.
+    // What she says in between, in the dream or to the reader, brings in nobody new.
     const between = statements[at];
     if (between && !between.isNarration && isHerTalk(between)) continue;
     const clause = between && clauseAt(at);
@@ -112,4 +116,5 @@ function withSupport(
   return [];
 }
 
-const isHerTalk = ({ predicate }: Statement): boolean => /^[12]/.test(predicate?.parse?.person ?? '');
+const isHerTalk = ({ predicate }: Statement): boolean =>
+  predicate?.word.isDreamt === false || /^[12]/.test(predicate?.parse?.person ?? '');

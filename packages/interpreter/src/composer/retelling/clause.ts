@@ -30,6 +30,9 @@ export function clauseOf(
   // "Basacak yer yoktu" can be retold, but "bacakların kopacak" would foretell.
   if (/c[ae]k$/.test(predicate.plain) && predicate.parse?.kind === 'verb') return undefined;
 
+  // "Allah korusun" and "taşsın" are said, not told.
+  if (predicate.parse?.tense === 'wish') return undefined;
+
   let text = '';
   for (const [at, term] of told.entries()) {
     const word = retold(term, rules, typing);

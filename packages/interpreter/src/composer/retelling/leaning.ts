@@ -3,9 +3,10 @@ import type { Rules } from './rules';
 import { isIn, type Term } from './term';
 
 /** "bir bakıyorum", "kalkıyorum" and "hem ağladım" promise more. */
-export function leadsOn(told: Term[], { lemma, parse }: Term): boolean {
-  if (told.filter(({ plain }) => plain === 'hem').length === 1) return true;
-  if (lemma === 'bakmak') return told.length <= 2 || /^bir?$/.test(told.at(-2)?.plain ?? '');
+export function leadsOn(told: Term[], { lemma, parse, plain }: Term): boolean {
+  if (told.filter((term) => term.plain === 'hem').length === 1) return true;
+  if (lemma === 'bakmak' && parse?.person?.startsWith('1') && !plain.includes('yordu'))
+    return told.length <= 2 || /^bir?$/.test(told.at(-2)?.plain ?? '');
   return (
     told.length === 1 &&
     parse?.kind === 'verb' &&

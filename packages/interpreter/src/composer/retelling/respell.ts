@@ -1,13 +1,15 @@
 import { harmonyOf, isVowel, plainAt, soundOf } from '../../words/letters';
 import type { Parse } from '../../words/parse';
 
+const STRETCHED = /(.)\1\1/;
+
 /**
  * The word with the marks that its parse implies: the stem's from the lemma, the suffixes' by harmony.
  * Undefined where the word strays from its lemma, as a typo does.
  */
 export function respell(stretched: string, parse: Parse): string | undefined {
   const { kind, unmarked, writtenAs: lemma = parse.lemma } = parse;
-  const typed = stretched.replace(/(.)\1{2,}/g, '$1');
+  const typed = STRETCHED.test(stretched) ? stretched.replace(/(.)\1{2,}/g, '$1') : stretched;
   const root = kind === 'verb' ? lemma.slice(0, -3) : lemma;
   let shared = 0;
   while (shared < root.length && plainAt(typed, shared) === plainAt(root, shared)) shared++;

@@ -1,4 +1,5 @@
 import { capitalize } from '@ruya/core';
+import { isOrdinal } from '../../words/tokens';
 import type { Rules } from './rules';
 import { inSecondPerson } from './second-person';
 import type { Term } from './term';
@@ -17,8 +18,9 @@ export function retold(
   { text, typesMarks, marksNames }: Typing,
 ): string | undefined {
   const { word } = term;
+  if (/^\d+$/.test(word.text) && isOrdinal(text, word.end)) return `${word.text}.`;
   if (/\d/.test(word.text))
-    return /^\d+(['’]\p{L}+)?$/u.test(word.text) && !/^[.:,]\d/.test(text.slice(word.end, word.end + 2))
+    return /^\d+(['’]\p{L}+)?$/u.test(word.text) && !/^[.:,-]\d/.test(text.slice(word.end, word.end + 2))
       ? word.text
       : undefined;
   const isInside = /[\p{L},] $/u.test(text.slice(Math.max(0, word.start - 2), word.start));
@@ -42,4 +44,14 @@ function placeInSecondPerson([, tense = '', person = '']: RegExpExecArray): stri
   const vowel = tense.includes('a') ? 'ı' : 'i';
   const plural = person.endsWith('m') ? '' : `${vowel}z`;
   return /d.$/.test(tense.slice(2)) ? `${tense}n${plural}` : `${tense.replace(/y$/, '')}s${vowel}n${plural}`;
+}
+
+/** Her own person or pet as we name it to her, whatever its case: "eski eşimin" gives "eski eşin". */
+export function retoldKin(terms: Term[], rules: Rules): string | undefined {
+  const parse = terms.at(-1)?.parse;
+  const words = terms.map((term) => inSecondPerson(term, rules, true));
+  const end = words.at(-1)?.indexOf('n', parse?.lemma.length) ?? -1;
+  if (!parse?.possessive?.startsWith('1') || parse.plural || end < 0 || words.includes(undefined))
+    return undefined;
+  return [...words.slice(0, -1), words.at(-1)?.slice(0, end + 1)].join(' ');
 }

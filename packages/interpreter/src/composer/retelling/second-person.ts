@@ -9,11 +9,12 @@ const RIVAL = { inSpelling: 0.35, inPerson: 0.75 };
 const MAY_BE_HERS =
   /..m(?![ae]k|[ıiuü]ş(?:t[ıiuü]|l[ae]r)?$)|[dt][ıiuü]k$|[ıiuüy][ıiuü]z$|ş[ıiuü]z$|[ıiu]yo|c[ae][mz]$/;
 const OWNED_PREDICATE = /[aeıiuü]m(?:(?:[ae]|d[ae]|l[ae])y|[ıiuü]z|[dm][ıiuü])/;
+const STANDARD_PRESENT = /yor(?:um|uz|lar|du[mk]?|lardı)?$/;
 const MAY_LACK_MARKS = /[cgiIosu]/;
 
 /** Her word as we say it back to her, or undefined where that is not certain. */
 export function inSecondPerson(term: Term, rules: Rules, typesMarks: boolean): string | undefined {
-  const pronoun = rules.pronouns.get(term.plain);
+  const pronoun = rules.pronouns.get(term.lemma.includes(' ') ? term.lemma : term.plain);
   if (pronoun) return pronoun;
   const { parse } = term;
   const { spelling, parses } = term.word;
@@ -35,11 +36,12 @@ export function inSecondPerson(term: Term, rules: Rules, typesMarks: boolean): s
 
 function shifted(typed: string, parse: Parse): string | undefined {
   const { person, possessive, tense, kind } = parse;
-  // "Sen" in her text is someone else, and a wish or a plan is something that she said.
-  if (person?.startsWith('2') || possessive?.startsWith('2') || tense === 'wish') return undefined;
+  // "Sen" in her text is someone else, and a wish or a plan of hers is something that she said.
+  if (person?.startsWith('2') || possessive?.startsWith('2')) return undefined;
+  if (tense === 'wish' && !person?.startsWith('3')) return undefined;
   let word = respell(typed, parse);
   if (!word || (tense === 'future' && !/[ae]c[ae]k(?:t|m|ken|$)/.test(word))) return undefined;
-  if (kind === 'verb' && tense === 'present') {
+  if (kind === 'verb' && tense === 'present' && !STANDARD_PRESENT.test(word)) {
     word = word
       .replace(/([ıiuü])y?or?(?!.*yo)/, '$1yor')
       .replace(/yor([mz])$/, 'yoru$1')
