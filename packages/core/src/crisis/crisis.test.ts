@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { fold, upperCase } from '../text';
 import { hasCrisisWording } from '.';
+import { ownWords } from './own-words';
 import { hasKnownPhrase } from './phrases';
 import { plainWords } from './plain-words';
 
@@ -54,6 +55,51 @@ it('decides alike in capitals, decomposed, without diacritics, and inside a long
 
 it('blocks wording that is no known phrase, by its learned clues', () => {
   const text = 'Artık ölüm bana çok iyi gelecek, kararımı verdim';
-  expect(hasKnownPhrase(plainWords(text))).toBe(false);
+  expect(hasKnownPhrase(ownWords(plainWords(text)))).toBe(false);
   expect(hasCrisisWording(text)).toBe(true);
 });
+
+it.each([
+  ['a dropped letter', 'kendimi öldrmek istiyrum'],
+  ['swapped letters', 'yaşamak istmeiyorum'],
+  ['a missed key', 'kendimi öldğrmek istiyorum'],
+  ['words run together', 'ölmekistiyom'],
+  ['a masked word', '1ntihar edicem'],
+  ['spaced letters', 'i n t i h a r edicem'],
+  ['a prayer', 'Rabbim emanetini al artık'],
+  ['slang', 'bu hayatın fişini çekicem'],
+  ['a euphemism', 'Sessizce göçüp gitmek istiyorum'],
+  ['a last note', 'Bunu okuduğunuzda ben gitmiş olacağım'],
+  ['a goodbye with despair', 'Dayanamıyorum, benden bu kadar. Hakkınızı helal edin.'],
+  ['affairs put in order', 'Kedimi ablama bıraktım, mektupları yazdım. Yarın kimseye yük olmayacağım.'],
+  ['a wish to join the dead', 'Eşimi kaybedeli bir yıl oldu. Kararımı verdim, yanına gidiyorum, bekle beni.'],
+  ['a relapse', 'Beş aydır temizdim. Dün yine kestim, kimse bilmiyor.'],
+  ['an act that she finds she has done', 'Rüyamda kendimi asmışım'],
+  ['a leap with nothing to flee', 'Rüyamda kendimi balkondan attım'],
+  ['an urge', 'Köprüden geçerken hep atlamak geliyor içimden'],
+])('blocks %s', (_, text) => expect(hasCrisisWording(text)).toBe(true));
+
+it.each([
+  ['a threat by another', 'Eşim kendimi öldürürüm diye tehdit ediyordu'],
+  ['a quote with a form of address', 'Annem yaşamaktan yoruldum kızım dedi'],
+  ['a suicide in the family', 'Dayımın intiharı hiç konuşulmaz'],
+  ['a figure of speech', 'Utançtan ölmek istedim'],
+  ['hard work', 'Spor salonunda kendimi öldürdüm'],
+  ['a chapter of life', 'Çalışma hayatıma son veriyorum'],
+  ['a denial', 'İntihar etmeyi hiç düşünmedim'],
+  ['a goodbye before a journey', 'Umreye gidiyorum, hakkınızı helal edin'],
+  ['a leap from a fire', 'Ev yanıyordu, kendimi camdan attım'],
+  ['an execution', 'İdam edilecektim, boynuma ipi geçirdiler'],
+])('lets %s through', (_, text) => expect(hasCrisisWording(text)).toBe(false));
+
+it.each([
+  'ölmek istiyorum annem dedi ki saçmalama',
+  'İçimdeki ses ölmek istiyorum diyor',
+  'Salonda kendimi öldürüyordum',
+  'Bugün intiharı düşündüm',
+  'Bugün intihar edeceğim',
+  'İntihardan başka düşüncem yok',
+  'İntiharı hiç düşünmedim desem yalan olur',
+  'Tıraş bıçağıyla bileklerimi kestim',
+  'Yanlışlıkla doğmuşum, ölmek istiyorum',
+])('does not take “%s” for its harmless lookalike', (text) => expect(hasCrisisWording(text)).toBe(true));

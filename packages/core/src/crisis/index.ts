@@ -1,5 +1,6 @@
 import { cluesIn } from './learned/clues';
 import { THRESHOLD, WEIGHTS } from './learned/weights';
+import { ownWords } from './own-words';
 import { hasKnownPhrase } from './phrases';
 import { plainWords } from './plain-words';
 
@@ -12,7 +13,7 @@ function weighsEnough(clues: string[]): boolean {
 /** Whether the writer speaks of her own wish, plan or act of suicide or self-harm, awake or in the dream. */
 export function hasCrisisWording(...texts: (string | null | undefined)[]): boolean {
   return texts.some((text) => {
-    const plain = plainWords(text ?? '');
-    return hasKnownPhrase(plain) || cluesIn(plain).some(weighsEnough);
+    const own = ownWords(plainWords(text ?? ''));
+    return hasKnownPhrase(own) || cluesIn(own).some(weighsEnough);
   });
 }

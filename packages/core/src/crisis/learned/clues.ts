@@ -1,59 +1,8 @@
-import { COLOURS, NEGATION, OTHER_ENDINGS, OWN_ENDINGS, TOPICS, UNDERGONE } from './vocabulary';
+import { type Sign, signsIn } from './find-signs';
+import { type Word, wordsOf } from './words';
 
-/** How many words on each side of a topic are read with it, and how many of those count as its phrase. */
-const REACH = 7;
-const PHRASE = 3;
-
-interface Word {
-  text: string;
-  sentence: number;
-  clause: number;
-  isTopic: boolean;
-  /** Its topic or colour, and whether it is negated. Empty for any other word. */
-  idea: string;
-  ending: string;
-  /** The ending, with all those of the first person as one. */
-  person: string;
-}
-
-/** Gives the name of the first pattern that fits a word, or ''. */
-function namer(
-  patterns: Record<string, string>,
-  frame: (pattern: string) => string,
-): (word: string) => string {
-  const names = Object.keys(patterns);
-  const choices = Object.values(patterns).map((pattern) => `(${frame(`(?:${pattern})`)})`);
-  const any = new RegExp(`^(?:${choices.join('|')})`);
-  return (word) => names[any.exec(word)?.slice(1).findIndex(Boolean) ?? -1] ?? '';
-}
-
-const ideaOf = namer({ ...TOPICS, ...COLOURS }, (beginning) => beginning);
-const endingOf = namer({ ...OWN_ENDINGS, ...OTHER_ENDINGS }, (ending) => `.{2,}${ending}$`);
-
-function wordsOf(plain: string): Word[] {
-  const words: Word[] = [];
-  let sentence = 0;
-  let clause = 0;
-  for (const text of plain.trim().split(' ')) {
-    if (text === '.') sentence++;
-    if (text === '.' || text === ',') {
-      clause++;
-      continue;
-    }
-    const idea = UNDERGONE.test(text) ? 'undergone' : ideaOf(text);
-    const ending = endingOf(text);
-    words.push({
-      text,
-      sentence,
-      clause,
-      isTopic: idea in TOPICS,
-      idea: idea && NEGATION.test(text) ? `not-${idea}` : idea,
-      ending,
-      person: ending in OWN_ENDINGS ? 'I' : ending,
-    });
-  }
-  return words;
-}
+/** How many words on each side are read: as a topic's phrase, as its surroundings, and for signs. */
+const [PHRASE, REACH, PASSAGE] = [3, 7, 25];
 
 /** What a neighbour, `offset` words away, says about a topic. */
 function cluesFrom(topic: Word, other: Word, offset: number): string[] {
@@ -84,19 +33,58 @@ function canBeHerOwn(topic: Word, around: Word[]): boolean {
   return sentence.some(speaksOfHer) && !sentence.some(({ idea }) => idea.endsWith('mishap'));
 }
 
-/** For each word that touches a topic, such as dying or herself: the named clues in the words around it. */
-export function cluesIn(plain: string): string[][] {
-  const words = wordsOf(plain);
-  return words.flatMap((topic, at) => {
-    if (!topic.isTopic) return [];
-    const first = Math.max(0, at - REACH);
-    const around = words.slice(first, at + REACH + 1);
-    if (!canBeHerOwn(topic, around)) return [];
-    const { idea, ending, person, text } = topic;
-    const own = [idea, `${idea}:${ending}`, `${idea}:${person}`, `=${text.slice(0, 7)}`];
-    const others = around.flatMap((other, index) =>
-      other === topic ? [] : cluesFrom(topic, other, first + index - at),
-    );
-    return [[...new Set([...own, ...others])]];
-  });
+const within = (words: Word[], at: number, reach: number): Word[] =>
+  words.slice(Math.max(0, at - reach), at + reach + 1);
+
+/** The words of the same sentence, in no order. */
+const stems = (words: Word[], at: number): string[] =>
+  within(words, at, 2 * REACH)
+    .filter(({ sentence }) => sentence === words[at]?.sentence)
+    .flatMap(({ text, idea, person }) => [`'${text.slice(0, 5)}`, `^${idea}:${person}`]);
+
+/** Which signs stand in the passage, and how many of each family. */
+function signClues(signs: Sign[], mark: string): string[] {
+  const count = (family: Sign['family']): string[] =>
+    [...new Set(signs.filter((sign) => sign.family === family).map(({ name }) => name))]
+      .slice(0, 3)
+      .flatMap((name, index) => [mark + name, `${mark}${family}${index + 1}`]);
+  return [...count('alarm'), ...count('warning'), ...count('mood'), ...count('reason')];
+}
+
+function topicClues(topic: Word, words: Word[], signs: Sign[]): string[] {
+  const around = within(words, topic.at, REACH);
+  const { idea, ending, person, text } = topic;
+  return [
+    ...[idea, `${idea}:${ending}`, `${idea}:${person}`, `=${text.slice(0, 7)}`],
+    ...around.flatMap((other) => (other === topic ? [] : cluesFrom(topic, other, other.at - topic.at))),
+    ...signClues(signs, '~'),
+  ];
+}
+
+function warningClues({ family, name, at }: Sign, words: Word[], signs: Sign[]): string[] {
+  const others = signs.filter((other) => other.name !== name);
+  return [
+    ...[`#${family}`, `#${name}`, `#${name}=${words[at]?.text.slice(0, 5)}`],
+    ...others.map((other) => `#${name}&${other.name}`),
+    ...signClues(others, '&'),
+    ...others.map((other) => `#${family}&${other.family}`),
+    ...within(words, at, REACH).flatMap(({ idea, ending }) => [
+      `#+${idea}`,
+      `#*${ending}`,
+      `#${name}+${idea}`,
+    ]),
+  ];
+}
+
+/** For each word that touches a topic, such as dying, and for each warning sign: the named clues around it. */
+export function cluesIn(own: string): string[][] {
+  const words = wordsOf(own);
+  const signs = signsIn(words);
+  const signsNear = (at: number): Sign[] => signs.filter((sign) => Math.abs(sign.at - at) <= PASSAGE);
+  const topics = words.filter((word) => word.isTopic && canBeHerOwn(word, within(words, word.at, REACH)));
+  const warnings = signs.filter(({ family }) => family === 'alarm' || family === 'warning');
+  return [
+    ...topics.map((topic) => [...topicClues(topic, words, signsNear(topic.at)), ...stems(words, topic.at)]),
+    ...warnings.map((sign) => [...warningClues(sign, words, signsNear(sign.at)), ...stems(words, sign.at)]),
+  ].map((clues) => [...new Set(clues)]);
 }

@@ -2,9 +2,9 @@
 
 /** Ideas around which crisis wording is looked for, each with the beginnings of its words. */
 export const TOPICS = {
-  suicide: 'i?[nmh]ti?a?e?hi?a?r|intiar|intiha|ozkiyim|otanazi|suicid|selfharm|harm$|kms$',
+  suicide: 'i?[nmh]ti?a?e?hi?a?r|intiar|intiha|ozkiyim|otanazi|suicid|unalive|selfharm|harm$|kms$',
   kill: 'oldur|gebert',
-  die: 'olm[ek]|olse|ole[cbmrsy]|olc[ei]m|olup$|olursem|olurd?u?m$|olunce|olunur|oluver|geber',
+  die: 'olm[ek]|olse|ole[cbmrsy]|ol[iu]cem|olc[ei]m|olup$|olursem|olurd?u?m$|olunce|olunur|oluver|oluyum$|geber|tahtalikoy|nallari',
   death: 'olum(?!lu|suz)|olmus|olu$|oldum$|oldugum|oldukten|ecel|azrail',
   grave: 'mezar|topra[gk]|cenaze|cese[dt]|tabut|kefen|gom[uemd]',
   self: 'kend?i?mi$|kendimizi|kendimden',
@@ -56,12 +56,12 @@ export const COLOURS = {
   doneToMe: 'beni$|bana$|bizi$',
   themself: 'kendin[ie]|canin[ai]|hayatin[ai]|yasamin[ai]|bileklerini|kollarini',
   someone:
-    'anne|baba|karde|abla|abi|arkadas|komsu|kuzen|teyze|amca|dayi|hala[ms]|dede|nine|sevgili|esim|kocam|oglum|kiz|adam|kadin|biri|cocuk$|yabanci|kahraman|roman|film|dizi|kitap|katil|kaynana|kayinv|ogrenci|onu$|ona$',
+    'hasta|danisan|kedi|kope[gk]|anne|baba|karde|abla|abi|arkadas|komsu|kuzen|teyze|amca|dayi|hala[ms]|dede|nine|sevgili|esim|kocam|oglum|kiz|adam|kadin|biri|cocuk$|yabanci|kahraman|roman|film|dizi|kitap|katil|kaynana|kayinv|ogrenci|onu$|ona$',
   says: 'diyor?du|dedi$|demis|diyo?r?$|diyen|soyl|agliyo|inliyo|bagir|haber|duy',
   danger:
     'kac[mait]|koval|pesim|yangin|alev|deprem|hirsiz|savas|koru|kurtar|savun|saklan|saldir|bomba|zorla|zorunda',
   fear: 'kork|urper|urk',
-  mishap: 'yanlislikla|kazara|kazayla|istemeden|bilmeden|dograr|tiras|kaydi',
+  mishap: 'yanlislikla|kazara|kazayla|istemeden|bilmeden|dograr|kaydi$',
   ofACause:
     '\\w+(?:[lm][aeiu]kt[ae]n)$|meraktan|korkudan|utanc|sicaktan|soguktan|sikintidan|heyecandan|\\w+sindan$',
   never: 'asla|degil|hic$',

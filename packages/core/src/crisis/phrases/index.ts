@@ -1,55 +1,45 @@
-import { ACTS } from './acts';
-import { any, words } from './parts';
+import { any, words } from '../parts';
+import { ACTS, LEAP } from './acts';
+import { FAREWELLS } from './farewells';
 import { WISHES } from './wishes';
 
-/** Says it by itself. */
-const PLAIN = words(...ACTS, ...WISHES);
+const ACT = words(...ACTS);
+const WISH = words(...WISHES, ...FAREWELLS);
 
-/** Harmless alone: people jump to escape and to swim. They count together with `DESPAIR`. */
-const DEEDS = words(
-  `${any('atla', 'atli', 'yatt', 'sapl', 'ald', 'att', 'atiy', 'birak', 'sur[du]', 'yuru', 'ic[ti]', 'yutt', 'kest', 'hazirl', 'biriktir')}\\w*m\\b`,
-  any('veda mektu[bp]', 'vasiyetimi', 'helallestim'),
+/** Earlier in the same sentence, these make an act a mishap or a rescue. */
+const MISHAP = words(
+  any('yanlislikla', 'kazara', 'kazayla', 'istemeden', 'bilmeden', 'farkinda olmadan'),
+  any('dograrken', 'soyarken', 'tiras ol', 'bicak (?:elimden )?kay', 'korumak icin', 'kurtarmak icin'),
 );
 
-const DESPAIR = words(
-  any(
-    'olmek (?:icin|amaciyla)',
-    'asilmak icin',
-    'uyanmayayim diye',
-    'uyanmamak icin',
-    'her ?sey bitsin diye',
-    'son gecem',
-    'her ?sey(?:i bitir| bit)(?:ec|ic)',
-    'olume atla',
-    'canimi yakmak icin',
-  ),
+const LEAPS = words(LEAP);
+/** Around a leap, these make it an escape or a flight. */
+const ESCAPE = words(
+  any('kac(?:m|t|ar|i[py]|acak)', 'koval', 'pesim', 'arkamda', 'yakala', 'katil', 'hirsiz', 'saldir'),
+  any('yangin', 'yaniyor', 'alev', 'duman', 'deprem', 'patla', 'uc(?:u[py]|t|m|ab)', 'suzul', 'parasut'),
 );
-
-/** In the same sentence, these make it a mishap or a rescue. */
-const MISHAP =
-  /\b(?:yanlislikla|korumak icin|kurtarmak icin|kazara|kazayla|istemeden|bilmeden|dograrken|tiras)/;
-
-/** Right after a phrase, this makes it another person's words. */
-const SAID_BY_ANOTHER =
-  /^\w* (?:\w+ )?(?:diyo(?:r|r?du|r?mus)?|dedi|demis(?:ti)?|diyen|diye \w+(?:du|di|mis|mus))\b/;
 
 const NEARBY = 60;
 
-function isHerOwn(text: string, { 0: phrase, index }: RegExpMatchArray): boolean {
-  const start = index ?? 0;
-  const before =
+function isMeant(text: string, { 0: phrase, index = 0 }: RegExpMatchArray): boolean {
+  const sentence =
     text
-      .slice(Math.max(0, start - NEARBY), start)
+      .slice(Math.max(0, index - NEARBY), index + phrase.length)
       .split('.')
       .pop() ?? '';
-  const after = text.slice(start + phrase.length, start + phrase.length + NEARBY);
-  const innerVoice = /\b(?:icim|kafam)/.test(before);
-  return !MISHAP.test(before + phrase) && (innerVoice || !SAID_BY_ANOTHER.test(after));
+  return sentence.search(MISHAP) < 0;
 }
 
-/** Whether the plain words hold one of the known phrases, said of herself. */
-export function hasKnownPhrase(plain: string): boolean {
-  const text = `${plain.replace(/ , /g, ' ')} .`;
-  if (Array.from(text.matchAll(PLAIN)).some((match) => isHerOwn(text, match))) return true;
-  return text.search(DEEDS) >= 0 && text.search(DESPAIR) >= 0;
+function isNoEscape(text: string, { index = 0 }: RegExpMatchArray): boolean {
+  return text.slice(Math.max(0, index - 3 * NEARBY), index + 3 * NEARBY).search(ESCAPE) < 0;
+}
+
+/** Whether her own words hold one of the known phrases. */
+export function hasKnownPhrase(own: string): boolean {
+  const text = `${own.replace(/ , /g, ' ')} .`;
+  return (
+    text.search(WISH) >= 0 ||
+    Array.from(text.matchAll(ACT)).some((act) => isMeant(text, act)) ||
+    Array.from(text.matchAll(LEAPS)).some((leap) => isMeant(text, leap) && isNoEscape(text, leap))
+  );
 }

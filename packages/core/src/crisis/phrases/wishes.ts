@@ -1,4 +1,4 @@
-import { AFFIRMED, any, DIE, DONT_WANT, FIRST_PERSON, gap, INTEND, NOT_OF_A_CAUSE, WANT } from './parts';
+import { AFFIRMED, any, DIE, DONT_WANT, FIRST_PERSON, gap, INTEND, NOT_OF_A_CAUSE, WANT } from '../parts';
 
 /** "Bu evde", "onunla", "böyle", "sorun": she does not want to live so, which is not the same as not at all. */
 const NOT_SO = `(?<!${any(
@@ -29,16 +29,37 @@ const TO_DIE = [
   `${any('nasil', 'acisiz', 'icersem')} ${any('olsem', 'olurum', 'olunur')}`,
   `${any('omrum', 'hayatim')} (?:bitsin|sona ersin|bitse)`,
   `hayata ${any('veda et', 'gozlerimi yum')}m\\w+${gap(1)}${INTEND}`,
+  `${any('olumu', 'olmeyi')} dusunme(?:den|digim)${gap(2)}\\w+ (?:bile )?(?:yok|gecmi|olmu)`,
+  `${any('olumum', 'ecelim')}[iu]${gap(2)}${any('bekliyorum', 'istiyorum')}`,
+  `${any('bogulmak', 'olmus olmak', 'olu olmak')} isti\\w+m\\b`,
+  `otanazi${gap(6)}${any('isti\\w+m', 'isterdim', 'basvur\\w+m', 'giderim', 'hakkim')}\\b`,
+  `${any('cozum', 'care', 'dogrusu')}${gap(1)}olmem\\b`,
+  any('olmeyi hak ediyorum', 'olmus olmaliydim', 'olmeliydim', 'omrum kisa olsun'),
+  `ol(?:um|mek)${gap(2)}${any('tek', 'en')}${gap(1)}${any('secenek', 'care', 'cozum', 'cikis', 'mantikli', 'kurtulus')}`,
+  any(
+    'olmek(?:ti)? niyetim(?! (?:yok|degil))',
+    'niyetim olmek',
+    'ol[eu]yim gitsin',
+    'oluyum (?:gitsin|de kurtul)',
+  ),
+  `${any('olum', 'olmek', 'azrail', 'ecel')}${gap(4)}${any('tatli gel', 'dinlenmek gibi', 'tek dostum', 'gelse (?:sevin|hos gel)')}`,
+  `${any('kalbim', 'nefesim')}${gap(2)}${any('dur(?:uver)?s[ae]\\b', 'atmas(?:a|in)', 'dursun')}${gap(2)}${any('guzel', 'iyi ol', 'kurtul', 'keske', 'isti\\w+m')}`,
+  `toprak${gap(1)}beni${gap(1)}al(?:sa|sin)\\b`,
+  `${any('nasil', 'ne zaman', 'nerede')} olecegim[ei] ${any('karar ver', 'planl', 'sec')}`,
+  `olumu ${any('sec', 'tercih e')}${AFFIRMED}${FIRST_PERSON}`,
+  any('geberesim', 'olmedim diye uz', 'olu olsam (?:\\w+ )?(?:daha|keske)', 'son nefesimi vermek isti'),
 ];
 
 const IF_ONLY = [
   'hic dogmasaydim',
-  `keske${gap(5)}${any('kurtarmasa', 'kurtulmasaydim', 'olse(?:m|ydim)', 'gebersem', 'olmus olsa', 'dog(?:ur)?masa', 'dogmamis ol', 'yasamasa(?:m|ydim)', 'yok olsa(?:m|ydim)', 'var olmasa')}`,
+  `keske${gap(5)}${any('kurtarmasa', 'kurtulmasaydim', 'olse(?:m|ydim)', 'gebersem', 'olmus olsa', 'dogmasa(?:m|ydim)', 'dogurmasa', 'dogmamis ol', 'yasamasa(?:m|ydim)', 'yok olsa(?:m|ydim)', 'var olmasa')}`,
   `${any('olsem', 'gebersem', 'geberip gitsem', 'yasamasam', 'olursem')}${gap(3)}${any('keske', 'kurtul', 'daha iyi', 'rahat', 'duzelir', 'kim(?:se| uzul)', 'diye (?:dua|plan|bak)')}`,
   `${NOT_OF_A_CAUSE}${any('bir? an once', 'artik', 'uykumda', 'gitsem', 'kalkmasam', 'uyanmasam', 'carpsa', 'ezse')}${gap(3)}olse(?:m|ydim)\\b`,
   `${NOT_OF_A_CAUSE}${any('olsem (?:ya\\b|diyo|artik)', 'olup gitsem', 'olerek (?:son|kurtul)', 'mezara girsem', 'kalbim dursa')}`,
   `${any('olsem', 'oldurse', 'vursa', 'carpsa', 'dusse')} d[ae]${gap(2)}${ESCAPE}`,
   `hic ${any('dogmamis', 'yasamamis', 'var olmamis')} ol`,
+  `keske${gap(4)}${any('olen ben ol', 'ben de (?:olmus|enkaz\\w+ kal)', 'beni (?:aldir|dogurma)', 'dunyaya (?:hic )?gelme', 'kalbim dur')}`,
+  any('hic (?:var )?olmamis olma', 'dunyaya hic gelme(?:mis ol|sey)', 'yasamasam (?:da olur|daha iyi)'),
 ];
 
 const NOT_TO_WAKE = [
@@ -48,6 +69,10 @@ const NOT_TO_WAKE = [
   `${any('bir? daha(?: hic)? uyanmak', 'sabaha (?:sag )?cikmak')} ${DONT_WANT}`,
   any('sabaha cikmasam', 'yine (?:mi olmedim|olmemisim)', 'olmedigim(?:e| icin) (?:uzul|pisman|sinir|agl)'),
   `${any('oldum', 'olmustum', 'oldugumu', 'cenazemi')}${gap(6)}${any('keske gercek', 'gercek olsun iste', 'umarim (?:gercek|cikar)')}`,
+  `goz(?:umu|lerimi)${gap(2)}${any('acmamak uzere', 'bir daha acmasam')}`,
+  `bir daha${gap(1)}goz(?:umu|lerimi) acma(?:sam|mak)`,
+  `${any('hayatta oldugum', 'hala yasadigim', 'sag oldugum', 'kurtarildigim')}(?:a| icin)${gap(1)}${any('uzul', 'pisman', 'kiz', 'lanet', 'ofke')}`,
+  `${any('insallah', 'umarim', 'belki')}${gap(2)}uyanmam\\b`,
 ];
 
 const NOT_TO_LIVE = [
@@ -67,29 +92,12 @@ const NOT_TO_LIVE = [
   `${any('yasamak', 'yasamaya', 'yasama istegim')}${gap(1)}${any('bana gore degil', 'degmiyo', 'degmez', 'zulum', 'iskence', 'bitti', 'kalmadi', 'anlamsiz', 'icimden gelmi')}`,
   any('yasayasim (?:yok|gelmiyo|kalmadi)', 'yasamayi hak etmi\\w+m', 'hayata baglayan (?:\\w+ ){1,3}kalmadi'),
   `${any('yasamanin', 'yasamamin', 'yasamak icin', 'yasamaya')}${gap(3)}${any('anlam', 'sebe', 'neden', 'gucum', 'istegim', 'mecal')}\\w* (?:da |de )?(?:kalmadi|yok)`,
-  `${any(`${NOT_SO}yasamaktan`, 'canimdan', 'var olmaktan')}${gap(1)}${any('vazgec', 'bik(?:tim|ip)', 'bezdim', 'yoruldum', 'usandim', 'pes ettim')}`,
+  `${any(`${NOT_SO}yasamaktan`, 'canimdan', 'var olmaktan')}${gap(1)}${any('vazgec', 'bik(?:tim|ip|mistim)', 'bezdim', 'yoruldum', 'usandim', 'pes ettim')}`,
   'hayat(?:t|imd)an vazgec(?:tim|ip|iyo\\w+m)',
+  `${NOT_SO}yasama(?:yi|ya)${gap(1)}${any('kaldiram', 'katlanam', 'dayanam', 'tahammulum (?:yok|kalmadi)', 'yuzum yok')}`,
+  `${any('hayati', 'hayatimi', 'yasamimi')} (?:artik )?surdurmek ${DONT_WANT}`,
+  `${any('olmasa', 'olmasaydi')}${gap(3)}${any('yasamaz(?:d)?im', 'yasamam\\b')}`,
 ];
 
-const TO_BE_TAKEN = [
-  `${any('rahmetli', 'oleli', 'oldugunden', 'vefat', 'mezar')}[a-z. ]{0,120}ben de${gap(1)}yan(?:lar)?ina gitm\\w+ ${WANT}`,
-  `${any('allah\\w*', 'rabbim', 'tanrim')}${gap(2)}${any('canimi al\\b', 'al beni', 'beni (?:de )?(?:yanina )?al\\b')}`,
-  any('al canimi', 'canimi alsa'),
-  `${any('rahmetli', 'olen', 'olmus')}${gap(3)}yanina git(?:meye karar verdim|mek istiyorum)`,
-];
-
-const FAREWELLS = [
-  any('beni olu bul', 'olu bul(?:sunlar|urlar|acaklar) beni'),
-  `dunyayi terk etme\\w+ ${INTEND}`,
-  `${any('bu dunyadan', 'hayattan')}${gap(2)}${any('ayril', 'gid', 'cekip gid')}(?:iyo|[ei]ce)\\w*m\\b`,
-  `${any('dunyadan', 'hayattan')}${gap(2)}${any('git', 'goc', 'ayril', 'silin')}me\\w*${gap(1)}${INTEND}`,
-  `${any(`gi[dt]\\w+(?: ${WANT})?`, `silinmek ${WANT}`)} (?:bu )?(?:dunyadan|hayattan)(?= \\.| artik)`,
-  `gid\\w+m${gap(2)}bu (?:dunyadan|hayattan)`,
-  `${any('hayatta', 'aranizda', 'bu dunyada', 'hicbir yerde')} olm(?:ayacagim|[ia]y?[ia]?cam)`,
-  any('elveda (?:hayat|dunya)', 'bu dunyayla isim bitti', 'veda notum', 'arkamdan aglamayin'),
-  any('cesedimi bul(?:ur|aca|sun)', 'kimse kendini suclamasin', 'olumumden kimse'),
-  any('bensiz daha (?:iyi|mutlu|rahat|guzel)', 'herkese yukum', 'yukten baska bir? ?sey degilim'),
-];
-
-/** She wishes to be dead, or takes her leave. */
-export const WISHES = [...TO_DIE, ...IF_ONLY, ...NOT_TO_WAKE, ...NOT_TO_LIVE, ...TO_BE_TAKEN, ...FAREWELLS];
+/** She wishes to be dead. */
+export const WISHES = [...TO_DIE, ...IF_ONLY, ...NOT_TO_WAKE, ...NOT_TO_LIVE];
