@@ -19,6 +19,9 @@ const CLOSED = /[.!?…]["”’»)]?$/;
 /** Another script, markup, a link or a control character. */
 const NOT_PROSE = /[^\p{Script=Latin}\p{N} \n.,;:!?…'"“”‘’«»()%/–—-]|:\/\/|www\./u;
 
+/** A small model slips into English for a few words, mostly where it addresses her. */
+const ENGLISH_SLIP = /(?<!\p{L})(?:you|your|yourself|myself)(?!\p{L})/u;
+
 export const wordsOf = (text: string): string[] => lowerCase(text).match(/[\p{L}\p{N}'’]+/gu) ?? [];
 
 /** A model that circles round one word changes its endings: "karşı karşıya karşıladığını". */
@@ -57,7 +60,7 @@ function isTurkish(passage: string): boolean {
   );
   const fits = (text: string): boolean =>
     wordsOf(text).length > FEW_WORDS ? languageOf(text) === 'turkish' : languageOf(text) !== 'foreign';
-  return !NOT_PROSE.test(passage) && [passage, ...doubtful].every(fits);
+  return !NOT_PROSE.test(passage) && !ENGLISH_SLIP.test(passage) && [passage, ...doubtful].every(fits);
 }
 
 /** Why no task may show this passage, as a code, or null. `earlier` are the passages before it. */
