@@ -1,4 +1,16 @@
 nightmare:
+  - Böyle bir uykudan yorgun kalkman çok doğal.
+  - Rüya ne kadar karanlık olursa olsun, sabah ondan daha gerçek.
+  - Bunu hayra da şerre de yormak zorunda değilsin.
+  - İnsan en güvende olduğu yatağında bile böyle rüyalar görür.
+  - Aklından çıkmıyorsa biraz zaman tanı; çoğu rüyanın etkisi akşama kalmaz.
+  - Zihnin bir şeyi prova etmiş, hepsi o kadar.
+  - Gördüklerin ağırdı, ama şimdi hepsi uykuda kaldı.
+  - Böyle bir rüyanın ardından iyi olmak için acele etmen gerekmiyor.
+  - Uykunun kurduğu sahne, uyanınca dağılır.
+  - Bu rüyanın seninle birlikte güne çıkması şart değil.
+  - İçin hâlâ tuhafsa bir bardak su iç; beden uyandığını öyle anlar.
+  - Rüyalar sesini yükseltmeyi sever; sen alçak sesle de dinleyebilirsin.
   - Ne kadar gerçek gelmiş olursa olsun, bu bir rüyaydı ve bitti.
   - Kötü bir rüya, kötü bir şeyin habercisi değildir.
   - Şimdi uyanıksın ve o sahnenin dışındasın.

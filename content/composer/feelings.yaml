@@ -2,7 +2,7 @@ fear:
   noun: korku
   tone: dark
   themes: [threat]
-  words: [korkmak, korku, korkunç, korkutmak, korkutucu, ürkmek, ürkütücü, ürpermek, dehşet, tırsmak, ödüm kopmak, yüreğim ağzıma gelmek, kanım donmak, ödüm patlamak, tüyler diken diken]
+  words: [korkmak, korku, korkunç, korkutmak, korkutucu, ürkmek, ürkütücü, ürpermek, dehşet, tırsmak, ödüm kopmak, bağırarak uyanmak, çığlıkla uyanmak, çığlık atarak uyanmak, titreyerek uyanmak, yüreğim ağzıma gelmek, kanım donmak, ödüm patlamak, tüyler diken diken]
   claims: [kork, ürk, ürper, tedirgin, kayg, dehşet, alarm]
   openings:
     - Bu rüyaya rengini korku vermiş.
@@ -28,7 +28,7 @@ fear:
     - Anlatırken bile o korkunun izi seziliyor.
     - Rüyanın kapısını açan anahtar, duyduğun korku olabilir.
     - Korkun, rüyanın hangi noktada sana dokunduğunu gösteriyor.
-    - Korku bu gece uykunu sana dar etmiş.
+    - Korku bu gece sana rahat bir uyku vermemiş.
     - İnsan rüyada olduğunu bilmeyince korkuyu da bütün ağırlığıyla yaşar.
     - Bu gece payına ürkütücü bir hikâye düşmüş.
 anxiety:
@@ -199,7 +199,7 @@ joy:
   noun: sevinç
   tone: bright
   themes: [joy]
-  words: [mutlu, mutluluk, sevinmek, sevinç, neşe, keyif, eğlenmek, eğlenceli, heyecanlanmak, heyecanlıydım, harikaydı, muhteşemdi, inanılmaz güzeldi, müthişti, güzel his, güzel duygu, gurur duymak, gururlanmak, hoşuma gitmek]
+  words: [mutlu, mutluluk, sevinmek, sevinç, neşe, keyif, eğlenmek, eğlenceli, heyecanlanmak, heyecanlıydım, harikaydı, muhteşemdi, inanılmaz güzeldi, müthişti, güzel his, güzel duygu, gurur duymak, gururdan ağlamak, sevinçten ağlamak, mutluluktan ağlamak, gururlanmak, hoşuma gitmek]
   claims: [sevinç, sevinc, mutlu, neşe]
   openings:
     - Bu rüyanın içinden sevinç taşıyor.

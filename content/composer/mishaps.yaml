@@ -2,7 +2,7 @@
 loss: [silinmek, çalınmış, solmak, solmuş, çürük, çürümek, küflenmek, küflü, kırılmak, kırık, paramparça, yırtılmak, delikmiş, yola dökülmek, elimden kaymak, yok olmak, kurumuş]
 exposure: [çatlak, lekeli, lekelenmek, yırtık, pijamayla, alay etmek]
 control: [bozulmak, bozukmuş, bozuktu, çalışmamak, durduramamak, tutamamak, engel olamamak, söndürememek]
-trial: [yetişememek, yetiştirememek, geç kalmak, gecikmek, unuttum, unutmuşum, unutuyorum, hatırlayamamak, yapamamak, becerememek, bensiz, bilememek, yetmemek]
+trial: [yetişememek, yetiştirememek, geç kalmak, gecikmek, unuttum, unutmuşum, unutuyorum, hatırlayamamak, yapamamak, becerememek, bensiz, soruyu bilememek, yetmemek]
 search: [bulamamak, her yerde aramak, her yere koşmak, yolumu şaşırmak, seçememek, karar verememek]
 confinement: [çıkamamak, açamamak, açılmamak, kilitli, sıkışmak, ilerleyememek, koşamamak, yürüyememek]
 voice: [diyememek, söyleyememek, anlatamıyordum, soramamak, konuşamamak, ulaşamamak, beni duymamak, beni görmemek, beni dinlememek, cevap vermemek, beni çağırmamak, kimse duymamak, kimse anlamamak, dönüp bakmamak]

@@ -9,7 +9,7 @@ harm: [kaza, hastalanmak, hasta, kanser, yaralanmak, vurulmak, bıçaklanmak, bo
 violation: [taciz, tecavüz, sarkıntılık, istismar, beni dövmek, dayak yedim, dayak yiyordum]
 # Said of waking life, they make a dark dream heavier.
 expecting: [hamileyim, gebeyim]
-nightmare: [kabus, karabasan, ter içinde,  sıçrayarak uyanmak, bağırarak uyanmak, çığlıkla uyanmak, çığlık atarak uyanmak, titreyerek uyanmak, korkuyla uyanmak, nefes nefese uyanmak]
+nightmare: [kabus, karabasan, ter içinde, sıçrayarak uyanmak, nefes nefese uyanmak]
 # They count as sadness only where she names no feeling, since she may cry for joy.
 tears: [ağlıyordum, ağladım, ağlıyorum, ağlamışım, ağlayarak uyanmak, ağlaya ağlaya]
 # They hold the word of a feeling, but don't say which she had.

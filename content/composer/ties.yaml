@@ -26,7 +26,6 @@ pair:
   - Yazdıklarında <a> başı çekiyor, ardından <b> geliyor; biri “<essenceA>”, öteki “<essenceB>” ile ilgili.
   - <a> burada “<essenceA>” anlamına gelebilir; <b> ise işin içinde “<essenceB>” +dA olduğunu düşündürüyor.
   - <a> çoğu zaman “<essenceA>” ile anılır; senin rüyanda yanına <b>, yani “<essenceB>” gelmiş.
-  - Söze <a> ile başlayalım, çünkü onda “<essenceA>” var; <b> ise “<essenceB>” diye yorumlanabilir.
   - Görünen yüzde <a> ve <b> duruyor; derinde ise biri “<essenceA>”, öteki “<essenceB>” olabilir.
   - Gördüklerin arasında <a> ile <b> ayrı bir yer tutuyor; birinde “<essenceA>”, öbüründe “<essenceB>” okunuyor.
   - <a> ve <b>, sırasıyla “<essenceA>” ve “<essenceB>” olarak okunabilir.
@@ -74,7 +73,6 @@ pair:
   - Rüyanın omurgası <a>, yani “<essenceA>”; ayrıntıda ise <b>, yani “<essenceB>” saklı.
   - Sana tanıdık gelir mi bilmem, ama <a> “<essenceA>”, <b> +dA “<essenceB>” diye yorumlanır.
   - “<essenceA>” ile “<essenceB>” gündüz pek konuşulmaz; gece <a> ve <b> olup karşına çıkmışlar.
-  - Bu rüyada asıl söz <a> ile söylenmiş, konusu da “<essenceA>”; <b> ise “<essenceB>” ile ilgili bir ek gibi.
   - Önce <a> göze çarpıyor ve “<essenceA>” diye okunuyor; ardından <b>, yani “<essenceB>” geliyor.
   - 'Hem <a> hem <b> bir şeyin yerini tutuyor olabilir: biri “<essenceA>”, diğeri “<essenceB>”.'
   - Yorumlarda <a> ile “<essenceA>”, <b> ile de “<essenceB>” hep yan yana anılır.
@@ -97,14 +95,17 @@ pair:
   - <a> bize “<essenceA>” hakkında, <b> ise “<essenceB>” hakkında bir şey söylüyor.
   - Yazdıklarında <a> ile <b> öne çıktığına göre, konu “<essenceA>” ile “<essenceB>” çevresinde dönüyor.
   - Rüyanı bir cümleye indirsek içinde “<essenceA>” ile “<essenceB>” geçerdi; <a> ve <b> bunu söylüyor.
-  - <a> ile <b> üst üste gelmiş; “<essenceA>” ile “<essenceB>” sende aynı günlere rastlamış olabilir.
   - Bu sahnede en çok <a> konuşuyor ve “<essenceA>” diyor; <b> ise alçak sesle “<essenceB>”.
   - Hatırında <a> kalmışsa sebebi “<essenceA>” olabilir; <b> için de “<essenceB>” akla yakın.
   - Bu rüyada <a> büyük ihtimalle “<essenceA>” demek; <b> için en yakın anlam ise “<essenceB>”.
   - Asıl ağırlığı <a> taşıyor ve “<essenceA>” ile ilgili; <b> ise “<essenceB>” konusunu hatırlatıyor.
   - Rüyanı okurken <a> için “<essenceA>”, <b> için “<essenceB>” anlamını düşünebilirsin.
   - Görünürde <a> ile <b> var; konuşulan ise “<essenceA>” ile “<essenceB>” gibi.
+  - Rüyanda <a> önemli bir yer tutuyor ve “<essenceA>” anlamına gelebilir; <b> ise “<essenceB>” ile ilgili.
+  - Bu sahnenin iki anahtarı <a> ile <b>; biri “<essenceA>”, öbürü “<essenceB>” kapısını açıyor.
+  - <a> çoğunlukla “<essenceA>” olarak yorumlanır; <b> +dA “<essenceB>” konusunu akla getirir.
 single:
+  - Rüyanı anlamak için <a> iyi bir başlangıç; çoğunlukla “<essenceA>” diye yorumlanır.
   - Rüyanın merkezinde <a> duruyor; akla ilk gelen anlamı “<essenceA>”.
   - Sahnenin odağında <a> olduğuna göre konu “<essenceA>” olabilir.
   - 'En çok öne çıkan belli: <a>, yani “<essenceA>”.'
@@ -135,7 +136,6 @@ single:
   - Rüyanda <a> ayrı bir yer tutuyor; bu, “<essenceA>” ile ilgili olabilir.
   - İlk bakışta göze <a> çarpıyor; biraz derinde ise “<essenceA>” seziliyor.
   - Bu sahnede <a> kendinden büyük bir şeyi, “<essenceA>” konusunu anlatıyor.
-  - <a> ile başlayan düşünce seni “<essenceA>” konusuna götürebilir.
   - Bu rüyada söz <a> üzerine, o da “<essenceA>” demek.
   - Yorumun çıkış noktası <a>; genellikle “<essenceA>” diye anlaşılır.
   - <a> deyince ilk akla gelen “<essenceA>” oluyor.
@@ -182,13 +182,13 @@ mishap:
 departed:
   - <who> hayatından eksilmiş olsa da iç dünyandaki yerini koruyor.
   - Belli ki <who> hâlâ aklının ve gönlünün bir köşesinde.
-  - <who> ile paylaştıkların, bir rüya kuracak kadar canlı kalmış.
+  - <who>+(y)lA paylaştıkların, bir rüya kuracak kadar canlı kalmış.
   - Zihnin <who>+(n)In sesini, duruşunu, küçük hâllerini özenle saklamış.
   - <who> sende öyle bir iz bırakmış ki uykun bile onu tanıyor.
   - Bu gece <who> için içinde ayırdığın yer kendini hatırlatmış.
   - <who>+(y)I böyle yakından görmek, insanda türlü duygular uyandırır.
   - <who>+(y)A söylemek isteyip de içinde tuttukların varsa, bu rüya onlara dokunmuş olabilir.
-  - Rüyanın ayrıntıları solsa da <who> ile aranızdaki bağ yerinde duruyor.
+  - Rüyanın ayrıntıları solsa da <who>+(y)lA aranızdaki bağ yerinde duruyor.
   - <who> senin hikâyenin bir parçası; rüyalarına uğraması da bundan.
   - Gündüz telaşında <who>+(y)I anmaya fırsat bulamadıysan, gece o fırsatı yaratmış.
   - Hayatın değiştikçe <who>+(n)In hatırası da sana yeni yüzleriyle görünür.
@@ -203,4 +203,4 @@ dear:
   - Sahnede <who> var, ama anlatılan senin onu koruma isteğin.
   - <who>+(n)In üstüne ne kadar titrediğin bu rüyadan belli oluyor.
   - Gördüklerin <who>+(n)In hayatından değil, senin yüreğinden geliyor.
-  - <who> ile aranızdaki bağ bu kadar güçlü olmasa rüya da bu kadar ağır gelmezdi.
+  - <who>+(y)lA aranızdaki bağ bu kadar güçlü olmasa rüya da bu kadar ağır gelmezdi.

@@ -153,4 +153,5 @@ rare: >-
   dilim,
   aday,
   şut, kasık, diplomasi, insani, askeri, adamak, dilimlemek, servi, kıyım, selim, alevi, çini, kul, ün, file, doku,
-  düş
+  düş,
+  kostüm

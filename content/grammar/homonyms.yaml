@@ -856,7 +856,7 @@
 - word: yanmak
   usually: word
   against:
-    before: ışık, lamba, mum, soba, ocak, ateş, şömine, floresan, fener, far, sigara, göz, yüz, boğaz, kandil, ampul
+    before: mangal, tütsü, ışık, lamba, mum, soba, ocak, ateş, şömine, floresan, fener, far, sigara, göz, yüz, boğaz, kandil, ampul
     after: sönmek
 - word: tutuşmak
   usually: word

@@ -1,5 +1,5 @@
 # The small classes of words that give a sentence its shape, each by its lemma.
-clauseOpeners: ama, fakat, ancak, çünkü, derken, meğer, oysa, halbuki, lakin
+clauseOpeners: ama, fakat, ancak, çünkü, derken, meğer, oysa, halbuki, lakin, hayırdır
 # They may stand inside any phrase: "dalga da geçti".
 particles: da, de, bile, mi, mı, mu, mü, falan, filan, felan, hiç, dahi
 articles: bir, bi
@@ -13,10 +13,10 @@ dativeVerbs: binmek, girmek, çarpmak, gitmek, kalmak, yetişmek, bakmak, sarıl
 # They count a thing without taking its place as the subject: "dişlerimin hepsi döküldü".
 quantities: hepsi, biri, birisi, tane, yarı, çoğu, birkaç, iki, üç, tamam, tüm, kısım, bir
 # After an infinitive they mean that it has not happened: "ısırmak üzereydi".
-intentions: istemek, üzere, için, niyet
+intentions: çalışmak, cesaret, uğraşmak, korkmak, istemek, üzere, için, niyet
 # In a scene these are what the symbol does, not what is done to it.
-attacks: ısırmak, sokmak, kovalamak, saldırmak, tırmalamak, havlamak, gagalamak
-likeness: gibi, kadar, misali
+attacks: ısırmak, sokmak, kovalamak, saldırmak, tırmalamak, havlamak, gagalamak, parçalamak, yutmak, tepmek
+likeness: büyüklük, gibi, kadar, misali
 # After "gibi" they leave the comparison as the only name for the thing: "yılan gibi bir şey".
 vagueNouns: şey, bişey, birşey, bişi, yer, biri, birisi, yaratık, varlık, hayvan, mekan, ortam, bina, alan, yapı, cisim
 denial: değil

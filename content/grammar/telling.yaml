@@ -58,7 +58,8 @@ remarking: >-
   etkisinde kalmak, aklımdan çıkmamak, tedavi görüyoruz, tedavi görüyorum, boşanma aşaması, gerçekten de,
   lohusayım, uykusuzluktan, stresten herhalde, haftada bir, ayda bir, sık sık görüyorum, elhamdülillah,
   ilk defa görüyorum, ilk kez görüyorum, yalnız yaşıyorum, tövbe tövbe, tövbe estağfurullah,
-  aramız, hayatta, sağ ve sağlıklı, allah uzun ömür
+  aramız, hayatta, sağ ve sağlıklı, allah uzun ömür,
+  etkilendim, hemen aradım, mı, mi, mu, mü
 
 # As the first words of a text, these address the reader.
 greetings: kanka, kankam, kızlar, hanımlar, arkadaşlar, abi, abla, evladım, yavrum, gardaş, sevgili günlük, slm, selam, selamlar, merhaba, merhabalar, mrb, hocam

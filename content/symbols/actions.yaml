@@ -92,7 +92,7 @@
       themes: [protection, pursuit]
 - id: kovalanmak
   name: kovalanmak
-  words: [kovalamak, peşinden koşmak, peşimden koşmak, arkamdan koşmak, peşine düşmek, peşime düşmek]
+  words: [kovalamak, peşimden koşmak, arkamdan koşmak, peşime düşmek]
   weight: 3
   tone: dark
   themes: [pursuit, threat]
@@ -108,7 +108,7 @@
     - when: [yakalamak, yakalanmak, yetişmek]
       reading: Kovalamacanın yakalanmayla bitmesi, ertelenen konunun kapıya dayandığı hissini taşıyor. Yüzleşmek çoğu zaman koşmaktan az yorar.
       themes: [pursuit, confinement]
-    - when: [tanımamak, yabancı, gölge, karanlık, siyah]
+    - when: [tanımamak, yabancı, gölge, karanlık]
       reading: Kovalayanın kim olduğu seçilmiyorsa kaygının da henüz adı konmamış demektir. Onu tek cümleyle yazmak bile küçültür.
       themes: [pursuit, secret]
     - when: [köpek, hayvan, kurt, ayı, boğa, yılan]
@@ -1821,3 +1821,14 @@
   tradition: Eskiler gözü gönlün penceresi sayar; iki bakışın buluşmasını da niyetlerin ortaya çıkmasına yorar.
   inner: Bir süredir etrafından dolandığın bir şeye dosdoğru bakmaya hazırlanıyor olabilirsin.
   question: Gözünü kaçırmadan baksan neyi görürdün?
+
+- id: pesinden-kosmak
+  name: peşinden koşmak
+  words: [peşine düşmek, arkasından koşmak]
+  weight: 2
+  tone: neutral
+  themes: [search, loss]
+  essence: elden kaçmasın diye gösterilen çaba
+  tradition: Tabirde bir şeyin ardına düşmek, gönlün ona bağlandığına yorulur; atalar ise kaçanın kovalanacağını söyler.
+  inner: Uzaklaştığını hissettiğin bir şeyi bırakmak istemiyor olabilirsin. Çaban, ona ne kadar değer verdiğini gösteriyor.
+  question: Peşinden gittiğin şeye yetişsen ona ne derdin?

@@ -71,7 +71,7 @@
   question: Bugün yalnızca canın istediği için ne yapardın?
   scenes:
     - when: [tırmalamak, ısırmak, saldırmak, tıslamak, cırmalamak]
-      reading: Kedinin tırnak göstermesi, yakın bir ilişkideki küçük ama yakıcı sürtüşmeleri andırıyor. Çizik ufak diye acısını yok sayma.
+      reading: Kedinin hırçınlaşması, yakın bir ilişkideki küçük ama yakıcı sürtüşmeleri andırıyor. Çizik ufak diye acısını yok sayma.
       themes: [conflict]
       tone: dark
     - when: [kaybolmak, kedim kaçmak, kedimi aramak, kedimi kaybetmek]
@@ -1486,3 +1486,14 @@
   tradition: Eski tabirler leşi, insanın içine sinmeyen ve uzak durmak istediği işe benzetir.
   inner: Çoktan bitmiş bir meselenin ortada durması seni rahatsız ediyor olabilir.
   question: Neyi artık toprağa vermek istersin?
+
+- id: havlamak
+  name: havlamak
+  words: [hırlamak]
+  weight: 1
+  tone: dark
+  themes: [threat, voice]
+  essence: uzaktan gelen uyarı ve gözdağı
+  tradition: Havlayan köpek ısırmaz denir; tabirde de havlama, zararından çok gürültüsü olan söze yorulur.
+  inner: Sesi yüksek çıkan bir şey seni olduğundan fazla tedirgin ediyor olabilir.
+  question: Gürültüsüne bakıp gözünde büyüttüğün ne var?

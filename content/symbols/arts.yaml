@@ -11,7 +11,7 @@
 
 - id: sarki
   name: şarkı
-  words: [türkü, uzun hava]
+  words: [türkü, uzun hava, marş, istiklal marşı]
   weight: 2
   tone: bright
   themes: [voice, longing]
@@ -168,7 +168,7 @@
 
 - id: borazan
   name: borazan
-  words: [trompet, bando, mehter, marş]
+  words: [trompet, bando, mehter]
   weight: 2
   tone: neutral
   themes: [voice, beginning]

@@ -1129,3 +1129,4 @@
   tradition: Saçtaki ak, tabirlerde vakara ve olgunluğa yorulur.
   inner: Zamanını neye verdiğini tartıyor olabilirsin. Bu sahne ömrü değil, öncelikleri anlatır.
   question: Ertelemek istemediğin şey ne?
+

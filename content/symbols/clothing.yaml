@@ -305,7 +305,7 @@
 
 - id: kiyafet
   name: kıyafet
-  words: [giysi, üst baş, kılık]
+  words: [giysi, üst baş, kılık, çocuk kıyafeti]
   weight: 1
   tone: neutral
   themes: [exposure, worth]

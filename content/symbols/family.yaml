@@ -824,7 +824,7 @@
 
 - id: kuma
   name: kuma
-  words: [metres, öteki kadın]
+  words: [metres, öteki kadın, başka kadınla yaşamak]
   weight: 3
   tone: dark
   themes: [trust, worth]

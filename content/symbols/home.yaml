@@ -31,7 +31,7 @@
 
 - id: eski-ev
   name: eski ev
-  words: [çocukluk evi, baba evi, baba ocağı, doğduğum ev, büyüdüğüm ev]
+  words: [çocukluk evi, baba evi, baba ocağı, doğduğum ev, büyüdüğüm ev, çocukluğumun geçtiği ev]
   weight: 3
   tone: neutral
   themes: [longing, belonging]

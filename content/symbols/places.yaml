@@ -80,7 +80,7 @@
   inner: Bu rüya sağlığın hakkında bir haber değildir. Daha çok, yükünü bir süre ehil ellere bırakma isteğini anlatır.
   question: İyiyim demeden önce bir an dursan ne cevap verirdin?
   scenes:
-    - when: [beklemek, sıra, koridor]
+    - when: [beklemek, sıra]
       reading: Hastanede beklemek, elinden bir şey gelmeyen zamanların gerginliğini taşır. Belirsizliği biriyle yan yana beklemek daha kolaydır.
       themes: [control]
     - when: [ziyaret, refakat, refakatçi, götürmek]

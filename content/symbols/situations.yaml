@@ -466,7 +466,7 @@
   question: Kimsenin gülmeyeceğini bilsen neyi denerdin?
 - id: dislanmak
   name: dışlanmak
-  words: [dışlamak, yok sayılmak, görmezden gelmek, görmezden gelinmek, yüzüme bakmamak, istenmemek, aralarına almamak, davet edilmemek, davetli değil]
+  words: [dışlamak, yok sayılmak, görmezden gelmek, görmezden gelinmek, yüzüme bakmamak, istenmemek, aralarına almamak, davet edilmemek, davetli değil, kimse benimle konuşmamak]
   weight: 2
   tone: dark
   themes: [belonging, worth]

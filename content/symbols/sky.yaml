@@ -508,7 +508,7 @@
 
 - id: meteor
   name: meteor
-  words: [göktaşı, gök taşı, asteroit, meteor yağmuru]
+  words: [göktaşı, gök taşı, asteroit, meteor yağmuru, ateş topu yağmak]
   weight: 3
   tone: dark
   themes: [threat, change]

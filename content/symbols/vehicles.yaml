@@ -28,7 +28,7 @@
 
 - id: gemi
   name: gemi
-  words: [yolcu gemisi, transatlantik, güverte, kamara]
+  words: [yolcu gemisi, transatlantik, güverte, kamara, filika]
   weight: 2
   tone: neutral
   themes: [journey, protection]

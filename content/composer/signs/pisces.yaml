@@ -22,7 +22,7 @@ guidance:
   - Uyanınca rüyadan hemen çıkamazsın; <calm> için önce ayaklarını yerde hisset.
   - İnsanların en iyi hâlini görürsün; <kindness> için kendine de o gözle bak.
   - Balık ağdan sıyrılmayı bilir; <action> için zorlamak yerine süzül.
-  - Duyguların bazen deniz gibi kabarır; <calm> için bugün yalnızca biriyle ilgilen.
+  - Duyguların bazen deniz gibi kabarır; <calm> için bugün dalgaların yatışmasını bekle.
   - Neptün ilham verir; <insight> için hissettiğini bir dizeye ya da çizgiye dök.
   - Balık saate sığmaz; <insight> için kendine ucu açık bir vakit bırak.
   - Fedakârlık sende kendiliğinden olur; <release> için neyi kendine saklayacağını seç.

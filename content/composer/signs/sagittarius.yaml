@@ -23,7 +23,7 @@ guidance:
   - Sürekli gergin duran yay yorulur; <calm> için kirişi gevşet.
   - Iskalamak okçuluğun parçasıdır; <action> için bir ok daha çek.
   - Jüpiter hoşgörüyü sever; <kindness> için kendine karşı da hoşgörülü ol.
-  - Yay'a ayrıntı sıkıcı gelir, ama <insight> küçük bir ayrıntıda saklı olabilir.
+  - Yay'a ayrıntı sıkıcı gelir, ama <insight> için bu kez küçük şeylere bak.
   - Başkalarına verdiğin cesaret, <action> için senin heybende de var.
   - Yürürken düşüncelerin açılır; <insight> için adımlarını işe kat.
   - Yay hafif yükle yol alır; <release> için heybenden bir şey eksilt.

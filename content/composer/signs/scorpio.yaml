@@ -8,7 +8,7 @@ guidance:
   - İğneni kendine batırma; <kindness> için keskinliğe değil, anlayışa ihtiyacın var.
   - Akrep sırrını iyi saklar; <insight> için hiç değilse defterine açıl.
   - Kaç kez yeniden doğduğunu hatırla; <action> için o tecrübe sende duruyor.
-  - Denetimi bırakmak Akrep'e zor gelir; <release> için küçük bir konuda dene.
+  - Denetimi bırakmak Akrep'e zor gelir; <release> için bugün küçük bir konuyu oluruna bırak.
   - Duyguların yoğun akar; <release> için onlara set değil, yatak aç.
   - Akrep unutmaz; <release> için hatırladığın şeyin bugün sana ne kattığına bak.
   - Sezginle şüphen aynı sesle konuşabilir; <insight> için sakin olanını dinle.

@@ -11,7 +11,7 @@ guidance:
   - Alıştığın düzen senin limanın; <action> için oradan yola çık.
   - Venüs güzelliği bir ihtiyaç sayar; <kindness> için gözünün değdiği yeri güzelleştir.
   - Boğa bir kez karar verdi mi dönmez; bugünün kararı <action> olsun.
-  - İyi yemek gibi <calm> +dA kısık ateş ister, bunu en iyi Boğa bilir.
+  - İyi yemeğin kısık ateşte piştiğini en iyi Boğa bilir; <calm> için de acele etme.
   - Başkalarına liman olan sakinliğin, <kindness> için sana da açık.
   - Boğa sıkı tutar; <release> için parmaklarını azıcık aralaman yetebilir.
   - Neyin kıymetli olduğunu sezersin; <insight> için o teraziyi kendi ihtiyaçlarına da kur.

@@ -15,7 +15,7 @@ meanings:
   - Bir işe yaraması gerekmeyen şeyler de insanı besler.
   - Ciddiyetin arasına biraz renk katmanın vakti geldiğini seziyor olabilirsin.
   - Çocukken kolayca bulduğun bir heves hâlâ yerinde duruyor olabilir.
-questions: [En son neye katıla katıla güldün?, Ne yaparken saati unutuyorsun?, Kutlamayı atladığın ne var?, Sırf keyif için bugün ne yapabilirsin?, Neşen kimlerin yanında çoğalıyor?, Çocukken en sevdiğin oyun neydi?]
+questions: [En son neye katıla katıla güldün?, Ne yaparken saati unutuyorsun?, Kutlamayı atladığın ne var?, Sırf keyif için bugün ne yapabilirsin?, Neşen kimlerin yanında çoğalıyor?, Çocukken en sevdiğin oyun neydi?, Hangi küçük şey gününü hemen güzelleştirir?, Sevincini en rahat kiminle paylaşıyorsun?]
 steps:
   - Bugün bir şarkı boyunca dans et.
   - Küçük bir başarını sevdiğin bir tatla kutla.

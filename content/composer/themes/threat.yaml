@@ -5,6 +5,12 @@ aims:
   kindness: bu gecenin ardından toparlanmak
   release: hep tetikte durmaktan kurtulmak
 meanings:
+  - Gündüz “bir şey olmaz” diye geçiştirdiğin bir tedirginlik, gece sözünü bitirmek istemiş olabilir.
+  - Rüyadaki tehlike çoğu zaman dışarıdaki bir şeyi değil, içerideki yorgunluğu anlatır.
+  - Kendini savunmasız hissettiğin bir an, uykuda büyüyerek geri gelmiş olabilir.
+  - Ne olacağını kestiremediğin dönemlerde zihin boşlukları en karanlık renkle doldurur.
+  - Bir ortamda rahat edemiyorsan, bunu çoğu kez senden önce rüyaların fark eder.
+  - Huzurunu kaçıran küçük şeyler birikince, gece tek bir büyük tehlike gibi görünür.
   - Böyle rüyalar çoğu zaman gündüz tetikte geçen saatlerin geceye kalan tortusudur.
   - İçinde nöbet tutan bir yan var; seni korumak isterken sesini biraz fazla yükseltmiş olabilir.
   - Zihin, adını koyamadığı bir kaygıya rüyada bir kılık verir ki ona dışarıdan bakabilsin.
@@ -26,6 +32,10 @@ meanings:
   - Dışarıdan gelen tehdit, rüya dilinde bazen içeride bastırılmış güçlü bir duygunun karşılığıdır.
   - Alıştığın düzenin sarsılması ihtimali, aklının bir köşesini sandığından fazla meşgul ediyor olabilir.
 questions:
+  - Son günlerde seni en çok hangi belirsizlik yoruyor?
+  - Korktuğunda sana ne denmesi iyi gelir?
+  - Hangi sınırını biraz daha belirgin çizmek isterdin?
+  - Rüyanın sonunu sen yazsan nasıl biterdi?
   - Son günlerde nerede, kimin yanında omuzların kendiliğinden kasılıyor?
   - Kaygılandığın şeyin ne kadarı bugüne, ne kadarı ihtimallere ait?
   - Kendini en son nerede bütünüyle güvende hissettin?
@@ -45,6 +55,12 @@ questions:
   - Daha önce gözünü korkutup da atlattığın ne var?
   - Tetikte durmayı hangi saatlerde bırakabiliyorsun?
 steps:
+  - Bugün kendini güvende hissettiğin bir yerde on dakika hiçbir şey yapmadan otur.
+  - Rüyanın sonunu defterinde yeniden yaz; bu kez istediğin gibi bitsin.
+  - Avuçlarını sıcak bir bardağın çevresinde tut ve omuzlarının inmesini bekle.
+  - Bu akşam yatağının başına sana iyi gelen bir eşya koy.
+  - Seni geren bir konuyu seç ve yalnızca bugünlük kısmıyla ilgilen.
+  - Gün içinde bir kez dur, çeneni gevşet ve uzun bir nefes ver.
   - Bugün ayaklarını yere bas ve çevrende gördüğün beş şeyin adını yavaşça say.
   - Aklını kurcalayan kaygıyı tek cümleyle yaz, altına da elinden gelen en küçük şeyi ekle.
   - Bu akşam yatmadan bir saat önce haberleri kapat, ışığı kıs.
@@ -66,6 +82,12 @@ steps:
   - Bugün ellerini oyalayan sade bir iş seç; çamaşır katla, meyve soy ya da çiçek sula.
   - Bu gece yastığa başını koyunca günün yolunda giden üç anını hatırla.
 affirmations:
+  - Korkumdan daha büyüğüm.
+  - Zor anlarda da aklım başımda.
+  - Kendime güvenli bir yer açabiliyorum.
+  - Gerektiğinde yardım isteyebilirim.
+  - Daha önce de zor gecelerden çıktım.
+  - Bugün tetikte durmadan da yaşayabilirim.
   - Kendimi koruyacak akla ve güce sahibim.
   - Her ihtimali bugünden taşımak zorunda değilim.
   - Tedirginliğimi duyuyorum, ama yönümü ben seçiyorum.

@@ -55,6 +55,8 @@ describe('the summary', () => {
     ['atlıyorum arkasından ama su bulanık', 'Rüyanda atlıyorsun arkasından ama su bulanık.'],
     ['sayfalar bomboş annem bakıyo', 'Sayfalar bomboş, annen bakıyor.'],
     ['fermuar sıkışmış makasla kesiyorlar', 'Rüyanda fermuar sıkışmış, makasla kesiyorlar.'],
+    ['Ben kapıda durmuş izliyorum.', 'Sen kapıda durmuş izliyorsun.'],
+    ['Annem bahçeye girmeme izin verdi.', 'Annen bahçeye girmene izin verdi.'],
     ['Vapurda hem ağladım hem güldüm.', 'Vapurda hem ağladın hem güldün.'],
     ['Asansörde 5. kata basıyorum.', 'Asansörde 5. kata basıyorsun.'],
     [
@@ -176,6 +178,17 @@ describe('the message', () => {
   test('hears a feeling in "never so much", and none in what is said to her', () => {
     expect(read('Kuyuya indim, hiç bu kadar korkmamıştım').feeling.name).toBe('fear');
     expect(read('Babam seninle gurur duyuyorum dedi').feeling.name).toBeNull();
+  });
+
+  test.each(['Rüzgar mendilimi uçurdu, peşinden koştum', 'Bahçede kelebek kovalıyordum, kuşlar kaçıyordu'])(
+    'makes no nightmare of "%s"',
+    (text) => expect(read(text).feeling.tone).not.toBe('dark'),
+  );
+
+  test('gives no pleasant reading to a scene of a nightmare', () => {
+    const meaningIn = (text) => read(text).symbols.find(({ id }) => id === 'agac')!.meaning;
+    expect(meaningIn('Ağaca tırmandım')).toContain('çocukça');
+    expect(meaningIn('Ayı saldırdı, ağaca tırmandım, çok korktum')).not.toContain('çocukça');
   });
 
   test('follows a feeling that changes', () => {

@@ -81,7 +81,7 @@ export function createComposer(book: Phrasebook, finder: Finder): (dream: ReadDr
     const pen = new Pen(sign + text, recent, tender ? [...denials, ...book.address.levity] : denials);
     const interpretation = {
       summary: summarize(!!tender),
-      symbols: central.map(meaningOf),
+      symbols: central.map((ranked) => meaningOf(ranked, feeling.tone)),
       psychMessage: writeMessage(dream, book, pen),
       guidance: writeGuidance(dream, sign, book, pen),
       affirmation: writeAffirmation(dream, book, pen),

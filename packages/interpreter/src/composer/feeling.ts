@@ -56,10 +56,14 @@ function ofTheDream(matches: CueMatch<string>[], words: Word[]): CueMatch<string
 const isHabit = ({ kind, tense }: Parse): boolean =>
   tense === 'aorist' || (kind === 'noun' && tense === 'present');
 
-/** "korkmam lazım" and "gurur duyuyorum dedi" name a feeling that she doesn't have. */
+/** "korkmam lazım", "mutlu ol" and "gurur duyuyorum dedi" name a feeling that she doesn't have. */
 function isOnlyNamed({ parse, words: own }: CueMatch<string>, words: Word[]): boolean {
   const next = words[(own.at(-1) ?? 0) + 1]?.parses[0];
-  return (parse.form === 'infinitive' && !parse.case) || (next?.lemma === 'demek' && next.person === '3sg');
+  return (
+    (parse.form === 'infinitive' && !parse.case) ||
+    (next?.lemma === 'olmak' && next.tense === 'imperative') ||
+    (next?.lemma === 'demek' && next.person === '3sg')
+  );
 }
 
 export function feelingOf(

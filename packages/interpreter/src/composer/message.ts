@@ -20,8 +20,8 @@ export interface Understanding {
 
 type Choice = [pool: readonly string[], words?: Record<string, string>, preferred?: string];
 
-/** How often the question is a named symbol's own, and not the theme's. */
-const OWN_QUESTION = 0.5;
+/** How often the question is a named symbol's own, and not the theme's. Some symbols are in a tenth of all dreams. */
+const OWN_QUESTION = 0.25;
 
 /** How it felt, what its symbols say together, what it may be about, comfort where it is due, and a question. */
 export function writeMessage(dream: Understanding, book: Phrasebook, pen: Pen): string {

@@ -8,8 +8,9 @@ export function isDenied(words: Word[], at: number, parse: Parse, syntax: Syntax
   if (parse.negated && isSuperlative(words, at, parse)) return false;
   const next = words[isAnyOf(words[at + 1], syntax.particles) ? at + 2 : at + 1];
   if (!next || next.afterPause || parse.tense === 'past') return parse.negated;
-  const isAbsent =
-    isAnyOf(next, syntax.absence) && isBareNoun(parse) && !parse.plural && !isMissed(words, at, syntax);
+  // "çantam yoktu" is a loss, but "hiç sancım yoktu" is none.
+  const isNone = (isBareNoun(parse) && !parse.plural) || words[at - 1]?.parses[0]?.lemma === 'hiç';
+  const isAbsent = isAnyOf(next, syntax.absence) && isNone && !isMissed(words, at, syntax);
   return parse.negated !== (isAbsent || isAnyOf(next, syntax.denial));
 }
 

@@ -107,6 +107,7 @@ cases('names, idioms, similes, denials and the frame of the telling', [
   ['Yılan değil ipmiş', ['ip'], ['yılan']],
   ['Ne kedi ne köpek vardı', [], ['kedi', 'köpek']],
   ['Çantam yoktu, bir baktım yüzük de yok', ['çanta', 'yüzük']],
+  ['Doğururken hiç sancım yoktu', ['doğum'], ['ağrı']],
   ['Ortada yılan yoktu', [], ['yılan']],
   ['Sesim çıkmıyordu', ['bağıramamak']],
   ['Dün gece rüyamda kedi gördüm, sabah uyandım', ['kedi'], ['gece', 'sabah']],
@@ -239,6 +240,7 @@ describe('ranking and scenes', () => {
     ['otobüs', 'Veliler otobüsün yanında bekliyor'],
     ['ölmek', 'Ölmüşüm, başımda annem ağlıyor'],
     ['komşu', 'Komşular seyrediyor, kimse yardım etmiyor'],
+    ['kapı', 'Kapıyı açmaya cesaret edemedim'],
     ['kapı', 'Kapıda durdum, kavanozu açtım'],
   ])('what is said of something else is no scene of %s', (name, text) =>
     expect(sceneOf(name, text)).toEqual([]),

@@ -17,6 +17,7 @@ const BONUS = {
   notHers: -1.4,
   echo: -1.6,
 };
+const LONGEST_SPEECH = 12;
 const PASSIVE_NAME = /(?:[ıiuü]l|[ae]n)m[ae]k$/;
 const UNREAL_TENSES = new Set<Parse['tense']>(['future', 'wish', 'conditional']);
 
@@ -65,6 +66,7 @@ function isSpoken(words: Word[], at: number, syntax: Syntax): boolean {
   const { clause, parses } = words[at] as Word;
   const isSpeaker = words[at - 1]?.clause !== clause && !!parses[0]?.possessive && !parses[0].case;
   let end = at + 1;
-  while (words[end]?.clause === clause && !isAnyOf(words[end], syntax.speech)) end++;
+  while (end - at < LONGEST_SPEECH && words[end]?.clause === clause && !isAnyOf(words[end], syntax.speech))
+    end++;
   return isAnyOf(words[end], syntax.speech) && (!isSpeaker || end === at + 1);
 }

@@ -10,6 +10,8 @@ export interface RankedSymbol {
   symbol: DreamSymbol;
   /** How central it is to this dream: about 1 for background, 3 or more for what the dream is about. */
   score: number;
+  /** What its place in the sentence added to the score. Below zero it is someone else's, or only spoken of. */
+  role: number;
   /** False where she names it only in speaking of waking life. */
   isDreamt: boolean;
   mentions: Mention[];
@@ -64,16 +66,18 @@ export function rankSymbols(
       counted === own || dreamt.length === own.length ? undefined : scenes.of(symbol, own, telling);
     const scene = remembered?.themes?.[0] === 'longing' ? remembered : scenes.of(symbol, counted, telling);
     const earliness = isDreamt ? 1 - Math.max(0, (dreamt[0]?.words[0] ?? 0) - start) / length : 0;
+    const role = Math.max(...counted.map((mention) => prominence(mention, words, scenes.syntax)));
     const score =
       symbol.weight +
       (GROUP_BONUS[symbol.group] ?? 0) +
-      Math.max(...counted.map((mention) => prominence(mention, words, scenes.syntax))) +
+      role +
       BONUS.opening * earliness +
       BONUS.repeated * Math.log2(Math.min(counted.length, 4)) +
       (scene ? BONUS.scene : 0);
     return {
       symbol,
       score: Math.max(score, LEAST_SCORE) * (isDreamt ? 1 : AWAKE),
+      role,
       isDreamt,
       mentions: own,
       scene,

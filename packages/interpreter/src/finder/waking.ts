@@ -76,8 +76,8 @@ function lastRemark(markers: Markers, words: Word[], start: number): Span[] {
   return [];
 }
 
-const isQuoting = ({ parses: [parse] }: Word): boolean =>
-  parse?.lemma === 'demek' && parse.form === 'finite' && parse.tense !== 'aorist';
+const isQuoting = ({ parses: [parse], spelling }: Word): boolean =>
+  spelling === 'diye' || (parse?.lemma === 'demek' && parse.form === 'finite' && parse.tense !== 'aorist');
 
 /** In "ağlayarak uyandım" she cries awake, but in "düşerken uyandım" she falls in the dream. */
 function wakingStart(words: Word[], at: number): number {

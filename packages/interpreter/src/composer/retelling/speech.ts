@@ -10,7 +10,7 @@ const YOU = /^(?:sen|siz)(?:i|e|in|den?|inle)?$|^sana$/;
 /** What is said or asked in the dream can't be shifted to "sen", so it is not retold. */
 export function dropSpeech(text: string, statements: Statement[], rules: Rules): void {
   const quotes = Array.from(text.matchAll(QUOTATION), ({ index, 0: { length } }) => [index, index + length]);
-  const typesCommas = text.split(',').length > statements.length / 4 + 1;
+  const typesCommas = text.includes(',') && text.split(/[,.]/).length > statements.length / 2 + 1;
   let quote = 0;
   statements.forEach((statement, at) => {
     const { terms } = statement;

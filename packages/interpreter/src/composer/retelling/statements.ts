@@ -75,8 +75,10 @@ function describesNext(run: Term[], next: Term, rules: Rules): boolean {
   if (isIn(rules.joiners, next) || /^\d/.test(next.plain)) return false;
   if (parse.tense === 'aorist' || parse.tense === 'future') return !/[dt][iu]$/.test(plain);
   if (parse.tense !== 'reported' || !plain.endsWith('s')) return false;
-  // "oturmuş bakıyor" is one action, but "kapı sıkışmış çıkamıyorum" are two.
+  // "oturmuş bakıyor" and "ben durmuş izliyorum" are one action, but "kapı sıkışmış çıkamıyorum" are two.
+  if (run.some((term) => term.plain === 'ben' || term.plain === 'biz')) return true;
   if (next.parse?.kind === 'verb') return !next.parse.person?.startsWith('1');
+  if (run.some((term) => term.plain === 'herkes')) return false;
   if (next.parse?.kind === 'other') return next.plain === 'bi';
   // "buz tutmuş gölün", "eski yıkılmış ev" and "saçı dökülmüş adam" go on describing.
   if (isBareNoun(previous) && parse.lemma === 'tutmak') return true;
@@ -176,7 +178,7 @@ function isAside(run: Term[], rules: Rules): boolean {
   return run.some(
     (term, at) =>
       isIn(rules.asides, term) ||
-      (isIn(rules.recalling, term) && !/d[iu][mk]$/.test(term.plain)) ||
+      (isIn(rules.recalling, term) && !/d[iu][mk]$|[uo]z$/.test(term.plain)) ||
       rules.asidePairs.get(term.plain)?.has(run[at + 1]?.plain ?? '') ||
       (term.lemma === 'ruya' && term.parse?.case !== 'locative'),
   );

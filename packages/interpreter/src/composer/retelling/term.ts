@@ -39,6 +39,8 @@ function readingOf(
   // "ölmüş" is listed as an adjective, but ends a sentence as well.
   if (plain.endsWith('mis') || plain.endsWith('mus'))
     return parses.find(({ form }) => form === 'finite') ?? best;
+  // "girmeme izin verdi" is her entering.
+  if (/m[ae]m[ae]$/.test(plain)) return parses.find(({ possessive }) => possessive === '1sg') ?? best;
   // "dönme dolap" and "asma köprü" hold no command.
   if (best.tense === 'imperative' && best.negated)
     return parses.find(({ form }) => form !== 'finite') ?? best;
