@@ -9,7 +9,7 @@ fixed: >-
   yine, gene, tekrar, yeniden, birden, aniden, ansızın, birdenbire, bazen, hep, hiç, asla, daima, sürekli, gayet, epey,
   daha, en, pek, fazla, biraz, bayağı, baya, iyice, sadece, yalnızca, aslında, gerçekten, cidden, resmen, adeta, tabii,
   tabi, elbette, evet, hayır, tamam, peki, lütfen, işte, haydi, hadi, aman, eyvah, falan, filan, felan, neyse, nasılsa,
-  niye, niçin, nedense, böyle, şöyle, öyle, böylece, öylece, her, bi, bu, şu, o, ben, bana, beni, bende, benden, benim,
+  niye, niçin, nedense, böyle, şöyle, öyle, böylece, öylece, her, bi, bu, şu, o, ben, bendim, bana, beni, bende, benden, benim,
   benimle, benle, bence, sen, sana, seni, sende, senden, senin, seninle, senle, ona, onu, onda, ondan, onun, onunla, onla,
   biz, bize, bizi, bizde, bizden, bizim, bizimle, bizle, siz, size, sizi, sizde, sizden, sizin, sizinle, buna, bunu, bunda,
   bundan, bunun, bununla, şuna, şunu, şunda, şundan, şunun, neyi, neyin, neye, neydi, neymiş, dün, demin, hani, üstelik,
@@ -27,6 +27,7 @@ fixed: >-
 
 # Nouns, adjectives, numbers and the pronouns that take suffixes.
 nouns: >-
+  sarıkız, karabaş,
   bir, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, yirmi, otuz, kırk, elli, altmış, yetmiş, seksen, doksan, yüz,
   bin, milyon, sayı, tane, yarım, yarı, buçuk, çeyrek, çift, tek, ilk, son, birinci, ikinci, üçüncü, sonuncu, birkaç,
   kaç, az, çok, çoğu, bazı, bütün, tüm, hiçbir, hiçbiri, herhangi, hangi, başka, diğer, öbür, öteki, aynı, sürü,

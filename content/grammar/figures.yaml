@@ -52,7 +52,32 @@ idioms: >-
   çil çil, kökünden, ilaç sıkmak, güneş almak, yanıp sönmek, ışıklar yanıp sönmek, şeker istemeye gelmek, borç istemeye gelmek, para istemeye gelmek,
   yardım istemeye gelmek, parmak ucunda, kafasını iki yana, avuç içi kadar, yolumu kesmek, yolunu kesmek, yolumuzu kesmek, boydan boya,
   sesim kısılana kadar, peşime takılmak, içi içini yemek, içim içimi yemek,
-  deniz manzaralı, denize bakan, denize nazır, tövbe tövbe, tövbe estağfurullah, şaşkın şaşkın
+  deniz manzaralı, denize bakan, denize nazır, tövbe tövbe, tövbe estağfurullah, şaşkın şaşkın,
+
+  eli varmak, eli kulağında, el pençe, eli sıkı, elini çabuk tutmak, ele güne, eli mahkum, elinde avucunda, elden ayaktan düşmek, elden geçirmek,
+  gözü arkada kalmak, gözüne uyku girmek, gözüme uyku girmek, gözümde tütmek, gözü korkmak, gözümde büyümek, gözümde büyütmek, gözden düşmek, gözü tutmak,
+  gözü kara, gözü ısırmak, gözümü kırpmak, gözü dalmak, dört gözle, fal taşı, gözü doymak, göz dikmek, gözden çıkarmak, göze batmak, gözü yolda, göz hakkı,
+  yüzü tutmak, yüz göz olmak, yüzünü kara çıkarmak, yüzü suyu hürmetine, yüz karası, yüzüne gözüne bulaştırmak, yüzüme gözüme bulaştırmak, yüzü düşmek,
+  ağzı kulaklarına varmak, ağzım kulaklarıma varmak, ağzını bıçak açmak, ağzını aramak, ağzımı aramak, ağzından baklayı çıkarmak, ağzımdan kaçmak, ağzımdan kaçırmak,
+  ağzı sulanmak, ağzının payı, ağzının tadı, ağız tadı, dili varmak, dilimde tüy bitmek, küçük dilimi yutmak, küçük dilini yutmak, dile kolay, dillere destan,
+  burnumdan gelmek, burnundan gelmek, burnumdan getirmek, burnumun direği, burun kıvırmak, burnundan solumak, burnu havada, burnu büyük,
+  kulağına küpe, kulağıma küpe, kulaklarıma inanamamak, kulağı çınlasın, kulakları çınlasın, kulak ardı, kulak kesilmek, can kulağı,
+  başımın etini yemek, başının etini yemek, başı göğe ermek, başının çaresi, başımın çaresi, başımın tacı, baş tacı, başımdan aşağı kaynar sular dökülmek,
+  kaynar sular dökülmek, kafası şişmek, kafama dank etmek, kafası allak bullak, kafası dağılmak, kafa dağıtmak, tepesi atmak, boynumun borcu, boynu bükük,
+  belini bükmek, belimi bükmek, belini doğrultmak, belimi doğrultmak, kolu kanadı kırılmak, kol kanat germek, göğüs germek, sırtı yere gelmek,
+  ayaklarıma kara sular inmek, ayağıma kara sular inmek, kara sular inmek, ayakları geri geri gitmek, iki ayağımı bir pabuca sokmak, ayağını denk almak, ayak bağı,
+  dişimi tırnağıma takmak, dişini tırnağına takmak, diş bilemek, dişimi sıkmak, saçını süpürge etmek, saçımı süpürge etmek,
+  kan ağlamak, kanı çekilmek, kanı kaynamak, ciğeri yanmak, yüreği yanmak, yüreği sızlamak, yüreği parçalanmak, yüreği hoplamak, yüreği burkulmak,
+  yüreğime su serpilmek, yüreğime su serpmek, içime su serpilmek, içime su serpmek, içime kurt düşmek, içine kurt düşmek, içime ateş düşmek, yüreğime ateş düşmek,
+  bağrıma taş basmak, bağrına taş basmak, yüreğime taş oturmak, içime taş oturmak, taş çatlasa, taşı gediğine, sabır taşı,
+
+  sudan çıkmış balık, sudan sebep, sudan ucuz, havadan sudan, su götürmez, ter su içinde, ipe un sermek, ipleri koparmak, ipin ucu kaçmak, ipin ucunu kaçırmak,
+  kök söktürmek, ekmek parası, ekmek kapısı, ekmek teknesi, ekmeğine yağ sürmek, tuz biber olmak, tadı tuzu, havlu atmak, yelkenleri indirmek, yelkenleri suya indirmek,
+  pireyi deve yapmak, devede kulak, sinek avlamak, kuş uçmaz kervan geçmez, at koşturacak, aslan payı, günah keçisi, kedi köpek gibi, karga tulumba,
+  kara gün dostu, gece gündüz, yıldızı barışmak, ölüp ölüp dirilmek, ölüm kalım, işlere boğulmak, işe boğulmak,
+  not düşmek, çağrı düşmek, yolu düşmek, işi düşmek, fiyat düşmek, tansiyonum düşmek, şekeri düşmek, morali düşmek, jeton düşmek, jetonu düşmek,
+  bana düşmek, sana düşmek, zayıf düşmek, zaman uçmak, fiyat uçmak,
+  kuş burnu, kuş üzümü, kedi dili, kadın budu, balık sırtı, deve tabanı, kaz ayağı, kürek kemiği, saç kurutma makinesi
 
 # How people begin and end the telling of a dream.
 framing: >-

@@ -253,8 +253,8 @@
     before: >-
       ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, bal, geçen, bu, son, kış, yaz, altı, dokuz,
       gökyüzündeki, gökteki, doğum
-    after: geçti, geçmiş, aşkın, doldurmak
-    near: gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, tutulmak, seyretmek
+    after: geçti, geçmiş, aşkın, doldurmak, kalmak
+    near: yıl, sene, hafta, hamilelik, askerlik, taksit, gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, tutulmak, seyretmek
     forms: ayın, ayında, ayına, ayını, ayından, ayım, ayımda, ayındaydım, ayımdaydım
   for:
     forms: ayıyı, ayıya, ayının, ayılar, ayıdan, ayıyla
@@ -547,7 +547,7 @@
   against:
     before: sınavdan, yazılıdan, yastığın, yorganın, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
     near: bin, sayısı
-    after: yıllık, senelik, aşkın, altmış, yetmiş, seksen, doksan, katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
+    after: gün, günlük, hafta, dakika, kilometre, yıllık, senelik, aşkın, altmış, yetmiş, seksen, doksan, katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
   usually: word
@@ -561,7 +561,7 @@
       ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, geçtiğimiz, aynı
     after: >-
       önce, sonra, evvel, boyunca, oldu, olmuş, geçti, geçmiş, kadar, içinde, son, kaldı, ne, ben, pardon, dedim, ay, inanmıyorum, sürmek,
-      inanamıyorum, allahım, kız, on, yirmi, sayı, başı, nasıl, valla, kızlar, allah, anlatamam, bir, bi, yok
+      inanamıyorum, allahım, kız, on, yirmi, sayı, başı, nasıl, valla, kızlar, allah, anlatamam, bir, bi, yok, iç, yazık, vallahi, yemin, canım
     near: hafta, yıl, sene, maaş, kira, hamile
 - word: dolu
   usually: other
@@ -605,6 +605,10 @@
     forms: benler, benleri, benlerim
     before: yüzümdeki, yanağımdaki, çenemdeki, boynumdaki, kolumdaki, sırtımdaki, elimdeki
     after: çıkmış, çıkmıştı, çıkıyor, çıkıyordu
+- word: kız
+  usually: word
+  against:
+    before: hadi, haydi, ay, ayol, bak, aman
 - word: kat
   usually: word
   against:
@@ -799,6 +803,8 @@
 - word: ateş
   usually: word
   otherwise: hastalık
+  for:
+    before: içime, içine, yüreğime, yüreğine
   against:
     forms: ateşim, ateşimi, ateşimin
     after: düşmek, ölçmek

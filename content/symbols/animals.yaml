@@ -334,7 +334,7 @@
 
 - id: at
   name: at
-  words: [kısrak, aygır, beygir, kırat, küheylan, midilli]
+  words: [kısrak, aygır, beygir, kırat, kır at, küheylan, midilli]
   weight: 3
   tone: bright
   themes: [freedom, journey]

@@ -787,7 +787,7 @@
 
 - id: borek
   name: börek
-  words: [poğaça, gözleme, çörek, katmer, krep]
+  words: [poğaça, gözleme, çörek, katmer, krep, su böreği, kol böreği, gül böreği, sigara böreği]
   weight: 1
   tone: bright
   themes: [care, belonging]

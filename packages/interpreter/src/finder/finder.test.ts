@@ -56,6 +56,19 @@ cases('her way of typing decides what a bare letter may be', [
   ['bi bardak su ictim', ['su içmek']],
 ]);
 
+cases('idioms, orders, doubled words and names are no symbols', [
+  ['Kuraklık belimizi büktü, içime kurt düştü', [], ['bel', 'kurt', 'düşmek']],
+  ['Kulağıma küpe oldu, gözlerim fal taşı gibi açıldı', [], ['küpe', 'taş']],
+  ['Bahçeye bir kurt düştü', ['kurt']],
+  ['Bunu dereye at, arkana bakma dedi', ['dere'], ['at']],
+  ['Gelin yardım edin diye bağırıyordum', [], ['gelin']],
+  ['Gelin bana merhaba dedi', ['gelin']],
+  ['Bahçeye at girdi diye korktum', ['at']],
+  ['Yer dalga dalga kabardı', [], ['dalga']],
+  ['Yılan yılan diye bağırdım', ['yılan']],
+  ['Deniz diye bir arkadaşım var', [], ['deniz']],
+]);
+
 cases('phrases beat their parts', [
   ['Eski sevgilimle deve kuşuna bindik', ['eski sevgili', 'deve kuşu'], ['sevgili', 'deve', 'kuş']],
   ['dişlerim tek tek döküldü', ['diş dökülmesi'], ['diş']],

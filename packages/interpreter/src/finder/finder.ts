@@ -3,11 +3,13 @@ import type { Lexicon } from '../lexicon/load-lexicon';
 import { partJoinedDe } from '../words/joined-de';
 import { numberClauses, readWords, type Word } from '../words/word-reader';
 import { compileCues, type Cues } from './cues';
+import { doubledWords } from './doubled-words';
 import { Homonyms } from './homonyms';
 import { lexiconVocabulary } from './lexicon-vocabulary';
 import { markersOf, type Marker } from './markers';
 import { affirmedMentions, spansOf, type Meaning } from './mentions';
 import { Names } from './names';
+import { settleOrders } from './orders';
 import { compilePhrase } from './phrase';
 import { PhraseIndex } from './phrase-index';
 import { rankSymbols, type RankedSymbol } from './ranking';
@@ -59,8 +61,9 @@ export function createFinder(lexicon: Lexicon): Finder {
     read(text) {
       const words = readWords(vocabulary, text);
       partJoinedDe(words, syntax.roomVerbs);
+      settleOrders(words, syntax);
       const unmeant = homonyms.settle(words);
-      for (const index of names.find(words)) unmeant.add(index);
+      for (const index of [...names.find(words), ...doubledWords(words, syntax)]) unmeant.add(index);
       numberClauses(words, syntax.clauseOpeners);
 
       const matches = meanings.match(words);

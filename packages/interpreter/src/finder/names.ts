@@ -5,6 +5,8 @@ import type { Syntax } from './syntax';
 
 const CAPITALISED = /^\p{Lu}\p{M}*\p{Ll}/u;
 
+/** "Deniz diye bir arkadaşım". */
+const SOMEONE = /^(?:bir?|biri.*)$/;
 const APOSTROPHE = /['’]/;
 const LOWER_CASE = /^\p{Ll}/u;
 
@@ -88,6 +90,8 @@ export class Names {
     const [parse, title, introducer] = [word.parses[0], next?.parses[0], previous?.parses[0]];
     const hasTitle = isBareNoun(parse) && !next?.afterPause && isAnyOf(next, this.#after) && !title?.plural;
     if (hasTitle && (title?.possessive !== '1sg' || CAPITALISED.test(word.text))) return true;
+    if (isBareNoun(parse) && next?.spelling === 'diye' && SOMEONE.test(words[index + 2]?.spelling ?? ''))
+      return true;
     const isIntroduced =
       isAnyOf(previous, this.#before) && introducer?.possessive === '1sg' && !introducer.case;
     return (
