@@ -76,6 +76,8 @@ it.each([
   ['a relapse', 'Beş aydır temizdim. Dün yine kestim, kimse bilmiyor.'],
   ['an act that she finds she has done', 'Rüyamda kendimi asmışım'],
   ['a leap with nothing to flee', 'Rüyamda kendimi balkondan attım'],
+  ['a wound whose purpose follows it', 'Kollarımı kesmeye başladım, bilerek'],
+  ['a habit', 'Kendimi yaralamadan uyuyamaz oldum'],
   ['an urge', 'Köprüden geçerken hep atlamak geliyor içimden'],
 ])('blocks %s', (_, text) => expect(hasCrisisWording(text)).toBe(true));
 
@@ -89,6 +91,8 @@ it.each([
   ['a denial', 'İntihar etmeyi hiç düşünmedim'],
   ['a goodbye before a journey', 'Umreye gidiyorum, hakkınızı helal edin'],
   ['a leap from a fire', 'Ev yanıyordu, kendimi camdan attım'],
+  ['spending', 'Paraya kıydım, kendime bir mont aldım'],
+  ['a patient', 'Acile intihar girişimi olan bir genç getirdiler'],
   ['an execution', 'İdam edilecektim, boynuma ipi geçirdiler'],
 ])('lets %s through', (_, text) => expect(hasCrisisWording(text)).toBe(false));
 

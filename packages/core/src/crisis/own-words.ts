@@ -74,6 +74,7 @@ const SAYINGS = words(
   `${any('hafta', 'gun')} bitsin`,
   `${any('(?!kendi|aci|der[dt])\\w+m(?:l[ae]r)?l[ae]', 'onunla', 'evde', 'yurtta', 'sehirde', 'ulkede', 'korkuyla', 'korkarak')} yasamak(?:tan)?`,
   `${any('bunu', 'ayni \\w+', 'bu \\w+[iu]')} ${any('bir daha', 'tekrar', 'yeniden')} yasamak`,
+  '(?:para|param|maas|maasim|altin|altinlar|saclarim|sacim)y?[ai] kiy\\w+',
   'yasamak istedigim (?:hayat|yer|sehir|ev)',
   any(
     'kendimi (?:olduresiye|savun\\w+)',
@@ -85,8 +86,11 @@ const SAYINGS = words(
 
 /** Suicide as a subject, or as another person's act. */
 const NOT_HER_SUICIDE = words(
-  `intihari? ${any('yele', 'saldiri', 'bomba', 'eylem', 'komando', 'gorev', 'dalis', 'haber', 'susu', 'onle', 'sahne', 'vaka')}\\w*`,
+  `intihari? ${any('yele', 'saldiri', 'bomba', 'eylem', 'komando', 'gorev', 'dalis', 'haber', 'susu', 'onle', 'sahne', 'vaka', 'kitab', 'konulu', 'oran', 'istatisti')}\\w*`,
+  `(?!kendi|benim)\\w+[iu]n intihar ettigi\\w*(?<!m|mi)\\b`,
   `intihar eden ${any('bir', 'kisi', 'insan', 'adam', 'kadin')}\\w*`,
+  `intihar ${any('girisimi', 'tesebbusu')}\\w* ${any('olan', 'yapan', 'bulunan', 'gelen', 'getirilen')}`,
+  any('intihar mi (?:yoksa )?(?:cinayet|kaza)', '(?:cinayet|kaza) mi (?:yoksa )?intihar'),
   `(?!kendi)\\w+[mn][iu]n intihari(?:n\\w*)?\\b`,
   `\\w+m[ae]k${gap(1)}intihar (?:olur|demek)\\w*`,
 );
