@@ -155,7 +155,7 @@
   usually: word
   against:
     before: buraya, hadi, haydi, bize, çabuk, yanıma, içeri, benimle, yardıma, hemen, siz, peşimden, geri
-    after: dedi, diye, diyor, diyordu, dedim, diyorum, buraya
+    after: dedi, diye, diyor, diyordu, dedim, diyorum, buraya, artık, biraz, bakalım, bakayım, hadi, çabuk, hele
     forms: gelince
 - word: ölmek
   rivals: olmak
@@ -252,12 +252,13 @@
   against:
     before: >-
       ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, bal, geçen, bu, son, kış, yaz, altı, dokuz,
-      gökyüzündeki, gökteki, doğum
+      gökyüzündeki, gökteki, doğum, iki, üç, dört, beş, yedi, sekiz, birkaç, sayı
     after: geçti, geçmiş, aşkın, doldurmak, kalmak
     near: yıl, sene, hafta, hamilelik, askerlik, taksit, gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, tutulmak, seyretmek
     forms: ayın, ayında, ayına, ayını, ayından, ayım, ayımda, ayındaydım, ayımdaydım
   for:
     forms: ayıyı, ayıya, ayının, ayılar, ayıdan, ayıyla
+    after: görmek, vardı, bana, beni, bize, bizi, çıkmak, girmek, peşime, birden
     near: orman, kovalamak, saldırmak, pençe, kaçmak, boz, kutup, mağara, yavru
 - word: kurt
   rivals: kurmak, kur
@@ -609,6 +610,9 @@
   usually: word
   against:
     before: hadi, haydi, ay, ayol, bak, aman
+    after: bu, sen, nerdesin, hayırdır
+  for:
+    before: bir, bi, küçük, genç
 - word: kat
   usually: word
   against:

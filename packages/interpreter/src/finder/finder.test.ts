@@ -64,6 +64,8 @@ cases('idioms, orders, doubled words and names are no symbols', [
   ['Gelin yardım edin diye bağırıyordum', [], ['gelin']],
   ['Gelin bana merhaba dedi', ['gelin']],
   ['Bahçeye at girdi diye korktum', ['at']],
+  ['Askerden gelmesine dört ayı var', [], ['ayı']],
+  ['Yolda iki ayı gördüm', ['ayı']],
   ['Yer dalga dalga kabardı', [], ['dalga']],
   ['Yılan yılan diye bağırdım', ['yılan']],
   ['Deniz diye bir arkadaşım var', [], ['deniz']],
