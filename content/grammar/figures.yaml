@@ -77,6 +77,7 @@ idioms: >-
   kara gün dostu, gece gündüz, yıldızı barışmak, ölüp ölüp dirilmek, ölüm kalım, işlere boğulmak, işe boğulmak,
   not düşmek, çağrı düşmek, yolu düşmek, işi düşmek, fiyat düşmek, tansiyonum düşmek, şekeri düşmek, morali düşmek, jeton düşmek, jetonu düşmek,
   bana düşmek, sana düşmek, zayıf düşmek, zaman uçmak, fiyat uçmak,
+  güler yüzlü, asık yüzlü, kan gölü, dile benden, dili dışarı çıkmak, kursa yazılmak, kursuna yazılmak, okula yazılmak, kuraya yazılmak, yüzük parmağı,
   kuş burnu, kuş üzümü, kedi dili, kadın budu, balık sırtı, deve tabanı, kaz ayağı, kürek kemiği, saç kurutma makinesi
 
 # How people begin and end the telling of a dream.

@@ -98,13 +98,16 @@
   usually: word
   against:
     forms: kazandı, kazandım, kazandık, kazanmış, kazanmışım, kazandılar, kazanmışız, kazanır
-    before: mezar, çukur, kuyu, toprağı
+    before: mezar, çukur, kuyu, toprağı, trafik, araba, iş
+    near: araba, direksiyon, hastane, ambulans, çarpmak, ay, yıl, sene
+  for:
+    near: kaynamak, karıştırmak, pişirmek, ateş, aşure, pilav, kepçe
 - word: taş
   rivals: taşmak, taşımak, taşınmak, tas
   usually: word
   against:
     forms: taşıma, taşımaya, taştı, taşmış, taşmıştı, taşır, taşırken, taşındı, taşındım, taşındık, taşınmış, taşınmışız, taşınmışım, taşınmıştık, taşındılar
-    after: çorba, su, yoğurt, süt, dedi, diye
+    after: çorba, su, yoğurt, süt, ayran, hoşaf, pekmez, dedi, diye
   for:
     before: büyük, kocaman
 - word: taşmak
@@ -112,7 +115,7 @@
   usually: other
   for:
     before: sayfadan, tekneden, tencereden, bardaktan, kovadan, kaptan, ağzından, dolup
-    near: kabarmak, hamur, nehir, dere, ırmak, bardak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
+    near: sifon, musluk, gider, kabarmak, hamur, nehir, dere, ırmak, bardak, lavabo, küvet, tuvalet, tencere, baraj, sel, klozet, göl, deniz, süt, sular, dolup, çorba, ocak, kahve
   against:
     near: kova, sırt, kucak, omuz
 - word: yıkmak
@@ -180,7 +183,9 @@
   rivals: şu
   usually: word
   against:
-    after: an, anda, adam, kadın, çocuk, sıralar, aralar, şekilde, ara, günlerde, taraf, kız, herif, saat, iş, ev, kapı, yol, bizim, meşhur, eski
+    after: >-
+      an, anda, adam, kadın, çocuk, sıralar, aralar, şekilde, ara, günlerde, taraf, kız, herif, saat, iş, ev, kapı, yol, bizim, meşhur, eski,
+      hafta, cuma, cumartesi, pazar, pazartesi, salı, çarşamba, perşembe, dakika, konu, mesele, rüya, köşe
   for:
     after: içmek, vermek, akmak, basmak, dolmak, istemek, birikintisi, kenarı, şişesi
     before: bardak, soğuk, sıcak, berrak, bulanık, temiz, kirli
@@ -277,7 +282,7 @@
   for:
     after: &kin >-
       olan, anne, baba, dede, nine, anneanne, babaanne, eş, koca, kardeş, abi, abla, teyze, amca, dayı, hala, akraba, arkadaş, kaynana,
-      kayınvalide, kayınpeder, komşu, oğul, kızım, kuzen, yenge, enişte, biri, birisi, insan, kişi, yakın, sevgili, kedi, köpek,
+      kayınvalide, kayınpeder, komşu, oğul, kızım, kuzen, yenge, enişte, biri, birisi, insan, kişi, kimse, yakın, sevgili, kedi, köpek,
       kuş, balık, fare, yılan, hayvan, bebek, çocuk, adam, kadın
   against:
     before: anne, baba, dede, kardeş, abi, abla, eş, ben, ne, hasta
@@ -403,6 +408,9 @@
     forms: yazmam, yazmamı, yazmamın
     near: oyalı, baş, örtmek, bağlamak, beyaz
   against:
+    before: nesne
+    after: lazım, gerek, gerekmek, istemek, söylemek, için
+    near: kalem, kağıt, defter, isim, mektup, cevap
     forms: yazmaya, yazmayı, yazmadan
 - word: bağlama
   rivals: bağlamak
@@ -546,9 +554,9 @@
 - word: yüz
   usually: word
   against:
-    before: sınavdan, yazılıdan, yastığın, yorganın, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
+    before: eksi, artı, sınavdan, yazılıdan, yastığın, yorganın, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, bin, birkaç, sayı, suyun, denizin, binanın, dağın, kağıdın, yer, ön, arka, öteki, diğer
     near: bin, sayısı
-    after: gün, günlük, hafta, dakika, kilometre, yıllık, senelik, aşkın, altmış, yetmiş, seksen, doksan, katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
+    after: soru, koyun, gün, günlük, hafta, dakika, kilometre, yıllık, senelik, aşkın, altmış, yetmiş, seksen, doksan, katlı, basamak, adım, numara, sayfa, parça, lira, tl, dolar, euro, bin, metre, kişi, tane, yıl, sene, kere, kez, defa, elli, kilo, gram, kat, yirmi, otuz, kırk, on, yaşında, puan, milyon, sayı, liralık
     forms: yüzde, yüzden, yüzlerce
 - word: ay
   usually: word
@@ -556,10 +564,11 @@
     after: vardı, doğmak, parlamak, gökyüzünde, yürümek
     near: astronot, uzay, roket, gökyüzü, yıldız, dolunay, hilal, parlak, parlamak, güneş, gök, bulut, ışık, kocaman, yuvarlak
   against:
-    forms: ayındaydı, ayındaymış, ayındayım, ayda, aydır, aylar, aylardır, aylarda, ayında, aydan, aylardan, ayımda, ayındaydım, ayımdaydım, aylarında
+    forms: aydayım, aydaydım, aydayız, ayım, ayımız, ayımdayım, ayındaydı, ayındaymış, ayındayım, ayda, aydır, aylar, aylardır, aylarda, ayında, aydan, aylardan, ayımda, ayındaydım, ayımdaydım, aylarında
     before: >-
       bir, bi, iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, sayı, birkaç, kaç, geçen, bu, her, son, gelecek, önümüzdeki, buçuk, ilk, o,
-      ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, geçtiğimiz, aynı
+      ocak, şubat, mart, nisan, mayıs, haziran, temmuz, ağustos, eylül, ekim, kasım, aralık, ramazan, geçtiğimiz, aynı,
+      birinci, ikinci, üçüncü, dördüncü, beşinci, altıncı, yedinci, sekizinci, dokuzuncu
     after: >-
       önce, sonra, evvel, boyunca, oldu, olmuş, geçti, geçmiş, kadar, içinde, son, kaldı, ne, ben, pardon, dedim, ay, inanmıyorum, sürmek,
       inanamıyorum, allahım, kız, on, yirmi, sayı, başı, nasıl, valla, kızlar, allah, anlatamam, bir, bi, yok, iç, yazık, vallahi, yemin, canım
@@ -627,6 +636,7 @@
   usually: word
   against:
     forms: elimde, elinde, ellerinde, elime, eline, elimdeki, elindeki, elimden, elinden, elde, elimle, eliyle, ellerimle, elden
+    after: tavla, okey, iskambil, pişti, batak, ateş, silah
   for:
     near: yara, kesik, kına, kanamak, ısırmak, yanmak, sokmak
 - word: baş
@@ -813,6 +823,10 @@
     forms: ateşim, ateşimi, ateşimin
     after: düşmek, ölçmek
     before: kızımın, oğlumun, çocuğun, bebeğin, bebeğimin, çocuğumun
+- word: ateş
+  usually: word
+  against:
+    after: etmek, edilmek, açmak
 - word: yazılı
   usually: other
   for:

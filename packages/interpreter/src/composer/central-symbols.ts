@@ -49,17 +49,20 @@ function isModifier({ words: own }: Mention, words: Word[]): boolean {
   return isBareNoun(words[at]?.parses[0]) && !next?.afterPause && next?.parses[0]?.possessive === '3sg';
 }
 
+/** "bebek arabası" is another thing than the baby that lies in it. */
+function standsFor({ symbol: whole, mentions }: RankedSymbol, { symbol: part }: RankedSymbol): boolean {
+  if (!whole.name.includes(part.name) || !whole.name.split(' ').includes(part.name)) return false;
+  return (
+    whole.group === part.group || whole.name.endsWith(part.name) || mentions.some(({ isVerb }) => isVerb)
+  );
+}
+
 /** "fren tutmamak" says all that "fren" does, and takes its place where the part ranks higher. */
 function withoutParts(ranked: RankedSymbol[]): RankedSymbol[] {
   const phrases = ranked.filter(({ symbol }) => symbol.name.includes(' '));
   return ranked
     .map((part) => {
-      const whole = phrases.find(
-        ({ symbol, isDreamt }) =>
-          isDreamt === part.isDreamt &&
-          symbol.name.includes(part.symbol.name) &&
-          symbol.name.split(' ').includes(part.symbol.name),
-      );
+      const whole = phrases.find((phrase) => phrase.isDreamt === part.isDreamt && standsFor(phrase, part));
       return whole ? { ...whole, score: Math.max(whole.score, part.score) } : part;
     })
     .filter(({ symbol }, at, all) => all.findIndex((each) => each.symbol === symbol) === at);

@@ -213,6 +213,11 @@ describe('the message', () => {
     expect(names).not.toContain('fren');
   });
 
+  test('keeps a symbol that only lends its name to another thing', () => {
+    const names = read('Bebeği pusete koyup markete gittim').symbols.map(({ symbol }) => symbol);
+    expect(names).toEqual(expect.arrayContaining(['bebek', 'bebek arabası']));
+  });
+
   test('invents no symbol', () => {
     const { symbols, psychMessage } = read('Bir şeyler oluyordu ama ne olduğu belli değildi');
     expect(symbols).toEqual([]);

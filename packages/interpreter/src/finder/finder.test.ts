@@ -66,6 +66,7 @@ cases('idioms, orders, doubled words and names are no symbols', [
   ['Bahçeye at girdi diye korktum', ['at']],
   ['Askerden gelmesine dört ayı var', [], ['ayı']],
   ['Yolda iki ayı gördüm', ['ayı']],
+  ['Biri havaya ateş etti', [], ['ateş']],
   ['Yer dalga dalga kabardı', [], ['dalga']],
   ['Yılan yılan diye bağırdım', ['yılan']],
   ['Deniz diye bir arkadaşım var', [], ['deniz']],
