@@ -4,10 +4,10 @@ import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { later, type Clock } from '../../clock';
 import { only, type Db } from '../../db/database';
+import { rowFinder, type RowFinder } from '../../db/row-finder';
 import type { Caller } from '../../http/routes';
 import { randomToken, type Secret } from '../../secret';
 import { authError } from './errors';
-import { sessionOwners } from './session-owners';
 import { sessions } from './tables';
 
 const ACCESS_MS = 15 * MINUTE_MS;
@@ -20,12 +20,12 @@ type SessionTokens = Required<Refreshed>;
 
 export class Sessions {
   readonly #key: Promise<webcrypto.CryptoKey>;
-  readonly #ownerOf: (sessionId: string) => Promise<string | undefined>;
+  readonly #find: RowFinder<{ userId: string }>;
 
   constructor(private readonly deps: { db: Db; clock: Clock; secret: Secret }) {
     const key = Buffer.from(deps.secret.sign('access token'), 'base64url');
     this.#key = subtle.importKey('raw', key, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
-    this.#ownerOf = sessionOwners(deps.db);
+    this.#find = rowFinder(deps.db, sessions, 'id');
   }
 
   async open(tx: Db, userId: string): Promise<SessionTokens> {
@@ -63,9 +63,9 @@ export class Sessions {
     const { payload } = await jwtVerify<{ sid: string }>(token, await this.#key, options).catch(() => {
       throw authError('signed_out');
     });
-    const userId = await this.#ownerOf(payload.sid);
-    if (!userId) throw authError('signed_out');
-    return { userId, sessionId: payload.sid };
+    const session = await this.#find(payload.sid);
+    if (!session) throw authError('signed_out');
+    return { userId: session.userId, sessionId: payload.sid };
   }
 
   async end(sessionId: string): Promise<void> {

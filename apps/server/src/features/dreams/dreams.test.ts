@@ -160,6 +160,18 @@ describe('the archive', () => {
     ]);
   });
 
+  it('gives each her own among reads that arrive together', async () => {
+    const users = [await guest.signUp({ displayName: 'Ada' }), await guest.signUp({ displayName: 'Ece' })];
+    const ids = [(await users[0].dream()).id, (await users[1].dream()).id, randomUUID()];
+    const replies = await Promise.all(
+      users.flatMap((user) => [user.get('/me'), ...ids.map((id) => user.get(`/dreams/${id}`))]),
+    );
+    expect(replies.map(({ body }) => body.displayName ?? body.id ?? body.code)).toEqual([
+      ...['Ada', ids[0], 'not_found', 'not_found'],
+      ...['Ece', 'not_found', ids[1], 'not_found'],
+    ]);
+  });
+
   it('is closed to another person by every route', async () => {
     const [user, other] = [await guest.signUp(), await guest.signUp()];
     const dream = await user.dream();

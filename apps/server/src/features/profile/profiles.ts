@@ -10,9 +10,12 @@ const findProfile = prepared((db, { userId }: Slots<'userId'>) =>
   db.select().from(profiles).where(eq(profiles.userId, userId)),
 );
 
-export async function profileOf(db: Db, userId: string, missingStatus = 409): Promise<ProfileRow> {
+export const profileMissing = (status: number): ApiError =>
+  new ApiError(status, 'profile_missing', 'Önce profilini tamamla.');
+
+export async function profileOf(db: Db, userId: string): Promise<ProfileRow> {
   const [profile] = await findProfile(db, { userId });
-  if (!profile) throw new ApiError(missingStatus, 'profile_missing', 'Önce profilini tamamla.');
+  if (!profile) throw profileMissing(409);
   return profile;
 }
 

@@ -1,7 +1,7 @@
 import { turkeyDay, type AwaitedState, type PlaceInLine } from '@ruya/core';
 import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../db/database';
-import { prepared, type Slots } from '../../db/prepared';
+import { rowFinder, type RowFinder } from '../../db/row-finder';
 import { ApiError, notFound } from '../../http/api-error';
 import { reattempt, refund, reserve } from '../limits/ledger';
 import { lockUser } from '../profile/profiles';
@@ -15,31 +15,26 @@ const WAIT_IN_LINE_MS = 2000;
 /** One kind of record that is pending, then ready or failed, and can be tried again. */
 export class Awaited<Table extends AwaitedTable> {
   readonly #table: SharedTable;
-  readonly #find = prepared((db, { id, userId }: Slots<'id' | 'userId'>) =>
-    db
-      .select()
-      .from(this.#table)
-      .where(and(eq(this.#table.id, id), eq(this.#table.userId, userId))),
-  );
+  readonly #find: RowFinder<{ userId: string }>;
 
   constructor(
     private readonly room: WaitingRoom,
     private readonly kind: Kind<Table>,
   ) {
     this.#table = kind.table as unknown as SharedTable;
+    this.#find = rowFinder(room.deps.db, this.#table, 'id');
     room.staff(kind.name, new Clerk(room, kind));
   }
 
   /** Her own record. Another person's is as missing as one that never was. */
   async read(db: Db, userId: string, id: string): Promise<Row<Table>> {
-    const [row] = await this.#find(db, { id, userId });
-    if (!row) throw notFound(this.kind.missingMessage);
-    return row as Row<Table>;
+    const [row] = await db.select().from(this.#table).where(eq(this.#table.id, id));
+    return this.#hers(row, userId);
   }
 
   /** As `read`. With `wait`, a pending record is returned after its next change. */
   get(userId: string, id: string, wait = false): Promise<Row<Table>> {
-    const read = (): Promise<Row<Table>> => this.read(this.room.deps.db, userId, id);
+    const read = async (): Promise<Row<Table>> => this.#hers(await this.#find(id), userId);
     if (!wait) return read();
     return this.room.afterChange(id, read, async (row) => (await this.#placeOf(row)) && WAIT_IN_LINE_MS);
   }
@@ -112,6 +107,11 @@ export class Awaited<Table extends AwaitedTable> {
         ? this.begin(tx, row, lane)
         : row;
     });
+  }
+
+  #hers(row: { userId: string } | undefined, userId: string): Row<Table> {
+    if (row?.userId !== userId) throw notFound(this.kind.missingMessage);
+    return row as Row<Table>;
   }
 
   async #placeOf({ id, status }: Row<Table>): Promise<PlaceInLine | undefined> {
