@@ -1,4 +1,4 @@
-import type { Random } from '@ruya/core';
+import { inTurn, type Random } from '@ruya/core';
 import { POSES, type PoseName } from '../figures/poses';
 import { skeletonOf } from '../figures/skeleton';
 import { SETTINGS } from '../settings';
@@ -83,7 +83,7 @@ export function viewpointsFor(pose: PoseName, variant: number, opensClose: boole
   const turns: Viewpoint[][] = opensClose
     ? [['close'], ['vista'], portrait]
     : [['wide'], portrait, ['vista']];
-  return nth(turns, variant % turns.length);
+  return inTurn(turns, variant);
 }
 
 export function compose({ pose, time, setting }: Mood, viewpoint: Viewpoint, random: Random): Composition {

@@ -1,7 +1,6 @@
-import { pickOne, ZODIAC, type Element, type Random, type Sign } from '@ruya/core';
+import { inTurn, pickOne, ZODIAC, type Element, type Random, type Sign } from '@ruya/core';
 import { POSES, type PoseName } from '../figures/poses';
 import type { SettingName } from '../settings';
-import { nth } from '../shapes/geometry';
 import type { InkName } from '../shapes/inks';
 import type { SymbolPicture } from './content';
 import type { Time, Tone, Weather } from './scene';
@@ -58,8 +57,6 @@ const DRESSES: Record<Element, InkName[]> = {
   air: ['blue', 'pink', 'violet'],
   water: ['violet', 'teal', 'coral'],
 };
-
-const inTurn = <T>(items: readonly T[], variant: number): T => nth(items, variant % items.length);
 
 /** The most central symbol that says anything about a matter decides it. `random` is the dream's, not the variant's. */
 export function moodOf(

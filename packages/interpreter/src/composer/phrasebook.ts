@@ -1,5 +1,5 @@
 import { gather, type ContentFolder } from '@ruya/content';
-import { SIGNS, type Sign } from '@ruya/core';
+import { ELEMENTS, SIGNS, type Sign } from '@ruya/core';
 import * as z from 'zod';
 import { phraseSchema, THEMES, TONES } from '../lexicon/symbol';
 import { proseSchema } from '../wording';
@@ -88,7 +88,7 @@ const SCHEMAS = {
     expecting: pool(),
   }),
   groundings: z.record(z.enum(TONES), pool()),
-  elements: z.record(z.enum(['fire', 'earth', 'air', 'water']), pool(...AIMS, 'sign', 'gift')),
+  elements: z.record(z.enum(ELEMENTS), pool(...AIMS, 'sign', 'gift')),
   address: z.strictObject({ opening: proseSchema, rulers: z.array(z.string()), levity: phrases }),
   situations: z.strictObject({
     loved: phrases,

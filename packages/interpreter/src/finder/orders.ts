@@ -1,5 +1,5 @@
 import type { Parse } from '../words/parse';
-import { isAnyOf, type Word } from '../words/word-reader';
+import { isAnyOf, isFinite, type Word } from '../words/word-reader';
 import type { Syntax } from './syntax';
 
 /** How far ahead the verb that reports an order may stand. */
@@ -24,7 +24,7 @@ const isPoliteOrder = ({ parses }: Word): boolean =>
 function saidAfter(words: Word[], at: number, { speech }: Syntax): Word[] | undefined {
   const ahead = words.slice(at + 1, at + 1 + REACH);
   const end = ahead.findIndex(
-    (word) => isAnyOf(word, speech) || (word.parses[0]?.form === 'finite' && !word.parses.some(isOrder)),
+    (word) => isAnyOf(word, speech) || (isFinite(word) && !word.parses.some(isOrder)),
   );
   const verb = ahead[end];
   return isAnyOf(verb, speech) && verb?.sentence === words[at]?.sentence ? ahead.slice(0, end) : undefined;

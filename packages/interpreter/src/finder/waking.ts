@@ -1,4 +1,4 @@
-import type { Word } from '../words/word-reader';
+import { isFinite, type Word } from '../words/word-reader';
 import { dreamStart, setsScene, SHORTEST_DREAM } from './dream-start';
 import { startOf, type Markers, type Span } from './markers';
 
@@ -94,5 +94,3 @@ function asideEnd(words: Word[], at: number): number {
   const isShort = rest.length <= LONGEST_ASIDE && !returnsToDream;
   return at + (isShort ? rest : ahead.filter((word) => word.clause === clause)).length;
 }
-
-const isFinite = ({ parses }: Word): boolean => parses[0]?.form === 'finite';

@@ -1,5 +1,5 @@
 import { bareParse, type Parse } from './parse';
-import { isBareNoun, type Word } from './word-reader';
+import { isBareNoun, isFinite, type Word } from './word-reader';
 
 /** How far ahead the verb may stand. */
 const REACH = 6;
@@ -10,8 +10,6 @@ const PRONOUNS = new Map([
   ['onlarda', { lemma: 'onlar da', person: '3' }],
   ['bizde', { lemma: 'biz de', person: '1pl' }],
 ]);
-
-const isFinite = (word: Word | undefined): boolean => word?.parses[0]?.form === 'finite';
 
 /** Reads "bende güldüm" and "eşime baktım oda güldü" as two words. `roomVerbs` are what a room may do: "oda karardı". */
 export function partJoinedDe(words: Word[], roomVerbs: ReadonlySet<string>): void {

@@ -37,6 +37,8 @@ export function isBareNoun(parse: Parse | undefined): boolean {
   return parse?.kind === 'noun' && !parse.case && !parse.possessive && !parse.form;
 }
 
+export const isFinite = (word: Word | undefined): boolean => word?.parses[0]?.form === 'finite';
+
 function endsClause({ parses: [parse], spelling }: Word, next: Word): boolean {
   if (spelling === 'var' || spelling === 'yok') return next.parses[0]?.kind !== 'verb';
   return parse ? parse.form === 'finite' || parse.form === 'converb' : LOOKS_LIKE_A_VERB.test(spelling);

@@ -1,4 +1,4 @@
-import { capitalize, lowerCase } from '@ruya/core';
+import { inTurn, capitalize, lowerCase } from '@ruya/core';
 import type { Engine, Question } from '../engine';
 import { readAnswer } from '../read-answer';
 
@@ -21,7 +21,7 @@ export const PASS_MARK = 7;
 
 export const QUIZ: { question: Question; right: string }[] = QUESTIONS.map(([text, ...choices], at) => {
   // The right one takes each place in turn.
-  const shown = choices.map((_, place) => choices[(place + at) % choices.length] as string);
+  const shown = choices.map((_, place) => inTurn(choices, place + at));
   return {
     right: choices[0] as string,
     question: {
